@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+/** A calendar date as `YYYY-MM-DD`. Such strings sort and compare chronologically. */
+export type CalendarDate = string;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_WEEK = 7;
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Returns the calendar date of `instant` in the IANA `timeZone`, or in the device's zone if omitted. */
+export function getCalendarDate(instant: Date | number, timeZone?: string): CalendarDate {
+  if (timeZone === undefined) return dayjs(instant).format(DATE_FORMAT);
+  const [month, day, year] = getDateFormatter(timeZone).format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    dateFormatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  dateFormatters.set(timeZone, formatter);
+  return formatter;
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Returns the number of days from `start` to `end`; negative if `end` is earlier. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  const daysSinceMonday = (dayjs.utc(date).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return addDays(date, -daysSinceMonday);
+}
+
+export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(weekStart, index));
+}
+
+/** Formats `date` with a dayjs `template`, such as "ddd D MMM". */
+export function formatDate(date: CalendarDate, template: string): string {
+  return dayjs.utc(date).format(template);
+}

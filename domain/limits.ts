@@ -1,0 +1,23 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Input limits, enforced by the app's forms and by the API. */
+export const LIMITS = {
+  nameLength: 120,
+  quantity: 1_000_000,
+  quantityDecimals: 3,
+  pantryItems: 5000,
+  listItems: 2000,
+  ownRecipes: 5000,
+  operationsPerMutation: 500,
+  jsonBodyBytes: MEGABYTE,
+  imageBytes: 15 * MEGABYTE,
+  imagePixels: 60_000_000,
+  importUnpackedBytes: 200 * MEGABYTE,
+  householdNameLength: 40,
+  householdMembers: 12,
+  displayNameLength: 40,
+  passwordMinLength: 8,
+  feedbackMinLength: 10,
+  feedbackMaxLength: 1000,
+  servings: 20,
+} as const;

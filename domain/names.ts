@@ -1,0 +1,48 @@
+import pluralize from 'pluralize';
+
+// pluralize returns an incorrect singular for the words in these two tables.
+const INVARIANT_WORDS = new Set([
+  'asparagus',
+  'citrus',
+  'couscous',
+  'grits',
+  'hummus',
+  'houmous',
+  'molasses',
+  'octopus',
+  'swiss',
+]);
+const SINGULARS = new Map([
+  ['brioches', 'brioche'],
+  ['chilies', 'chili'],
+  ['chillies', 'chilli'],
+  ['ganaches', 'ganache'],
+  ['quiches', 'quiche'],
+  ['smoothies', 'smoothie'],
+  ['veggies', 'veggie'],
+]);
+
+function singularizeWord(word: string): string {
+  if (!word.endsWith('s') || word.length < 3 || INVARIANT_WORDS.has(word)) return word;
+  return SINGULARS.get(word) ?? pluralize.singular(word);
+}
+
+/** Trims `text` and collapses each run of white space and control characters to one space. */
+export function cleanName(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Returns the comparison key of a name: lowercase, without accents, each word singular. */
+export function normalizeName(name: string): string {
+  return cleanName(name)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .split(' ')
+    .map(singularizeWord)
+    .join(' ');
+}
+
+export function capitalizeName(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from './limits';
+
+/** The units in which pantry and list items are stored. */
+export const UNITS = ['pcs', 'g', 'kg', 'ml', 'l', 'pack'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export interface Amount {
+  quantity: number;
+  unit: Unit;
+}
+
+const UNIT_DEFINITIONS: Record<Unit, { baseUnit: Unit; factor: number }> = {
+  pcs: { baseUnit: 'pcs', factor: 1 },
+  g: { baseUnit: 'g', factor: 1 },
+  kg: { baseUnit: 'g', factor: 1000 },
+  ml: { baseUnit: 'ml', factor: 1 },
+  l: { baseUnit: 'ml', factor: 1000 },
+  pack: { baseUnit: 'pack', factor: 1 },
+};
+
+const QUANTITY_SCALE = 10 ** LIMITS.quantityDecimals;
+
+/** Rounds to the stored precision, which keeps repeated sums and differences exact. */
+export function roundQuantity(quantity: number): number {
+  return Math.round(quantity * QUANTITY_SCALE) / QUANTITY_SCALE;
+}
+
+export function areUnitsCompatible(first: Unit, second: Unit): boolean {
+  return UNIT_DEFINITIONS[first].baseUnit === UNIT_DEFINITIONS[second].baseUnit;
+}
+
+/** Returns the quantity of `amount` in `unit`, or null if the units are incompatible. */
+export function convertAmount(amount: Amount, unit: Unit): number | null {
+  if (!areUnitsCompatible(amount.unit, unit)) return null;
+  return roundQuantity(
+    (amount.quantity * UNIT_DEFINITIONS[amount.unit].factor) / UNIT_DEFINITIONS[unit].factor,
+  );
+}
+
+export function formatAmount({ quantity, unit }: Amount): string {
+  return `${roundQuantity(quantity)} ${unit}`;
+}
