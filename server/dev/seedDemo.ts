@@ -1,0 +1,16 @@
+import { signUp } from '../src/auth/emailAccounts';
+import type { AppContext } from '../src/context';
+import { createHousehold, joinHousehold } from '../src/households/membership';
+import { UserEntity } from '../src/users/entities';
+import { DEMO_MEMBER, DEMO_OWNER } from './demoLogins';
+
+/** Creates the demo household, only in a database that has no users. */
+export async function seedDemo(context: AppContext): Promise<void> {
+  const { dataSource } = context;
+  if (await dataSource.manager.exists(UserEntity)) return;
+
+  const [owner, member] = await Promise.all([signUp(context, DEMO_OWNER), signUp(context, DEMO_MEMBER)]);
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const household = await createHousehold(dataSource, owner.user.id, { name: 'Maple Street', timeZone });
+  await joinHousehold(dataSource, member.user.id, household.inviteCode);
+}

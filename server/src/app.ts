@@ -1,0 +1,46 @@
+import formbody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { LIMITS } from '../../domain';
+import { registerAuthentication } from './auth/authentication';
+import { authRoutes } from './auth/routes';
+import type { AppContext, RoutePlugin } from './context';
+import { householdRoutes } from './households/routes';
+import { handleError, handleNotFound } from './http/errors';
+import { healthRoutes } from './http/healthRoutes';
+import { createLoggerOptions } from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { registerValidation } from './http/validation';
+import { userRoutes } from './users/routes';
+
+const ROUTE_PLUGINS: RoutePlugin[] = [
+  healthRoutes,
+  // Accounts
+  authRoutes,
+  userRoutes,
+  householdRoutes,
+  // Kitchen
+];
+
+const REQUEST_TIMEOUT_MS = 300_000;
+
+/** Builds the API. It runs no query before the first request, and it does not close the data source. */
+export async function buildApp(context: AppContext): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: createLoggerOptions(context.config),
+    trustProxy: context.config.TRUSTED_PROXIES ?? false,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+  registerValidation(app);
+  registerAuthentication(app, context);
+  await registerOpenApi(app);
+  await app.register(formbody);
+  await app.register(multipart, { limits: { fileSize: LIMITS.imageBytes, files: 1, parts: 10 } });
+
+  for (const plugin of ROUTE_PLUGINS) await app.register(plugin, context);
+  return app;
+}

@@ -1,0 +1,44 @@
+import type { AppContext } from '../context';
+import { isConstraintViolation } from '../database/errors';
+import { ApiError } from '../http/errors';
+import { parseName } from '../http/names';
+import { createId } from '../ids';
+import { UserEntity } from '../users/entities';
+import { hashPassword, verifyPassword } from './passwords';
+import type { Credentials, Session, SignUp } from './schemas';
+import { createSession } from './sessions';
+
+const EMAIL_PATTERN = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
+
+export function parseEmail(text: string): string {
+  const email = text.trim().toLowerCase();
+  if (!EMAIL_PATTERN.test(email)) throw new ApiError(400, 'invalid_email', 'email is not a valid address.');
+  return email;
+}
+
+export async function signUp({ config, dataSource }: AppContext, input: SignUp): Promise<Session> {
+  const user = {
+    id: createId(),
+    email: parseEmail(input.email),
+    displayName: parseName(input.displayName, 'displayName'),
+    passwordHash: await hashPassword(input.password, config.PASSWORD_HASH_COST),
+  };
+  try {
+    await dataSource.manager.insert(UserEntity, user);
+  } catch (error) {
+    if (!isConstraintViolation(error, 'users_email_unique')) throw error;
+    throw new ApiError(409, 'email_taken', 'An account with this email exists.');
+  }
+  return createSession(dataSource.manager, user.id);
+}
+
+export async function logIn({ config, dataSource }: AppContext, input: Credentials): Promise<Session> {
+  const user = await dataSource.manager.findOneBy(UserEntity, { email: parseEmail(input.email) });
+  const isCorrect = await verifyPassword(
+    input.password,
+    user?.passwordHash ?? null,
+    config.PASSWORD_HASH_COST,
+  );
+  if (!user || !isCorrect) throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect.');
+  return createSession(dataSource.manager, user.id);
+}

@@ -1,0 +1,11 @@
+import { SessionEntity } from '../auth/entities';
+import { HouseholdEntity, MemberEntity } from '../households/entities';
+import { UserEntity } from '../users/entities';
+
+export const ENTITIES = [
+  // Accounts
+  UserEntity,
+  SessionEntity,
+  HouseholdEntity,
+  MemberEntity,
+];

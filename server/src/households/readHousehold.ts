@@ -1,0 +1,27 @@
+import type { EntityManager } from 'typeorm';
+import { createHouseholdRequiredError } from './access';
+import type { Household } from './schemas';
+
+/** Reads the household with its members in the order that they joined. */
+export async function readHousehold(
+  manager: EntityManager,
+  householdId: string,
+): Promise<Household & { revision: number }> {
+  const [household] = await manager.query<(Household & { revision: number })[]>(
+    `SELECT households.id, name, "timeZone", "ownerId", "inviteCode", "inviteExpiresAt", revision,
+       json_agg(json_build_object(
+         'id', users.id,
+         'displayName', users."displayName",
+         'role', CASE WHEN users.id = "ownerId" THEN 'owner' ELSE 'member' END,
+         'joinedAt', to_char("joinedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+       ) ORDER BY "joinedAt") AS members
+     FROM households
+     JOIN members ON members."householdId" = households.id
+     JOIN users ON users.id = members."userId"
+     WHERE households.id = $1
+     GROUP BY households.id`,
+    [householdId],
+  );
+  if (!household) throw createHouseholdRequiredError();
+  return household;
+}

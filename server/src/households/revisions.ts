@@ -1,0 +1,19 @@
+import type { EntityManager } from 'typeorm';
+import { createHouseholdRequiredError } from './access';
+
+/** The PostgreSQL notification channel. The payload is the id of the household that changed. */
+export const HOUSEHOLD_CHANGES_CHANNEL = 'household_changes';
+
+/**
+ * Increments and returns the household's revision. The row stays locked until the transaction of
+ * `manager` ends, so revisions commit in order, and listeners are notified at the commit.
+ */
+export async function advanceRevision(manager: EntityManager, householdId: string): Promise<number> {
+  const [row] = await manager.query<{ revision: number }[]>(
+    `WITH updated AS (UPDATE households SET revision = revision + 1 WHERE id = $1 RETURNING id, revision)
+     SELECT revision, pg_notify($2, id::text) FROM updated`,
+    [householdId, HOUSEHOLD_CHANGES_CHANNEL],
+  );
+  if (!row) throw createHouseholdRequiredError();
+  return row.revision;
+}

@@ -1,0 +1,40 @@
+import { Stream } from 'node:stream';
+import { Ajv } from 'ajv';
+import addFormats from 'ajv-formats';
+import type { FastifyInstance } from 'fastify';
+import { createInvalidTextError } from './errors';
+
+// PostgreSQL can store neither. With the `u` flag, \p{Cs} matches only an unpaired surrogate.
+const INVALID_CHARACTER = /[\0\p{Cs}]/u;
+
+/** Checks every key and string in `root`. Iterative, so deep nesting cannot overflow the call stack. */
+function containsInvalidText(root: unknown): boolean {
+  const pendingValues = [root];
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop();
+    if (typeof value === 'string' && INVALID_CHARACTER.test(value)) return true;
+    if (typeof value !== 'object' || value === null) continue;
+    if (Buffer.isBuffer(value) || value instanceof Stream) continue;
+    for (const [key, child] of Object.entries(value)) pendingValues.push(key, child);
+  }
+  return false;
+}
+
+function createAjv(coerceTypes: 'array' | false): Ajv {
+  const ajv = new Ajv({ coerceTypes, useDefaults: true, allowUnionTypes: true, discriminator: true });
+  addFormats(ajv);
+  return ajv;
+}
+
+export function registerValidation(app: FastifyInstance): void {
+  // Coercion would turn null into 0 or '' in a body. The other request parts arrive as strings and need it.
+  const bodyAjv = createAjv(false);
+  const coercingAjv = createAjv('array');
+  app.setValidatorCompiler(({ schema, httpPart }) =>
+    (httpPart === 'body' ? bodyAjv : coercingAjv).compile(schema),
+  );
+
+  app.addHook('preValidation', async ({ params, query, body }) => {
+    if (containsInvalidText([params, query, body])) throw createInvalidTextError();
+  });
+}

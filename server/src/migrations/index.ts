@@ -1,0 +1,7 @@
+import { Accounts1799000000000 } from './1799000000000-accounts';
+
+/** TypeORM runs migrations in the order of the timestamps that end their names. */
+export const MIGRATIONS = [
+  // Accounts
+  Accounts1799000000000,
+];

@@ -1,0 +1,19 @@
+import { Type, type Static } from 'typebox';
+import { LIMITS } from '../../../domain';
+import { Nullable, StringEnum, TimestampSchema, UuidSchema } from '../http/schemas';
+
+export const DisplayNameSchema = Type.String({ minLength: 1, maxLength: LIMITS.displayNameLength });
+
+export const UnitSystemSchema = Nullable(StringEnum(['metric', 'us']));
+
+export const UserSchema = Type.Object({
+  id: UuidSchema,
+  displayName: Type.String(),
+  email: Nullable(Type.String()),
+  phone: Nullable(Type.String()),
+  householdId: Nullable(UuidSchema),
+  unitSystem: UnitSystemSchema,
+  createdAt: TimestampSchema,
+});
+
+export type User = Static<typeof UserSchema>;
