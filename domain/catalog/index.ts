@@ -1,1 +1,9 @@
+export { categorizeItem } from './categorize';
+export { FOODS } from './data';
+export { deriveDiets } from './diets';
+export { findExactFood } from './foodIndex';
+export { createPantryIndex, isIngredientMatch, isStaple, type PantryIndex } from './matching';
+export { findFood } from './parseName';
+export { getDefaultLocation, proposeExpiryDate } from './storage';
+export { suggestFoods, type FoodSuggestion } from './suggestFoods';
 export * from './types';

@@ -13,6 +13,8 @@ export interface Food {
   synonyms: readonly string[];
   /** The name of the more general food that this one can stand for: "milk" for "whole milk". */
   parent: string | null;
+  /** Whether the foods that have this one as their parent stand in for each other, as milks do. */
+  hasInterchangeableChildren: boolean;
   category: Category;
   /** The emoji that depicts the food; null falls back to the category's icon. */
   icon: string | null;
@@ -21,5 +23,6 @@ export interface Food {
   shelfLifeDays: Partial<Record<StorageLocation, number>>;
   gramsPerMilliliter: number | null;
   gramsPerPiece: number | null;
+  /** Includes what only some brands contain, so a derived diet is never too permissive. */
   contains: readonly DietAttribute[];
 }
