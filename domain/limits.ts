@@ -20,4 +20,16 @@ export const LIMITS = {
   feedbackMinLength: 10,
   feedbackMaxLength: 1000,
   servings: 20,
+  /** The servings that a recipe is written for, which can exceed those of a planned meal: 48 cookies. */
+  recipeYield: 1000,
+  recipeIngredients: 200,
+  recipeSteps: 100,
+  recipeTimers: 200,
+  /** An ingredient line or its note. */
+  recipeLineLength: 1000,
+  /** A description or a step. */
+  recipeTextLength: 5000,
+  recipeSourceLength: 2000,
+  recipeMinutes: 100_000,
+  ovenTempC: 500,
 } as const;
