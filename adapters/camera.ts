@@ -3,7 +3,7 @@ import type { LocalFile } from './files';
 
 export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'unavailable';
 
-interface CameraViewProps {
+export interface CameraViewProps {
   /** The camera runs only while this is true. */
   isActive: boolean;
   isTorchOn: boolean;
