@@ -1,6 +1,7 @@
 export * from './catalog';
 export * from './categories';
 export * from './dates';
+export * from './kitchen';
 export * from './limits';
 export * from './names';
 export * from './quantities';

@@ -7,6 +7,7 @@ export const LIMITS = {
   quantityDecimals: 3,
   pantryItems: 5000,
   listItems: 2000,
+  planEntries: 20_000,
   ownRecipes: 5000,
   operationsPerMutation: 500,
   jsonBodyBytes: MEGABYTE,

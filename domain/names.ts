@@ -14,8 +14,10 @@ const INVARIANT_WORDS = new Set([
 ]);
 const SINGULARS = new Map([
   ['brioches', 'brioche'],
+  ['brownies', 'brownie'],
   ['chilies', 'chili'],
   ['chillies', 'chilli'],
+  ['cookies', 'cookie'],
   ['ganaches', 'ganache'],
   ['quiches', 'quiche'],
   ['smoothies', 'smoothie'],

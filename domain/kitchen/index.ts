@@ -1,0 +1,11 @@
+export * from './applyMutation';
+export { getFoodKey } from './contributions';
+export type { MutationContext } from './draft';
+export { getItemCategory } from './itemHistory';
+export * from './kitchen';
+export * from './operations';
+export { getDefaultServings, isInPastWeek } from './planOperations';
+export { assertRowCount, MutationRefusedError, type RefusalCode } from './refusal';
+export * from './rows';
+export { getCategoryOrder } from './settingsOperations';
+export * from './undo';

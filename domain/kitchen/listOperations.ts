@@ -1,0 +1,108 @@
+import { applyContribution } from './contributions';
+import { omitUndefined, toMemberId, type KitchenDraft } from './draft';
+import { getItemCategory, recordAddition, recordCategoryCorrection } from './itemHistory';
+import { findMergeTarget, NO_AMOUNT, sumQuantitiesIn, toOptionalAmount } from './listAmounts';
+import type {
+  CreateOperation,
+  ListFields,
+  ListOperation,
+  MoveToPantryOperation,
+  NewListFields,
+  OperationResult,
+  RestoreOperation,
+  UpdateOperation,
+} from './operations';
+import { addPantryItem } from './pantryOperations';
+import { toNameFields } from './refusal';
+import type { ListItem } from './rows';
+
+export function applyListOperation(draft: KitchenDraft, operation: ListOperation): OperationResult {
+  switch (operation.type) {
+    case 'create':
+      return addListItem(draft, operation);
+    case 'update':
+      return updateListItem(draft, operation);
+    case 'delete':
+      return draft.list.delete(operation.id);
+    case 'restore':
+      return restoreListItem(draft, operation);
+    case 'moveToPantry':
+      return moveToPantry(draft, operation);
+    case 'contribute':
+      return applyContribution(draft, operation);
+  }
+}
+
+/** Adds to the unchecked item with the same name and a compatible unit, or else creates the row `id`. */
+function addListItem(draft: KitchenDraft, { id, fields }: CreateOperation<NewListFields>): OperationResult {
+  const duplicate = draft.list.findById(id);
+  if (duplicate) return { id: duplicate.id };
+
+  const nameFields = toNameFields(fields.name);
+  const amount = toOptionalAmount(fields);
+  const checked = fields.checked ?? false;
+  recordAddition(draft, nameFields);
+
+  const candidates = draft.list.filter(
+    (item) => !item.checked && item.normalizedName === nameFields.normalizedName,
+  );
+  const existing = checked ? undefined : findMergeTarget(candidates, amount);
+  if (existing) {
+    const unit = existing.unit ?? amount.unit;
+    const total = unit
+      ? toOptionalAmount({ quantity: sumQuantitiesIn(unit, [existing, amount]), unit })
+      : NO_AMOUNT;
+    draft.list.merge(existing, id, { ...total, isTyped: true });
+    return { id: existing.id };
+  }
+
+  draft.list.put(id, {
+    ...nameFields,
+    ...amount,
+    category: fields.category ?? getItemCategory(draft.itemHistory.rows, nameFields.name),
+    checked,
+    source: fields.source ?? 'app',
+    addedBy: draft.context.userId,
+    isTyped: true,
+    contributions: [],
+  });
+  return { id };
+}
+
+function updateListItem(draft: KitchenDraft, operation: UpdateOperation<ListFields>): OperationResult {
+  const item = draft.list.requireById(operation.id);
+  const { name, category } = operation.fields;
+  const updated = draft.list.update(item, {
+    ...operation.fields,
+    ...(name !== undefined && toNameFields(name)),
+    ...toOptionalAmount({ ...item, ...omitUndefined(operation.fields) }),
+  });
+  if (category !== undefined && category !== item.category)
+    recordCategoryCorrection(draft, updated, category);
+  return draft.list.describeOverwrite(item, operation.baseVersion);
+}
+
+function restoreListItem(draft: KitchenDraft, { id, fields }: RestoreOperation<ListItem>): OperationResult {
+  draft.list.put(id, {
+    ...fields,
+    ...toNameFields(fields.name),
+    ...toOptionalAmount(fields),
+    addedBy: toMemberId(draft, fields.addedBy),
+  });
+  return { id };
+}
+
+function moveToPantry(draft: KitchenDraft, { id, purchasedOn }: MoveToPantryOperation): OperationResult {
+  const item = draft.list.findById(id);
+  // Another member moved, deleted or unchecked the item first.
+  if (!item?.checked) return { id };
+
+  draft.list.delete(item.id);
+  return addPantryItem(draft, item.id, {
+    name: item.name,
+    quantity: item.quantity ?? undefined,
+    unit: item.unit ?? undefined,
+    category: item.category,
+    purchasedOn,
+  });
+}

@@ -1,0 +1,142 @@
+import type { CalendarDate } from '../dates';
+import type { Amount } from '../quantities';
+import type {
+  Contribution,
+  ContributionSource,
+  HouseholdSettings,
+  ListItem,
+  OwnRecipe,
+  PantryItem,
+  PlanEntry,
+  RecipePhoto,
+  Row,
+} from './rows';
+
+export interface CreateOperation<Fields> {
+  type: 'create';
+  id: string;
+  fields: Fields;
+}
+
+/** Writes only the given fields, so that concurrent edits to different fields both survive. */
+export interface UpdateOperation<Fields> {
+  type: 'update';
+  id: string;
+  baseVersion: number;
+  fields: Partial<Fields>;
+}
+
+export interface DeleteOperation {
+  type: 'delete';
+  id: string;
+}
+
+/** Undo: sets the row to exactly these fields, without merging. */
+export interface RestoreOperation<RestoredRow extends Row> {
+  type: 'restore';
+  id: string;
+  fields: Omit<RestoredRow, keyof Row | 'normalizedName'>;
+}
+
+export type PantryFields = Pick<
+  PantryItem,
+  'name' | 'quantity' | 'unit' | 'location' | 'category' | 'expiresOn' | 'barcode'
+>;
+
+export interface NewPantryFields extends Partial<PantryFields & Pick<PantryItem, 'source'>> {
+  name: string;
+  /** If `expiresOn` is omitted, the catalog proposes an expiry date counted from this date. */
+  purchasedOn?: CalendarDate;
+}
+
+/** Subtracts an amount, so that a concurrent restock is kept. */
+export interface DeductOperation extends Amount {
+  type: 'deduct';
+  id: string;
+  deleteIfEmpty: boolean;
+}
+
+export type PantryOperation =
+  | CreateOperation<NewPantryFields>
+  | UpdateOperation<PantryFields>
+  | DeleteOperation
+  | RestoreOperation<PantryItem>
+  | DeductOperation;
+
+export type ListFields = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'category' | 'checked'>;
+
+export interface NewListFields extends Partial<ListFields & Pick<ListItem, 'source'>> {
+  name: string;
+}
+
+export interface MoveToPantryOperation {
+  type: 'moveToPantry';
+  id: string;
+  purchasedOn: CalendarDate;
+}
+
+export interface NeededItem extends Pick<Contribution, 'quantity' | 'unit' | 'recipeIds'> {
+  /** The id of the list item, if one has to be created. */
+  id: string;
+  name: string;
+}
+
+/** Replaces what one recipe or week contributed to the list with `items`. */
+export interface ContributeOperation {
+  type: 'contribute';
+  source: ContributionSource;
+  /** The recipe id, or the Monday of the planned week. */
+  id: string;
+  /** Every recipe that the demand covers. Their own earlier contributions are replaced too. */
+  recipeIds: string[];
+  /** The demand that the pantry does not cover. Checked list items are subtracted when it is applied. */
+  items: NeededItem[];
+}
+
+export type ListOperation =
+  | CreateOperation<NewListFields>
+  | UpdateOperation<ListFields>
+  | DeleteOperation
+  | RestoreOperation<ListItem>
+  | MoveToPantryOperation
+  | ContributeOperation;
+
+export type PlanFields = Pick<PlanEntry, 'date' | 'slot' | 'recipeId' | 'servings' | 'cooked'>;
+
+export interface NewPlanFields
+  extends Pick<PlanFields, 'date' | 'slot' | 'recipeId'>, Partial<Pick<PlanFields, 'servings' | 'cooked'>> {
+  /** Leaves an occupied slot as it is. By default the new meal replaces the slot's meal. */
+  onlyIfEmpty?: boolean;
+}
+
+export type PlanOperation =
+  | CreateOperation<NewPlanFields>
+  | UpdateOperation<PlanFields>
+  | DeleteOperation
+  | RestoreOperation<PlanEntry>;
+
+export type SavedRecipeOperation = { type: 'create'; id: string } | DeleteOperation;
+
+export type OwnRecipeOperation =
+  CreateOperation<OwnRecipe['content']> | UpdateOperation<OwnRecipe['content']> | DeleteOperation;
+
+export type RecipePhotoOperation = CreateOperation<Pick<RecipePhoto, 'photoId'>> | DeleteOperation;
+
+export type SettingsOperation = UpdateOperation<Pick<HouseholdSettings, 'categoryOrder'>>;
+
+/** The operations of one mutation apply in order, and all or none of them take effect. */
+export type Mutation =
+  | { collection: 'pantry'; operations: PantryOperation[] }
+  | { collection: 'list'; operations: ListOperation[] }
+  | { collection: 'plan'; operations: PlanOperation[] }
+  | { collection: 'savedRecipes'; operations: SavedRecipeOperation[] }
+  | { collection: 'ownRecipes'; operations: OwnRecipeOperation[] }
+  | { collection: 'recipePhotos'; operations: RecipePhotoOperation[] }
+  | { collection: 'settings'; operations: SettingsOperation[] };
+
+export interface OperationResult {
+  /** The id of the row that holds the outcome: after a merge, that of the row that already existed. */
+  id: string;
+  /** The name of the member whose change the operation was not based on. */
+  changedBy?: string;
+}

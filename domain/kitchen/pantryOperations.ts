@@ -1,0 +1,91 @@
+import { categorizeItem, getDefaultLocation, proposeExpiryDate } from '../catalog';
+import type { CalendarDate } from '../dates';
+import { areUnitsCompatible, convertAmount, roundQuantity } from '../quantities';
+import type { KitchenDraft } from './draft';
+import type {
+  DeductOperation,
+  NewPantryFields,
+  OperationResult,
+  PantryFields,
+  PantryOperation,
+  UpdateOperation,
+} from './operations';
+import { toNameFields, toStoredQuantity } from './refusal';
+
+export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
+  switch (operation.type) {
+    case 'create': {
+      const duplicate = draft.pantry.findById(operation.id);
+      return duplicate ? { id: duplicate.id } : addPantryItem(draft, operation.id, operation.fields);
+    }
+    case 'update':
+      return updatePantryItem(draft, operation);
+    case 'delete':
+      return draft.pantry.delete(operation.id);
+    case 'restore':
+      draft.pantry.put(operation.id, { ...operation.fields, ...toNameFields(operation.fields.name) });
+      return { id: operation.id };
+    case 'deduct':
+      return deductFromPantryItem(draft, operation);
+  }
+}
+
+/** Adds to the row with the same name, location and a compatible unit, or else creates the row `id`. */
+export function addPantryItem(draft: KitchenDraft, id: string, fields: NewPantryFields): OperationResult {
+  const { name, normalizedName } = toNameFields(fields.name);
+  const amount = { quantity: toStoredQuantity(fields.quantity ?? 1), unit: fields.unit ?? 'pcs' };
+  const category = fields.category ?? categorizeItem(name);
+  const preferredLocation = fields.location ?? getDefaultLocation(name, category);
+
+  const candidates = draft.pantry.filter(
+    (item) => item.normalizedName === normalizedName && areUnitsCompatible(item.unit, amount.unit),
+  );
+  const existing =
+    candidates.find((item) => item.location === preferredLocation) ??
+    (fields.location ? undefined : candidates[0]);
+  const location = existing?.location ?? preferredLocation;
+  const proposedExpiry = fields.purchasedOn ? proposeExpiryDate(name, location, fields.purchasedOn) : null;
+  const expiresOn = fields.expiresOn === undefined ? proposedExpiry : fields.expiresOn;
+  const barcode = fields.barcode ?? null;
+
+  if (!existing) {
+    const source = fields.source ?? 'manual';
+    draft.pantry.put(id, { name, normalizedName, ...amount, location, category, expiresOn, barcode, source });
+    return { id };
+  }
+  draft.pantry.merge(existing, id, {
+    quantity: toStoredQuantity(existing.quantity + (convertAmount(amount, existing.unit) ?? 0)),
+    // The date of a used-up row describes food that is gone.
+    expiresOn: existing.quantity === 0 ? expiresOn : getEarlierDate(existing.expiresOn, expiresOn),
+    barcode: barcode ?? existing.barcode,
+  });
+  return { id: existing.id };
+}
+
+function getEarlierDate(first: CalendarDate | null, second: CalendarDate | null): CalendarDate | null {
+  if (first === null || second === null) return first ?? second;
+  return first < second ? first : second;
+}
+
+function updatePantryItem(draft: KitchenDraft, operation: UpdateOperation<PantryFields>): OperationResult {
+  const item = draft.pantry.requireById(operation.id);
+  const { name, quantity } = operation.fields;
+  draft.pantry.update(item, {
+    ...operation.fields,
+    ...(name !== undefined && toNameFields(name)),
+    ...(quantity !== undefined && { quantity: toStoredQuantity(quantity) }),
+  });
+  return draft.pantry.describeOverwrite(item, operation.baseVersion);
+}
+
+function deductFromPantryItem(draft: KitchenDraft, operation: DeductOperation): OperationResult {
+  const item = draft.pantry.findById(operation.id);
+  const deduction = item ? convertAmount(operation, item.unit) : null;
+  // Another member deleted the item or restocked it in an incompatible unit.
+  if (!item || deduction === null) return { id: operation.id };
+
+  const quantity = Math.max(0, roundQuantity(item.quantity - deduction));
+  if (quantity === 0 && operation.deleteIfEmpty) return draft.pantry.delete(item.id);
+  draft.pantry.update(item, { quantity });
+  return { id: item.id };
+}
