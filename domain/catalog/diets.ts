@@ -1,6 +1,8 @@
-import { isKeyword, parseName } from './parseName';
+import { findExactFood } from './foodIndex';
+import { parseName } from './parseName';
 import { tokenize } from './tokenize';
 import { DIETS, type Diet, type DietAttribute, type Food } from './types';
+import { DESCRIPTORS, PART_WORDS } from './vocabulary';
 
 const EXCLUDED_ATTRIBUTES: Record<Diet, readonly DietAttribute[]> = {
   vegetarian: ['meat', 'fish', 'animal'],
@@ -19,8 +21,10 @@ export function deriveDiets(ingredientNames: readonly string[]): Diet[] {
 
 /** Returns the edible food that `name` denotes, provided that no other word of `name` could add an ingredient. */
 function findCertainFood(name: string): Food | null {
-  const { food, keywords, modifiers } = parseName(name);
+  const { food, foodTokens } = parseName(name);
   if (food === null || food.category === 'household' || food.category === 'other') return null;
-  const hasOtherClause = tokenize(name).filter(isKeyword).length > keywords.length;
-  return modifiers.length > 0 || hasOtherClause ? null : food;
+  const otherTokens = tokenize(name).filter((token) => !foodTokens.includes(token));
+  if (!otherTokens.every((token) => DESCRIPTORS.has(token) || PART_WORDS.has(token))) return null;
+  // Unlike dried pasta, a fresh shape contains egg.
+  return food.parent === 'pasta' && otherTokens.includes('fresh') ? findExactFood('fresh pasta') : food;
 }

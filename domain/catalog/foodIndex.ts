@@ -1,6 +1,6 @@
 import { FOODS } from './data';
 import { createLazyGetter } from './memoize';
-import { createKey, splitWords } from './tokenize';
+import { createKey, tokenize } from './tokenize';
 import type { Food } from './types';
 
 const getFoodsByKey = createLazyGetter(() => {
@@ -21,13 +21,7 @@ export function findFoodByTokens(tokens: readonly string[]): Food | null {
 
 /** Returns the food that has `name` as its name or synonym, ignoring case, accents, punctuation and plurals. */
 export function findExactFood(name: string): Food | null {
-  return disambiguatePepper(getFoodsByKey().get(createKey(name)) ?? null, name);
-}
-
-/** Corrects the one case where the plural names another food: "pepper" is the spice, "peppers" the vegetable. */
-export function disambiguatePepper(food: Food | null, name: string): Food | null {
-  const isVegetable = food?.name === 'black pepper' && splitWords(name).includes('peppers');
-  return isVegetable ? findFoodByTokens(['bell', 'pepper']) : food;
+  return findFoodByTokens(tokenize(name));
 }
 
 /** Returns `food`, its parent and so on, up to the most general food. */

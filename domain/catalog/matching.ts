@@ -1,32 +1,45 @@
 import { findFoodByTokens, listLineage } from './foodIndex';
 import { memoize } from './memoize';
-import { findFood, parseName, type ParsedName } from './parseName';
-import { createKey } from './tokenize';
+import { parseAlternatives, parseName, type ParsedName } from './parseName';
 import type { Food } from './types';
+import { GENERIC_HEADS } from './vocabulary';
 
 const INGREDIENT_CACHE_SIZE = 10_000;
 const STAPLE_NAMES = new Set(['salt', 'black pepper', 'water', 'oil']);
-const CONJUNCTIONS = /\s(?:and|or|&)\s/i;
+const CONJUNCTION = /\s(?:and|&)\s/i;
 
 /** Returns whether `name` is salt, pepper, water or cooking oil, or a list of those. */
 export function isStaple(name: string): boolean {
-  return name.split(CONJUNCTIONS).every((part) => {
-    const food = findFood(part);
-    return food !== null && STAPLE_NAMES.has(getRootFood(food).name);
-  });
+  return name.split(CONJUNCTION).every((part) => parseAlternatives(part).some(isStapleName));
+}
+
+function isStapleName({ food, modifiers }: ParsedName): boolean {
+  if (food === null) return false;
+  // An unknown word before the bare noun names a specialty ("argan oil"); before a variety it is a brand.
+  if (food.parent === null && modifiers.length > 0) return false;
+  return STAPLE_NAMES.has(getRootFood(food).name);
 }
 
 /** Returns whether a pantry item named `pantryName` supplies the ingredient `ingredientName`. */
 export function isIngredientMatch(pantryName: string, ingredientName: string): boolean {
   const stocked = parseName(pantryName);
-  const required = parseName(ingredientName);
-  if (stocked.food && required.food) {
-    return areFoodsCompatible(stocked.food, required.food) && !haveDifferentFlavors(stocked, required);
+  return parseAlternatives(ingredientName).some((required) => areNamesMatching(stocked, required));
+}
+
+function areNamesMatching(stocked: ParsedName, required: ParsedName): boolean {
+  if (stocked.food === null || required.food === null) {
+    return isUnknownNameContained(stocked, required) || isUnknownNameContained(required, stocked);
   }
-  if (stocked.keywords.length === 0 || required.keywords.length === 0) {
-    return pantryName.trim() !== '' && createKey(pantryName) === createKey(ingredientName);
-  }
-  return isUnknownNameContained(stocked, required) || isUnknownNameContained(required, stocked);
+  if (stocked.food === required.food) return !haveDifferentFlavors(stocked, required);
+
+  const ancestor = findCommonAncestor(stocked.food, required.food);
+  if (ancestor === null) return false;
+  // A general food with a modifier is one particular kind: "peach jam" is not strawberry jam, and
+  // "taleggio cheese" is not cheddar. On a pantry item, a modifier that is not a food is a brand.
+  if (ancestor === stocked.food) return listFlavors(stocked).length === 0;
+  if (ancestor === required.food)
+    return required.modifiers.length === 0 || ancestor.hasInterchangeableChildren;
+  return ancestor.hasInterchangeableChildren;
 }
 
 export interface PantryIndex<Item> {
@@ -42,7 +55,7 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
   items.forEach((item, index) => {
     if (item.quantity <= 0) return;
     const entry = { item, index };
-    for (const key of listIndexKeys(item.name)) {
+    for (const key of listIndexKeys(parseName(item.name))) {
       const entries = entriesByKey.get(key);
       if (entries) entries.push(entry);
       else entriesByKey.set(key, [entry]);
@@ -50,7 +63,8 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
   });
 
   function findMatches(ingredientName: string): Item[] {
-    const candidates = new Set(listIndexKeys(ingredientName).flatMap((key) => entriesByKey.get(key) ?? []));
+    const keys = parseAlternatives(ingredientName).flatMap(listIndexKeys);
+    const candidates = new Set(keys.flatMap((key) => entriesByKey.get(key) ?? []));
     return [...candidates]
       .filter(({ item }) => isIngredientMatch(item.name, ingredientName))
       .sort((first, second) => first.index - second.index)
@@ -61,23 +75,17 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
 }
 
 /** Returns keys such that any two matching names share at least one. */
-function listIndexKeys(name: string): readonly string[] {
-  const { food, keywords } = parseName(name);
-  const keys = keywords.length > 0 ? keywords : [createKey(name)];
-  return food ? [getRootFood(food).name, ...keys] : keys;
+function listIndexKeys({ food, keywords }: ParsedName): readonly string[] {
+  return food ? [getRootFood(food).name, ...keywords] : keywords;
 }
 
 function getRootFood(food: Food): Food {
   return listLineage(food).pop() ?? food;
 }
 
-/** Returns whether one food is a kind of the other, or both are kinds of a food with interchangeable children. */
-function areFoodsCompatible(first: Food, second: Food): boolean {
-  if (first === second) return true;
+function findCommonAncestor(first: Food, second: Food): Food | null {
   const secondLineage = listLineage(second);
-  const ancestor = listLineage(first).find((food) => secondLineage.includes(food));
-  if (!ancestor) return false;
-  return ancestor === first || ancestor === second || ancestor.hasInterchangeableChildren;
+  return listLineage(first).find((food) => secondLineage.includes(food)) ?? null;
 }
 
 /** Returns whether both names are modified by foods and share none: "peach jam" and "fig jam". */
@@ -97,5 +105,8 @@ function listFlavors({ modifiers }: ParsedName): Food[] {
 
 /** Returns whether `inner` is not in the catalog and its keywords appear consecutively in `outer`. */
 function isUnknownNameContained(inner: ParsedName, outer: ParsedName): boolean {
-  return inner.food === null && ` ${outer.keywords.join(' ')} `.includes(` ${inner.keywords.join(' ')} `);
+  if (inner.food !== null || inner.keywords.length === 0) return false;
+  const innerText = inner.keywords.join(' ');
+  const outerText = outer.keywords.join(' ');
+  return GENERIC_HEADS.has(innerText) ? innerText === outerText : ` ${outerText} `.includes(` ${innerText} `);
 }

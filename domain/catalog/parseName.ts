@@ -1,4 +1,4 @@
-import { disambiguatePepper, findExactFood, findFoodByTokens } from './foodIndex';
+import { findFoodByTokens } from './foodIndex';
 import { memoize } from './memoize';
 import { tokenize } from './tokenize';
 import type { Food } from './types';
@@ -7,6 +7,7 @@ import {
   DERIVATIVE_HEADS,
   DESCRIPTORS,
   IMITATION_WORDS,
+  PART_WORDS,
   PORTION_WORDS,
   PROCESSING_WORDS,
 } from './vocabulary';
@@ -14,17 +15,24 @@ import {
 const NAME_CACHE_SIZE = 10_000;
 const MAX_PHRASE_LENGTH = 5;
 const CLAUSE_SEPARATORS = /[,;:()]|\s[-–—]\s/;
+const ALTERNATIVE_SEPARATOR = /\sor\s/i;
+const FRESH_CATEGORIES = new Set(['produce', 'meat', 'seafood']);
+const FLAVORED_CATEGORIES = new Set(['snacks', 'beverages', 'frozen', 'dairy']);
 
 export interface ParsedName {
   food: Food | null;
-  /** The tokens of the main clause, without descriptors, portions and numbers. */
+  /** The tokens that spell the name or a synonym of `food`. */
+  foodTokens: readonly string[];
+  /** The tokens of the main clause without descriptors, portions and numbers; all of them if none remains. */
   keywords: readonly string[];
-  /** The keywords that are not part of the food's name, such as a brand or a flavor. */
+  /** The keywords before the food's name, such as a brand or a flavor. */
   modifiers: readonly string[];
 }
 
+/** A catalog name found within a longer name. */
 interface Phrase {
   food: Food;
+  tokens: readonly string[];
   /** The tokens before the phrase. */
   prefix: readonly string[];
 }
@@ -35,79 +43,112 @@ export function findFood(name: string): Food | null {
 }
 
 export const parseName = memoize((name): ParsedName => {
-  const exactFood = findExactFood(name);
-  if (exactFood) return { food: exactFood, keywords: tokenize(name).filter(isKeyword), modifiers: [] };
+  const tokens = tokenize(name);
+  const exactFood = findFoodByTokens(tokens);
+  if (exactFood)
+    return { food: exactFood, foodTokens: tokens, keywords: listKeywords(tokens), modifiers: [] };
 
-  const tokens = extractMainClause(name);
-  const keywords = tokens.filter(isKeyword);
-  const phrase = findHeadPhrase(tokens);
-  if (!phrase || isDifferentProduct(phrase)) return { food: null, keywords, modifiers: keywords };
+  const [mainClause = []] = splitClauses(name);
+  const keywords = listKeywords(mainClause);
+  const phrase = findHeadPhrase(mainClause);
+  if (!phrase || isDifferentProduct(phrase)) return { food: null, foodTokens: [], keywords, modifiers: [] };
   return {
-    food: disambiguatePepper(phrase.food, name),
+    food: phrase.food,
+    foodTokens: phrase.tokens,
     keywords,
     modifiers: phrase.prefix.filter(isKeyword),
   };
 }, NAME_CACHE_SIZE);
 
-/** Returns whether `token` helps to identify a food, unlike a descriptor, a portion or a number. */
-export function isKeyword(token: string): boolean {
-  return !DESCRIPTORS.has(token) && !PORTION_WORDS.has(token) && !/^\d/.test(token);
-}
+/** Parses each alternative of `name`. They can share the last word: "chicken or vegetable stock". */
+export const parseAlternatives = memoize((name): readonly ParsedName[] => {
+  const alternatives = name.split(ALTERNATIVE_SEPARATOR);
+  const last = parseName(alternatives.pop() ?? name);
+  const head = last.foodTokens[last.foodTokens.length - 1] ?? '';
+  const others = alternatives.map((alternative) => {
+    const withHead = parseName(`${alternative} ${head}`);
+    return withHead.food && withHead.modifiers.length === 0 ? withHead : parseName(alternative);
+  });
+  return [...others, last];
+}, NAME_CACHE_SIZE);
 
-/** Returns the tokens of the first clause that names something: "tuna" for "tuna in oil, drained". */
-export function extractMainClause(name: string): string[] {
-  const tokens: string[] = [];
-  for (const clause of name.split(CLAUSE_SEPARATORS)) {
-    for (const token of tokenize(clause)) {
-      if (!CLAUSE_WORDS.has(token)) tokens.push(token);
-      else if (tokens.some(isKeyword)) return tokens;
+/** Returns the tokens of each clause of `name`. A clause without a keyword joins the next one. */
+export function splitClauses(name: string): string[][] {
+  const clauses: string[][] = [];
+  let clause: string[] = [];
+  const endClause = () => {
+    if (!clause.some(isKeyword)) return;
+    clauses.push(clause);
+    clause = [];
+  };
+  for (const text of name.split(CLAUSE_SEPARATORS)) {
+    for (const token of tokenize(text)) {
+      if (CLAUSE_WORDS.has(token)) endClause();
+      else clause.push(token);
     }
-    if (tokens.some(isKeyword)) return tokens;
+    endClause();
   }
-  return tokens;
-}
-
-/** Returns the longest catalog name that ends at the last token, or before trailing non-keywords. */
-export function findHeadPhrase(tokens: readonly string[]): Phrase | null {
-  const lastToken = tokens[tokens.length - 1];
-  if (lastToken === undefined) return null;
-  const phrase = findTrailingPhrase(tokens);
-  if (isKeyword(lastToken)) return phrase && applyForm(phrase);
-  // A lone portion word can be a food ("cloves"), but a food before it takes precedence ("garlic cloves").
-  const isCompound = phrase !== null && phrase.prefix.length < tokens.length - 1;
-  return isCompound ? applyForm(phrase) : (findHeadPhrase(tokens.slice(0, -1)) ?? phrase);
+  return clauses.length > 0 ? clauses : [clause];
 }
 
 /** Returns the longest catalog name that ends at the last of `tokens`. */
 export function findTrailingPhrase(tokens: readonly string[]): Phrase | null {
   for (let start = Math.max(0, tokens.length - MAX_PHRASE_LENGTH); start < tokens.length; start++) {
-    const food = findFoodByTokens(tokens.slice(start));
-    if (food) return { food, prefix: tokens.slice(0, start) };
+    const phraseTokens = tokens.slice(start);
+    const food = findFoodByTokens(phraseTokens);
+    if (food) return { food, tokens: phraseTokens, prefix: tokens.slice(0, start) };
   }
   return null;
 }
 
+/** Returns whether `token` helps to identify a food, unlike a descriptor, a part, a portion or a number. */
+function isKeyword(token: string): boolean {
+  return !DESCRIPTORS.has(token) && !PART_WORDS.has(token) && !PORTION_WORDS.has(token) && !/^\d/.test(token);
+}
+
+function listKeywords(tokens: readonly string[]): readonly string[] {
+  const keywords = tokens.filter(isKeyword);
+  return keywords.length > 0 ? keywords : tokens;
+}
+
+/** Returns the longest catalog name that ends at the last keyword or at a token after it. */
+function findHeadPhrase(tokens: readonly string[]): Phrase | null {
+  let lonePart: Phrase | null = null;
+  for (let end = tokens.length; end > 0; end--) {
+    const phrase = findTrailingPhrase(tokens.slice(0, end));
+    if (isKeyword(tokens[end - 1] ?? '')) return phrase ? applyForm(phrase) : lonePart;
+    if (phrase && phrase.tokens.length > 1) return applyForm(phrase);
+    // A part can be a food itself ("cloves"), but a food before it takes precedence ("garlic cloves").
+    lonePart ??= phrase;
+  }
+  return lonePart;
+}
+
 /** Applies a form that is not adjacent to the food: "canned organic tomatoes", "tin of tomatoes". */
 function applyForm(phrase: Phrase): Phrase {
-  const nameTokens = tokenize(phrase.food.name);
   for (const token of phrase.prefix) {
-    const form = token === 'can' || token === 'tin' ? 'canned' : token;
-    const food = findFoodByTokens([form, ...nameTokens]);
-    if (food) return { food, prefix: phrase.prefix.filter((other) => other !== token) };
+    const tokens = [token === 'can' || token === 'tin' ? 'canned' : token, ...phrase.tokens];
+    const food = findFoodByTokens(tokens);
+    if (food) return { food, tokens, prefix: phrase.prefix.filter((other) => other !== token) };
   }
   return phrase;
 }
 
-/** Returns whether the words before the food make it another product, as in "hemp milk" or "dried kiwi". */
-function isDifferentProduct({ food, prefix }: Phrase): boolean {
-  const isFresh = food.category === 'produce' || food.category === 'meat' || food.category === 'seafood';
-  if (isFresh && prefix.some((token) => PROCESSING_WORDS.has(token))) return true;
+/** Returns whether the words before the food make the name denote another product. */
+function isDifferentProduct({ food, tokens, prefix }: Phrase): boolean {
+  const modifiers = prefix.filter(isKeyword);
+  if (modifiers.length === 0) return false;
+  const hasModifierIn = (words: ReadonlySet<string>) => modifiers.some((token) => words.has(token));
+  const modifyingFood = findTrailingPhrase(modifiers.filter((token) => token !== 'and'))?.food;
+  const head = tokens.join(' ');
 
-  const isAnimalProduct = food.contains.some((attribute) => attribute !== 'gluten');
-  if (isAnimalProduct && prefix.some((token) => IMITATION_WORDS.has(token))) return true;
-
-  const hasDerivativeHead = [food.name, ...food.synonyms].some((name) =>
-    DERIVATIVE_HEADS.has(tokenize(name).join(' ')),
-  );
-  return hasDerivativeHead && findTrailingPhrase(prefix.filter(isKeyword)) !== null;
+  const isProcessed = FRESH_CATEGORIES.has(food.category) && hasModifierIn(PROCESSING_WORDS);
+  const isImitation =
+    food.contains.some((attribute) => attribute !== 'gluten') && hasModifierIn(IMITATION_WORDS);
+  const isDerivative = DERIVATIVE_HEADS.has(head) && modifyingFood !== undefined;
+  const isPepperVariety = head === 'pepper';
+  const isTrailingFlavor =
+    food.category === 'produce' && FLAVORED_CATEGORIES.has(modifyingFood?.category ?? '');
+  const isPairOfFoods = prefix[prefix.length - 1] === 'and' && modifyingFood !== undefined;
+  return isProcessed || isImitation || isDerivative || isPepperVariety || isTrailingFlavor || isPairOfFoods;
 }

@@ -1,5 +1,6 @@
 import { normalizeName } from '../names';
 import { memoize } from './memoize';
+import { DESCRIPTORS } from './vocabulary';
 
 const WORD_CACHE_SIZE = 10_000;
 const APOSTROPHES = /['’]/g;
@@ -19,6 +20,7 @@ const SPELLINGS = new Map([
   ['flavored', 'flavor'],
   ['flavour', 'flavor'],
   ['flavoured', 'flavor'],
+  ['gummi', 'gummy'],
   ['lasagne', 'lasagna'],
   ['pitta', 'pita'],
   ['tinned', 'canned'],
@@ -39,7 +41,14 @@ export function splitWords(text: string): string[] {
 
 /** Splits `text` into singular, unaccented words with one spelling for both dialects. */
 export function tokenize(text: string): string[] {
-  return splitWords(text).map(normalizeWord);
+  const words = splitWords(text);
+  const tokens = words.map(normalizeWord);
+  // The one plural that names another food: "pepper" is the spice and "peppers" the vegetable.
+  const index = words.indexOf('peppers');
+  if (index !== -1 && tokens.slice(0, index).every((token) => DESCRIPTORS.has(token))) {
+    tokens.splice(index, 0, 'bell');
+  }
+  return tokens;
 }
 
 /** Returns the key under which `text` is indexed. */

@@ -18,18 +18,22 @@ export const DESCRIPTORS = createWordSet(`
   mild mature sharp aged virgin pressed unbleached pasteurized pasteurised optional
 `);
 
-/** Words for a cut or a package, which may follow or precede the food: "salmon fillets", "bag of rice". */
+/** Words for a natural part of a food, which may follow its name: "basil leaves", "salmon fillets". */
+export const PART_WORDS = createWordSet(`
+  fillet half floret leaf sprig stalk stem spear head heart bulb clove root kernel rasher segment flesh
+`);
+
+/** Words for a portion or a package, which may follow or precede the food: "cheddar slices", "bag of rice". */
 export const PORTION_WORDS = createWordSet(`
-  slice fillet piece chunk cube strip half wedge floret leaf sprig stalk stem stick spear head heart
-  bulb clove root kernel rasher portion joint block log ring segment shaving crumble sliver crown cutlet
-  bunch bag box bottle jar tub carton can tin pack packet package pot punnet loaf multipack pouch tray
-  g kg ml l oz fl lb ct pk x count dozen pint quart gallon liter litre size family
+  slice piece chunk cube strip wedge stick portion joint block ball round ring shaving sliver crown cutlet
+  bunch bag box bottle jar tub carton can tin pack packet package pot punnet multipack pouch tray
+  g kg ml l oz fl lb ct pk x count dozen pint quart gallon liter litre fluid ounce size family
 `);
 
 /** Words that turn a fresh food into a different product: dried mango is not mango. */
 export const PROCESSING_WORDS = createWordSet(`
   dried dehydrated canned jarred pickled candied crystallized glace preserved powdered instant
-  gummy jelly chocolate breaded battered stuffed creamed
+  ground gummy jelly chocolate breaded battered stuffed creamed
 `);
 
 /** Words that mark an imitation of an animal product. */
@@ -37,8 +41,13 @@ export const IMITATION_WORDS = createWordSet('vegan vegetarian veggie plant meat
 
 /** Head nouns whose meaning depends on the food named before them: apple butter is not butter. */
 export const DERIVATIVE_HEADS = createWordSet(`
-  milk butter cream flour oil water salt pepper sugar rice egg steak bean pea nut ice fat chip
+  milk butter cream flour oil water salt pepper sugar rice egg steak bean pea nut ice fat chip salad loaf
 `);
 
 /** Words that start a clause after the head noun: "tuna in olive oil", "oil for frying". */
 export const CLAUSE_WORDS = createWordSet('in with for from to plus by such');
+
+/** Head nouns too general to identify a food on their own. */
+export const GENERIC_HEADS = createWordSet(`
+  sauce paste powder mix seasoning spice seed syrup extract spread drink bar snack meat food
+`);
