@@ -16,6 +16,8 @@ const NAME_CACHE_SIZE = 10_000;
 const MAX_PHRASE_LENGTH = 5;
 const CLAUSE_SEPARATORS = /[,;:()]|\s[-–—]\s/;
 const ALTERNATIVE_SEPARATOR = /\sor\s/i;
+/** Matches the start of "zest and juice of 1 lime", an ingredient that is bought as the fruit. */
+const CITRUS_PART_PREFIX = /^.*\b(?:juice|zest|rind) of\b/i;
 const FRESH_CATEGORIES = new Set(['produce', 'meat', 'seafood']);
 const FLAVORED_CATEGORIES = new Set(['snacks', 'beverages', 'frozen', 'dairy']);
 
@@ -48,7 +50,7 @@ export const parseName = memoize((name): ParsedName => {
   if (exactFood)
     return { food: exactFood, foodTokens: tokens, keywords: listKeywords(tokens), modifiers: [] };
 
-  const [mainClause = []] = splitClauses(name);
+  const [mainClause = []] = splitClauses(name.replace(CITRUS_PART_PREFIX, ''));
   const keywords = listKeywords(mainClause);
   const phrase = findHeadPhrase(mainClause);
   if (!phrase || isDifferentProduct(phrase)) return { food: null, foodTokens: [], keywords, modifiers: [] };

@@ -20,7 +20,7 @@ export const DESCRIPTORS = createWordSet(`
 
 /** Words for a natural part of a food, which may follow its name: "basil leaves", "salmon fillets". */
 export const PART_WORDS = createWordSet(`
-  fillet half floret leaf sprig stalk stem spear head heart bulb clove root kernel rasher segment flesh
+  fillet half floret leaf sprig stalk stem spear head heart bulb clove root kernel rasher segment flesh loin
 `);
 
 /** Words for a portion or a package, which may follow or precede the food: "cheddar slices", "bag of rice". */

@@ -203,6 +203,7 @@ export const CONDIMENTS = [
     ['nut butter', { icon: '🥜', density: 1.08 }],
     ['peanut butter', { icon: '🥜', density: 1.08, parent: 'nut butter' }],
     ['almond butter', { icon: '🌰', density: 1.05, parent: 'nut butter' }],
+    ['sunflower butter, sunflower seed butter', { icon: '🌻', density: 1.05 }],
     ['cashew butter', { icon: '🌰', density: 1.05, parent: 'nut butter' }],
     [
       'chocolate spread, nutella, hazelnut spread, chocolate hazelnut spread',

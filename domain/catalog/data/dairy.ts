@@ -15,7 +15,7 @@ export const DAIRY = [
       'milkshake',
       ['buttermilk', { unit: 'ml', storage: 'culturedDairy' }],
       ['kefir', { unit: 'ml' }],
-      ['eggnog', { contains: ['dairy', 'egg'] }],
+      ['eggnog, egg nog', { contains: ['dairy', 'egg'] }],
     ],
   ),
   ...defineFoods({ category: 'dairy', storage: 'plantMilk', unit: 'l', icon: '🥛', density: 1.03 }, [
@@ -27,6 +27,7 @@ export const DAIRY = [
     ['almond milk, almondmilk', { parent: 'plant milk' }],
     ['soy milk, soya milk, soymilk', { parent: 'plant milk' }],
     ['rice milk', { parent: 'plant milk' }],
+    ['hemp milk', { parent: 'plant milk' }],
     ['cashew milk', { parent: 'plant milk' }],
   ]),
   ...defineFoods(
@@ -160,7 +161,7 @@ export const DAIRY = [
       ['mozzarella, mozzarella cheese', { density: 0.47, piece: 125 }],
       ['fresh mozzarella, buffalo mozzarella, bocconcini', { piece: 125, parent: 'mozzarella' }],
       ['burrata', { piece: 125 }],
-      'feta, feta cheese',
+      'feta, feta cheese, feta crumbles, feta cheese crumbles',
       'goat cheese, chèvre',
       'brie, brie cheese',
       ['camembert', { piece: 250 }],

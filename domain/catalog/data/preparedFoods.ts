@@ -11,6 +11,7 @@ export const PREPARED_FOODS = [
     },
     [
       'leftovers',
+      ['mashed potatoes, mash', { icon: '🥔', category: 'produce', density: 0.9, contains: ['dairy'] }],
       'ready meal, microwave meal',
       ['sandwich', { icon: '🥪', unit: 'pcs' }],
       ['sushi', { icon: '🍣' }],

@@ -1,0 +1,20 @@
+import { categorizeItem } from '.';
+
+test.each([
+  ['the catalog food', 'Organic Chicken Stock', 'canned'],
+  ['a product noun', 'Blueberry Muffin Bar', 'snacks'],
+  ['the word "frozen"', 'chicken thighs, frozen', 'frozen'],
+  ['the word "tinned"', 'tinned carrots', 'canned'],
+  ['the word "dried"', 'dried kiwi', 'dry_goods'],
+  ['the product after a brand clause', 'Acme Farms, Pepperoni', 'meat'],
+  ['the product before a flavor', 'Acme cookies lemon 10 oz', 'snacks'],
+  ['a brand before a flavor', 'Fanta green apple', 'beverages'],
+  ['the head noun before a clause', 'yogurt with granola', 'dairy'],
+  ['a household good', 'lemon washing-up liquid', 'household'],
+])('categorizes by %s', (_description, name, expectedCategory) => {
+  expect(categorizeItem(name)).toBe(expectedCategory);
+});
+
+test('returns "other" when no word is known', () => {
+  expect(categorizeItem('gift for Sam')).toBe('other');
+});
