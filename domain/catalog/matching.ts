@@ -9,9 +9,10 @@ const STAPLE_NAMES = new Set(['salt', 'black pepper', 'water', 'oil']);
 const CONJUNCTION = /\s(?:and|&)\s/i;
 
 /** Returns whether `name` is salt, pepper, water or cooking oil, or a list of those. */
-export function isStaple(name: string): boolean {
-  return name.split(CONJUNCTION).every((part) => parseAlternatives(part).some(isStapleName));
-}
+export const isStaple = memoize(
+  (name) => name.split(CONJUNCTION).every((part) => parseAlternatives(part).some(isStapleName)),
+  INGREDIENT_CACHE_SIZE,
+);
 
 function isStapleName({ food, modifiers }: ParsedName): boolean {
   if (food === null) return false;

@@ -1,5 +1,5 @@
 /** Returns `compute` with its results cached by argument. The cache is cleared when it reaches `maxSize`. */
-export function memoize<Result extends object | string>(
+export function memoize<Result extends object | string | boolean>(
   compute: (key: string) => Result,
   maxSize: number,
 ): (key: string) => Result {
