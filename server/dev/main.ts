@@ -6,6 +6,7 @@ import { migrateDatabase } from '../src/database/migrateDatabase';
 import { serveApp } from '../src/serve';
 import { runProgram } from '../src/startup';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases';
+import { exposeMessages } from './exposeMessages';
 import { createFakeGateways } from './fakeGateways';
 import { seedDemo } from './seedDemo';
 
@@ -26,6 +27,7 @@ await runProgram(async () => {
     exposedHeaders: ['etag', 'retry-after'],
     maxAge: 7200,
   });
+  exposeMessages(app, context.gateways);
   await serveApp(app, context);
   console.log(`API: ${app.listeningOrigin}`);
 });

@@ -5,6 +5,7 @@ import { LIMITS } from '../../domain';
 import { registerAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/routes';
 import type { AppContext, RoutePlugin } from './context';
+import { feedbackRoutes } from './feedback/routes';
 import { householdRoutes } from './households/routes';
 import { handleError, handleNotFound } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
@@ -19,6 +20,7 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   authRoutes,
   userRoutes,
   householdRoutes,
+  feedbackRoutes,
   // Kitchen
 ];
 

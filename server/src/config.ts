@@ -12,6 +12,11 @@ const ConfigSchema = Type.Object({
   TRUSTED_PROXIES: Type.Optional(Type.String()),
   RATE_LIMIT_MULTIPLIER: Type.Number({ exclusiveMinimum: 0, default: 1 }),
   PASSWORD_HASH_COST: Type.Integer({ minimum: 10, maximum: 16, default: 12 }),
+  SMTP_URL: Type.Optional(Type.String({ pattern: '^smtps?://' })),
+  MAIL_FROM: Type.Optional(Type.String({ pattern: '@' })),
+  SUPPORT_EMAIL: Type.Optional(Type.String({ pattern: '@' })),
+  SMS_GATEWAY_URL: Type.Optional(Type.String({ pattern: '^https?://[^@/]+(/|$)' })),
+  SMS_GATEWAY_TOKEN: Type.Optional(Type.String()),
 });
 
 export type Config = Static<typeof ConfigSchema>;

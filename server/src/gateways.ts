@@ -1,8 +1,18 @@
 import type { Config } from './config';
+import { createMailer, type Mailer } from './messaging/mailer';
+import { createSmsGateway, type SmsGateway } from './messaging/smsGateway';
 
 /** The external systems. An entry point passes real or fake implementations to `buildApp`. */
-export type Gateways = Record<string, unknown>;
+export interface Gateways {
+  /** Null if SMTP_URL is not set. */
+  mailer: Mailer | null;
+  /** Null if SMS_GATEWAY_URL is not set. */
+  sms: SmsGateway | null;
+}
 
-export function createGateways(_config: Config): Gateways {
-  return {};
+export function createGateways(config: Config): Gateways {
+  return {
+    mailer: createMailer(config),
+    sms: createSmsGateway(config),
+  };
 }

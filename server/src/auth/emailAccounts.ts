@@ -39,6 +39,19 @@ export async function logIn({ config, dataSource }: AppContext, input: Credentia
     user?.passwordHash ?? null,
     config.PASSWORD_HASH_COST,
   );
-  if (!user || !isCorrect) throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect.');
-  return createSession(dataSource.manager, user.id);
+  if (!user || !isCorrect) throw createInvalidCredentialsError();
+
+  return dataSource.transaction(async (manager) => {
+    // A reset that committed during the comparison must not leave a session for the old password.
+    const currentUser = await manager.findOne(UserEntity, {
+      where: { id: user.id },
+      lock: { mode: 'pessimistic_read' },
+    });
+    if (currentUser?.passwordHash !== user.passwordHash) throw createInvalidCredentialsError();
+    return createSession(manager, user.id);
+  });
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError(401, 'invalid_credentials', 'email or password is incorrect.');
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { EntityManager } from 'typeorm';
+import type { DataSource, EntityManager } from 'typeorm';
 import { createToken, hashToken } from '../ids';
 import { readUser, USER_COLUMNS } from '../users/readUser';
 import type { User } from '../users/schemas';
@@ -38,4 +38,12 @@ export async function findSessionUser(manager: EntityManager, token: string): Pr
     await manager.update(SessionEntity, { tokenHash }, { expiresAt: nextExpiry });
   }
   return user;
+}
+
+export async function deleteSession(manager: EntityManager, token: string): Promise<void> {
+  await manager.delete(SessionEntity, { tokenHash: hashToken(token) });
+}
+
+export async function pruneSessions(dataSource: DataSource): Promise<void> {
+  await dataSource.query('DELETE FROM sessions WHERE "expiresAt" <= now()');
 }

@@ -1,4 +1,5 @@
 import { SessionEntity } from '../auth/entities';
+import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
 import { UserEntity } from '../users/entities';
 
@@ -8,4 +9,5 @@ export const ENTITIES = [
   SessionEntity,
   HouseholdEntity,
   MemberEntity,
+  FeedbackEntity,
 ];

@@ -29,3 +29,9 @@ export type HouseholdSettings = Static<typeof HouseholdSettingsSchema>;
 export const JoinSchema = Type.Object({
   code: Type.String({ maxLength: 64, description: 'Case, spaces and hyphens are ignored.' }),
 });
+
+export const MemberReferenceSchema = Type.Object({ userId: UuidSchema });
+
+export const ConfirmationSchema = Type.Object({
+  confirmation: Type.String({ maxLength: 200, description: "The household's name." }),
+});

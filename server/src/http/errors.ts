@@ -8,8 +8,9 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly headers: Record<string, string> = {},
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 
@@ -40,7 +41,8 @@ function convertToApiError(error: FastifyError): ApiError {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, headers } = convertToApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode >= 500)
+    request.log.error({ err: error instanceof ApiError ? (error.cause ?? error) : error }, 'Request failed');
   reply.code(statusCode).headers(headers).send({ code, message });
 }
 

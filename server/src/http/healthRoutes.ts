@@ -10,9 +10,8 @@ export const healthRoutes: RoutePlugin = async (app, { dataSource }) => {
       schema: { summary: 'Check the database', response: { 200: Type.Object({ status: Type.String() }) } },
     },
     async () => {
-      await dataSource.query('SELECT 1').catch((error: Error) => {
-        app.log.error({ err: error }, 'Health check failed');
-        throw new ApiError(503, 'database_unavailable', 'The database does not respond.');
+      await dataSource.query('SELECT 1').catch((cause: unknown) => {
+        throw new ApiError(503, 'database_unavailable', 'The database does not respond.', {}, { cause });
       });
       return { status: 'ok' };
     },

@@ -1,7 +1,9 @@
 import { Accounts1799000000000 } from './1799000000000-accounts';
+import { AccountServices1799000000001 } from './1799000000001-accountServices';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
 export const MIGRATIONS = [
   // Accounts
   Accounts1799000000000,
+  AccountServices1799000000001,
 ];

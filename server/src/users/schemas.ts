@@ -4,7 +4,7 @@ import { Nullable, StringEnum, TimestampSchema, UuidSchema } from '../http/schem
 
 export const DisplayNameSchema = Type.String({ minLength: 1, maxLength: LIMITS.displayNameLength });
 
-export const UnitSystemSchema = Nullable(StringEnum(['metric', 'us']));
+const UnitSystemSchema = Nullable(StringEnum(['metric', 'us']));
 
 export const UserSchema = Type.Object({
   id: UuidSchema,
@@ -17,3 +17,9 @@ export const UserSchema = Type.Object({
 });
 
 export type User = Static<typeof UserSchema>;
+
+export const ProfileChangesSchema = Type.Object({
+  displayName: Type.Optional(DisplayNameSchema),
+  unitSystem: Type.Optional(UnitSystemSchema),
+});
+export type ProfileChanges = Static<typeof ProfileChangesSchema>;
