@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+export const OVERLAY_TRANSITION_MS = 220;
+
+/** Dims the screen under a sheet or dialog. Screen readers use the overlay's own close button instead. */
+export function Backdrop({ isVisible, onPress }: { isVisible: boolean; onPress: () => void }) {
+  const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(isVisible ? 1 : 0, { duration: OVERLAY_TRANSITION_MS }));
+  }, [isVisible, opacity]);
+
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, animatedStyle]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()} className="flex-1 bg-black/50" />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,32 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { TONES, type Tone } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  className?: string;
+}
+
+export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) {
+  const { color } = TONES[tone];
+
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center gap-1 rounded-badge px-[9px] py-1',
+        TONES[tone].className,
+        className,
+      )}
+    >
+      {icon && <Icon icon={icon} color={color} size={13} strokeWidth={2.5} />}
+      <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { Pressable, View } from 'react-native';
+import { TONES, type Tone } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  primary: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  className?: string;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  action,
+  onDismiss,
+  className,
+}: BannerProps) {
+  const { color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className={clsx('flex-row items-center rounded-input pl-3.5', TONES[tone].className, className)}
+    >
+      <Icon icon={icon} color={color} size={18} />
+      <View className="flex-1 py-2.5 pl-2.5 pr-3">
+        {title ? <Text variant="captionStrong">{title}</Text> : null}
+        <Text variant="caption" color="foreground">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 max-w-[40%] justify-center pr-3.5 active:opacity-70"
+        >
+          <Text variant="captionStrong" color={tone === 'neutral' ? 'foreground' : color}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+      {onDismiss && <IconButton variant="ghost" icon={X} label="Dismiss" onPress={onDismiss} />}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Backdrop } from './Backdrop';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { SpringIn } from './SpringIn';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+interface DialogProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** The dialog stays open until the caller clears `isOpen`, so it can show `isLoading` and `error`. */
+  onConfirm: () => void;
+  /** null leaves only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+  /** The text that the user must type to enable the confirm button, ignoring case and outer spaces. */
+  confirmationText?: string;
+  isLoading?: boolean;
+  error?: string;
+  children?: ReactNode;
+}
+
+const normalizeText = (text: string) => text.trim().toLowerCase().replace(/[‘’]/g, "'");
+
+function OpenDialog({
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  confirmationText,
+  isLoading,
+  error,
+  children,
+}: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [typedText, setTypedText] = useState('');
+  const isConfirmed = normalizeText(typedText) === normalizeText(confirmationText ?? '');
+
+  return (
+    <Overlay label={title} onRequestClose={onClose} backdrop={<Backdrop isVisible onPress={onClose} />}>
+      <View style={[styles.container, { paddingTop: top, paddingBottom: bottom }]}>
+        <SpringIn initialScale={0.92} style={styles.panel}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="rounded-[28px] border border-border bg-background"
+            contentContainerClassName="gap-4 p-6"
+          >
+            <View className="gap-2">
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+              {message ? <Text color="foreground-muted">{message}</Text> : null}
+            </View>
+            {children}
+            {confirmationText ? (
+              <TextField
+                label={`Type “${confirmationText}” to confirm`}
+                value={typedText}
+                onChangeText={setTypedText}
+                autoCapitalize="none"
+                autoCorrect={false}
+              />
+            ) : null}
+            {error ? <Banner tone="danger" message={error} /> : null}
+            <View className="gap-2.5 pt-1">
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isDisabled={!isConfirmed}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              {cancelLabel ? <Button variant="secondary" label={cancelLabel} onPress={onClose} /> : null}
+            </View>
+          </ScrollView>
+        </SpringIn>
+      </View>
+    </Overlay>
+  );
+}
+
+export function Dialog(props: DialogProps) {
+  return props.isOpen ? <OpenDialog {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 24,
+    pointerEvents: 'box-none',
+  },
+  panel: { width: '100%', maxWidth: 400, flexShrink: 1, marginVertical: 12 },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { FullWindowOverlay } from 'react-native-screens';
+import { ThemeScope, useScheme } from '../theme';
+
+interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  /** Called on Android's back button and on VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+  backdrop: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal layer over the whole window. `children` keep their React contexts and stay above the keyboard. */
+export function Overlay({ label, onRequestClose, backdrop, children }: OverlayProps) {
+  const scheme = useScheme();
+  const content = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
+      <ThemeScope scheme={scheme}>
+        {backdrop}
+        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+          <View style={styles.passThrough}>{children}</View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </GestureHandlerRootView>
+  );
+
+  // UIKit presents one Modal at a time, so a dialog that opens while a sheet is closing would never appear.
+  if (Platform.OS === 'ios') {
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: 'box-none' } });

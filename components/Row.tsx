@@ -1,0 +1,105 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { Tone } from '../theme';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { SectionHeader } from './SectionHeader';
+import { Text } from './Text';
+
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="foreground-muted" size={18} />,
+  isDestructive = false,
+  isDisabled = false,
+  ...accessibilityProps
+}: RowProps) {
+  const rowClassName = clsx('min-h-14 flex-row items-center gap-3 px-3.5 py-2.5', isDisabled && 'opacity-40');
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="caption" numberOfLines={2} className="max-w-[40%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View className={rowClassName}>{content}</View>;
+
+  return (
+    <Pressable
+      role="button"
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={clsx(rowClassName, 'active:bg-surface-muted')}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+interface RowGroupProps {
+  title?: string;
+  footnote?: string;
+  className?: string;
+  children: ReactNode;
+}
+
+/** A card of rows with a divider between each two. */
+export function RowGroup({ title, footnote, className, children }: RowGroupProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <View className={clsx('gap-2', className)}>
+      {title ? <SectionHeader variant="overline" title={title} /> : null}
+      <Card className="overflow-hidden">
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider className="mx-3.5" />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footnote ? (
+        <Text variant="caption" className="px-1">
+          {footnote}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** Names the quantity in the buttons' accessible names, as in "Increase servings". */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  formatValue?: (value: number) => string;
+}
+
+export function Stepper({ label, value, onChange, min, max, step = 1, formatValue = String }: StepperProps) {
+  return (
+    <View className="flex-row items-center rounded-full border border-border bg-surface">
+      <IconButton
+        variant="ghost"
+        color="foreground"
+        icon={Minus}
+        label={`Decrease ${label}`}
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(value - step, min))}
+      />
+      <Text aria-live="polite" variant="captionStrong" className="min-w-5 shrink grow text-center">
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        variant="ghost"
+        color="foreground"
+        icon={Plus}
+        label={`Increase ${label}`}
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(value + step, max))}
+      />
+    </View>
+  );
+}

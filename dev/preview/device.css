@@ -1,0 +1,28 @@
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws no scroll bar track, and a field shows focus with its own border. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* The safe-area provider measures the padding of this element. */
+.phone-insets body > div[style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}

@@ -1,0 +1,23 @@
+import './fonts.css';
+import './device.css';
+import './polyfills';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { createFakeAdapters } from '../fakes';
+import { installOfflineSwitch } from './offlineSwitch';
+import { PhoneFrame } from './PhoneFrame';
+
+const MIN_FRAMED_WINDOW_WIDTH = 760;
+
+const apiUrl = process.env.API_URL!;
+const root = createRoot(document.getElementById('root')!);
+const isInsideFrame = window.frameElement !== null;
+const hasPhoneInsets = isInsideFrame || new URLSearchParams(location.search).get('insets') === 'phone';
+
+if (!hasPhoneInsets && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
+  root.render(<PhoneFrame apiUrl={apiUrl} />);
+} else {
+  if (isInsideFrame) installOfflineSwitch();
+  document.documentElement.classList.toggle('phone-insets', hasPhoneInsets);
+  root.render(<App adapters={createFakeAdapters()} apiUrl={apiUrl} />);
+}
