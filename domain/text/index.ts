@@ -1,1 +1,2 @@
-export {};
+export * from './itemText';
+export { parseQuantityInput } from './numbers';

@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { findItemProblem, parseItemLines, parseItemText, parseSpokenItems } from './itemText';
+
+describe('parseItemText', () => {
+  test.each([
+    ['2 kg potatoes', 'potatoes', 2, 'kg'],
+    ['potatoes 2kg', 'potatoes', 2, 'kg'],
+    ['5 lemons', 'lemons', 5, 'pcs'],
+    ['lemons x5', 'lemons', 5, 'pcs'],
+    ['5x lemons', 'lemons', 5, 'pcs'],
+    ['eggs, 12', 'eggs', 12, 'pcs'],
+    ['Milk (2 l)', 'Milk', 2, 'l'],
+    ['0,5 l cream', 'cream', 0.5, 'l'],
+    ['1,000 g flour', 'flour', 1000, 'g'],
+    ['1 1/2 lb beef', 'beef', 680, 'g'],
+    ['1 lb 2 oz beef', 'beef', 510, 'g'],
+    ['2-3 apples', 'apples', 3, 'pcs'],
+    ['3 x 400g tomatoes', 'tomatoes', 1200, 'g'],
+    ['2 400g tins of tomatoes', 'tomatoes', 800, 'g'],
+    ['2 cola 330ml', 'cola', 660, 'ml'],
+    ['6-pack of beer', 'beer', 6, 'pcs'],
+    ['2 packs of pasta', 'pasta', 2, 'pack'],
+    ['2 l 2% milk', '2% milk', 2, 'l'],
+    ['a dozen eggs', 'eggs', 12, 'pcs'],
+    ['half a dozen eggs', 'eggs', 6, 'pcs'],
+    ['two litres of milk', 'milk', 2, 'l'],
+    ['half a kilo of carrots', 'carrots', 0.5, 'kg'],
+    ['a kilo and a half of flour', 'flour', 1.5, 'kg'],
+    ['two hundred and fifty grams of butter', 'butter', 250, 'g'],
+    ['a gallon of milk', 'milk', 3.785, 'l'],
+    ['a bag of rice', 'rice', 1, 'pack'],
+    ['loaf of bread', 'bread', 1, 'pcs'],
+    ['a couple of limes', 'limes', 2, 'pcs'],
+    ['an onion', 'onion', 1, 'pcs'],
+    ['the milk', 'milk', null, null],
+    ['some more coffee.', 'coffee', null, null],
+  ])('reads the amount of "%s"', (text, name, quantity, unit) => {
+    expect(parseItemText(text)).toMatchObject({ name, quantity, unit });
+  });
+
+  test.each([
+    '5 spice powder',
+    'five spice',
+    '00 flour',
+    'flour 00',
+    '2% milk',
+    'milk 2%',
+    '7up',
+    '7 Up',
+    'half and half',
+    'half fat crème fraîche',
+    '80/20 ground beef',
+    'nappies size 4',
+    'vitamin B12',
+    'pound cake',
+    '__proto__',
+  ])('keeps the name "%s" intact', (name) => {
+    expect(parseItemText(name)).toMatchObject({ name, quantity: null, unit: null });
+  });
+
+  test('categorizes the name', () => {
+    expect(parseItemText('2 kg potatoes').category).toBe('produce');
+  });
+
+  test('categorizes produce in a can as canned', () => {
+    expect(parseItemText('2 cans of peaches').category).toBe('canned');
+  });
+});
+
+test.each([
+  ['2 kg', 'name_missing'],
+  ['a'.repeat(121), 'name_too_long'],
+  ['0 eggs', 'quantity_too_small'],
+  ['2000000 eggs', 'quantity_too_large'],
+  ['1000000 eggs', null],
+])('findItemProblem reports the limit that "%s" exceeds', (text, problem) => {
+  expect(findItemProblem(parseItemText(text))).toBe(problem);
+});
+
+test('parseItemLines removes markers, headings and blank lines', () => {
+  const items = parseItemLines(
+    'Dairy:\r\n- milk\n\n• 6 eggs\n1. bread\n2) 1.5 kg rice\n- [x] tea\n☐ jam\n---',
+  );
+  expect(items.map(({ name, quantity }) => [name, quantity])).toEqual([
+    ['milk', null],
+    ['eggs', 6],
+    ['bread', null],
+    ['rice', 1.5],
+    ['tea', null],
+    ['jam', null],
+  ]);
+});
+
+test.each([
+  ['eggs and bread', ['eggs', 'bread']],
+  ['salt and pepper', ['salt', 'pepper']],
+  ['mac and cheese', ['mac and cheese']],
+  ['half and half and eggs', ['half and half', 'eggs']],
+  ['milk, salt and vinegar crisps, and tea', ['milk', 'salt and vinegar crisps', 'tea']],
+  ['one and a half kilos of flour and a lemon', ['flour', 'lemon']],
+  ['eggs and a half gallon of milk', ['eggs', 'milk']],
+])('parseSpokenItems splits "%s"', (text, names) => {
+  expect(parseSpokenItems(text).map(({ name }) => name)).toEqual(names);
+});
+
+test('any text gives items with a finite quantity or none', () => {
+  const token = fc.oneof(
+    fc.constantFrom('1', '1/0', '½', ' ', ',', 'x', 'kg', 'a ', ' and ', '('),
+    fc.string(),
+  );
+  fc.assert(
+    fc.property(fc.array(token), (tokens) => {
+      const text = tokens.join('');
+      const items = [parseItemText(text), ...parseItemLines(text), ...parseSpokenItems(text)];
+      return items.every(({ quantity }) => quantity === null || Number.isFinite(quantity));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
