@@ -1,1 +1,25 @@
+export {
+  convertIngredientToUnit,
+  roundUpBuyableAmount,
+  scaleIngredient,
+  toBuyableAmount,
+  type MeasuredIngredient,
+} from './conversion';
+export * from './expiry';
+export * from './formatting';
+export {
+  filterRecipes,
+  isReadyToCook,
+  matchRecipe,
+  passesRecipeFilters,
+  rankRecipes,
+  READY_TO_COOK_PERCENT,
+  type Availability,
+  type RankedRecipe,
+  type RecipeFilters,
+  type RecipeMatch,
+} from './ranking';
+export * from './search';
+export * from './stock';
+export { convertStepTemperatures, formatTemperature } from './temperatures';
 export * from './types';

@@ -1,0 +1,61 @@
+import MiniSearch from 'minisearch';
+import { findFood } from '../catalog';
+import { tokenize } from '../catalog/tokenize';
+import { LIMITS } from '../limits';
+import type { MatchableRecipe } from './ranking';
+
+type SearchableRecipe = MatchableRecipe & { title: string; cuisine?: string | null };
+
+export interface RecipeSearchIndex<RecipeType> {
+  /** Returns the recipes that match every word of `query`, most relevant first; all of them for a blank query. */
+  search(query: string): RecipeType[];
+}
+
+const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'of', 'on', 'the', 'with']);
+const FIELD_BOOSTS = { title: 4, ingredients: 1.5, cuisine: 1.5, synonyms: 1 };
+const MIN_FUZZY_LENGTH = 4;
+/** From this length on, two edits are tolerated, which covers two swapped letters. */
+const TWO_EDIT_LENGTH = 6;
+
+function listSynonyms(ingredientName: string): readonly string[] {
+  const food = findFood(ingredientName);
+  return food ? [food.name, food.parent ?? '', ...food.synonyms] : [];
+}
+
+function getEditDistance(term: string): number {
+  if (term.length < MIN_FUZZY_LENGTH) return 0;
+  return term.length < TWO_EDIT_LENGTH ? 1 : 2;
+}
+
+/** Indexes titles, cuisines and ingredients with their catalog synonyms. Build it once per recipe list. */
+export function createRecipeSearchIndex<RecipeType extends SearchableRecipe>(
+  recipes: readonly RecipeType[],
+): RecipeSearchIndex<RecipeType> {
+  const index = new MiniSearch({
+    fields: Object.keys(FIELD_BOOSTS),
+    tokenize,
+    searchOptions: { boost: FIELD_BOOSTS, combineWith: 'AND', prefix: true },
+  });
+  index.addAll(
+    recipes.map(({ title, cuisine, ingredients }, id) => ({
+      id,
+      title,
+      cuisine,
+      ingredients: ingredients.map(({ name }) => name).join(' '),
+      synonyms: ingredients.flatMap(({ name }) => listSynonyms(name)).join(' '),
+    })),
+  );
+
+  function search(query: string): RecipeType[] {
+    const terms = tokenize(query.slice(0, LIMITS.nameLength));
+    if (terms.length === 0) return [...recipes];
+    const keywords = terms.filter((term) => !STOP_WORDS.has(term));
+    // Only a word without a match of its own is taken for a typo, so "beef" never finds "beet".
+    const results = index.search((keywords.length > 0 ? keywords : terms).join(' '), {
+      fuzzy: (term) => (index.search(term).length > 0 ? false : getEditDistance(term)),
+    });
+    return results.flatMap(({ id }) => recipes[id] ?? []);
+  }
+
+  return { search };
+}
