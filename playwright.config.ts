@@ -10,7 +10,7 @@ import {
 } from './e2e/support/environment';
 
 // The output directory is relative to dev/preview/.
-const VITE_OPTIONS = '--config dev/preview/vite.config.mjs --outDir ../../output/e2e-preview';
+const OUTPUT_OPTION = '--outDir ../../output/e2e-preview';
 
 const databaseUrl = new URL(process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432');
 databaseUrl.pathname = DATABASE_NAME;
@@ -32,7 +32,7 @@ const apiServer = {
 
 const previewServer = {
   name: 'Preview',
-  command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --host 127.0.0.1`,
+  command: `npm run preview:build -- ${OUTPUT_OPTION} && npm run preview:serve -- ${OUTPUT_OPTION} --host 127.0.0.1`,
   env: { API_URL, PREVIEW_PORT: APP_PORT },
   url: APP_URL,
   timeout: 600_000,
