@@ -1,4 +1,5 @@
 import envSchema from 'env-schema';
+import ipaddr from 'ipaddr.js';
 import { Type, type Static } from 'typebox';
 import { StringEnum } from './http/schemas';
 import { StartupError } from './startup';
@@ -21,12 +22,31 @@ const ConfigSchema = Type.Object({
 
 export type Config = Static<typeof ConfigSchema>;
 
-/** Validates `environment` and applies the defaults. An empty variable counts as unset. */
-export function loadConfig(environment: Record<string, string | undefined>): Config {
-  const data = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+function createConfigError(problem: string): StartupError {
+  return new StartupError(`Invalid configuration: ${problem}. See docs/server.md.`);
+}
+
+function applySchema(data: Record<string, string | undefined>): Config {
   try {
     return envSchema<Config>({ schema: ConfigSchema, data, env: false });
   } catch (error) {
-    throw new StartupError(`Invalid configuration: ${(error as Error).message}. See docs/server.md.`);
+    throw createConfigError((error as Error).message);
   }
+}
+
+/** Validates `environment` and applies the defaults. An empty variable counts as unset. */
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  const config = applySchema(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+
+  // The error that `new URL` would throw later contains the URL and therefore its password.
+  for (const [name, value] of Object.entries(config)) {
+    if (name.endsWith('_URL') && !URL.canParse(String(value))) {
+      throw createConfigError(`${name} is not a URL (percent-encode special characters in a password)`);
+    }
+  }
+  const proxies = config.TRUSTED_PROXIES?.split(',').map((proxy) => proxy.trim()) ?? [];
+  if (!proxies.every((proxy) => ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy))) {
+    throw createConfigError('TRUSTED_PROXIES must be a comma-separated list of IP addresses or CIDR ranges');
+  }
+  return config;
 }

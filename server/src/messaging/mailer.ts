@@ -46,6 +46,5 @@ export function createMailer({ SMTP_URL, MAIL_FROM, SUPPORT_EMAIL }: Config): Ma
     return null;
   }
   if (!MAIL_FROM) throw new StartupError('SMTP_URL requires MAIL_FROM.');
-  if (!URL.canParse(SMTP_URL)) throw new StartupError('SMTP_URL is not a URL. Percent-encode its password.');
   return createSmtpMailer(SMTP_URL, MAIL_FROM);
 }

@@ -39,5 +39,9 @@ export function deleteAccount(dataSource: DataSource, userId: string, confirmati
       if (household.ownerId === userId) await deleteHousehold(manager, member, confirmation);
     }
     await manager.delete(UserEntity, { id: userId });
+    await manager.query('DELETE FROM verification_codes WHERE recipient IN ($1, $2)', [
+      user.email,
+      user.phone,
+    ]);
   });
 }

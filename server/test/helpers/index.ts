@@ -1,2 +1,3 @@
 export * from './clients';
+export * from './rows';
 export * from './server';
