@@ -1,4 +1,4 @@
-import { categorizeItem } from '.';
+import { categorizeItem, FOODS } from '.';
 
 test.each([
   ['the catalog food', 'Organic Chicken Stock', 'canned'],
@@ -10,6 +10,9 @@ test.each([
   ['the product before a flavor', 'Acme cookies lemon 10 oz', 'snacks'],
   ['a brand before a flavor', 'Fanta green apple', 'beverages'],
   ['the head noun before a clause', 'yogurt with granola', 'dairy'],
+  ['a packing liquid', 'peach slices in light syrup', 'canned'],
+  ['the product that agrees with the brand', 'Pringles crisps pizza', 'snacks'],
+  ['a plural that differs from its singular', 'mints', 'snacks'],
   ['a household good', 'lemon washing-up liquid', 'household'],
 ])('categorizes by %s', (_description, name, expectedCategory) => {
   expect(categorizeItem(name)).toBe(expectedCategory);
@@ -17,4 +20,11 @@ test.each([
 
 test('returns "other" when no word is known', () => {
   expect(categorizeItem('gift for Sam')).toBe('other');
+});
+
+test("returns each catalog food's own category for its name and synonyms", () => {
+  const miscategorizedNames = FOODS.flatMap((food) =>
+    [food.name, ...food.synonyms].filter((name) => categorizeItem(name) !== food.category),
+  );
+  expect(miscategorizedNames).toEqual([]);
 });

@@ -6,30 +6,44 @@ type WordLists = Partial<Record<Category, string>>;
 
 /** Nouns for kinds of product, which give a category but are too general or too rare to be catalog foods. */
 const PRODUCT_NOUNS: WordLists = {
-  produce: 'greens, slaw, shoots, kraut',
-  dairy: 'curds, yogurt tubes, oil spread, cheese sticks, cheese snacks, crema, parfait, flan, trifle',
-  meat: `meat, chops, patties, links, tenderloin, cracklins, breast, thighs, tenders, shanks, salame, wurst, liverwurst,
+  produce: 'slaw, kraut',
+  dairy: 'curds, oil spread, cheese sticks, cheese snacks, dairy snack, crema, parfait, flan, trifle, cheeze',
+  meat: `chops, patties, links, tenderloin, breast, thighs, tenders, shanks, salame, wurst, liverwurst, knockwurst,
     braunschweiger, soppressata, capicola, scrapple, carnitas, meatloaf, kebabs, charcuterie, snack sticks`,
-  seafood: 'shellfish, cuttlefish, whiting, perch, roe, eel, langoustines, cockles, sashimi',
-  bakery: `toast, sandwich thins, strudel, turnovers, torte, gateau, stollen, panettone,
-    madeleines, pasties, baklava, churros, crust, dough`,
-  dry_goods: `mix, flakes, meal, grains, bran, groats, starch, seeds, pilaf, risotto, dal, baking chips, morsels,
-    decorations, coating, batter, whey, soup mix, rice mix, hamburger helper`,
-  canned: 'bisque, stew, gumbo, consommé, purée, garbanzos',
-  condiments: `sauce, paste, spread, syrup, glaze, topping, curd, compote, nut spread, simmer sauce, bruschetta, sofrito,
-    chimichurri, giardiniera, pickled`,
-  spices: 'seasoning, seasoning mix, spice, spice mix, spice blend, rub, powder, masala, extract, grinder',
-  snacks: `bars, snacks, chocolate covered, yogurt covered, chocolate coated, peppermint patties,
-    bites, puffs, thins, clusters, chews, truffles, treats, bark, brittle, taffy, nougat, pralines,
-    bonbons, gummy, sours, drops, twists, straws, crunch, kettle corn, candy corn, candy canes, bubblegum, gumballs,
-    grahams, party mix, nut mix, candy mix, butter cups, milk balls, fruit leather, chicharrones`,
-  beverages: `drink, beverage, punch, nectar, shake, cocktail, mixer, limeade, enhancer, cooler, refresher, spritz,
-    liqueur, pilsner, porter, cappuccino, mocha, frappuccino, dark roast, medium roast, roast coffee, cabernet,
-    riesling, zinfandel, moscato, sangria, margarita`,
-  frozen: `entrée, bowl, skillet, taquitos, enchiladas, chimichangas, empanadas, tamales, pizza rolls, fried rice,
-    pops, fruit bars, sundae, sorbetto, italian ice, tots, poppers, wontons, breaded`,
-  household: `cleaning, spray, refill, wash, scrub, tablets, capsules, liners, gel, foam, balm, brush, paper, towels,
-    laundry, dishwasher, toilet, kitten, puppy, medicine, ointment, supplement`,
+  seafood: 'shellfish, cuttlefish, whiting, perch, roe, eel, abalone, langoustines, cockles, sashimi',
+  bakery: `sandwich thins, strudel, turnovers, torte, gateau, stollen, panettone, madeleines, pasties, baklava,
+    churros, dough`,
+  dry_goods: `groats, starch, pilaf, risotto, dal, baking chips, morsels, decorations, breading, whey, soup mix,
+    rice mix, bread mix, biscuit mix, cookie mix, waffle mix, cornbread mix, dinner kit, sunflower kernels, ramyun`,
+  canned: 'bisque, stew, gumbo, consommé, garbanzos, fruit cups, fruit filling, cream of chicken',
+  condiments: 'sauce, paste, syrup, glaze, curd, compote, bruschetta, sofrito, chimichurri, giardiniera',
+  spices: 'seasoning, seasoning mix, spice mix, spice blend, rub, extract, grinder',
+  snacks: `bars, thins, chews, brittle, taffy, nougat, pralines, bonbons, gummy, sours, kettle corn, candy corn,
+    candy canes, bubblegum, gumballs, grahams, party mix, nut mix, butter cups, milk balls, cheese balls,
+    fruit leather, fruit strips, fruit roll-ups, chicharrones, pork skins, cracklins, chocolate covered,
+    chocolate coated, yogurt covered, peppermint patties`,
+  beverages: `drink, beverage, punch, nectar, shake, mixer, cocktail mix, margarita mix, cocoa mix, limeade, enhancer,
+    refresher, spritz, liqueur, pilsner, cappuccino, macchiato, frappuccino, dark roast, medium roast, yerba mate,
+    agua fresca, cabernet, riesling, zinfandel, moscato, sangria`,
+  frozen: `entrée, taquitos, enchiladas, chimichangas, quesadillas, empanadas, tamales, pizza rolls, fried rice,
+    freeze pops, fruit bars, sorbetto, italian ice, tots, poppers, wontons`,
+  household: 'cleaning, laundry, dishwasher, toilet, kitten, puppy, medicine, ointment, supplement',
+};
+
+/** Words that suggest a category but also occur in others, so they count only without a product or a brand. */
+const AMBIGUOUS_WORDS: WordLists = {
+  produce: 'greens, shoots',
+  dairy: 'lowfat, nonfat, milkfat',
+  meat: 'meat, uncured',
+  bakery: 'toast, crust, sub',
+  dry_goods: 'mix, flakes, meal, bran, coating, batter',
+  canned: 'purée, filling',
+  condiments: 'spread, topping, pickled',
+  spices: 'spice, powder, masala',
+  snacks: 'snacks, bites, puffs, clusters, truffles, treats, bark, drops, twists, squares, crunch, cacao',
+  beverages: 'cocktail, cooler, sparkling, mocha, margarita, porter, café, fl oz',
+  frozen: 'bowl, skillet, sundae, breaded',
+  household: 'spray, refill, wash, scrub, tablets, capsules, liners, gel, foam, balm, brush, paper, towels',
 };
 
 /** Brands that sell in one category. */
@@ -41,7 +55,7 @@ const BRANDS: WordLists = {
   bakery: 'hovis, warburtons, kingsmill, entenmanns, hostess, little debbie, mr kipling, twinkies',
   dry_goods: `special k, chex, froot loops, lucky charms, coco pops, shreddies,
     trix, kix, quaker, bisquick, betty crocker,
-    duncan hines, barilla, rice-a-roni, pot noodle`,
+    duncan hines, barilla, rice-a-roni, pot noodle, hamburger helper`,
   canned: 'campbells, progresso, chef boyardee, del monte, bushs, starkist, john west',
   condiments: 'hellmanns, ragu, prego, dolmio, smuckers, jif, skippy, miracle whip, hidden valley, bisto',
   spices: 'mccormick, schwartz',
@@ -80,6 +94,7 @@ export const FLAVOR_FOOD_NAMES: ReadonlySet<string> = new Set([
   'toffee',
   'vanilla extract',
   'vitamins',
+  'water',
 ]);
 
 function indexWordLists(wordLists: WordLists): ReadonlyMap<string, Category> {
@@ -90,4 +105,5 @@ function indexWordLists(wordLists: WordLists): ReadonlyMap<string, Category> {
 }
 
 export const getProductNounCategories = createLazyGetter(() => indexWordLists(PRODUCT_NOUNS));
+export const getAmbiguousWordCategories = createLazyGetter(() => indexWordLists(AMBIGUOUS_WORDS));
 export const getBrandCategories = createLazyGetter(() => indexWordLists(BRANDS));

@@ -1,6 +1,6 @@
 import { normalizeName } from '../names';
 import { memoize } from './memoize';
-import { DESCRIPTORS } from './vocabulary';
+import { createWordSet, DESCRIPTORS } from './vocabulary';
 
 const WORD_CACHE_SIZE = 10_000;
 const APOSTROPHES = /['’]/g;
@@ -29,7 +29,11 @@ const SPELLINGS = new Map([
   ['yoghurt', 'yogurt'],
 ]);
 
+/** Plurals whose singular is an adjective or another food. */
+const DISTINCT_PLURALS = createWordSet('crisps greens mints sours straws sweets tenders thins');
+
 const normalizeWord = memoize((word) => {
+  if (DISTINCT_PLURALS.has(word)) return word;
   const singular = normalizeName(word);
   return SPELLINGS.get(singular) ?? singular;
 }, WORD_CACHE_SIZE);
@@ -43,7 +47,7 @@ export function splitWords(text: string): string[] {
 export function tokenize(text: string): string[] {
   const words = splitWords(text);
   const tokens = words.map(normalizeWord);
-  // The one plural that names another food: "pepper" is the spice and "peppers" the vegetable.
+  // Without a variety before it, "pepper" is the spice and "peppers" the vegetable.
   const index = words.indexOf('peppers');
   if (index !== -1 && tokens.slice(0, index).every((token) => DESCRIPTORS.has(token))) {
     tokens.splice(index, 0, 'bell');

@@ -25,7 +25,7 @@ export const PART_WORDS = createWordSet(`
 
 /** Words for a portion or a package, which may follow or precede the food: "cheddar slices", "bag of rice". */
 export const PORTION_WORDS = createWordSet(`
-  slice piece chunk cube strip wedge stick portion joint block ball round ring shaving sliver crown cutlet
+  slice piece chunk cube strip wedge stick portion joint block ball round ring shaving sliver sheet crown cutlet
   bunch bag box bottle jar tub carton can tin pack packet package pot punnet multipack pouch tray
   g kg ml l oz fl lb ct pk x count dozen pint quart gallon liter litre fluid ounce size family
 `);

@@ -17,7 +17,10 @@ export const CANNED = [
       ['passata, tomato sauce, tomato passata, strained tomatoes', { icon: '🍅', unit: 'g' }],
       ['tomato paste, tomato purée', { icon: '🍅', unit: 'g', density: 1.1, piece: 170 }],
       ['sun-dried tomatoes, sundried tomatoes', { icon: '🍅', unit: 'g', density: 0.46, piece: 5 }],
-      ['roasted red peppers, roasted peppers, pimentos', { icon: '🫑', unit: 'g', density: 0.75, piece: 80 }],
+      [
+        'roasted red peppers, roasted peppers, pimentos, pimientos',
+        { icon: '🫑', unit: 'g', density: 0.75, piece: 80 },
+      ],
       ['artichoke hearts, canned artichokes', { unit: 'g', density: 0.7, piece: 30 }],
       ['canned green chilies, diced green chilies', { icon: '🌶️', piece: 113 }],
       [
@@ -49,7 +52,7 @@ export const CANNED = [
       ['navy beans, haricot beans, great northern beans', { parent: 'white beans' }],
       ['butter beans, lima beans', { parent: 'white beans' }],
       ['borlotti beans', { parent: 'beans' }],
-      ['black-eyed peas, black-eyed beans', { parent: 'beans' }],
+      ['black-eyed peas, black eye peas, blackeyed peas, black-eyed beans', { parent: 'beans' }],
       ['canned lentils, cooked lentils', { parent: 'lentils' }],
       ['baked beans', { icon: '🥫', density: 1.05, contains: ['meat', 'gluten'] }],
       ['refried beans', { density: 1, contains: ['meat'] }],

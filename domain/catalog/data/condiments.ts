@@ -23,7 +23,7 @@ export const CONDIMENTS = [
     'vinegar',
     ['white vinegar, distilled vinegar', { parent: 'vinegar' }],
     ['apple cider vinegar, cider vinegar', { icon: '🍎', parent: 'vinegar' }],
-    ['balsamic vinegar, balsamic', { parent: 'vinegar' }],
+    ['balsamic vinegar, balsamic, balsamic vinegar of modena', { parent: 'vinegar' }],
     ['red wine vinegar', { parent: 'vinegar' }],
     ['white wine vinegar', { parent: 'vinegar' }],
     ['sherry vinegar', { parent: 'vinegar' }],
@@ -185,7 +185,7 @@ export const CONDIMENTS = [
     ],
   ),
   ...defineFoods({ category: 'condiments', storage: 'chilledDip', unit: 'g', icon: '🥣', density: 1 }, [
-    'hummus, houmous',
+    'hummus, houmous, hommus',
     ['guacamole', { icon: '🥑', storage: 'preparedFood', contains: ['dairy'] }],
     ['tzatziki', { contains: ['dairy'] }],
     ['pico de gallo', { icon: '🍅', parent: 'salsa' }],

@@ -28,7 +28,7 @@ export const FROZEN = [
     [
       ['french fries, fries, oven chips, frozen chips', { icon: '🍟', contains: ['gluten'] }],
       ['sweet potato fries', { icon: '🍟', contains: ['gluten'] }],
-      ['hash browns, tater tots, potato waffles', { icon: '🥔', contains: ['gluten', 'dairy'] }],
+      ['hash browns, hashbrowns, tater tots, potato waffles', { icon: '🥔', contains: ['gluten', 'dairy'] }],
       ['onion rings', { icon: '🧅', contains: ['gluten', 'dairy', 'egg'] }],
       ['pizza, frozen pizza', { icon: '🍕', unit: 'pcs' }],
       'lasagna',

@@ -80,7 +80,7 @@ export const GRAINS = [
     ['basmati rice, basmati', { parent: 'white rice' }],
     ['jasmine rice', { parent: 'white rice' }],
     ['brown rice', { storage: 'dryGoods', parent: 'rice' }],
-    ['arborio rice, risotto rice, carnaroli rice', { parent: 'rice' }],
+    ['arborio rice, arborio, risotto rice, carnaroli rice', { parent: 'rice' }],
     ['sushi rice, short-grain rice, sticky rice', { parent: 'rice' }],
     ['paella rice, bomba rice', { parent: 'rice' }],
     ['pudding rice', { parent: 'rice' }],

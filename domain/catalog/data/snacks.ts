@@ -115,7 +115,7 @@ export const SNACKS = [
       'fudge',
       ['marshmallows', { density: 0.2, piece: 7, contains: ['animal'] }],
       'chewing gum, gum',
-      'breath mints, peppermints',
+      'mints, breath mints, peppermints',
       'fruit snacks',
     ],
   ),

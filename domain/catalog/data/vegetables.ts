@@ -28,7 +28,7 @@ export const VEGETABLES = [
         { piece: 280, parent: 'potatoes' },
       ],
       ['new potatoes, baby potatoes, salad potatoes, fingerling potatoes', { piece: 40, parent: 'potatoes' }],
-      ['waxy potatoes, yukon gold potatoes, red potatoes', { piece: 170, parent: 'potatoes' }],
+      ['waxy potatoes, yukon gold potatoes, yukon golds, red potatoes', { piece: 170, parent: 'potatoes' }],
       ['sweet potatoes, yams', { icon: '🍠', unit: 'pcs', storage: 'sweetPotatoes', piece: 250 }],
       ['cassava, yuca', { icon: '🍠', storage: 'firmVegetables', piece: 400 }],
     ],
