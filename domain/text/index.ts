@@ -1,2 +1,3 @@
 export * from './itemText';
 export { parseQuantityInput } from './numbers';
+export { MEASURES } from './measures';
