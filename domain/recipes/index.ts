@@ -7,6 +7,7 @@ export {
 } from './conversion';
 export * from './expiry';
 export * from './formatting';
+export * from './parsing';
 export {
   filterRecipes,
   isReadyToCook,

@@ -26,7 +26,7 @@ const NUMBERED_NAME = new RegExp(
     '(?:3|three) musketeers',
     '(?:5|five)[ -](?:hour|alive)',
     '(?:\\d|three|four|five)[ -](?:cheese|bean) (?:pizza|blend|mix|sauce|ravioli|tortellini|salad|chill?i|soup)',
-    '(?:\\d+|seven|nine|twelve)[ -](?:grain|seed|ply|inch|minute|percent|per cent)\\b',
+    '(?:\\d+|seven|nine|twelve)[ -](?:grain|seed|ply|inch|volt|watt|minute|percent|per cent)\\b',
     '(?:one|two) (?:percent|per cent)\\b',
     '\\d[ -]in[ -]1\\b',
     '\\d+(?:\\.\\d+)? ?%',
@@ -71,6 +71,8 @@ function removeLeadingOf(text: string): string {
 function readItemMeasure(text: string): ReturnType<typeof readMeasure> {
   const match = readMeasure(text);
   if (!match || match.measure.kind === 'portion' || match.measure.kind === 'approximate') return null;
+  // "T" and "c" abbreviate measures in recipes only: "2 T shirts", "4 C batteries".
+  if (/^ ?[tc] /i.test(text)) return null;
   const isPartOfName = match.rest !== '' && !/^of /i.test(match.rest) && findExactFood(text.trim());
   return isPartOfName ? null : match;
 }
@@ -112,7 +114,12 @@ export function readLeadingAmount(text: string): ItemAmountMatch | null {
   if (dozen) return countPieces(range.upper * DOZEN, afterCount.slice(dozen[0].length));
 
   const measured = readItemMeasure(afterCount.replace(/^ (?:large|small|big) /i, ''));
-  if (!measured) return /^(?: |$)/.test(afterCount) ? countPieces(range.upper, afterCount) : null;
+  if (!measured) {
+    // A number attached to a word is a count in "2lemons", but not in "9Lives".
+    const isCount =
+      /^(?: |$)/.test(afterCount) || (/^[a-z]/i.test(afterCount) && findExactFood(afterCount) !== null);
+    return isCount ? countPieces(range.upper, afterCount) : null;
+  }
   const isMultipack = range.upper >= MIN_MULTIPACK_SIZE && /^[ -]?(?:pack|pk)\b/i.test(afterCount);
   if (isMultipack) return countPieces(range.upper, measured.rest);
   return {

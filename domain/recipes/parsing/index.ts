@@ -1,0 +1,3 @@
+export * from './ingredientLine';
+export * from './recipeContent';
+export * from './recipeText';
