@@ -4,13 +4,14 @@ const control: CSSProperties = {
   boxSizing: 'border-box',
   minWidth: 0,
   minHeight: 36,
-  padding: '0 12px',
+  padding: '0 8px',
   border: 0,
   borderRadius: 10,
-  font: '600 13px system-ui, sans-serif',
+  font: '12px PlusJakartaSans-SemiBold',
+  whiteSpace: 'nowrap',
 };
 
-/** The fakes look like system UI rather than the app, so they use plain DOM styles and no theme tokens. */
+/** The fakes stand in for system UI, so they use plain DOM styles and no theme tokens. */
 export const fakeControlStyles = {
   backdrop: {
     position: 'absolute',
@@ -29,7 +30,7 @@ export const fakeControlStyles = {
     borderRadius: 16,
     background: '#2b2b2e',
     color: '#fff',
-    font: '12px system-ui, sans-serif',
+    font: '14px PlusJakartaSans-Regular',
     textAlign: 'center',
   },
   row: { display: 'flex', gap: 6 },
