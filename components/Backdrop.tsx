@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 export const OVERLAY_TRANSITION_MS = 220;
@@ -8,6 +8,9 @@ export const OVERLAY_TRANSITION_MS = 220;
 export function Backdrop({ isVisible, onPress }: { isVisible: boolean; onPress: () => void }) {
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  // Blurs a field under the overlay. A layout effect runs before an `autoFocus` field inside it takes focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     opacity.set(withTiming(isVisible ? 1 : 0, { duration: OVERLAY_TRANSITION_MS }));

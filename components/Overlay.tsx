@@ -20,8 +20,8 @@ export function Overlay({ label, onRequestClose, backdrop, children }: OverlayPr
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
       <ThemeScope scheme={scheme}>
-        {backdrop}
-        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {backdrop}
           <View style={styles.passThrough}>{children}</View>
         </KeyboardAvoidingView>
       </ThemeScope>
@@ -46,4 +46,4 @@ export function Overlay({ label, onRequestClose, backdrop, children }: OverlayPr
   );
 }
 
-const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, passThrough: { flex: 1, pointerEvents: 'box-none' } });

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Field } from './TextField';
@@ -33,10 +33,7 @@ export function SelectField({
       <Pressable
         role="button"
         aria-label={`${fieldProps.label}: ${valueLabel ?? placeholder}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          onPress();
-        }}
+        onPress={() => onPress()}
         className={clsx(
           'min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-3.5 py-2 active:opacity-70',
           fieldProps.error ? 'border-danger' : 'border-border',

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPRING } from '../theme';
 import { Backdrop, OVERLAY_TRANSITION_MS } from './Backdrop';
@@ -125,7 +125,6 @@ export function Sheet(props: SheetProps) {
 
   useEffect(() => {
     if (isOpen || !isMounted) return;
-    Keyboard.dismiss();
     const timeoutId = setTimeout(() => setIsMounted(false), OVERLAY_TRANSITION_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen, isMounted]);

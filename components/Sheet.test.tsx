@@ -1,0 +1,85 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithUi } from '../test/renderWithUi';
+import { Modal, Platform } from 'react-native';
+import { ActionSheet } from './ActionSheet';
+import { OVERLAY_TRANSITION_MS } from './Backdrop';
+import { OptionSheet } from './OptionSheet';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+function ItemSheet({ itemName, onClose = jest.fn() }) {
+  return (
+    <Sheet isOpen={itemName !== null} onClose={onClose} title="Edit item">
+      <Text>{itemName}</Text>
+    </Sheet>
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+
+test('keeps its last content while it closes', () => {
+  renderWithUi(<ItemSheet itemName="Milk" />);
+
+  screen.rerender(<ItemSheet itemName={null} />);
+
+  expect(screen.getByText('Milk')).toBeOnTheScreen();
+});
+
+test('unmounts after the closing animation', () => {
+  renderWithUi(<ItemSheet itemName="Milk" />);
+
+  screen.rerender(<ItemSheet itemName={null} />);
+  act(() => jest.advanceTimersByTime(OVERLAY_TRANSITION_MS));
+
+  expect(screen.queryByText('Edit item')).not.toBeOnTheScreen();
+});
+
+test('stays open when it is reopened during the closing animation', () => {
+  renderWithUi(<ItemSheet itemName="Milk" />);
+
+  screen.rerender(<ItemSheet itemName={null} />);
+  screen.rerender(<ItemSheet itemName="Eggs" />);
+  act(() => jest.advanceTimersByTime(OVERLAY_TRANSITION_MS));
+
+  expect(screen.getByText('Eggs')).toBeOnTheScreen();
+});
+
+test('closes on the Android back button', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onClose = jest.fn();
+  renderWithUi(<ItemSheet itemName="Milk" onClose={onClose} />);
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('an action sheet closes before it runs the action', () => {
+  const calls = [];
+  const actions = [{ label: 'Scan barcode', onPress: () => calls.push('action') }];
+  renderWithUi(<ActionSheet isOpen title="Add" actions={actions} onClose={() => calls.push('close')} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Scan barcode' }));
+
+  expect(calls).toEqual(['close', 'action']);
+});
+
+test('an option sheet reports the chosen value', () => {
+  const onChange = jest.fn();
+  const options = [{ value: 30, label: '30 minutes' }];
+  renderWithUi(
+    <OptionSheet
+      isOpen
+      title="Time"
+      options={options}
+      value={null}
+      onChange={onChange}
+      onClose={jest.fn()}
+    />,
+  );
+
+  fireEvent.press(screen.getByRole('radio', { name: '30 minutes' }));
+
+  expect(onChange).toHaveBeenCalledWith(30);
+});
