@@ -2,15 +2,7 @@ import { findFoodByTokens } from './foodIndex';
 import { memoize } from './memoize';
 import { tokenize } from './tokenize';
 import type { Food } from './types';
-import {
-  CLAUSE_WORDS,
-  DERIVATIVE_HEADS,
-  DESCRIPTORS,
-  IMITATION_WORDS,
-  PART_WORDS,
-  PORTION_WORDS,
-  PROCESSING_WORDS,
-} from './vocabulary';
+import { CLAUSE_WORDS, DERIVATIVE_HEADS, IMITATION_WORDS, isKeyword, PROCESSING_WORDS } from './vocabulary';
 
 const NAME_CACHE_SIZE = 10_000;
 const MAX_PHRASE_LENGTH = 5;
@@ -94,18 +86,13 @@ export function splitClauses(name: string): string[][] {
 }
 
 /** Returns the longest catalog name that ends at the last of `tokens`. */
-export function findTrailingPhrase(tokens: readonly string[]): Phrase | null {
+function findTrailingPhrase(tokens: readonly string[]): Phrase | null {
   for (let start = Math.max(0, tokens.length - MAX_PHRASE_LENGTH); start < tokens.length; start++) {
     const phraseTokens = tokens.slice(start);
     const food = findFoodByTokens(phraseTokens);
     if (food) return { food, tokens: phraseTokens, prefix: tokens.slice(0, start) };
   }
   return null;
-}
-
-/** Returns whether `token` helps to identify a food, unlike a descriptor, a part, a portion or a number. */
-function isKeyword(token: string): boolean {
-  return !DESCRIPTORS.has(token) && !PART_WORDS.has(token) && !PORTION_WORDS.has(token) && !/^\d/.test(token);
 }
 
 function listKeywords(tokens: readonly string[]): readonly string[] {

@@ -22,6 +22,13 @@ describe('proposeExpiryDate', () => {
     expect(proposeExpiryDate('chicken thighs', location, '2027-06-09')).toBe(expectedDate);
   });
 
+  test.each(['cooked pasta', 'fresh spaghetti', 'leftover potatoes'])(
+    'treats %s as prepared food',
+    (name) => {
+      expect(proposeExpiryDate(name, 'fridge', '2027-06-09')).toBe('2027-06-12');
+    },
+  );
+
   test('returns null for a location without a shelf life', () => {
     expect(proposeExpiryDate('chicken thighs', 'pantry', '2027-06-09')).toBeNull();
   });

@@ -1,7 +1,10 @@
 import type { Category, StorageLocation } from '../categories';
 import { addDays, type CalendarDate } from '../dates';
 import { categorizeItem } from './categorize';
+import { STORAGE_PROFILES } from './data/storageProfiles';
 import { findFood } from './parseName';
+import { tokenize } from './tokenize';
+import type { Food } from './types';
 
 const CATEGORY_LOCATIONS: Partial<Record<Category, StorageLocation>> = {
   produce: 'fridge',
@@ -14,7 +17,7 @@ const CATEGORY_LOCATIONS: Partial<Record<Category, StorageLocation>> = {
 /** Returns where an item is usually kept. A `category` that differs from the catalog's decides instead. */
 export function getDefaultLocation(name: string, category: Category = categorizeItem(name)): StorageLocation {
   const food = findFood(name);
-  if (food && (food.category === category || category === 'other')) return food.location;
+  if (food && (food.category === category || category === 'other')) return getStorage(food, name).location;
   return CATEGORY_LOCATIONS[category] ?? 'pantry';
 }
 
@@ -24,6 +27,16 @@ export function proposeExpiryDate(
   location: StorageLocation,
   today: CalendarDate,
 ): CalendarDate | null {
-  const dayCount = findFood(name)?.shelfLifeDays[location];
+  const food = findFood(name);
+  const dayCount = food ? getStorage(food, name).shelfLifeDays[location] : undefined;
   return dayCount === undefined ? null : addDays(today, dayCount);
+}
+
+/** Returns the storage of `food`, or that of prepared food if `name` says that it is perishable: "cooked pasta". */
+function getStorage(food: Food, name: string): Pick<Food, 'location' | 'shelfLifeDays'> {
+  const tokens = tokenize(name);
+  const isDryGood = food.category === 'dry_goods';
+  const isPerishable =
+    tokens.includes('leftover') || (isDryGood && (tokens.includes('cooked') || tokens.includes('fresh')));
+  return isPerishable ? STORAGE_PROFILES.preparedFood : food;
 }

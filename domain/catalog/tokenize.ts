@@ -1,6 +1,6 @@
 import { normalizeName } from '../names';
 import { memoize } from './memoize';
-import { createWordSet, DESCRIPTORS } from './vocabulary';
+import { createWordSet, isKeyword } from './vocabulary';
 
 const WORD_CACHE_SIZE = 10_000;
 const APOSTROPHES = /['’]/g;
@@ -49,7 +49,7 @@ export function tokenize(text: string): string[] {
   const tokens = words.map(normalizeWord);
   // Without a variety before it, "pepper" is the spice and "peppers" the vegetable.
   const index = words.indexOf('peppers');
-  if (index !== -1 && tokens.slice(0, index).every((token) => DESCRIPTORS.has(token))) {
+  if (index !== -1 && tokens.slice(0, index).every((token) => !isKeyword(token))) {
     tokens.splice(index, 0, 'bell');
   }
   return tokens;

@@ -13,7 +13,7 @@ export const DESCRIPTORS = createWordSet(`
   chopped diced sliced minced grated shredded crushed cracked cubed crumbled torn halved quartered cut
   mashed peeled pitted stoned seedless deseeded deveined shelled hulled washed rinsed drained beaten sifted
   melted softened soft firm packed finely roughly coarsely thinly thickly lightly very
-  cold chilled warm lukewarm boiling room temperature frozen thawed uncooked toasted
+  cold iced chilled warm lukewarm boiling room temperature frozen thawed uncooked toasted
   unsalted salted unsweetened unsmoked low reduced less no added sodium lowfat nonfat light lite
   mild mature sharp aged virgin pressed unbleached pasteurized pasteurised optional
 `);
@@ -51,3 +51,8 @@ export const CLAUSE_WORDS = createWordSet('in with for from to plus by such');
 export const GENERIC_HEADS = createWordSet(`
   sauce paste powder mix seasoning spice seed syrup extract spread drink bar snack meat food
 `);
+
+/** Returns whether `token` helps to identify a food, unlike a descriptor, a part, a portion or a number. */
+export function isKeyword(token: string): boolean {
+  return !DESCRIPTORS.has(token) && !PART_WORDS.has(token) && !PORTION_WORDS.has(token) && !/^\d/.test(token);
+}

@@ -192,10 +192,11 @@ export const CONDIMENTS = [
     ['dip', { contains: ['dairy', 'egg', 'fish', 'gluten', 'meat'] }],
   ]),
   ...defineFoods({ category: 'condiments', storage: 'spread', unit: 'g', icon: '🫙', density: 1.35 }, [
-    ['jam, jelly, preserves, conserve, fruit spread', { icon: '🍓' }],
+    ['jam, preserves, conserve, fruit spread', { icon: '🍓' }],
     ['strawberry jam, strawberry jelly, strawberry preserves', { icon: '🍓', parent: 'jam' }],
     ['raspberry jam, raspberry preserves', { icon: '🍓', parent: 'jam' }],
     ['apricot jam, apricot preserves', { icon: '🍑', parent: 'jam' }],
+    ['jelly', { icon: '🍓', contains: ['animal'], parent: 'jam' }],
     ['grape jelly', { icon: '🍇', parent: 'jam' }],
     ['marmalade, orange marmalade', { icon: '🍊' }],
     ['lemon curd', { icon: '🍋', contains: ['dairy', 'egg'] }],

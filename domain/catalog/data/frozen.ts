@@ -26,12 +26,16 @@ export const FROZEN = [
       contains: ['meat', 'fish', 'dairy', 'egg', 'gluten'],
     },
     [
-      ['french fries, fries, oven chips, frozen chips', { icon: '🍟', contains: ['gluten'] }],
+      [
+        'french fries, fries, french fried potatoes, oven chips, frozen chips',
+        { icon: '🍟', contains: ['gluten'] },
+      ],
       ['sweet potato fries', { icon: '🍟', contains: ['gluten'] }],
       ['hash browns, hashbrowns, tater tots, potato waffles', { icon: '🥔', contains: ['gluten', 'dairy'] }],
       ['onion rings', { icon: '🧅', contains: ['gluten', 'dairy', 'egg'] }],
       ['pizza, frozen pizza', { icon: '🍕', unit: 'pcs' }],
       'lasagna',
+      ['fried rice', { icon: '🍚' }],
       'frozen meal, frozen dinner, tv dinner',
       ['pot pie, chicken pot pie', { icon: '🥧' }],
       ['burritos', { icon: '🌯' }],

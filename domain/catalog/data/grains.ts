@@ -98,7 +98,7 @@ export const GRAINS = [
     ['freekeh', { contains: ['gluten'] }],
     ['millet', { storage: 'wholeGrain' }],
     ['buckwheat', { storage: 'wholeGrain' }],
-    ['cornmeal, polenta', { icon: '🌽', storage: 'flour', density: 0.65 }],
+    ['cornmeal, corn meal, polenta', { icon: '🌽', storage: 'flour', density: 0.65 }],
     ['grits', { icon: '🌽', density: 0.65 }],
     ['semolina', { density: 0.7, contains: ['gluten'] }],
     ['wheat germ, wheat bran', { storage: 'wholeGrain', density: 0.4, contains: ['gluten'] }],

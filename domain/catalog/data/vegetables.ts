@@ -168,7 +168,7 @@ export const VEGETABLES = [
       ['lettuce', { interchangeable: true }],
       ['romaine lettuce, romaine, cos lettuce', { parent: 'lettuce' }],
       ['iceberg lettuce, iceberg', { piece: 550, parent: 'lettuce' }],
-      ['little gem lettuce, little gem, gem lettuce', { piece: 100, parent: 'lettuce' }],
+      ['little gem lettuce, little gem, baby gem, gem lettuce', { piece: 100, parent: 'lettuce' }],
       ['butter lettuce, round lettuce', { piece: 160, parent: 'lettuce' }],
       ['endive, chicory', { piece: 100 }],
     ],
