@@ -12,6 +12,7 @@ import { healthRoutes } from './http/healthRoutes';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerValidation } from './http/validation';
+import { libraryRoutes } from './recipes/routes';
 import { userRoutes } from './users/routes';
 
 const ROUTE_PLUGINS: RoutePlugin[] = [
@@ -22,6 +23,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   householdRoutes,
   feedbackRoutes,
   // Kitchen
+  // Recipe library
+  libraryRoutes,
 ];
 
 const REQUEST_TIMEOUT_MS = 300_000;

@@ -1,6 +1,7 @@
 import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
+import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
 
 export const ENTITIES = [
@@ -10,4 +11,6 @@ export const ENTITIES = [
   HouseholdEntity,
   MemberEntity,
   FeedbackEntity,
+  // Recipe library
+  LibraryRecipeEntity,
 ];

@@ -1,9 +1,11 @@
 import { MigrationExecutor, type DataSource } from 'typeorm';
+import { seedLibrary } from '../recipes/seedLibrary';
 import { StartupError } from '../startup';
 
 /** Brings the database up to date with this release. Idempotent. */
 export async function migrateDatabase(dataSource: DataSource): Promise<void> {
   await dataSource.runMigrations({ transaction: 'all' });
+  await seedLibrary(dataSource.manager);
 }
 
 export async function assertMigrated(dataSource: DataSource): Promise<void> {

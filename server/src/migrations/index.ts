@@ -1,9 +1,12 @@
 import { Accounts1799000000000 } from './1799000000000-accounts';
 import { AccountServices1799000000001 } from './1799000000001-accountServices';
+import { Recipes1799000100000 } from './1799000100000-recipes';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
 export const MIGRATIONS = [
   // Accounts
   Accounts1799000000000,
   AccountServices1799000000001,
+  // Recipe library
+  Recipes1799000100000,
 ];

@@ -1,0 +1,28 @@
+import { BATTER_RECIPES } from './breakfast/batters';
+import { BREAKFAST_BOWL_RECIPES } from './breakfast/bowls';
+import { EGG_RECIPES } from './breakfast/eggs';
+import { TOAST_RECIPES } from './breakfast/toasts';
+import type { RecipeDefinition } from './definition';
+import { CHICKEN_RECIPES } from './dinner/chicken';
+import { PASTA_RECIPES } from './dinner/pasta';
+import { VEGETARIAN_DINNER_RECIPES } from './dinner/vegetarian';
+import { RICE_AND_NOODLE_BOWL_RECIPES } from './lunch/bowls';
+import { LUNCH_PLATE_RECIPES } from './lunch/plates';
+import { SALAD_RECIPES } from './lunch/salads';
+import { SANDWICH_RECIPES } from './lunch/sandwiches';
+import { SOUP_RECIPES } from './lunch/soups';
+
+export const RECIPE_DEFINITIONS: RecipeDefinition[] = [
+  ...BATTER_RECIPES,
+  ...BREAKFAST_BOWL_RECIPES,
+  ...EGG_RECIPES,
+  ...TOAST_RECIPES,
+  ...RICE_AND_NOODLE_BOWL_RECIPES,
+  ...LUNCH_PLATE_RECIPES,
+  ...SALAD_RECIPES,
+  ...SANDWICH_RECIPES,
+  ...SOUP_RECIPES,
+  ...CHICKEN_RECIPES,
+  ...PASTA_RECIPES,
+  ...VEGETARIAN_DINNER_RECIPES,
+];

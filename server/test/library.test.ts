@@ -1,0 +1,94 @@
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, it } from 'vitest';
+import { RECIPE_DEFINITIONS } from '../seed/recipes';
+import { findLibraryRecipe } from '../src/recipes/library';
+import { seedLibrary } from '../src/recipes/seedLibrary';
+import { createClient, expectError, readBody, signUp, useTestServer } from './helpers';
+
+function defineToast(id, title = 'Toast') {
+  return {
+    id,
+    title,
+    description: 'Bread, toasted.',
+    cuisine: null,
+    mealTypes: ['breakfast'],
+    totalMinutes: 5,
+    servings: 1,
+    ingredients: [[2, 'slice', 'bread']],
+    steps: ['Toast the [bread].'],
+  };
+}
+
+describe('GET /recipes', () => {
+  const server = useTestServer();
+
+  async function getRecipes(headers = {}) {
+    const user = await signUp(server);
+    return user.inject({ url: '/recipes', headers });
+  }
+
+  it('lists every seeded recipe', async () => {
+    const { items } = readBody(await getRecipes());
+
+    expect(items.map(({ id }) => id).sort()).toEqual(RECIPE_DEFINITIONS.map(({ id }) => id).sort());
+  });
+
+  it('requires a session', async () => {
+    expectError(await createClient(server).get('/recipes'), 401, 'unauthorized');
+  });
+
+  it('answers 304 without a body to the current ETag', async () => {
+    const { etag } = (await getRecipes()).headers;
+
+    const response = await getRecipes({ 'if-none-match': etag });
+
+    expect([response.statusCode, response.body]).toEqual([304, '']);
+  });
+
+  it('compresses the body for a client that accepts gzip', async () => {
+    const response = await getRecipes({ 'accept-encoding': 'gzip, deflate' });
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(gunzipSync(response.rawPayload).toString()).toBe((await getRecipes()).body);
+  });
+});
+
+describe('seedLibrary', () => {
+  const server = useTestServer();
+  const seed = (definitions?) => seedLibrary(server.dataSource.manager, definitions);
+  const findRecipe = (id) => findLibraryRecipe(server.dataSource.manager, id);
+  const readRows = () => server.dataSource.query('SELECT *, xmin::text FROM recipes ORDER BY id');
+
+  it('writes no row when it runs again', async () => {
+    const rows = await readRows();
+
+    await seed();
+
+    expect(await readRows()).toEqual(rows);
+  });
+
+  it('serves an updated recipe to a client that has the previous ETag', async () => {
+    const user = await signUp(server);
+    await seed([defineToast('updated-toast')]);
+    const { etag } = (await user.get('/recipes')).headers;
+
+    await seed([defineToast('updated-toast', 'Better toast')]);
+
+    const { items } = readBody(await user.inject({ url: '/recipes', headers: { 'if-none-match': etag } }));
+    expect(items.filter(({ id }) => id === 'updated-toast')).toMatchObject([{ title: 'Better toast' }]);
+  });
+
+  it('keeps a recipe that was dropped from the seed', async () => {
+    await seed([defineToast('dropped-toast')]);
+
+    await seed();
+
+    expect(await findRecipe('dropped-toast')).toMatchObject({ title: 'Toast', origin: 'library' });
+  });
+
+  it('gives null image URLs to a recipe without image files', async () => {
+    await seed([defineToast('plain-toast')]);
+
+    expect(await findRecipe('plain-toast')).toMatchObject({ imageUrl: null, thumbnailUrl: null });
+  });
+});
