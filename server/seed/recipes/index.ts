@@ -3,8 +3,15 @@ import { BREAKFAST_BOWL_RECIPES } from './breakfast/bowls';
 import { EGG_RECIPES } from './breakfast/eggs';
 import { TOAST_RECIPES } from './breakfast/toasts';
 import type { RecipeDefinition } from './definition';
+import { CAKE_RECIPES } from './dessert/cakes';
+import { COOKIE_AND_BREAD_RECIPES } from './dessert/cookiesAndBreads';
+import { PUDDING_RECIPES } from './dessert/puddings';
+import { BEEF_RECIPES } from './dinner/beef';
 import { CHICKEN_RECIPES } from './dinner/chicken';
 import { PASTA_RECIPES } from './dinner/pasta';
+import { PORK_AND_LAMB_RECIPES } from './dinner/porkAndLamb';
+import { SEAFOOD_RECIPES } from './dinner/seafood';
+import { VEGAN_DINNER_RECIPES } from './dinner/vegan';
 import { VEGETARIAN_DINNER_RECIPES } from './dinner/vegetarian';
 import { RICE_AND_NOODLE_BOWL_RECIPES } from './lunch/bowls';
 import { LUNCH_PLATE_RECIPES } from './lunch/plates';
@@ -22,7 +29,14 @@ export const RECIPE_DEFINITIONS: RecipeDefinition[] = [
   ...SALAD_RECIPES,
   ...SANDWICH_RECIPES,
   ...SOUP_RECIPES,
+  ...BEEF_RECIPES,
   ...CHICKEN_RECIPES,
   ...PASTA_RECIPES,
+  ...PORK_AND_LAMB_RECIPES,
+  ...SEAFOOD_RECIPES,
+  ...VEGAN_DINNER_RECIPES,
   ...VEGETARIAN_DINNER_RECIPES,
+  ...CAKE_RECIPES,
+  ...COOKIE_AND_BREAD_RECIPES,
+  ...PUDDING_RECIPES,
 ];
