@@ -46,6 +46,8 @@ function areNamesMatching(stocked: ParsedName, required: ParsedName): boolean {
 export interface PantryIndex<Item> {
   /** Returns the items in stock that match `ingredientName`, in their original order. The array is shared. */
   findMatches(ingredientName: string): Item[];
+  /** Returns whether `findMatches` would find an item, stopping at the first. */
+  hasMatch(ingredientName: string): boolean;
 }
 
 /** Indexes the `items` with a positive quantity, for many `isIngredientMatch` queries. */
@@ -72,7 +74,15 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
       .map(({ item }) => item);
   }
 
-  return { findMatches: memoize(findMatches, INGREDIENT_CACHE_SIZE) };
+  function hasMatch(ingredientName: string): boolean {
+    return parseAlternatives(ingredientName).some((required) =>
+      listIndexKeys(required).some((key) =>
+        entriesByKey.get(key)?.some(({ item }) => areNamesMatching(parseName(item.name), required)),
+      ),
+    );
+  }
+
+  return { findMatches: memoize(findMatches, INGREDIENT_CACHE_SIZE), hasMatch };
 }
 
 /** Returns keys such that any two matching names share at least one. */

@@ -37,7 +37,7 @@ export function getAvailabilityGetter(pantryIndex: PantryIndex<unknown>): (name:
     availabilityGetters.get(pantryIndex) ??
     memoize<Availability>((name) => {
       if (isStaple(name)) return 'staple';
-      return pantryIndex.findMatches(name).length > 0 ? 'have' : 'missing';
+      return pantryIndex.hasMatch(name) ? 'have' : 'missing';
     }, INGREDIENT_CACHE_SIZE);
   availabilityGetters.set(pantryIndex, getAvailability);
   return getAvailability;
