@@ -41,6 +41,7 @@ describe('buyable amounts', () => {
     [{ name: 'butter', quantity: 2, unit: 'tablespoon' }, 30, 'g'],
     [{ name: 'butter', quantity: 500, unit: 'gram' }, 500, 'g'],
     [{ name: 'onions', quantity: 1.5, unit: null }, 2, 'pcs'],
+    [{ name: 'whole chicken', quantity: 1.8, unit: 'kilogram' }, 1800, 'g'],
     [{ name: 'carrots', quantity: 3, unit: null }, 3, 'pcs'],
     [{ name: 'garlic', quantity: 2, unit: 'clove' }, 1, 'pcs'],
     [{ name: 'zorbleberries', quantity: 1, unit: 'pound' }, 455, 'g'],

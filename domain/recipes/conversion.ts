@@ -114,7 +114,10 @@ export function convertIngredientToUnit(ingredient: MeasuredIngredient, unit: Un
  */
 export function toBuyableAmount(ingredient: MeasuredIngredient): Amount | null {
   const food = findFood(ingredient.name);
-  const units = [...(food ? [toBaseUnit(food.unit)] : []), ...listFallbackUnits(ingredient, food)];
+  // Meat is sold in every size, so a weight says more than an estimated count: 1.8 kg is not two chickens.
+  const isMeatByWeight = food?.category === 'meat' && findMeasure(ingredient.unit)?.kind === 'mass';
+  const foodUnits = food && !isMeatByWeight ? [toBaseUnit(food.unit)] : [];
+  const units = [...foodUnits, ...listFallbackUnits(ingredient, food)];
   for (const unit of units) {
     const quantity = convertIngredientToUnit(ingredient, unit);
     if (quantity !== null) return { quantity, unit };

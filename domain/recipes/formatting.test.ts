@@ -24,6 +24,7 @@ test.each([
   ['honey', 0.5, 'tablespoon', '1½ tsp', '1½ tsp'],
   ['ground beef', 680, 'gram', '680 g', '1½ lb'],
   ['ground beef', 1000 / 3, 'gram', '335 g', '12 oz'],
+  ['spaghetti', 400, 'gram', '400 g', '14 oz'],
   ['onions', 1.5, null, '1½', '1½'],
   ['garlic', 2, 'clove', '2 cloves', '2 cloves'],
   ['salt', null, 'pinch', 'a pinch', 'a pinch'],

@@ -1,4 +1,4 @@
-import { findFood, type Food } from '../catalog';
+import { findFood, isIngredientMatch, type Food } from '../catalog';
 import { findMeasure, MEASURES, type Measure } from '../text/measures';
 import { convertMeasure, type MeasuredIngredient } from './conversion';
 import type { UnitSystem } from './types';
@@ -20,7 +20,19 @@ const PINCH_MILLILITERS = teaspoon.factor / 10;
 const QUARTER_CUP_MILLILITERS = cup.factor / 4;
 const MAX_SPOON_MILLILITERS = 8 * tablespoon.factor;
 /** The largest relative error at which a fraction of a cup replaces an exact number of spoons. */
-const CUP_TOLERANCE = 0.07;
+const CUP_TOLERANCE = 0.1;
+const CATEGORIES_BY_VOLUME_IN_US = ['dry_goods', 'dairy', 'condiments', 'spices', 'snacks', 'frozen'];
+const FOODS_BY_WEIGHT_IN_US = [
+  'pasta',
+  'gnocchi',
+  'lasagna sheets',
+  'noodles',
+  'cheese',
+  'cream cheese',
+  'paneer',
+  'halloumi',
+  'chocolate',
+];
 
 /** Rounds to the nearest whole number plus one of `fractions`, and to a whole number from 10 on. Never 0. */
 function roundToFraction(quantity: number, fractions: readonly number[]): { value: number; text: string } {
@@ -78,10 +90,10 @@ function formatUsMass(grams: number): string {
   return formatFraction(ounces, ounce, ounces < 2 ? QUARTERS : [1 / 2]);
 }
 
-/** US cooks measure flour, sugar, butter and sauces by volume, but weigh meat and whole vegetables. */
+/** US cooks measure flour, sugar, butter and sauces by volume, but weigh meat, vegetables, pasta and cheese. */
 function isMeasuredByVolumeInUs(food: Food | null): boolean {
-  if (food === null || (food.category === 'produce' && food.gramsPerPiece !== null)) return false;
-  return ['dry_goods', 'dairy', 'condiments', 'spices', 'snacks', 'frozen'].includes(food.category);
+  if (food === null || !CATEGORIES_BY_VOLUME_IN_US.includes(food.category)) return false;
+  return !FOODS_BY_WEIGHT_IN_US.some((name) => isIngredientMatch(food.name, name));
 }
 
 function formatMass(quantity: number, measure: Measure, food: Food | null, unitSystem: UnitSystem): string {

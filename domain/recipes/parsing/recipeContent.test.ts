@@ -44,9 +44,12 @@ describe('oven steps', () => {
     expect(build([step]).applianceSteps).toEqual([{ stepIndex: 0, program, tempC, minutes }]);
   });
 
-  test('an internal temperature is not an oven setting', () => {
-    const steps = ['Preheat the oven to 220 °C.', 'Roast for 50 minutes, until the thigh reaches 74 °C.'];
-    expect(build(steps).applianceSteps).toMatchObject([{ tempC: 220 }]);
+  test.each([
+    'Roast for 50 minutes, until the thigh reaches 74 °C.',
+    'Bake for 28 minutes, until golden, with the filling bubbling and 74 °C.',
+    'Roast to an internal temperature of 145°F, about 40 minutes.',
+  ])('the temperature in "%s" is not an oven setting', (step) => {
+    expect(build(['Preheat the oven to 220 °C.', step]).applianceSteps).toMatchObject([{ tempC: 220 }]);
   });
 
   test('a lowered temperature applies to later steps', () => {

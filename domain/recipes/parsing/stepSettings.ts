@@ -7,7 +7,7 @@ type OvenSetting = Pick<ApplianceStep, 'program' | 'tempC'>;
 const MAX_TIMER_SECONDS = 12 * 3600;
 const MIN_OVEN_CELSIUS = 50;
 const MAX_OVEN_CELSIUS = 300;
-const CONTEXT_LENGTH = 60;
+const CONTEXT_LENGTH = 160;
 
 const NOT_A_TIMER = /\b(?:every|within|(?:keeps?|stored?|lasts?)(?: for)?(?: up to)?|final) $/i;
 const ADVANCE_NOTICE = /^ (?:ahead|in advance)\b/i;
@@ -15,8 +15,9 @@ const OVEN_WORD = /\b(?:oven|pre-?heat|bake|roast|broil|grill)\b/i;
 const ADJUSTMENT = /\b(?:reduce|lower|increase|raise|turn)\b/i;
 const OTHER_HEAT_SOURCE =
   /\b(?:air[ -]?fryer|deep[ -]?fr\w+|barbecue|smoker|griddle|sous vide|(?:heat|the) oil to)\b/i;
-const FOOD_TEMPERATURE =
-  /\b(?:internal|thermometer|probe|inside|core|until|registers?|reads?|reach(?:es)?)\b[^,;]*$/i;
+/** The last of these before a temperature tells whose it is. Group 1 holds the cues of a food's temperature. */
+const TEMPERATURE_CUE =
+  /\b(?:(internal|thermometer|probe|inside|core|until|at least|registers?|reads?|reach(?:es)?)|oven(?: reaches)?|pre-?heat|bake|roast|reduce|lower|increase|raise)\b/gi;
 const OVEN_ACTION =
   /(?:^|[^\w-])(?:(the|a|your|pot) )?(?:bake|roast|broil|grill|continue (?:baking|roasting)|(?:in|into|to) (?:the|a) (?:\S+ ){0,3}oven)\b/gi;
 
@@ -51,6 +52,10 @@ function getOvenProgram(sentence: string, isFan: boolean): OvenProgram {
   return isFan ? 'fan' : 'conventional';
 }
 
+function isFoodTemperature(sentence: string, index: number): boolean {
+  return [...getTextBefore(sentence, index).matchAll(TEMPERATURE_CUE)].at(-1)?.[1] !== undefined;
+}
+
 /** Returns the oven settings that `sentence` gives, in order. A food's own temperature is not one. */
 function findOvenSettings(sentence: string, isOvenOn: boolean): OvenSetting[] {
   const isAboutOven = OVEN_WORD.test(sentence) || (isOvenOn && ADJUSTMENT.test(sentence));
@@ -58,14 +63,13 @@ function findOvenSettings(sentence: string, isOvenOn: boolean): OvenSetting[] {
   // In a recipe in Fahrenheit, a grill is a barbecue.
   const namesGrillOnly = /\bgrill\b/i.test(sentence) && !/\boven\b/i.test(sentence);
   const temperatures = findTemperatures(sentence);
-  const isFanOven = temperatures.length === 1 && /\b(?:fan|convection)(?:-\w+)? oven to\b/i.test(sentence);
+  const isFanOven =
+    temperatures.length === 1 &&
+    /\b(?:(?:fan|convection)(?:-\w+)? oven to|fan on|on convection)\b/i.test(sentence);
   return temperatures
     .filter(({ tempC }) => tempC >= MIN_OVEN_CELSIUS && tempC <= MAX_OVEN_CELSIUS)
     .filter(({ isFahrenheit }) => !(isFahrenheit && namesGrillOnly))
-    .filter(({ start }) => {
-      const textBefore = getTextBefore(sentence, start);
-      return !FOOD_TEMPERATURE.test(textBefore) || /\boven (?:reaches|to) $/i.test(textBefore);
-    })
+    .filter(({ start }) => !isFoodTemperature(sentence, start))
     .map(({ tempC, isFan }) => ({ program: getOvenProgram(sentence, isFan || isFanOven), tempC }));
 }
 
