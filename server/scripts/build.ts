@@ -7,6 +7,7 @@ const ENTRY_POINTS = [
   'src/migrate.ts',
   // Loaded at run time by path.
   'src/auth/passwordWorker.js',
+  'src/ocr/ocrProcess.ts',
 ];
 
 await rm('dist', { recursive: true, force: true });
