@@ -1,5 +1,6 @@
 import type { Email } from '../src/messaging/mailer';
 import type { Sms } from '../src/messaging/smsGateway';
+import { OcrReader } from '../src/ocr/ocrReader';
 import { FakeMessageGateway } from './fakeMessaging';
 
 /** Returns the gateways of the development server and the tests. */
@@ -7,6 +8,8 @@ export function createFakeGateways() {
   return {
     mailer: new FakeMessageGateway<Email>(),
     sms: new FakeMessageGateway<Sms>(),
+    // The engine needs no external service, so development uses the real one.
+    receiptReader: new OcrReader(),
   };
 }
 

@@ -12,6 +12,7 @@ import { healthRoutes } from './http/healthRoutes';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerValidation } from './http/validation';
+import { receiptRoutes } from './receipts/routes';
 import { libraryRoutes } from './recipes/routes';
 import { userRoutes } from './users/routes';
 
@@ -25,6 +26,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   // Kitchen
   // Recipe library
   libraryRoutes,
+  // Receipts
+  receiptRoutes,
 ];
 
 const REQUEST_TIMEOUT_MS = 300_000;

@@ -1,6 +1,8 @@
 import type { Config } from './config';
 import { createMailer, type Mailer } from './messaging/mailer';
 import { createSmsGateway, type SmsGateway } from './messaging/smsGateway';
+import { OcrReader } from './ocr/ocrReader';
+import type { ReceiptReader } from './ocr/receiptReader';
 
 /** The external systems. An entry point passes real or fake implementations to `buildApp`. */
 export interface Gateways {
@@ -8,11 +10,13 @@ export interface Gateways {
   mailer: Mailer | null;
   /** Null if SMS_GATEWAY_URL is not set. */
   sms: SmsGateway | null;
+  receiptReader: ReceiptReader;
 }
 
 export function createGateways(config: Config): Gateways {
   return {
     mailer: createMailer(config),
     sms: createSmsGateway(config),
+    receiptReader: new OcrReader(),
   };
 }

@@ -1,6 +1,7 @@
 import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
+import { ReceiptCorrectionEntity } from '../receipts/entities';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
 
@@ -13,4 +14,6 @@ export const ENTITIES = [
   FeedbackEntity,
   // Recipe library
   LibraryRecipeEntity,
+  // Receipts
+  ReceiptCorrectionEntity,
 ];

@@ -1,5 +1,6 @@
 import { Accounts1799000000000 } from './1799000000000-accounts';
 import { AccountServices1799000000001 } from './1799000000001-accountServices';
+import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
@@ -9,4 +10,6 @@ export const MIGRATIONS = [
   AccountServices1799000000001,
   // Recipe library
   Recipes1799000100000,
+  // Receipts
+  ReceiptCorrections1799000000060,
 ];

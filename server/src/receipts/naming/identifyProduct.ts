@@ -1,0 +1,58 @@
+import {
+  capitalizeName,
+  categorizeItem,
+  findFood,
+  LIMITS,
+  type Category,
+  type Food,
+} from '../../../../domain';
+import { hasNonFoodWord, matchFood } from './matchFood';
+
+interface PrintedProduct {
+  /** The printed text, without sizes. */
+  description: string;
+  department: Category | null;
+  taxFlags: string;
+  correctedName?: string;
+}
+
+export interface Product {
+  name: string;
+  food: Food | null;
+  category: Category;
+  isFood: boolean;
+}
+
+function createProduct(name: string, fallbackCategory: Category): Product {
+  const knownCategory = categorizeItem(name);
+  const category = knownCategory === 'other' ? fallbackCategory : knownCategory;
+  return { name, food: findFood(name), category, isFood: category !== 'household' };
+}
+
+/** US receipts mark taxed products with T or X, and food with F. */
+const isTaxedNonFood = (taxFlags: string): boolean => /[TX]/.test(taxFlags) && !taxFlags.includes('F');
+
+/** Names a product by the household's correction, else by the catalog, else by its printed text. */
+export function identifyProduct({
+  description,
+  department,
+  taxFlags,
+  correctedName,
+}: PrintedProduct): Product {
+  if (correctedName !== undefined) return createProduct(correctedName, department ?? 'other');
+
+  const matchedName = matchFood(description);
+  const isNonFood = hasNonFoodWord(description);
+  if (matchedName !== null) {
+    const product = createProduct(capitalizeName(matchedName.slice(0, LIMITS.nameLength)), 'other');
+    if (!isNonFood || !product.isFood) return product;
+  }
+
+  const isFood = !isNonFood && department !== 'household' && !isTaxedNonFood(taxFlags);
+  return {
+    name: /[a-z]/.test(description) ? description : capitalizeName(description.toLowerCase()),
+    food: null,
+    category: isFood ? (department ?? 'other') : 'household',
+    isFood,
+  };
+}

@@ -1,0 +1,168 @@
+import {
+  categorizeItem,
+  CLAUSE_WORDS,
+  findExactFood,
+  IMITATION_WORDS,
+  PROCESSING_WORDS,
+  tokenize,
+} from '../../../../domain';
+import { BRAND_FOODS } from './abbreviations';
+import { CONNECTIVES, FILLER_WORDS, TERMS_BY_FIRST_WORD, type Term } from './lexicon';
+import { SCORES } from './scoreReading';
+import { createTokens, getBestScore, type Token } from './tokens';
+import { NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
+
+interface Match {
+  term: Term;
+  tokens: Token[];
+  score: number;
+}
+
+/** Settles a tie in favor of a name in its usual word order: "MILK CHOCOLATE", "CHOCOLATE MILK". */
+const WORD_ORDER_BONUS = 0.01;
+
+/** Returns the likeliest words for `token`; none if even those are weak. */
+function listLikelyWords(token: Token): string[] {
+  const minScore = Math.max(getBestScore(token), SCORES.strong);
+  return [...token.readings].filter(([, score]) => score >= minScore).map(([word]) => word);
+}
+
+const isInClass = (token: Token, wordClass: ReadonlySet<string>): boolean =>
+  listLikelyWords(token).some((word) => wordClass.has(word));
+
+/** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
+function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
+  const matchedTokens: Token[] = [];
+  const scores: number[] = [];
+  for (const word of term.words) {
+    const getScore = (token: Token) => token.readings.get(word) ?? SCORES.none;
+    const [token] = tokens
+      .filter((candidate) => !matchedTokens.includes(candidate) && getScore(candidate) > SCORES.none)
+      .sort((first, second) => getScore(second) - getScore(first));
+    if (!token) return null;
+    // One or two letters count only as the cut-off end of a name: "GRND B", but not "B GRND".
+    const isFragment = token.printed.length <= 2 && getScore(token) === SCORES.weak;
+    const followsMatch = tokens[tokens.indexOf(token) - 1] === matchedTokens.at(-1);
+    if (isFragment && !(token === tokens.at(-1) && followsMatch)) return null;
+    matchedTokens.push(token);
+    scores.push(getScore(token));
+  }
+
+  const weakCount = scores.filter((score) => score === SCORES.weak).length;
+  if (weakCount > scores.length / 2) return null;
+  const isInOrder = tokens
+    .filter((token) => matchedTokens.includes(token))
+    .every((token, index) => token === matchedTokens[index]);
+  const score = scores.reduce((sum, value) => sum + value, isInOrder ? WORD_ORDER_BONUS : 0);
+  return { term, tokens: matchedTokens, score };
+}
+
+/** Returns every catalog name that `tokens` spell, the best first. */
+function listMatches(tokens: readonly Token[]): Match[] {
+  const words = new Set(tokens.flatMap(({ readings }) => [...readings.keys()]));
+  return [...words]
+    .flatMap((word) => TERMS_BY_FIRST_WORD.get(word) ?? [])
+    .flatMap((term) => matchTerm(term, tokens) ?? [])
+    .sort((first, second) => second.score - first.score);
+}
+
+const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(tokenize(name).join(' '));
+
+const isPlural = ({ printed, readings }: Token): boolean =>
+  printed.endsWith('s') && !readings.has(printed) && [...readings.values()].includes(SCORES.exact);
+
+const isSignificant = (token: Token): boolean =>
+  !isInClass(token, FILLER_WORDS) && (token.printed.length > 3 || listLikelyWords(token).length > 0);
+
+/**
+ * Returns the tokens that may say what the product is: a product form, the last significant word,
+ * then a plural at the start, since "CARROTS JUICING" are carrots but "CARROT ZINGERS" are not.
+ */
+function listHeadTokens(tokens: readonly Token[]): Token[] {
+  const clauseIndex = tokens.findIndex(
+    ({ printed }, index) => index > 0 && CLAUSE_WORDS.has(printed) && !CONNECTIVES.has(printed),
+  );
+  const mainClause = clauseIndex < 0 ? tokens : tokens.slice(0, clauseIndex);
+  const firstToken = mainClause.find(isSignificant);
+  return [
+    mainClause.findLast((token) => isInClass(token, PRODUCT_FORMS)),
+    mainClause.findLast(isSignificant) ?? mainClause.at(-1),
+    firstToken && isPlural(firstToken) ? firstToken : undefined,
+  ].filter((token) => token !== undefined);
+}
+
+/** A lone short abbreviation among unknown words is a guess: "XYZ QQ CHS" may be a cheese pizza. */
+function isGuess(match: Match, tokens: readonly Token[]): boolean {
+  const [token, ...otherTokens] = match.tokens;
+  if (!token || otherTokens.length > 0 || token.printed.length > 4) return false;
+  const isUnexplained = (other: Token) => other !== token && !isInClass(other, FILLER_WORDS);
+  const isPlain = match.score >= SCORES.exact || (token.printed.length === 4 && !isAmbiguousToken(token));
+  return !isPlain && tokens.some(isUnexplained);
+}
+
+const isAmbiguousToken = ({ readings }: Token): boolean =>
+  [...readings.values()].filter((score) => score >= SCORES.strong).length > 1;
+
+/** Returns the best match that covers a head token, unless another food fits equally well. */
+function findBestMatch(tokens: readonly Token[]): Match | null {
+  const matches = listMatches(tokens);
+  const [best, ...others] =
+    listHeadTokens(tokens)
+      .map((headToken) => matches.filter((match) => match.tokens.includes(headToken)))
+      .find((headMatches) => headMatches.length > 0) ?? [];
+  if (!best || isGuess(best, tokens)) return null;
+
+  const isSpelledOut = best.score >= best.term.words.length * SCORES.listed;
+  const hasRival = others.some(
+    ({ score, term }) => score === best.score && term.foodName !== best.term.foodName,
+  );
+  return hasRival && !isSpelledOut ? null : best;
+}
+
+/** Returns `name` preceded by the words of `otherTokens` that change the food: "FROZEN peas", "PEACH yogurt". */
+function addModifiers(name: string, otherTokens: readonly Token[]): string {
+  const hasFlavor = isProductForm(name);
+  const modifiers = otherTokens
+    .map(listLikelyWords)
+    .flatMap((words) => (words.length === 1 ? words : []))
+    .filter(
+      (word) =>
+        word === 'frozen' ||
+        PROCESSING_WORDS.has(word) ||
+        IMITATION_WORDS.has(word) ||
+        (hasFlavor && !FILLER_WORDS.has(word) && !PRODUCT_FORMS.has(word) && findExactFood(word) !== null),
+    );
+  return [...new Set(modifiers), name].join(' ');
+}
+
+/** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
+const isFlavor = ({ term }: Match, brandFood: string): boolean =>
+  !term.words.some((word) => PRODUCT_FORMS.has(word)) &&
+  categorizeItem(term.name) !== categorizeItem(brandFood);
+
+/** Returns the full name of the catalog item that `description` abbreviates, or null when unsure. */
+export function matchFood(description: string): string | null {
+  const tokens = createTokens(description);
+  const best = findBestMatch(tokens);
+  const [brandFood] = tokens.flatMap(({ printed }) => BRAND_FOODS.get(printed) ?? []);
+
+  if (brandFood && (!best || isFlavor(best, brandFood))) {
+    const flavorTokens = tokens.filter(({ printed }) => !BRAND_FOODS.has(printed));
+    return isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood;
+  }
+  if (!best) return null;
+  const otherTokens = tokens.filter((token) => !best.tokens.includes(token));
+  return addModifiers(best.term.name, otherTokens);
+}
+
+/** Returns whether `description` has a non-food word that is no part of a food's name, as in "HOT DOG". */
+export function hasNonFoodWord(description: string): boolean {
+  const tokens = createTokens(description);
+  const foodTokens = listMatches(tokens)
+    .filter(({ term }) => term.words.length > 1 && findExactFood(term.name)?.category !== 'household')
+    .flatMap((match) => match.tokens);
+  return tokens.some((token) => {
+    const words = listLikelyWords(token);
+    return !foodTokens.includes(token) && words.length > 0 && words.every((word) => NON_FOOD_WORDS.has(word));
+  });
+}

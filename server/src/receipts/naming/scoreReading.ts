@@ -1,0 +1,52 @@
+/** How sure it is that a printed word stands for a word of the catalog. */
+export const SCORES = {
+  exact: 1,
+  listed: 0.95,
+  /** Enough to name a food alone: "AVOCDO", "BALSMC". */
+  strong: 0.8,
+  /** Enough only beside a stronger word of the same name: the "BUT" of "PEANUT BUT". */
+  weak: 0.5,
+  none: 0,
+} as const;
+
+const MIN_STRONG_LENGTH = 4;
+const MIN_MISREAD_LENGTH = 6;
+/** The share of a word that must remain after its end is cut off. */
+const MIN_STRONG_COVERAGE = 0.6;
+
+/** Finds the letters of `printed` in `word`, in order. Returns null if one is missing. */
+function alignLetters(printed: string, word: string): { coverage: number; skippedConsonants: number } | null {
+  let printedIndex = 0;
+  let skippedConsonants = 0;
+  for (const [wordIndex, letter] of [...word].entries()) {
+    if (letter === printed[printedIndex]) printedIndex++;
+    else if (!'aeiouy'.includes(letter) && letter !== word[wordIndex - 1]) skippedConsonants++;
+    if (printedIndex === printed.length)
+      return { coverage: (wordIndex + 1) / word.length, skippedConsonants };
+  }
+  return null;
+}
+
+/** Returns whether one substituted or inserted letter turns `word` into `printed`. */
+function isMisread(printed: string, word: string): boolean {
+  const index = [...printed].findIndex((letter, letterIndex) => letter !== word[letterIndex]);
+  const rest = printed.slice(index + 1);
+  return rest === word.slice(index + 1) || rest === word.slice(index);
+}
+
+/** Scores `printed` as a truncation, consonant skeleton or misreading of `word`. Both are lowercase. */
+export function scoreReading(printed: string, word: string): number {
+  if (printed === word) return SCORES.exact;
+  if (printed[0] !== word[0]) return SCORES.none;
+
+  const alignment = alignLetters(printed, word);
+  if (!alignment) {
+    return printed.length >= MIN_MISREAD_LENGTH && isMisread(printed, word) ? SCORES.strong : SCORES.none;
+  }
+  // A long abbreviation is distinctive even without one of the word's consonants.
+  const allowedSkips = printed.length >= MIN_MISREAD_LENGTH ? 1 : 0;
+  if (alignment.skippedConsonants > allowedSkips + 1) return SCORES.none;
+  if (alignment.skippedConsonants > allowedSkips) return printed.length > 2 ? SCORES.weak : SCORES.none;
+  const isStrong = printed.length >= MIN_STRONG_LENGTH && alignment.coverage >= MIN_STRONG_COVERAGE;
+  return isStrong ? SCORES.strong : SCORES.weak;
+}

@@ -1,0 +1,21 @@
+import { tokenize } from '../../../../domain';
+
+export const createTokenSet = (words: string): ReadonlySet<string> => new Set(tokenize(words));
+
+/** Words that say what a product is wherever they stand: "YOGURT PEACH" is yogurt, not a peach. */
+export const PRODUCT_FORMS = createTokenSet(`
+  yogurt juice soup broth stock chips crisps cereal sauce dip dressing jam jelly cookies biscuits crackers
+  cake pie pizza muffins bagels bread tea coffee soda candy bar syrup vinegar oil flour milk salsa hummus
+  granola smoothie sausage salad powder paste
+`);
+
+/** Words that make a product non-food even beside a food word: "LEMON DISH SOAP", "CAT FOOD TUNA". */
+export const NON_FOOD_WORDS = createTokenSet(`
+  soap shampoo conditioner lotion deodorant toothpaste toothbrush floss mouthwash razor shave sunscreen
+  detergent bleach cleaner cleanser disinfectant softener laundry dishwasher dishwashing freshener
+  wipes tissue towel napkin toilet diaper nappy tampon foil trash bin liner candle battery bulbs charger
+  cable earbuds headphones greeting magazine newspaper shirt socks toy cat dog kitten puppy litter pet
+  vitamin ibuprofen paracetamol aspirin bandage mascara lipstick polish balm scented filter charcoal
+  colgate tide persil clorox lysol charmin kleenex andrex pampers huggies ziploc duracell febreze
+  purina whiskas pedigree friskies tylenol advil pantene nivea gillette
+`);
