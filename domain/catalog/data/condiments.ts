@@ -30,7 +30,7 @@ export const CONDIMENTS = [
     ['rice vinegar, rice wine vinegar', { parent: 'vinegar' }],
     ['malt vinegar', { contains: ['gluten'], parent: 'vinegar' }],
     ['black vinegar, chinkiang vinegar', { contains: ['gluten'], parent: 'vinegar' }],
-    ['balsamic glaze', { density: 1.25 }],
+    ['balsamic glaze, balsamic reduction', { density: 1.25 }],
     ['mirin', { density: 1.15, contains: ['gluten'] }],
     ['shaoxing wine, rice wine, chinese cooking wine', { contains: ['gluten'] }],
     ['lemon juice', { icon: '🍋', storage: 'bottledSauce', piece: 45, parent: 'lemons' }],

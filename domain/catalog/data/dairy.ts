@@ -5,7 +5,7 @@ export const DAIRY = [
     { category: 'dairy', storage: 'milk', unit: 'l', icon: '🥛', density: 1.03, contains: ['dairy'] },
     [
       ["milk, cow's milk", { interchangeable: true }],
-      ['whole milk, full-fat milk', { parent: 'milk' }],
+      ['whole milk, full-fat milk, full-cream milk', { parent: 'milk' }],
       ['2% milk, semi-skimmed milk, reduced-fat milk', { parent: 'milk' }],
       ['skim milk, skimmed milk, fat-free milk', { parent: 'milk' }],
       ['1% milk, low-fat milk', { parent: 'milk' }],

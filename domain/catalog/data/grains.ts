@@ -18,7 +18,7 @@ export const GRAINS = [
       ['tortellini, tortelloni', { storage: 'preparedFood', contains: ['gluten', 'dairy', 'egg', 'meat'] }],
       ['ravioli', { storage: 'preparedFood', contains: ['gluten', 'dairy', 'egg', 'meat'] }],
       [
-        'mac and cheese, macaroni and cheese, macaroni cheese',
+        'mac and cheese, macaroni and cheese, macaroni cheese, shells and cheese',
         { unit: 'pack', storage: 'dryGoods', contains: ['gluten', 'dairy', 'animal'] },
       ],
     ],

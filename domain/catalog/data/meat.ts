@@ -86,6 +86,7 @@ export const MEAT = [
       ['ribeye steak, ribeye, rib-eye steak', { piece: 300, parent: 'steak' }],
       ['rump steak', { piece: 250, parent: 'steak' }],
       ['beef tenderloin, fillet steak, filet mignon, beef fillet', { piece: 200, parent: 'steak' }],
+      ['round steak, eye of round steak, top round steak', { piece: 250, parent: 'steak' }],
       ['flank steak', { piece: 600, parent: 'steak' }],
       ['skirt steak, bavette', { piece: 500, parent: 'steak' }],
       'stewing beef, beef chuck, chuck roast, braising steak, stewing steak, beef stew meat, stew meat, chuck steak',
@@ -132,6 +133,7 @@ export const MEAT = [
       ['lamb shanks', { piece: 400 }],
       ['rack of lamb', { piece: 600 }],
       'lamb neck',
+      'stewing lamb, lamb stew meat',
     ],
   ),
   ...defineFoods(

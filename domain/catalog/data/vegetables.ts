@@ -66,9 +66,9 @@ export const VEGETABLES = [
     { category: 'produce', storage: 'firmVegetables', unit: 'pcs', icon: '🫑', density: 0.62, piece: 150 },
     [
       ['bell peppers, sweet peppers, capsicum, mixed peppers', { interchangeable: true }],
-      ['red bell peppers, red peppers', { parent: 'bell peppers' }],
-      ['green bell peppers, green peppers', { parent: 'bell peppers' }],
-      ['yellow bell peppers, yellow peppers', { parent: 'bell peppers' }],
+      ['red bell peppers, red peppers, red capsicum', { parent: 'bell peppers' }],
+      ['green bell peppers, green peppers, green capsicum', { parent: 'bell peppers' }],
+      ['yellow bell peppers, yellow peppers, yellow capsicum', { parent: 'bell peppers' }],
       ['orange bell peppers, orange peppers', { parent: 'bell peppers' }],
       ['poblano peppers, poblanos', { piece: 100 }],
       ['padrón peppers, shishito peppers', { unit: 'g', piece: 10 }],
