@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { RECIPE_DEFINITIONS } from '../seed/recipes';
+import { resolveServerPath } from '../src/paths';
 import { findLibraryRecipe } from '../src/recipes/library';
 import { seedLibrary } from '../src/recipes/seedLibrary';
 import { createClient, expectError, readBody, signUp, useTestServer } from './helpers';
@@ -50,6 +52,48 @@ describe('GET /recipes', () => {
 
     expect(response.headers['content-encoding']).toBe('gzip');
     expect(gunzipSync(response.rawPayload).toString()).toBe((await getRecipes()).body);
+  });
+});
+
+describe('GET /recipe-images', () => {
+  const server = useTestServer();
+  const findShakshuka = () => findLibraryRecipe(server.dataSource.manager, 'shakshuka');
+  const getImage = (url) => createClient(server).get(url);
+
+  it.each([
+    ['imageUrl', 'shakshuka.webp'],
+    ['thumbnailUrl', 'shakshuka-thumbnail.webp'],
+  ])('serves the %s without a session', async (field, fileName) => {
+    const response = await getImage((await findShakshuka())[field]);
+
+    expect(response.headers['content-type']).toBe('image/webp');
+    expect(response.rawPayload.equals(await readFile(resolveServerPath(`seed/images/${fileName}`)))).toBe(
+      true,
+    );
+  });
+
+  it('marks an image as immutable', async () => {
+    const response = await getImage((await findShakshuka()).imageUrl);
+
+    expect(response.headers['cache-control']).toBe('public, max-age=31536000, immutable');
+  });
+
+  it('answers 404 to the hash of other content', async () => {
+    const { thumbnailUrl } = await findShakshuka();
+
+    expectError(await getImage(thumbnailUrl.replace('-thumbnail', '')), 404, 'not_found');
+  });
+
+  it('answers 404 to an unknown file name', async () => {
+    expectError(await getImage('/recipe-images/0123456789abcdef/unknown.webp'), 404, 'not_found');
+  });
+
+  it('refuses a file name that contains a path', async () => {
+    expectError(
+      await getImage('/recipe-images/0123456789abcdef/..%2Fshakshuka.webp'),
+      400,
+      'invalid_request',
+    );
   });
 });
 

@@ -8,11 +8,11 @@ import { COOKIE_AND_BREAD_RECIPES } from './dessert/cookiesAndBreads';
 import { PUDDING_RECIPES } from './dessert/puddings';
 import { BEEF_RECIPES } from './dinner/beef';
 import { CHICKEN_RECIPES } from './dinner/chicken';
+import { MEATLESS_DINNER_RECIPES } from './dinner/meatless';
 import { PASTA_RECIPES } from './dinner/pasta';
 import { PORK_AND_LAMB_RECIPES } from './dinner/porkAndLamb';
 import { SEAFOOD_RECIPES } from './dinner/seafood';
 import { VEGAN_DINNER_RECIPES } from './dinner/vegan';
-import { VEGETARIAN_DINNER_RECIPES } from './dinner/vegetarian';
 import { RICE_AND_NOODLE_BOWL_RECIPES } from './lunch/bowls';
 import { LUNCH_PLATE_RECIPES } from './lunch/plates';
 import { SALAD_RECIPES } from './lunch/salads';
@@ -35,7 +35,7 @@ export const RECIPE_DEFINITIONS: RecipeDefinition[] = [
   ...PORK_AND_LAMB_RECIPES,
   ...SEAFOOD_RECIPES,
   ...VEGAN_DINNER_RECIPES,
-  ...VEGETARIAN_DINNER_RECIPES,
+  ...MEATLESS_DINNER_RECIPES,
   ...CAKE_RECIPES,
   ...COOKIE_AND_BREAD_RECIPES,
   ...PUDDING_RECIPES,

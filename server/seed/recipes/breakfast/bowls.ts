@@ -218,7 +218,7 @@ export const BREAKFAST_BOWL_RECIPES: RecipeDefinition[] = [
       [250, 'gram', 'mushrooms', 'sliced'],
       [2, 'tablespoon', 'soy sauce'],
       [2, 'teaspoon', 'sesame oil'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -230,7 +230,7 @@ export const BREAKFAST_BOWL_RECIPES: RecipeDefinition[] = [
         minutes: 6,
       },
       'Whisk the congee hard until creamy, loosening it with hot water if it holds a mound.',
-      'Top with the mushrooms, [scallions], [sesame oil] and the remaining [ginger] and [soy sauce].',
+      'Top with the mushrooms, [green onions], [sesame oil] and the remaining [ginger] and [soy sauce].',
     ],
   },
 ];

@@ -295,7 +295,7 @@ export const EGG_RECIPES: RecipeDefinition[] = [
       [1, 'teaspoon', 'paprika'],
       [0.5, 'teaspoon', 'salt'],
       [4, null, 'eggs'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -314,7 +314,7 @@ export const EGG_RECIPES: RecipeDefinition[] = [
         text: 'Stir in the bacon, [paprika] and [salt]. Crack the [eggs] into hollows, cover and cook on low for 5 minutes, until the whites are set.',
         minutes: 5,
       },
-      'Scatter with the [scallions].',
+      'Scatter with the [green onions].',
     ],
   },
   {

@@ -90,7 +90,7 @@ export const TOAST_RECIPES: RecipeDefinition[] = [
       [0.5, null, 'lemons'],
       [3, 'sprig', 'dill'],
       [2, null, 'bagels', 'split'],
-      [0.25, null, 'cucumbers', 'thinly sliced'],
+      [0.25, null, 'cucumber', 'thinly sliced'],
       [120, 'gram', 'smoked salmon'],
       [2, 'teaspoon', 'capers'],
     ],

@@ -231,7 +231,8 @@ export const CAKE_RECIPES: RecipeDefinition[] = [
         minutes: 42,
         oven: { program: 'conventional', tempC: 220 },
       },
-      { text: 'Cool in the pan for 1 hour, then chill for 3 hours before unwrapping.', minutes: 240 },
+      { text: 'Cool in the pan for 1 hour. It will sink as it sets.', minutes: 60 },
+      { text: 'Chill for at least 3 hours, then peel back the paper and slice.', minutes: 180 },
     ],
   },
 ];

@@ -182,7 +182,10 @@ export const BEEF_RECIPES: RecipeDefinition[] = [
     ],
     steps: [
       'Toss the [steak] with the [cornstarch] and a third of the [soy sauce].',
-      { text: 'Boil the [rice] for about 12 minutes, until tender. Drain and cover.', minutes: 12 },
+      {
+        text: 'Boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
+        minutes: 12,
+      },
       {
         text: 'Sear the beef in batches in the [oil] in a very hot wok, about 4 minutes in all, until browned. Lift out.',
         minutes: 4,
@@ -192,7 +195,7 @@ export const BEEF_RECIPES: RecipeDefinition[] = [
         minutes: 3,
       },
       {
-        text: 'Add the beef, [oyster sauce] and remaining [soy sauce]. Toss for 1 minute, until glossy and cooked through. Serve on the rice with the [sesame seeds].',
+        text: 'Add the beef, [oyster sauce] and remaining [soy sauce]. Toss for 1 minute, until glossy with no pink left. Serve on the rice with the [sesame seeds].',
         minutes: 1,
       },
     ],

@@ -10,7 +10,7 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
     totalMinutes: 110,
     servings: 4,
     ingredients: [
-      [1.8, 'kilogram', 'whole chicken'],
+      [1, null, 'whole chicken', 'medium'],
       [1, 'kilogram', 'potatoes', 'cut in chunks'],
       [2, 'tablespoon', 'olive oil'],
       [2, 'teaspoon', 'salt'],
@@ -69,7 +69,7 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
         minutes: 15,
       },
       {
-        text: 'Meanwhile, boil the [rice] for about 12 minutes, until tender. Drain and cover.',
+        text: 'Meanwhile, boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
         minutes: 12,
       },
       {
@@ -183,7 +183,7 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
         minutes: 8,
       },
       {
-        text: 'Meanwhile, boil the [rice] for about 12 minutes, until tender. Drain and cover.',
+        text: 'Meanwhile, boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
         minutes: 12,
       },
       {
@@ -364,7 +364,7 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
       [3, null, 'bay leaves'],
       [1, 'teaspoon', 'black pepper', 'coarsely ground'],
       [280, 'gram', 'rice'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -376,14 +376,14 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
         minutes: 25,
       },
       {
-        text: 'Meanwhile, boil the [rice] for about 12 minutes, until tender. Drain and cover.',
+        text: 'Meanwhile, boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
         minutes: 12,
       },
       {
         text: 'Uncover the chicken and boil for 10 minutes, turning it, until the sauce coats a spoon and the meat is tender and past 74 °C.',
         minutes: 10,
       },
-      'Serve over the rice with the [scallions].',
+      'Serve over the rice with the [green onions].',
     ],
   },
   {
@@ -406,10 +406,13 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
       [3, 'clove', 'garlic', 'chopped'],
       [2, 'tablespoon', 'oyster sauce'],
       [80, 'milliliter', 'water'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
     ],
     steps: [
-      { text: 'Boil the [rice] for about 12 minutes, until tender. Drain and cover.', minutes: 12 },
+      {
+        text: 'Boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
+        minutes: 12,
+      },
       {
         text: 'Meanwhile, toss the [chicken] with the [cornstarch] and a third of the [soy sauce]. Fry the [cashews] in the [oil] for 2 minutes and lift out.',
         minutes: 2,
@@ -422,7 +425,7 @@ export const CHICKEN_RECIPES: RecipeDefinition[] = [
         text: 'Add the [bell peppers], [garlic], [oyster sauce], [water] and remaining [soy sauce]. Toss for 3 minutes, until glossy and the chicken reaches 74 °C.',
         minutes: 3,
       },
-      'Stir in the cashews and [scallions] and serve with the rice.',
+      'Stir in the cashews and [green onions] and serve with the rice.',
     ],
   },
   {

@@ -87,7 +87,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
     totalMinutes: 120,
     servings: 6,
     ingredients: [
-      [3, null, 'eggplants', 'sliced finger-thick'],
+      [3, null, 'eggplant', 'sliced finger-thick'],
       [5, 'tablespoon', 'olive oil'],
       [2, 'teaspoon', 'salt'],
       [700, 'gram', 'ground lamb'],
@@ -103,7 +103,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
       [2, null, 'eggs', 'beaten'],
     ],
     steps: [
-      'Heat the oven to 200 °C with the fan on. Brush the [eggplants] with the [oil], spread on sheet pans and season with a third of the [salt].',
+      'Heat the oven to 200 °C with the fan on. Brush the [eggplant] with the [oil], spread on sheet pans and season with a third of the [salt].',
       {
         text: 'Roast for 25 minutes, turning once, until soft and golden.',
         minutes: 25,
@@ -284,7 +284,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
     totalMinutes: 35,
     servings: 4,
     ingredients: [
-      [1, null, 'cucumbers', 'thinly sliced'],
+      [1, null, 'cucumber', 'thinly sliced'],
       [1.25, 'teaspoon', 'salt'],
       [600, 'gram', 'pork chops', 'boneless'],
       [50, 'gram', 'flour'],
@@ -329,7 +329,10 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
       [80, 'milliliter', 'water'],
     ],
     steps: [
-      { text: 'Boil the [rice] for about 12 minutes, until tender. Drain and cover.', minutes: 12 },
+      {
+        text: 'Boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
+        minutes: 12,
+      },
       'Meanwhile, toss the [pork] with half the [soy sauce], then the [cornstarch]. Mix the [ketchup], [vinegar], [sugar], [water] and remaining [soy sauce].',
       {
         text: 'Fry the pork in the [oil] over high heat for 7 minutes, until crisp and 63 °C inside. Lift out.',
@@ -364,7 +367,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
       [2, 'teaspoon', 'soy sauce'],
       [1, 'tablespoon', 'cornstarch'],
       [1, 'teaspoon', 'sichuan peppercorns', 'ground'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
     ],
     steps: [
       'Cover the [tofu] with hot salted water and let it stand; this helps the cubes hold together.',
@@ -381,7 +384,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
         minutes: 5,
       },
       {
-        text: 'Mix the [cornstarch] with the remaining [water], swirl it in and bubble for 1 minute, until glossy. Top with the [peppercorns] and [scallions].',
+        text: 'Mix the [cornstarch] with the remaining [water], swirl it in and bubble for 1 minute, until glossy. Top with the [peppercorns] and [green onions].',
         minutes: 1,
       },
     ],
@@ -406,7 +409,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
       [400, 'gram', 'canned tomatoes'],
       [650, 'milliliter', 'chicken stock'],
       [400, 'gram', 'shrimp', 'raw and peeled'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -425,7 +428,7 @@ export const PORK_AND_LAMB_RECIPES: RecipeDefinition[] = [
         text: 'Fold in the [shrimp], cover and cook for 6 minutes, until they are pink and opaque and the sausage is steaming hot.',
         minutes: 6,
       },
-      'Scatter with the [scallions].',
+      'Scatter with the [green onions].',
     ],
   },
 ];

@@ -10,7 +10,7 @@ export const SEAFOOD_RECIPES: RecipeDefinition[] = [
     totalMinutes: 45,
     servings: 4,
     ingredients: [
-      [700, 'gram', 'baby potatoes', 'halved'],
+      [700, 'gram', 'new potatoes', 'halved'],
       [3, 'tablespoon', 'olive oil'],
       [1.25, 'teaspoon', 'salt'],
       [600, 'gram', 'salmon', 'in fillets'],
@@ -205,7 +205,7 @@ export const SEAFOOD_RECIPES: RecipeDefinition[] = [
       [2, 'clove', 'garlic', 'chopped'],
       [2, null, 'eggs'],
       [100, 'gram', 'bean sprouts'],
-      [2, null, 'scallions', 'cut in lengths'],
+      [2, null, 'green onions', 'cut in lengths'],
       [3, 'tablespoon', 'peanuts', 'chopped'],
       [1, null, 'limes'],
     ],
@@ -224,7 +224,7 @@ export const SEAFOOD_RECIPES: RecipeDefinition[] = [
       },
       'Push them aside, add the remaining [oil] and scramble the [eggs] in the gap until set.',
       {
-        text: 'Toss in the shrimp, [bean sprouts] and [scallions] for 1 minute, until steaming. Serve with the [peanuts] and [lime].',
+        text: 'Toss in the shrimp, [bean sprouts] and [green onions] for 1 minute, until steaming. Serve with the [peanuts] and [lime].',
         minutes: 1,
       },
     ],
@@ -326,7 +326,7 @@ export const SEAFOOD_RECIPES: RecipeDefinition[] = [
     ingredients: [
       [600, 'gram', 'potatoes', 'peeled and diced'],
       [280, 'gram', 'canned tuna', 'well drained'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
       [2, 'tablespoon', 'mayonnaise'],
       [1, null, 'lemons'],
       [0.75, 'teaspoon', 'salt'],
@@ -341,7 +341,7 @@ export const SEAFOOD_RECIPES: RecipeDefinition[] = [
         minutes: 12,
       },
       {
-        text: 'Mix in the [tuna], [scallions], [mayonnaise], [salt] and the zest of the [lemon]. Shape into thick patties and chill for 15 minutes.',
+        text: 'Mix in the [tuna], [green onions], [mayonnaise], [salt] and the zest of the [lemon]. Shape into thick patties and chill for 15 minutes.',
         minutes: 15,
       },
       'Dip each in the [egg], then the [breadcrumbs].',

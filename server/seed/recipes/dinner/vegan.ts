@@ -38,7 +38,10 @@ export const VEGAN_DINNER_RECIPES: RecipeDefinition[] = [
         text: 'Add the [tomatoes], [salt] and the [chickpeas] with half their liquid. Simmer for 18 minutes, crushing a few, until thick.',
         minutes: 18,
       },
-      { text: 'Meanwhile, boil the [rice] for about 12 minutes, until tender, and drain.', minutes: 12 },
+      {
+        text: 'Meanwhile, boil the [rice] in plenty of water for about 12 minutes, until tender, and drain.',
+        minutes: 12,
+      },
       'Sharpen the curry with a good squeeze of the [lemon]. Serve with the rice and [cilantro].',
     ],
   },
@@ -145,7 +148,10 @@ export const VEGAN_DINNER_RECIPES: RecipeDefinition[] = [
       [2, 'teaspoon', 'sesame seeds'],
     ],
     steps: [
-      { text: 'Boil the [rice] for about 12 minutes, until tender. Drain and cover.', minutes: 12 },
+      {
+        text: 'Boil the [rice] in plenty of water for about 12 minutes, until tender. Drain and cover.',
+        minutes: 12,
+      },
       {
         text: 'Meanwhile, press the [tofu] dry and toss in the [cornstarch]. Fry in most of the [oil] for 8 minutes, until crisp all over. Lift out.',
         minutes: 8,
@@ -172,7 +178,7 @@ export const VEGAN_DINNER_RECIPES: RecipeDefinition[] = [
     servings: 4,
     ingredients: [
       [6, 'tablespoon', 'olive oil'],
-      [1, null, 'eggplants', 'cut in chunks'],
+      [1, null, 'eggplant', 'cut in chunks'],
       [2, null, 'zucchini', 'cut in chunks'],
       [1, null, 'onions', 'sliced'],
       [2, null, 'bell peppers', 'cut in chunks'],

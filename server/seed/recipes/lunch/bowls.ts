@@ -18,7 +18,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
       [1, 'tablespoon', 'rice vinegar'],
       [2, 'teaspoon', 'vegetable oil'],
       [280, 'gram', 'salmon', 'in fillets'],
-      [0.5, null, 'cucumbers', 'sliced'],
+      [0.5, null, 'cucumber', 'sliced'],
       [1, null, 'avocados', 'sliced'],
       [1, 'teaspoon', 'sesame seeds'],
     ],
@@ -54,7 +54,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
       [2, 'clove', 'garlic', 'chopped'],
       [100, 'gram', 'frozen peas'],
       [2, 'tablespoon', 'soy sauce'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
     ],
     steps: [
       { text: 'Bring the [rice] and [water] to a boil, cover and cook on low for 12 minutes.', minutes: 12 },
@@ -65,7 +65,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
         minutes: 2,
       },
       {
-        text: 'Add the rice and toss for 3 minutes, until steaming hot and the grains jump. Stir in the [soy sauce], eggs and [scallions].',
+        text: 'Add the rice and toss for 3 minutes, until steaming hot and the grains jump. Stir in the [soy sauce], eggs and [green onions].',
         minutes: 3,
       },
     ],
@@ -87,8 +87,8 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
       [1, null, 'limes'],
       [4, 'tablespoon', 'water', 'hot'],
       [1, null, 'carrots', 'cut in matchsticks'],
-      [0.5, null, 'cucumbers', 'cut in matchsticks'],
-      [2, null, 'scallions', 'sliced'],
+      [0.5, null, 'cucumber', 'cut in matchsticks'],
+      [2, null, 'green onions', 'sliced'],
       [2, 'tablespoon', 'peanuts', 'chopped'],
     ],
     steps: [
@@ -98,7 +98,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
       },
       'Whisk the [peanut butter], [soy sauce], [sugar], [garlic] and the juice of half the [lime]. Whisk in the [water] until it pours.',
       'Toss the noodles with the sauce, [carrot] and [cucumber].',
-      'Top with the [scallions] and [peanuts], and serve with the rest of the [lime].',
+      'Top with the [green onions] and [peanuts], and serve with the rest of the [lime].',
     ],
   },
   {
@@ -200,7 +200,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
       [2, 'teaspoon', 'soy sauce'],
       [1, 'teaspoon', 'sesame oil'],
       [2, null, 'eggs'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
       [1, 'teaspoon', 'sesame seeds'],
     ],
     steps: [
@@ -220,7 +220,7 @@ export const RICE_AND_NOODLE_BOWL_RECIPES: RecipeDefinition[] = [
         text: 'Meanwhile, fry the [eggs] in the remaining [vegetable oil] for 3 minutes, until the whites are set.',
         minutes: 3,
       },
-      'Top the rice with the eggs, [scallions] and [sesame seeds].',
+      'Top the rice with the eggs, [green onions] and [sesame seeds].',
     ],
   },
 ];

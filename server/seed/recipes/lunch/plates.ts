@@ -24,7 +24,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
       [1, null, 'lemons', 'juiced'],
       [4, 'tablespoon', 'water'],
       [2, null, 'tomatoes', 'chopped'],
-      [1, null, 'cucumbers', 'chopped'],
+      [1, null, 'cucumber', 'chopped'],
     ],
     steps: [
       'Heat the oven to 220 °C. Pulse the [chickpeas], [onion], [garlic], [parsley], [cumin] and [salt] to coarse crumbs, stopping well short of a paste.',
@@ -87,7 +87,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
       [2, null, 'eggs'],
       [80, 'gram', 'flour'],
       [100, 'gram', 'feta', 'crumbled'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
       [1, 'handful', 'dill', 'chopped'],
       [4, 'tablespoon', 'olive oil'],
       [150, 'gram', 'yogurt'],
@@ -98,7 +98,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
         text: 'Toss the [zucchini] with the [salt] and leave for 10 minutes. Wring out hard in a clean towel.',
         minutes: 10,
       },
-      'Mix with the [eggs], [flour], [feta], [scallions] and most of the [dill].',
+      'Mix with the [eggs], [flour], [feta], [green onions] and most of the [dill].',
       {
         text: 'Heat half the [oil] over medium heat. Fry flattened spoonfuls for 6 minutes, turning once, until deep golden. Repeat with the rest.',
         minutes: 6,
@@ -121,7 +121,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
       [40, 'gram', 'butter'],
       [150, 'gram', 'cheddar', 'grated'],
       [120, 'gram', 'sour cream'],
-      [3, null, 'scallions', 'sliced'],
+      [3, null, 'green onions', 'sliced'],
     ],
     steps: [
       'Heat the oven to 210 °C. Prick the [potatoes] and rub with the [oil] and most of the [salt].',
@@ -135,7 +135,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
         minutes: 5,
         oven: { program: 'conventional', tempC: 210 },
       },
-      'Finish with the [sour cream] and [scallions].',
+      'Finish with the [sour cream] and [green onions].',
     ],
   },
   {
@@ -170,7 +170,7 @@ export const LUNCH_PLATE_RECIPES: RecipeDefinition[] = [
         oven: { program: 'conventional', tempC: 190 },
       },
       {
-        text: 'Meanwhile, fry the [bacon] for 6 minutes, until golden. Whisk the [eggs], [cream], [milk] and remaining [salt].',
+        text: 'Meanwhile, fry the [bacon] for 6 minutes, until crisp. Whisk the [eggs], [cream], [milk] and remaining [salt].',
         minutes: 6,
       },
       {

@@ -148,7 +148,7 @@ export const SANDWICH_RECIPES: RecipeDefinition[] = [
     ingredients: [
       [400, 'gram', 'black beans', 'canned, drained'],
       [1, 'teaspoon', 'cumin'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
       [120, 'gram', 'salsa'],
       [4, null, 'flour tortillas'],
       [120, 'gram', 'cheddar', 'grated'],
@@ -156,7 +156,7 @@ export const SANDWICH_RECIPES: RecipeDefinition[] = [
       [0.5, null, 'limes'],
     ],
     steps: [
-      'Crush the [beans] roughly with the [cumin], [scallions] and a third of the [salsa].',
+      'Crush the [beans] roughly with the [cumin], [green onions] and a third of the [salsa].',
       'Spread over half of each of the [tortillas], cover with the [cheddar] and fold.',
       {
         text: 'Fry in batches in a film of the [oil] over medium heat for 5 minutes, turning once, until crisp and melted.',
@@ -181,7 +181,7 @@ export const SANDWICH_RECIPES: RecipeDefinition[] = [
       [2, null, 'flour tortillas', 'large'],
       [150, 'gram', 'hummus'],
       [40, 'gram', 'spinach'],
-      [0.25, null, 'cucumbers', 'cut in sticks'],
+      [0.25, null, 'cucumber', 'cut in sticks'],
     ],
     steps: [
       'Scrunch the [carrot] and [cabbage] with the [salt] and a squeeze of the [lemon] until slightly softened.',
@@ -204,9 +204,9 @@ export const SANDWICH_RECIPES: RecipeDefinition[] = [
       [2, 'teaspoon', 'oregano'],
       [3, 'clove', 'garlic', 'grated'],
       [1, 'teaspoon', 'salt'],
-      [0.5, null, 'cucumbers', 'grated'],
+      [0.5, null, 'cucumber', 'grated'],
       [250, 'gram', 'greek yogurt'],
-      [4, null, 'pita bread'],
+      [4, null, 'pita'],
       [2, null, 'tomatoes', 'sliced'],
       [0.5, null, 'red onions', 'sliced'],
     ],

@@ -10,12 +10,12 @@ export const SOUP_RECIPES: RecipeDefinition[] = [
     totalMinutes: 60,
     servings: 4,
     ingredients: [
-      [1.2, 'kilogram', 'butternut squash', 'peeled and cubed'],
+      [1, null, 'butternut squash', 'large, peeled and cubed'],
       [1, null, 'onions', 'cut in wedges'],
       [4, 'clove', 'garlic', 'unpeeled'],
       [3, 'tablespoon', 'olive oil'],
       [0.75, 'teaspoon', 'salt'],
-      [8, 'gram', 'sage', 'leaves picked'],
+      [2, 'sprig', 'sage', 'leaves picked'],
       [3, 'tablespoon', 'pumpkin seeds'],
       [900, 'milliliter', 'vegetable stock'],
       [60, 'milliliter', 'heavy cream'],
@@ -362,7 +362,7 @@ export const SOUP_RECIPES: RecipeDefinition[] = [
       [150, 'gram', 'bok choy', 'quartered'],
       [150, 'gram', 'tofu', 'cubed'],
       [3, 'tablespoon', 'miso'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -374,7 +374,7 @@ export const SOUP_RECIPES: RecipeDefinition[] = [
         minutes: 3,
       },
       'Turn off the heat. Whisk the [miso] with a ladleful of broth and stir it back in; boiling would dull its flavor.',
-      'Pick out the ginger and serve with the [scallions].',
+      'Pick out the ginger and serve with the [green onions].',
     ],
   },
   {
@@ -394,7 +394,7 @@ export const SOUP_RECIPES: RecipeDefinition[] = [
       [400, 'gram', 'frozen corn'],
       [350, 'milliliter', 'milk'],
       [0.25, 'teaspoon', 'black pepper'],
-      [2, null, 'scallions', 'sliced'],
+      [2, null, 'green onions', 'sliced'],
     ],
     steps: [
       {
@@ -410,7 +410,7 @@ export const SOUP_RECIPES: RecipeDefinition[] = [
         text: 'Add the [corn], [milk] and [pepper]. Heat for 5 minutes without boiling, then mash a few times to thicken.',
         minutes: 5,
       },
-      'Top with the bacon and [scallions].',
+      'Top with the bacon and [green onions].',
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import type { RecipeDefinition } from '../definition';
 
-export const VEGETARIAN_DINNER_RECIPES: RecipeDefinition[] = [
+export const MEATLESS_DINNER_RECIPES: RecipeDefinition[] = [
   {
     id: 'margherita-pizza',
     title: 'Margherita pizza',
@@ -8,7 +8,7 @@ export const VEGETARIAN_DINNER_RECIPES: RecipeDefinition[] = [
       'An easy dough, an uncooked sauce and the hottest oven you have. Each person gets a small pizza.',
     cuisine: 'Italian',
     mealTypes: ['dinner'],
-    totalMinutes: 120,
+    totalMinutes: 130,
     servings: 4,
     ingredients: [
       [500, 'gram', 'flour'],
@@ -93,7 +93,7 @@ export const VEGETARIAN_DINNER_RECIPES: RecipeDefinition[] = [
     totalMinutes: 90,
     servings: 4,
     ingredients: [
-      [3, null, 'eggplants', 'sliced finger-thick'],
+      [3, null, 'eggplant', 'sliced finger-thick'],
       [6, 'tablespoon', 'olive oil'],
       [1.25, 'teaspoon', 'salt'],
       [3, 'clove', 'garlic', 'sliced'],
@@ -103,7 +103,7 @@ export const VEGETARIAN_DINNER_RECIPES: RecipeDefinition[] = [
       [60, 'gram', 'parmesan', 'grated'],
     ],
     steps: [
-      'Heat the oven to 200 °C with the fan on. Brush the [eggplants] with most of the [oil], spread on sheet pans and sprinkle with half the [salt].',
+      'Heat the oven to 200 °C with the fan on. Brush the [eggplant] with most of the [oil], spread on sheet pans and sprinkle with half the [salt].',
       {
         text: 'Roast for 25 minutes, turning once, until golden and completely soft.',
         minutes: 25,
