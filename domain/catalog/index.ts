@@ -8,4 +8,11 @@ export { getDefaultLocation, proposeExpiryDate } from './storage';
 export { suggestFoods, type FoodSuggestion } from './suggestFoods';
 export * from './types';
 export { tokenize } from './tokenize';
-export { CLAUSE_WORDS, DESCRIPTORS, IMITATION_WORDS, PORTION_WORDS, PROCESSING_WORDS } from './vocabulary';
+export {
+  CLAUSE_WORDS,
+  DESCRIPTORS,
+  IMITATION_WORDS,
+  PART_WORDS,
+  PORTION_WORDS,
+  PROCESSING_WORDS,
+} from './vocabulary';

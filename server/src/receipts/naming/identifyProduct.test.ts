@@ -17,6 +17,8 @@ test.each([
   ['JALAPENO PEPPERS', 'Jalapeño peppers'],
   ['PEPPERS JALAPENO', 'Jalapeño peppers'],
   ['CRM CHS', 'Cream cheese'],
+  ['COD FLT WILD', 'Cod'],
+  ['CHBANI PEACH', 'Peach yogurt'],
   ['ACME OJ', 'Orange juice'],
   ['WH0LE M1LK', 'Whole milk'],
   ['CHICKENWINGS', 'Chicken wings'],

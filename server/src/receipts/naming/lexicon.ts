@@ -1,4 +1,4 @@
-import { DESCRIPTORS, FOODS, PORTION_WORDS, tokenize } from '../../../../domain';
+import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../../../domain';
 import { BRAND_FOODS, SHOP_DESCRIPTORS, STORE_BRANDS } from './abbreviations';
 import { createTokenSet, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 
@@ -16,6 +16,7 @@ export const CONNECTIVES = createTokenSet('and of for the');
 /** Words that do not change which food a description names. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...DESCRIPTORS,
+  ...PART_WORDS,
   ...PORTION_WORDS,
   ...CONNECTIVES,
   ...tokenize(SHOP_DESCRIPTORS),
@@ -45,15 +46,17 @@ export const TERMS_BY_FIRST_WORD = groupBy(TERMS, ({ words }) => words[0] ?? '')
 const EXPANDABLE_WORDS = new Set([
   ...TERMS.flatMap(({ words }) => words),
   ...DESCRIPTORS,
+  ...PART_WORDS,
   ...PORTION_WORDS,
   ...tokenize(SHOP_DESCRIPTORS),
   ...PRODUCT_FORMS,
   ...NON_FOOD_WORDS,
+  ...BRAND_FOODS.keys(),
 ]);
 
 /** The words that an abbreviation can stand for. */
 export const WORDS_BY_INITIAL = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(0));
 
 export function isKnownWord(word: string): boolean {
-  return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word) || BRAND_FOODS.has(word);
+  return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word);
 }

@@ -135,6 +135,13 @@ function addModifiers(name: string, otherTokens: readonly Token[]): string {
   return [...new Set(modifiers), name].join(' ');
 }
 
+/** An abbreviation counts as a brand only if it is long and can stand for nothing else. */
+function listBrandFoods(token: Token): string[] {
+  const [word = '', ...otherWords] = listLikelyWords(token);
+  const isUnique = token.printed.length > 4 && otherWords.length === 0;
+  return BRAND_FOODS.get(token.printed) ?? (isUnique ? BRAND_FOODS.get(word) : undefined) ?? [];
+}
+
 /** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
 const isFlavor = ({ term }: Match, brandFood: string): boolean =>
   !term.words.some((word) => PRODUCT_FORMS.has(word)) &&
@@ -144,10 +151,10 @@ const isFlavor = ({ term }: Match, brandFood: string): boolean =>
 export function matchFood(description: string): string | null {
   const tokens = createTokens(description);
   const best = findBestMatch(tokens);
-  const [brandFood] = tokens.flatMap(({ printed }) => BRAND_FOODS.get(printed) ?? []);
+  const [brandFood] = tokens.flatMap(listBrandFoods);
 
   if (brandFood && (!best || isFlavor(best, brandFood))) {
-    const flavorTokens = tokens.filter(({ printed }) => !BRAND_FOODS.has(printed));
+    const flavorTokens = tokens.filter((token) => listBrandFoods(token).length === 0);
     return isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood;
   }
   if (!best) return null;

@@ -64,7 +64,7 @@ function findDivision(printed: string): string[] | null {
 /** Skeletons alone can be cut out of almost any brand name, so a division needs firmer words. */
 const isPlausibleDivision = (words: readonly string[]): boolean =>
   words.some((word) => isWholeWord(word) && word.length > (words.join('').length > 6 ? 2 : 3)) ||
-  words.every((word) => ABBREVIATIONS.has(word));
+  words.every((word) => ABBREVIATIONS.has(word) || (word.length === 2 && FILLER_WORDS.has(word)));
 
 /** Restores the spaces that recognition lost: "CHICKENWINGS", or "ACMETUNA" with an unknown brand. */
 function splitJoinedWords(printed: string): string[] {
