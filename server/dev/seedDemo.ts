@@ -1,7 +1,9 @@
+import { getCalendarDate } from '../../domain';
 import { signUp } from '../src/auth/emailAccounts';
 import type { AppContext } from '../src/context';
 import { createHousehold, joinHousehold } from '../src/households/membership';
 import { UserEntity } from '../src/users/entities';
+import { seedDemoKitchen } from './demoKitchen';
 import { DEMO_MEMBER, DEMO_OWNER } from './demoLogins';
 
 /** Creates the demo household, only in a database that has no users. */
@@ -13,4 +15,10 @@ export async function seedDemo(context: AppContext): Promise<void> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const household = await createHousehold(dataSource, owner.user.id, { name: 'Maple Street', timeZone });
   await joinHousehold(dataSource, member.user.id, household.inviteCode);
+  await seedDemoKitchen(
+    dataSource.manager,
+    { id: owner.user.id, householdId: household.id },
+    { id: member.user.id, householdId: household.id },
+    getCalendarDate(Date.now(), timeZone),
+  );
 }

@@ -12,6 +12,7 @@ import { healthRoutes } from './http/healthRoutes';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerValidation } from './http/validation';
+import { kitchenRoutes } from './kitchen/routes';
 import { receiptRoutes } from './receipts/routes';
 import { libraryRoutes } from './recipes/routes';
 import { userRoutes } from './users/routes';
@@ -24,6 +25,7 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   householdRoutes,
   feedbackRoutes,
   // Kitchen
+  kitchenRoutes,
   // Recipe library
   libraryRoutes,
   // Receipts

@@ -1,6 +1,7 @@
 import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
+import { KITCHEN_ENTITIES } from '../kitchen/entities';
 import { ReceiptCorrectionEntity } from '../receipts/entities';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
@@ -12,6 +13,8 @@ export const ENTITIES = [
   HouseholdEntity,
   MemberEntity,
   FeedbackEntity,
+  // Kitchen
+  ...KITCHEN_ENTITIES,
   // Recipe library
   LibraryRecipeEntity,
   // Receipts

@@ -1,5 +1,6 @@
 import { Accounts1799000000000 } from './1799000000000-accounts';
 import { AccountServices1799000000001 } from './1799000000001-accountServices';
+import { Kitchen1799000000010 } from './1799000000010-kitchen';
 import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 
@@ -8,6 +9,8 @@ export const MIGRATIONS = [
   // Accounts
   Accounts1799000000000,
   AccountServices1799000000001,
+  // Kitchen
+  Kitchen1799000000010,
   // Recipe library
   Recipes1799000100000,
   // Receipts

@@ -1,0 +1,106 @@
+import { In, type EntityManager } from 'typeorm';
+import {
+  applyMutation,
+  assertRowCount,
+  diffKitchens,
+  getCalendarDate,
+  MutationRefusedError,
+  type Mutation,
+  type MutationContext,
+  type OperationResult,
+} from '../../../domain';
+import { createHouseholdRequiredError, type Member } from '../households/access';
+import { readHousehold } from '../households/readHousehold';
+import { advanceRevision } from '../households/revisions';
+import { ApiError } from '../http/errors';
+import { LibraryRecipeEntity } from '../recipes/entities';
+import { COLLECTION_ENTITIES, MutationRecordEntity } from './entities';
+import { listRecipeIds, selectMutationRows } from './mutationScope';
+import { readKitchen, writeKitchenChanges } from './rowQueries';
+
+export type Author = Pick<Member, 'id' | 'householdId'>;
+
+export interface MutationResponse {
+  revision: number;
+  results: OperationResult[];
+}
+
+/**
+ * Applies `mutation` to the author's household in one transaction, which joins that of `manager` if it has one.
+ * A repeated `mutationId` changes nothing and returns the first response.
+ */
+export async function commitMutation(
+  manager: EntityManager,
+  author: Author,
+  mutationId: string,
+  mutation: Mutation,
+): Promise<MutationResponse> {
+  const { householdId } = author;
+  try {
+    return await manager.transaction(async (transaction) => {
+      await transaction.query('SELECT FROM households WHERE id = $1 FOR NO KEY UPDATE', [householdId]);
+      const context = await readMutationContext(transaction, author, mutation);
+      const record = await transaction.findOneBy(MutationRecordEntity, { householdId, mutationId });
+      if (record) return { revision: record.revision, results: record.results };
+
+      const response = await storeMutation(transaction, householdId, mutation, context);
+      await transaction.insert(MutationRecordEntity, {
+        householdId,
+        mutationId,
+        ...response,
+        createdAt: new Date(),
+      });
+      return response;
+    });
+  } catch (error) {
+    throw error instanceof MutationRefusedError ? new ApiError(409, error.code, error.message) : error;
+  }
+}
+
+async function storeMutation(
+  transaction: EntityManager,
+  householdId: string,
+  mutation: Mutation,
+  context: MutationContext,
+): Promise<MutationResponse> {
+  const before = await readKitchen(transaction, householdId, selectMutationRows(mutation));
+  const { kitchen: after, results } = applyMutation(before, mutation, context);
+  const revision = await advanceRevision(transaction, householdId);
+  await writeKitchenChanges(transaction, { householdId, revision }, diffKitchens(before, after));
+
+  // Own recipes are too large to read in full, so applyMutation cannot count them.
+  if (after.ownRecipes.size > before.ownRecipes.size) {
+    assertRowCount('ownRecipes', await transaction.countBy(COLLECTION_ENTITIES.ownRecipes, { householdId }));
+  }
+  return { revision, results };
+}
+
+async function readMutationContext(
+  transaction: EntityManager,
+  author: Author,
+  mutation: Mutation,
+): Promise<MutationContext> {
+  const { members, timeZone } = await readHousehold(transaction, author.householdId);
+  const memberNames = new Map(members.map(({ id, displayName }) => [id, displayName]));
+  // The author may have been removed while this request waited for the lock.
+  if (!memberNames.has(author.id)) throw createHouseholdRequiredError();
+
+  const libraryRecipeIds = await findLibraryRecipeIds(transaction, listRecipeIds(mutation));
+  const now = new Date();
+  return {
+    userId: author.id,
+    now: now.toISOString(),
+    today: getCalendarDate(now, timeZone),
+    memberNames,
+    isLibraryRecipe: (recipeId) => libraryRecipeIds.has(recipeId),
+  };
+}
+
+async function findLibraryRecipeIds(manager: EntityManager, recipeIds: string[]): Promise<Set<string>> {
+  if (recipeIds.length === 0) return new Set();
+  const recipes = await manager.find(LibraryRecipeEntity, {
+    select: { id: true },
+    where: { id: In(recipeIds) },
+  });
+  return new Set(recipes.map(({ id }) => id));
+}

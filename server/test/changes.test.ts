@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { pruneSyncRecords } from '../src/kitchen/pruning';
+import { addMember, createClient, createOwner, expectError, startTestServer, useTestServer } from './helpers';
+import { createOperation, createRow, readChanges, sendOperations } from './helpers/kitchen';
+
+const server = useTestServer();
+let mia;
+beforeEach(async () => {
+  mia = await createOwner(server);
+});
+
+const deleteListItem = (id) => sendOperations(mia, '/list', [{ type: 'delete', id }]);
+
+it('returns a full snapshot for the cursor 0', async () => {
+  await createRow(mia, '/list', { name: 'milk' });
+  expect(await readChanges(mia)).toMatchObject({
+    isFullSnapshot: true,
+    household: { id: mia.household.id },
+    list: [{ name: 'milk' }],
+  });
+});
+
+it('returns only the rows after the cursor', async () => {
+  await createRow(mia, '/list', { name: 'milk' });
+  const { revision } = await readChanges(mia);
+  await createRow(mia, '/list', { name: 'eggs' });
+  expect(await readChanges(mia, revision)).toMatchObject({ isFullSnapshot: false, list: [{ name: 'eggs' }] });
+});
+
+it('returns deletions after the cursor', async () => {
+  const id = await createRow(mia, '/list', { name: 'milk' });
+  const { revision } = await readChanges(mia);
+  await deleteListItem(id);
+  expect((await readChanges(mia, revision)).deletions).toEqual([{ collection: 'list', id }]);
+});
+
+it('lists the mutations that the changes include', async () => {
+  const { revision } = await readChanges(mia);
+  const mutationId = randomUUID();
+  await sendOperations(mia, '/list', [createOperation({ name: 'milk' })], mutationId);
+  expect((await readChanges(mia, revision)).appliedMutationIds).toEqual([mutationId]);
+});
+
+it('returns a full snapshot for a cursor ahead of the server', async () => {
+  expect(await readChanges(mia, 1000)).toMatchObject({ isFullSnapshot: true });
+});
+
+describe('pruning', () => {
+  async function pruneAfterDays(dayCount) {
+    const age = `${dayCount} days`;
+    await server.dataSource.query('UPDATE tombstones SET "deletedAt" = now() - $1::interval', [age]);
+    await server.dataSource.query('UPDATE mutation_records SET "createdAt" = now() - $1::interval', [age]);
+    await pruneSyncRecords(server.dataSource.manager);
+  }
+
+  it.each([
+    [89, false],
+    [91, true],
+  ])(
+    'after %i days, answers a cursor before a deletion with isFullSnapshot %s',
+    async (dayCount, isFullSnapshot) => {
+      const id = await createRow(mia, '/list', { name: 'milk' });
+      const { revision } = await readChanges(mia);
+      await deleteListItem(id);
+      await pruneAfterDays(dayCount);
+      expect(await readChanges(mia, revision)).toMatchObject({ isFullSnapshot });
+    },
+  );
+
+  it('deletes expired mutation records', async () => {
+    await createRow(mia, '/list', { name: 'milk' });
+    await pruneAfterDays(91);
+    expect((await readChanges(mia)).appliedMutationIds).toEqual([]);
+  });
+});
+
+describe('long polling', () => {
+  it('returns the same revision when nothing changes', async () => {
+    const { revision } = await readChanges(mia);
+    expect(await readChanges(mia, revision, 20)).toMatchObject({ revision, list: [] });
+  });
+
+  it('wakes on a write through another API process', async () => {
+    const otherServer = await startTestServer(server.config.DATABASE_URL);
+    onTestFinished(() => otherServer.close());
+    const { revision } = await readChanges(mia);
+    const poll = readChanges(mia, revision, 3000);
+    await createRow(createClient(otherServer, mia.token), '/list', { name: 'milk' });
+    expect(await poll).toMatchObject({ list: [{ name: 'milk' }] });
+  });
+
+  it('wakes again after the listener connection was terminated', async () => {
+    const { revision } = await readChanges(mia);
+    const listeners = `FROM pg_stat_activity WHERE application_name = 'sorrel-listener' AND datname = current_database()`;
+    await server.dataSource.query(`SELECT pg_terminate_backend(pid) ${listeners}`);
+    await vi.waitFor(async () =>
+      expect(await server.dataSource.query(`SELECT pid ${listeners}`)).toEqual([]),
+    );
+    const poll = readChanges(mia, revision, 3000);
+    await createRow(mia, '/list', { name: 'milk' });
+    expect(await poll).toMatchObject({ list: [{ name: 'milk' }] });
+  });
+
+  it('refuses a waiting member who is removed', async () => {
+    const jon = await addMember(server, mia.household);
+    const { revision } = await readChanges(jon);
+    const poll = jon.get(`/changes?since=${revision}&waitMs=3000`);
+    await mia.delete(`/household/members/${jon.id}`);
+    expectError(await poll, 403, 'household_required');
+  });
+});
