@@ -4,6 +4,7 @@ export type { MutationContext } from './draft';
 export { getItemCategory } from './itemHistory';
 export * from './kitchen';
 export * from './operations';
+export * from './ownRecipes';
 export { getDefaultServings, isInPastWeek } from './planOperations';
 export { assertRowCount, MutationRefusedError, type RefusalCode } from './refusal';
 export * from './rows';

@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Adapters } from './adapters';
+import { UiProvider } from './components/UiProvider';
+import { AdaptersContext } from './contexts/AdaptersContext';
+import { ServicesContext } from './contexts/ServicesContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createAppServices } from './services/appServices';
+
+interface AppProps {
+  adapters: Adapters;
+  apiUrl: string;
+}
+
+export function App({ adapters, apiUrl }: AppProps) {
+  const [services] = useState(() => createAppServices(adapters, apiUrl));
+  const appearance = useStore(services.appearanceStore, (state) => state.appearance);
+
+  useEffect(() => {
+    void services.sessionStore.getState().restore(services.fetchUser);
+  }, [services]);
+
+  return (
+    <AdaptersContext.Provider value={adapters}>
+      <ServicesContext.Provider value={services}>
+        <QueryClientProvider client={services.queryClient}>
+          <UiProvider appearance={appearance}>
+            <RootNavigator />
+          </UiProvider>
+        </QueryClientProvider>
+      </ServicesContext.Provider>
+    </AdaptersContext.Provider>
+  );
+}

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ListScreen } from '../screens/list/ListScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { PantryScreen } from '../screens/pantry/PantryScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Pantry" component={PantryScreen} />
+      <Tab.Screen name="Recipes" component={RecipesScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="List" component={ListScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Pantry: undefined;
+  Recipes: undefined;
+  Plan: undefined;
+  List: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  // Signed out
+  Welcome: undefined;
+  // Signed in without a household
+  HouseholdSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Pantry
+  /** Edits the item `itemId`, or adds one. */
+  PantryItem: { itemId?: string } | undefined;
+
+  // Scanning
+  ScanBarcode: undefined;
+  ScanReceipt: undefined;
+
+  // Recipes
+  RecipeDetail: { recipeId: string; servings?: number };
+  SavedRecipes: undefined;
+
+  // Cooking
+  /** Finishing marks the plan entry `planEntryId` as cooked. */
+  Cooking: { recipeId: string; servings: number; planEntryId?: string };
+
+  // Own recipes
+  /** Edits the own recipe `recipeId`, starts from a copy of `copyFromId`, or starts empty. */
+  RecipeEditor: { recipeId?: string; copyFromId?: string } | undefined;
+  ImportRecipes: undefined;
+
+  // More
+  VoiceAndDevices: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function RecipesScreen() {
+  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+}

@@ -1,0 +1,4 @@
+/** Every TanStack Query key. The pantry, list and plan are not queries: the sync loop keeps them current. */
+export const queryKeys = {
+  recipeLibrary: ['recipe-library'],
+} as const;

@@ -1,0 +1,133 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { StorageAdapter } from '../../adapters/storage';
+import {
+  applyKitchenChanges,
+  applyMutation,
+  createKitchen,
+  createUndoMutations,
+  type Kitchen,
+  type Mutation,
+  type OperationResult,
+} from '../../domain';
+import type { Changes } from '../../services/api/types';
+import { applyQueue, createMutationContext } from './overlay';
+import { loadKitchenState, saveKitchenState } from './persistence';
+import { createQueueEntries, foldIntoUnsentCreate, withdrawUnsentEntries } from './queue';
+import type { PersistedKitchenState, QueuedMutation, Snapshot } from './types';
+
+/** The predicted outcome of a mutation. */
+export interface EnqueuedMutation {
+  before: Kitchen;
+  after: Kitchen;
+  results: OperationResult[];
+  /** Reverts the mutation's changes to the pantry, list and plan. */
+  undo(): void;
+}
+
+export interface KitchenState extends PersistedKitchenState {
+  /** The snapshot with the queue applied on top. Screens read only this. */
+  kitchen: Kitchen;
+  isOnline: boolean;
+  /** Applies `mutation` at once and queues it. Throws `MutationRefusedError` if it breaks a rule. */
+  enqueue(mutation: Mutation): EnqueuedMutation;
+  dismissRefusal(mutationId: string): void;
+
+  // The sync loop calls the remaining actions.
+  markSent(mutationId: string): void;
+  acknowledge(mutationId: string, revision: number): void;
+  refuse(entry: QueuedMutation, code: string): void;
+  receiveChanges(changes: Changes): void;
+}
+
+export type KitchenStore = StoreApi<KitchenState>;
+
+export function countWaitingMutations({ queue }: KitchenState): number {
+  return queue.filter((entry) => entry.revision === null).length;
+}
+
+export function createKitchenStore(storage: StorageAdapter, userId: string): KitchenStore {
+  const stored = loadKitchenState(storage);
+
+  const store = createStore<KitchenState>()((set, get) => {
+    const withOverlay = (snapshot: Snapshot | null, queue: QueuedMutation[]) => ({
+      snapshot,
+      queue,
+      kitchen: applyQueue(snapshot, queue, userId),
+    });
+    const updateEntry = (mutationId: string, fields: Partial<QueuedMutation>) =>
+      get().queue.map((entry) => (entry.mutationId === mutationId ? { ...entry, ...fields } : entry));
+    const withoutEntry = (mutationId: string) =>
+      get().queue.filter((entry) => entry.mutationId !== mutationId);
+
+    return {
+      ...withOverlay(stored.snapshot, stored.queue),
+      refusals: stored.refusals,
+      isOnline: true,
+
+      enqueue(mutation) {
+        const { snapshot, queue, kitchen: before } = get();
+        const createdAt = Date.now();
+        const context = createMutationContext(snapshot, userId, createdAt);
+        const { kitchen: after, results } = applyMutation(before, mutation, context);
+
+        const foldedQueue = foldIntoUnsentCreate(queue, mutation, before);
+        const entries = foldedQueue ? [] : createQueueEntries(mutation, before, createdAt);
+        set(
+          foldedQueue
+            ? withOverlay(snapshot, foldedQueue)
+            : { queue: [...queue, ...entries], kitchen: after },
+        );
+
+        function undo() {
+          const remainingQueue = withdrawUnsentEntries(get().queue, entries);
+          if (remainingQueue) set(withOverlay(get().snapshot, remainingQueue));
+          else createUndoMutations(before, after).forEach(get().enqueue);
+        }
+        return { before, after, results, undo };
+      },
+
+      dismissRefusal(mutationId) {
+        set({ refusals: get().refusals.filter((refusal) => refusal.mutationId !== mutationId) });
+      },
+
+      markSent(mutationId) {
+        set({ queue: updateEntry(mutationId, { wasSent: true }) });
+      },
+
+      acknowledge(mutationId, revision) {
+        const { snapshot } = get();
+        if (snapshot && snapshot.revision >= revision) set(withOverlay(snapshot, withoutEntry(mutationId)));
+        else set({ queue: updateEntry(mutationId, { revision }) });
+      },
+
+      refuse({ mutationId, label }, code) {
+        const { snapshot, refusals } = get();
+        set({
+          ...withOverlay(snapshot, withoutEntry(mutationId)),
+          refusals: [...refusals, { mutationId, label, code }],
+        });
+      },
+
+      receiveChanges(changes) {
+        const { snapshot, queue } = get();
+        const { revision, household } = changes;
+        if (!household) return;
+
+        const base = snapshot && !changes.isFullSnapshot ? snapshot.kitchen : createKitchen();
+        const wasServerRestored = snapshot !== null && revision < snapshot.revision;
+        const remainingQueue = queue
+          // A server restored from a backup has lost what it acknowledged, so those mutations are sent again.
+          .map((entry) => (wasServerRestored ? { ...entry, revision: null } : entry))
+          .filter((entry) => entry.revision === null || entry.revision > revision)
+          // The id of a mutation whose response was lost arrives here, together with its rows.
+          .filter((entry) => !changes.appliedMutationIds.includes(entry.mutationId));
+        set(
+          withOverlay({ revision, household, kitchen: applyKitchenChanges(base, changes) }, remainingQueue),
+        );
+      },
+    };
+  });
+
+  store.subscribe((state, previous) => saveKitchenState(storage, state, previous));
+  return store;
+}

@@ -1,0 +1,36 @@
+import type { StorageAdapter } from '../../adapters/storage';
+import { COLLECTION_NAMES, createKitchen, mapCollections, type KitchenRowLists } from '../../domain';
+import { readStoredValue, writeStoredValue } from '../../services/storage';
+import type { PersistedKitchenState, Snapshot } from './types';
+
+const SYNC_STATE_KEY = 'sync';
+
+// The cursor and the queue share one key because they must change together.
+interface StoredSyncState extends Omit<PersistedKitchenState, 'snapshot'> {
+  cursor: Omit<Snapshot, 'kitchen'> | null;
+}
+
+export function loadKitchenState(storage: StorageAdapter): PersistedKitchenState {
+  const stored = readStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY);
+  const { cursor, queue, refusals } = stored ?? { cursor: null, queue: [], refusals: [] };
+  const loadRows = () =>
+    mapCollections<KitchenRowLists>((name) => readStoredValue(storage, `rows/${name}`) ?? []);
+  return { snapshot: cursor && { ...cursor, kitchen: createKitchen(loadRows()) }, queue, refusals };
+}
+
+/** Writes what differs from `previous`. Rows go first, so the stored cursor is never ahead of them. */
+export function saveKitchenState(
+  storage: StorageAdapter,
+  { snapshot, queue, refusals }: PersistedKitchenState,
+  previous: PersistedKitchenState,
+): void {
+  if (snapshot === previous.snapshot && queue === previous.queue && refusals === previous.refusals) return;
+
+  for (const name of COLLECTION_NAMES) {
+    if (snapshot && snapshot.kitchen[name] !== previous.snapshot?.kitchen[name]) {
+      writeStoredValue(storage, `rows/${name}`, [...snapshot.kitchen[name].values()]);
+    }
+  }
+  const cursor = snapshot && { revision: snapshot.revision, household: snapshot.household };
+  writeStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY, { cursor, queue, refusals });
+}

@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Adapters } from '../adapters';
+import type { User } from '../services/api/types';
+import {
+  getHouseholdKeyPrefix,
+  getUserKeyPrefix,
+  readStoredValue,
+  writeStoredValue,
+} from '../services/storage';
+
+const USER_KEY = 'session/user';
+
+export interface SessionState {
+  isRestoring: boolean;
+  token: string | null;
+  /** null while signed out. */
+  user: User | null;
+  /** Reads the token from the keychain and the user from storage, so that a cold start needs no network. */
+  restore(fetchUser: () => Promise<User>): Promise<void>;
+  signIn(session: { token: string; user: User }): Promise<void>;
+  /** Stores the signed-in user's profile, and drops the data of any household that they no longer belong to. */
+  setUser(user: User): void;
+  /** Ends a session that the API rejected. Unsent changes stay for the same user's next sign-in. */
+  expire(): Promise<void>;
+  /** Ends the session and drops all of the user's data from this device. */
+  signOut(): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore({
+  keychain,
+  storage,
+}: Pick<Adapters, 'keychain' | 'storage'>): SessionStore {
+  function removeUserData(userId: string, retainedHouseholdId: string | null) {
+    const isRetained = (key: string) =>
+      retainedHouseholdId !== null && key.startsWith(getHouseholdKeyPrefix(userId, retainedHouseholdId));
+    storage
+      .listKeys()
+      .filter((key) => key.startsWith(getUserKeyPrefix(userId)) && !isRetained(key))
+      .forEach((key) => storage.removeItem(key));
+  }
+
+  return createStore<SessionState>()((set, get) => ({
+    isRestoring: true,
+    token: null,
+    user: null,
+
+    async restore(fetchUser) {
+      const token = await keychain.getToken().catch(() => null);
+      const user = token ? readStoredValue<User>(storage, USER_KEY) : null;
+      set({ token, user, isRestoring: token !== null && user === null });
+      if (!token) return;
+      // Without a response the stored user stays in effect.
+      await fetchUser().then(get().setUser, () => {});
+      set({ isRestoring: false });
+    },
+
+    async signIn({ token, user }) {
+      await keychain.setToken(token);
+      set({ token });
+      get().setUser(user);
+    },
+
+    setUser(user) {
+      if (get().token === null) return;
+      writeStoredValue(storage, USER_KEY, user);
+      set({ user });
+      removeUserData(user.id, user.householdId);
+    },
+
+    async expire() {
+      set({ token: null, user: null });
+      storage.removeItem(USER_KEY);
+      await keychain.clearToken();
+    },
+
+    async signOut() {
+      const { user, expire } = get();
+      const expiry = expire();
+      if (user) removeUserData(user.id, null);
+      await expiry;
+    },
+  }));
+}
