@@ -20,6 +20,7 @@ const SINGULARS = new Map([
   ['cookies', 'cookie'],
   ['ganaches', 'ganache'],
   ['quiches', 'quiche'],
+  ['rutabagas', 'rutabaga'],
   ['smoothies', 'smoothie'],
   ['veggies', 'veggie'],
 ]);

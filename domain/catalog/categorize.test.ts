@@ -13,6 +13,8 @@ test.each([
   ['a packing liquid', 'peach slices in light syrup', 'canned'],
   ['the product that agrees with the brand', 'Pringles crisps pizza', 'snacks'],
   ['a plural that differs from its singular', 'mints', 'snacks'],
+  ['the ending of a compound word', 'bananamilk', 'dairy'],
+  ['a sweet coating', 'chocolate covered raisins', 'snacks'],
   ['a household good', 'lemon washing-up liquid', 'household'],
 ])('categorizes by %s', (_description, name, expectedCategory) => {
   expect(categorizeItem(name)).toBe(expectedCategory);

@@ -10,6 +10,7 @@ import type { Food } from './types';
 import { isKeyword } from './vocabulary';
 
 const MAX_TERM_LENGTH = 4;
+const COMPOUND_ENDING = /(?:berry|bread|burger|butter|cake|chip|drink|drop|fish|milk|nut|sauce|water|wurst)$/;
 
 /** Kinds of term, the most reliable first. A `head` is a product that ends its clause. */
 export const TERM_KINDS = ['head', 'brand', 'product', 'ambiguous', 'flavor'] as const;
@@ -52,12 +53,16 @@ function findTermEndingAt(tokens: readonly string[], end: number): { term: Term;
     const term = findTerm(tokens.slice(start, end));
     if (term) return { term, start };
   }
-  return null;
+  // An unknown compound word takes the category of its ending: "coconutmilk", "cheddarwurst".
+  const ending = COMPOUND_ENDING.exec(tokens[end - 1] ?? '')?.[0];
+  const term = ending ? findTerm([ending]) : null;
+  return term && { term, start: end - 1 };
 }
 
 function findTerm(tokens: readonly string[]): Term | null {
   const food = findFoodByTokens(tokens);
-  if (food) return { kind: isFlavor(food) ? 'flavor' : 'product', category: food.category };
+  if (food && food.category !== 'other')
+    return { kind: isFlavor(food) ? 'flavor' : 'product', category: food.category };
   const key = tokens.join(' ');
   for (const [kind, getCategories] of WORD_INDEXES) {
     const category = getCategories().get(key);

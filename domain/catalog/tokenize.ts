@@ -30,7 +30,7 @@ const SPELLINGS = new Map([
 ]);
 
 /** Plurals whose singular is an adjective or another food. */
-const DISTINCT_PLURALS = createWordSet('crisps greens mints sours straws sweets tenders thins');
+const DISTINCT_PLURALS = createWordSet('crisps greens mints pops sours straws sweets tenders thins');
 
 const normalizeWord = memoize((word) => {
   if (DISTINCT_PLURALS.has(word)) return word;
