@@ -2,8 +2,8 @@ import type { Food } from '../types';
 
 /**
  * The default location and the days from purchase that a kind of food lasts in each location.
- * The figures lie within the ranges of USDA FSIS FoodKeeper (public domain) for the nearest product;
- * where it defers to the package date, as for milk, they are typical values.
+ * The figures follow USDA FSIS FoodKeeper (public domain) for a representative product of each kind;
+ * where it gives none, as for milk in the fridge, they are typical values.
  */
 export const STORAGE_PROFILES = {
   berries: { location: 'fridge', shelfLifeDays: { fridge: 3, freezer: 240 } },
