@@ -11,6 +11,7 @@ import { handleError, handleNotFound } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
+import { registerConnectionDraining } from './http/shutdown';
 import { registerValidation } from './http/validation';
 import { kitchenRoutes } from './kitchen/routes';
 import { receiptRoutes } from './receipts/routes';
@@ -45,6 +46,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  registerConnectionDraining(app);
   registerValidation(app);
   registerAuthentication(app, context);
   await registerOpenApi(app);

@@ -46,6 +46,7 @@ async function expectIsolation(client, operation) {
     (value) => !requestsJson.includes(value),
   );
 
+  const rowsBefore = await listRowsContaining(server, rowFragments);
   const responses = [];
   for (const request of requests) responses.push(await client.inject(request));
 
@@ -53,7 +54,7 @@ async function expectIsolation(client, operation) {
     expect(statusCode, body).not.toBe(500);
     expect(undisclosedValues.filter((value) => body.includes(value))).toEqual([]);
   }
-  expect(await listRowsContaining(server, rowFragments)).toEqual(privateRows);
+  expect(await listRowsContaining(server, rowFragments)).toEqual(rowsBefore);
   return responses;
 }
 
