@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPRING } from '../theme';
@@ -73,6 +73,8 @@ function MountedSheet(props: SheetProps) {
   const { top } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCloseCount, setSwipeCloseCount] = useState(0);
+  // The tap that opens the sheet paints only the backdrop; the content renders in the background.
+  const isSheetRendered = useDeferredValue(true, false);
 
   // Also runs after a swipe, to reopen the sheet when the caller declined to close it.
   useEffect(() => {
@@ -95,24 +97,26 @@ function MountedSheet(props: SheetProps) {
       onRequestClose={requestClose}
       backdrop={<Backdrop isVisible={isOpen} onPress={requestClose} />}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        topInset={top + TOP_GAP}
-        snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        enableDynamicSizing={height !== 'full'}
-        enablePanDownToClose
-        animationConfigs={SPRING}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={handleSwipeClose}
-      >
-        <View className="flex-1" style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
-          <SheetContent {...props} />
-        </View>
-      </BottomSheet>
+      {isSheetRendered && (
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          topInset={top + TOP_GAP}
+          snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={height !== 'full'}
+          enablePanDownToClose
+          animationConfigs={SPRING}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={handleSwipeClose}
+        >
+          <View className="flex-1" style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
+            <SheetContent {...props} />
+          </View>
+        </BottomSheet>
+      )}
     </Overlay>
   );
 }

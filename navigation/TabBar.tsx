@@ -53,7 +53,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               className="flex-1 items-center justify-center gap-0.5 rounded-full active:opacity-70"
             >
               <Icon icon={TAB_ICONS[route.name] ?? Ellipsis} color={color} />
-              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
                 {route.name}
               </Text>
             </Pressable>

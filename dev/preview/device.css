@@ -22,6 +22,15 @@ textarea {
   outline: none;
 }
 
+/* Yoga lets text shrink below its longest word, and does not shrink icons. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
+svg {
+  flex-shrink: 0;
+}
+
 /* The safe-area provider measures the padding of this element. */
 .phone-insets body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
