@@ -5,7 +5,8 @@ import { RECIPE_DEFINITIONS } from '../seed/recipes';
 import { resolveServerPath } from '../src/paths';
 import { findLibraryRecipe } from '../src/recipes/library';
 import { seedLibrary } from '../src/recipes/seedLibrary';
-import { createClient, expectError, readBody, signUp, useTestServer } from './helpers';
+import { createClient, createOwner, expectError, readBody, signUp, useTestServer } from './helpers';
+import { createRow, readChanges, readItems, sendOperations } from './helpers/kitchen';
 
 function defineToast(id, title = 'Toast') {
   return {
@@ -128,6 +129,25 @@ describe('seedLibrary', () => {
     await seed();
 
     expect(await findRecipe('dropped-toast')).toMatchObject({ title: 'Toast', origin: 'library' });
+  });
+
+  it('keeps a planned meal when its recipe is updated', async () => {
+    const owner = await createOwner(server);
+    const meal = { date: '2099-06-09', slot: 'dinner', recipeId: 'shakshuka' };
+    await createRow(owner, '/plan', meal);
+
+    await seed([defineToast('shakshuka')]);
+
+    expect(await readItems(owner, '/plan')).toMatchObject([meal]);
+  });
+
+  it('keeps a saved recipe when it is updated', async () => {
+    const owner = await createOwner(server);
+    readBody(await sendOperations(owner, '/saved-recipes', [{ type: 'create', id: 'squash-soup' }]));
+
+    await seed([defineToast('squash-soup')]);
+
+    expect((await readChanges(owner)).savedRecipes).toMatchObject([{ id: 'squash-soup' }]);
   });
 
   it('gives null image URLs to a recipe without image files', async () => {
