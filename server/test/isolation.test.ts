@@ -1,5 +1,6 @@
 // Fills one household through every writing route, then calls every route as an outsider with that
 // household's ids. A new route is covered as soon as it is in openapi.json.
+import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addMember,
@@ -10,7 +11,7 @@ import {
   readBody,
   useTestServer,
 } from './helpers';
-import { listRequestsWithId, listSampleRequests, OPERATIONS } from './helpers/sampleRequests';
+import { listRequestsWithId, listSampleRequests, OPERATIONS, TOMORROW } from './helpers/sampleRequests';
 
 const server = useTestServer();
 
@@ -24,6 +25,8 @@ let privateRows: string[];
 let privateIds: string[];
 let privateValues: string[];
 
+const getTableName = (row: string) => row.split(' ')[0];
+
 async function fillHousehold(owner) {
   readBody(await owner.patch('/household', { name: PRIVATE_TEXT }));
   const writingOperations = protectedOperations.filter(
@@ -32,6 +35,13 @@ async function fillHousehold(owner) {
   for (const operation of writingOperations) {
     for (const request of listSampleRequests(operation, PRIVATE_TEXT)) await owner.inject(request);
   }
+
+  // These two refer to a recipe that must exist, which a sample request cannot know.
+  const [{ id: recipeId }] = await server.dataSource.query('SELECT id FROM own_recipes');
+  const mutate = (url, operation) => owner.put(url, { mutationId: randomUUID(), operations: [operation] });
+  const fields = { date: TOMORROW, slot: 'dinner', recipeId };
+  readBody(await mutate('/plan', { type: 'create', id: randomUUID(), fields }));
+  readBody(await mutate('/saved-recipes', { type: 'create', id: recipeId }));
 }
 
 /** Sends the samples of `operation`, then its variants with each private id, and checks every response. */
@@ -71,14 +81,28 @@ beforeAll(async () => {
     `"userId":"${member.id}"`,
   ];
   privateRows = await listRowsContaining(server, rowFragments);
-  privateIds = [...new Set(privateRows.join().match(UUID_PATTERN))];
+  const oneRowPerTable = new Map(privateRows.map((row) => [getTableName(row), row]));
+  privateIds = [
+    ...new Set([owner.id, member.id, ...[...oneRowPerTable.values()].join().match(UUID_PATTERN)]),
+  ];
   privateValues = [PRIVATE_TEXT, inviteCode, owner.email, member.email];
 });
 
 test('the sample requests create rows to protect', () => {
-  const tableNames = privateRows.map((row) => row.split(' ')[0]);
-
-  expect(tableNames).toEqual(expect.arrayContaining(['households', 'members', 'feedback_messages']));
+  expect(privateRows.map(getTableName)).toEqual(
+    expect.arrayContaining([
+      'households',
+      'members',
+      'pantry_items',
+      'list_items',
+      'plan_entries',
+      'saved_recipes',
+      'own_recipes',
+      'household_settings',
+      'mutation_records',
+      'receipt_corrections',
+    ]),
+  );
 });
 
 describe.each(OPERATIONS)('$name', (operation) => {

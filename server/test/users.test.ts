@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
   addMember,
@@ -67,6 +68,17 @@ describe('account deletion', () => {
     await member.delete('/me');
 
     expect(readBody(await owner.get('/household')).members).toMatchObject([{ id: owner.id }]);
+  });
+
+  test('keeps the items that the user added, without the user', async () => {
+    const owner = await createOwner(server);
+    const member = await addMember(server, owner.household);
+    const operations = [{ type: 'create', id: randomUUID(), fields: { name: 'Apples' } }];
+    readBody(await member.put('/list', { mutationId: randomUUID(), operations }));
+
+    await member.delete('/me');
+
+    expect(readBody(await owner.get('/list')).items).toMatchObject([{ name: 'Apples', addedBy: null }]);
   });
 
   test('requires the confirmation of an owner', async () => {

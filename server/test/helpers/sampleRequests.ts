@@ -4,8 +4,8 @@ import { addDays, getCalendarDate } from '../../../domain';
 import document from '../../openapi.json';
 
 const ID_PLACEHOLDER = '<id>';
-const TOMORROW = addDays(getCalendarDate(Date.now(), 'UTC'), 1);
-const PATTERN_CANDIDATES = ['0030000010402', 'sample', 'sample.webp', 'https://example.com/'];
+export const TOMORROW = addDays(getCalendarDate(Date.now(), 'UTC'), 1);
+const PATTERN_CANDIDATES = ['0030000010402', 'sample', 'sample.webp', 'https://example.com/', 'household'];
 
 export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operations]) =>
   Object.entries(operations).map(([method, { security, parameters = [], requestBody }]) => ({
@@ -17,6 +17,15 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operati
     bodySchema: requestBody?.content['application/json']?.schema,
   })),
 );
+
+/** Whether a field such as `recipeId` accepts a UUID, even though its schema does not require one. */
+function isIdField(name, schema) {
+  return (
+    /^id$|Id$/.test(name) &&
+    schema.type === 'string' &&
+    new RegExp(schema.pattern ?? '', 'u').test(randomUUID())
+  );
+}
 
 function listStringSamples(schema, text) {
   if (schema.format === 'uuid') return [ID_PLACEHOLDER];
@@ -31,7 +40,10 @@ function listStringSamples(schema, text) {
 
 /** Returns objects that together contain every sample of every property. */
 function listObjectSamples(properties, text) {
-  const entries = Object.entries(properties).map(([name, schema]) => [name, listSamples(schema, text)]);
+  const entries = Object.entries(properties).map(([name, schema]) => [
+    name,
+    isIdField(name, schema) ? [ID_PLACEHOLDER] : listSamples(schema, text),
+  ]);
   const sampleCount = Math.max(1, ...entries.map(([, samples]) => samples.length));
   return Array.from({ length: sampleCount }, (_, index) =>
     Object.fromEntries(entries.map(([name, samples]) => [name, samples[index % samples.length]])),
@@ -58,17 +70,34 @@ function listSamples(schema, text) {
 }
 
 /** Returns each sample request as JSON, with a placeholder wherever the route accepts an id. */
-function listTemplates({ method, path, parameters, bodySchema }, text) {
+function listFullTemplates({ method, path, parameters, bodySchema }, text) {
   const query = {};
   let url = path;
   for (const { name, in: location, schema } of parameters) {
-    const isPathId = location === 'path' && /id$/i.test(name) && schema.type === 'string';
-    const value = isPathId ? ID_PLACEHOLDER : listSamples(schema, text)[0];
+    const value = isIdField(name, schema) ? ID_PLACEHOLDER : listSamples(schema, text)[0];
     if (location === 'path') url = url.replace(`{${name}}`, value);
     if (location === 'query') query[name] = String(value);
   }
   const payloads = bodySchema ? listSamples(bodySchema, text) : [undefined];
   return payloads.map((payload) => JSON.stringify({ method, url, query, payload }));
+}
+
+/** A new id in an optional field such as `householdId` gets the request refused before it has an effect. */
+function omitOptionalIds(operation) {
+  const { parameters, bodySchema } = operation;
+  const properties = Object.entries(bodySchema?.properties ?? {}).filter(
+    ([name, schema]) => schema.format !== 'uuid' || bodySchema.required?.includes(name),
+  );
+  return {
+    ...operation,
+    parameters: parameters.filter(({ schema, required }) => schema.format !== 'uuid' || required),
+    bodySchema: bodySchema && { ...bodySchema, properties: Object.fromEntries(properties) },
+  };
+}
+
+function listTemplates(operation, text) {
+  const variants = [operation, omitOptionalIds(operation)];
+  return [...new Set(variants.flatMap((variant) => listFullTemplates(variant, text)))];
 }
 
 function fillTemplate(template, getId) {
