@@ -4,6 +4,7 @@ import { createApiClient } from '../../../services/api/client';
 import { SyncLoop } from '../../../services/sync/syncLoop';
 import { createKitchenStore } from '../../../stores/kitchen/kitchenStore';
 import type { TestMember } from '../helpers';
+import { readChanges } from '../helpers/kitchen';
 import type { TestServer } from '../helpers/server';
 
 /** Decides the fate of one request. `deliver` passes it to the API and may be called any number of times. */
@@ -52,6 +53,7 @@ export async function startDevice(server: TestServer, member: TestMember) {
     ...launch(),
     interceptor: deliverRequest,
     getState: () => device.store.getState(),
+    readServerRevision: async () => (await readChanges(member)).revision,
     listRows: (collection) => [...device.getState().kitchen[collection].values()],
     enqueue: (collection, ...operations) => device.getState().enqueue({ collection, operations }),
     create: (collection, fields) => device.enqueue(collection, { type: 'create', id: randomUUID(), fields }),
@@ -99,11 +101,12 @@ export function waitUntil(assertion: () => unknown) {
   return vi.waitFor(assertion, { timeout: 10_000, interval: 5 });
 }
 
-/** Restores the network and waits until every queue is empty and every device has the same revision. */
+/** Restores the network and waits until every queue is empty and every device has the server's revision. */
 export async function synchronize(...devices: TestDevice[]) {
   devices.forEach((device) => device.setInterceptor(deliverRequest));
-  await waitUntil(() => {
-    expect(devices.flatMap((device) => device.getState().queue)).toEqual([]);
-    expect(new Set(devices.map((device) => device.getState().snapshot.revision)).size).toBe(1);
-  });
+  await waitUntil(() => expect(devices.flatMap((device) => device.getState().queue)).toEqual([]));
+  const revision = await devices[0].readServerRevision();
+  await waitUntil(() =>
+    devices.forEach((device) => expect(device.getState().snapshot.revision).toBe(revision)),
+  );
 }
