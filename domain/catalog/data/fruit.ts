@@ -61,7 +61,7 @@ export const FRUIT = [
     ['apricots', { piece: 35 }],
     ['figs', { piece: 50 }],
     ['persimmons', { piece: 170 }],
-    ['kiwis, kiwi fruit', { icon: '🥝', piece: 75 }],
+    ['kiwis, kiwi fruit, kiwifruit', { icon: '🥝', piece: 75 }],
     ['rhubarb', { unit: 'g', icon: '🥬', density: 0.5, piece: 50 }],
   ]),
   ...defineFoods({ category: 'produce', storage: 'tropicalFruit', unit: 'pcs', icon: '🥭', density: 0.7 }, [

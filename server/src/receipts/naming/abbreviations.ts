@@ -20,7 +20,7 @@ export const ABBREVIATIONS = parseTable(`
   bluebry blubry blbry: blueberry; br brs brst: breast; brd: bread; brn brwn: brown; broc: broccoli
   brgr: burger; bry brry: berry; btr bttr: butter; cab: cabbage; cacao: cocoa, chocolate; car crt: carrot; cauli: cauliflower
   ched chd chdr: cheddar; chs chz chse cheez cheeze: cheese; chp chps: chips, chop, chopped
-  chix chx chk ckn chkn chic chick chckn: chicken; cho chc: chocolate; cin cinn: cinnamon
+  chix chx chk ckn chkn chic chick chckn: chicken; cho chc choco: chocolate; cin cinn: cinnamon
   ck cke: cake; cky ckie cook: cookie; cnd: canned; cof coff: coffee; cott: cottage; cer crl: cereal
   crkr crckr crax: cracker; crm: cream; crn: corn; cuke cuc: cucumber; dbl: double; dk drk: dark
   drsg drs: dressing; eng: english; evoo: extra virgin olive oil; xv xvoo: extra virgin
@@ -72,5 +72,7 @@ export const BRAND_FOODS = parseTable(`
   lurpak kerrygold: butter; magnum klondike: ice cream bars; haagendazs breyers benjerry: ice cream
   jif skippy: peanut butter; hellmanns: mayonnaise; prego ragu dolmio: pasta sauce; barilla: pasta
   folgers nescafe lavazza stok: coffee; pgtips tetley twinings lipton: tea; digiorno totinos: pizza
+  redbaron tombstone freschetta: pizza; vitasoy: soy milk; oatly: oat milk; almondbreeze: almond milk
+  silk alpro: plant milk; bega tillamook sargento cathedralcity babybel: cheese; jordans alpen: cereal
   hovis warburtons kingsmill tiptop: bread; snickers twix kitkat hersheys cadbury lindt: chocolate
 `);

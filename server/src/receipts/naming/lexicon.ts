@@ -54,8 +54,16 @@ const EXPANDABLE_WORDS = new Set([
   ...BRAND_FOODS.keys(),
 ]);
 
-/** The words that an abbreviation can stand for. */
-export const WORDS_BY_INITIAL = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(0));
+const WORDS_BY_INITIAL = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(0));
+const WORDS_BY_SECOND_LETTER = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(1));
+
+/** Returns the words that `printed` may abbreviate or misspell. Its first letter may be the misread one. */
+export function listCandidateWords(printed: string): string[] {
+  const sameLengthWords = WORDS_BY_SECOND_LETTER.get(printed.charAt(1))?.filter(
+    ({ length }) => length === printed.length,
+  );
+  return [...(WORDS_BY_INITIAL.get(printed.charAt(0)) ?? []), ...(sameLengthWords ?? [])];
+}
 
 export function isKnownWord(word: string): boolean {
   return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word);

@@ -3,68 +3,20 @@ import {
   CLAUSE_WORDS,
   findExactFood,
   IMITATION_WORDS,
+  PORTION_WORDS,
   PROCESSING_WORDS,
   tokenize,
 } from '../../../../domain';
 import { BRAND_FOODS } from './abbreviations';
-import { CONNECTIVES, FILLER_WORDS, TERMS_BY_FIRST_WORD, type Term } from './lexicon';
+import { CONNECTIVES, FILLER_WORDS } from './lexicon';
+import { listMatches, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
-import { createTokens, getBestScore, type Token } from './tokens';
+import { createTokens, isFoodWord, isInClass, listLikelyWords, type Token } from './tokens';
 import { NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 
-interface Match {
-  term: Term;
-  tokens: Token[];
-  score: number;
-}
-
-/** Settles a tie in favor of a name in its usual word order: "MILK CHOCOLATE", "CHOCOLATE MILK". */
-const WORD_ORDER_BONUS = 0.01;
-
-/** Returns the likeliest words for `token`; none if even those are weak. */
-function listLikelyWords(token: Token): string[] {
-  const minScore = Math.max(getBestScore(token), SCORES.strong);
-  return [...token.readings].filter(([, score]) => score >= minScore).map(([word]) => word);
-}
-
-const isInClass = (token: Token, wordClass: ReadonlySet<string>): boolean =>
-  listLikelyWords(token).some((word) => wordClass.has(word));
-
-/** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
-function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
-  const matchedTokens: Token[] = [];
-  const scores: number[] = [];
-  for (const word of term.words) {
-    const getScore = (token: Token) => token.readings.get(word) ?? SCORES.none;
-    const [token] = tokens
-      .filter((candidate) => !matchedTokens.includes(candidate) && getScore(candidate) > SCORES.none)
-      .sort((first, second) => getScore(second) - getScore(first));
-    if (!token) return null;
-    // One or two letters count only as the cut-off end of a name: "GRND B", but not "B GRND".
-    const isFragment = token.printed.length <= 2 && getScore(token) === SCORES.weak;
-    const followsMatch = tokens[tokens.indexOf(token) - 1] === matchedTokens.at(-1);
-    if (isFragment && !(token === tokens.at(-1) && followsMatch)) return null;
-    matchedTokens.push(token);
-    scores.push(getScore(token));
-  }
-
-  const weakCount = scores.filter((score) => score === SCORES.weak).length;
-  if (weakCount > scores.length / 2) return null;
-  const isInOrder = tokens
-    .filter((token) => matchedTokens.includes(token))
-    .every((token, index) => token === matchedTokens[index]);
-  const score = scores.reduce((sum, value) => sum + value, isInOrder ? WORD_ORDER_BONUS : 0);
-  return { term, tokens: matchedTokens, score };
-}
-
-/** Returns every catalog name that `tokens` spell, the best first. */
-function listMatches(tokens: readonly Token[]): Match[] {
-  const words = new Set(tokens.flatMap(({ readings }) => [...readings.keys()]));
-  return [...words]
-    .flatMap((word) => TERMS_BY_FIRST_WORD.get(word) ?? [])
-    .flatMap((term) => matchTerm(term, tokens) ?? [])
-    .sort((first, second) => second.score - first.score);
-}
+/** In these categories only short names ("milk", "butter") also describe other products. */
+const STAPLE_CATEGORIES = new Set(['dairy', 'bakery']);
+const MAX_FLAVOR_LENGTH = 6;
 
 const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(tokenize(name).join(' '));
 
@@ -80,7 +32,11 @@ const isSignificant = (token: Token): boolean =>
  */
 function listHeadTokens(tokens: readonly Token[]): Token[] {
   const clauseIndex = tokens.findIndex(
-    ({ printed }, index) => index > 0 && CLAUSE_WORDS.has(printed) && !CONNECTIVES.has(printed),
+    ({ printed }, index) =>
+      index > 0 &&
+      (printed === 'no' || CLAUSE_WORDS.has(printed)) &&
+      !CONNECTIVES.has(printed) &&
+      tokens.slice(0, index).some(isFoodWord),
   );
   const mainClause = clauseIndex < 0 ? tokens : tokens.slice(0, clauseIndex);
   const firstToken = mainClause.find(isSignificant);
@@ -96,20 +52,37 @@ function isGuess(match: Match, tokens: readonly Token[]): boolean {
   const [token, ...otherTokens] = match.tokens;
   if (!token || otherTokens.length > 0 || token.printed.length > 4) return false;
   const isUnexplained = (other: Token) => other !== token && !isInClass(other, FILLER_WORDS);
-  const isPlain = match.score >= SCORES.exact || (token.printed.length === 4 && !isAmbiguousToken(token));
+  const isPlain =
+    match.score >= SCORES.exact ||
+    ((token.printed.length === 4 || isInClass(token, PRODUCT_FORMS)) && !isAmbiguousToken(token));
   return !isPlain && tokens.some(isUnexplained);
 }
 
 const isAmbiguousToken = ({ readings }: Token): boolean =>
   [...readings.values()].filter((score) => score >= SCORES.strong).length > 1;
 
+/** Returns whether `match` is the product even if an unknown word follows it, as in "APPLE BAG JAZZ". */
+function isNoFlavor({ term, tokens: matchedTokens, score }: Match, tokens: readonly Token[]): boolean {
+  if (score < term.words.length * SCORES.listed) return false;
+  const nextToken = tokens[tokens.findLastIndex((token) => matchedTokens.includes(token)) + 1];
+  const isLongStaple =
+    term.name.length > MAX_FLAVOR_LENGTH && STAPLE_CATEGORIES.has(categorizeItem(term.name));
+  return (
+    term.words.length > 1 || isLongStaple || (nextToken !== undefined && isInClass(nextToken, PORTION_WORDS))
+  );
+}
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 function findBestMatch(tokens: readonly Token[]): Match | null {
   const matches = listMatches(tokens);
+  const lastFoodWord = tokens.findLast(isFoodWord);
+  const unambiguousMatches = matches.filter(
+    (match) => lastFoodWord && match.tokens.includes(lastFoodWord) && isNoFlavor(match, tokens),
+  );
   const [best, ...others] =
     listHeadTokens(tokens)
       .map((headToken) => matches.filter((match) => match.tokens.includes(headToken)))
-      .find((headMatches) => headMatches.length > 0) ?? [];
+      .find((headMatches) => headMatches.length > 0) ?? unambiguousMatches;
   if (!best || isGuess(best, tokens)) return null;
 
   const isSpelledOut = best.score >= best.term.words.length * SCORES.listed;

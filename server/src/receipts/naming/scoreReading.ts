@@ -10,6 +10,7 @@ export const SCORES = {
 } as const;
 
 const MIN_STRONG_LENGTH = 4;
+const MIN_SHAPE_LENGTH = 5;
 const MIN_MISREAD_LENGTH = 6;
 /** The share of a word that must remain after its end is cut off. */
 const MIN_STRONG_COVERAGE = 0.6;
@@ -34,9 +35,27 @@ function isMisread(printed: string, word: string): boolean {
   return rest === word.slice(index + 1) || rest === word.slice(index);
 }
 
+/** Groups of capitals that the engine confuses on faded print. */
+const SIMILAR_LETTERS = ['ocqg', 'odu', 'fpe', 'ilt', 'lu', 'uv', 'hmn', 'rf', 'br'];
+
+/** Returns whether `printed` is `word` with one letter, or two of a long word, replaced by a similar one. */
+function hasSimilarShape(printed: string, word: string): boolean {
+  if (printed.length !== word.length || printed.length < MIN_SHAPE_LENGTH) return false;
+  let remainingErrors = printed.length > MIN_MISREAD_LENGTH ? 2 : 1;
+  return [...printed].every((letter, index) => {
+    const expected = word.charAt(index);
+    if (letter === expected) return true;
+    return (
+      remainingErrors-- > 0 &&
+      SIMILAR_LETTERS.some((group) => group.includes(letter) && group.includes(expected))
+    );
+  });
+}
+
 /** Scores `printed` as a truncation, consonant skeleton or misreading of `word`. Both are lowercase. */
 export function scoreReading(printed: string, word: string): number {
   if (printed === word) return SCORES.exact;
+  if (hasSimilarShape(printed, word)) return SCORES.strong;
   if (printed[0] !== word[0]) return SCORES.none;
 
   const alignment = alignLetters(printed, word);

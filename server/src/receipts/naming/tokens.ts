@@ -1,6 +1,6 @@
 import { tokenize } from '../../../../domain';
 import { ABBREVIATIONS, BRAND_FOODS } from './abbreviations';
-import { FILLER_WORDS, isKnownWord, WORDS_BY_INITIAL } from './lexicon';
+import { FILLER_WORDS, isKnownWord, listCandidateWords } from './lexicon';
 import { scoreReading, SCORES } from './scoreReading';
 
 /** One printed word, with the score of each word that it may stand for. */
@@ -16,9 +16,21 @@ const singularize = (printed: string): string => tokenize(printed).at(-1) ?? pri
 
 const isWholeWord = (printed: string): boolean => isKnownWord(singularize(printed));
 
-export function getBestScore({ readings }: Token): number {
+function getBestScore({ readings }: Token): number {
   return Math.max(SCORES.none, ...readings.values());
 }
+
+/** Returns the likeliest words for `token`; none if even those are weak. */
+export function listLikelyWords(token: Token): string[] {
+  const minScore = Math.max(getBestScore(token), SCORES.strong);
+  return [...token.readings].filter(([, score]) => score >= minScore).map(([word]) => word);
+}
+
+export const isInClass = (token: Token, wordClass: ReadonlySet<string>): boolean =>
+  listLikelyWords(token).some((word) => wordClass.has(word));
+
+export const isFoodWord = (token: Token): boolean =>
+  listLikelyWords(token).length > 0 && !isInClass(token, FILLER_WORDS);
 
 function createToken(printed: string): Token {
   const singular = singularize(printed);
@@ -28,7 +40,7 @@ function createToken(printed: string): Token {
 
   // A real word or a listed abbreviation is at most a weak reading of any other word.
   const maxScore = isWord || listedWords.length > 0 ? SCORES.weak : SCORES.strong;
-  for (const word of isWord && printed.length > 3 ? [] : (WORDS_BY_INITIAL.get(printed.charAt(0)) ?? [])) {
+  for (const word of isWord && printed.length > 3 ? [] : listCandidateWords(printed)) {
     const score = Math.max(scoreReading(printed, word), scoreReading(singular, word));
     if (score > SCORES.none) readings.set(word, Math.min(score, maxScore));
   }
@@ -105,8 +117,11 @@ function joinSplitWords(words: readonly string[]): string[] {
 function expandPhrase(printed: string, words: readonly string[]): string[] {
   const [meaning = ''] = ABBREVIATIONS.get(printed) ?? [];
   if (meaning.includes(' ')) return meaning.split(' ');
-  const impliedWords = tokenize(printed).slice(0, -1);
-  return [...impliedWords.filter((word) => !words.includes(word)), printed];
+  // "PEPPERS" implies "bell" unless another word gives the variety.
+  const hasVariety = words.some(
+    (word) => word !== printed && isWholeWord(word) && !FILLER_WORDS.has(singularize(word)),
+  );
+  return hasVariety ? [printed] : [...tokenize(printed).slice(0, -1), printed];
 }
 
 export function createTokens(description: string): Token[] {
@@ -116,7 +131,7 @@ export function createTokens(description: string): Token[] {
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z]{2})/g, 'o')
     .replace(/(?<=[a-z])1(?=[a-z])/g, 'i')
-    .replace(/\bw\/ /g, 'with ');
+    .replace(/(?<= )w\//g, 'with ');
   const words = (text.match(/[a-z]+|\d+%?/g) ?? []).filter(
     (word) => !/^\d+$/.test(word) || isKnownWord(word),
   );

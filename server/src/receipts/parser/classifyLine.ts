@@ -7,6 +7,7 @@ import {
   STORE_DETAILS,
   SUBTOTAL,
   TOTAL,
+  TOTAL_WITH_COUNT,
   VOID_MARKER,
 } from './keywords';
 import { listGarbledMeasures, splitMeasure, type Measure } from './measures';
@@ -86,6 +87,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
 
   const garbledMeasures = listGarbledMeasures(line);
   if (letters.length < 2 || garbledMeasures.length > 0) return { type: 'number', price, garbledMeasures };
+  if (TOTAL_WITH_COUNT.test(letters)) return { type: 'total' };
   if (BOOKKEEPING_LINE.test(letters)) return { type: TOTAL.test(letters) ? 'total' : 'ignored' };
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));

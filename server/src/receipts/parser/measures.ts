@@ -13,13 +13,13 @@ const CURRENCY = '[$£€fEL]?';
 const WEIGHT = /(?<![\d.,])(?<weight>\d{0,3}[.,]\d{1,3}?) ?(?<unit>[l1I]bs?|kg)(?![a-z]{4})(?<rest>.*)$/i;
 const PRICE_PER_WEIGHT = /@|\/ ?(?:[l1I]b|kg)|\bx\b|\bat\b/i;
 const COUNT = new RegExp(
-  String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at )))` +
+  String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at |\$[\d.]+ ?ea)))` +
     String.raw`(?<count>\d{1,3}) ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at)? ?` +
     String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?)?${CURRENCY} ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
 /** Words that may stand beside a measure without being a product's name. */
-const MEASURE_WORDS = /\b(?:ea|each|eur|net|wt|kg|lbs?|1b|per|at|x|manual|weight|qty)\b|[^a-z]/gi;
+const MEASURE_WORDS = /\b(?:ea|each|eur|net|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|qty)\b|[^a-z]/gi;
 
 const listAmounts = (text: string): number[] => (text.match(new RegExp(MONEY, 'g')) ?? []).map(parseDecimal);
 
@@ -43,7 +43,7 @@ function readMeasure(
     // Without a price per weight, a weight beside a name is the size of a package.
     if (!PRICE_PER_WEIGHT.test(rest) && (hasName(before) || hasName(rest))) return null;
     const quantity = parseDecimal(weight);
-    const [unitPrice, price] = listAmounts(rest);
+    const [unitPrice, price] = listAmounts(rest.replace(/tare.*/i, ''));
     const kilograms = /kg/i.test(unit) ? quantity : (quantity * MEASURES.pound.factor) / 1000;
     const totals = unitPrice === undefined ? [] : [quantity * unitPrice, unitPrice];
     return { measure: { count: 1, kilograms, totals }, before, after: rest, price };

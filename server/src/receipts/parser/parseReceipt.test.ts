@@ -20,6 +20,8 @@ describe('lines that are no product', () => {
     'YOU SAVED 0.64',
     '3 FOR 2 OFFER -1.20',
     'BAG FEE 0.10',
+    'Tare Weight 0.01 lb',
+    'Total for 23 items: $76.62',
     'FROZEN',
     '12.03.27 17:42',
   ])('drops "%s"', (line) => {
@@ -87,11 +89,15 @@ describe('quantities', () => {
     expect(listAmounts(['MANGO 2.68', line])).toEqual(['2 pcs']);
   });
 
+  test('reads a count whose @ is missing', () => {
+    expect(listAmounts(['AVOCADO', '3 $1.99 ea $5.97 F'])).toEqual(['3 pcs']);
+  });
+
   test('ignores a stray number that no price confirms', () => {
     expect(listAmounts(['MANGO 1.99', '21.34'])).toEqual(['1 pcs']);
   });
 
-  test.each(['2.51 lb @ 1.44', '2.511b@1.44/1b', '2.511b 11b/1.44 3.61 N'])(
+  test.each(['2.51 lb @ 1.44', '2.511b@1.44/1b', '2.51 lb @ 1.44/lb TARE = .01', '2.511b 11b/1.44 3.61 N'])(
     'converts the weight in "%s"',
     (line) => {
       expect(listAmounts(['GRAPES 3.61', line])).toEqual(['1.139 kg']);

@@ -17,7 +17,7 @@ const toPieces = (quantity: number): Amount => ({ quantity, unit: 'pcs' });
 const SIZE_UNITS: [string, (quantity: number, context: SizeContext) => Amount][] = [
   ['KG', (quantity) => toGrams(quantity * MEASURES.kilogram.factor)],
   ['GALLONS?|GAL', (quantity) => toMilliliters(quantity * MEASURES.gallon.factor)],
-  ['GRAMS?|GM|GR|G', toGrams],
+  ['[GC]RAMS?|GM|GR|G', toGrams],
   ['[L1]BS?', (quantity) => toGrams(quantity * MEASURES.pound.factor)],
   ['FL ?[O0]Z|FZ', (quantity) => toMilliliters(quantity * MEASURES.fluidOunce.factor)],
   [
@@ -49,6 +49,7 @@ const SIZE = new RegExp(
   'gi',
 );
 const WORDED_SIZES: [RegExp, string][] = [
+  [/\bI(?=LITRE|LITER|KG)/i, '1'],
   [/\b(?:HALF|HLF) ?GAL(?:LON)?\b/i, '1/2GAL'],
   [/(?<![\d/] ?)\bGAL(?:LON)?\b/i, '1GAL'],
   [/\bHALF DOZ(?:EN)?\b/i, '6CT'],
