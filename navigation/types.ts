@@ -1,5 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PantryFields } from '../domain';
+
+export interface ScannedBarcode {
+  barcode: string;
+  /** null if the barcode is not in the product table, or the lookup failed. */
+  product: Omit<PantryFields, 'expiresOn' | 'barcode'> | null;
+}
 
 export type TabParamList = {
   Pantry: undefined;
@@ -18,8 +25,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Pantry
-  /** Edits the item `itemId`, or adds one. */
-  PantryItem: { itemId?: string } | undefined;
+  /** Edits the item `itemId`, or adds one, prefilled from `scanned` or `name`. */
+  PantryItem: { itemId?: string; scanned?: ScannedBarcode; name?: string } | undefined;
+  PantryBasics: undefined;
+  Reminders: undefined;
 
   // Scanning
   ScanBarcode: undefined;
