@@ -4,6 +4,7 @@ export * from './dates';
 export * from './kitchen';
 export * from './limits';
 export * from './names';
+export * from './planning';
 export * from './quantities';
 export * from './recipes';
 export * from './text';
