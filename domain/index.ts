@@ -7,4 +7,5 @@ export * from './names';
 export * from './planning';
 export * from './quantities';
 export * from './recipes';
+export * from './shopping';
 export * from './text';

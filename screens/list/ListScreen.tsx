@@ -1,5 +1,74 @@
-import { View } from 'react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { Button, ErrorState, FloatingFooter, IconButton, SkeletonRows, TabScreen } from '../../components';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useHouseholdServices } from '../../contexts/HouseholdContext';
+import { formatListAsText, getCategoryOrder } from '../../domain';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { useKitchenStatus } from '../../hooks/useKitchenStatus';
+import { useListActions } from '../../hooks/useListActions';
+import { ListMenu } from './ListMenu';
+import { ListSections } from './ListSections';
+import { QuickAdd } from './QuickAdd';
 
 export function ListScreen() {
-  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+  const { share } = useAdapters();
+  const { kitchenStore } = useHouseholdServices();
+  const { status, retry } = useKitchenStatus();
+  const { moveCheckedItemsToPantry } = useListActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const items = useKitchenRows('list');
+  const checkedCount = items.filter((item) => item.checked).length;
+  const uncheckedCount = items.length - checkedCount;
+
+  function shareList() {
+    const { list, settings } = kitchenStore.getState().kitchen;
+    void share.shareText(formatListAsText(list.values(), getCategoryOrder(settings)));
+  }
+
+  return (
+    <TabScreen
+      title="List"
+      subtitle={describeCounts(uncheckedCount, checkedCount)}
+      banner={status === 'ready' && <SyncBanner />}
+      actions={
+        <>
+          {uncheckedCount > 0 && <IconButton icon={Share} label="Share list" onPress={shareList} />}
+          <IconButton icon={Ellipsis} label="List options" onPress={() => setIsMenuOpen(true)} />
+        </>
+      }
+    >
+      {status === 'loading' && <SkeletonRows rowCount={8} label="Loading your list" className="px-5" />}
+      {status === 'error' && <ErrorState title="Couldn't load your list" onRetry={retry} />}
+      {status === 'ready' && (
+        <>
+          <QuickAdd />
+          <ListSections />
+        </>
+      )}
+      {checkedCount > 0 && (
+        <FloatingFooter>
+          <Button
+            variant="dark"
+            size="medium"
+            icon={Refrigerator}
+            label="Move checked to pantry"
+            onPress={moveCheckedItemsToPantry}
+          />
+        </FloatingFooter>
+      )}
+      <ListMenu isOpen={isMenuOpen} hasCheckedItems={checkedCount > 0} onClose={() => setIsMenuOpen(false)} />
+    </TabScreen>
+  );
+}
+
+// Never empty, so that the header keeps its height and no row moves.
+function describeCounts(uncheckedCount: number, checkedCount: number): string {
+  if (checkedCount === 0)
+    return uncheckedCount === 0 ? 'Shared with your household' : `${uncheckedCount} to buy`;
+  return `${uncheckedCount === 0 ? 'All done' : `${uncheckedCount} to buy`} · ${checkedCount} in the basket`;
 }

@@ -1,0 +1,3 @@
+export * from './listSections';
+export * from './listSuggestions';
+export * from './newListFields';

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { DEMO_OWNER } from '../../server/dev/demoLogins';
+import { captureScreen, createRows, expect, logIn, test } from '../support';
+
+const openList = (page) => page.getByRole('tab', { name: 'List' }).click();
+
+test('list', async ({ page, openApp }) => {
+  await openList(await openApp(await logIn(DEMO_OWNER)));
+  await expect(page.getByRole('checkbox', { name: 'Apples' })).toBeVisible();
+  await captureScreen(page, 'list');
+
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('2 ch');
+  await captureScreen(page, 'list-suggestions');
+  await page.getByRole('textbox', { name: 'Add an item' }).fill('');
+
+  await page.getByRole('button', { name: 'List options' }).click();
+  await captureScreen(page, 'list-options');
+  await page.getByRole('button', { name: 'Reorder aisles' }).click();
+  await captureScreen(page, 'list-aisles');
+});
+
+test('empty list', async ({ page, owner, openApp }) => {
+  await openList(await openApp(owner));
+  await expect(page.getByText('Nothing to buy')).toBeVisible();
+  await captureScreen(page, 'list-empty');
+});
+
+test('list item from recipes', async ({ page, owner, openApp }) => {
+  const recipeIds = ['shakshuka', 'spaghetti-pomodoro'];
+  const items = [{ id: randomUUID(), name: 'Canned tomatoes', quantity: 1.2, unit: 'kg', recipeIds }];
+  const operations = [{ type: 'contribute', source: 'plan', id: '2027-01-11', recipeIds, items }];
+  await owner.api.put('/list', { mutationId: randomUUID(), operations });
+  await openList(await openApp(owner));
+  await page.getByRole('button', { name: 'Edit Canned tomatoes' }).click();
+  await captureScreen(page, 'list-edit');
+});
+
+test('offline list with long names', async ({ page, context, owner, member, openApp }) => {
+  const frequentItems = ['Bananas', 'Coffee', 'Bananas', 'Coffee'].map((name) => ({ name }));
+  const frequentIds = await createRows(owner, '/list', frequentItems);
+  await owner.api.put('/list', {
+    mutationId: randomUUID(),
+    operations: frequentIds.map((id) => ({ type: 'delete', id })),
+  });
+  await createRows(member, '/list', [
+    {
+      name: 'Extra mature West Country farmhouse cheddar, the crumbly one',
+      quantity: 1250,
+      unit: 'g',
+      source: 'voice',
+    },
+    { name: 'Lemons', quantity: 4 },
+  ]);
+  await openList(await openApp(owner));
+  await expect(page.getByRole('checkbox', { name: 'Lemons' })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('checkbox', { name: 'Lemons' }).click();
+  await captureScreen(page, 'list-offline');
+});
+
+test('list before the first sync', async ({ page, owner, openApp }) => {
+  await page.route('**/changes?*', () => {});
+  await openList(await openApp(owner));
+  await captureScreen(page, 'list-loading');
+
+  await page.route('**/changes?*', (route) => route.abort());
+  await page.reload();
+  await openList(page);
+  await expect(page.getByText("Couldn't load your list")).toBeVisible();
+  await captureScreen(page, 'list-error');
+});

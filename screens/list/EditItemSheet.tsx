@@ -1,0 +1,146 @@
+import { FormikProvider, useFormik, type FormikErrors } from 'formik';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import {
+  AmountFields,
+  Button,
+  CategoryField,
+  FormTextField,
+  Sheet,
+  validateQuantityText,
+} from '../../components';
+import { useHouseholdServices } from '../../contexts/HouseholdContext';
+import {
+  cleanName,
+  LIMITS,
+  parseQuantityInput,
+  roundQuantity,
+  type Category,
+  type ListFields,
+  type ListItem,
+  type ListSource,
+  type Unit,
+} from '../../domain';
+import { useMemberName } from '../../hooks/useHousehold';
+import { useListActions } from '../../hooks/useListActions';
+import { NeededFor } from './NeededFor';
+
+interface ItemFormValues {
+  name: string;
+  quantityText: string;
+  unit: Unit;
+  category: Category;
+}
+
+const SOURCE_SUFFIXES: Record<ListSource, string> = {
+  app: '',
+  voice: ' by voice',
+  plan: ' from the plan',
+  recipe: ' from a recipe',
+};
+
+interface EditItemSheetProps {
+  /** The item as it was when the sheet opened; null while the sheet is closed. */
+  item: ListItem | null;
+  onClose: () => void;
+}
+
+export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
+  const authorName = useMemberName(item?.addedBy ?? null);
+  const subtitle = item && authorName ? `${authorName} added this${SOURCE_SUFFIXES[item.source]}` : undefined;
+
+  return (
+    <Sheet isOpen={item !== null} onClose={onClose} title="Edit item" subtitle={subtitle}>
+      {item && <ItemForm key={item.id} item={item} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
+  const { kitchenStore } = useHouseholdServices();
+  const { addItems, updateItem, deleteItem } = useListActions();
+
+  const form = useFormik<ItemFormValues>({
+    initialValues: {
+      name: item.name,
+      quantityText: item.quantity?.toString() ?? '',
+      unit: item.unit ?? 'pcs',
+      category: item.category,
+    },
+    validate: validateItemForm,
+    onSubmit(values) {
+      const fields = toListFields(values);
+      const changedFields = selectChangedFields(item, fields);
+      const listedItems = [...kitchenStore.getState().kitchen.list.values()];
+      const isListed = listedItems.some(({ id, mergedIds }) => id === item.id || mergedIds.includes(item.id));
+      // An item that another member removed meanwhile is added again, so the typed text is not lost.
+      if (Object.keys(changedFields).length > 0)
+        void (isListed ? updateItem(item, changedFields) : addItems([fields]));
+      onClose();
+    },
+  });
+
+  function removeItem() {
+    onClose();
+    deleteItem(item);
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <FormTextField
+        name="name"
+        label="Name"
+        returnKeyType="done"
+        onSubmitEditing={() => form.handleSubmit()}
+      />
+      <AmountFields
+        placeholder="Optional"
+        quantityText={form.values.quantityText}
+        unit={form.values.unit}
+        error={form.submitCount > 0 ? form.errors.quantityText : undefined}
+        onChangeQuantityText={(text) => form.setFieldValue('quantityText', text)}
+        onChangeUnit={(unit) => form.setFieldValue('unit', unit)}
+      />
+      <CategoryField
+        value={form.values.category}
+        hint={form.values.category === item.category ? undefined : 'Remembered for next time'}
+        onChange={(category) => form.setFieldValue('category', category)}
+      />
+      <NeededFor item={item} onNavigate={onClose} />
+      <View className="flex-row gap-2.5">
+        <Button variant="dangerGhost" icon={Trash} label="Delete" onPress={removeItem} />
+        <Button label="Save" className="flex-1" onPress={() => form.handleSubmit()} />
+      </View>
+    </FormikProvider>
+  );
+}
+
+function validateItemForm({ name, quantityText }: ItemFormValues): FormikErrors<ItemFormValues> {
+  const nameLength = cleanName(name).length;
+  const quantityError = validateQuantityText(quantityText, { isOptional: true });
+  return {
+    ...(nameLength === 0 && { name: 'Enter a name' }),
+    ...(nameLength > LIMITS.nameLength && { name: `Use at most ${LIMITS.nameLength} characters` }),
+    ...(quantityError && { quantityText: quantityError }),
+  };
+}
+
+type EditedFields = Omit<ListFields, 'checked'>;
+
+function toListFields({ name, quantityText, unit, category }: ItemFormValues): EditedFields {
+  const quantity = parseQuantityInput(quantityText);
+  const amount = quantity === null ? { quantity, unit: null } : { quantity: roundQuantity(quantity), unit };
+  return { name: cleanName(name), category, ...amount };
+}
+
+/** The quantity and the unit change together: one member's quantity with another's unit would be wrong. */
+function selectChangedFields(
+  item: ListItem,
+  { name, category, quantity, unit }: EditedFields,
+): Partial<EditedFields> {
+  return {
+    ...(name !== item.name && { name }),
+    ...(category !== item.category && { category }),
+    ...((quantity !== item.quantity || unit !== item.unit) && { quantity, unit }),
+  };
+}

@@ -1,0 +1,50 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ListX from 'lucide-react-native/icons/list-x';
+import { useState } from 'react';
+import { ActionSheet, Sheet } from '../../components';
+import { useListActions } from '../../hooks/useListActions';
+import { CategoryOrderEditor } from './CategoryOrderEditor';
+
+interface ListMenuProps {
+  isOpen: boolean;
+  hasCheckedItems: boolean;
+  onClose: () => void;
+}
+
+export function ListMenu({ isOpen, hasCheckedItems, onClose }: ListMenuProps) {
+  const { clearCheckedItems } = useListActions();
+  const [isOrderOpen, setIsOrderOpen] = useState(false);
+
+  const reorderAction = {
+    label: 'Reorder aisles',
+    description: 'Match the way you walk through your shop',
+    icon: ArrowDownUp,
+    onPress: () => setIsOrderOpen(true),
+  };
+  const clearAction = {
+    label: 'Clear checked',
+    description: 'Remove them without adding them to the pantry',
+    icon: ListX,
+    isDestructive: true,
+    onPress: clearCheckedItems,
+  };
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title="List options"
+        actions={hasCheckedItems ? [reorderAction, clearAction] : [reorderAction]}
+      />
+      <Sheet
+        isOpen={isOrderOpen}
+        onClose={() => setIsOrderOpen(false)}
+        title="Reorder aisles"
+        subtitle="Everyone at home gets this order"
+      >
+        <CategoryOrderEditor />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Chip, ChipRow, FoodIcon, IconButton, TextField } from '../../components';
+import {
+  findItemProblem,
+  LIMITS,
+  parseItemLines,
+  parseItemText,
+  suggestItemNames,
+  toNewListFields,
+  type ItemProblem,
+  type ParsedItem,
+} from '../../domain';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { useListActions } from '../../hooks/useListActions';
+
+const SUGGESTION_COUNT = 6;
+
+const PROBLEM_MESSAGES: Record<ItemProblem, string> = {
+  name_missing: 'Add a name after the amount',
+  name_too_long: `Names can have up to ${LIMITS.nameLength} characters`,
+  quantity_too_small: 'The amount needs to be more than 0',
+  quantity_too_large: 'The amount can be up to 1,000,000',
+};
+
+export const QuickAdd = memo(function QuickAdd() {
+  const { addItems } = useListActions();
+  const history = useKitchenStore((state) => state.kitchen.itemHistory);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+
+  /** Adds all of `items` or none, and clears the field only after adding them. */
+  function submitItems(items: ParsedItem[]) {
+    inputRef.current?.focus();
+    const problem = items.map(findItemProblem).find(Boolean);
+    if (problem) setError(PROBLEM_MESSAGES[problem]);
+    else if (items.length === 0 || addItems(items.map(toNewListFields))) setText('');
+  }
+
+  function handleChangeText(nextText: string) {
+    setError(undefined);
+    setText(nextText.replace(/\n+$/, ''));
+    // A new line arrives from a hardware Enter key or with a pasted list.
+    if (nextText.split('\n').length > text.split('\n').length) submitItems(parseItemLines(nextText));
+  }
+
+  const typedItem = parseItemText(text);
+  const suggestions = error ? [] : suggestItemNames(typedItem.name, history, SUGGESTION_COUNT);
+  const submitText = () => submitItems(parseItemLines(text));
+
+  return (
+    <View className="gap-1 pb-1">
+      {/* Multiline, because a single-line field joins pasted lines. */}
+      <TextField
+        ref={inputRef}
+        label="Add an item"
+        isLabelHidden
+        placeholder="Add an item, like “2 kg potatoes”"
+        icon={Plus}
+        iconColor="primary"
+        className="px-5"
+        style={styles.input}
+        multiline
+        numberOfLines={1}
+        textAlignVertical="center"
+        returnKeyType="next"
+        submitBehavior="submit"
+        value={text}
+        error={error}
+        onChangeText={handleChangeText}
+        onSubmitEditing={submitText}
+        trailing={
+          text !== '' && (
+            <IconButton
+              variant="ghost"
+              color="primary"
+              icon={ArrowUp}
+              label="Add to list"
+              onPress={submitText}
+            />
+          )
+        }
+      />
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              aria-label={`Add ${name}`}
+              leading={<FoodIcon name={name} size={18} />}
+              onPress={() =>
+                submitItems([
+                  { ...parseItemText(name), name, quantity: typedItem.quantity, unit: typedItem.unit },
+                ])
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ input: { minHeight: 46, maxHeight: 120 } });

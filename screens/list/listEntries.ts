@@ -1,0 +1,27 @@
+import memoizeOne from 'memoize-one';
+import { getCategoryOrder, groupListItems, type Category, type Kitchen } from '../../domain';
+import type { KitchenState } from '../../stores/kitchen/kitchenStore';
+
+const HEADER_PREFIX = 'header:';
+
+/** An item's id, or a category's header. Strings compare by value, so checking an item changes no entry. */
+export type ListEntry = string;
+
+export function getHeaderCategory(entry: ListEntry): Category | null {
+  return entry.startsWith(HEADER_PREFIX) ? (entry.slice(HEADER_PREFIX.length) as Category) : null;
+}
+
+export function isItemEntry(entry: ListEntry | undefined): boolean {
+  return entry !== undefined && getHeaderCategory(entry) === null;
+}
+
+const createListEntries = memoizeOne((list: Kitchen['list'], settings: Kitchen['settings']) =>
+  groupListItems(list.values(), getCategoryOrder(settings)).flatMap(({ category, items }) => [
+    HEADER_PREFIX + category,
+    ...items.map(({ id }) => id),
+  ]),
+);
+
+export function selectListEntries({ kitchen }: KitchenState): ListEntry[] {
+  return createListEntries(kitchen.list, kitchen.settings);
+}
