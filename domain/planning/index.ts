@@ -1,1 +1,2 @@
 export * from './demand';
+export * from './slots';

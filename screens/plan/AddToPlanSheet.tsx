@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { Button, Sheet } from '../../components';
+import {
+  addWeeks,
+  findMealInSlot,
+  getWeekStart,
+  LIMITS,
+  listOpenSlots,
+  MEAL_SLOTS,
+  type CalendarDate,
+  type PlanSlot,
+  type Recipe,
+} from '../../domain';
+import { useDefaultServings } from '../../hooks/useDefaultServings';
+import { useKitchenMutation } from '../../hooks/useKitchenMutation';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { useRecipes } from '../../hooks/useRecipes';
+import { useHouseholdToday } from '../../hooks/useToday';
+import { describeSlot, getMealTitle } from './labels';
+import { ServingsRow } from './ServingsRow';
+import { SlotPicker } from './SlotPicker';
+
+interface AddToPlanSheetProps {
+  recipe: Recipe;
+  /** Defaults to the household's size. */
+  servings?: number;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Returns the first open slot, this week or next, for the recipe's latest meal of the day. */
+function proposeSlot(recipe: Recipe, meals: readonly PlanSlot[], today: CalendarDate): PlanSlot {
+  const slot = MEAL_SLOTS.filter((candidate) => recipe.mealTypes.includes(candidate)).pop() ?? 'dinner';
+  const weekStart = getWeekStart(today);
+  const openSlots = [weekStart, addWeeks(weekStart, 1)].flatMap((start) =>
+    listOpenSlots(meals, start, today),
+  );
+  return openSlots.find((open) => open.slot === slot) ?? { date: today, slot };
+}
+
+function AddToPlanForm({ recipe, servings: initialServings, onClose }: Omit<AddToPlanSheetProps, 'isOpen'>) {
+  const today = useHouseholdToday();
+  const entries = useKitchenRows('plan');
+  const { recipesById } = useRecipes();
+  const defaultServings = useDefaultServings();
+  const mutate = useKitchenMutation();
+  const [target, setTarget] = useState(() => proposeSlot(recipe, entries, today));
+  const [servings, setServings] = useState(Math.min(initialServings ?? defaultServings, LIMITS.servings));
+
+  function addMeal() {
+    onClose();
+    const fields = { ...target, recipeId: recipe.id, servings };
+    mutate(
+      { collection: 'plan', operations: [{ type: 'create', id: createUuid(), fields }] },
+      { undoMessage: `Planned for ${describeSlot(target)}` },
+    );
+  }
+
+  return (
+    <>
+      <SlotPicker
+        firstWeekStart={getWeekStart(today)}
+        value={target}
+        onChange={setTarget}
+        describeOccupant={({ recipeId }, isSelected) =>
+          `${isSelected ? 'Replaces ' : ''}${getMealTitle(recipesById.get(recipeId))}`
+        }
+      />
+      <ServingsRow value={servings} onChange={setServings} />
+      <Button
+        label={`${findMealInSlot(entries, target) ? 'Replace' : 'Add to'} ${describeSlot(target)}`}
+        onPress={addMeal}
+      />
+    </>
+  );
+}
+
+export function AddToPlanSheet({ isOpen, ...formProps }: AddToPlanSheetProps) {
+  return (
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title="Add to plan" subtitle={formProps.recipe.title}>
+      <AddToPlanForm {...formProps} />
+    </Sheet>
+  );
+}
