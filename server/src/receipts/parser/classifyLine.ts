@@ -11,7 +11,7 @@ import {
   VOID_MARKER,
 } from './keywords';
 import { listGarbledMeasures, splitMeasure, type Measure } from './measures';
-import { splitPrice } from './prices';
+import { repairDigits, splitPrice } from './prices';
 
 /** Text that may name a product. Its position on the receipt decides whether it does. */
 export interface TextLine {
@@ -69,7 +69,7 @@ function parseTextLine(line: string): TextLine {
 
 /** Returns what one recognized line is, judged without its neighbors. */
 export function classifyLine(recognizedLine: string): ReceiptLine {
-  const line = cleanName(recognizedLine);
+  const line = repairDigits(cleanName(recognizedLine));
   const upperCaseLine = line.toUpperCase();
   if (line.length > LIMITS.nameLength || PAYMENT_WORD.test(upperCaseLine)) return { type: 'ignored' };
 

@@ -1,5 +1,5 @@
 import { MEASURES } from '../../../../domain';
-import { MONEY, parseDecimal } from './prices';
+import { CURRENCY, MONEY, parseDecimal } from './prices';
 
 /** How much of a product was bought: "2 @ 0.49" or "2.51 lb @ 1.44". */
 export interface Measure {
@@ -9,13 +9,14 @@ export interface Measure {
   totals: number[];
 }
 
-const CURRENCY = '[$£€fEL]?';
-const WEIGHT = /(?<![\d.,])(?<weight>\d{0,3}[.,]\d{1,3}?) ?(?<unit>[l1I]bs?|kg)(?![a-z]{4})(?<rest>.*)$/i;
+// Where two recognized boxes overlap, a stray digit can stand between the weight and its unit.
+const WEIGHT =
+  /(?<![\d.,])(?<weight>\d{0,3}[.,]\d{1,3}?)(?: \d )? ?(?<unit>[l1I]bs?|kg)(?![a-z]{4})(?<rest>.*)$/i;
 const PRICE_PER_WEIGHT = /@|\/ ?(?:[l1I]b|kg)|\bx\b|\bat\b/i;
 const COUNT = new RegExp(
   String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at |\$[\d.]+ ?ea)))` +
     String.raw`(?<count>\d{1,3}) ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at)? ?` +
-    String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?)?${CURRENCY} ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
+    String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
 /** Words that may stand beside a measure without being a product's name. */
@@ -66,7 +67,7 @@ export function splitMeasure(line: string): MeasuredText | null {
   const reading = readMeasure(line);
   if (!reading || reading.measure.kilograms === 0) return null;
   const nameAfter = reading.after.replace(
-    new RegExp(`${CURRENCY}${MONEY}(?: ?[A-Z]{1,2}$)?|/ ?\\w+`, 'g'),
+    new RegExp(`${CURRENCY}?${MONEY}(?: ?[A-Z]{1,2}$)?|/ ?\\w+`, 'g'),
     '',
   );
   return {

@@ -61,6 +61,7 @@ describe('descriptions', () => {
     '* BAGELS £4.56',
     'BAGELS 4,56 €',
     'BAGELS €4,56',
+    'BAGELS fl.45',
     'BAGELS 4011 .88FS',
   ])('strips codes, flags and the price from "%s"', (line) => {
     expect(listRawTexts([line])).toEqual(['BAGELS']);
@@ -97,12 +98,15 @@ describe('quantities', () => {
     expect(listAmounts(['MANGO 1.99', '21.34'])).toEqual(['1 pcs']);
   });
 
-  test.each(['2.51 lb @ 1.44', '2.511b@1.44/1b', '2.51 lb @ 1.44/lb TARE = .01', '2.511b 11b/1.44 3.61 N'])(
-    'converts the weight in "%s"',
-    (line) => {
-      expect(listAmounts(['GRAPES 3.61', line])).toEqual(['1.139 kg']);
-    },
-  );
+  test.each([
+    '2.51 lb @ 1.44',
+    '2.511b@1.44/1b',
+    '2.51 1 lb @ 1.44',
+    '2.51 lb @ 1.44/lb TARE = .01',
+    '2.511b 11b/1.44 3.61 N',
+  ])('converts the weight in "%s"', (line) => {
+    expect(listAmounts(['GRAPES 3.61', line])).toEqual(['1.139 kg']);
+  });
 
   test.each(['2 x LIMES 0.98', 'LIMES 2 @ 0.49 0.98', '2 @ 0.49 LIMES 0.98'])(
     'reads the count in "%s"',
