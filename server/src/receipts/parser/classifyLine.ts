@@ -2,12 +2,12 @@ import { cleanName, LIMITS, type Category } from '../../../../domain';
 import {
   BOOKKEEPING_LINE,
   DEPARTMENTS,
+  GARBLED_TOTAL,
   PAYMENT_OR_ADJUSTMENT,
   PAYMENT_WORD,
   STORE_DETAILS,
   SUBTOTAL,
   TOTAL,
-  TOTAL_WITH_COUNT,
   VOID_MARKER,
 } from './keywords';
 import { listGarbledMeasures, splitMeasure, type Measure } from './measures';
@@ -87,7 +87,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
 
   const garbledMeasures = listGarbledMeasures(line);
   if (letters.length < 2 || garbledMeasures.length > 0) return { type: 'number', price, garbledMeasures };
-  if (TOTAL_WITH_COUNT.test(letters)) return { type: 'total' };
+  if (GARBLED_TOTAL.test(letters)) return { type: 'total' };
   if (BOOKKEEPING_LINE.test(letters)) return { type: TOTAL.test(letters) ? 'total' : 'ignored' };
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));

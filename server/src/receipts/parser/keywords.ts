@@ -14,13 +14,13 @@ const BOOKKEEPING_WORDS = joinAlternatives(`
 `);
 export const BOOKKEEPING_LINE = new RegExp(`^(?:${BOOKKEEPING_WORDS})+$`);
 
-/** The total beside an item count, whatever stands between them. */
-export const TOTAL_WITH_COUNT = /^TOTAL.*ITEMS?$/;
-export const SUBTOTAL = /SUBT[O0]TA|ZWISCHENSUMME|SOUSTOTAL/;
+/** A faded "TOTAL", or one beside an item count with anything between them. */
+export const GARBLED_TOTAL = /^[TI]O[TI]A[LI]?$|^TOTAL.*ITEMS?$/;
+export const SUBTOTAL = /SUB[TI]O[TI]A|ZWISCHENSUMME|SOUSTOTAL/;
 export const TOTAL = /TOTAL|TOTAAL|BAL|SUMME|TOPAY|AMOUNTDUE|ZUZAHLEN|PAYER|TEBETALEN/;
 
 export const PAYMENT_WORD =
-  /\b(?:VISA|AMEX|DISCOVER|MAESTRO|DEBIT|CREDIT|EBT|SNAP CARD|TEND|AUTH|APPR|ACCT|ACCOUNT|REF|TERMINAL|MERCHANT)\b|[*X#]{4,} ?\d{3,}|\bAID\W*A\d|\d{15}/;
+  /\b(?:CASH|CARD|VISA|AMEX|DISCOVER|MAESTRO|DEBIT|CREDIT|EBT|TEND|AUTH|APPR|ACCT|ACCOUNT|REF|TERMINAL|MERCHANT)\b|[*X#]{4,} ?\d{3,}|\bAID\W*A\d|\d{15}/;
 
 export const PAYMENT_OR_ADJUSTMENT = new RegExp(
   joinAlternatives(`

@@ -16,7 +16,7 @@ const PRICE_PER_WEIGHT = /@|\/ ?(?:[l1I]b|kg)|\bx\b|\bat\b/i;
 const COUNT = new RegExp(
   String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at |\$[\d.]+ ?ea)))` +
     String.raw`(?<count>\d{1,3}) ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at)? ?` +
-    String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
+    String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?|for ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
 /** Words that may stand beside a measure without being a product's name. */

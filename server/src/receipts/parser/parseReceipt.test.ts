@@ -20,6 +20,9 @@ describe('lines that are no product', () => {
     'YOU SAVED 0.64',
     '3 FOR 2 OFFER -1.20',
     'BAG FEE 0.10',
+    'SUBIOIAL 14.11',
+    'TOTA 14.11',
+    'CASH TIND 20.00',
     'Tare Weight 0.01 lb',
     'Total for 23 items: $76.62',
     'FROZEN',
@@ -92,6 +95,10 @@ describe('quantities', () => {
 
   test('reads a count whose @ is missing', () => {
     expect(listAmounts(['AVOCADO', '3 $1.99 ea $5.97 F'])).toEqual(['3 pcs']);
+  });
+
+  test.each(['4 AT 1 FOR 0.44 1.76 R', '4AT FOR 0.44 1.76R'])('reads the count and price in "%s"', (line) => {
+    expect(listAmounts(['AVOCADO', line])).toEqual(['4 pcs']);
   });
 
   test('ignores a stray number that no price confirms', () => {
