@@ -72,6 +72,7 @@ export function TextField({
   const scheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isTextArea = inputProps.multiline && inputProps.numberOfLines !== 1;
   const validBorderClassName = isFocused ? 'border-primary' : 'border-border';
 
   return (
@@ -94,7 +95,7 @@ export function TextField({
           placeholderTextColor={colors['foreground-muted']}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          textAlignVertical={isTextArea ? 'top' : 'center'}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...inputProps}
           onFocus={(event) => {
@@ -108,7 +109,7 @@ export function TextField({
           className={clsx(
             'min-w-0 flex-1 py-3 pr-3.5 font-sans text-input text-foreground',
             icon ? 'pl-2.5' : 'pl-3.5',
-            inputProps.multiline ? 'min-h-32' : 'min-h-[46px]',
+            isTextArea ? 'min-h-32' : 'max-h-32 min-h-[46px]',
           )}
         />
         {secureTextEntry && (

@@ -2,12 +2,15 @@ import { clsx } from 'clsx';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Mic from 'lucide-react-native/icons/mic';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Checkbox, Divider, FoodIcon, Icon, NameBadge, Text } from '../../components';
 import { formatListAmount, type ListItem } from '../../domain';
 import { useMemberName } from '../../hooks/useHousehold';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useListActions } from '../../hooks/useListActions';
+
+/** In a narrower window, or with larger text, the name needs the icon's width. */
+const MIN_WIDTH_WITH_ICON = 340;
 
 interface ListRowProps {
   itemId: string;
@@ -21,8 +24,10 @@ export const ListRow = memo(function ListRow({ itemId, isFirst, isLast, onEdit }
   const item = useKitchenStore((state) => state.kitchen.list.get(itemId));
   const authorName = useMemberName(item?.addedBy ?? null);
   const { updateItem } = useListActions();
+  const { width, fontScale } = useWindowDimensions();
   if (!item) return null;
 
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const amount = formatListAmount(item);
   const isFromVoice = item.source === 'voice';
   const label = [item.name, amount, authorName && `added by ${authorName}`, isFromVoice && 'by voice'];
@@ -38,11 +43,11 @@ export const ListRow = memo(function ListRow({ itemId, isFirst, isLast, onEdit }
           onLongPress={() => onEdit(item)}
           className="flex-1 pl-3.5"
         >
-          <FoodIcon name={item.name} category={item.category} />
+          {hasRoomForIcon && <FoodIcon name={item.name} category={item.category} />}
           <Text
-            numberOfLines={1}
+            numberOfLines={2}
             color={item.checked ? 'foreground-muted' : 'foreground'}
-            className={clsx('flex-1', item.checked && 'line-through')}
+            className={clsx('flex-1 py-1', item.checked && 'line-through')}
           >
             {item.name}
           </Text>

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Chip, ChipRow, FoodIcon, IconButton, TextField } from '../../components';
 import {
   findItemProblem,
@@ -58,14 +58,12 @@ export const QuickAdd = memo(function QuickAdd() {
         ref={inputRef}
         label="Add an item"
         isLabelHidden
-        placeholder="Add an item, like “2 kg potatoes”"
+        placeholder="Add an item, like “2 kg rice”"
         icon={Plus}
         iconColor="primary"
         className="px-5"
-        style={styles.input}
         multiline
         numberOfLines={1}
-        textAlignVertical="center"
         returnKeyType="next"
         submitBehavior="submit"
         value={text}
@@ -104,5 +102,3 @@ export const QuickAdd = memo(function QuickAdd() {
     </View>
   );
 });
-
-const styles = StyleSheet.create({ input: { minHeight: 46, maxHeight: 120 } });

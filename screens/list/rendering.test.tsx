@@ -1,14 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getFoodIcon } from '../../assets/foodIcons';
+import { Checkbox } from '../../components/Checkbox';
 import { renderScreen } from '../../test/renderScreen';
 import { ListScreen } from './ListScreen';
 
-// Each render of a row looks up that row's icon, so the calls identify the rendered rows.
-jest.mock('../../assets/foodIcons', () => ({ getFoodIcon: jest.fn(() => 1) }));
+// Each render of a row renders its Checkbox, so the calls identify the rendered rows.
+jest.mock('../../components/Checkbox', () => ({
+  Checkbox: jest.fn(jest.requireActual('../../components/Checkbox').Checkbox),
+}));
 
 it('renders only the checked row again', () => {
   renderScreen(ListScreen, { rows: { list: [{ name: 'apples' }, { name: 'pears' }, { name: 'milk' }] } });
-  getFoodIcon.mockClear();
+  Checkbox.mockClear();
   fireEvent.press(screen.getByRole('checkbox', { name: /pears/ }));
-  expect(new Set(getFoodIcon.mock.calls.map(([name]) => name))).toEqual(new Set(['pears']));
+  expect(Checkbox.mock.calls.map(([{ label }]) => label)).toEqual(['pears, added by Mia']);
 });
