@@ -1,5 +1,6 @@
 export * from './catalog';
 export * from './categories';
+export * from './cooking';
 export * from './dates';
 export * from './kitchen';
 export * from './limits';

@@ -10,7 +10,8 @@ export interface ScannedBarcode {
 
 export type TabParamList = {
   Pantry: undefined;
-  Recipes: undefined;
+  /** `useItUp` shows only the recipes that use food which expires soon. */
+  Recipes: { useItUp?: true } | undefined;
   Plan: undefined;
   List: undefined;
   More: undefined;
@@ -35,12 +36,13 @@ export type RootStackParamList = {
   ScanReceipt: undefined;
 
   // Recipes
-  RecipeDetail: { recipeId: string; servings?: number };
+  RecipeDetail: { recipeId: string; servings?: number; planEntryId?: string };
   SavedRecipes: undefined;
 
   // Cooking
   /** Finishing marks the plan entry `planEntryId` as cooked. */
   Cooking: { recipeId: string; servings: number; planEntryId?: string };
+  FinishCooking: RootStackParamList['Cooking'];
 
   // Own recipes
   /** Edits the own recipe `recipeId`, starts from a copy of `copyFromId`, or starts empty. */

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { StorageAdapter } from '../adapters/storage';
+import { createCookingStore } from '../stores/cookingStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
 import { showToast } from '../stores/toastStore';
 import type { AppServices } from './appServices';
@@ -40,5 +41,6 @@ export function createHouseholdServices(
   return {
     kitchenStore,
     syncLoop,
+    cookingStore: createCookingStore(storage),
   };
 }

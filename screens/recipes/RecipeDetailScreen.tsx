@@ -1,5 +1,62 @@
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { Text } from '../../components';
+import { createPantryIndex, getIngredientStatuses, matchRecipe, type Recipe } from '../../domain';
+import { useCookingStore } from '../../hooks/useCookingStore';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { useRecipes } from '../../hooks/useRecipes';
+import type { RootScreenProps } from '../../navigation/types';
+import { findSession } from '../../stores/cookingStore';
+import { IngredientsSection } from './IngredientsSection';
+import { RecipeFooter } from './RecipeFooter';
+import { RecipeHeroLayout } from './RecipeHeroLayout';
+import { RecipeSummary } from './RecipeSummary';
+import { RecipeUnavailable } from './RecipeUnavailable';
+import { SaveRecipeButton } from './SaveRecipeButton';
+import { StepsSection } from './StepsSection';
 
-export function RecipeDetailScreen() {
-  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+interface RecipeDetailProps {
+  recipe: Recipe;
+  initialServings?: number;
+  planEntryId?: string;
+}
+
+function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProps) {
+  const sessionServings = useCookingStore((state) => findSession(state, recipe.id)?.servings);
+  const [chosenServings, setChosenServings] = useState(initialServings ?? sessionServings);
+  const servings = chosenServings ?? recipe.servings;
+  const pantryItems = useKitchenRows('pantry');
+  const pantryIndex = useMemo(() => createPantryIndex(pantryItems), [pantryItems]);
+
+  return (
+    <RecipeHeroLayout
+      recipe={recipe}
+      actions={<SaveRecipeButton recipeId={recipe.id} />}
+      footer={
+        <RecipeFooter
+          recipe={recipe}
+          chosenServings={chosenServings}
+          planEntryId={planEntryId}
+          isInProgress={sessionServings !== undefined}
+        />
+      }
+    >
+      <RecipeSummary recipe={recipe} match={matchRecipe(recipe, pantryIndex)} />
+      <IngredientsSection
+        recipe={recipe}
+        statuses={getIngredientStatuses(recipe, servings, pantryIndex)}
+        servings={servings}
+        onChangeServings={setChosenServings}
+      />
+      <StepsSection recipe={recipe} />
+      {recipe.source ? <Text variant="caption">Source: {recipe.source}</Text> : null}
+    </RecipeHeroLayout>
+  );
+}
+
+export function RecipeDetailScreen({ route }: RootScreenProps<'RecipeDetail'>) {
+  const { recipeId, servings, planEntryId } = route.params;
+  const recipe = useRecipes().recipesById.get(recipeId);
+  if (!recipe) return <RecipeUnavailable />;
+
+  return <RecipeDetail key={recipeId} recipe={recipe} initialServings={servings} planEntryId={planEntryId} />;
 }

@@ -1,5 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import Heart from 'lucide-react-native/icons/heart';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { IconButton, SearchField, TabScreen } from '../../components';
+import { SyncBanner } from '../../components/SyncBanner';
+import { LIMITS, listExpiringItems } from '../../domain';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { useToday } from '../../hooks/useToday';
+import type { TabParamList } from '../../navigation/types';
+import { AddRecipeButton } from './AddRecipeButton';
+import { RecipeFilterBar } from './RecipeFilterBar';
+import { RecipeResults } from './RecipeResults';
+import { NO_FILTERS } from './useRecipeSections';
 
-export function RecipesScreen() {
-  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Recipes'>) {
+  const rootNavigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  // A keystroke or a chip paints at once; the results follow in the background.
+  const deferredQuery = useDeferredValue(query);
+  const deferredFilters = useDeferredValue(filters);
+  const clearQuery = useCallback(() => setQuery(''), []);
+  const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
+
+  const hasOwnRecipes = useKitchenStore((state) => state.kitchen.ownRecipes.size > 0);
+  const pantryItems = useKitchenRows('pantry');
+  const today = useToday();
+  const hasExpiringItems = useMemo(
+    () => listExpiringItems(pantryItems, today).length > 0,
+    [pantryItems, today],
+  );
+
+  const isUseItUpRequested = route.params?.useItUp;
+  useEffect(() => {
+    if (!isUseItUpRequested) return;
+    setQuery('');
+    setFilters({ ...NO_FILTERS, isUseItUp: true });
+    // Clearing the parameter lets the next reminder apply the filter again.
+    navigation.setParams({ useItUp: undefined });
+  }, [isUseItUpRequested, navigation]);
+
+  return (
+    <TabScreen
+      title="Recipes"
+      subtitle="Matched to your pantry"
+      banner={<SyncBanner />}
+      actions={
+        <>
+          <IconButton
+            icon={Heart}
+            label="Saved recipes"
+            onPress={() => rootNavigation.navigate('SavedRecipes')}
+          />
+          <AddRecipeButton />
+        </>
+      }
+    >
+      <View className="gap-2 pb-1.5">
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder="Search recipes or ingredients"
+          maxLength={LIMITS.nameLength}
+          className="mx-5"
+        />
+        <RecipeFilterBar
+          filters={filters}
+          onChange={(changes) => setFilters({ ...filters, ...changes })}
+          hasOwnRecipes={hasOwnRecipes}
+          hasExpiringItems={hasExpiringItems}
+        />
+      </View>
+      <RecipeResults
+        query={deferredQuery}
+        filters={deferredFilters}
+        onClearQuery={clearQuery}
+        onClearFilters={clearFilters}
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FoodIcon, Text } from '../../components';
+import { capitalizeName, formatIngredientAmount, type RecipeIngredient } from '../../domain';
+import { useUnitSystem } from '../../hooks/useUnitSystem';
+
+interface IngredientRowProps {
+  /** Already scaled to the servings. */
+  ingredient: RecipeIngredient;
+  /** The part that the stock does not cover. */
+  shortfall?: RecipeIngredient | null;
+  trailing?: ReactNode;
+}
+
+export function IngredientRow({ ingredient, shortfall, trailing }: IngredientRowProps) {
+  const unitSystem = useUnitSystem();
+
+  return (
+    <View accessible className="min-h-12 flex-row items-center gap-2.5 px-3.5 py-2">
+      <FoodIcon name={ingredient.name} size={24} />
+      <View className="flex-1">
+        <Text variant="bodyMedium">{capitalizeName(ingredient.name)}</Text>
+        {ingredient.note ? <Text variant="caption">{ingredient.note}</Text> : null}
+        {shortfall && (
+          <Text variant="captionStrong" color="warning">
+            Short by {formatIngredientAmount(shortfall, unitSystem)}
+          </Text>
+        )}
+      </View>
+      <Text variant="captionStrong" className="max-w-[32%] text-right">
+        {formatIngredientAmount(ingredient, unitSystem)}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

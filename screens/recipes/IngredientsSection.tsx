@@ -1,0 +1,97 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import pluralize from 'pluralize';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Badge, Button, Icon, RowGroup, Stepper, Text } from '../../components';
+import { getFoodKey, LIMITS, type IngredientStatus, type Recipe } from '../../domain';
+import { useAddMissingToList } from '../../hooks/useAddMissingToList';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { IngredientRow } from './IngredientRow';
+
+const AVAILABILITY_ORDER = ['missing', 'have', 'staple'] as const;
+
+function isNeeded({ status, shortfall }: IngredientStatus): boolean {
+  return status === 'missing' || shortfall !== null;
+}
+
+function AvailabilityMark({ status, isOnList }: { status: IngredientStatus; isOnList: boolean }) {
+  if (isNeeded(status) && isOnList) return <Badge label="On list" tone="info" />;
+  if (status.status === 'missing') return <Badge label="Missing" tone="warning" />;
+  if (status.status === 'staple') return <Badge label="Staple" />;
+
+  return (
+    <View role="img" aria-label={status.shortfall ? 'Not enough in your pantry' : 'In your pantry'}>
+      {status.shortfall ? (
+        <Icon icon={CircleAlert} color="warning" size={22} />
+      ) : (
+        <Icon icon={CircleCheck} color="success" size={22} />
+      )}
+    </View>
+  );
+}
+
+interface IngredientsSectionProps {
+  recipe: Recipe;
+  statuses: IngredientStatus[];
+  servings: number;
+  onChangeServings: (servings: number) => void;
+}
+
+export function IngredientsSection({
+  recipe,
+  statuses,
+  servings,
+  onChangeServings,
+}: IngredientsSectionProps) {
+  const addMissingToList = useAddMissingToList();
+  const listItems = useKitchenRows('list');
+  const listedFoodKeys = useMemo(() => new Set(listItems.map(({ name }) => getFoodKey(name))), [listItems]);
+  const sortedStatuses = AVAILABILITY_ORDER.flatMap((availability) =>
+    statuses.filter(({ status }) => status === availability),
+  );
+  if (statuses.length === 0) return null;
+
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" aria-level={2} variant="section">
+          Ingredients
+        </Text>
+        <Stepper
+          label="servings"
+          value={servings}
+          onChange={onChangeServings}
+          min={1}
+          max={Math.max(LIMITS.servings, recipe.servings)}
+          formatValue={(value) => pluralize('serving', value, true)}
+        />
+      </View>
+      <RowGroup>
+        {sortedStatuses.map((status, index) => (
+          <IngredientRow
+            key={index}
+            ingredient={status.ingredient}
+            shortfall={status.shortfall}
+            trailing={
+              <AvailabilityMark
+                status={status}
+                isOnList={listedFoodKeys.has(getFoodKey(status.ingredient.name))}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      {statuses.some(isNeeded) && (
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={ListPlus}
+          label="Add missing to list"
+          onPress={() => addMissingToList({ recipe, servings })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import pluralize from 'pluralize';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SectionHeader, Skeleton, SkeletonGroup } from '../../components';
+import { RecipeCard } from '../../components/RecipeCard';
+import type { RankedRecipe } from '../../domain';
+
+/** Above this system font scale, a title no longer fits half the screen. */
+const MAX_FONT_SCALE_WITH_COLUMNS = 1.4;
+
+export interface RecipeSection {
+  title?: string;
+  recipes: readonly RankedRecipe[];
+  /** Shows the first recipe across the full width. */
+  hasHero?: boolean;
+}
+
+type GridRow =
+  | { type: 'header'; key: string; title: string; recipeCount: number }
+  | { type: 'hero' | 'tiles'; key: string; recipes: readonly RankedRecipe[] };
+
+function createSectionRows({ title, recipes, hasHero }: RecipeSection, hasColumns: boolean): GridRow[] {
+  const rows: GridRow[] = title ? [{ type: 'header', key: title, title, recipeCount: recipes.length }] : [];
+  let index = 0;
+  while (index < recipes.length) {
+    const isHero = !hasColumns || (hasHero && index === 0);
+    const rowRecipes = recipes.slice(index, index + (isHero ? 1 : 2));
+    rows.push({ type: isHero ? 'hero' : 'tiles', key: `${title}/${index}`, recipes: rowRecipes });
+    index += rowRecipes.length;
+  }
+  return rows;
+}
+
+function renderRow({ item: row }: { item: GridRow }) {
+  if (row.type === 'header') {
+    const detail = pluralize('recipe', row.recipeCount, true);
+    return <SectionHeader title={row.title} detail={detail} className="px-5 pb-2.5 pt-2" />;
+  }
+
+  return (
+    <View className="flex-row gap-3 px-5 pb-3">
+      {row.recipes.map(({ recipe, match }, columnIndex) => (
+        // Keyed by column, so that a recycled row updates its cards instead of remounting them.
+        <View key={columnIndex} className="flex-1">
+          <RecipeCard recipe={recipe} match={match} variant={row.type === 'hero' ? 'hero' : 'tile'} />
+        </View>
+      ))}
+      {row.type === 'tiles' && row.recipes.length === 1 && <View className="flex-1" />}
+    </View>
+  );
+}
+
+interface RecipeGridProps {
+  sections: readonly RecipeSection[];
+  header?: ReactElement;
+  bottomInset: number;
+  /** The list returns to the top whenever this value changes. */
+  scrollResetKey?: string;
+}
+
+export const RecipeGrid = memo(function RecipeGrid({
+  sections,
+  header,
+  bottomInset,
+  scrollResetKey,
+}: RecipeGridProps) {
+  const listRef = useRef<FlashListRef<GridRow>>(null);
+  const hasColumns = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_COLUMNS;
+  const rows = useMemo(
+    () => sections.flatMap((section) => createSectionRows(section, hasColumns)),
+    [sections, hasColumns],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    />
+  );
+});
+
+export function RecipeGridSkeleton() {
+  return (
+    <SkeletonGroup label="Loading recipes" className="gap-3 px-5 pt-3">
+      <Skeleton className="h-5 w-2/5 rounded-full" />
+      <Skeleton className="h-64 rounded-card" />
+      <View className="flex-row gap-3">
+        <Skeleton className="h-44 flex-1 rounded-card" />
+        <Skeleton className="h-44 flex-1 rounded-card" />
+      </View>
+    </SkeletonGroup>
+  );
+}

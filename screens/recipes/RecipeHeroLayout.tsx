@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { IconButton, Text } from '../../components';
+import { RecipePicture } from '../../components/RecipePicture';
+import type { Recipe } from '../../domain';
+import { useColors } from '../../theme';
+
+const BAR_HEIGHT = 60;
+/** How far the content's rounded top edge overlaps the picture. */
+const CONTENT_OVERLAP = 28;
+const FADE_DURATION_MS = 160;
+
+/** Keeps the status bar legible over any picture. */
+function StatusBarScrim({ height }: { height: number }) {
+  const { background } = useColors();
+
+  return (
+    <Svg aria-hidden width="100%" height={height}>
+      <Defs>
+        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={background} stopOpacity={0.7} />
+          <Stop offset="1" stopColor={background} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+    </Svg>
+  );
+}
+
+interface RecipeHeroLayoutProps {
+  recipe: Recipe;
+  /** Icon buttons at the end of the top bar. */
+  actions: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A page under the recipe's picture. The top bar gains a background and the title once the picture has gone. */
+export function RecipeHeroLayout({ recipe, actions, footer, children }: RecipeHeroLayoutProps) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const pictureHeight = Math.min(width * 0.82, height * 0.4);
+  const collapseOffset = pictureHeight - CONTENT_OVERLAP - top - BAR_HEIGHT;
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const barStyle = useAnimatedStyle(
+    () => ({ opacity: withTiming(isCollapsed ? 1 : 0, { duration: FADE_DURATION_MS }) }),
+    [isCollapsed],
+  );
+
+  return (
+    <View className="flex-1 bg-background">
+      <View className="absolute left-0 right-0 top-0 z-10" style={[styles.passThrough, { paddingTop: top }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.inert, barStyle]}>
+          <View className="flex-1 border-b border-border bg-background" />
+        </Animated.View>
+        <View className="flex-row items-center gap-2.5 px-5" style={[styles.passThrough, styles.bar]}>
+          <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+          <View className="flex-1" style={styles.inert}>
+            {isCollapsed && (
+              <Text aria-hidden variant="card" numberOfLines={1}>
+                {recipe.title}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </View>
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
+      >
+        <RecipePicture recipe={recipe} size="full" style={{ height: pictureHeight }}>
+          <StatusBarScrim height={top * 1.6} />
+        </RecipePicture>
+        <View className="gap-6 rounded-t-[28px] bg-background px-5 pb-6 pt-5" style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: BAR_HEIGHT },
+  content: { marginTop: -CONTENT_OVERLAP },
+  inert: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,79 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
+import { EmptyState, ErrorState, useTabBarInset } from '../../components';
+import { isReadyToCook } from '../../domain';
+import { useKitchenStatus } from '../../hooks/useKitchenStatus';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { useRankedRecipes } from '../../hooks/useRankedRecipes';
+import { ContinueCookingCards } from './ContinueCookingCards';
+import { RecipeGrid, RecipeGridSkeleton } from './RecipeGrid';
+import { StateScrollView } from './StateScrollView';
+import { StockPantryCard } from './StockPantryCard';
+import { hasActiveFilter, useRecipeSections, type BrowseFilters } from './useRecipeSections';
+
+interface RecipeResultsProps {
+  query: string;
+  filters: BrowseFilters;
+  onClearFilters: () => void;
+  onClearQuery: () => void;
+}
+
+function NoResults({ query, filters, onClearFilters, onClearQuery }: RecipeResultsProps) {
+  const isFiltered = hasActiveFilter(filters);
+
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No recipes found"
+      message={
+        isFiltered
+          ? 'Nothing matches with these filters on.'
+          : `Nothing matches “${query.trim()}”. Try a dish or an ingredient.`
+      }
+      action={
+        isFiltered
+          ? { label: 'Clear filters', onPress: onClearFilters }
+          : { label: 'Show all recipes', onPress: onClearQuery }
+      }
+    />
+  );
+}
+
+export const RecipeResults = memo(function RecipeResults(props: RecipeResultsProps) {
+  const { query, filters } = props;
+  const bottomInset = useTabBarInset();
+  const { rankedRecipes, status, retry } = useRankedRecipes();
+  const isPantryLoading = useKitchenStatus().status === 'loading';
+  const isPantryEmpty = useKitchenStore((state) => state.kitchen.pantry.size === 0);
+  const sections = useRecipeSections(rankedRecipes, filters, query);
+
+  if (status === 'loading' || isPantryLoading) return <RecipeGridSkeleton />;
+  if (status === 'error' || sections.length === 0) {
+    return (
+      <StateScrollView bottomInset={bottomInset}>
+        {status === 'error' ? (
+          <ErrorState title="Recipes didn’t load" onRetry={retry} />
+        ) : (
+          <NoResults {...props} />
+        )}
+      </StateScrollView>
+    );
+  }
+
+  const isAnyReady = rankedRecipes.some(({ match }) => isReadyToCook(match));
+  const header = (
+    <>
+      <ContinueCookingCards />
+      {!isAnyReady && <StockPantryCard isPantryEmpty={isPantryEmpty} />}
+    </>
+  );
+
+  return (
+    <RecipeGrid
+      sections={sections}
+      header={query.trim() === '' ? header : undefined}
+      bottomInset={bottomInset}
+      scrollResetKey={JSON.stringify([query, filters])}
+    />
+  );
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import BookX from 'lucide-react-native/icons/book-x';
+import {
+  EmptyState,
+  ErrorState,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  StackScreen,
+  useBottomInset,
+} from '../../components';
+import { useKitchenStatus } from '../../hooks/useKitchenStatus';
+import { useRecipes } from '../../hooks/useRecipes';
+import { StateScrollView } from './StateScrollView';
+
+/** The screen for a recipe that is still loading, failed to load or no longer exists. */
+export function RecipeUnavailable() {
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const sources = [useRecipes(), useKitchenStatus()];
+  const failedSource = sources.find(({ status }) => status === 'error');
+
+  if (!failedSource && sources.some(({ status }) => status === 'loading')) {
+    return (
+      <StackScreen>
+        <SkeletonGroup label="Loading recipe" className="gap-4 px-5 pb-4">
+          <Skeleton className="h-48 rounded-card" />
+          <Skeleton className="h-7 w-2/3 rounded-full" />
+        </SkeletonGroup>
+        <SkeletonRows label="Loading ingredients" rowCount={5} className="px-5" />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen>
+      <StateScrollView bottomInset={bottomInset}>
+        {failedSource ? (
+          <ErrorState title="This recipe didn’t load" onRetry={failedSource.retry} />
+        ) : (
+          <EmptyState
+            icon={BookX}
+            title="This recipe is gone"
+            message="Someone in your household may have deleted it."
+            action={{
+              label: 'Browse recipes',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Recipes' }, { pop: true }),
+            }}
+          />
+        )}
+      </StateScrollView>
+    </StackScreen>
+  );
+}
