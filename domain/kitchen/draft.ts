@@ -74,11 +74,10 @@ export class CollectionDraft<DraftRow extends Row> {
     return { id: row?.id ?? id };
   }
 
-  /** Returns the result of overwriting `row`, which names the other member if `baseVersion` is stale. */
+  /** Returns the result of overwriting `row`, which identifies the other member if `baseVersion` is stale. */
   describeOverwrite(row: DraftRow, baseVersion: number): OperationResult {
     const isConflict = row.version !== baseVersion && row.updatedBy !== this.context.userId;
-    const changedBy = isConflict && row.updatedBy ? this.context.memberNames.get(row.updatedBy) : undefined;
-    return changedBy === undefined ? { id: row.id } : { id: row.id, changedBy };
+    return isConflict && row.updatedBy ? { id: row.id, changedBy: row.updatedBy } : { id: row.id };
   }
 
   private write(row: DraftRow): DraftRow {

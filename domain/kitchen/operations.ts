@@ -137,6 +137,6 @@ export type Mutation =
 export interface OperationResult {
   /** The id of the row that holds the outcome: after a merge, that of the row that already existed. */
   id: string;
-  /** The name of the member whose change the operation was not based on. */
+  /** The user id of the member whose change the operation was not based on. */
   changedBy?: string;
 }

@@ -70,12 +70,12 @@ describe('conflicts', () => {
     expect(listItems()).toMatchObject([{ name: 'Large eggs', normalizedName: 'large egg', quantity: 4 }]);
   });
 
-  it('names the other member when baseVersion is stale', () => {
+  it('identifies the other member when baseVersion is stale', () => {
     const { id } = addItem({ name: 'eggs' });
     kitchen.update('pantry', id, { quantity: 4 }, { userId: 'jon' });
     expect(kitchen.update('pantry', id, { quantity: 2 }, { baseVersion: 1 })).toEqual({
       id,
-      changedBy: 'Jon',
+      changedBy: 'jon',
     });
   });
 

@@ -22,9 +22,9 @@ it('caps the default servings at 8', () => {
   expect(listEntries()).toMatchObject([{ servings: 8 }]);
 });
 
-it("replaces the meal of an occupied slot and names that meal's author", () => {
+it("replaces the meal of an occupied slot and identifies that meal's author", () => {
   const { id } = planMeal({}, { userId: 'jon' });
-  expect(planMeal({ recipeId: 'library-pizza' })).toEqual({ id, changedBy: 'Jon' });
+  expect(planMeal({ recipeId: 'library-pizza' })).toEqual({ id, changedBy: 'jon' });
   expect(listEntries()).toMatchObject([{ recipeId: 'library-pizza' }]);
 });
 

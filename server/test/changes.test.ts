@@ -46,6 +46,12 @@ it('returns a full snapshot for a cursor ahead of the server', async () => {
   expect(await readChanges(mia, 1000)).toMatchObject({ isFullSnapshot: true });
 });
 
+it('returns a full snapshot for a cursor whose last mutation is not in the database', async () => {
+  const { revision } = await readChanges(mia);
+  const response = await mia.get(`/changes?since=${revision}&lastMutationId=${randomUUID()}`);
+  expect(response.json()).toMatchObject({ isFullSnapshot: true });
+});
+
 describe('pruning', () => {
   async function pruneAfterDays(dayCount) {
     const age = `${dayCount} days`;

@@ -1,4 +1,4 @@
-import type { QueuedMutation } from '../../stores/kitchen/types';
+import type { QueuedMutation, Snapshot } from '../../stores/kitchen/types';
 import { createTimedFetch, readData, type ApiClient } from '../api/client';
 import type { Changes, ResponseBody } from '../api/types';
 
@@ -9,17 +9,22 @@ const FULL_SNAPSHOT_TIMEOUT_MS = 60_000;
 
 interface ChangesRequest {
   householdId: string;
-  since: number;
+  snapshot: Snapshot | null;
   shouldWait: boolean;
   signal: AbortSignal;
 }
 
 export function fetchChanges(
   api: ApiClient,
-  { householdId, since, shouldWait, signal }: ChangesRequest,
+  { householdId, snapshot, shouldWait, signal }: ChangesRequest,
 ): Promise<Changes> {
-  const query = { householdId, since, waitMs: shouldWait ? LONG_POLL_WAIT_MS : 0 };
-  const timeout = since === 0 ? { fetch: createTimedFetch(FULL_SNAPSHOT_TIMEOUT_MS) } : {};
+  const query = {
+    householdId,
+    since: snapshot?.revision ?? 0,
+    lastMutationId: snapshot?.lastMutationId,
+    waitMs: shouldWait ? LONG_POLL_WAIT_MS : 0,
+  };
+  const timeout = snapshot ? {} : { fetch: createTimedFetch(FULL_SNAPSHOT_TIMEOUT_MS) };
   return readData(api.GET('/changes', { params: { query }, signal, ...timeout }));
 }
 

@@ -86,7 +86,7 @@ export class SyncLoop {
     try {
       const changes = await fetchChanges(api, {
         householdId,
-        since: snapshot?.revision ?? 0,
+        snapshot,
         shouldWait: isOnline,
         signal,
       });

@@ -113,17 +113,20 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
         const { revision, household } = changes;
         if (!household) return;
 
-        const base = snapshot && !changes.isFullSnapshot ? snapshot.kitchen : createKitchen();
-        const wasServerRestored = snapshot !== null && revision < snapshot.revision;
+        const base = changes.isFullSnapshot ? null : snapshot;
+        const nextSnapshot = {
+          revision,
+          household,
+          lastMutationId: changes.appliedMutationIds[0] ?? base?.lastMutationId,
+          kitchen: applyKitchenChanges(base?.kitchen ?? createKitchen(), changes),
+        };
         const remainingQueue = queue
-          // A server restored from a backup has lost what it acknowledged, so those mutations are sent again.
-          .map((entry) => (wasServerRestored ? { ...entry, revision: null } : entry))
+          // A server restored from a backup has lost what it acknowledged, and sending it again is idempotent.
+          .map((entry) => (changes.isFullSnapshot && snapshot ? { ...entry, revision: null } : entry))
           .filter((entry) => entry.revision === null || entry.revision > revision)
           // The id of a mutation whose response was lost arrives here, together with its rows.
           .filter((entry) => !changes.appliedMutationIds.includes(entry.mutationId));
-        set(
-          withOverlay({ revision, household, kitchen: applyKitchenChanges(base, changes) }, remainingQueue),
-        );
+        set(withOverlay(nextSnapshot, remainingQueue));
       },
     };
   });

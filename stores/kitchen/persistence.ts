@@ -31,6 +31,10 @@ export function saveKitchenState(
       writeStoredValue(storage, `rows/${name}`, [...snapshot.kitchen[name].values()]);
     }
   }
-  const cursor = snapshot && { revision: snapshot.revision, household: snapshot.household };
+  const cursor = snapshot && {
+    revision: snapshot.revision,
+    lastMutationId: snapshot.lastMutationId,
+    household: snapshot.household,
+  };
   writeStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY, { cursor, queue, refusals });
 }

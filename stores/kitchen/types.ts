@@ -4,6 +4,8 @@ import type { Household } from '../../services/api/types';
 /** The household's data as of `revision`, exactly as the server sent it. */
 export interface Snapshot {
   revision: number;
+  /** The newest mutation that the snapshot includes. A server restored from an older backup does not know it. */
+  lastMutationId?: string;
   household: Household;
   kitchen: Kitchen;
 }

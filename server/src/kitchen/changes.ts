@@ -17,7 +17,21 @@ export interface Changes extends KitchenChanges {
 /** A device has one mutation in flight, and learns of it from the response too, so the latest ids suffice. */
 const MAX_APPLIED_MUTATION_ID_COUNT = 500;
 
-// A cursor that is older than the retained tombstones, or ahead of a restored database, starts again from 0.
+export interface Cursor {
+  since: number;
+  /** The newest mutation that the device has received. */
+  lastMutationId?: string;
+}
+
+// A cursor starts again from 0 if it is older than the retained tombstones, or if the database was restored
+// from a backup that lacks it. A restored database reuses revisions, so only lastMutationId proves the latter.
+const CURSOR_SQL = `
+  SELECT revision, CASE
+    WHEN $2::bigint BETWEEN "oldestCursor" AND revision
+      AND ($3::uuid IS NULL OR EXISTS (SELECT FROM mutation_records WHERE "householdId" = $1 AND "mutationId" = $3))
+    THEN $2::bigint ELSE 0 END AS since
+  FROM households WHERE id = $1`;
+
 const CHANGES_SQL = `
   SELECT revision, since = 0 AS "isFullSnapshot",
     ${COLLECTION_NAMES.map((collection) => buildRowListSql(collection, 'revision > since')).join(', ')},
@@ -25,33 +39,35 @@ const CHANGES_SQL = `
      FROM tombstones WHERE "householdId" = $1 AND since > 0 AND revision > since) AS deletions,
     ARRAY(SELECT "mutationId"::text FROM mutation_records WHERE "householdId" = $1 AND revision > since
           ORDER BY revision DESC LIMIT ${MAX_APPLIED_MUTATION_ID_COUNT}) AS "appliedMutationIds"
-  FROM (
-    SELECT revision, CASE WHEN $2::bigint BETWEEN "oldestCursor" AND revision THEN $2::bigint ELSE 0 END AS since
-    FROM households WHERE id = $1
-  ) household`;
+  FROM (${CURSOR_SQL}) household`;
 
 /** Returns the changes after the revision `since`, and waits up to `waitMs` if there are none yet. */
 export async function pollChanges(
   manager: EntityManager,
   listener: ChangeListener,
   member: Author,
-  { since, waitMs }: { since: number; waitMs: number },
+  { waitMs, ...cursor }: Cursor & { waitMs: number },
 ): Promise<Changes> {
   const subscription = await listener.subscribe(member.householdId);
   try {
-    const [household] = await manager.query<{ revision: number }[]>(
-      'SELECT revision FROM households WHERE id = $1',
-      [member.householdId],
+    const [position] = await manager.query<{ revision: number; since: number }[]>(
+      CURSOR_SQL,
+      toParameters(member, cursor),
     );
-    const hasChanged = household?.revision !== since || (await subscription.wait(waitMs));
-    return hasChanged ? await readChanges(manager, member, since) : createEmptyChanges(since);
+    const isCurrent = position !== undefined && position.since === position.revision;
+    const hasChanged = !isCurrent || (await subscription.wait(waitMs));
+    return hasChanged ? await readChanges(manager, member, cursor) : createEmptyChanges(cursor.since);
   } finally {
     subscription.unsubscribe();
   }
 }
 
-async function readChanges(manager: EntityManager, member: Author, since: number): Promise<Changes> {
-  const [changes] = await manager.query<Changes[]>(CHANGES_SQL, [member.householdId, since]);
+function toParameters({ householdId }: Author, { since, lastMutationId }: Cursor): unknown[] {
+  return [householdId, since, lastMutationId ?? null];
+}
+
+async function readChanges(manager: EntityManager, member: Author, cursor: Cursor): Promise<Changes> {
+  const [changes] = await manager.query<Changes[]>(CHANGES_SQL, toParameters(member, cursor));
   // Membership is checked after the rows are read, so a removed member never receives a later change.
   const household = await readHousehold(manager, member.householdId);
   if (!changes || !household.members.some(({ id }) => id === member.id)) throw createHouseholdRequiredError();

@@ -41,7 +41,7 @@ export async function commitMutation(
       await transaction.query('SELECT FROM households WHERE id = $1 FOR NO KEY UPDATE', [householdId]);
       const context = await readMutationContext(transaction, author, mutation);
       const record = await transaction.findOneBy(MutationRecordEntity, { householdId, mutationId });
-      if (record) return { revision: record.revision, results: record.results };
+      if (record) return resolveMemberNames(record, context);
 
       const response = await storeMutation(transaction, householdId, mutation, context);
       await transaction.insert(MutationRecordEntity, {
@@ -50,11 +50,22 @@ export async function commitMutation(
         ...response,
         createdAt: new Date(),
       });
-      return response;
+      return resolveMemberNames(response, context);
     });
   } catch (error) {
     throw error instanceof MutationRefusedError ? new ApiError(409, error.code, error.message) : error;
   }
+}
+
+/** A record holds `changedBy` as a user id, so that no name outlives a deleted account. */
+function resolveMemberNames(
+  { revision, results }: MutationResponse,
+  { memberNames }: MutationContext,
+): MutationResponse {
+  return {
+    revision,
+    results: results.map(({ id, changedBy }) => ({ id, changedBy: changedBy && memberNames.get(changedBy) })),
+  };
 }
 
 async function storeMutation(

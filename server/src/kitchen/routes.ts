@@ -50,6 +50,11 @@ const ChangesQuerySchema = Type.Object({
   since: Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER, default: 0 }),
   waitMs: Type.Integer({ minimum: 0, maximum: MAX_WAIT_MS, default: 0 }),
   householdId: Type.Optional(UuidSchema),
+  lastMutationId: Type.Optional(
+    Type.With(UuidSchema, {
+      description: 'The newest of the received `appliedMutationIds`. Detects a restored database.',
+    }),
+  ),
 });
 
 export const kitchenRoutes: RoutePlugin = async (app, { config, dataSource: { manager } }) => {

@@ -96,7 +96,7 @@ export const ChangesSchema = Type.Object({
   }),
   household: Type.Optional(Type.With(HouseholdSchema, { description: 'Absent if nothing changed.' })),
   appliedMutationIds: Type.Array(UuidSchema, {
-    description: 'The latest mutations that these changes include.',
+    description: 'The latest mutations that these changes include, newest first.',
   }),
   deletions: Type.Array(Type.Object({ collection: StringEnum(COLLECTION_NAMES), id: Type.String() }), {
     description: 'Apply these before the rows.',
