@@ -18,6 +18,7 @@ export const LIMITS = {
   householdMembers: 12,
   displayNameLength: 40,
   passwordMinLength: 8,
+  passwordMaxLength: 256,
   feedbackMinLength: 10,
   feedbackMaxLength: 1000,
   servings: 20,

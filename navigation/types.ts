@@ -20,8 +20,17 @@ export type TabParamList = {
 export type RootStackParamList = {
   // Signed out
   Welcome: undefined;
+  EmailSignIn: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string; resendAfterSeconds: number };
+  PhoneSignIn: undefined;
+  /** `phone` is in E.164 format. */
+  PhoneCode: { phone: string; resendAfterSeconds: number };
+  PhoneName: { phone: string; code: string };
   // Signed in without a household
   HouseholdSetup: undefined;
+  CreateHousehold: undefined;
+  JoinHousehold: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -50,6 +59,10 @@ export type RootStackParamList = {
   ImportRecipes: undefined;
 
   // More
+  Household: undefined;
+  Feedback: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
   VoiceAndDevices: undefined;
 };
 

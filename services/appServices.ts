@@ -29,8 +29,11 @@ export function createAppServices(adapters: Adapters, apiUrl: string) {
     },
   });
   sessionStore.subscribe(({ user }, previous) => {
-    if (previous.user?.householdId && user?.householdId !== previous.user.householdId)
-      queryClient.removeQueries();
+    if (!previous.user?.householdId || user?.householdId === previous.user.householdId) return;
+    queryClient.removeQueries();
+    // Scheduled notifications name the household's food and recipes.
+    void adapters.notifications.cancelChannel('timers');
+    void adapters.notifications.cancelChannel('reminders');
   });
 
   return {

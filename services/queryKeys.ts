@@ -1,4 +1,5 @@
 /** Every TanStack Query key. The pantry, list and plan are not queries: the sync loop keeps them current. */
 export const queryKeys = {
+  authMethods: ['auth-methods'],
   recipeLibrary: ['recipe-library'],
 } as const;

@@ -15,11 +15,15 @@ export interface SessionState {
   token: string | null;
   /** null while signed out. */
   user: User | null;
+  /** True from the API's rejection of the session until the next sign-in. */
+  isExpired: boolean;
   /** Reads the token from the keychain and the user from storage, so that a cold start needs no network. */
   restore(fetchUser: () => Promise<User>): Promise<void>;
   signIn(session: { token: string; user: User }): Promise<void>;
   /** Stores the signed-in user's profile, and drops the data of any household that they no longer belong to. */
   setUser(user: User): void;
+  /** Like `setUser` for some fields. Does nothing while signed out. */
+  updateUser(fields: Partial<User>): void;
   /** Ends a session that the API rejected. Unsent changes stay for the same user's next sign-in. */
   expire(): Promise<void>;
   /** Ends the session and drops all of the user's data from this device. */
@@ -45,6 +49,7 @@ export function createSessionStore({
     isRestoring: true,
     token: null,
     user: null,
+    isExpired: false,
 
     async restore(fetchUser) {
       const token = await keychain.getToken().catch(() => null);
@@ -58,7 +63,7 @@ export function createSessionStore({
 
     async signIn({ token, user }) {
       await keychain.setToken(token);
-      set({ token });
+      set({ token, isExpired: false });
       get().setUser(user);
     },
 
@@ -69,8 +74,13 @@ export function createSessionStore({
       removeUserData(user.id, user.householdId);
     },
 
+    updateUser(fields) {
+      const { user, setUser } = get();
+      if (user) setUser({ ...user, ...fields });
+    },
+
     async expire() {
-      set({ token: null, user: null });
+      set({ token: null, user: null, isExpired: true });
       storage.removeItem(USER_KEY);
       await keychain.clearToken();
     },
@@ -78,6 +88,7 @@ export function createSessionStore({
     async signOut() {
       const { user, expire } = get();
       const expiry = expire();
+      set({ isExpired: false });
       if (user) removeUserData(user.id, null);
       await expiry;
     },

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { Button, Text } from '../../components';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { showToast } from '../../stores/toastStore';
+
+interface ResendButtonProps {
+  initialDelaySeconds: number;
+  requestCode(): Promise<{ resendAfterSeconds: number }>;
+}
+
+/** Counts down the server's resend delay, then offers a new code. */
+export function ResendButton({ initialDelaySeconds, requestCode }: ResendButtonProps) {
+  const currentTime = useCurrentTime(1000);
+  const [resendAt, setResendAt] = useState(currentTime + initialDelaySeconds * 1000);
+  const [isSending, setIsSending] = useState(false);
+  const remainingSeconds = Math.round((resendAt - currentTime) / 1000);
+
+  async function resendCode() {
+    setIsSending(true);
+    try {
+      const { resendAfterSeconds } = await requestCode();
+      setResendAt(Date.now() + resendAfterSeconds * 1000);
+      showToast({ message: 'We sent a new code' });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error) });
+    }
+    setIsSending(false);
+  }
+
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="caption" className="py-3 text-center">
+        You can ask for a new code in {remainingSeconds} s
+      </Text>
+    );
+  }
+  return (
+    <Button
+      variant="ghost"
+      size="medium"
+      label="Send a new code"
+      isLoading={isSending}
+      onPress={resendCode}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { RequestFormScreen } from '../../components';
+import { useRequestResetCodeMutation, useResetPasswordMutation } from '../../hooks/useAuthMutations';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import type { RootScreenProps } from '../../navigation/types';
+import { CodeField, PasswordField } from './fields';
+import { ResendButton } from './ResendButton';
+import { validateCode, validateNewPassword } from './validators';
+
+export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
+  const { email, resendAfterSeconds } = route.params;
+  const requestCode = useRequestResetCodeMutation();
+  const resetPassword = useResetPasswordMutation();
+  const passwordRef = useRef<TextInput>(null);
+  const form = useRequestForm({
+    initialValues: { code: '', password: '' },
+    validators: { code: validateCode, password: validateNewPassword },
+    fieldsByErrorCode: { invalid_code: 'code' },
+    sendRequest: ({ code, password }) => resetPassword.mutateAsync({ email, code, password }),
+  });
+
+  return (
+    <RequestFormScreen
+      form={form}
+      title="Check your email"
+      message={`If ${email} has an account, a code is on its way. A new password signs out your other devices.`}
+      submitLabel="Save and sign in"
+    >
+      <CodeField onComplete={() => passwordRef.current?.focus()} />
+      <PasswordField ref={passwordRef} label="New password" isNew onSubmitEditing={form.submitOnce} />
+      <ResendButton
+        initialDelaySeconds={resendAfterSeconds}
+        requestCode={() => requestCode.mutateAsync(email)}
+      />
+    </RequestFormScreen>
+  );
+}
