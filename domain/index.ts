@@ -10,4 +10,5 @@ export * from './planning';
 export * from './quantities';
 export * from './recipes';
 export * from './shopping';
+export * from './reminders';
 export * from './text';

@@ -35,8 +35,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Pantry
-  /** Edits the item `itemId`, or adds one, prefilled from `scanned` or `name`. */
-  PantryItem: { itemId?: string; scanned?: ScannedBarcode; name?: string } | undefined;
+  /** Edits the item `itemId`, or adds one, prefilled from the other parameters. */
+  PantryItem:
+    | { itemId?: string; scanned?: ScannedBarcode; name?: string; location?: PantryFields['location'] }
+    | undefined;
   PantryBasics: undefined;
   Reminders: undefined;
 

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
+import { createReminderStore } from '../stores/reminderStore';
 import { showToast } from '../stores/toastStore';
 import type { AppServices } from './appServices';
 import { createScopedStorage, getHouseholdKeyPrefix } from './storage';
@@ -41,6 +42,7 @@ export function createHouseholdServices(
   return {
     kitchenStore,
     syncLoop,
+    reminderStore: createReminderStore(storage),
     cookingStore: createCookingStore(storage),
   };
 }

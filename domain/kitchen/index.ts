@@ -5,6 +5,7 @@ export { getItemCategory } from './itemHistory';
 export * from './kitchen';
 export * from './operations';
 export * from './ownRecipes';
+export { findPantryMergeTarget } from './pantryOperations';
 export { getDefaultServings, isInPastWeek } from './planOperations';
 export { assertRowCount, MutationRefusedError, type RefusalCode } from './refusal';
 export * from './rows';

@@ -1,7 +1,9 @@
 import { categorizeItem, getDefaultLocation, proposeExpiryDate } from '../catalog';
 import type { CalendarDate } from '../dates';
+import { normalizeName } from '../names';
 import { areUnitsCompatible, convertAmount, roundQuantity } from '../quantities';
 import type { KitchenDraft } from './draft';
+import type { Kitchen } from './kitchen';
 import type {
   DeductOperation,
   NewPantryFields,
@@ -11,6 +13,7 @@ import type {
   UpdateOperation,
 } from './operations';
 import { toNameFields, toStoredQuantity } from './refusal';
+import type { PantryItem } from './rows';
 
 export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
   switch (operation.type) {
@@ -30,20 +33,41 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
   }
 }
 
+/**
+ * Returns the row that a new item adds to. Without a `location`, a row anywhere qualifies, and one in the
+ * default location is preferred. Ties go by id, so that the server and every device choose the same row.
+ */
+export function findPantryMergeTarget(
+  pantry: Kitchen['pantry'],
+  {
+    name,
+    unit,
+    category,
+    location,
+  }: Pick<PantryFields, 'name' | 'unit' | 'category'> & Partial<Pick<PantryFields, 'location'>>,
+): PantryItem | undefined {
+  const normalizedName = normalizeName(name);
+  const preferredLocation = location ?? getDefaultLocation(name, category);
+  const candidates = [...pantry.values()]
+    .filter((item) => item.normalizedName === normalizedName && areUnitsCompatible(item.unit, unit))
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
+  return (
+    candidates.find((item) => item.location === preferredLocation) ?? (location ? undefined : candidates[0])
+  );
+}
+
 /** Adds to the row with the same name, location and a compatible unit, or else creates the row `id`. */
 export function addPantryItem(draft: KitchenDraft, id: string, fields: NewPantryFields): OperationResult {
   const { name, normalizedName } = toNameFields(fields.name);
   const amount = { quantity: toStoredQuantity(fields.quantity ?? 1), unit: fields.unit ?? 'pcs' };
   const category = fields.category ?? categorizeItem(name);
-  const preferredLocation = fields.location ?? getDefaultLocation(name, category);
-
-  const candidates = draft.pantry.filter(
-    (item) => item.normalizedName === normalizedName && areUnitsCompatible(item.unit, amount.unit),
-  );
-  const existing =
-    candidates.find((item) => item.location === preferredLocation) ??
-    (fields.location ? undefined : candidates[0]);
-  const location = existing?.location ?? preferredLocation;
+  const existing = findPantryMergeTarget(draft.pantry.rows, {
+    name,
+    unit: amount.unit,
+    category,
+    location: fields.location,
+  });
+  const location = existing?.location ?? fields.location ?? getDefaultLocation(name, category);
   const proposedExpiry = fields.purchasedOn ? proposeExpiryDate(name, location, fields.purchasedOn) : null;
   const expiresOn = fields.expiresOn === undefined ? proposedExpiry : fields.expiresOn;
   const barcode = fields.barcode ?? null;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { useHouseholdServices } from '../contexts/HouseholdContext';
+import { useServices } from '../contexts/ServicesContext';
+import { REMINDER_NOTIFICATION_KIND, replaceReminders } from '../services/reminderSchedule';
+
+const RESCHEDULE_DEBOUNCE_MS = 500;
+
+/** Keeps the system's scheduled reminders in step with the pantry, and opens recipes when one is pressed. */
+export function useExpiryReminders(): void {
+  const navigation = useNavigation();
+  const { notifications } = useAdapters();
+  const { sessionStore } = useServices();
+  const { kitchenStore, reminderStore } = useHouseholdServices();
+
+  useEffect(() => {
+    const householdId = sessionStore.getState().user?.householdId;
+    const isMember = () => sessionStore.getState().user?.householdId === householdId;
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    async function rescheduleNow() {
+      clearTimeout(timeoutId);
+      const isActive =
+        reminderStore.getState().isEnabled && (await notifications.getPermission()) === 'granted';
+      const items = isActive && isMember() ? [...kitchenStore.getState().kitchen.pantry.values()] : [];
+      await replaceReminders(notifications, reminderStore, items);
+    }
+
+    function rescheduleSoon() {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(rescheduleNow, RESCHEDULE_DEBOUNCE_MS);
+    }
+
+    rescheduleSoon();
+    const appStateSubscription = AppState.addEventListener('change', rescheduleNow);
+    const unsubscribeFunctions = [
+      kitchenStore.subscribe(({ kitchen }, previous) => {
+        if (reminderStore.getState().isEnabled && kitchen.pantry !== previous.kitchen.pantry)
+          rescheduleSoon();
+      }),
+      reminderStore.subscribe(({ isEnabled, reminderTime }, previous) => {
+        if (isEnabled !== previous.isEnabled || reminderTime !== previous.reminderTime) void rescheduleNow();
+      }),
+      // Not on unmount, which also happens when Android closes the app's activity.
+      sessionStore.subscribe(() => {
+        if (!isMember()) void notifications.cancelChannel('reminders');
+      }),
+    ];
+
+    return () => {
+      clearTimeout(timeoutId);
+      appStateSubscription.remove();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    };
+  }, [kitchenStore, notifications, reminderStore, sessionStore]);
+
+  useEffect(
+    () =>
+      notifications.subscribeToPresses(({ kind }) => {
+        if (kind !== REMINDER_NOTIFICATION_KIND) return;
+        navigation.navigate('Tabs', { screen: 'Recipes', params: { useItUp: true } }, { pop: true });
+      }),
+    [navigation, notifications],
+  );
+}

@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { useHouseholdServices } from '../contexts/HouseholdContext';
+
+/** Returns this device's reminder settings and the functions that change them. */
+export function useReminderSettings() {
+  const { notifications } = useAdapters();
+  const { reminderStore } = useHouseholdServices();
+
+  /** The choice is kept after a refusal, so reminders start once the system settings allow them. */
+  async function enableReminders() {
+    const permission = await notifications.requestPermission();
+    reminderStore.setState({ isEnabled: true });
+    return permission;
+  }
+
+  return {
+    settings: useStore(reminderStore),
+    enableReminders,
+    disableReminders: () => reminderStore.setState({ isEnabled: false }),
+    setReminderTime: (reminderTime: string) => reminderStore.setState({ reminderTime }),
+  };
+}

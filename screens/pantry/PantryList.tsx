@@ -1,0 +1,141 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ChipGroup, EmptyState, SearchField, SectionHeader, useTabBarInset } from '../../components';
+import {
+  cleanName,
+  LIMITS,
+  STORAGE_LOCATION_LABELS,
+  type CalendarDate,
+  type PantryItem,
+  type StorageLocation,
+} from '../../domain';
+import { ReminderOffer } from '../reminders/ReminderOffer';
+import { LOCATION_ICONS, LOCATION_OPTIONS } from './locationOptions';
+import { PantryRow } from './PantryRow';
+import {
+  groupByLocation,
+  isLocationHeading,
+  searchPantryItems,
+  sortPantryItems,
+  type PantryEntry,
+} from './pantrySections';
+import { UseItUpCard } from './UseItUpCard';
+
+const FILTER_OPTIONS = [
+  { value: null, label: 'All' },
+  ...LOCATION_OPTIONS.map(({ value, label }) => ({ value, label })),
+];
+
+const getEntryKey = (entry: PantryEntry) => entry.id;
+const getEntryType = (entry: PantryEntry) => (isLocationHeading(entry) ? 'heading' : 'item');
+
+interface PantryListProps {
+  items: readonly PantryItem[];
+  today: CalendarDate;
+  hasItemsToUseSoon: boolean;
+}
+
+export const PantryList = memo(function PantryList({ items, today, hasItemsToUseSoon }: PantryListProps) {
+  const navigation = useNavigation();
+  const tabBarInset = useTabBarInset();
+  const listRef = useRef<FlashListRef<PantryEntry>>(null);
+  useScrollToTop(listRef);
+  const [typedQuery, setTypedQuery] = useState('');
+  const [location, setLocation] = useState<StorageLocation | null>(null);
+  const query = useDeferredValue(cleanName(typedQuery));
+  const isFiltered = query !== '' || location !== null;
+
+  const sortedItems = useMemo(() => sortPantryItems(items, today), [items, today]);
+  const entries = useMemo(
+    () => groupByLocation(searchPantryItems(sortedItems, query), location),
+    [sortedItems, query, location],
+  );
+
+  const editItem = useCallback(
+    (itemId: string) => navigation.navigate('PantryItem', { itemId }),
+    [navigation],
+  );
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: PantryEntry }) =>
+      isLocationHeading(entry) ? (
+        <SectionHeader
+          title={STORAGE_LOCATION_LABELS[entry.location]}
+          detail={entry.itemCount.toLocaleString('en-US')}
+          className="px-5 pt-4"
+        />
+      ) : (
+        <PantryRow item={entry} today={today} onEdit={editItem} />
+      ),
+    [today, editItem],
+  );
+
+  const header = (
+    <View className="gap-2.5">
+      <SearchField
+        placeholder="Search your pantry"
+        value={typedQuery}
+        onChangeText={setTypedQuery}
+        maxLength={LIMITS.nameLength}
+        className="mx-5"
+      />
+      <ChipGroup label="Show" options={FILTER_OPTIONS} value={location} onChange={setLocation} isScrollable />
+      {!isFiltered && hasItemsToUseSoon && <UseItUpCard items={items} today={today} />}
+      {!isFiltered && <ReminderOffer />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoResults query={query} location={location} onShowAll={() => setLocation(null)} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: tabBarInset }}
+    />
+  );
+});
+
+interface NoResultsProps {
+  query: string;
+  location: StorageLocation | null;
+  onShowAll: () => void;
+}
+
+function NoResults({ query, location, onShowAll }: NoResultsProps) {
+  const navigation = useNavigation();
+  const addAction = {
+    label: 'Add item',
+    icon: Plus,
+    onPress: () => navigation.navigate('PantryItem', { name: query, location: location ?? undefined }),
+  };
+
+  if (query === '' && location) {
+    return (
+      <EmptyState
+        icon={LOCATION_ICONS[location]}
+        title={`Nothing in the ${location}`}
+        message="Whatever you keep there will show up here."
+        action={addAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={`No “${query}” ${location ? `in the ${location}` : 'at home'}`}
+      message="Check the spelling, or add it now."
+      action={addAction}
+      secondaryAction={location ? { label: 'Search everywhere', onPress: onShowAll } : undefined}
+    />
+  );
+}
