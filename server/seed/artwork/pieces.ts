@@ -3,11 +3,13 @@ import type { TextureName } from './drawing/textures';
 import * as bakes from './shapes/bakes';
 import * as basic from './shapes/basic';
 import * as breads from './shapes/breads';
+import * as dairy from './shapes/dairy';
 import * as eggs from './shapes/eggs';
 import * as fruit from './shapes/fruit';
 import * as leaves from './shapes/leaves';
 import * as meat from './shapes/meat';
 import * as pasta from './shapes/pasta';
+import * as pastry from './shapes/pastry';
 import * as seafood from './shapes/seafood';
 import * as vegetables from './shapes/vegetables';
 import * as utensils from './table/utensils';
@@ -59,7 +61,7 @@ const potatoOmelet = bakes.createCake(
     ['#f6d46c', 6],
     ['#d89a36', 2],
   ],
-  '#c9802a',
+  '#b25e18',
 );
 
 export const PIECES = {
@@ -69,7 +71,8 @@ export const PIECES = {
   mint: [leaves.drawLeafCluster, 48, '#58a84a'],
   sage: [leaves.drawNarrowLeaf, 46, '#6b8a55'],
   bayLeaf: [leaves.drawNarrowLeaf, 58, '#7b8440'],
-  spinach: [leaves.drawBroadLeaf, 42, '#2f7231'],
+  spinach: [leaves.drawBroadLeaf, 44, '#3a8236'],
+  wiltedSpinach: [leaves.drawWiltedLeaf, 42, '#35732c'],
   parsley: [leaves.drawLobedLeaf, 17, '#3c8a30'],
   cilantro: [leaves.drawLobedLeaf, 22, '#4f9f3a'],
   choppedHerbs: [basic.drawFleck, 6.5, '#3a7f2a'],
@@ -87,12 +90,17 @@ export const PIECES = {
   blackPepper: [basic.drawFleck, 2.6, '#2e2018'],
   chiliFlakes: [basic.drawFleck, 4.6, '#b5230f'],
   saltFlakes: [basic.drawFleck, 4, '#fffdf6'],
+  chia: [basic.drawFleck, 2.6, '#4d463f'],
   sesame: [basic.drawGrain, 6, '#fbefd0'],
   cumin: [basic.drawGrain, 6, '#5b3618'],
   zest: [basic.drawShred, 14, '#f8d630'],
   powderedSugar: [basic.drawDusting, 90, '#ffffff'],
   cinnamon: [basic.drawDusting, 60, '#94501f'],
   oil: [basic.drawPuddle, 10, '#e8b520'],
+  sauceSpoonful: [basic.drawCurd, 38, '#d23c1c'],
+  saucePool: [basic.drawPuddle, 110, '#7a3812'],
+  cocoa: [basic.drawDusting, 80, '#64371c'],
+  nutmeg: [basic.drawDusting, 60, '#9c6a3a'],
   syrup: [basic.drawPuddle, 110, '#b45f12'],
 
   // Vegetables
@@ -107,19 +115,20 @@ export const PIECES = {
   cucumberStrip: [basic.drawPod, 52, '#a9d476'],
   pickle: [vegetables.createSlice('#55701f', '#dfe0a0'), 34, '#b4bb58'],
   zucchini: [vegetables.createSlice('#35692a', '#c79a45'), 36, '#e9dd92'],
+  zucchiniShred: [basic.drawShred, 20, '#74a335'],
   zucchiniChunk: [vegetables.createSkinnedChunk('#3c7a2c'), 30, '#e3dc8e'],
-  eggplant: [vegetables.createSlice('#3b1c3c', '#8a5526'), 62, '#dcaa5c'],
+  eggplant: [vegetables.createSlice('#431a48', '#c08a44', 26), 62, '#ecc474'],
   eggplantChunk: [vegetables.createSkinnedChunk('#44203f'), 35, '#cfa05a'],
-  radish: [vegetables.createSlice('#d93560', '#f6dfe3'), 27, '#fdf5f2'],
+  radish: [vegetables.createSlice('#d92557', '#f6dfe3', 24), 27, '#fdf5f2'],
   carrotCoin: [vegetables.drawCoin, 25, '#f0821f'],
   carrotDice: [basic.drawDice, 13, '#f0821f'],
   carrotChunk: [basic.drawChunk, 33, '#ec7a1c'],
   carrotStrip: [basic.drawShred, 48, '#f5861f'],
   roastCarrot: [basic.drawBaton, 84, '#ee7f1e'],
   celery: [pasta.drawMacaroni, 16, '#a9c862'],
-  redPepper: [basic.drawChunk, 25, '#dc2f1b'],
-  greenPepper: [basic.drawChunk, 25, '#4f9a2e'],
-  yellowPepper: [basic.drawChunk, 26, '#f7bd22'],
+  redPepper: [basic.drawPepperPiece, 25, '#dc2f1b'],
+  greenPepper: [basic.drawPepperPiece, 25, '#4f9a2e'],
+  yellowPepper: [basic.drawPepperPiece, 26, '#f7bd22'],
   redPepperStrip: [basic.drawArc, 56, '#de321c'],
   yellowPepperStrip: [basic.drawArc, 56, '#f8bd20'],
   pepperHalf: [vegetables.drawPepperHalf, 116, '#d9301b'],
@@ -131,7 +140,7 @@ export const PIECES = {
   redOnionRing: [vegetables.drawOnionRing, 46, '#963a73'],
   softOnion: [basic.drawArc, 38, '#d39a4a'],
   friedOnion: [basic.drawShred, 30, '#86421a'],
-  leek: [vegetables.drawOnionRing, 22, '#8fb84a'],
+  leek: [vegetables.drawLeekRound, 25, '#9cc352'],
   garlic: [vegetables.drawGarlicBulb, 52, '#f1e7da'],
   garlicSlice: [basic.drawSeed, 16, '#f0cf87'],
   ginger: [basic.drawShred, 30, '#efcb6c'],
@@ -143,7 +152,7 @@ export const PIECES = {
   bokChoy: [vegetables.drawBokChoy, 96, '#357f33'],
   asparagus: [vegetables.drawAsparagus, 140, '#68a238'],
   greenBean: [basic.drawPod, 56, '#55992f'],
-  mushroom: [vegetables.drawMushroomSlice, 37, '#d2a974'],
+  mushroom: [vegetables.drawMushroomSlice, 38, '#e3c08a'],
   pea: [basic.drawBall, 11, '#72b535'],
   edamame: [basic.drawOval, 18, '#86c146'],
   corn: [basic.drawDice, 11, '#fbcb32'],
@@ -161,16 +170,18 @@ export const PIECES = {
   sweetPotato: [basic.drawSearedCube, 31, '#f08a28'],
 
   // Legumes, grains, nuts
-  chickpea: [basic.drawBall, 15, '#e2b368'],
+  chickpea: [basic.drawBall, 15, '#ebbb68'],
   blackBean: [basic.drawBean, 15, '#33232a'],
-  kidneyBean: [basic.drawBean, 20, '#7c1f1c'],
+  kidneyBean: [basic.drawBean, 20, '#8c2420'],
   whiteBean: [basic.drawBean, 20, '#f4e3bf'],
+  bakedBean: [basic.drawBean, 14, '#e8853c'],
   lentil: [basic.drawOval, 10, '#6c5334'],
   rice: [basic.drawGrain, 12, '#fcf8ee'],
   oat: [basic.drawSeed, 11, '#e9cf9c'],
   granola: [meat.drawMince, 23, '#dda554'],
   crumble: [basic.drawCrumb, 18, '#e5b464'],
   breadcrumb: [basic.drawCrumb, 6, '#d9973a'],
+  choppedWalnut: [basic.drawCrumb, 12, '#93592a'],
   walnut: [basic.drawWalnut, 26, '#c08a4c'],
   pecan: [basic.drawWalnut, 29, '#96501f'],
   almond: [basic.drawSeed, 18, '#f3dfb6'],
@@ -187,6 +198,7 @@ export const PIECES = {
   limeWedge: [fruit.drawCitrusWedge, 54, '#7db535'],
   avocadoSlice: [fruit.createWedge('#4f8a2a'), 76, '#c6da6e'],
   avocadoDice: [basic.drawDice, 22, '#b3cf5c'],
+  wholeApple: [fruit.drawApple, 58, '#d4402a'],
   apple: [fruit.createWedge('#bd3a22', 0.4), 62, '#f2ce7e'],
   peach: [fruit.createWedge('#d4482a', 0.2), 68, '#f9ad3c'],
   mangoSlice: [fruit.createWedge('#f59d14'), 116, '#fdb922'],
@@ -210,17 +222,22 @@ export const PIECES = {
   eggHalf: [eggs.drawEggHalf, 52, '#fffcf5'],
   scrambledEgg: [basic.drawCurd, 34, '#fbd451'],
   omelet: [eggs.drawOmelet, 250, '#fad561', 'crumb'],
-  butter: [breads.drawButterPat, 56, '#fdeb9e'],
+  butter: [dairy.drawButterPat, 56, '#fdeb9e'],
   cream: [basic.drawDollop, 58, '#fffbf1'],
   feta: [basic.drawCrumb, 13, '#fffbf0'],
+  goatCheese: [basic.drawCrumb, 20, '#fffbf0'],
+  choppedEgg: [basic.drawCrumb, 15, '#fffbf0'],
+  tofuCrumble: [basic.drawCrumb, 22, '#f9cc48'],
+  paneer: [basic.drawSearedCube, 38, '#f9dd9c'],
   fetaSlab: [basic.drawDice, 112, '#fffbf0', 'crumb'],
   parmesan: [basic.drawPod, 9, '#fcf0c8'],
+  parmesanWedge: [dairy.drawCheeseWedge, 84, '#f8e6ae', 'crumb'],
   parmesanShaving: [basic.drawShaving, 33, '#faecc0'],
   cheddar: [basic.drawShred, 26, '#f9b732'],
   mozzarella: [basic.drawChunk, 28, '#fffcf3'],
   mozzarellaSlice: [vegetables.drawCoin, 58, '#fffcf3'],
-  meltedMozzarella: [basic.drawMeltedCheese, 56, '#fff6dc'],
-  meltedCheddar: [basic.drawMeltedCheese, 62, '#fbc748'],
+  meltedMozzarella: [dairy.drawMeltedCheese, 56, '#fff6dc'],
+  meltedCheddar: [dairy.drawMeltedCheese, 62, '#fbc748'],
   halloumi: [meat.drawGrilledSlab, 72, '#fbedc6'],
   tofu: [basic.drawDice, 30, '#fcf4de'],
   friedTofu: [basic.drawSearedCube, 36, '#efbe68'],
@@ -229,21 +246,23 @@ export const PIECES = {
   chicken: [basic.drawSearedChunk, 40, '#dc9b4c', 'roast'],
   poachedChicken: [seafood.drawFishFlake, 36, '#f2dcb4'],
   chickenStrip: [basic.drawSearedStrip, 64, '#d98d3e', 'roast'],
-  chickenThigh: [meat.drawThigh, 100, '#d68a30', 'roast'],
+  chickenThigh: [meat.drawThigh, 104, '#d98428', 'roast'],
   slicedChicken: [meat.createSlicedMeat('#f0d5a6', '#fbefd6'), 175, '#c2772c', 'roast'],
-  wholeChicken: [meat.drawWholeChicken, 225, '#d98c30', 'roast'],
-  beef: [basic.drawSearedChunk, 42, '#7d4426', 'roast'],
-  beefStrip: [basic.drawSearedStrip, 58, '#804424', 'roast'],
+  wholeChicken: [meat.drawWholeChicken, 225, '#dd8a2a', 'roast'],
+  beef: [basic.drawSearedChunk, 42, '#96552c', 'roast'],
+  beefStrip: [basic.drawSearedStrip, 58, '#94522a', 'roast'],
   mince: [meat.drawMince, 15, '#87492a'],
-  steak: [meat.createSlicedMeat('#c48a6c', '#d5524f'), 260, '#5c301a', 'roast'],
-  meatball: [meat.drawMeatball, 50, '#98542a', 'roast'],
+  steak: [meat.createSlicedMeat('#c08c6a', '#dc6c60'), 260, '#5c301a', 'roast'],
+  meatball: [meat.drawMeatball, 50, '#a85e2a', 'roast'],
   kofta: [meat.drawKofta, 225, '#8f522a', 'roast'],
   porkChop: [meat.drawChop, 138, '#d99e56', 'roast'],
-  pulledPork: [basic.drawPod, 38, '#9c4620'],
+  pork: [basic.drawSearedChunk, 40, '#e0642a', 'roast'],
+  sausageChunk: [meat.drawMince, 27, '#b0622f'],
+  pulledPork: [meat.drawPulledMeat, 46, '#a9532a'],
   sausage: [meat.drawSausage, 122, '#a9582a', 'roast'],
   sausageRound: [meat.drawSausageRound, 30, '#b85232'],
   bacon: [meat.drawBacon, 128, '#b2432a'],
-  baconBit: [basic.drawSearedCube, 15, '#c25a3a'],
+  baconBit: [meat.drawLardon, 19, '#bd4f2e'],
   cutlet: [meat.drawCutlet, 160, '#e2a443', 'crumb'],
   patty: [meat.drawPatty, 88, '#e3ac4e', 'crumb'],
   salmon: [seafood.createFillet('#ffd5b4', '#a8441a'), 135, '#f3834a', 'roast'],
@@ -307,7 +326,8 @@ export const PIECES = {
   ],
   ciabatta: [breads.drawCiabatta, 280, '#f6dfa9', 'crumb'],
   tortilla: [breads.drawFlatbread, 140, '#f4dca4', 'crumb'],
-  tacoSides: [breads.drawTacoSides, 190, '#f2d185', 'crumb'],
+  pita: [breads.drawFlatbread, 160, '#f6dca2', 'crumb'],
+  tacoSide: [breads.drawTacoSide, 180, '#f8d47c', 'crumb'],
   burrito: [breads.drawRolledTortilla, 220, '#f4dfb0', 'crumb'],
   wrapEnd: [breads.drawWrapEnd, 118, '#f3deb0', 'crumb'],
   quesadilla: [breads.drawQuesadilla, 150, '#f3d799', 'crumb'],
@@ -377,11 +397,11 @@ export const PIECES = {
   ],
   shortbread: [bakes.drawShortbread, 244, '#f6dc9f', 'crumb'],
   cinnamonRoll: [bakes.drawCinnamonRoll, 116, '#ebbb6e', 'crumb'],
-  crimpedRim: [bakes.drawCrimpedRim, 305, '#e9b964', 'crumb'],
-  foldedRim: [bakes.drawFoldedRim, 300, '#e7b25c', 'crumb'],
-  puffedRim: [bakes.drawPuffedRim, 305, '#d08c38', 'crumb'],
-  pieLid: [bakes.drawPieLid, 308, '#e9b152', 'crumb'],
-  phyllo: [bakes.drawPhylloDiamond, 84, '#eab95c', 'crumb'],
+  crimpedRim: [pastry.drawCrimpedRim, 305, '#e9b964', 'crumb'],
+  foldedRim: [pastry.drawFoldedRim, 300, '#e7b25c', 'crumb'],
+  puffedRim: [pastry.drawPuffedRim, 305, '#e3a040', 'crumb'],
+  pieLid: [pastry.drawPieLid, 308, '#e9b152', 'crumb'],
+  phyllo: [pastry.drawPhylloDiamond, 84, '#eab95c', 'crumb'],
   meringue: [bakes.drawMeringue, 262, '#faefdc'],
 
   // Utensils
@@ -395,3 +415,20 @@ export const PIECES = {
 } satisfies Record<string, Piece>;
 
 export type PieceName = keyof typeof PIECES;
+
+const SLENDER_SHAPES = new Set([
+  basic.drawShred,
+  basic.drawPod,
+  basic.drawArc,
+  basic.drawBaton,
+  basic.drawSearedStrip,
+  meat.drawPulledMeat,
+  pasta.drawPenne,
+  pasta.drawFusilli,
+  pasta.drawRibbon,
+]);
+
+/** A slender piece covers little of its bounding circle, so a heap needs more of them. */
+export function isSlender(name: PieceName): boolean {
+  return SLENDER_SHAPES.has(PIECES[name][0]);
+}

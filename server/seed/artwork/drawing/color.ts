@@ -27,5 +27,9 @@ export function darkenColor(color: string, amount: number): string {
   const maximum = Math.max(red, green, blue, 1);
   const darkenChannel = (channel: number, rate: number) =>
     channel * (1 - amount * rate) * (channel / maximum) ** (amount * 0.7);
-  return formatColor([darkenChannel(red, 0.42), darkenChannel(green, 0.5), darkenChannel(blue, 0.6)]);
+  return formatColor([darkenChannel(red, 0.38), darkenChannel(green, 0.55), darkenChannel(blue, 0.66)]);
+}
+
+export function isPaleColor(color: string): boolean {
+  return parseColor(color).every((channel) => channel > 150);
 }

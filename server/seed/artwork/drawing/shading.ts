@@ -3,11 +3,11 @@ import { darkenColor, lightenColor } from './color';
 import { getPolarPoint, traceEllipse, type Point } from './paths';
 import { clipMarkup, drawGlow, fillPath, repeatMarkup, strokePath, transformMarkup } from './svg';
 
-const SHADOW_COLOR = '#2c2008';
+const SHADOW_COLOR = '#381c06';
 
 /**
  * Soft edges are stacks of translucent strokes, about one per 2 pixels of `depth`.
- * A blur filter per piece would make rendering about ten times slower.
+ * A blur filter per piece would make rendering several times slower.
  */
 function getStepCount(brush: Brush, depth: number): number {
   return Math.min(14, Math.max(1, Math.round((depth * brush.scale) / 2)));

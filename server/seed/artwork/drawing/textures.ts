@@ -23,7 +23,7 @@ function defineFilter(name: string, { frequency, surfaceScale, gloss }: Texture)
   return `
     <filter id="${name}" x="-2%" y="-2%" width="104%" height="104%" color-interpolation-filters="sRGB">
       <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="3" result="noise"/>
-      <feDiffuseLighting in="noise" surfaceScale="${surfaceScale}" diffuseConstant="1.15">
+      <feDiffuseLighting in="noise" surfaceScale="${surfaceScale}" diffuseConstant="1.17">
         <feDistantLight azimuth="230" elevation="60"/>
       </feDiffuseLighting>
       <feComposite in2="SourceGraphic" operator="arithmetic" k1="1" result="shaded"/>

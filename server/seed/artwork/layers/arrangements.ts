@@ -3,7 +3,7 @@ import { darkenColor, lightenColor } from '../drawing/color';
 import { getPolarPoint, interpolatePoints, type Point } from '../drawing/paths';
 import type { Random } from '../drawing/random';
 import { applyTexture } from '../drawing/textures';
-import { PIECES, type Piece, type PieceName } from '../pieces';
+import { PIECES, isSlender, type Piece, type PieceName } from '../pieces';
 import type { HeapLayer, PieceLayer, PieceStyle, RingLayer, RowLayer, ScatterLayer } from '../types';
 import { insetRegion, samplePoints, type Region } from './regions';
 
@@ -13,6 +13,7 @@ interface PlacedPiece {
 }
 
 const HEAP_PASS_COUNT = 3;
+const SLENDER_SPACING_RATIO = 0.52;
 
 function getMeanRadius(names: PieceName[], { scale = 1 }: PieceStyle): number {
   return (names.reduce((sum, name) => sum + PIECES[name][1], 0) / names.length) * scale;
@@ -25,13 +26,14 @@ function placeRandomly(random: Random, name: PieceName, point: Point): PlacedPie
 /** Each pass is smaller than the one below it, so that the pieces form a mound. */
 function arrangeHeap(random: Random, layer: HeapLayer, region: Region): PlacedPiece[] {
   const radius = getMeanRadius(layer.heap, layer);
-  const count = Math.ceil((region.radiusX * region.radiusY * 1.4) / radius ** 2);
+  const spacing = layer.heap.every(isSlender) ? radius * SLENDER_SPACING_RATIO : radius;
+  const count = Math.ceil((region.radiusX * region.radiusY * 1.4) / spacing ** 2);
   return Array.from({ length: HEAP_PASS_COUNT }, (_, pass) =>
     samplePoints(
       random,
       insetRegion(region, radius * (0.7 + pass * 0.3)),
       count,
-      radius * (1.1 + pass * 0.3),
+      spacing * (1.05 + pass * 0.3),
     ),
   )
     .flat()

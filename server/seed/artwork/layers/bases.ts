@@ -4,7 +4,7 @@ import { traceCurve, traceEllipse, type Point } from '../drawing/paths';
 import { drawEdgeBand, drawRim, drawSolid, drawStrand } from '../drawing/shading';
 import { clipMarkup, drawGlow, fillPath, repeatMarkup, strokePath } from '../drawing/svg';
 import { applyTexture } from '../drawing/textures';
-import { drawGrain, drawSeed } from '../shapes/basic';
+import { drawGrain, drawOatFlake } from '../shapes/basic';
 import { insetRegion, pickRegionPoint, traceRegion, type Region } from './regions';
 
 interface Surface {
@@ -63,8 +63,8 @@ function drawMound(surface: Surface, detail = ''): string {
 function drawBrowning(surface: Surface): string {
   return (
     drawMottling(surface, '#e09c34', 42, 64, 0.6) +
-    drawMottling(surface, '#b9651c', 17, 54, 0.7) +
-    drawMottling(surface, '#7d3a10', 8, 72, 0.7) +
+    drawMottling(surface, '#c66a1a', 21, 58, 0.66) +
+    drawMottling(surface, '#96440e', 10, 84, 0.6) +
     drawRim(surface.outline, '#a4561a', 26, 0.6)
   );
 }
@@ -124,6 +124,8 @@ const BASES = {
   sauce: (surface) => applyTexture(drawLiquid(surface), 'sauce'),
   soup: (surface) => applyTexture(drawLiquid(surface), 'cream'),
   broth: (surface) => drawLiquid(surface, drawFatDroplets(surface)),
+  /** Translucent patches that sink the layers below into a sauce. */
+  coating: (surface) => clipMarkup(drawMottling(surface, surface.color, 30, 46, 0.72), surface.outline),
   spread: (surface) => applyTexture(drawMound(surface), 'sauce'),
   puree: (surface) => applyTexture(drawMound(surface), 'cream'),
   powder: (surface) => applyTexture(drawMound(surface), 'crumb'),
@@ -134,7 +136,8 @@ const BASES = {
   rice: (surface) => drawGrainBed(surface, 0.125, 10),
   fineGrain: (surface) => drawGrainBed(surface, 0.075, 8),
   creamyRice: (surface) => applyTexture(drawLiquid(surface, drawGrains(surface, 0.12, 15)), 'cream'),
-  porridge: (surface) => applyTexture(drawLiquid(surface, drawGrains(surface, 0.1, 27, drawSeed)), 'sauce'),
+  porridge: (surface) =>
+    applyTexture(drawLiquid(surface, drawGrains(surface, 0.13, 20, drawOatFlake)), 'cream'),
 } satisfies Record<string, (surface: Surface) => string>;
 
 export type BaseName = keyof typeof BASES;
@@ -149,6 +152,6 @@ export function drawBase(
 ): string {
   const outline = isContained
     ? traceRegion(brush.random, region, 0.006, 48)
-    : traceRegion(brush.random, region, 0.07, 20);
+    : traceRegion(brush.random, region, 0.14 / region.squareness, 24);
   return BASES[name]({ brush, region, outline, color });
 }

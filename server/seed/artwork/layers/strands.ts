@@ -18,7 +18,8 @@ function mapToRegion([x, y]: Point, region: Region): Point {
 /** Draws parallel arcs. In a nest they circle the center and tighten as `progress` goes from 0 to 1. */
 function drawBundle(brush: Brush, layer: NoodleLayer, region: Region, progress: number): string {
   const { random } = brush;
-  const isNest = layer.noodles === 'nest';
+  // A tangle starts as a nest, which covers the edge of its bed.
+  const isNest = layer.noodles === 'nest' || progress < 0.3;
   const radius = isNest ? 0.88 - progress * 0.66 : random.between(0.25, 0.5);
   const [centerX, centerY] = getPolarPoint(
     isNest ? random.between(0.04, 0.28) : random.between(0.15, 0.62),
@@ -39,20 +40,19 @@ function drawBundle(brush: Brush, layer: NoodleLayer, region: Region, progress: 
 
 export function drawNoodles(brush: Brush, layer: NoodleLayer, region: Region): string {
   const bed = traceRegion(brush.random, insetRegion(region, 34), 0.03, 20);
-  const bundleCount = Math.round((region.radiusX * 2.2) / layer.width);
+  const bundleCount = Math.round((region.radiusX * 2.8) / layer.width);
   return (
     drawSolid(brush, bed, darkenColor(layer.color, 0.45), { depth: 22 }) +
     repeatMarkup(bundleCount, (_, progress) => drawBundle(brush, layer, region, progress))
   );
 }
 
+/** The amplitude follows a sine, so that the zigzag fits an ellipse. */
 function createZigzag(random: Random): Point[] {
-  return Array.from({ length: 10 }, (_, index): Point => {
-    const x = index / 5.5 - 0.82;
-    return [
-      x + (index % 2 ? 0.2 : -0.2) + random.jitter(0.05),
-      (index % 2 ? -1 : 1) * random.between(0.8, 1.2),
-    ];
+  return Array.from({ length: 11 }, (_, index): Point => {
+    const direction = index % 2 ? -1 : 1;
+    const amplitude = Math.sin(0.3 + index * 0.254) * random.between(0.9, 1.3);
+    return [index / 5.5 - 0.9 - direction * 0.12 + random.jitter(0.05), direction * amplitude];
   });
 }
 

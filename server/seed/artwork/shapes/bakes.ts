@@ -1,5 +1,5 @@
 import { drawAt, placeShape, type Brush, type Shape } from '../drawing/brush';
-import { darkenColor, lightenColor } from '../drawing/color';
+import { darkenColor, lightenColor, mixColors } from '../drawing/color';
 import {
   formatPoint,
   getPolarPoint,
@@ -72,7 +72,8 @@ export const drawBrownie: Shape = (brush, color) =>
     traceBlob(brush.random, 88, 76, { roughness: 0.02, pointCount: 36, squareness: 14 }),
     color,
     [[darkenColor(color, 0.75), 24, 1]],
-    drawPatches(brush, lightenColor(color, 0.25), 9, 34, 80, 0.6) + drawCracks(brush, color, 16, 2.4),
+    drawPatches(brush, lightenColor(color, 0.25), 9, 34, 80, 0.6) +
+      drawCracks(brush, lightenColor(color, 0.12), 20, 3),
   );
 
 export const drawScone: Shape = (brush, color) => {
@@ -98,7 +99,7 @@ export const drawLoaf: Shape = (brush, color) => {
   const split = drawSolid(
     brush,
     traceBlob(brush.random, 82, 11, { roughness: 0.3, pointCount: 30 }),
-    lightenColor(color, 0.45),
+    mixColors(color, '#fbdc92', 0.75),
     { depth: 4, shadow: 0.3 },
   );
   return drawStack(
@@ -139,7 +140,7 @@ export function createCake(tiers: readonly Tier[], browningColor: string): { who
         Array.from({ length: 44 }, (_, index) => getPolarPoint(98 - index * 2.2, index * 33)),
       );
       const detail =
-        drawPatches(brush, browningColor, 26, 26, 95, 0.5) +
+        drawPatches(brush, browningColor, 44, 26, 95, 0.3) +
         strokePath(swirl, lightenColor(color, 0.3), 5, 0.14) +
         drawRim(traceEllipse(100), browningColor, 12, 0.5);
       return drawStack(brush, outline, color, tiers, detail);
@@ -196,93 +197,12 @@ export const drawCinnamonRoll: Shape = (brush, color) => {
   return drawSolid(brush, outline, color, { depth: 18, detail });
 };
 
-function drawBrowning(brush: Brush, color: string): string {
-  return (
-    drawPatches(brush, darkenColor(color, 0.5), 26, 20, 95, 0.5) +
-    drawPatches(brush, lightenColor(color, 0.5), 16, 16, 95, 0.55)
-  );
-}
-
-/** Draws a circle of `count` overlapping lobes of pastry, each with the outline that `traceLobe` returns. */
-function drawPastryRing(
-  brush: Brush,
-  color: string,
-  count: number,
-  radius: number,
-  traceLobe: () => string,
-): string {
-  return repeatMarkup(count, (index) => {
-    const angle = (index * 360) / count;
-    return drawAt(brush, [...getPolarPoint(radius, angle), angle + 102], (lobeBrush) => {
-      const detail = drawGlow(
-        pickPoint(brush, 6),
-        160 / count + 6,
-        darkenColor(color, 0.55),
-        brush.random.between(0.4, 0.9),
-        70 / count + 3,
-      );
-      return drawSolid(lobeBrush, traceLobe(), color, { depth: 5, detail, shadow: 0.3 });
-    });
-  });
-}
-
-export const drawCrimpedRim: Shape = (brush, color) =>
-  drawPastryRing(brush, color, 34, 93, () => traceEllipse(11, 7.5));
-
-export const drawFoldedRim: Shape = (brush, color) =>
-  drawPastryRing(brush, color, 9, 82, () =>
-    traceBlob(brush.random, 38, 17, { roughness: 0.08, pointCount: 16, squareness: 3.2 }),
-  );
-
-export const drawPuffedRim: Shape = (brush, color) =>
-  drawPastryRing(brush, color, 10, 84, () =>
-    traceBlob(brush.random, 36, 17, { roughness: 0.2, pointCount: 12 }),
-  );
-
-export const drawPieLid: Shape = (brush, color) => {
-  const lattice = repeatMarkup(
-    9,
-    (index) => `M${index * 30 - 220} -100l200 200M${index * 30 - 20} -100l-200 200`,
-  );
-  const slits = repeatMarkup(5, (index) => {
-    const slit = 'M16 0Q34 -7 52 0Q34 7 16 0Z';
-    return rotateMarkup(
-      strokePath(slit, '#f8e2a8', 3) +
-        fillPath(slit, '#74380f') +
-        fillPath(traceEllipse(5, 2, [34, 1]), '#e8b25a'),
-      index * 72,
-    );
-  });
-  return (
-    drawSolid(brush, traceEllipse(94), color, {
-      depth: 16,
-      detail: drawBrowning(brush, color) + strokePath(lattice, '#fae3a6', 1.3, 0.55) + slits,
-    }) + drawCrimpedRim(brush, color)
-  );
-};
-
-export const drawPhylloDiamond: Shape = (brush, color) => {
-  const outline = 'M-98 0L0 -92L98 0L0 92Z';
-  const flakes = repeatMarkup(4, () =>
-    drawSolid(
-      brush,
-      traceBlob(brush.random, 36, 22, { roughness: 0.4, pointCount: 7, center: pickPoint(brush, 50) }),
-      lightenColor(color, 0.2),
-      { depth: 3, shadow: 0.14 },
-    ),
-  );
-  return drawSolid(brush, outline, color, {
-    depth: 12,
-    detail: flakes + drawBrowning(brush, color) + drawRim(outline, '#a5601d', 9, 0.6),
-  });
-};
-
 export const drawMeringue: Shape = (brush, color) =>
   repeatMarkup(12, (index) =>
     placeShape(brush, drawDollop, color, [...getPolarPoint(72, index * 30), index * 70, 0.29]),
   ) + placeShape(brush, drawDollop, '#fffdf7', [0, 0, 0, 0.72]);
 
 export const drawDimple: Shape = (brush, color) =>
-  drawGlow([0, 0], 130, lightenColor(color, 0.6), 0.8) +
-  drawGlow([0, 0], 70, darkenColor(color, 0.7), 0.9) +
+  drawGlow([0, 0], 150, '#fdeab0', 0.9) +
+  drawGlow([0, 0], 76, darkenColor(color, 0.5), 1) +
   drawStrand(brush, 'M-12 18q16 8 26 -4', '#f6d870', 14, 0);

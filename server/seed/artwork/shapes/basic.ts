@@ -2,7 +2,7 @@ import { getLightOffset, type Brush, type Shape } from '../drawing/brush';
 import { darkenColor, lightenColor } from '../drawing/color';
 import { getPolarPoint, traceBlob, traceCurve, traceEllipse, traceSlab } from '../drawing/paths';
 import { drawPatches, drawRim, drawSolid, drawSpecks, drawStrand } from '../drawing/shading';
-import { clipMarkup, drawGlow, fillPath, repeatMarkup, strokePath, transformMarkup } from '../drawing/svg';
+import { clipMarkup, drawGlow, fillPath, strokePath, transformMarkup } from '../drawing/svg';
 
 export function drawHighlight(brush: Brush, distance: number, radius: number, opacity: number): string {
   return drawGlow(getLightOffset(brush, distance), radius, '#ffffff', opacity);
@@ -12,8 +12,8 @@ export function drawHighlight(brush: Brush, distance: number, radius: number, op
 export function drawSear(brush: Brush, outline: string, color: string): string {
   return (
     drawPatches(brush, lightenColor(color, 0.35), 4, 40, 60) +
-    drawPatches(brush, darkenColor(color, 0.62), 6, 36) +
-    drawPatches(brush, darkenColor(color, 1), 4, 16) +
+    drawPatches(brush, darkenColor(color, 0.7), 6, 38, 80, 0.8) +
+    drawPatches(brush, darkenColor(darkenColor(color, 1), 0.4), 4, 18, 75) +
     drawRim(outline, darkenColor(color, 0.6), 14, 0.5)
   );
 }
@@ -43,6 +43,15 @@ export const drawGrain: Shape = (brush, color) => {
     transformMarkup(fillPath(outline, darkenColor(color, 0.7), 0.42), getLightOffset(brush, -24)) +
     fillPath(outline, color) +
     fillPath(traceEllipse(62, 13, getLightOffset(brush, 12)), '#ffffff', 0.3)
+  );
+};
+
+export const drawOatFlake: Shape = (brush, color) => {
+  const outline = traceBlob(brush.random, 100, 72);
+  return (
+    transformMarkup(fillPath(outline, darkenColor(color, 0.45), 0.4), getLightOffset(brush, -20)) +
+    fillPath(outline, color) +
+    strokePath('M-60 0H60', darkenColor(color, 0.3), 12, 0.5)
   );
 };
 
@@ -83,6 +92,14 @@ export const drawChunk: Shape = (brush, color) =>
     detail: drawPatches(brush, lightenColor(color, 0.35), 3, 50, 50),
   });
 
+export const drawPepperPiece: Shape = (brush, color) =>
+  drawSolid(
+    brush,
+    traceBlob(brush.random, 100, 62, { roughness: 0.14, pointCount: 20, squareness: 9 }),
+    color,
+    { depth: 18, gloss: 0.6, detail: strokePath('M-100 58H100', lightenColor(color, 0.35), 26) },
+  );
+
 export const drawSearedChunk: Shape = (brush, color) => {
   const outline = traceBlob(brush.random, 98, 80, { roughness: 0.17, pointCount: 12, squareness: 3 });
   return drawSolid(brush, outline, color, {
@@ -118,9 +135,9 @@ function createStrand(width: number, curvature: number): Shape {
   };
 }
 
-export const drawShred = createStrand(16, 50);
+export const drawShred = createStrand(20, 50);
 export const drawPod = createStrand(22, 26);
-export const drawArc = createStrand(25, 110);
+export const drawArc = createStrand(28, 90);
 
 export const drawRing: Shape = (brush, color) =>
   fillPath(traceEllipse(78, 68), lightenColor(color, 0.6), 0.55) +
@@ -158,9 +175,13 @@ export const drawDollop: Shape = (brush, color) => {
     Array.from({ length: 14 }, (_, index) => getPolarPoint(84 - index * 6, index * 50)),
   );
   const ridge =
-    transformMarkup(strokePath(spiral, darkenColor(color, 0.3), 11, 0.3), getLightOffset(brush, -6)) +
-    strokePath(spiral, lightenColor(color, 0.3), 10, 0.9);
-  return drawSolid(brush, traceBlob(brush.random, 102, 96), color, { depth: 18, detail: ridge, shadow: 0.3 });
+    transformMarkup(strokePath(spiral, darkenColor(color, 0.36), 13, 0.45), getLightOffset(brush, -6)) +
+    strokePath(spiral, lightenColor(color, 0.12), 11);
+  return drawSolid(brush, traceBlob(brush.random, 100, 96, { roughness: 0.07, pointCount: 18 }), color, {
+    depth: 18,
+    detail: ridge,
+    shadow: 0.3,
+  });
 };
 
 export const drawPuddle: Shape = (brush, color) => {
@@ -176,17 +197,7 @@ export const drawPuddle: Shape = (brush, color) => {
   return fillPath(outline, color, 0.66) + clipMarkup(surface, outline);
 };
 
-export const drawMeltedCheese: Shape = (brush, color) => {
-  const outline = traceBlob(brush.random, 98, 88, { roughness: 0.2, pointCount: 12 });
-  const detail =
-    drawPatches(brush, '#e2a23f', 5, 34, 65, 0.6) + drawPatches(brush, '#a85a1b', 4, 14, 60, 0.8);
-  return (
-    repeatMarkup(3, (index) => strokePath(outline, '#f7c070', 12 + index * 11, 0.22)) +
-    drawSolid(brush, outline, color, { depth: 10, gloss: 0.5, detail, shadow: 0.12 })
-  );
-};
-
 export const drawDusting: Shape = (brush, color) =>
-  drawGlow([0, 0], 100, color, 0.45) +
-  drawSpecks(brush, color, 160, 1.7, 100) +
-  drawSpecks(brush, color, 120, 1.7, 60);
+  drawGlow([0, 0], 110, color, 0.28) +
+  drawSpecks(brush, color, 170, 1.4, 125) +
+  drawSpecks(brush, color, 110, 1.4, 75);

@@ -6,7 +6,6 @@ import {
   drawGrillMarks,
   drawPatches,
   drawRim,
-  drawShadow,
   drawSolid,
   drawSpecks,
   pickPoint,
@@ -57,13 +56,12 @@ export const drawFlatbread: Shape = (brush, color) =>
     detail: drawBlisters(brush),
   });
 
-/** The two raised sides of a folded tortilla, drawn over its filling. */
-export const drawTacoSides: Shape = (brush, color) =>
-  ['M0 -102C-74 -84 -80 84 0 102C-44 60 -44 -60 0 -102Z', 'M0 -102C74 -84 80 84 0 102C48 60 48 -60 0 -102Z']
-    .map((outline) =>
-      drawSolid(brush, outline, color, { depth: 9, detail: drawBlisters(brush) + drawBlisters(brush) }),
-    )
-    .join('');
+/** One side of a folded tortilla. A taco is its filling between two of them. */
+export const drawTacoSide: Shape = (brush, color) =>
+  drawSolid(brush, 'M-100 44C-100 -70 100 -70 100 44Q100 56 88 56H-88Q-100 56 -100 44Z', color, {
+    depth: 9,
+    detail: drawBlisters(brush) + drawSpecks(brush, TOAST_COLOR, 90, 1.3, 100, 0.6),
+  });
 
 export const drawRolledTortilla: Shape = (brush, color) =>
   drawSolid(
@@ -90,7 +88,7 @@ export const drawWrapEnd: Shape = (brush, color) =>
     brush,
     traceBlob(brush.random, 102, 94, { roughness: 0.03 }),
     color,
-    [[darkenColor(color, 0.1), 44]],
+    [[darkenColor(color, 0.1), 56]],
     strokePath(traceEllipse(88, 80), darkenColor(color, 0.45), 2, 0.7),
   );
 
@@ -217,12 +215,3 @@ export const drawQuesadilla: Shape = (brush, color) =>
       drawBlisters(brush) +
       drawGrillMarks('#a35a1d', 40, 5),
   );
-
-export const drawButterPat: Shape = (brush, color) => {
-  const melt = traceBlob(brush.random, 112, 104, { roughness: 0.14 });
-  return (
-    fillPath(melt, '#fbd962', 0.6) +
-    drawShadow(brush, melt, 2, 0.05) +
-    drawStack(brush, traceSlab(brush.random, 68, 60, 0.02), color, [[darkenColor(color, 0.14), 24]])
-  );
-};

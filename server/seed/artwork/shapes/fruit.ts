@@ -1,9 +1,10 @@
-import { getLightOffset, type Shape } from '../drawing/brush';
+import { getLightOffset, placeShape, type Shape } from '../drawing/brush';
 import { darkenColor, lightenColor } from '../drawing/color';
 import { getPolarPoint, traceEllipse, traceScallops } from '../drawing/paths';
 import { drawPatches, drawShadow, drawSolid } from '../drawing/shading';
 import { drawGlow, fillPath, repeatMarkup, rotateMarkup, strokePath, transformMarkup } from '../drawing/svg';
 import { drawBall } from './basic';
+import { drawBroadLeaf } from './leaves';
 
 const BERRY_OUTLINE = 'M0 -74C60 -104 104 -54 70 20Q34 94 0 100Q-34 94 -70 20C-104 -54 -60 -104 0 -74Z';
 
@@ -94,3 +95,10 @@ export const drawRaspberry: Shape = (brush, color) => {
     drawDrupelet(0, 0)
   );
 };
+
+export const drawApple: Shape = (brush, color) =>
+  drawBall(brush, color) +
+  drawGlow([0, 0], 56, '#e9c84a', 0.85) +
+  drawGlow([0, 0], 20, '#4a2a0c', 0.9) +
+  strokePath('M0 0q8 -22 26 -30', '#5a3a1a', 8) +
+  placeShape(brush, drawBroadLeaf, '#57962f', [44, 16, 20, 0.42]);

@@ -58,6 +58,16 @@ export const drawRuffledLeaf: Shape = (brush, color) =>
       strokePath('M-100 0H20', lightenColor(color, 0.7), 8, 0.7),
   });
 
+export const drawWiltedLeaf: Shape = (brush, color) =>
+  drawSolid(brush, traceBlob(brush.random, 104, 54, { roughness: 0.34, pointCount: 15 }), color, {
+    depth: 16,
+    gloss: 0.25,
+    shadow: 0.3,
+    detail:
+      strokePath('M-90 14Q-10 -30 90 -4M-50 34Q10 6 60 26', darkenColor(color, 0.6), 9, 0.55) +
+      strokePath('M-100 4Q-10 -38 80 -14', lightenColor(color, 0.35), 4, 0.7),
+  });
+
 export const drawArugula: Shape = (brush, color) =>
   drawSolid(
     brush,

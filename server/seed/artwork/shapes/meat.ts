@@ -10,12 +10,12 @@ const BONE_COLOR = '#efdcb8';
 function drawRoasted(brush: Brush, outline: string, color: string, depth: number, marks = ''): string {
   const skin =
     drawPatches(brush, lightenColor(color, 0.4), 7, 30, 60, 0.6) +
-    drawPatches(brush, darkenColor(color, 0.6), 14, 24, 95, 0.55) +
+    drawPatches(brush, darkenColor(color, 0.75), 16, 24, 95, 0.6) +
     drawPatches(brush, darkenColor(color, 0.95), 12, 8, 90, 0.6) +
     drawSpecks(brush, '#3b2410', 36, 1.2);
   return drawSolid(brush, outline, color, {
     depth,
-    gloss: 0.25,
+    shadow: 0.55,
     detail: skin + marks + drawRim(outline, darkenColor(color, 0.55), 12, 0.5),
   });
 }
@@ -85,16 +85,23 @@ export const drawCutlet: Shape = (brush, color) => {
   });
 };
 
-export const drawThigh: Shape = (brush, color) =>
-  drawRoasted(
-    brush,
-    'M-96 -10C-92 -70 -20 -82 36 -66C90 -56 108 -10 92 30C72 76 10 74 -36 60C-76 50 -100 30 -96 -10Z',
-    color,
-    26,
-  );
+function drawBoneEnd(brush: Brush): string {
+  return drawSolid(brush, 'M40 -9H92C108 -26 120 -6 108 0C120 6 108 26 92 9H40Z', BONE_COLOR, { depth: 8 });
+}
+
+export const drawThigh: Shape = (brush, color) => {
+  const outline =
+    'M-88 -22C-84 -66 -34 -80 8 -66C44 -58 62 -40 84 -24Q96 0 84 20C66 34 52 66 8 70C-20 74 -34 58 -58 54C-90 46 -94 10 -88 -22Z';
+  const creases = 'M-56 -46Q-40 -6 -54 34M-18 -56Q2 -10 -14 48M24 -46Q40 -6 26 44';
+  const skin =
+    drawGlow([-10, -4], 70, darkenColor(color, 0.75), 0.6, 50) +
+    strokePath(creases, darkenColor(color, 0.9), 6, 0.3, '26 12 40 16') +
+    drawSpecks(brush, '#ffe2a0', 40, 1.8, 70, 0.6);
+  return drawBoneEnd(brush) + drawRoasted(brush, outline, color, 22, skin);
+};
 
 const drawDrumstick: Shape = (brush, color) =>
-  drawSolid(brush, 'M40 -9H84C100 -26 112 -6 100 0C112 6 100 26 84 9H40Z', BONE_COLOR, { depth: 8 }) +
+  drawBoneEnd(brush) +
   drawRoasted(
     brush,
     'M-100 0C-100 -62 -20 -58 24 -24Q44 -12 66 -12V12Q44 12 24 24C-20 58 -100 62 -100 0Z',
@@ -177,4 +184,26 @@ export const drawGrilledSlab: Shape = (brush, color) => {
 export const drawMince: Shape = (brush, color) => {
   const outline = traceBlob(brush.random, 104, 84, { roughness: 0.3, pointCount: 12 });
   return drawSolid(brush, outline, color, { depth: 34, gloss: 0.3, detail: drawSear(brush, outline, color) });
+};
+
+export const drawLardon: Shape = (brush, color) =>
+  drawSolid(brush, traceSlab(brush.random, 96, 56, 0.12), color, {
+    depth: 20,
+    gloss: 0.35,
+    detail:
+      strokePath('M-30 -70Q-10 0 -34 70', '#f5cf9e', 34, 0.9) +
+      drawPatches(brush, '#6e2410', 4, 40, 80, 0.55),
+  });
+
+export const drawPulledMeat: Shape = (brush, color) => {
+  const tone = brush.random.pick([color, lightenColor(color, 0.2), darkenColor(color, 0.5)]);
+  const fibers = repeatMarkup(
+    4,
+    (index) => `M-100 ${index * 15 - 22}q100 ${brush.random.jitter(16).toFixed(0)} 200 0`,
+  );
+  return drawSolid(brush, traceBlob(brush.random, 104, 30, { roughness: 0.3, pointCount: 16 }), tone, {
+    depth: 12,
+    gloss: 0.3,
+    detail: strokePath(fibers, darkenColor(tone, 0.6), 4, 0.6),
+  });
 };

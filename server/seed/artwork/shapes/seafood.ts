@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing/brush';
+import { drawAt, type Shape } from '../drawing/brush';
 import { darkenColor, lightenColor } from '../drawing/color';
 import { traceBlob } from '../drawing/paths';
 import { drawPatches, drawRim, drawSolid, drawSpecks } from '../drawing/shading';
@@ -76,7 +76,13 @@ export const drawShrimp: Shape = (brush, color) => {
 export const drawMussel: Shape = (brush, color) => {
   const shell = 'M-100 0C-60 -50 60 -72 96 -22C116 30 20 62 -100 0Z';
   return (
-    `<g transform="rotate(26 -100 0)">${drawSolid(brush, shell, color, { depth: 16, gloss: 0.5, detail: drawGlow([30, 10], 60, '#5a6f9a', 0.6, 26) })}</g>` +
+    drawAt(brush, [-10, 44, 26], (shellBrush) =>
+      drawSolid(shellBrush, shell, color, {
+        depth: 16,
+        gloss: 0.5,
+        detail: drawGlow([30, 10], 60, '#5a6f9a', 0.6, 26),
+      }),
+    ) +
     drawSolid(brush, shell, color, {
       depth: 8,
       detail:

@@ -38,7 +38,7 @@ export const drawWholeTomato: Shape = (brush, color) =>
   repeatMarkup(5, (index) => rotateMarkup(fillPath('M0 -8Q26 -12 50 4Q24 10 0 8Z', STEM_COLOR), index * 72));
 
 /** Creates a round slice whose skin has `skinColor`; the shape's color is that of the flesh. */
-export function createSlice(skinColor: string, seedColor: string): Shape {
+export function createSlice(skinColor: string, seedColor: string, skinWidth = 15): Shape {
   return (brush, color) => {
     const outline = traceBlob(brush.random, 104, 100, { roughness: 0.03 });
     const seeds = repeatMarkup(8, (index) =>
@@ -48,7 +48,7 @@ export function createSlice(skinColor: string, seedColor: string): Shape {
       drawGlow([0, 0], 66, darkenColor(color, 0.2), 0.7) +
       seeds +
       drawRim(outline, skinColor, 22, 0.35) +
-      strokePath(outline, skinColor, 15);
+      strokePath(outline, skinColor, skinWidth);
     return drawSolid(brush, outline, color, { depth: 14, detail });
   };
 }
@@ -184,4 +184,10 @@ export const drawOnionRing: Shape = (brush, color) => {
     drawStrand(brush, outline, color, 14) +
     transformMarkup(strokePath(outline, '#f4dfe8', 7), [0, 0], 0, 0.93)
   );
+};
+
+export const drawLeekRound: Shape = (brush, color) => {
+  const rings = repeatMarkup(3, (index) => traceEllipse(22 + index * 24));
+  const detail = drawGlow([0, 0], 92, '#f6f3c0', 1) + strokePath(rings, darkenColor(color, 0.2), 6, 0.7);
+  return drawSolid(brush, traceEllipse(100, 94), color, { depth: 16, gloss: 0.3, detail });
 };

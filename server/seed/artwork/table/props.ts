@@ -1,3 +1,4 @@
+import { isPaleColor } from '../drawing/color';
 import type { Point } from '../drawing/paths';
 import { PIECES, type PieceName } from '../pieces';
 import type { Layer, Prop, Scene } from '../types';
@@ -20,11 +21,15 @@ function createLooseLayer(name: PieceName, [x, y]: Point): Layer {
   };
 }
 
+function createSideBowl(content: Layer, contentColor: string, position: Point): Layer {
+  const glaze = isPaleColor(contentColor) ? 'terracotta' : 'white';
+  return { vessel: ['bowl', glaze], group: [content], at: [[...position, 0, SIDE_BOWL_SCALE]] };
+}
+
 function createPropLayer(prop: Prop, position: Point): Layer {
   if (typeof prop === 'string') return createLooseLayer(prop, position);
-  const content: Layer =
-    'dip' in prop ? { base: 'broth', color: prop.dip } : { heap: [prop.bowl], scale: 3.2 };
-  return { vessel: ['bowl', 'stone'], group: [content], at: [[...position, 0, SIDE_BOWL_SCALE]] };
+  if ('dip' in prop) return createSideBowl({ base: 'broth', color: prop.dip }, prop.dip, position);
+  return createSideBowl({ heap: [prop.bowl], scale: 3.6 }, PIECES[prop.bowl][2], position);
 }
 
 /** Returns the layers around the vessel: the utensil on `side` (-1 left, 1 right) and the props opposite. */

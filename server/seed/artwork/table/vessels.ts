@@ -2,7 +2,14 @@ import type { Brush } from '../drawing/brush';
 import { darkenColor, lightenColor, mixColors } from '../drawing/color';
 import { traceBlob, traceEllipse, traceRectangle, traceScallops } from '../drawing/paths';
 import { drawEdgeBand, drawPatches, drawShadow, drawSolid, drawSpecks } from '../drawing/shading';
-import { clipMarkup, fillDiagonal, repeatMarkup, rotateMarkup, strokePath } from '../drawing/svg';
+import {
+  clipMarkup,
+  fillDiagonal,
+  repeatMarkup,
+  rotateMarkup,
+  strokePath,
+  transformMarkup,
+} from '../drawing/svg';
 import type { Region } from '../layers/regions';
 import { drawWoodGrain } from './backdrops';
 
@@ -18,9 +25,9 @@ const GLAZES = {
   red: '#b5372c',
   yellow: '#e6b648',
   pink: '#ecc3bb',
-  iron: '#2e2b29',
+  iron: '#2f2d2d',
   steel: '#b4b7b8',
-  maple: '#d9ad72',
+  maple: '#e2c08e',
   walnut: '#8e5d39',
 };
 
@@ -33,9 +40,10 @@ interface Vessel {
 }
 
 function drawBody(brush: Brush, outline: string, color: string, height: number, detail = ''): string {
+  const sheen = drawEdgeBand(brush, outline, '#ffffff', -9, 0.22);
   return (
     drawShadow(brush, outline, height * 1.1, 0.5) +
-    drawSolid(brush, outline, color, { depth: 7, gloss: 0.3, detail, shadow: 0.2 })
+    drawSolid(brush, outline, color, { depth: 7, detail: detail + sheen, shadow: 0.2 })
   );
 }
 
@@ -57,9 +65,9 @@ function drawGlazeSpecks(brush: Brush, color: string): string {
 }
 
 function drawPlate(brush: Brush, color: string): string {
-  const rimLine = strokePath(traceEllipse(329), mixColors(color, '#8a7558', 0.5), 2.5, 0.6);
+  const rimLine = strokePath(traceEllipse(319), mixColors(color, '#8a7558', 0.5), 2.5, 0.6);
   return (
-    drawBody(brush, traceEllipse(342), color, 26, rimLine) + drawWell(brush, traceEllipse(288), color, 16)
+    drawBody(brush, traceEllipse(330), color, 26, rimLine) + drawWell(brush, traceEllipse(288), color, 16)
   );
 }
 
@@ -159,7 +167,14 @@ function drawRack(brush: Brush, color: string): string {
   const wires = repeatMarkup(23, (index) => `M${index * 32 - 352} -284v568`) + 'M-386 -140h772M-386 140h772';
   const drawWires = (wireColor: string, opacity: number) =>
     strokePath(wires, wireColor, 3.5, opacity) + strokePath(frame, wireColor, 8, opacity);
-  return `<g transform="translate(7 10)">${drawWires('#2e1204', 0.16)}</g>${drawWires(color, 1)}`;
+  return transformMarkup(drawWires('#2e1204', 0.16), [7, 10]) + drawWires(color, 1);
+}
+
+function drawMuffinTin(brush: Brush, color: string): string {
+  const cups = repeatMarkup(6, (index) =>
+    drawWell(brush, traceEllipse(116, 116, [((index % 3) - 1) * 240, index < 3 ? -126 : 126]), color, 20),
+  );
+  return drawBody(brush, traceRectangle(390, 280, 44), color, 30) + cups;
 }
 
 function createInterior(radiusX: number, radiusY = radiusX, squareness = 2): Region {
@@ -177,6 +192,7 @@ const VESSELS = {
   sheetPan: { draw: drawSheetPan, interior: createInterior(352, 246, 9) },
   board: { draw: drawBoard, interior: createInterior(350, 250, 9) },
   roundBoard: { draw: drawRoundBoard, interior: createInterior(310) },
+  muffinTin: { draw: drawMuffinTin, interior: createInterior(350, 250, 9) },
   rack: { draw: drawRack, interior: createInterior(350, 250, 9) },
 } satisfies Record<string, Vessel>;
 

@@ -1,0 +1,132 @@
+import type { ScenesById } from '../types';
+
+export const CURRIE_SCENES: ScenesById = {
+  'chicken-tikka-masala': {
+    backdrop: 'navy',
+    linen: 'mustard',
+    utensil: 'brassSpoon',
+    props: ['cilantro'],
+    vessel: ['bowl', 'charcoal'],
+    layers: [
+      { base: 'sauce', color: '#df6420' },
+      { base: 'rice', color: '#fcf8ee', area: [-140, -56, 132, 182] },
+
+      { scatter: { chicken: 19 }, color: '#f08f3c', area: [96, 20, 184, 256], scale: 1.05 },
+      { drizzle: 'zigzag', color: '#fff0d4', width: 6, area: [116, 30, 110, 110] },
+      { scatter: { cilantro: 10 }, area: [60, 30, 190] },
+    ],
+  },
+  'thai-green-curry': {
+    backdrop: 'walnut',
+    linen: 'oat',
+    utensil: 'spoon',
+    props: [{ bowl: 'rice' }, 'limeSlice'],
+    vessel: ['bowl', 'teal'],
+    layers: [
+      { base: 'soup', color: '#c4cc74' },
+      { scatter: { greenBean: 16, poachedChicken: 22, redPepperStrip: 9 }, scale: 1.05 },
+      { base: 'coating', color: '#c4cc74' },
+      { scatter: { poachedChicken: 5, redPepper: 7 }, area: [0, 0, 200] },
+      { place: 'basilSprig', at: [[0, 0]] },
+      { place: 'limeWedge', at: [[160, -150, 40, 1.2]] },
+    ],
+  },
+  'chicken-tagine': {
+    backdrop: 'blueTiles',
+    linen: 'mustard',
+    props: [{ bowl: 'almond' }, 'apricot'],
+    vessel: ['bowl', 'terracotta'],
+    layers: [
+      { base: 'sauce', color: '#a8561a' },
+      { scatter: { chickpea: 90 } },
+      { ring: 'chickenThigh', count: 4, radius: 136, angle: 60, scale: 0.95, color: '#e8a03c' },
+      { scatter: { apricot: 12, almond: 20, cilantro: 11 } },
+    ],
+  },
+  'coconut-fish-curry': {
+    backdrop: 'teal',
+    linen: 'redStripe',
+    utensil: 'brassSpoon',
+    props: ['limeSlice', 'cilantro'],
+    vessel: ['bowl', 'charcoal'],
+    layers: [
+      { base: 'soup', color: '#f2b838' },
+      { scatter: { tomatoWedge: 7 }, scale: 0.85 },
+      { scatter: { whiteFish: 12 }, scale: 1.2 },
+      { base: 'coating', color: '#f2b838' },
+      { scatter: { greenChiliRing: 12, cilantro: 11, blackPepper: 50 } },
+    ],
+  },
+  'palak-paneer': {
+    backdrop: 'blush',
+    linen: 'mustard',
+    utensil: 'brassSpoon',
+    props: ['spinach', 'garlic'],
+    vessel: ['pot', 'terracotta'],
+    layers: [
+      { base: 'sauce', color: '#4c8029' },
+      { drizzle: 'swirl', color: '#fff5dd', width: 7, area: [0, 0, 220] },
+      { scatter: { paneer: 19 }, area: [0, 0, 250], scale: 1.05 },
+    ],
+  },
+  'chana-masala': {
+    backdrop: 'teal',
+    linen: 'oat',
+    utensil: 'brassSpoon',
+    props: ['garlic', 'lemonSlice'],
+    vessel: ['bowl', 'stone'],
+    layers: [
+      { base: 'sauce', color: '#bd4c1a' },
+      { scatter: { chickpea: 170 }, color: '#e5a04a', scale: 1.15 },
+      { base: 'rice', color: '#fcf8ee', area: [-150, -50, 124, 176] },
+      { scatter: { cilantro: 12 }, area: [50, 20, 190] },
+      { place: 'lemonWedge', at: [[-60, 200, 10, 1.15]] },
+    ],
+  },
+  'tarka-dal': {
+    backdrop: 'forest',
+    linen: 'redStripe',
+    utensil: 'brassSpoon',
+    props: ['chili', 'garlic'],
+    vessel: ['bowl', 'terracotta'],
+    layers: [
+      { base: 'sauce', color: '#f2bd3a' },
+      { scatter: { lentil: 150 }, color: '#f6ca52' },
+      { place: 'saucePool', at: [[0, 0, 0, 1.15]], color: '#d8611a' },
+      { scatter: { cumin: 90, garlicSlice: 14 }, area: [0, 0, 140] },
+      {
+        place: 'chili',
+        at: [
+          [-14, -24, -30],
+          [30, 30, 20, 0.9],
+        ],
+        color: '#a81c14',
+      },
+      { scatter: { cilantro: 10 }, area: [0, 0, 220] },
+    ],
+  },
+  'aloo-gobi': {
+    backdrop: 'navy',
+    linen: 'pink',
+    props: ['tomato', 'cilantro'],
+    vessel: ['skillet', 'steel'],
+    layers: [
+      { base: 'powder', color: '#b57a1e' },
+      { heap: ['roastPotato'], color: '#f0b834' },
+      { scatter: { cauliflower: 15 }, color: '#fce7a4', scale: 1.15 },
+      { scatter: { pea: 44, cumin: 80, cilantro: 13 } },
+    ],
+  },
+  'peanut-stew': {
+    backdrop: 'sage',
+    linen: 'indigo',
+    utensil: 'spoon',
+    props: [{ bowl: 'peanut' }, 'chili'],
+    vessel: ['bowl', 'charcoal'],
+    layers: [
+      { base: 'sauce', color: '#cc7230' },
+      { scatter: { wiltedSpinach: 14, sweetPotato: 22 } },
+      { scatter: { peanut: 40, redChiliRing: 9 }, area: [0, 0, 160], scale: 1.15 },
+    ],
+  },
+};
