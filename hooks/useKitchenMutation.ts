@@ -32,7 +32,8 @@ export function useKitchenMutation() {
   );
 }
 
-function runWithRefusalToast<Result>(action: () => Result): Result | null {
+/** Returns the result of `action`, or null after showing why its mutation was refused. */
+export function runWithRefusalToast<Result>(action: () => Result): Result | null {
   try {
     return action();
   } catch (error) {

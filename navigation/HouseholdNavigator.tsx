@@ -1,5 +1,7 @@
 import { useExpiryReminders } from '../hooks/useExpiryReminders';
 import { CookingScreen } from '../screens/cooking/CookingScreen';
+import { FinishCookingScreen } from '../screens/cooking/FinishCookingScreen';
+import { TimerAlerts } from '../screens/cooking/TimerAlerts';
 import { VoiceAndDevicesScreen } from '../screens/devices/VoiceAndDevicesScreen';
 import { ImportRecipesScreen } from '../screens/ownRecipes/ImportRecipesScreen';
 import { RecipeEditorScreen } from '../screens/ownRecipes/RecipeEditorScreen';
@@ -13,23 +15,30 @@ import { ScanReceiptScreen } from '../screens/scan/ScanReceiptScreen';
 import { StackNavigator, StackRoute } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
+// In Cooking Mode a horizontal swipe changes the step, so it must not also go back.
+const COOKING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
 export function HouseholdNavigator() {
   useExpiryReminders();
 
   return (
-    <StackNavigator>
-      <StackRoute name="Tabs" component={TabNavigator} />
-      <StackRoute name="PantryItem" component={PantryItemScreen} />
-      <StackRoute name="PantryBasics" component={PantryBasicsScreen} />
-      <StackRoute name="Reminders" component={RemindersScreen} />
-      <StackRoute name="ScanBarcode" component={ScanBarcodeScreen} />
-      <StackRoute name="ScanReceipt" component={ScanReceiptScreen} />
-      <StackRoute name="RecipeDetail" component={RecipeDetailScreen} />
-      <StackRoute name="SavedRecipes" component={SavedRecipesScreen} />
-      <StackRoute name="Cooking" component={CookingScreen} />
-      <StackRoute name="RecipeEditor" component={RecipeEditorScreen} />
-      <StackRoute name="ImportRecipes" component={ImportRecipesScreen} />
-      <StackRoute name="VoiceAndDevices" component={VoiceAndDevicesScreen} />
-    </StackNavigator>
+    <>
+      <StackNavigator>
+        <StackRoute name="Tabs" component={TabNavigator} />
+        <StackRoute name="PantryItem" component={PantryItemScreen} />
+        <StackRoute name="PantryBasics" component={PantryBasicsScreen} />
+        <StackRoute name="Reminders" component={RemindersScreen} />
+        <StackRoute name="ScanBarcode" component={ScanBarcodeScreen} />
+        <StackRoute name="ScanReceipt" component={ScanReceiptScreen} />
+        <StackRoute name="RecipeDetail" component={RecipeDetailScreen} />
+        <StackRoute name="SavedRecipes" component={SavedRecipesScreen} />
+        <StackRoute name="Cooking" component={CookingScreen} options={COOKING_OPTIONS} />
+        <StackRoute name="FinishCooking" component={FinishCookingScreen} />
+        <StackRoute name="RecipeEditor" component={RecipeEditorScreen} />
+        <StackRoute name="ImportRecipes" component={ImportRecipesScreen} />
+        <StackRoute name="VoiceAndDevices" component={VoiceAndDevicesScreen} />
+      </StackNavigator>
+      <TimerAlerts />
+    </>
   );
 }

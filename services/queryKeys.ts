@@ -1,5 +1,6 @@
 /** Every TanStack Query key. The pantry, list and plan are not queries: the sync loop keeps them current. */
 export const queryKeys = {
   authMethods: ['auth-methods'],
+  notificationPermission: ['notification-permission'],
   recipeLibrary: ['recipe-library'],
 } as const;

@@ -6,7 +6,7 @@ const DUPLICATE_PRESS_WINDOW_MS = 10_000;
 
 /**
  * Registers the library's event handlers and returns `subscribeToPresses`. A press that arrives before
- * the app has subscribed is delivered to the first listener.
+ * the app has subscribed is delivered to every listener that subscribes in the same tick as the first.
  */
 export function registerPressHandlers(): NotificationsAdapter['subscribeToPresses'] {
   const listeners = new Set<(data: NotificationData) => void>();
@@ -34,7 +34,7 @@ export function registerPressHandlers(): NotificationsAdapter['subscribeToPresse
   return (listener) => {
     listeners.add(listener);
     if (pendingData) listener(pendingData);
-    pendingData = null;
+    void Promise.resolve().then(() => (pendingData = null));
 
     void notifee.getInitialNotification().then((initial) => initial && reportPress(initial.notification));
     return () => listeners.delete(listener);

@@ -102,3 +102,14 @@ test('reports a launching press once', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('delivers an early press to each listener that subscribes at start-up', async () => {
+  const notifications = createNativeNotifications();
+  const secondListener = jest.fn();
+  await emitBackgroundPress();
+
+  notifications.subscribeToPresses(jest.fn());
+  notifications.subscribeToPresses(secondListener);
+
+  expect(secondListener).toHaveBeenCalledWith({ step: '2' });
+});

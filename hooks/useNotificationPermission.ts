@@ -1,0 +1,17 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { queryKeys } from '../services/queryKeys';
+
+/** `permission` is undefined until it is first read. It is read again on mount and whenever the app resumes. */
+export function useNotificationPermission() {
+  const { notifications } = useAdapters();
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.notificationPermission;
+
+  const { data: permission } = useQuery({ queryKey, queryFn: () => notifications.getPermission() });
+  const { mutate: requestPermission } = useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  });
+  return { permission, requestPermission };
+}

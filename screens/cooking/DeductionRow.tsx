@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { Checkbox, Chip, Field, FoodIcon, Text, TextField } from '../../components';
+import { capitalizeName, formatAmount, roundQuantity } from '../../domain';
+import { getUsedQuantity, type DeductionDraft } from './deductionForm';
+
+/** Shortcuts for an item whose used amount is unknown, as shares of its stock that are left. */
+const REMAINING_SHARES = [
+  { label: 'None left', share: 0 },
+  { label: 'Half', share: 0.5 },
+  { label: 'Most', share: 0.75 },
+];
+
+interface DeductionRowProps {
+  draft: DeductionDraft;
+  /** True if the recipe's measure cannot be converted to the item's unit. */
+  isAmountUnknown: boolean;
+  error?: string;
+  onChange: (draft: DeductionDraft) => void;
+}
+
+export function DeductionRow({ draft, isAmountUnknown, error, onChange }: DeductionRowProps) {
+  const { item, isSelected, remainingText } = draft;
+  const name = capitalizeName(item.name);
+  const usedQuantity = getUsedQuantity(draft);
+  const summary =
+    usedQuantity > 0 ? `Used ${usedQuantity} of ${formatAmount(item)}` : `Had ${formatAmount(item)}`;
+  const setRemainingText = (text: string) => onChange({ item, isSelected: true, remainingText: text });
+
+  return (
+    <Field error={error} className="px-3.5 py-2.5">
+      <View className="flex-row items-center gap-2">
+        <Checkbox
+          label={`${name} ${summary}`}
+          isChecked={isSelected}
+          onChange={(isChecked) => onChange({ ...draft, isSelected: isChecked })}
+          className="flex-1"
+        >
+          <FoodIcon name={item.name} category={item.category} size={24} />
+          <View className="flex-1">
+            <Text variant="bodyStrong" color={isSelected ? 'foreground' : 'foreground-muted'}>
+              {name}
+            </Text>
+            <Text variant="caption">{summary}</Text>
+          </View>
+        </Checkbox>
+        <TextField
+          label={`${name} left, in ${item.unit}`}
+          isLabelHidden
+          value={isSelected ? remainingText : ''}
+          placeholder={String(item.quantity)}
+          onChangeText={setRemainingText}
+          inputMode="decimal"
+          returnKeyType="done"
+          selectTextOnFocus
+          trailing={
+            <Text variant="caption" className="-ml-2.5 pr-3">
+              {item.unit}
+            </Text>
+          }
+          className="w-[34%]"
+        />
+      </View>
+      {isAmountUnknown && (
+        <View role="radiogroup" aria-label={`${name} left`} className="flex-row flex-wrap gap-x-2">
+          {REMAINING_SHARES.map(({ label, share }) => {
+            const text = String(roundQuantity(item.quantity * share));
+            return (
+              <Chip
+                key={label}
+                role="radio"
+                label={label}
+                isSelected={isSelected && remainingText === text}
+                onPress={() => setRemainingText(text)}
+              />
+            );
+          })}
+        </View>
+      )}
+    </Field>
+  );
+}

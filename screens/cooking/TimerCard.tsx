@@ -1,0 +1,68 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Card, IconButton, Text } from '../../components';
+import { useHouseholdServices } from '../../contexts/HouseholdContext';
+import { extendTimer, formatCountdown, pauseTimer, resumeTimer, type CookingTimer } from '../../domain';
+import { useRemainingMs } from '../../hooks/useRemainingMs';
+
+function TimerLayout({
+  label,
+  remainingMs,
+  children,
+}: {
+  label: string;
+  remainingMs: number;
+  children: ReactNode;
+}) {
+  return (
+    <Card className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3.5">
+      <View accessible role="timer" className="min-w-28">
+        <Text variant="caption">{label}</Text>
+        <Text variant="timer">{formatCountdown(remainingMs)}</Text>
+      </View>
+      <View className="grow flex-row items-center justify-end gap-2">{children}</View>
+    </Card>
+  );
+}
+
+export function IdleTimerCard({ durationMs, onStart }: { durationMs: number; onStart: () => void }) {
+  return (
+    <TimerLayout label="Timer" remainingMs={durationMs}>
+      <IconButton variant="primary" size="large" icon={Play} isFilled label="Start timer" onPress={onStart} />
+    </TimerLayout>
+  );
+}
+
+export function ActiveTimerCard({ recipeId, timer }: { recipeId: string; timer: CookingTimer }) {
+  const { saveTimer, removeTimer } = useHouseholdServices().cookingStore.getState();
+  const remainingMs = useRemainingMs(timer);
+  const isPaused = timer.state === 'paused';
+
+  return (
+    <TimerLayout label={isPaused ? 'Paused' : 'Timer'} remainingMs={remainingMs}>
+      <IconButton
+        variant="muted"
+        icon={RotateCcw}
+        label="Reset timer"
+        onPress={() => removeTimer(recipeId, timer.id)}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        label="+1 min"
+        onPress={() => saveTimer(recipeId, extendTimer(timer, Date.now()))}
+      />
+      <IconButton
+        variant="primary"
+        size="large"
+        icon={isPaused ? Play : Pause}
+        isFilled
+        label={isPaused ? 'Resume timer' : 'Pause timer'}
+        onPress={() => saveTimer(recipeId, (isPaused ? resumeTimer : pauseTimer)(timer, Date.now()))}
+      />
+    </TimerLayout>
+  );
+}
