@@ -1,3 +1,4 @@
+import type { AuthorizedImageAdapter } from './authorizedImage';
 import type { CameraAdapter } from './camera';
 import type { ClipboardAdapter } from './clipboard';
 import type { DateTimePickerAdapter } from './dateTimePicker';
@@ -14,6 +15,7 @@ import type { SystemAdapter } from './system';
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Adapters {
+  AuthorizedImage: AuthorizedImageAdapter;
   camera: CameraAdapter;
   clipboard: ClipboardAdapter;
   DateTimePicker: DateTimePickerAdapter;

@@ -1,16 +1,53 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '../contexts/AdaptersContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { Recipe } from '../domain';
+import { useKitchenStore } from '../hooks/useKitchenStore';
+import { useSession } from '../hooks/useSession';
 import { RecipeImage } from './RecipeImage';
+
+type PictureSize = 'full' | 'thumbnail';
 
 interface RecipePictureProps extends Omit<ComponentProps<typeof RecipeImage>, 'uri' | 'seed'> {
   recipe: Pick<Recipe, 'id' | 'imageUrl' | 'thumbnailUrl'>;
-  size: 'full' | 'thumbnail';
+  size: PictureSize;
 }
 
-/** Shows the picture of `recipe`, or a designed cover if it has none. */
-export function RecipePicture({ recipe, size, ...imageProps }: RecipePictureProps) {
+/** Shows the household's photo of `recipe`, otherwise its illustration, otherwise a designed cover. */
+export function RecipePicture({ recipe, size, children, ...imageProps }: RecipePictureProps) {
   const { apiUrl } = useServices();
+  const photoId = useKitchenStore(({ kitchen }) => kitchen.recipePhotos.get(recipe.id)?.photoId);
   const path = size === 'full' ? recipe.imageUrl : recipe.thumbnailUrl;
-  return <RecipeImage uri={path && apiUrl + path} seed={recipe.id} {...imageProps} />;
+
+  // The photo covers the illustration or cover, which therefore shows while it loads and if it fails.
+  return (
+    <RecipeImage uri={path && apiUrl + path} seed={recipe.id} {...imageProps}>
+      {photoId && <HouseholdPhoto key={photoId} uri={`${apiUrl}/photos/${photoId}/${size}`} />}
+      {children}
+    </RecipeImage>
+  );
+}
+
+function HouseholdPhoto({ uri }: { uri: string }) {
+  const { AuthorizedImage } = useAdapters();
+  const token = useSession((session) => session.token);
+  const isOnline = useKitchenStore((state) => state.isOnline);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  // A photo that failed is mounted again, and so requested again, when the connection returns.
+  return (
+    token && (
+      <AuthorizedImage
+        key={hasFailed && !isOnline ? 'waiting' : 'loading'}
+        testID="recipe-photo"
+        aria-hidden
+        uri={uri}
+        token={token}
+        resizeMode="cover"
+        onError={() => setHasFailed(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
 }

@@ -4,6 +4,7 @@ import type { Adapters } from '../adapters';
 import type { BarcodeScannerProps, CameraPermission, PhotoCameraProps } from '../adapters/camera';
 import type { DateTimePickerProps } from '../adapters/dateTimePicker';
 import type { LocalFile } from '../adapters/files';
+import { NativeAuthorizedImage } from '../adapters/native/NativeAuthorizedImage';
 import type { LocalNotification, NotificationData, NotificationPermission } from '../adapters/notifications';
 
 export const TEST_PHOTO: LocalFile = {
@@ -126,6 +127,7 @@ export function createTestAdapters({
   notificationPermission = 'granted',
 }: TestAdapterOptions = {}) {
   return {
+    AuthorizedImage: NativeAuthorizedImage,
     camera: {
       ...createPermission(cameraPermission),
       BarcodeScanner: TestBarcodeScanner,

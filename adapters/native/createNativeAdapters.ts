@@ -9,6 +9,7 @@ import { nativeImagePicker } from './imagePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeKeychain } from './keychain';
+import { NativeAuthorizedImage } from './NativeAuthorizedImage';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
 import { nativeShare } from './share';
@@ -17,6 +18,7 @@ import { nativeSystem } from './system';
 
 export function createNativeAdapters(): Adapters {
   return {
+    AuthorizedImage: NativeAuthorizedImage,
     camera: nativeCamera,
     clipboard: nativeClipboard,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../adapters';
+import { FakeAuthorizedImage } from './FakeAuthorizedImage';
 import { fakeCamera } from './fakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeDeviceRecord } from './fakeDevice';
@@ -13,6 +14,7 @@ export function createFakeAdapters(): Adapters {
   window.fakeDevice = record;
 
   return {
+    AuthorizedImage: FakeAuthorizedImage,
     camera: fakeCamera,
     clipboard: createFakeClipboard(record),
     DateTimePicker: FakeDateTimePicker,

@@ -8,6 +8,7 @@ export {
 export * from './expiry';
 export * from './formatting';
 export * from './parsing';
+export * from './problems';
 export {
   filterRecipes,
   isReadyToCook,

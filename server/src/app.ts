@@ -14,7 +14,9 @@ import { registerOpenApi } from './http/openApi';
 import { registerConnectionDraining } from './http/shutdown';
 import { registerValidation } from './http/validation';
 import { kitchenRoutes } from './kitchen/routes';
+import { photoRoutes } from './photos/routes';
 import { receiptRoutes } from './receipts/routes';
+import { cookbookPageRoutes } from './recipes/pageRoutes';
 import { libraryRoutes } from './recipes/routes';
 import { userRoutes } from './users/routes';
 
@@ -31,6 +33,9 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   libraryRoutes,
   // Receipts
   receiptRoutes,
+  // Own recipes
+  cookbookPageRoutes,
+  photoRoutes,
 ];
 
 const REQUEST_TIMEOUT_MS = 300_000;

@@ -2,6 +2,7 @@ import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
 import { KITCHEN_ENTITIES } from '../kitchen/entities';
+import { RecipePhotoFileEntity } from '../photos/entities';
 import { ReceiptCorrectionEntity } from '../receipts/entities';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
@@ -19,4 +20,6 @@ export const ENTITIES = [
   LibraryRecipeEntity,
   // Receipts
   ReceiptCorrectionEntity,
+  // Own recipes
+  RecipePhotoFileEntity,
 ];

@@ -32,7 +32,7 @@ async function readImageField(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError(400, 'invalid_request', `The body must be multipart with a file in "${IMAGE_FIELD}".`);
 }
 
-async function assertValidImage(image: Buffer): Promise<void> {
+export async function assertValidImage(image: Buffer): Promise<void> {
   const rejectImage = (): never => {
     throw createInvalidImageError();
   };

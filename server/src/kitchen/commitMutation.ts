@@ -4,7 +4,9 @@ import {
   assertRowCount,
   diffKitchens,
   getCalendarDate,
+  hasValidStepIndexes,
   MutationRefusedError,
+  type Kitchen,
   type Mutation,
   type MutationContext,
   type OperationResult,
@@ -76,6 +78,7 @@ async function storeMutation(
 ): Promise<MutationResponse> {
   const before = await readKitchen(transaction, householdId, selectMutationRows(mutation));
   const { kitchen: after, results } = applyMutation(before, mutation, context);
+  if (mutation.collection === 'ownRecipes') assertValidStepIndexes(after);
   const revision = await advanceRevision(transaction, householdId);
   await writeKitchenChanges(transaction, { householdId, revision }, diffKitchens(before, after));
 
@@ -84,6 +87,15 @@ async function storeMutation(
     assertRowCount('ownRecipes', await transaction.countBy(COLLECTION_ENTITIES.ownRecipes, { householdId }));
   }
   return { revision, results };
+}
+
+/** A schema cannot check this, and an update of single fields can break it. */
+function assertValidStepIndexes({ ownRecipes }: Kitchen): void {
+  for (const { id, content } of ownRecipes.values()) {
+    if (!hasValidStepIndexes(content)) {
+      throw new ApiError(409, 'invalid_recipe', `Recipe ${id} has a step index outside its steps.`);
+    }
+  }
 }
 
 async function readMutationContext(

@@ -2,6 +2,7 @@ import { Accounts1799000000000 } from './1799000000000-accounts';
 import { AccountServices1799000000001 } from './1799000000001-accountServices';
 import { Kitchen1799000000010 } from './1799000000010-kitchen';
 import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
+import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
@@ -15,4 +16,6 @@ export const MIGRATIONS = [
   Recipes1799000100000,
   // Receipts
   ReceiptCorrections1799000000060,
+  // Own recipes
+  RecipePhotoFiles1799000000080,
 ];
