@@ -1,8 +1,13 @@
 import { useExpiryReminders } from '../hooks/useExpiryReminders';
+import { useUnitSystemSync } from '../hooks/useUnitSystemSync';
 import { CookingScreen } from '../screens/cooking/CookingScreen';
 import { FinishCookingScreen } from '../screens/cooking/FinishCookingScreen';
 import { TimerAlerts } from '../screens/cooking/TimerAlerts';
 import { VoiceAndDevicesScreen } from '../screens/devices/VoiceAndDevicesScreen';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { AboutScreen } from '../screens/more/AboutScreen';
+import { DeleteAccountScreen } from '../screens/more/DeleteAccountScreen';
+import { FeedbackScreen } from '../screens/more/FeedbackScreen';
 import { ImportRecipesScreen } from '../screens/ownRecipes/ImportRecipesScreen';
 import { RecipeEditorScreen } from '../screens/ownRecipes/RecipeEditorScreen';
 import { PantryBasicsScreen } from '../screens/pantry/PantryBasicsScreen';
@@ -19,6 +24,7 @@ import { TabNavigator } from './TabNavigator';
 const COOKING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export function HouseholdNavigator() {
+  useUnitSystemSync();
   useExpiryReminders();
 
   return (
@@ -37,6 +43,10 @@ export function HouseholdNavigator() {
         <StackRoute name="RecipeEditor" component={RecipeEditorScreen} />
         <StackRoute name="ImportRecipes" component={ImportRecipesScreen} />
         <StackRoute name="VoiceAndDevices" component={VoiceAndDevicesScreen} />
+        <StackRoute name="Household" component={HouseholdScreen} />
+        <StackRoute name="Feedback" component={FeedbackScreen} />
+        <StackRoute name="About" component={AboutScreen} />
+        <StackRoute name="DeleteAccount" component={DeleteAccountScreen} />
       </StackNavigator>
       <TimerAlerts />
     </>

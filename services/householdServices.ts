@@ -3,6 +3,7 @@ import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
 import { createReminderStore } from '../stores/reminderStore';
+import { createProfileStore } from '../stores/profileStore';
 import { showToast } from '../stores/toastStore';
 import type { AppServices } from './appServices';
 import { createScopedStorage, getHouseholdKeyPrefix } from './storage';
@@ -42,6 +43,7 @@ export function createHouseholdServices(
   return {
     kitchenStore,
     syncLoop,
+    profileStore: createProfileStore(storage),
     reminderStore: createReminderStore(storage),
     cookingStore: createCookingStore(storage),
   };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Text } from '../../components';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useNow } from '../../hooks/useNow';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { showToast } from '../../stores/toastStore';
 
@@ -11,10 +11,10 @@ interface ResendButtonProps {
 
 /** Counts down the server's resend delay, then offers a new code. */
 export function ResendButton({ initialDelaySeconds, requestCode }: ResendButtonProps) {
-  const currentTime = useCurrentTime(1000);
-  const [resendAt, setResendAt] = useState(currentTime + initialDelaySeconds * 1000);
+  const [resendAt, setResendAt] = useState(() => Date.now() + initialDelaySeconds * 1000);
+  const now = useNow((time) => (time < resendAt ? 1000 : null));
   const [isSending, setIsSending] = useState(false);
-  const remainingSeconds = Math.round((resendAt - currentTime) / 1000);
+  const remainingSeconds = Math.ceil((resendAt - now) / 1000);
 
   async function resendCode() {
     setIsSending(true);

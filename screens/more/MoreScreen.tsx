@@ -1,5 +1,74 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import Heart from 'lucide-react-native/icons/heart';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Mic from 'lucide-react-native/icons/mic';
+import Trash from 'lucide-react-native/icons/trash';
+import pluralize from 'pluralize';
+import { ScrollView } from 'react-native';
+import { Row, RowGroup, TabScreen, useTabBarInset } from '../../components';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useHousehold } from '../../hooks/useHousehold';
+import { AppearanceRow, UnitsRow } from './preferenceRows';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
 
 export function MoreScreen() {
-  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+  const { navigate } = useNavigation();
+  const household = useHousehold();
+  const tabBarInset = useTabBarInset();
+  const householdSummary = household
+    ? `${household.name} · ${pluralize('member', household.members.length, true)}`
+    : undefined;
+
+  return (
+    <TabScreen title="More" banner={<SyncBanner />}>
+      <ScrollView
+        contentContainerClassName="gap-5 px-5 pt-1"
+        contentContainerStyle={{ paddingBottom: tabBarInset + 8 }}
+      >
+        <ProfileCard />
+        <RowGroup title="Your kitchen">
+          <Row
+            icon={House}
+            tone="primary"
+            title="Household"
+            subtitle={householdSummary}
+            onPress={() => navigate('Household')}
+          />
+          <Row icon={Heart} tone="primary" title="Saved recipes" onPress={() => navigate('SavedRecipes')} />
+          <Row
+            icon={Mic}
+            tone="primary"
+            title="Voice & Devices"
+            onPress={() => navigate('VoiceAndDevices')}
+          />
+        </RowGroup>
+        <RowGroup title="Preferences">
+          <Row icon={Bell} tone="info" title="Expiry reminders" onPress={() => navigate('Reminders')} />
+          <UnitsRow />
+          <AppearanceRow />
+        </RowGroup>
+        <RowGroup title="Your data">
+          <Row
+            icon={Download}
+            tone="success"
+            title="Import recipes"
+            onPress={() => navigate('ImportRecipes')}
+          />
+        </RowGroup>
+        <RowGroup title="Help">
+          <Row icon={MessageCircle} tone="warning" title="Feedback" onPress={() => navigate('Feedback')} />
+          <Row icon={Info} tone="warning" title="About Sorrel" onPress={() => navigate('About')} />
+        </RowGroup>
+        <RowGroup title="Account">
+          <SignOutRow />
+          <Row icon={Trash} title="Delete account" isDestructive onPress={() => navigate('DeleteAccount')} />
+        </RowGroup>
+      </ScrollView>
+    </TabScreen>
+  );
 }

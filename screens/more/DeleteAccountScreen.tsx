@@ -1,0 +1,94 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Banner,
+  Button,
+  EmptyState,
+  RequestDialog,
+  Row,
+  RowGroup,
+  StackScreen,
+} from '../../components';
+import { useDeleteAccountMutation } from '../../hooks/useAccountMutations';
+import { useSession } from '../../hooks/useSession';
+import { useSyncSuspension } from '../../hooks/useSyncSuspension';
+import { useUnsentWarning } from '../../hooks/useUnsentWarning';
+import type { Household, Member } from '../../services/api/types';
+import { describeHouseholdDeletion } from '../household/exitRows';
+import { HouseholdLoader } from '../household/HouseholdLoader';
+import { TransferOwnershipDialog } from '../household/memberDialogs';
+
+export function DeleteAccountScreen() {
+  return (
+    <StackScreen title="Delete account">
+      <HouseholdLoader>{(household) => <DeletionOptions household={household} />}</HouseholdLoader>
+    </StackScreen>
+  );
+}
+
+function DeletionOptions({ household }: { household: Household }) {
+  const isOwner = useSession((session) => session.user?.id === household.ownerId);
+  const deleteAccount = useDeleteAccountMutation(useSyncSuspension());
+  const unsentWarning = useUnsentWarning();
+  const [newOwner, setNewOwner] = useState<Member | null>(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const successors = isOwner ? household.members.filter(({ id }) => id !== household.ownerId) : [];
+  const confirmation = isOwner ? household.name : undefined;
+
+  return (
+    <>
+      {successors.length > 0 ? (
+        <>
+          <Banner
+            tone="danger"
+            title={`This also deletes ${household.name} for everyone`}
+            message="You own this household. To keep it for the others, make one of them the owner first."
+          />
+          <RowGroup title="Choose a new owner">
+            {successors.map((member) => (
+              <Row
+                key={member.id}
+                leading={<Avatar name={member.displayName} userId={member.id} />}
+                title={`Make ${member.displayName} the owner`}
+                onPress={() => setNewOwner(member)}
+              />
+            ))}
+          </RowGroup>
+          <View className="grow" />
+        </>
+      ) : (
+        <EmptyState
+          icon={UserX}
+          tone="danger"
+          title={isOwner ? `${household.name} goes with you` : `${household.name} carries on`}
+          message={
+            isOwner
+              ? `Your profile and voice links are deleted. ${describeHouseholdDeletion(household)}`
+              : 'Your profile and voice links are deleted. What you added stays in the household, without your name.'
+          }
+        />
+      )}
+      <Button
+        variant={successors.length > 0 ? 'dangerGhost' : 'danger'}
+        label={isOwner ? 'Delete account and household' : 'Delete account'}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {newOwner && <TransferOwnershipDialog member={newOwner} onClose={() => setNewOwner(null)} />}
+      <RequestDialog
+        isOpen={isDialogOpen}
+        onClose={() => setIsDialogOpen(false)}
+        title={isOwner ? `Delete your account and ${household.name}?` : 'Delete your account?'}
+        message={isOwner ? describeHouseholdDeletion(household) : "This can't be undone."}
+        confirmationText={confirmation}
+        confirmLabel="Delete for good"
+        isDestructive
+        mutation={deleteAccount}
+        onConfirm={() => deleteAccount.mutate({ confirmation })}
+      >
+        {!isOwner && unsentWarning && <Banner tone="warning" message={unsentWarning} />}
+      </RequestDialog>
+    </>
+  );
+}
