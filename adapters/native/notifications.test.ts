@@ -93,6 +93,17 @@ test('delivers a press that arrived before the subscription', async () => {
   expect(listener).toHaveBeenCalledWith({ step: '2' });
 });
 
+test('delivers an early press to each listener that subscribes in the same tick', async () => {
+  const notifications = createNativeNotifications();
+  const secondListener = jest.fn();
+  await emitBackgroundPress();
+
+  notifications.subscribeToPresses(jest.fn());
+  notifications.subscribeToPresses(secondListener);
+
+  expect(secondListener).toHaveBeenCalledWith({ step: '2' });
+});
+
 test('reports a launching press once', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce({ notification: PRESSED });
   const listener = jest.fn();
