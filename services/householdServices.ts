@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
+import { createFillChoicesStore } from '../stores/fillChoicesStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
 import { createReminderStore } from '../stores/reminderStore';
 import { createProfileStore } from '../stores/profileStore';
@@ -43,6 +44,7 @@ export function createHouseholdServices(
   return {
     kitchenStore,
     syncLoop,
+    fillChoicesStore: createFillChoicesStore(storage),
     profileStore: createProfileStore(storage),
     reminderStore: createReminderStore(storage),
     cookingStore: createCookingStore(storage),

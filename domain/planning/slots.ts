@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, listWeekDates, type CalendarDate } from '../dates';
+import { addDays, countDaysBetween, getWeekStart, listWeekDates, type CalendarDate } from '../dates';
 import { MEAL_SLOTS, type MealSlot, type PlanEntry } from '../kitchen';
 
 /** One cell of the plan. It holds at most one meal. */
@@ -10,6 +10,7 @@ export interface PlanSlot {
 export type PlannedMeal = Pick<PlanEntry, 'date' | 'slot' | 'recipeId' | 'servings' | 'cooked'>;
 
 const DAYS_PER_WEEK = 7;
+const WEEKDAY_COUNT = 5;
 
 export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
   return addDays(date, weekCount * DAYS_PER_WEEK);
@@ -17,6 +18,10 @@ export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {
 
 export function countWeeksBetween(start: CalendarDate, end: CalendarDate): number {
   return Math.floor(countDaysBetween(start, end) / DAYS_PER_WEEK);
+}
+
+export function isWeekend(date: CalendarDate): boolean {
+  return countDaysBetween(getWeekStart(date), date) >= WEEKDAY_COUNT;
 }
 
 export function isSameSlot(first: PlanSlot, second: PlanSlot): boolean {
@@ -29,10 +34,8 @@ export function findMealInSlot<Meal extends PlanSlot>(meals: readonly Meal[], ta
 
 /** Orders slots chronologically. */
 export function compareSlots(first: PlanSlot, second: PlanSlot): number {
-  return (
-    countDaysBetween(second.date, first.date) ||
-    MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot)
-  );
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  return MEAL_SLOTS.indexOf(first.slot) - MEAL_SLOTS.indexOf(second.slot);
 }
 
 /** Returns the `meals` of the week that begins on `weekStart`, in chronological order. */

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { Button, Sheet } from '../../components';
 import {
   addWeeks,
@@ -13,8 +12,8 @@ import {
   type Recipe,
 } from '../../domain';
 import { useDefaultServings } from '../../hooks/useDefaultServings';
-import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useHouseholdToday } from '../../hooks/useToday';
 import { describeSlot, getMealTitle } from './labels';
@@ -44,17 +43,13 @@ function AddToPlanForm({ recipe, servings: initialServings, onClose }: Omit<AddT
   const entries = useKitchenRows('plan');
   const { recipesById } = useRecipes();
   const defaultServings = useDefaultServings();
-  const mutate = useKitchenMutation();
+  const { addMeals } = usePlanMutations();
   const [target, setTarget] = useState(() => proposeSlot(recipe, entries, today));
   const [servings, setServings] = useState(Math.min(initialServings ?? defaultServings, LIMITS.servings));
 
   function addMeal() {
     onClose();
-    const fields = { ...target, recipeId: recipe.id, servings };
-    mutate(
-      { collection: 'plan', operations: [{ type: 'create', id: createUuid(), fields }] },
-      { undoMessage: `Planned for ${describeSlot(target)}` },
-    );
+    addMeals([{ ...target, recipeId: recipe.id, servings }], `Planned for ${describeSlot(target)}`);
   }
 
   return (

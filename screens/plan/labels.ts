@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import {
   addDays,
   countWeeksBetween,
@@ -5,7 +6,9 @@ import {
   getWeekStart,
   type CalendarDate,
   type MealSlot,
+  type PickReason,
   type PlanSlot,
+  type ShoppingSummary,
   type Recipe,
 } from '../../domain';
 
@@ -40,4 +43,46 @@ export function formatWeekRange(weekStart: CalendarDate): string {
 /** `recipe` is undefined if another member planned a library recipe that this device has not fetched yet. */
 export function getMealTitle(recipe: Recipe | undefined): string {
   return recipe?.title ?? 'Planned meal';
+}
+
+export function formatMealCount(mealCount: number): string {
+  return pluralize('meal', mealCount, true);
+}
+
+/** Returns "spinach", "spinach and feta" or "spinach, feta and more". */
+function formatFoodNames(names: readonly string[]): string {
+  const [first, second, third] = names.map((name) => name.toLowerCase());
+  if (third) return `${first}, ${second} and more`;
+  return second ? `${first} and ${second}` : `${first}`;
+}
+
+export function describeReason(reason: PickReason): string {
+  switch (reason.kind) {
+    case 'expiring':
+    case 'pantry':
+      return `Uses your ${formatFoodNames(reason.itemNames)}`;
+    case 'stocked':
+      return 'You have everything';
+    case 'saved':
+      return 'One of your saved recipes';
+    case 'shared':
+      return `Shares ${reason.ingredientName.toLowerCase()} with ${describeSlot(reason.otherMeal)}`;
+    case 'variety':
+      return 'Adds variety to the week';
+  }
+}
+
+/** Returns "3 items added · 1 item removed", or null if the list did not change. */
+export function describeListChanges({
+  addedCount,
+  updatedCount,
+  removedCount,
+}: ShoppingSummary): string | null {
+  const changes = [
+    { count: addedCount, verb: 'added' },
+    { count: updatedCount, verb: 'updated' },
+    { count: removedCount, verb: 'removed' },
+  ].filter(({ count }) => count > 0);
+  if (changes.length === 0) return null;
+  return changes.map(({ count, verb }) => `${pluralize('item', count, true)} ${verb}`).join(' · ');
 }

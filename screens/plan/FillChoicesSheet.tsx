@@ -1,0 +1,145 @@
+import Check from 'lucide-react-native/icons/check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, Chip, ChipGroup, Field, Sheet, type Option } from '../../components';
+import {
+  addWeeks,
+  capitalizeName,
+  countDaysBetween,
+  DIETS,
+  fillWeek,
+  formatMinutes,
+  listSlotsToFill,
+  MEAL_SLOTS,
+  type CalendarDate,
+  type Diet,
+  type MealSlot,
+  type PlanningRequest,
+} from '../../domain';
+import { useFillChoices } from '../../hooks/useFillChoices';
+import { usePlanMutations } from '../../hooks/usePlanMutations';
+import { usePlanningRequest } from '../../hooks/usePlanningRequest';
+import { formatMealCount, formatWeekRange, SLOT_LABELS } from './labels';
+
+const DIET_OPTIONS: Option<Diet | null>[] = [
+  { value: null, label: 'Anything' },
+  ...DIETS.map((diet) => ({ value: diet, label: capitalizeName(diet) })),
+];
+const TIME_OPTIONS: Option<number | null>[] = [
+  ...[20, 30, 45, 60].map((minutes) => ({ value: minutes, label: formatMinutes(minutes) })),
+  { value: null, label: 'Any' },
+];
+
+export interface FillResult {
+  entryIds: string[];
+  unfilledCount: number;
+  seed: number;
+}
+
+interface FillChoicesSheetProps {
+  isOpen: boolean;
+  weekStart: CalendarDate;
+  onClose: () => void;
+  onShowNextWeek: () => void;
+  onFilled: (result: FillResult) => void;
+}
+
+/** Returns why the following week may be the one to fill, or null. */
+function findNextWeekHint({ choices, today, weekStart }: PlanningRequest, slotCount: number): string | null {
+  if (choices.slots.length === 0) return null;
+  if (slotCount === 0) return 'These meals are already planned.';
+  return countDaysBetween(today, addWeeks(weekStart, 1)) === 1 ? 'Only today is left of this week.' : null;
+}
+
+function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesSheetProps) {
+  const { choices, changeChoices } = useFillChoices();
+  const request = usePlanningRequest(weekStart);
+  const { addMeals } = usePlanMutations();
+  const [unfillableRequest, setUnfillableRequest] = useState<PlanningRequest | null>(null);
+  const slotCount = listSlotsToFill(request).length;
+  const nextWeekHint = findNextWeekHint(request, slotCount);
+
+  function toggleSlot(slot: MealSlot) {
+    const { slots } = choices;
+    changeChoices({
+      slots: slots.includes(slot) ? slots.filter((other) => other !== slot) : [...slots, slot],
+    });
+  }
+
+  function fillSlots() {
+    const seed = Date.now();
+    const { picks, unfilledSlots } = fillWeek(request, seed);
+    if (picks.length === 0) return setUnfillableRequest(request);
+
+    const outcome = addMeals(
+      picks.map(({ date, slot, recipe }) => ({
+        date,
+        slot,
+        recipeId: recipe.id,
+        servings: request.servings,
+        onlyIfEmpty: true,
+      })),
+    );
+    if (outcome)
+      onFilled({ entryIds: outcome.results.map(({ id }) => id), unfilledCount: unfilledSlots.length, seed });
+  }
+
+  return (
+    <>
+      <Field label="Meals" error={choices.slots.length === 0 ? 'Choose at least one meal.' : undefined}>
+        <View className="flex-row flex-wrap gap-x-2">
+          {MEAL_SLOTS.map((slot) => (
+            <Chip
+              key={slot}
+              label={SLOT_LABELS[slot]}
+              icon={choices.slots.includes(slot) ? Check : undefined}
+              isSelected={choices.slots.includes(slot)}
+              onPress={() => toggleSlot(slot)}
+            />
+          ))}
+        </View>
+      </Field>
+      <Field label="Diet">
+        <ChipGroup
+          label="Diet"
+          options={DIET_OPTIONS}
+          value={choices.diet}
+          onChange={(diet) => changeChoices({ diet })}
+        />
+      </Field>
+      <Field label="Longest cooking time on weekdays">
+        <ChipGroup
+          label="Longest cooking time on weekdays"
+          options={TIME_OPTIONS}
+          value={choices.maxWeekdayMinutes}
+          onChange={(maxWeekdayMinutes) => changeChoices({ maxWeekdayMinutes })}
+        />
+      </Field>
+      {nextWeekHint && (
+        <Banner message={nextWeekHint} action={{ label: 'Go to next week', onPress: onShowNextWeek }} />
+      )}
+      {unfillableRequest === request && (
+        <Banner
+          tone="warning"
+          message="No recipe fits these choices. Allow more time or choose another diet."
+        />
+      )}
+      <Button
+        icon={Sparkles}
+        label={slotCount > 0 ? `Fill ${formatMealCount(slotCount)}` : 'Nothing to fill'}
+        isDisabled={slotCount === 0}
+        onPress={fillSlots}
+      />
+    </>
+  );
+}
+
+export function FillChoicesSheet(props: FillChoicesSheetProps) {
+  const subtitle = `${formatWeekRange(props.weekStart)} · starts with what you have`;
+  return (
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title="Fill my week" subtitle={subtitle}>
+      <FillChoicesForm {...props} />
+    </Sheet>
+  );
+}

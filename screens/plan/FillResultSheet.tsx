@@ -1,0 +1,170 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Link2 from 'lucide-react-native/icons/link-2';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, Icon, IconButton, RowGroup, Sheet, Text } from '../../components';
+import { RecipePicture } from '../../components/RecipePicture';
+import {
+  explainMeals,
+  findMealInSlot,
+  listWeekMeals,
+  pickReplacement,
+  type CalendarDate,
+  type PickReason,
+  type PlanEntry,
+  type Recipe,
+} from '../../domain';
+import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { usePlanMutations } from '../../hooks/usePlanMutations';
+import { usePlanningRequest } from '../../hooks/usePlanningRequest';
+import { useRecipes } from '../../hooks/useRecipes';
+import { showToast } from '../../stores/toastStore';
+import type { ColorToken } from '../../theme';
+import type { FillResult } from './FillChoicesSheet';
+import { describeReason, describeSlot, formatMealCount } from './labels';
+import { SheetList } from './SheetList';
+
+const REASON_STYLES: Record<PickReason['kind'], { icon: LucideIcon; color: ColorToken }> = {
+  expiring: { icon: Hourglass, color: 'primary' },
+  stocked: { icon: CircleCheck, color: 'success' },
+  pantry: { icon: Refrigerator, color: 'success' },
+  saved: { icon: Bookmark, color: 'foreground-muted' },
+  shared: { icon: Link2, color: 'foreground-muted' },
+  variety: { icon: Sparkles, color: 'foreground-muted' },
+};
+
+interface PickRowProps {
+  entry: PlanEntry;
+  recipe: Recipe;
+  reason: PickReason | undefined;
+  hasAlternative: boolean;
+  onSwap: () => void;
+}
+
+function PickRow({ entry, recipe, reason, hasAlternative, onSwap }: PickRowProps) {
+  return (
+    <View className="flex-row items-center gap-3 py-2.5 pl-2.5 pr-1">
+      <RecipePicture recipe={recipe} size="thumbnail" className="h-16 w-16 rounded-input" />
+      <View aria-live="polite" className="flex-1">
+        <Text variant="tab" color="foreground-muted">
+          {describeSlot(entry)}
+        </Text>
+        <Text variant="card">{recipe.title}</Text>
+        {reason && (
+          <View className="flex-row gap-1">
+            <View className="pt-[3px]">
+              <Icon {...REASON_STYLES[reason.kind]} size={13} />
+            </View>
+            <Text variant="caption" color={REASON_STYLES[reason.kind].color} className="flex-1">
+              {describeReason(reason)}
+            </Text>
+          </View>
+        )}
+        {!hasAlternative && <Text variant="caption">No other recipe fits your choices</Text>}
+      </View>
+      <IconButton
+        variant="ghost"
+        icon={RefreshCw}
+        label={`Swap ${describeSlot(entry)}`}
+        isDisabled={!hasAlternative}
+        onPress={onSwap}
+      />
+    </View>
+  );
+}
+
+interface FillResultSheetProps {
+  /** null closes the sheet. */
+  result: FillResult | null;
+  weekStart: CalendarDate;
+  onClose: () => void;
+  onShop: () => void;
+}
+
+function FillResultList({
+  result,
+  weekStart,
+  onClose,
+  onShop,
+}: FillResultSheetProps & { result: FillResult }) {
+  const request = usePlanningRequest(weekStart);
+  const { recipesById } = useRecipes();
+  const { updateMeal, removeMeals } = usePlanMutations();
+  const entries = listWeekMeals(useKitchenRows('plan'), weekStart).filter(({ id }) =>
+    result.entryIds.includes(id),
+  );
+  const explainedMeals = useMemo(() => explainMeals(request), [request]);
+  const [rejectedRecipeIds, setRejectedRecipeIds] = useState<string[]>([]);
+  const [unswappableEntryIds, setUnswappableEntryIds] = useState<string[]>([]);
+
+  function swapMeal(entry: PlanEntry) {
+    const rejectedIds = [...rejectedRecipeIds, entry.recipeId];
+    const recipe = pickReplacement(request, entry, rejectedIds, result.seed);
+    if (!recipe) return setUnswappableEntryIds([...unswappableEntryIds, entry.id]);
+    setRejectedRecipeIds(rejectedIds);
+    updateMeal(entry, { recipeId: recipe.id });
+  }
+
+  function undoFill() {
+    onClose();
+    if (entries.length > 0 && removeMeals(entries))
+      showToast({ message: `Removed ${formatMealCount(entries.length)}` });
+  }
+
+  return (
+    <SheetList
+      actions={
+        <>
+          <Button variant="secondary" label="Undo" onPress={undoFill} />
+          <Button icon={ShoppingBasket} label="Shop for this week" className="grow" onPress={onShop} />
+        </>
+      }
+    >
+      {result.unfilledCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatMealCount(result.unfilledCount)} left empty`}
+          message="Too few recipes fit your choices without repeating one. Allow more time or choose another diet."
+        />
+      )}
+      <RowGroup>
+        {entries.map((entry) => {
+          const recipe = recipesById.get(entry.recipeId);
+          return (
+            recipe && (
+              <PickRow
+                key={entry.id}
+                entry={entry}
+                recipe={recipe}
+                reason={findMealInSlot(explainedMeals, entry)?.reason}
+                hasAlternative={!unswappableEntryIds.includes(entry.id)}
+                onSwap={() => swapMeal(entry)}
+              />
+            )
+          );
+        })}
+      </RowGroup>
+    </SheetList>
+  );
+}
+
+export function FillResultSheet({ result, ...props }: FillResultSheetProps) {
+  return (
+    <Sheet
+      isOpen={result !== null}
+      onClose={props.onClose}
+      title={`${formatMealCount(result?.entryIds.length ?? 0)} planned`}
+      subtitle="Swap any meal with one tap"
+      height="full"
+    >
+      {result && <FillResultList result={result} {...props} />}
+    </Sheet>
+  );
+}

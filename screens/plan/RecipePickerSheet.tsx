@@ -1,0 +1,134 @@
+import { BottomSheetSectionList } from '@gorhom/bottom-sheet';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard, Pressable, View, type SectionListData } from 'react-native';
+import {
+  Badge,
+  EmptyState,
+  ErrorState,
+  SearchField,
+  SectionHeader,
+  Sheet,
+  SkeletonRows,
+  Text,
+  useBottomInset,
+} from '../../components';
+import { describeRankedRecipe, getMatchTone } from '../../components/RecipeCard';
+import { RecipePicture } from '../../components/RecipePicture';
+import type { MealSlot, PlanSlot, RankedRecipe, Recipe } from '../../domain';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { useRankedRecipes } from '../../hooks/useRankedRecipes';
+import { useRecipeSearch } from '../../hooks/useRecipeSearch';
+import { describeSlot } from './labels';
+
+const SCREEN_PADDING = 20;
+
+type PickerSection = SectionListData<RankedRecipe, { title: string }>;
+
+interface RecipePickerProps {
+  slot: MealSlot;
+  onPick: (recipe: Recipe) => void;
+}
+
+const RecipeOption = memo(function RecipeOption({
+  recipe,
+  match,
+  onPick,
+}: RankedRecipe & Pick<RecipePickerProps, 'onPick'>) {
+  function handlePress() {
+    Keyboard.dismiss();
+    onPick(recipe);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      className="flex-row items-center gap-3 py-1.5 active:opacity-70"
+    >
+      <RecipePicture recipe={recipe} size="thumbnail" className="h-14 w-16 rounded-input" />
+      <View className="flex-1">
+        <Text variant="card" numberOfLines={3}>
+          {recipe.title}
+        </Text>
+        <Text variant="caption">{describeRankedRecipe({ recipe, match })}</Text>
+      </View>
+      <Badge label={`${match.percent}%`} tone={getMatchTone(match)} />
+    </Pressable>
+  );
+});
+
+function RecipePicker({ slot, onPick }: RecipePickerProps) {
+  const { rankedRecipes, status, retry } = useRankedRecipes();
+  const savedRecipes = useKitchenStore((state) => state.kitchen.savedRecipes);
+  const bottomInset = useBottomInset();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query).trim();
+  const results = useRecipeSearch(rankedRecipes, deferredQuery);
+
+  const sections = useMemo((): PickerSection[] => {
+    if (deferredQuery !== '') return [{ title: 'Results', data: results }];
+    const isSaved = ({ recipe }: RankedRecipe) => savedRecipes.has(recipe.id);
+    const suitsSlot = ({ recipe }: RankedRecipe) =>
+      recipe.mealTypes.length === 0 || recipe.mealTypes.includes(slot);
+    return [
+      { title: 'Saved', data: results.filter(isSaved) },
+      {
+        title: `Best matches for ${slot}`,
+        data: results.filter((ranked) => !isSaved(ranked) && suitsSlot(ranked)),
+      },
+    ];
+  }, [deferredQuery, results, savedRecipes, slot]);
+
+  function renderEmptyState() {
+    if (status === 'loading') return <SkeletonRows label="Loading recipes" className="pt-3" />;
+    if (status === 'error') return <ErrorState title="Couldn't load recipes" onRetry={retry} />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No recipes found"
+        message="Try a dish or an ingredient, like “soup” or “eggs”."
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="px-5 pb-1">
+        <SearchField placeholder="Search recipes" value={query} onChangeText={setQuery} />
+      </View>
+      <BottomSheetSectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        keyExtractor={({ recipe }: RankedRecipe) => recipe.id}
+        renderItem={({ item }: { item: RankedRecipe }) => <RecipeOption {...item} onPick={onPick} />}
+        renderSectionHeader={({ section }: { section: PickerSection }) => (
+          <SectionHeader variant="overline" title={section.title} className="pb-1 pt-4" />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+      />
+    </>
+  );
+}
+
+interface RecipePickerSheetProps extends Pick<RecipePickerProps, 'onPick'> {
+  /** The slot to pick for; null closes the sheet. */
+  target: PlanSlot | null;
+  onClose: () => void;
+}
+
+export function RecipePickerSheet({ target, onPick, onClose }: RecipePickerSheetProps) {
+  return (
+    <Sheet
+      isOpen={target !== null}
+      onClose={onClose}
+      title={target ? describeSlot(target) : 'Pick a recipe'}
+      height="full"
+    >
+      {target && <RecipePicker slot={target.slot} onPick={onPick} />}
+    </Sheet>
+  );
+}

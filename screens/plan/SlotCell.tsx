@@ -1,0 +1,100 @@
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, Text } from '../../components';
+import { RecipePicture } from '../../components/RecipePicture';
+import type { PlanEntry, PlanSlot, Recipe } from '../../domain';
+import { SHADOWS } from '../../theme';
+import { describeSlot, getMealTitle, SLOT_LABELS } from './labels';
+
+const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove' }];
+
+interface CellProps {
+  /** A wide cell spans the screen and names its meal, in place of a column heading. */
+  isWide: boolean;
+  isReadOnly: boolean;
+}
+
+interface EmptyCellProps extends CellProps, PlanSlot {
+  onPress: (target: PlanSlot) => void;
+}
+
+export const EmptyCell = memo(function EmptyCell({
+  date,
+  slot,
+  isWide,
+  isReadOnly,
+  onPress,
+}: EmptyCellProps) {
+  const shape = clsx('rounded-input', isWide ? 'min-h-12 px-3 py-2' : 'min-h-[68px] flex-1');
+  if (isReadOnly) return isWide ? null : <View className={clsx(shape, 'bg-surface-muted/60')} />;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Add ${describeSlot({ date, slot })}`}
+      onPress={() => onPress({ date, slot })}
+      className={clsx(
+        shape,
+        'flex-row items-center justify-center gap-2 border border-dashed border-outline/50 active:bg-surface-muted',
+      )}
+    >
+      <Icon icon={Plus} color="foreground-muted" size={18} />
+      {isWide && <Text variant="caption">{SLOT_LABELS[slot]}</Text>}
+    </Pressable>
+  );
+});
+
+interface MealCellProps extends CellProps {
+  entry: PlanEntry;
+  recipe: Recipe | undefined;
+  onPress: (entry: PlanEntry) => void;
+  onRemove: (entry: PlanEntry) => void;
+}
+
+export const MealCell = memo(function MealCell(props: MealCellProps) {
+  const { entry, recipe, isWide, isReadOnly, onPress, onRemove } = props;
+  const title = getMealTitle(recipe);
+  const removalProps = !isReadOnly && {
+    onLongPress: () => onRemove(entry),
+    accessibilityActions: REMOVE_ACTIONS,
+    onAccessibilityAction: () => onRemove(entry),
+  };
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${describeSlot(entry)}: ${title}${entry.cooked ? ', cooked' : ''}`}
+      onPress={() => onPress(entry)}
+      {...removalProps}
+      style={SHADOWS.card}
+      className={clsx('rounded-input bg-surface active:opacity-70', isWide ? 'flex-row' : 'flex-1')}
+    >
+      <RecipePicture
+        recipe={recipe ?? { id: entry.recipeId, imageUrl: null, thumbnailUrl: null }}
+        size="thumbnail"
+        className={isWide ? 'w-20 rounded-l-input' : 'h-11 rounded-t-input'}
+      >
+        {entry.cooked && (
+          <View className="flex-1 items-center justify-center bg-surface/50">
+            <View className="rounded-full bg-success p-1">
+              <Icon icon={Check} color="on-primary" size={14} strokeWidth={3} />
+            </View>
+          </View>
+        )}
+      </RecipePicture>
+      <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'grow px-1.5 py-1')}>
+        {isWide && <Text variant="caption">{SLOT_LABELS[entry.slot]}</Text>}
+        <Text
+          variant={isWide ? 'bodyStrong' : 'tab'}
+          color={entry.cooked ? 'foreground-muted' : 'foreground'}
+          numberOfLines={isWide ? 3 : 2}
+        >
+          {title}
+        </Text>
+      </View>
+    </Pressable>
+  );
+});

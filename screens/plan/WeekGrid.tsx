@@ -1,0 +1,122 @@
+import { clsx } from 'clsx';
+import { useWindowDimensions, View } from 'react-native';
+import { SectionHeader, Skeleton, SkeletonGroup, Text } from '../../components';
+import {
+  findMealInSlot,
+  formatDate,
+  isInPastWeek,
+  listWeekDates,
+  MEAL_SLOTS,
+  type CalendarDate,
+  type PlanEntry,
+  type PlanSlot,
+} from '../../domain';
+import { useRecipes } from '../../hooks/useRecipes';
+import { SLOT_LABELS } from './labels';
+import { EmptyCell, MealCell } from './SlotCell';
+
+/** Above this system font scale, three columns are too narrow for a title, so the slots of a day are stacked. */
+const MAX_FONT_SCALE_WITH_COLUMNS = 1.3;
+
+interface WeekGridProps {
+  weekStart: CalendarDate;
+  today: CalendarDate;
+  weekMeals: readonly PlanEntry[];
+  onAddMeal: (target: PlanSlot) => void;
+  onOpenMeal: (entry: PlanEntry) => void;
+  onRemoveMeal: (entry: PlanEntry) => void;
+}
+
+function DayLabel({ date, isToday }: { date: CalendarDate; isToday: boolean }) {
+  const color = isToday ? 'on-primary' : 'foreground';
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-label={`${formatDate(date, 'dddd D MMMM')}${isToday ? ', today' : ''}`}
+      className={clsx('w-10 items-center self-center rounded-input py-1.5', isToday && 'bg-primary')}
+    >
+      <Text variant="tab" color={color}>
+        {formatDate(date, 'ddd')}
+      </Text>
+      <Text variant="card" color={color}>
+        {formatDate(date, 'D')}
+      </Text>
+    </View>
+  );
+}
+
+export function WeekGrid({
+  weekStart,
+  today,
+  weekMeals,
+  onAddMeal,
+  onOpenMeal,
+  onRemoveMeal,
+}: WeekGridProps) {
+  const { recipesById } = useRecipes();
+  const isWide = useWindowDimensions().fontScale > MAX_FONT_SCALE_WITH_COLUMNS;
+  const cellProps = { isWide, isReadOnly: isInPastWeek(weekStart, today) };
+
+  function renderCells(date: CalendarDate) {
+    return MEAL_SLOTS.map((slot) => {
+      const entry = findMealInSlot(weekMeals, { date, slot });
+      if (!entry) return <EmptyCell key={slot} {...cellProps} date={date} slot={slot} onPress={onAddMeal} />;
+      const recipe = recipesById.get(entry.recipeId);
+      return (
+        <MealCell
+          key={slot}
+          {...cellProps}
+          entry={entry}
+          recipe={recipe}
+          onPress={onOpenMeal}
+          onRemove={onRemoveMeal}
+        />
+      );
+    });
+  }
+
+  if (isWide) {
+    return listWeekDates(weekStart).map((date) => (
+      <View key={date} className="gap-2 pt-2">
+        <SectionHeader title={formatDate(date, 'dddd D')} detail={date === today ? 'Today' : undefined} />
+        {renderCells(date)}
+      </View>
+    ));
+  }
+
+  return (
+    <View className="gap-1.5">
+      <View aria-hidden className="flex-row gap-1.5 pl-[46px]">
+        {MEAL_SLOTS.map((slot) => (
+          <Text key={slot} variant="overline" maxFontSizeMultiplier={1} className="flex-1 text-center">
+            {SLOT_LABELS[slot]}
+          </Text>
+        ))}
+      </View>
+      {listWeekDates(weekStart).map((date) => (
+        <View key={date} className="flex-row gap-1.5">
+          <DayLabel date={date} isToday={date === today} />
+          {renderCells(date)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function WeekGridSkeleton({ weekStart }: { weekStart: CalendarDate }) {
+  return (
+    <SkeletonGroup label="Loading your plan" className="gap-1.5">
+      <Skeleton className="mb-8 h-11 rounded-full" />
+      {listWeekDates(weekStart).map((date) => (
+        <View key={date} className="flex-row items-center gap-1.5">
+          <Skeleton className="h-11 w-10 rounded-input" />
+          {MEAL_SLOTS.map((slot) => (
+            <Skeleton key={slot} className="h-[68px] flex-1 rounded-input" />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
