@@ -6,6 +6,7 @@ import { migrateDatabase } from '../src/database/migrateDatabase';
 import { serveApp } from '../src/serve';
 import { runProgram } from '../src/startup';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases';
+import { exposeInviteAging } from './exposeInviteAging';
 import { exposeMessages } from './exposeMessages';
 import { createFakeGateways } from './fakeGateways';
 import { seedDemo } from './seedDemo';
@@ -28,6 +29,7 @@ await runProgram(async () => {
     maxAge: 7200,
   });
   exposeMessages(app, context.gateways);
+  exposeInviteAging(app, context);
   await serveApp(app, context);
   console.log(`API: ${app.listeningOrigin}`);
 });

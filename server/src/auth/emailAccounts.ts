@@ -1,3 +1,4 @@
+import { isValidEmail } from '../../../domain';
 import type { AppContext } from '../context';
 import { isConstraintViolation } from '../database/errors';
 import { ApiError } from '../http/errors';
@@ -8,11 +9,9 @@ import { hashPassword, verifyPassword } from './passwords';
 import type { Credentials, Session, SignUp } from './schemas';
 import { createSession } from './sessions';
 
-const EMAIL_PATTERN = /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/;
-
 export function parseEmail(text: string): string {
   const email = text.trim().toLowerCase();
-  if (!EMAIL_PATTERN.test(email)) throw new ApiError(400, 'invalid_email', 'email is not a valid address.');
+  if (!isValidEmail(email)) throw new ApiError(400, 'invalid_email', 'email is not a valid address.');
   return email;
 }
 

@@ -1,3 +1,4 @@
+import { VERIFICATION_CODE_LIFETIME_MINUTES } from '../../../domain';
 import type { AppContext } from '../context';
 import type { Email } from '../messaging/mailer';
 import { UserEntity } from '../users/entities';
@@ -6,13 +7,7 @@ import { SessionEntity } from './entities';
 import { hashPassword } from './passwords';
 import type { PasswordReset, Session } from './schemas';
 import { createSession } from './sessions';
-import {
-  CODE_LIFETIME_MINUTES,
-  consumeCode,
-  createInvalidCodeError,
-  issueCode,
-  verifyCode,
-} from './verificationCodes';
+import { consumeCode, createInvalidCodeError, issueCode, verifyCode } from './verificationCodes';
 
 /**
  * Returns the email to send, or null if no account has the address. A code is stored in both cases,
@@ -25,7 +20,7 @@ export async function startPasswordReset(context: AppContext, email: string): Pr
     to: email,
     subject: 'Your Sorrel password reset code',
     text:
-      `${code} is your code to reset your Sorrel password. It expires in ${CODE_LIFETIME_MINUTES} minutes.\n\n` +
+      `${code} is your code to reset your Sorrel password. It expires in ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.\n\n` +
       "If you didn't ask for it, you can ignore this email. Your password stays the same.\n",
   };
 }

@@ -1,4 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { VERIFICATION_CODE_LIFETIME_MINUTES } from '../../../domain';
 import type { AppContext } from '../context';
 import { ApiError } from '../http/errors';
 import { parseName } from '../http/names';
@@ -7,7 +8,7 @@ import type { SmsGateway } from '../messaging/smsGateway';
 import { UserEntity } from '../users/entities';
 import type { PhoneNumberInput, PhoneVerification, Session } from './schemas';
 import { createSession } from './sessions';
-import { CODE_LIFETIME_MINUTES, consumeCode, deleteCode, issueCode, verifyCode } from './verificationCodes';
+import { consumeCode, deleteCode, issueCode, verifyCode } from './verificationCodes';
 
 /** Returns the number in E.164 format. `region` applies if the number has no country code. */
 export function parsePhone({ phone, region = '' }: PhoneNumberInput): string {
@@ -20,7 +21,7 @@ export function parsePhone({ phone, region = '' }: PhoneNumberInput): string {
 
 export async function sendSignInCode(context: AppContext, sms: SmsGateway, phone: string): Promise<void> {
   const { code, ...storedCode } = await issueCode(context, phone);
-  const text = `${code} is your Sorrel code. It expires in ${CODE_LIFETIME_MINUTES} minutes.`;
+  const text = `${code} is your Sorrel code. It expires in ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`;
   try {
     await sms.send({ to: phone, text });
   } catch (cause) {

@@ -3,8 +3,11 @@ import { LIMITS } from '../../../domain';
 import { DisplayNameSchema, UserSchema } from '../users/schemas';
 
 const EmailSchema = Type.String({ maxLength: 254, description: 'Case and surrounding spaces are ignored.' });
-const PasswordSchema = Type.String({ maxLength: 256 });
-const NewPasswordSchema = Type.String({ minLength: LIMITS.passwordMinLength, maxLength: 256 });
+const PasswordSchema = Type.String({ maxLength: LIMITS.passwordMaxLength });
+const NewPasswordSchema = Type.String({
+  minLength: LIMITS.passwordMinLength,
+  maxLength: LIMITS.passwordMaxLength,
+});
 const CodeSchema = Type.String({ maxLength: 16 });
 
 export const SignUpSchema = Type.Object({

@@ -1,13 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { DataSource, EntityManager } from 'typeorm';
+import { VERIFICATION_CODE_LENGTH, VERIFICATION_CODE_LIFETIME_MINUTES } from '../../../domain';
 import type { AppContext } from '../context';
 import { ApiError } from '../http/errors';
 import { createTooManyRequestsError } from '../http/rateLimits';
 import { hashPassword, verifyPassword } from './passwords';
 
-export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_DELAY_SECONDS = 30;
-const CODE_LENGTH = 6;
 const MAX_ATTEMPTS = 5;
 
 export interface StoredCode {
@@ -25,7 +24,7 @@ export async function issueCode(
   { config, dataSource }: AppContext,
   recipient: string,
 ): Promise<StoredCode & { code: string }> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = String(randomInt(10 ** VERIFICATION_CODE_LENGTH)).padStart(VERIFICATION_CODE_LENGTH, '0');
   const codeHash = await hashPassword(code, config.PASSWORD_HASH_COST);
   const writtenRows = await dataSource.query<unknown[]>(
     `INSERT INTO verification_codes (recipient, "codeHash") VALUES ($1, $2)
@@ -49,7 +48,7 @@ export async function verifyCode(
     `UPDATE verification_codes SET "attemptCount" = "attemptCount" + 1
      WHERE recipient = $1 AND "attemptCount" < $2 AND "createdAt" > now() - make_interval(mins => $3)
      RETURNING recipient, "codeHash"`,
-    [recipient, MAX_ATTEMPTS, CODE_LIFETIME_MINUTES],
+    [recipient, MAX_ATTEMPTS, VERIFICATION_CODE_LIFETIME_MINUTES],
   );
   const digits = code.replace(/\s/g, '');
   if (!storedCode || !(await verifyPassword(digits, storedCode.codeHash, config.PASSWORD_HASH_COST))) {
@@ -83,6 +82,6 @@ export async function consumeCode(manager: EntityManager, storedCode: StoredCode
 export async function pruneCodes(dataSource: DataSource): Promise<void> {
   await dataSource.query(
     `DELETE FROM verification_codes WHERE "createdAt" <= now() - make_interval(mins => $1)`,
-    [CODE_LIFETIME_MINUTES],
+    [VERIFICATION_CODE_LIFETIME_MINUTES],
   );
 }

@@ -1,11 +1,11 @@
 import type { DataSource, EntityManager } from 'typeorm';
-import { LIMITS } from '../../../domain';
+import { LIMITS, normalizeInviteCode } from '../../../domain';
 import { ApiError } from '../http/errors';
 import { parseName } from '../http/names';
 import { createId } from '../ids';
 import { lockUser } from '../users/readUser';
 import { HouseholdEntity, MemberEntity } from './entities';
-import { createInvite, normalizeInviteCode } from './invites';
+import { createInvite } from './invites';
 import { readHousehold } from './readHousehold';
 import { advanceRevision } from './revisions';
 import type { Household, HouseholdSettings } from './schemas';
