@@ -3,6 +3,7 @@ import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
 import { createFillChoicesStore } from '../stores/fillChoicesStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
+import { createRecipeDraftStore } from '../stores/recipeDraftStore';
 import { createReminderStore } from '../stores/reminderStore';
 import { createProfileStore } from '../stores/profileStore';
 import { showToast } from '../stores/toastStore';
@@ -47,6 +48,7 @@ export function createHouseholdServices(
     fillChoicesStore: createFillChoicesStore(storage),
     profileStore: createProfileStore(storage),
     reminderStore: createReminderStore(storage),
+    recipeDraftStore: createRecipeDraftStore(storage),
     cookingStore: createCookingStore(storage),
   };
 }

@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Yoga lets text shrink below its longest word, and does not shrink icons. */
 :where([dir='auto']) {
   min-width: 0;

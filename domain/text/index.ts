@@ -1,3 +1,4 @@
 export * from './itemText';
+export { removeListMarker, splitLines } from './lines';
 export { parseQuantityInput } from './numbers';
 export { MEASURES } from './measures';

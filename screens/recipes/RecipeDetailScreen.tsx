@@ -6,6 +6,7 @@ import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useRecipes } from '../../hooks/useRecipes';
 import type { RootScreenProps } from '../../navigation/types';
 import { findSession } from '../../stores/cookingStore';
+import { RecipeMenu } from '../ownRecipes/RecipeMenu';
 import { IngredientsSection } from './IngredientsSection';
 import { RecipeFooter } from './RecipeFooter';
 import { RecipeHeroLayout } from './RecipeHeroLayout';
@@ -30,7 +31,12 @@ function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProp
   return (
     <RecipeHeroLayout
       recipe={recipe}
-      actions={<SaveRecipeButton recipeId={recipe.id} />}
+      actions={
+        <>
+          <SaveRecipeButton recipeId={recipe.id} />
+          <RecipeMenu recipe={recipe} />
+        </>
+      }
       footer={
         <RecipeFooter
           recipe={recipe}

@@ -3,7 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge, SectionHeader, Text } from '../../components';
-import { convertStepTemperatures, formatMinutes, type Recipe } from '../../domain';
+import { convertStepTemperatures, formatMinutes, type Recipe, type StepSettings } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { describeOvenSetting } from './describeOvenSetting';
 
@@ -11,7 +11,17 @@ function formatDuration(seconds: number): string {
   return seconds % 60 === 0 ? formatMinutes(seconds / 60) : `${seconds} sec`;
 }
 
-function StepBadges({ recipe, stepIndex }: { recipe: Recipe; stepIndex: number }) {
+export function StepNumber({ stepIndex }: { stepIndex: number }) {
+  return (
+    <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle px-1.5">
+      <Text variant="label" color="primary">
+        {stepIndex + 1}
+      </Text>
+    </View>
+  );
+}
+
+export function StepBadges({ recipe, stepIndex }: { recipe: StepSettings; stepIndex: number }) {
   const unitSystem = useUnitSystem();
   const ovenStep = recipe.applianceSteps.find((step) => step.stepIndex === stepIndex);
   const timers = recipe.timers.filter((timer) => timer.stepIndex === stepIndex);
@@ -39,11 +49,7 @@ export const StepsSection = memo(function StepsSection({ recipe }: { recipe: Rec
       <SectionHeader title="Steps" />
       {recipe.steps.map((text, stepIndex) => (
         <View key={stepIndex} className="flex-row items-start gap-3">
-          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle px-1.5">
-            <Text variant="label" color="primary">
-              {stepIndex + 1}
-            </Text>
-          </View>
+          <StepNumber stepIndex={stepIndex} />
           <View className="flex-1 gap-2 pt-0.5">
             <Text>{convertStepTemperatures(text, unitSystem)}</Text>
             <StepBadges recipe={recipe} stepIndex={stepIndex} />

@@ -1,3 +1,4 @@
 export * from './ingredientLine';
 export * from './recipeContent';
 export * from './recipeText';
+export * from './revision';
