@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './barcodes';
 export * from './catalog';
 export * from './categories';
 export * from './cooking';

@@ -37,6 +37,13 @@ export function convertAmount(amount: Amount, unit: Unit): number | null {
   );
 }
 
+/** Returns `amount` in whole g or ml below 1000, and in kg or l from there. */
+export function roundToWholeAmount({ quantity, unit }: Amount): Amount {
+  const wholeQuantity = Math.min(Math.max(Math.round(quantity), 1), LIMITS.quantity);
+  if (wholeQuantity < 1000 || (unit !== 'g' && unit !== 'ml')) return { quantity: wholeQuantity, unit };
+  return { quantity: roundQuantity(wholeQuantity / 1000), unit: unit === 'g' ? 'kg' : 'l' };
+}
+
 export function formatAmount({ quantity, unit }: Amount): string {
   return `${roundQuantity(quantity)} ${unit}`;
 }

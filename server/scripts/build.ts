@@ -5,6 +5,7 @@ import { build } from 'esbuild';
 const ENTRY_POINTS = [
   'src/main.ts',
   'src/migrate.ts',
+  'src/importProducts.ts',
   // Loaded at run time by path.
   'src/auth/passwordWorker.js',
   'src/ocr/ocrProcess.ts',

@@ -15,6 +15,7 @@ import { registerConnectionDraining } from './http/shutdown';
 import { registerValidation } from './http/validation';
 import { kitchenRoutes } from './kitchen/routes';
 import { photoRoutes } from './photos/routes';
+import { productRoutes } from './products/routes';
 import { receiptRoutes } from './receipts/routes';
 import { cookbookPageRoutes } from './recipes/pageRoutes';
 import { libraryRoutes } from './recipes/routes';
@@ -31,6 +32,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   kitchenRoutes,
   // Recipe library
   libraryRoutes,
+  // Products
+  productRoutes,
   // Receipts
   receiptRoutes,
   // Own recipes

@@ -52,7 +52,7 @@ export const CANNED_PRODUCTS: BundledProduct[] = [
   ['0041415102415', 'Red beans', 'kidney beans'],
   ['0041331029001', 'Refried beans', 'refried beans'],
   ['0021000047048', 'Refried beans', 'refried beans'],
-  ['0011194117054', 'Stewed tomatoes', 'canned tomatoes'],
+  ['0011194117054', 'Canned tomatoes', 'canned tomatoes'],
   ['0027000388150', 'Tomato paste', 'tomato paste', '6 oz'],
   ['0027000388112', 'Tomato paste', 'tomato paste', '12 oz'],
   ['0024000044161', 'Tomato paste', 'tomato paste'],

@@ -103,5 +103,5 @@ export const DRY_GOODS_PRODUCTS: BundledProduct[] = [
   ['0029000024748', 'Walnuts', 'walnuts'],
   ['0017400140809', 'White rice', 'white rice'],
   ['0016000108103', 'Whole wheat flour', 'whole wheat flour'],
-  ['0076808005851', 'Whole wheat penne', 'whole wheat pasta'],
+  ['0076808005851', 'Whole wheat pasta', 'whole wheat pasta'],
 ];

@@ -3,6 +3,7 @@ import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
 import { KITCHEN_ENTITIES } from '../kitchen/entities';
 import { RecipePhotoFileEntity } from '../photos/entities';
+import { HouseholdProductEntity, ProductEntity } from '../products/entities';
 import { ReceiptCorrectionEntity } from '../receipts/entities';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
@@ -18,6 +19,9 @@ export const ENTITIES = [
   ...KITCHEN_ENTITIES,
   // Recipe library
   LibraryRecipeEntity,
+  // Products
+  ProductEntity,
+  HouseholdProductEntity,
   // Receipts
   ReceiptCorrectionEntity,
   // Own recipes

@@ -1,4 +1,5 @@
 import { MigrationExecutor, type DataSource } from 'typeorm';
+import { seedProducts } from '../products/seedProducts';
 import { seedLibrary } from '../recipes/seedLibrary';
 import { StartupError } from '../startup';
 
@@ -6,6 +7,7 @@ import { StartupError } from '../startup';
 export async function migrateDatabase(dataSource: DataSource): Promise<void> {
   await dataSource.runMigrations({ transaction: 'all' });
   await seedLibrary(dataSource.manager);
+  await seedProducts(dataSource.manager);
 }
 
 export async function assertMigrated(dataSource: DataSource): Promise<void> {

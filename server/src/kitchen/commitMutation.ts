@@ -15,6 +15,7 @@ import { createHouseholdRequiredError, type Member } from '../households/access'
 import { readHousehold } from '../households/readHousehold';
 import { advanceRevision } from '../households/revisions';
 import { ApiError } from '../http/errors';
+import { recordHouseholdProducts } from '../products/householdProducts';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { COLLECTION_ENTITIES, MutationRecordEntity } from './entities';
 import { listRecipeIds, selectMutationRows } from './mutationScope';
@@ -81,6 +82,7 @@ async function storeMutation(
   if (mutation.collection === 'ownRecipes') assertValidStepIndexes(after);
   const revision = await advanceRevision(transaction, householdId);
   await writeKitchenChanges(transaction, { householdId, revision }, diffKitchens(before, after));
+  await recordHouseholdProducts(transaction, householdId, mutation);
 
   // Own recipes are too large to read in full, so applyMutation cannot count them.
   if (after.ownRecipes.size > before.ownRecipes.size) {

@@ -1,6 +1,7 @@
 import { Accounts1799000000000 } from './1799000000000-accounts';
 import { AccountServices1799000000001 } from './1799000000001-accountServices';
 import { Kitchen1799000000010 } from './1799000000010-kitchen';
+import { Products1799000000050 } from './1799000000050-products';
 import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
 import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
 import { Recipes1799000100000 } from './1799000100000-recipes';
@@ -14,6 +15,8 @@ export const MIGRATIONS = [
   Kitchen1799000000010,
   // Recipe library
   Recipes1799000100000,
+  // Products
+  Products1799000000050,
   // Receipts
   ReceiptCorrections1799000000060,
   // Own recipes

@@ -1,4 +1,4 @@
-import { LIMITS, roundQuantity, type Amount, type Food } from '../../../../domain';
+import { LIMITS, roundToWholeAmount, type Amount, type Food } from '../../../../domain';
 import { identifyProduct } from '../naming/identifyProduct';
 import type { ReceiptItem } from '../schemas';
 import { attachMeasures } from './attachMeasures';
@@ -8,13 +8,6 @@ import { collectPurchases, createDescriptionKey, getCount, type Purchase } from 
 import { parseSize, removeSizes } from './sizes';
 
 const BRITISH_RECEIPT = /£|\bVAT\b|\bGBP\b|\.co\.uk/i;
-
-/** Returns `amount` in whole g or ml below 1000, and in kg or l from there. */
-function toStoredAmount({ quantity, unit }: Amount): Amount {
-  const wholeQuantity = Math.min(Math.max(Math.round(quantity), 1), LIMITS.quantity);
-  if (wholeQuantity < 1000 || (unit !== 'g' && unit !== 'ml')) return { quantity: wholeQuantity, unit };
-  return { quantity: roundQuantity(wholeQuantity / 1000), unit: unit === 'g' ? 'kg' : 'l' };
-}
 
 function getAmount(purchase: Purchase, food: Food | null, isBritish: boolean): Amount {
   const kilograms = purchase.measure?.kilograms ?? null;
@@ -50,7 +43,7 @@ export function parseReceipt(
       description: removeSizes(raw) || raw,
       correctedName: correctedNames.get(createDescriptionKey(raw)),
     });
-    const amount = toStoredAmount(getAmount(purchase, food, isBritish));
+    const amount = roundToWholeAmount(getAmount(purchase, food, isBritish));
     return { raw, name, ...amount, selected: isFood, category, isFood };
   });
 }
