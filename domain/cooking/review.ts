@@ -6,12 +6,12 @@ import type { Deduction, StockItem } from '../recipes';
 /** The precision of a proposed deduction. Densities and piece weights do not justify a finer one. */
 const DEDUCTION_STEPS: Record<Unit, number> = { pcs: 0.05, pack: 0.05, g: 1, ml: 1, kg: 0.001, l: 0.001 };
 
-/** Returns what is left of the item after a rounded `deduction`, or null if the user has to say. */
+/** Returns what is left of the item after `deduction` is rounded down, or null if the user has to say. */
 export function proposeRemainingQuantity({ item, quantity, remainingQuantity }: Deduction<StockItem>) {
   if (quantity === null || remainingQuantity === 0) return remainingQuantity;
   const step = DEDUCTION_STEPS[item.unit];
-  const roundedRemainder = roundQuantity(item.quantity - Math.round(quantity / step) * step);
-  return roundedRemainder > 0 ? roundedRemainder : remainingQuantity;
+  const roundedQuantity = Math.floor(roundQuantity(quantity / step)) * step;
+  return roundedQuantity > 0 ? roundQuantity(item.quantity - roundedQuantity) : remainingQuantity;
 }
 
 /**

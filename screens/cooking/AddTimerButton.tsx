@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { Button, ChipGroup, Sheet, Stepper } from '../../components';
 import { formatMinutes, MINUTE_MS, type TimerDefinition } from '../../domain';
 
-const PRESET_OPTIONS = [1, 3, 5, 10, 15, 20, 30, 45, 60].map((value) => ({
+const PRESET_OPTIONS = [1, 3, 5, 10, 15, 20, 30, 60].map((value) => ({
   value,
   label: formatMinutes(value),
 }));

@@ -5,10 +5,16 @@ import { getUsedQuantity, type DeductionDraft } from './deductionForm';
 
 /** Shortcuts for an item whose used amount is unknown, as shares of its stock that are left. */
 const REMAINING_SHARES = [
-  { label: 'None left', share: 0 },
+  { label: 'None', share: 0 },
   { label: 'Half', share: 0.5 },
   { label: 'Most', share: 0.75 },
 ];
+
+function describeUse(draft: DeductionDraft, isAmountUnknown: boolean): string {
+  const quantity = getUsedQuantity(draft);
+  if (quantity > 0) return `Used ${formatAmount({ quantity, unit: draft.item.unit })}`;
+  return isAmountUnknown && !draft.isSelected ? 'How much is left?' : `Had ${formatAmount(draft.item)}`;
+}
 
 interface DeductionRowProps {
   draft: DeductionDraft;
@@ -21,9 +27,7 @@ interface DeductionRowProps {
 export function DeductionRow({ draft, isAmountUnknown, error, onChange }: DeductionRowProps) {
   const { item, isSelected, remainingText } = draft;
   const name = capitalizeName(item.name);
-  const usedQuantity = getUsedQuantity(draft);
-  const summary =
-    usedQuantity > 0 ? `Used ${usedQuantity} of ${formatAmount(item)}` : `Had ${formatAmount(item)}`;
+  const summary = describeUse(draft, isAmountUnknown);
   const setRemainingText = (text: string) => onChange({ item, isSelected: true, remainingText: text });
 
   return (
@@ -61,7 +65,7 @@ export function DeductionRow({ draft, isAmountUnknown, error, onChange }: Deduct
         />
       </View>
       {isAmountUnknown && (
-        <View role="radiogroup" aria-label={`${name} left`} className="flex-row flex-wrap gap-x-2">
+        <View role="radiogroup" aria-label={`${name} left`} className="flex-row flex-wrap gap-x-2 pl-[34px]">
           {REMAINING_SHARES.map(({ label, share }) => {
             const text = String(roundQuantity(item.quantity * share));
             return (

@@ -20,7 +20,9 @@ function EndedTimerDialog({ session, timer }: { session: CookingSession; timer: 
   const stepText = useRecipes().recipesById.get(session.recipeId)?.steps[timer.stepIndex];
   const dismissTimer = () => removeTimer(session.recipeId, timer.id);
 
-  useEffect(() => haptics.trigger('warning'), [haptics]);
+  useEffect(() => {
+    haptics.trigger('warning');
+  }, [haptics]);
 
   return (
     <Dialog

@@ -2,11 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, IconButton, Text } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { extendTimer, formatCountdown, pauseTimer, resumeTimer, type CookingTimer } from '../../domain';
 import { useRemainingMs } from '../../hooks/useRemainingMs';
+
+/** The window width, at normal text size, from which the largest digits fit beside the buttons. */
+const MIN_WIDTH_WITH_LARGE_DIGITS = 370;
 
 function TimerLayout({
   label,
@@ -17,11 +20,16 @@ function TimerLayout({
   remainingMs: number;
   children: ReactNode;
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width / fontScale >= MIN_WIDTH_WITH_LARGE_DIGITS ? 'timer' : 'title';
+
   return (
     <Card className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3.5">
-      <View accessible role="timer" className="min-w-28">
+      <View accessible role="timer">
         <Text variant="caption">{label}</Text>
-        <Text variant="timer">{formatCountdown(remainingMs)}</Text>
+        <Text variant={variant} style={{ fontVariant: ['tabular-nums'] }}>
+          {formatCountdown(remainingMs)}
+        </Text>
       </View>
       <View className="grow flex-row items-center justify-end gap-2">{children}</View>
     </Card>
@@ -43,18 +51,21 @@ export function ActiveTimerCard({ recipeId, timer }: { recipeId: string; timer: 
 
   return (
     <TimerLayout label={isPaused ? 'Paused' : 'Timer'} remainingMs={remainingMs}>
-      <IconButton
-        variant="muted"
-        icon={RotateCcw}
-        label="Reset timer"
-        onPress={() => removeTimer(recipeId, timer.id)}
-      />
-      <Button
-        variant="secondary"
-        size="small"
-        label="+1 min"
-        onPress={() => saveTimer(recipeId, extendTimer(timer, Date.now()))}
-      />
+      {isPaused ? (
+        <IconButton
+          variant="muted"
+          icon={RotateCcw}
+          label="Reset timer"
+          onPress={() => removeTimer(recipeId, timer.id)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          size="small"
+          label="+1 min"
+          onPress={() => saveTimer(recipeId, extendTimer(timer, Date.now()))}
+        />
+      )}
       <IconButton
         variant="primary"
         size="large"

@@ -10,7 +10,11 @@ import { useAddMissingToList } from '../../hooks/useAddMissingToList';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { IngredientRow } from './IngredientRow';
 
-const AVAILABILITY_ORDER = ['missing', 'have', 'staple'] as const;
+/** Missing ingredients come first, then those that are short, the stocked ones and the staples. */
+function getSortRank({ status, shortfall }: IngredientStatus): number {
+  if (status === 'have') return shortfall ? 1 : 2;
+  return status === 'missing' ? 0 : 3;
+}
 
 function isNeeded({ status, shortfall }: IngredientStatus): boolean {
   return status === 'missing' || shortfall !== null;
@@ -48,9 +52,7 @@ export function IngredientsSection({
   const addMissingToList = useAddMissingToList();
   const listItems = useKitchenRows('list');
   const listedFoodKeys = useMemo(() => new Set(listItems.map(({ name }) => getFoodKey(name))), [listItems]);
-  const sortedStatuses = AVAILABILITY_ORDER.flatMap((availability) =>
-    statuses.filter(({ status }) => status === availability),
-  );
+  const sortedStatuses = [...statuses].sort((first, second) => getSortRank(first) - getSortRank(second));
   if (statuses.length === 0) return null;
 
   return (

@@ -1,19 +1,24 @@
+import Leaf from 'lucide-react-native/icons/leaf';
 import { View } from 'react-native';
-import { Badge, Text } from '../../components';
+import { Badge, Icon, Text } from '../../components';
 import { getMatchTone } from '../../components/RecipeCard';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
 import { DIET_LABELS } from './labels';
 
 const DIETS_IMPLIED_BY_VEGAN: readonly Diet[] = ['vegetarian', 'dairy-free'];
 
-function listFacts({ recipe: { diets, totalMinutes }, match }: RankedRecipe): string[] {
-  const shownDiets = diets.includes('vegan')
-    ? diets.filter((diet) => !DIETS_IMPLIED_BY_VEGAN.includes(diet))
-    : diets;
+function describeDiets(diets: readonly Diet[]): string {
+  return diets
+    .filter((diet) => !diets.includes('vegan') || !DIETS_IMPLIED_BY_VEGAN.includes(diet))
+    .map((diet) => DIET_LABELS[diet])
+    .join(' · ');
+}
+
+function listFacts({ recipe: { cuisine, totalMinutes }, match }: RankedRecipe): string[] {
   return [
     ...(match.missingCount > 0 ? [`${match.missingCount} missing`] : []),
     ...(totalMinutes > 0 ? [formatMinutes(totalMinutes)] : []),
-    ...shownDiets.map((diet) => DIET_LABELS[diet]),
+    ...(cuisine ? [cuisine] : []),
   ];
 }
 
@@ -34,6 +39,14 @@ export function RecipeSummary({ recipe, match }: RankedRecipe) {
           {recipe.description}
         </Text>
       ) : null}
+      {recipe.diets.length > 0 && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={Leaf} color="success" size={15} />
+          <Text variant="captionStrong" color="success" className="flex-1">
+            {describeDiets(recipe.diets)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+import { createRows, expect, test } from './support';
+import { CREPE_PANTRY, openRecipe, openRecipesTab, searchRecipes } from './support/recipes';
+
+const addMissingToList = (page: Page) => page.getByRole('button', { name: 'Add missing to list' }).click();
+
+test('acceptance 5: recipe match', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/pantry', CREPE_PANTRY);
+  await openApp(owner);
+
+  await openRecipe(page, 'Sweet crêpes');
+
+  await expect(page.getByText('75% match').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(/^1 missing/)).toBeVisible();
+});
+
+test('acceptance 6: missing to list', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/pantry', CREPE_PANTRY);
+  await openApp(owner);
+  await openRecipe(page, 'Sweet crêpes');
+
+  await addMissingToList(page);
+  await expect(page.getByText('Sugar added to your list')).toBeVisible();
+  await addMissingToList(page);
+  await expect(page.getByText('Already on your list')).toBeVisible();
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+
+  await expect(page.getByRole('checkbox', { name: /Sugar/ })).toHaveCount(1);
+  await expect.poll(async () => (await owner.api.get('/list')).items).toMatchObject([{ name: 'Sugar' }]);
+});
+
+test('searches the cached library while offline, despite a typo', async ({
+  page,
+  context,
+  owner,
+  openApp,
+}) => {
+  await openApp(owner);
+  await openRecipesTab(page);
+  await expect(page.getByRole('heading', { name: 'All recipes' })).toBeVisible();
+  await context.setOffline(true);
+
+  await searchRecipes(page, 'shakshoka');
+
+  await expect(page.getByRole('button', { name: /^Shakshuka/ })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+});
+
+test('shares a saved recipe with the household', async ({
+  page,
+  owner,
+  member,
+  openApp,
+  openSecondDevice,
+}) => {
+  await openApp(owner);
+  await openRecipe(page, 'Shakshuka');
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  const memberPage = await openSecondDevice(member);
+  await openRecipesTab(memberPage);
+  await memberPage.getByRole('button', { name: 'Saved recipes' }).click();
+  await expect(memberPage.getByRole('button', { name: /^Shakshuka/ })).toBeVisible();
+});

@@ -1,0 +1,60 @@
+import { captureScreen, createRows, test } from '../support';
+import { finishSteps, openRecipe } from '../support/recipes';
+
+const PIZZA_PANTRY = [
+  { name: 'Flour', quantity: 1.5, unit: 'kg' },
+  { name: 'Yeast', quantity: 1, unit: 'pack' },
+  { name: 'Canned tomatoes', quantity: 800, unit: 'g' },
+  { name: 'Mozzarella', quantity: 250, unit: 'g' },
+];
+
+test('cooking steps', async ({ page, owner, openApp }) => {
+  const pressButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+  await page.clock.install();
+  await openApp(owner, { notificationPermission: 'granted' });
+  await openRecipe(page, 'Margherita pizza');
+  await pressButton('Start cooking');
+  await captureScreen(page, 'cooking-step');
+
+  await pressButton('Next step');
+  await pressButton('Start timer');
+  await pressButton('All ingredients and steps');
+  await captureScreen(page, 'cooking-overview');
+
+  await pressButton(/^Step 5/);
+  await pressButton('Start timer');
+  await captureScreen(page, 'cooking-timers');
+
+  await pressButton('Add a timer');
+  await captureScreen(page, 'cooking-add-timer');
+  await pressButton('Start 5 min timer');
+  await page.clock.fastForward('05:00');
+  await page.getByRole('dialog', { name: 'Time’s up' }).waitFor();
+  await captureScreen(page, 'cooking-timer-ended');
+
+  await pressButton('Done');
+  await page.reload();
+  await page.getByRole('tab', { name: 'Recipes' }).click();
+  await captureScreen(page, 'cooking-continue');
+});
+
+test('cooking review', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/pantry', PIZZA_PANTRY);
+  await openApp(owner, { notificationPermission: 'denied' });
+  await openRecipe(page, 'Margherita pizza');
+  await page.getByRole('button', { name: 'Start cooking' }).click();
+  await page.getByRole('button', { name: 'Next step' }).click();
+  await page.getByRole('button', { name: 'Start timer' }).click();
+  await captureScreen(page, 'cooking-notifications-off');
+
+  await finishSteps(page);
+  await captureScreen(page, 'cooking-review');
+
+  await page.getByRole('textbox', { name: 'Flour left' }).fill('2');
+  await page.getByRole('button', { name: 'Update pantry' }).click();
+  await captureScreen(page, 'cooking-review-invalid');
+
+  await page.getByRole('textbox', { name: 'Flour left' }).fill('1');
+  await page.getByRole('button', { name: 'Update pantry' }).click();
+  await captureScreen(page, 'cooking-emptied');
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { act } from '@testing-library/react-native';
+import { createTestRecipe } from '../test/createTestRecipe';
+import { renderScreen } from '../test/renderScreen';
+import { useRankedRecipes } from './useRankedRecipes';
+
+function renderRanking() {
+  const rankings = new Set();
+  let navigation;
+  function RankingProbe({ route }) {
+    const { rankedRecipes } = useRankedRecipes();
+    navigation = useNavigation();
+    if (!route.params) rankings.add(rankedRecipes);
+    return null;
+  }
+
+  const { kitchenStore } = renderScreen(RankingProbe, {
+    recipes: [createTestRecipe({ ingredients: ['eggs', 'milk'] })],
+    rows: { pantry: [{ name: 'eggs' }] },
+  });
+  const addToPantry = (name) =>
+    act(() => {
+      const operations = [{ type: 'create', id: name, fields: { name } }];
+      kitchenStore.getState().enqueue({ collection: 'pantry', operations });
+    });
+  const coverScreen = () => act(() => navigation.push('ScreenUnderTest', { isCover: true }));
+  return { rankings, addToPantry, coverScreen };
+}
+
+test('ranks again when a food is stocked', () => {
+  const { rankings, addToPantry } = renderRanking();
+
+  addToPantry('milk');
+
+  expect([...rankings].map(([{ match }]) => match.percent)).toEqual([50, 100]);
+});
+
+test('keeps the ranking when only a quantity changes', () => {
+  const { rankings, addToPantry } = renderRanking();
+
+  addToPantry('eggs');
+
+  expect(rankings.size).toBe(1);
+});
+
+test('keeps the ranking while the screen is not focused', () => {
+  const { rankings, addToPantry, coverScreen } = renderRanking();
+  coverScreen();
+
+  addToPantry('milk');
+
+  expect(rankings.size).toBe(1);
+});
