@@ -10,6 +10,10 @@ export function createFakeGateways() {
     sms: new FakeMessageGateway<Sms>(),
     // The engine needs no external service, so development uses the real one.
     receiptReader: new OcrReader(),
+    alexaCertificates: {
+      trustedRoots: [],
+      downloadChain: () => Promise.reject(new Error('The fake gateway downloads no certificate.')),
+    },
   };
 }
 

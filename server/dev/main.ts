@@ -8,11 +8,18 @@ import { runProgram } from '../src/startup';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases';
 import { exposeInviteAging } from './exposeInviteAging';
 import { exposeMessages } from './exposeMessages';
+import { fakeAssistantRoutes } from './fakeAssistants';
 import { createFakeGateways } from './fakeGateways';
 import { seedDemo } from './seedDemo';
+import { createVoiceSettings } from './voiceSettings';
 
 await runProgram(async () => {
-  const config = loadConfig({ LOG_LEVEL: 'warn', ...process.env, DATABASE_URL: DEVELOPMENT_DATABASE_URL });
+  const config = loadConfig({
+    LOG_LEVEL: 'warn',
+    ...createVoiceSettings(`http://127.0.0.1:${process.env.PORT || 3000}`),
+    ...process.env,
+    DATABASE_URL: DEVELOPMENT_DATABASE_URL,
+  });
   await createDatabaseIfAbsent(config.DATABASE_URL);
   const dataSource = await connectDatabase(config);
   await migrateDatabase(dataSource);
@@ -30,6 +37,7 @@ await runProgram(async () => {
   });
   exposeMessages(app, context.gateways);
   exposeInviteAging(app, context);
+  await app.register(fakeAssistantRoutes, context);
   await serveApp(app, context);
   console.log(`API: ${app.listeningOrigin}`);
 });

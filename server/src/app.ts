@@ -14,12 +14,14 @@ import { registerOpenApi } from './http/openApi';
 import { registerConnectionDraining } from './http/shutdown';
 import { registerValidation } from './http/validation';
 import { kitchenRoutes } from './kitchen/routes';
+import { oauthRoutes } from './oauth/routes';
 import { photoRoutes } from './photos/routes';
 import { productRoutes } from './products/routes';
 import { receiptRoutes } from './receipts/routes';
 import { cookbookPageRoutes } from './recipes/pageRoutes';
 import { libraryRoutes } from './recipes/routes';
 import { userRoutes } from './users/routes';
+import { voiceRoutes } from './voice/routes';
 
 const ROUTE_PLUGINS: RoutePlugin[] = [
   healthRoutes,
@@ -39,6 +41,9 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   // Own recipes
   cookbookPageRoutes,
   photoRoutes,
+  // Voice
+  voiceRoutes,
+  oauthRoutes,
 ];
 
 const REQUEST_TIMEOUT_MS = 300_000;

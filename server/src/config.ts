@@ -18,6 +18,12 @@ const ConfigSchema = Type.Object({
   SUPPORT_EMAIL: Type.Optional(Type.String({ pattern: '@' })),
   SMS_GATEWAY_URL: Type.Optional(Type.String({ pattern: '^https?://[^@/]+(/|$)' })),
   SMS_GATEWAY_TOKEN: Type.Optional(Type.String()),
+  PUBLIC_URL: Type.Optional(Type.String({ pattern: '^https?://[^/?#@]+$' })),
+  ALEXA_SKILL_ID: Type.Optional(Type.String()),
+  ALEXA_CLIENT_SECRET: Type.Optional(Type.String({ minLength: 32 })),
+  ALEXA_REDIRECT_URIS: Type.Optional(Type.String()),
+  GOOGLE_CLIENT_SECRET: Type.Optional(Type.String({ minLength: 32 })),
+  GOOGLE_REDIRECT_URIS: Type.Optional(Type.String()),
 });
 
 export type Config = Static<typeof ConfigSchema>;

@@ -3,6 +3,10 @@ import { createMailer, type Mailer } from './messaging/mailer';
 import { createSmsGateway, type SmsGateway } from './messaging/smsGateway';
 import { OcrReader } from './ocr/ocrReader';
 import type { ReceiptReader } from './ocr/receiptReader';
+import {
+  createAlexaCertificateGateway,
+  type AlexaCertificateGateway,
+} from './voice/alexa/certificateGateway';
 
 /** The external systems. An entry point passes real or fake implementations to `buildApp`. */
 export interface Gateways {
@@ -11,6 +15,7 @@ export interface Gateways {
   /** Null if SMS_GATEWAY_URL is not set. */
   sms: SmsGateway | null;
   receiptReader: ReceiptReader;
+  alexaCertificates: AlexaCertificateGateway;
 }
 
 export function createGateways(config: Config): Gateways {
@@ -18,5 +23,6 @@ export function createGateways(config: Config): Gateways {
     mailer: createMailer(config),
     sms: createSmsGateway(config),
     receiptReader: new OcrReader(),
+    alexaCertificates: createAlexaCertificateGateway(),
   };
 }

@@ -2,6 +2,7 @@
 // household's ids. A new route is covered as soon as it is in openapi.json.
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { createVoiceSettings } from '../dev/voiceSettings';
 import {
   addMember,
   createClient,
@@ -13,7 +14,7 @@ import {
 } from './helpers';
 import { listRequestsWithId, listSampleRequests, OPERATIONS, TOMORROW } from './helpers/sampleRequests';
 
-const server = useTestServer();
+const server = useTestServer({ config: createVoiceSettings('https://sorrel.test') });
 
 const PRIVATE_TEXT = 'Privatetext';
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -101,6 +102,8 @@ test('the sample requests create rows to protect', () => {
       'household_settings',
       'mutation_records',
       'receipt_corrections',
+      'voice_links',
+      'voice_link_codes',
     ]),
   );
 });

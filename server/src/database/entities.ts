@@ -2,11 +2,13 @@ import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
 import { KITCHEN_ENTITIES } from '../kitchen/entities';
+import { AuthorizationCodeEntity } from '../oauth/entities';
 import { RecipePhotoFileEntity } from '../photos/entities';
 import { HouseholdProductEntity, ProductEntity } from '../products/entities';
 import { ReceiptCorrectionEntity } from '../receipts/entities';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { UserEntity } from '../users/entities';
+import { VOICE_ENTITIES } from '../voice/entities';
 
 export const ENTITIES = [
   // Accounts
@@ -26,4 +28,7 @@ export const ENTITIES = [
   ReceiptCorrectionEntity,
   // Own recipes
   RecipePhotoFileEntity,
+  // Voice
+  ...VOICE_ENTITIES,
+  AuthorizationCodeEntity,
 ];

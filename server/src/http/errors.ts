@@ -28,7 +28,7 @@ export function createInvalidTextError(): ApiError {
   return new ApiError(400, 'invalid_request', 'Text must not contain a NUL or an unpaired surrogate.');
 }
 
-function convertToApiError(error: FastifyError): ApiError {
+export function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (INVALID_TEXT_SQL_STATES.has(getDatabaseError(error)?.code ?? '')) return createInvalidTextError();
 

@@ -3,6 +3,7 @@ import { AccountServices1799000000001 } from './1799000000001-accountServices';
 import { Kitchen1799000000010 } from './1799000000010-kitchen';
 import { Products1799000000050 } from './1799000000050-products';
 import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
+import { Voice1799000000070 } from './1799000000070-voice';
 import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 
@@ -21,4 +22,6 @@ export const MIGRATIONS = [
   ReceiptCorrections1799000000060,
   // Own recipes
   RecipePhotoFiles1799000000080,
+  // Voice
+  Voice1799000000070,
 ];

@@ -1,0 +1,80 @@
+import type { EntityManager } from 'typeorm';
+import {
+  countDaysBetween,
+  createRecipeSearchIndex,
+  getCalendarDate,
+  tokenize,
+  toRecipe,
+  type PlanEntry,
+  type Recipe,
+} from '../../../domain';
+import { readHousehold } from '../households/readHousehold';
+import { readKitchen } from '../kitchen/rowQueries';
+import { findLibraryRecipe } from '../recipes/library';
+
+const UPCOMING_DAY_COUNT = 7;
+
+export type PlannedMeal = Pick<PlanEntry, 'slot' | 'recipeId' | 'servings' | 'cooked'> & {
+  daysAhead: number;
+};
+
+interface RecipeTitle {
+  id: string;
+  title: string;
+}
+
+/** Returns the household's own recipe or the library recipe with the id `recipeId`, or null. */
+export async function findRecipe(
+  manager: EntityManager,
+  householdId: string,
+  recipeId: string,
+): Promise<Recipe | null> {
+  const { ownRecipes } = await readKitchen(manager, householdId, { ownRecipes: [recipeId] });
+  const ownRecipe = ownRecipes.get(recipeId);
+  return ownRecipe ? toRecipe(ownRecipe) : findLibraryRecipe(manager, recipeId);
+}
+
+/** Lists the meals of the seven days from the household's current date, earliest first. */
+export async function listUpcomingMeals(manager: EntityManager, householdId: string): Promise<PlannedMeal[]> {
+  const { timeZone } = await readHousehold(manager, householdId);
+  const today = getCalendarDate(new Date(), timeZone);
+  const entries = await manager.query<PlanEntry[]>(
+    `SELECT date, slot, "recipeId", servings, cooked FROM plan_entries
+     WHERE "householdId" = $1 AND date >= $2 AND date < $2::date + $3::integer
+     ORDER BY date`,
+    [householdId, today, UPCOMING_DAY_COUNT],
+  );
+  return entries.map((entry) => ({ ...entry, daysAhead: countDaysBetween(today, entry.date) }));
+}
+
+/**
+ * Returns the recipes that `spokenTitle` can mean, most relevant first. An exact title excludes partial ones,
+ * a planned recipe excludes unplanned ones, and of two equal titles the household's own recipe is returned.
+ */
+export async function searchRecipeTitles(
+  manager: EntityManager,
+  householdId: string,
+  spokenTitle: string,
+  plannedRecipeIds: string[],
+): Promise<RecipeTitle[]> {
+  const titleKey = tokenize(spokenTitle).join(' ');
+  if (titleKey === '') return [];
+
+  const recipes = await manager.query<RecipeTitle[]>(
+    `SELECT id, content->>'title' AS title, true AS "isOwn" FROM own_recipes WHERE "householdId" = $1
+     UNION ALL SELECT id, content->>'title', false FROM recipes
+     ORDER BY "isOwn" DESC, id`,
+    [householdId],
+  );
+  const findPlanned = (candidates: RecipeTitle[]) =>
+    candidates.find(({ id }) => plannedRecipeIds.includes(id));
+
+  const exactMatches = recipes.filter(({ title }) => tokenize(title).join(' ') === titleKey);
+  const exactMatch = findPlanned(exactMatches) ?? exactMatches[0];
+  if (exactMatch) return [exactMatch];
+
+  const index = createRecipeSearchIndex(recipes.map((recipe) => ({ ...recipe, ingredients: [] })));
+  const partialMatches = index.search(spokenTitle);
+  const plannedMatch = findPlanned(partialMatches);
+  return plannedMatch ? [plannedMatch] : partialMatches;
+}
