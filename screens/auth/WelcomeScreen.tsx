@@ -25,11 +25,14 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         {isExpired ? (
           <Banner
             tone="info"
+            className="mt-1"
             title="Your session has ended"
             message="Sign in again. Your unsent changes are safe."
           />
         ) : (
-          <Text color="foreground-muted">One pantry, one list and one plan for everyone at home.</Text>
+          <Text color="foreground-muted" className="max-w-72">
+            One pantry, one list and one plan for everyone at home.
+          </Text>
         )}
         <View className="gap-2.5 pt-3">
           <Button

@@ -66,7 +66,6 @@ export function CodeField({ onComplete }: { onComplete(): void }) {
       value={value}
       error={touched ? error : undefined}
       onChangeText={changeCode}
-      placeholder="000000"
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

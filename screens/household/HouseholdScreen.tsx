@@ -33,7 +33,7 @@ function HouseholdDetails({ household }: { household: Household }) {
       {!isOnline && <Banner icon={CloudOff} message="Offline. Reconnect to change your household." />}
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title">{household.name}</Text>
+          <Text variant="headline">{household.name}</Text>
           <Text variant="caption">
             {household.members.length} of {LIMITS.householdMembers} members
           </Text>

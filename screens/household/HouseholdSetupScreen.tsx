@@ -39,14 +39,14 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
             icon={House}
             tone="primary"
             title="Create a household"
-            subtitle="Start fresh and invite the others later"
+            subtitle="Start fresh and invite others later"
             onPress={() => navigation.navigate('CreateHousehold')}
           />
           <ChoiceCard
             icon={Ticket}
             tone="success"
             title="Join a household"
-            subtitle="Use an invite code from someone at home"
+            subtitle="Enter the invite code you were sent"
             onPress={() => navigation.navigate('JoinHousehold')}
           />
         </View>

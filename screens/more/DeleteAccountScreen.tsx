@@ -1,6 +1,5 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   Avatar,
   Banner,
@@ -28,6 +27,20 @@ export function DeleteAccountScreen() {
   );
 }
 
+function describeConsequence(household: Household, isOwner: boolean) {
+  if (!isOwner) {
+    return {
+      title: "This can't be undone",
+      message: `Your profile and voice links are deleted. What you added stays in ${household.name}, without your name.`,
+    };
+  }
+  const isShared = household.members.length > 1;
+  return {
+    title: `This also deletes ${household.name}${isShared ? ' for everyone' : ''}`,
+    message: `You own this household. ${describeHouseholdDeletion(household)}`,
+  };
+}
+
 function DeletionOptions({ household }: { household: Household }) {
   const isOwner = useSession((session) => session.user?.id === household.ownerId);
   const deleteAccount = useDeleteAccountMutation(useSyncSuspension());
@@ -39,36 +52,18 @@ function DeletionOptions({ household }: { household: Household }) {
 
   return (
     <>
-      {successors.length > 0 ? (
-        <>
-          <Banner
-            tone="danger"
-            title={`This also deletes ${household.name} for everyone`}
-            message="You own this household. To keep it for the others, make one of them the owner first."
-          />
-          <RowGroup title="Choose a new owner">
-            {successors.map((member) => (
-              <Row
-                key={member.id}
-                leading={<Avatar name={member.displayName} userId={member.id} />}
-                title={`Make ${member.displayName} the owner`}
-                onPress={() => setNewOwner(member)}
-              />
-            ))}
-          </RowGroup>
-          <View className="grow" />
-        </>
-      ) : (
-        <EmptyState
-          icon={UserX}
-          tone="danger"
-          title={isOwner ? `${household.name} goes with you` : `${household.name} carries on`}
-          message={
-            isOwner
-              ? `Your profile and voice links are deleted. ${describeHouseholdDeletion(household)}`
-              : 'Your profile and voice links are deleted. What you added stays in the household, without your name.'
-          }
-        />
+      <EmptyState icon={UserX} tone="danger" {...describeConsequence(household, isOwner)} />
+      {successors.length > 0 && (
+        <RowGroup title="Keep it for the others">
+          {successors.map((member) => (
+            <Row
+              key={member.id}
+              leading={<Avatar name={member.displayName} userId={member.id} />}
+              title={`Make ${member.displayName} the owner`}
+              onPress={() => setNewOwner(member)}
+            />
+          ))}
+        </RowGroup>
       )}
       <Button
         variant={successors.length > 0 ? 'dangerGhost' : 'danger'}

@@ -1,6 +1,3 @@
-import Bug from 'lucide-react-native/icons/bug';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useStore } from 'zustand';
 import { FormTextField, RequestFormScreen, SegmentedControl } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
@@ -12,9 +9,9 @@ import type { Feedback } from '../../stores/profileStore';
 import { showToast } from '../../stores/toastStore';
 
 const CATEGORY_OPTIONS = [
-  { value: 'idea', label: 'Idea', icon: Lightbulb },
-  { value: 'bug', label: 'Bug', icon: Bug },
-  { value: 'question', label: 'Question', icon: MessageCircle },
+  { value: 'idea', label: 'Idea' },
+  { value: 'bug', label: 'Bug' },
+  { value: 'question', label: 'Question' },
 ] as const;
 
 const PLACEHOLDERS: Record<Feedback['category'], string> = {
