@@ -1,4 +1,5 @@
 import { useField } from 'formik';
+import { useEffect, useEffectEvent } from 'react';
 import { FormTextField, TextField, type TextFieldProps } from '../../components';
 import { LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
 
@@ -53,19 +54,19 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew: boolean
 /** Keeps only the digits, so that a code pasted with spaces or words around it fits. */
 export function CodeField({ onComplete }: { onComplete(): void }) {
   const [{ value }, { error, touched }, { setValue }] = useField<string>('code');
+  const notifyComplete = useEffectEvent(onComplete);
 
-  async function changeCode(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH);
-    await setValue(code);
-    if (code.length === VERIFICATION_CODE_LENGTH && code !== value) onComplete();
-  }
+  // Formik submits the values of its last render, so completion is reported after that render.
+  useEffect(() => {
+    if (value.length === VERIFICATION_CODE_LENGTH) notifyComplete();
+  }, [value]);
 
   return (
     <TextField
       label="Code"
       value={value}
       error={touched ? error : undefined}
-      onChangeText={changeCode}
+      onChangeText={(text) => setValue(text.replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH))}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus
