@@ -61,7 +61,7 @@ export function renderScreen(Screen, options = {}) {
   if (recipes) services.queryClient.setQueryData(queryKeys.recipeLibrary, { etag: null, recipes });
 
   const householdServices = createHouseholdServices(services, adapters.storage, {
-    userId: user?.id,
+    userId: (user ?? TEST_USER).id,
     householdId: 'home',
   });
   const { kitchenStore } = householdServices;

@@ -1,0 +1,90 @@
+import { DEMO_OWNER } from '../../server/dev/demoLogins';
+import { addMember, captureScreen, createOwner, expect, logIn, test } from '../support';
+import { clickButton, fillField, openMoreRow } from '../support/accounts';
+
+test('more', async ({ page, openApp }) => {
+  await openApp(await logIn(DEMO_OWNER));
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureScreen(page, 'more');
+  await clickButton(page, 'Edit your name');
+  await captureScreen(page, 'more-name');
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Units/);
+  await captureScreen(page, 'more-units');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Sign out');
+  await captureScreen(page, 'more-sign-out');
+});
+
+test('feedback and about', async ({ page, owner, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Feedback');
+  await captureScreen(page, 'feedback');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'About Sorrel');
+  await captureScreen(page, 'about');
+});
+
+test('household of its owner', async ({ page, owner, member, openApp }) => {
+  await addMember(owner, 'Noor');
+  await openMoreRow(await openApp(owner), 'Household');
+  await captureScreen(page, 'household');
+  await clickButton(page, `Manage ${member.displayName}`);
+  await captureScreen(page, 'household-member-actions');
+  await clickButton(page, 'Close');
+  await owner.api.post('/dev/age-invite', { hours: 49 });
+  await expect(page.getByText('Code expired')).toBeVisible();
+  await captureScreen(page, 'household-expired');
+  await clickButton(page, 'Delete household');
+  await captureScreen(page, 'household-delete');
+});
+
+test('offline household of a member, with long names', async ({ page, context, openApp }) => {
+  const owner = await createOwner(
+    'Maximiliana Featherstonehaugh-Okonkwo',
+    'The Featherstonehaugh-Okonkwo farmhouse',
+  );
+  await openMoreRow(await openApp(await addMember(owner)), 'Household');
+  await expect(page.getByText('Sam (you)')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'household-offline');
+});
+
+test('household before the first sync', async ({ page, owner, openApp }) => {
+  await page.route('**/changes?*', () => {});
+  await openMoreRow(await openApp(owner), 'Household');
+  await captureScreen(page, 'household-loading');
+  await page.route('**/changes?*', (route) => route.abort());
+  await page.reload();
+  await openMoreRow(page, 'Household');
+  await captureScreen(page, 'household-error');
+});
+
+test('leaving as a member', async ({ page, member, openApp }) => {
+  await openMoreRow(await openApp(member), 'Delete account');
+  await captureScreen(page, 'delete-account-member');
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Household/);
+  await clickButton(page, 'Leave household');
+  await captureScreen(page, 'household-leave');
+});
+
+test('sign-out with unsent changes', async ({ page, context, owner, openApp }) => {
+  await openApp(owner);
+  await page.getByRole('tab', { name: 'List' }).click();
+  await expect(page.getByText('Nothing to buy')).toBeVisible();
+  await context.setOffline(true);
+  await fillField(page, 'Add an item', 'Apples');
+  await page.keyboard.press('Enter');
+  await openMoreRow(page, 'Sign out');
+  await captureScreen(page, 'more-sign-out-unsent');
+});
+
+test('delete account', async ({ page, owner, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Delete account');
+  await captureScreen(page, 'delete-account-sole-owner');
+  await addMember(owner);
+  await expect(page.getByText('Make Sam the owner')).toBeVisible();
+  await captureScreen(page, 'delete-account-owner');
+  await clickButton(page, 'Delete account and household');
+  await captureScreen(page, 'delete-account-confirm');
+});
