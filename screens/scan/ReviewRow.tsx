@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { Checkbox, FoodIcon, Text } from '../../components';
+import { formatAmount } from '../../domain';
+import { getClassification, type ReviewLine } from './reviewLines';
+
+interface ReviewRowProps {
+  line: ReviewLine;
+  onChange: (line: ReviewLine) => void;
+  onEdit: (line: ReviewLine) => void;
+}
+
+export const ReviewRow = memo(function ReviewRow({ line, onChange, onEdit }: ReviewRowProps) {
+  const classification = getClassification(line);
+  const printedText = line.parsed?.raw ?? 'Added by you';
+
+  return (
+    <View className="flex-row pl-1">
+      <Checkbox
+        label={line.name}
+        isChecked={line.isSelected}
+        onChange={(isSelected) => onChange({ ...line, isSelected })}
+      />
+      <Pressable
+        role="button"
+        accessibilityHint="Changes the name or amount"
+        onPress={() => onEdit(line)}
+        className="min-h-[62px] flex-1 flex-row items-center gap-2.5 py-2.5 pr-3.5 active:opacity-70"
+      >
+        <FoodIcon name={line.name} category={classification?.category} size={26} />
+        <View className="flex-1">
+          <Text variant="bodyMedium">{line.name}</Text>
+          <Text variant="label" color="foreground-muted" numberOfLines={2}>
+            {classification?.isFood === false ? `${printedText} · not food` : printedText}
+          </Text>
+        </View>
+        <View className="max-w-[40%] rounded-full bg-surface-muted px-3 py-2">
+          <Text variant="captionStrong">{formatAmount(line)}</Text>
+        </View>
+      </Pressable>
+    </View>
+  );
+});
