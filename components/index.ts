@@ -42,3 +42,4 @@ export * from './Text';
 export * from './TextField';
 export * from './useAnnouncement';
 export * from './useBottomInset';
+export * from './validateNameText';

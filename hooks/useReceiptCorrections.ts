@@ -8,6 +8,7 @@ export function useReceiptCorrections() {
   const { api } = useServices();
 
   return useMutation({
-    mutationFn: (corrections: ReceiptCorrection[]) => api.PUT('/receipts/corrections', { body: { corrections } }),
+    mutationFn: (corrections: ReceiptCorrection[]) =>
+      api.PUT('/receipts/corrections', { body: { corrections } }),
   });
 }

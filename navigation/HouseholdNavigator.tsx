@@ -15,6 +15,7 @@ import { PantryItemScreen } from '../screens/pantry/PantryItemScreen';
 import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
 import { SavedRecipesScreen } from '../screens/recipes/SavedRecipesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ReviewReceiptScreen } from '../screens/scan/ReviewReceiptScreen';
 import { ScanBarcodeScreen } from '../screens/scan/ScanBarcodeScreen';
 import { ScanReceiptScreen } from '../screens/scan/ScanReceiptScreen';
 import { StackNavigator, StackRoute } from './StackNavigator';
@@ -22,6 +23,9 @@ import { TabNavigator } from './TabNavigator';
 
 // In Cooking Mode a horizontal swipe changes the step, so it must not also go back.
 const COOKING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+/** A frozen screen cannot render the change that stops its camera. */
+const CAMERA_OPTIONS = { freezeOnBlur: false };
 
 export function HouseholdNavigator() {
   useUnitSystemSync();
@@ -34,8 +38,9 @@ export function HouseholdNavigator() {
         <StackRoute name="PantryItem" component={PantryItemScreen} />
         <StackRoute name="PantryBasics" component={PantryBasicsScreen} />
         <StackRoute name="Reminders" component={RemindersScreen} />
-        <StackRoute name="ScanBarcode" component={ScanBarcodeScreen} />
-        <StackRoute name="ScanReceipt" component={ScanReceiptScreen} />
+        <StackRoute name="ScanBarcode" component={ScanBarcodeScreen} options={CAMERA_OPTIONS} />
+        <StackRoute name="ScanReceipt" component={ScanReceiptScreen} options={CAMERA_OPTIONS} />
+        <StackRoute name="ReviewReceipt" component={ReviewReceiptScreen} />
         <StackRoute name="RecipeDetail" component={RecipeDetailScreen} />
         <StackRoute name="SavedRecipes" component={SavedRecipesScreen} />
         <StackRoute name="Cooking" component={CookingScreen} options={COOKING_OPTIONS} />

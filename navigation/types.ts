@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PantryFields } from '../domain';
+import type { ReceiptLine } from '../services/api/types';
 
 export interface ScannedBarcode {
   barcode: string;
@@ -45,6 +46,7 @@ export type RootStackParamList = {
   // Scanning
   ScanBarcode: undefined;
   ScanReceipt: undefined;
+  ReviewReceipt: { lines: ReceiptLine[] };
 
   // Recipes
   RecipeDetail: { recipeId: string; servings?: number; planEntryId?: string };

@@ -7,12 +7,12 @@ import {
   CategoryField,
   FormTextField,
   Sheet,
+  validateNameText,
   validateQuantityText,
 } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import {
   cleanName,
-  LIMITS,
   parseQuantityInput,
   roundQuantity,
   type Category,
@@ -116,11 +116,10 @@ function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
 }
 
 function validateItemForm({ name, quantityText }: ItemFormValues): FormikErrors<ItemFormValues> {
-  const nameLength = cleanName(name).length;
+  const nameError = validateNameText(name);
   const quantityError = validateQuantityText(quantityText, { isOptional: true });
   return {
-    ...(nameLength === 0 && { name: 'Enter a name' }),
-    ...(nameLength > LIMITS.nameLength && { name: `Use at most ${LIMITS.nameLength} characters` }),
+    ...(nameError && { name: nameError }),
     ...(quantityError && { quantityText: quantityError }),
   };
 }

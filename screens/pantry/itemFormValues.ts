@@ -1,12 +1,11 @@
 import type { FormikErrors } from 'formik';
-import { validateQuantityText } from '../../components';
+import { validateNameText, validateQuantityText } from '../../components';
 import {
   cleanName,
   findFood,
   findPantryMergeTarget,
   getDefaultLocation,
   getItemCategory,
-  LIMITS,
   normalizeName,
   parseQuantityInput,
   proposeExpiryDate,
@@ -72,9 +71,8 @@ export function toItemValues(item: PantryItem): CompleteItemValues {
 /** `isUsedUp` lets an item whose stored quantity is 0 keep it. */
 export function validateItemValues(values: ItemFormValues, isUsedUp: boolean): FormikErrors<ItemFormValues> {
   const errors: FormikErrors<ItemFormValues> = {};
-  const name = cleanName(values.name);
-  if (name === '') errors.name = 'Enter a name';
-  if (name.length > LIMITS.nameLength) errors.name = `Use at most ${LIMITS.nameLength} characters`;
+  const nameError = validateNameText(values.name);
+  if (nameError) errors.name = nameError;
   const quantityError =
     values.quantityText !== undefined &&
     validateQuantityText(values.quantityText, { isZeroAllowed: isUsedUp });

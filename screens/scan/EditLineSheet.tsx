@@ -1,5 +1,12 @@
 import { FormikProvider, useFormik } from 'formik';
-import { AmountFields, Button, FormTextField, Sheet, validateNameText, validateQuantityText } from '../../components';
+import {
+  AmountFields,
+  Button,
+  FormTextField,
+  Sheet,
+  validateNameText,
+  validateQuantityText,
+} from '../../components';
 import { cleanName, parseQuantityInput, roundQuantity } from '../../domain';
 import type { ReviewLine } from './reviewLines';
 

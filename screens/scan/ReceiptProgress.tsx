@@ -34,7 +34,9 @@ function ScannedPhoto({ uri }: { uri: string }) {
   const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => {
-    offsetY.set(withRepeat(withTiming(PHOTO_HEIGHT - LINE_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
+    offsetY.set(
+      withRepeat(withTiming(PHOTO_HEIGHT - LINE_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true),
+    );
   }, [offsetY]);
 
   return (

@@ -12,7 +12,13 @@ import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
 import { ClearListDialog } from './ClearListDialog';
 import { EditLineSheet } from './EditLineSheet';
-import { createEmptyLine, listCorrections, toPantryOperation, toReviewLine, type ReviewLine } from './reviewLines';
+import {
+  createEmptyLine,
+  listCorrections,
+  toPantryOperation,
+  toReviewLine,
+  type ReviewLine,
+} from './reviewLines';
 import { ReviewRow } from './ReviewRow';
 
 export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'ReviewReceipt'>) {
@@ -87,7 +93,12 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
               <Divider className="mx-3.5" />
             </Fragment>
           ))}
-          <Button variant="ghost" icon={Plus} label="Add a missed item" onPress={() => setEditedLine(createEmptyLine())} />
+          <Button
+            variant="ghost"
+            icon={Plus}
+            label="Add a missed item"
+            onPress={() => setEditedLine(createEmptyLine())}
+          />
         </Card>
         <View className="mt-3.5 flex-row items-center gap-2 px-1">
           <Icon icon={ShieldCheck} color="foreground-muted" size={16} />

@@ -57,7 +57,13 @@ function ReceiptScanner({ navigation }: RootScreenProps<'ScanReceipt'>) {
   if (isCameraBlocked(camera.status)) {
     return (
       <CameraBlocked screenTitle={TITLE} status={camera.status} onRetry={camera.requestPermission}>
-        <Button variant="secondary" icon={Images} label="Choose a photo" isLoading={reader.isPending} onPress={choosePhoto} />
+        <Button
+          variant="secondary"
+          icon={Images}
+          label="Choose a photo"
+          isLoading={reader.isPending}
+          onPress={choosePhoto}
+        />
         <Button variant="ghost" size="medium" label="Add manually" onPress={addManually} />
       </CameraBlocked>
     );
@@ -74,7 +80,13 @@ function ReceiptScanner({ navigation }: RootScreenProps<'ScanReceipt'>) {
         {isOnline ? 'Lay it flat and fit every item in' : 'You’re offline. Receipts need a connection'}
       </Text>
       <View className="flex-row items-center justify-around">
-        <IconButton size="large" icon={Images} label="Choose a photo" isDisabled={reader.isPending} onPress={choosePhoto} />
+        <IconButton
+          size="large"
+          icon={Images}
+          label="Choose a photo"
+          isDisabled={reader.isPending}
+          onPress={choosePhoto}
+        />
         <ShutterButton isDisabled={reader.isPending || camera.status !== 'granted'} onPress={takePhoto} />
         <IconButton size="large" icon={PencilLine} label="Add manually" onPress={addManually} />
       </View>

@@ -26,16 +26,36 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
     case UNREACHABLE_CODE:
       return isOnline
         ? { ...UNREADABLE, message: 'The server didn’t answer. Check your connection and try again.' }
-        : { icon: WifiOff, title: 'You’re offline', message: 'Keep the receipt and scan it when you’re back online.' };
+        : {
+            icon: WifiOff,
+            title: 'You’re offline',
+            message: 'Keep the receipt and scan it when you’re back online.',
+          };
     case 'reader_busy':
-      return { icon: Hourglass, title: 'The reader is busy', message: 'Other receipts are ahead of yours. Try again in a minute.' };
+      return {
+        icon: Hourglass,
+        title: 'The reader is busy',
+        message: 'Other receipts are ahead of yours. Try again in a minute.',
+      };
     case 'rate_limited':
-      return { icon: Hourglass, title: 'That’s a lot of receipts', message: 'Wait a while before you scan the next one.' };
+      return {
+        icon: Hourglass,
+        title: 'That’s a lot of receipts',
+        message: 'Wait a while before you scan the next one.',
+      };
     case 'image_too_large':
     case 'payload_too_large':
-      return { icon: ImageOff, title: 'That photo is too large', message: 'Choose a smaller one, or take a new photo here.' };
+      return {
+        icon: ImageOff,
+        title: 'That photo is too large',
+        message: 'Choose a smaller one, or take a new photo here.',
+      };
     case 'invalid_image':
-      return { icon: ImageOff, title: 'That photo won’t open', message: 'Choose a JPEG or PNG picture, or take a new photo here.' };
+      return {
+        icon: ImageOff,
+        title: 'That photo won’t open',
+        message: 'Choose a JPEG or PNG picture, or take a new photo here.',
+      };
     case 'reader_timeout':
       return UNREADABLE;
     default:

@@ -22,7 +22,10 @@ export function createEmptyLine(): ReviewLine {
 }
 
 /** Returns what the API derived from the line's name, or null once the user has changed that name. */
-export function getClassification({ name, parsed }: ReviewLine): Pick<ReceiptLine, 'category' | 'isFood'> | null {
+export function getClassification({
+  name,
+  parsed,
+}: ReviewLine): Pick<ReceiptLine, 'category' | 'isFood'> | null {
   return parsed?.name === name ? parsed : null;
 }
 
@@ -34,5 +37,7 @@ export function toPantryOperation(line: ReviewLine, purchasedOn: CalendarDate): 
 }
 
 export function listCorrections(lines: ReviewLine[]): ReceiptCorrection[] {
-  return lines.flatMap(({ name, parsed }) => (parsed && parsed.name !== name ? [{ raw: parsed.raw, name }] : []));
+  return lines.flatMap(({ name, parsed }) =>
+    parsed && parsed.name !== name ? [{ raw: parsed.raw, name }] : [],
+  );
 }

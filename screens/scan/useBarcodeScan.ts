@@ -33,7 +33,8 @@ export function useBarcodeScan() {
     lastBarcodeRef.current = barcode;
     haptics.trigger('success');
     lookup.mutate(barcode, {
-      onSettled: (product) => navigation.navigate('PantryItem', { scanned: { barcode, product: product ?? null } }),
+      onSettled: (product) =>
+        navigation.navigate('PantryItem', { scanned: { barcode, product: product ?? null } }),
     });
   }
 

@@ -20,3 +20,4 @@ export type User = ResponseBody<'/me', 'get'>;
 export type Changes = ResponseBody<'/changes', 'get'>;
 export type Household = NonNullable<Changes['household']>;
 export type Member = Household['members'][number];
+export type ReceiptLine = ResponseBody<'/receipts/parse', 'post'>['lines'][number];
