@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { ChipGroup, SelectField } from '../../components';
+import { ChipGroup, Field, SelectField } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../../domain';
 import { describeDaysLeft } from './expiryLabels';
@@ -48,13 +48,12 @@ export function ExpiryField({ value, typicalDate, today, onChange }: ExpiryField
   }
 
   return (
-    <View className="gap-1">
+    <Field hint={value ? describeExpiry(value, value === typicalDate, today) : undefined}>
       <SelectField
         label="Expiry date"
         icon={CalendarDays}
         valueLabel={value && formatDate(value, 'ddd D MMM YYYY')}
         placeholder="Optional"
-        hint={value ? describeExpiry(value, value === typicalDate, today) : undefined}
         onPress={openPicker}
       />
       <View className="-mx-5">
@@ -69,7 +68,7 @@ export function ExpiryField({ value, typicalDate, today, onChange }: ExpiryField
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-    </View>
+    </Field>
   );
 }
 

@@ -36,7 +36,7 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
 
   const form = useFormik<ItemFormValues>({
     initialValues: openedItem ? toItemValues(openedItem) : getNewItemValues(params),
-    validate: (values) => validateItemValues(values, currentItem?.quantity === 0),
+    validate: (values) => validateItemValues(values, currentItem !== undefined && openedItem?.quantity === 0),
     onSubmit: async (values) => {
       if (saveItem(values)) leaveWithoutAsking(() => navigation.popTo(destinationRef.current));
     },

@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { createRows, expect, readFakeDevice, test, type TestMember } from './support';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getRow = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name} \\d`) });
+const readPantry = async (user: TestMember) => (await user.api.get('/pantry')).items;
+
+async function openAddForm(page: Page) {
+  await getButton(page, 'Add to pantry').click();
+  await page.getByRole('button', { name: /^Add item/ }).click();
+}
+
+async function listReminderBodies(page: Page) {
+  return (await readFakeDevice(page)).scheduledNotifications.map(({ body }) => body);
+}
+
+test('adds a suggested food with its proposed location and expiry', async ({ page, owner, openApp }) => {
+  await openApp(owner);
+  await expect(page.getByText('Your pantry is empty — add or scan items')).toBeVisible();
+
+  await openAddForm(page);
+  await page.getByRole('textbox', { name: 'Name' }).fill('spin');
+  await getButton(page, 'Spinach').click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('200');
+  await getButton(page, 'Save').click();
+
+  await expect(getRow(page, 'Spinach')).toContainText('200 g');
+  await expect
+    .poll(() => readPantry(owner))
+    .toMatchObject([
+      { name: 'Spinach', location: 'fridge', category: 'produce', expiresOn: expect.any(String) },
+    ]);
+});
+
+test('a decimal comma survives saving, reopening and saving', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/pantry', [{ name: 'Milk', quantity: 1, unit: 'l' }]);
+  await openApp(owner);
+
+  await getRow(page, 'Milk').click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('0,75');
+  await getButton(page, 'Save').click();
+  await getRow(page, 'Milk').click();
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('0.75');
+  await getButton(page, 'Save').click();
+
+  await expect(getRow(page, 'Milk')).toContainText('0.75 l');
+  await expect.poll(() => readPantry(owner)).toMatchObject([{ quantity: 0.75 }]);
+});
+
+test('an edit keeps what another member changed meanwhile', async ({ page, owner, member, openApp }) => {
+  const [id] = await createRows(owner, '/pantry', [{ name: 'Bread' }]);
+  await openApp(owner);
+  await getRow(page, 'Bread').click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('3');
+
+  const operation = { type: 'update', id, baseVersion: 1, fields: { location: 'freezer' } };
+  await member.api.put('/pantry', { mutationId: crypto.randomUUID(), operations: [operation] });
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => readPantry(owner)).toMatchObject([{ quantity: 3, location: 'freezer' }]);
+});
+
+test('leaving the form with typed text asks first', async ({ page, owner, openApp }) => {
+  await openApp(owner);
+  await openAddForm(page);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Quince');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Quince');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByText('Your pantry is empty — add or scan items')).toBeVisible();
+});
+
+test('Undo restores an item deleted with a swipe', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/pantry', [{ name: 'Eggs', quantity: 6 }, { name: 'Rice' }]);
+  await openApp(owner);
+
+  await getRow(page, 'Eggs').hover({ position: { x: 360, y: 30 } });
+  const rowBox = await getRow(page, 'Eggs').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(80, rowBox!.y + 30, { steps: 12 });
+  await page.mouse.up();
+  await getButton(page, 'Delete').click();
+  await expect(getRow(page, 'Eggs')).toBeHidden();
+  await getButton(page, 'Undo').click();
+
+  await expect(getRow(page, 'Eggs')).toContainText('6 pcs');
+  await expect.poll(() => readPantry(owner)).toHaveLength(2);
+});
+
+test('the basics checklist stocks the pantry and leads to recipes', async ({ page, owner, openApp }) => {
+  await openApp(owner);
+
+  await getButton(page, 'Start with the basics').click();
+  await getButton(page, 'Select all').click();
+  await expect(page.getByText(/^\d{2,} recipes ready to cook$/)).toBeVisible();
+  await getButton(page, 'Add 27 items').click();
+
+  await expect(page.getByRole('tab', { name: 'Recipes' })).toHaveAttribute('aria-selected', 'true');
+  await expect.poll(() => readPantry(owner)).toHaveLength(27);
+});
+
+test.describe('reminders', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test.beforeEach(async ({ page, owner, openApp }) => {
+    await createRows(owner, '/pantry', [{ name: 'Spinach', expiresOn: '2027-06-11' }]);
+    await page.clock.install({ time: '2027-06-09T09:00:00-07:00' });
+    await openApp(owner, { notificationPermission: 'granted' });
+    await getButton(page, 'Turn on').click();
+    await expect.poll(() => listReminderBodies(page)).toHaveLength(2);
+  });
+
+  test('are scheduled at the local time', async ({ page }) => {
+    const { scheduledNotifications } = await readFakeDevice(page);
+
+    expect(scheduledNotifications.map(({ fireAt }) => fireAt)).toEqual([
+      Date.parse('2027-06-09T17:00:00-07:00'),
+      Date.parse('2027-06-11T17:00:00-07:00'),
+    ]);
+  });
+
+  test('follow what another member adds', async ({ page, member }) => {
+    await createRows(member, '/pantry', [{ name: 'Milk', expiresOn: '2027-06-11' }]);
+
+    await expect
+      .poll(() => listReminderBodies(page))
+      .toContain('Expiring today: Milk, Spinach. Tap for recipes.');
+  });
+
+  test('are cancelled when the item is deleted', async ({ page }) => {
+    await getRow(page, 'Spinach').click();
+    await getButton(page, 'Delete').click();
+
+    await expect.poll(() => listReminderBodies(page)).toEqual([]);
+  });
+});

@@ -1,0 +1,227 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays, getCalendarDate, proposeExpiryDate } from '../../domain';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { renderScreen } from '../../test/renderScreen';
+import { PantryItemScreen } from './PantryItemScreen';
+
+const TODAY = getCalendarDate(Date.now());
+
+const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const chooseOption = (name) => act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+
+describe('adding', () => {
+  test('a suggested food brings its unit, category, location and expiry', async () => {
+    const { listRows, navigations } = renderScreen(PantryItemScreen);
+
+    await typeText('Name', 'spin');
+    await pressButton('Spinach');
+    await pressButton('Save');
+
+    const expiresOn = proposeExpiryDate('spinach', 'fridge', TODAY);
+    expect(listRows('pantry')).toMatchObject([
+      { name: 'Spinach', unit: 'g', category: 'produce', location: 'fridge', expiresOn, source: 'manual' },
+    ]);
+    expect(navigations).toMatchObject([{ name: 'Tabs' }]);
+  });
+
+  test('typing a name keeps what the user chose', async () => {
+    const { listRows } = renderScreen(PantryItemScreen);
+
+    await chooseOption('pack');
+    await chooseOption('Freezer');
+    await chooseOption('1 week');
+    await typeText('Name', 'Spinach');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([
+      { unit: 'pack', location: 'freezer', expiresOn: addDays(TODAY, 7) },
+    ]);
+  });
+
+  test('a typed quantity keeps its unit when the name changes', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Butter' } });
+
+    await typeText('Quantity', '200');
+    await typeText('Name', 'Milk');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ quantity: 200, unit: 'g' }]);
+  });
+
+  test('the proposed expiry can be cleared', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Milk' } });
+
+    await chooseOption('No date');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ expiresOn: null }]);
+  });
+
+  test('the expiry can be picked', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Milk' } });
+
+    await pressButton(/^Expiry date/);
+    await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', '2031-02-03'));
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ expiresOn: '2031-02-03' }]);
+  });
+
+  test.each([
+    ['Name', '  ', 'Enter a name'],
+    ['Name', 'x'.repeat(121), 'Use at most 120 characters'],
+    ['Quantity', '0', 'Enter more than 0'],
+  ])('an invalid %s is explained and not saved (%#)', async (label, text, expectedMessage) => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Milk' } });
+
+    await typeText(label, text);
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(listRows('pantry')).toEqual([]);
+  });
+
+  test('a double tap saves once', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Lemons' } });
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ quantity: 1 }]);
+  });
+});
+
+describe('adding a food that is in stock', () => {
+  const options = {
+    params: { name: 'Peaches' },
+    rows: { pantry: [{ name: 'Peach', quantity: 4, location: 'freezer' }] },
+  };
+
+  test("merges in the existing row's location and says so", async () => {
+    const { listRows } = renderScreen(PantryItemScreen, options);
+    expect(screen.getByText('Adds to the 4 pcs already in the freezer')).toBeOnTheScreen();
+
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ quantity: 5, location: 'freezer' }]);
+    expect(screen.getByText('Combined with your peach: 5 pcs now')).toBeOnTheScreen();
+  });
+
+  test('creates a second row in a chosen location', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, options);
+
+    await chooseOption('Fridge');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ location: 'freezer' }, { location: 'fridge' }]);
+  });
+});
+
+describe('editing', () => {
+  function renderMilk(Screen = PantryItemScreen) {
+    const view = renderScreen(Screen, {
+      params: { itemId: 'milk' },
+      rows: { pantry: [{ id: 'milk', name: 'Milk', quantity: 1, unit: 'l' }] },
+    });
+    const applyOperation = (operation) =>
+      act(() => void view.kitchenStore.getState().enqueue({ collection: 'pantry', operations: [operation] }));
+    const listOperations = () =>
+      view.kitchenStore.getState().queue.flatMap(({ mutation }) => mutation.operations);
+    return { ...view, applyOperation, listOperations };
+  }
+
+  test('sends only the changed field, with the version that the form opened on', async () => {
+    const { applyOperation, listOperations } = renderMilk();
+    applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { location: 'freezer' } });
+
+    await typeText('Quantity', '0,75');
+    await pressButton('Save');
+
+    expect(listOperations().pop()).toEqual({
+      type: 'update',
+      id: 'milk',
+      baseVersion: 1,
+      fields: { quantity: 0.75 },
+    });
+  });
+
+  test('sends nothing without a change', async () => {
+    const { listOperations } = renderMilk();
+
+    await pressButton('Save');
+
+    expect(listOperations()).toEqual([]);
+  });
+
+  test('saving restores an item that was deleted meanwhile', async () => {
+    const { applyOperation, listRows } = renderMilk();
+    await typeText('Name', 'Oat milk');
+
+    applyOperation({ type: 'delete', id: 'milk' });
+    expect(screen.getByText('Someone deleted this item')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ name: 'Oat milk', quantity: 1, unit: 'l' }]);
+  });
+
+  test('a used-up item can be edited without restocking it', async () => {
+    function FormOnceUsedUp(props) {
+      const isUsedUp = useKitchenStore(({ kitchen }) => kitchen.pantry.get('milk').quantity === 0);
+      return isUsedUp && <PantryItemScreen {...props} />;
+    }
+    const { applyOperation, listRows } = renderMilk(FormOnceUsedUp);
+    applyOperation({ type: 'deduct', id: 'milk', quantity: 1, unit: 'l', deleteIfEmpty: false });
+
+    await typeText('Name', 'Oat milk');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ name: 'Oat milk', quantity: 0 }]);
+  });
+
+  test('Delete removes the item and offers Undo', async () => {
+    const { listRows } = renderMilk();
+
+    await pressButton('Delete');
+
+    expect(listRows('pantry')).toEqual([]);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a scan', () => {
+  const barcode = '0030000010402';
+  const product = {
+    name: 'Rolled oats',
+    quantity: 1.19,
+    unit: 'kg',
+    category: 'dry_goods',
+    location: 'pantry',
+  };
+
+  test('saves the product with its barcode and a proposed expiry', async () => {
+    const { listRows } = renderScreen(PantryItemScreen, { params: { scanned: { barcode, product } } });
+
+    await pressButton('Save');
+
+    const expiresOn = proposeExpiryDate(product.name, 'pantry', TODAY);
+    expect(listRows('pantry')).toMatchObject([{ ...product, barcode, source: 'barcode', expiresOn }]);
+  });
+
+  test('"Save and scan next" returns to the scanner', async () => {
+    const { navigations } = renderScreen(PantryItemScreen, { params: { scanned: { barcode, product } } });
+
+    await pressButton('Save and scan next');
+
+    expect(navigations).toMatchObject([{ name: 'ScanBarcode' }]);
+  });
+
+  test('an unknown product shows the barcode and requires a name', async () => {
+    renderScreen(PantryItemScreen, { params: { scanned: { barcode, product: null } } });
+
+    await pressButton('Save');
+
+    expect(screen.getByText(`Barcode ${barcode}`)).toBeOnTheScreen();
+    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  });
+});
