@@ -22,6 +22,7 @@ export function useExpiryReminders(): void {
 
     async function rescheduleNow() {
       clearTimeout(timeoutId);
+      timeoutId = undefined;
       const isActive =
         reminderStore.getState().isEnabled && (await notifications.getPermission()) === 'granted';
       const items = isActive && isMember() ? [...kitchenStore.getState().kitchen.pantry.values()] : [];
@@ -34,7 +35,10 @@ export function useExpiryReminders(): void {
     }
 
     rescheduleSoon();
-    const appStateSubscription = AppState.addEventListener('change', rescheduleNow);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      // Timers stop in the background, so a pending change is scheduled before the app is suspended.
+      if (state === 'active' || timeoutId !== undefined) void rescheduleNow();
+    });
     const unsubscribeFunctions = [
       kitchenStore.subscribe(({ kitchen }, previous) => {
         if (reminderStore.getState().isEnabled && kitchen.pantry !== previous.kitchen.pantry)

@@ -62,6 +62,16 @@ test('item form', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'pantry-item-discard');
 });
 
+test('item deleted by another member', async ({ page, owner, member, openApp }) => {
+  const [id] = await createRows(owner, '/pantry', [{ name: 'Milk', unit: 'l' }]);
+  await openApp(owner);
+  await getButton(page, /^Milk/).click();
+  await page.getByRole('radio', { name: '3 days' }).click();
+  await member.api.put('/pantry', { mutationId: crypto.randomUUID(), operations: [{ type: 'delete', id }] });
+  await expect(page.getByText('Someone deleted this item')).toBeVisible();
+  await captureScreen(page, 'pantry-item-deleted');
+});
+
 test('long names, offline', async ({ page, context, owner, openApp }) => {
   await createRows(owner, '/pantry', [
     { name: 'Grandma’s slow-roasted tomato and red pepper sauce with basil', expiresOn: '2020-01-01' },

@@ -28,7 +28,7 @@ export function AddItemMenu(sheetProps: Pick<SheetProps, 'isOpen' | 'onClose'>) 
         },
         {
           label: 'Scan receipt',
-          description: 'Add a whole shop from one photo',
+          description: 'Add everything from one photo',
           icon: ReceiptText,
           tone: 'success',
           onPress: () => navigation.navigate('ScanReceipt'),

@@ -7,8 +7,6 @@ import { RecipePicture } from '../../components/RecipePicture';
 import { rankRecipes, suggestUseItUp, type CalendarDate, type PantryItem } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
 
-const NAMED_ITEM_COUNT = 2;
-
 interface UseItUpCardProps {
   items: readonly PantryItem[];
   today: CalendarDate;
@@ -29,7 +27,7 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
   if (!suggestion) return null;
 
   const { recipe } = suggestion;
-  const names = new Set(suggestion.items.map(({ name }) => name.toLowerCase()));
+  const soonestName = suggestion.items[0]?.name.toLowerCase();
 
   return (
     <Card
@@ -41,7 +39,7 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
       <View className="flex-1">
         <Text variant="card">{recipe.mealTypes.includes('dinner') ? 'Use it up tonight' : 'Use it up'}</Text>
         <Text variant="caption" numberOfLines={2}>
-          {recipe.title} uses your {[...names].slice(0, NAMED_ITEM_COUNT).join(' and ')}
+          {recipe.title} uses your {soonestName}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="primary" size={18} />
