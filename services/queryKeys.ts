@@ -3,4 +3,5 @@ export const queryKeys = {
   authMethods: ['auth-methods'],
   notificationPermission: ['notification-permission'],
   recipeLibrary: ['recipe-library'],
+  voiceLinks: ['voice-links'],
 } as const;

@@ -36,6 +36,8 @@ const MESSAGES_BY_CODE = new Map<string, string>([
   ['item_not_found', 'Someone else removed it'],
   ['past_week_read_only', "Past weeks can't be changed"],
   ['recipe_not_found', 'That recipe was deleted'],
+
+  ['platform_not_configured', "This assistant isn't set up on this Sorrel server"],
 ]);
 
 /** Returns the user's wording of an API or kitchen error code. */
