@@ -9,8 +9,8 @@ import {
 import { createScorer } from './scoring';
 import { isSameSlot, listOpenSlots, type PlanSlot } from './slots';
 
-/** The first pass picks in chronological order; the second reconsiders each pick knowing the later ones. */
-const PASS_COUNT = 2;
+/** The first pass picks in chronological order; later passes reconsider each pick given all the others. */
+const PASS_COUNT = 3;
 
 export interface MealPick extends PlanSlot {
   recipe: Recipe;

@@ -46,7 +46,7 @@ function findReason(
   if (context.savedRecipeIds.has(meal.profile.recipe.id)) return { kind: 'saved' };
 
   const itemNames = [...new Set(supply.draws.map(({ item }) => item.name))].filter(isWorthNaming);
-  if (itemNames.length > supply.purchases.length) return { kind: 'pantry', itemNames };
+  if (itemNames.length > 1) return { kind: 'pantry', itemNames };
 
   for (const { name, foodKey } of supply.purchases.filter((purchase) => isWorthNaming(purchase.name))) {
     const other = otherMeals.find((candidate) =>

@@ -7,18 +7,18 @@ import { simulateMeals, supplyMeal } from './stockSimulation';
 /** Points per occurrence. The unit is one more item on the shopping list. */
 const WEIGHTS = {
   newPurchase: -1,
-  sharedPurchase: -0.15,
+  sharedPurchase: -0.05,
   /** For a soon-expiring item that no other meal uses. */
-  expiringItem: 2.5,
+  expiringItem: 2,
   /** Multiplied by the share of the ingredients that is in stock. */
   match: 1,
   saved: 1.5,
   plannedLastWeek: -3,
   /** For each other meal of the week; `ADJACENT_DAY_FACTOR` times that on the same or an adjacent day. */
-  sameMainFood: -0.6,
-  sameCuisine: -0.35,
+  sameMainFood: -0.3,
+  sameCuisine: -0.2,
   /** The upper bound of the seeded noise that makes two fills differ. */
-  noise: 0.8,
+  noise: 0.4,
 };
 const ADJACENT_DAY_FACTOR = 2.5;
 

@@ -3,7 +3,7 @@ import type { StockItem } from '../recipes';
 import type { ProfiledIngredient, RecipeProfile } from './recipeProfile';
 import { compareSlots, type PlanSlot } from './slots';
 
-/** Buying again for less than this share of an ingredient is not worth avoiding a recipe. */
+/** A smaller share of an item or ingredient is within the error of the unit conversions. */
 const NEGLIGIBLE_SHARE = 0.01;
 
 export interface SimulatedMeal extends PlanSlot {

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -93,7 +92,6 @@ function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesShe
             <Chip
               key={slot}
               label={SLOT_LABELS[slot]}
-              icon={choices.slots.includes(slot) ? Check : undefined}
               isSelected={choices.slots.includes(slot)}
               onPress={() => toggleSlot(slot)}
             />
@@ -136,9 +134,13 @@ function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesShe
 }
 
 export function FillChoicesSheet(props: FillChoicesSheetProps) {
-  const subtitle = `${formatWeekRange(props.weekStart)} · starts with what you have`;
   return (
-    <Sheet isOpen={props.isOpen} onClose={props.onClose} title="Fill my week" subtitle={subtitle}>
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title="Fill my week"
+      subtitle={formatWeekRange(props.weekStart)}
+    >
       <FillChoicesForm {...props} />
     </Sheet>
   );

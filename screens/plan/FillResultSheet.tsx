@@ -5,7 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link2 from 'lucide-react-native/icons/link-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -63,7 +62,7 @@ function PickRow({ entry, recipe, reason, hasAlternative, onSwap }: PickRowProps
               <Icon {...REASON_STYLES[reason.kind]} size={13} />
             </View>
             <Text variant="caption" color={REASON_STYLES[reason.kind].color} className="flex-1">
-              {describeReason(reason)}
+              {describeReason(reason, entry.date)}
             </Text>
           </View>
         )}
@@ -95,18 +94,20 @@ function FillResultList({
   onShop,
 }: FillResultSheetProps & { result: FillResult }) {
   const request = usePlanningRequest(weekStart);
+  const planEntries = useKitchenRows('plan');
   const { recipesById } = useRecipes();
   const { updateMeal, removeMeals } = usePlanMutations();
-  const entries = listWeekMeals(useKitchenRows('plan'), weekStart).filter(({ id }) =>
-    result.entryIds.includes(id),
-  );
+  const entries = listWeekMeals(planEntries, weekStart).filter(({ id }) => result.entryIds.includes(id));
   const explainedMeals = useMemo(() => explainMeals(request), [request]);
   const [rejectedRecipeIds, setRejectedRecipeIds] = useState<string[]>([]);
   const [unswappableEntryIds, setUnswappableEntryIds] = useState<string[]>([]);
 
   function swapMeal(entry: PlanEntry) {
     const rejectedIds = [...rejectedRecipeIds, entry.recipeId];
-    const recipe = pickReplacement(request, entry, rejectedIds, result.seed);
+    // Once every fitting recipe has been rejected, the earlier ones are offered again.
+    const recipe =
+      pickReplacement(request, entry, rejectedIds, result.seed) ??
+      pickReplacement(request, entry, [entry.recipeId], Date.now());
     if (!recipe) return setUnswappableEntryIds([...unswappableEntryIds, entry.id]);
     setRejectedRecipeIds(rejectedIds);
     updateMeal(entry, { recipeId: recipe.id });
@@ -123,7 +124,7 @@ function FillResultList({
       actions={
         <>
           <Button variant="secondary" label="Undo" onPress={undoFill} />
-          <Button icon={ShoppingBasket} label="Shop for this week" className="grow" onPress={onShop} />
+          <Button label="Shop for this week" className="grow" onPress={onShop} />
         </>
       }
     >

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -55,13 +54,14 @@ function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProp
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
+          size="medium"
           label="Open recipe"
           className="grow"
           onPress={() => openScreen('RecipeDetail')}
         />
         {!isReadOnly && recipe.steps.length > 0 && (
           <Button
-            icon={ChefHat}
+            size="medium"
             label="Start cooking"
             className="grow"
             onPress={() => openScreen('Cooking')}

@@ -34,6 +34,7 @@ import { useRecipes } from '../../hooks/useRecipes';
 import { useHouseholdToday } from '../../hooks/useToday';
 import { describeWeek, formatMealCount, formatWeekRange } from './labels';
 import { WeekActions } from './WeekActions';
+import { WeekButton } from './WeekButton';
 import { WeekGridSkeleton } from './WeekGrid';
 import { WeekMeals } from './WeekMeals';
 
@@ -85,9 +86,8 @@ function EditableWeek({ weekStart, today, onShowNextWeek }: WeekProps & { onShow
   const weekMeals = listWeekMeals(entries, weekStart);
   const copies = copyPreviousWeek(entries, weekStart, today).map((meal) => ({ ...meal, onlyIfEmpty: true }));
   const copyButton = copies.length > 0 && (
-    <Button
+    <WeekButton
       variant="secondary"
-      size="medium"
       icon={Copy}
       label="Copy last week"
       onPress={() => addMeals(copies, `Copied ${formatMealCount(copies.length)}`)}
@@ -97,10 +97,11 @@ function EditableWeek({ weekStart, today, onShowNextWeek }: WeekProps & { onShow
   return (
     <>
       {weekMeals.length === 0 && <EmptyWeekCard />}
-      <WeekActions weekStart={weekStart} weekMeals={weekMeals} onShowNextWeek={onShowNextWeek} />
-      {weekMeals.length === 0 && copyButton}
+      <WeekActions weekStart={weekStart} weekMeals={weekMeals} onShowNextWeek={onShowNextWeek}>
+        {weekMeals.length === 0 && copyButton}
+      </WeekActions>
       <WeekMeals weekStart={weekStart} today={today} weekMeals={weekMeals} />
-      {weekMeals.length > 0 && copyButton}
+      {weekMeals.length > 0 && <View className="flex-row">{copyButton}</View>}
     </>
   );
 }

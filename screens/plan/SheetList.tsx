@@ -8,7 +8,7 @@ export function SheetList({ actions, children }: { actions: ReactNode; children:
   const bottomInset = useBottomInset();
   return (
     <>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView focusable>
         <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
       </BottomSheetScrollView>
       <View

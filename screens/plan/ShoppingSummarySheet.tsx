@@ -8,8 +8,14 @@ import { showToast } from '../../stores/toastStore';
 import { describeListChanges } from './labels';
 import { SheetList } from './SheetList';
 
+/** A longer summary fills the window and scrolls under its buttons. */
+const MAX_FITTED_ITEM_COUNT = 5;
+
 function compareItems(first: ListItem, second: ListItem): number {
-  return CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category);
+  return (
+    CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category) ||
+    first.name.localeCompare(second.name)
+  );
 }
 
 function ItemRow({ item: { name, category, quantity, unit } }: { item: ListItem }) {
@@ -48,45 +54,42 @@ export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetP
     navigation.navigate('Tabs', { screen: 'List' });
   }
 
-  const undoButton = changes !== null && <Button variant="secondary" label="Undo" onPress={undoChanges} />;
+  const sheetProps = {
+    onClose,
+    title: items.length > 0 ? `${pluralize('item', items.length, true)} to buy` : 'All set',
+    subtitle: changes ?? 'Your list was already up to date',
+  };
+  const content =
+    items.length > 0 ? (
+      <RowGroup footnote="What your pantry covers is left out, and so are salt, pepper, water and oil.">
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} />
+        ))}
+      </RowGroup>
+    ) : (
+      <EmptyState
+        foods={['carrot', 'eggs', 'bread']}
+        title="Nothing more to buy"
+        message="Your pantry and basket cover the week."
+      />
+    );
+  const actions = (
+    <>
+      {changes !== null && <Button variant="secondary" label="Undo" onPress={undoChanges} />}
+      <Button label="View list" className="grow" onPress={openList} />
+    </>
+  );
+  const isLong = items.length > MAX_FITTED_ITEM_COUNT;
 
-  // Two sheets, because one that changed its height as it closed would jump.
+  // Two sheets, because one that changed its height while closing would jump.
   return (
     <>
-      <Sheet
-        isOpen={outcome?.items.length === 0}
-        onClose={onClose}
-        title="All set"
-        subtitle={changes ?? undefined}
-      >
-        <EmptyState
-          foods={['carrot', 'eggs', 'bread']}
-          title="Nothing more to buy"
-          message="Your pantry and basket cover the week."
-        />
-        {undoButton}
+      <Sheet {...sheetProps} isOpen={outcome !== null && !isLong}>
+        {content}
+        <View className="flex-row flex-wrap gap-2">{actions}</View>
       </Sheet>
-      <Sheet
-        isOpen={items.length > 0}
-        onClose={onClose}
-        title={`${pluralize('item', items.length, true)} to buy`}
-        subtitle={changes ?? 'Your list was already up to date'}
-        height="full"
-      >
-        <SheetList
-          actions={
-            <>
-              {undoButton}
-              <Button label="View list" className="grow" onPress={openList} />
-            </>
-          }
-        >
-          <RowGroup footnote="What your pantry covers is left out, and so are salt, pepper, water and oil.">
-            {items.map((item) => (
-              <ItemRow key={item.id} item={item} />
-            ))}
-          </RowGroup>
-        </SheetList>
+      <Sheet {...sheetProps} isOpen={isLong} height="full">
+        <SheetList actions={actions}>{content}</SheetList>
       </Sheet>
     </>
   );

@@ -19,6 +19,7 @@ import {
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useHouseholdToday } from '../../hooks/useToday';
 import { describeWeek, SLOT_LABELS } from './labels';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface DayOptionProps {
   date: CalendarDate;
@@ -73,6 +74,8 @@ interface SlotPickerProps {
 
 export function SlotPicker({ firstWeekStart, value, onChange, describeOccupant }: SlotPickerProps) {
   const today = useHouseholdToday();
+  // The days extend into the padding of a narrow window, to stay 44 pt wide.
+  const isNarrow = useIsNarrowWindow();
   const weekStart = getWeekStart(value.date);
   const weekMeals = listWeekMeals(useKitchenRows('plan'), weekStart);
   const weekOptions = [firstWeekStart, addWeeks(firstWeekStart, 1)].map((start) => ({
@@ -88,8 +91,7 @@ export function SlotPicker({ firstWeekStart, value, onChange, describeOccupant }
   return (
     <View className="gap-3">
       <SegmentedControl label="Week" options={weekOptions} value={weekStart} onChange={selectWeek} />
-      {/* The negative margin keeps each day 44 pt wide in a 320 pt window. */}
-      <View role="radiogroup" aria-label="Day" className="-mx-3.5 flex-row">
+      <View role="radiogroup" aria-label="Day" className={clsx('flex-row', isNarrow && '-mx-3.5')}>
         {listWeekDates(weekStart).map((date) => (
           <DayOption
             key={date}

@@ -1,8 +1,7 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components';
 import { isNeededForWeek, type CalendarDate, type PlanEntry } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRecipes } from '../../hooks/useRecipes';
@@ -10,6 +9,7 @@ import { useShopForWeek, type ShoppingOutcome } from '../../hooks/useShopForWeek
 import { FillChoicesSheet, type FillResult } from './FillChoicesSheet';
 import { FillResultSheet } from './FillResultSheet';
 import { ShoppingSummarySheet } from './ShoppingSummarySheet';
+import { WeekButton } from './WeekButton';
 
 type OpenSheet =
   | { name: 'choices' }
@@ -20,10 +20,12 @@ interface WeekActionsProps {
   weekStart: CalendarDate;
   weekMeals: readonly PlanEntry[];
   onShowNextWeek: () => void;
+  /** Further buttons for the row. */
+  children: ReactNode;
 }
 
 /** "Fill my week" and "Shop for this week", with their sheets. */
-export function WeekActions({ weekStart, weekMeals, onShowNextWeek }: WeekActionsProps) {
+export function WeekActions({ weekStart, weekMeals, onShowNextWeek, children }: WeekActionsProps) {
   const { status } = useRecipes();
   const shopForWeek = useShopForWeek();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -41,24 +43,17 @@ export function WeekActions({ weekStart, weekMeals, onShowNextWeek }: WeekAction
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
+      <WeekButton
         variant={canShop ? 'secondary' : 'primary'}
-        size="medium"
         icon={Sparkles}
         label="Fill my week"
         isDisabled={status !== 'ready'}
-        className="grow"
         onPress={() => setSheet({ name: 'choices' })}
       />
-      <Button
-        variant={canShop ? 'primary' : 'secondary'}
-        size="medium"
-        icon={ShoppingBasket}
-        label="Shop for this week"
-        isDisabled={!canShop}
-        className="grow"
-        onPress={showShoppingSummary}
-      />
+      {canShop && (
+        <WeekButton icon={ShoppingBasket} label="Shop for this week" onPress={showShoppingSummary} />
+      )}
+      {children}
       <FillChoicesSheet
         isOpen={sheet?.name === 'choices'}
         weekStart={weekStart}

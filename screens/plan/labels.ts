@@ -56,7 +56,7 @@ function formatFoodNames(names: readonly string[]): string {
   return second ? `${first} and ${second}` : `${first}`;
 }
 
-export function describeReason(reason: PickReason): string {
+export function describeReason(reason: PickReason, mealDate: CalendarDate): string {
   switch (reason.kind) {
     case 'expiring':
     case 'pantry':
@@ -65,14 +65,16 @@ export function describeReason(reason: PickReason): string {
       return 'You have everything';
     case 'saved':
       return 'One of your saved recipes';
-    case 'shared':
-      return `Shares ${reason.ingredientName.toLowerCase()} with ${describeSlot(reason.otherMeal)}`;
+    case 'shared': {
+      const { date, slot } = reason.otherMeal;
+      return `Shares ${reason.ingredientName.toLowerCase()} with ${date === mealDate ? slot : formatDate(date, 'dddd')}`;
+    }
     case 'variety':
       return 'Adds variety to the week';
   }
 }
 
-/** Returns "3 items added · 1 item removed", or null if the list did not change. */
+/** Returns "Your list: 3 added, 1 removed", or null if the list did not change. */
 export function describeListChanges({
   addedCount,
   updatedCount,
@@ -84,5 +86,5 @@ export function describeListChanges({
     { count: removedCount, verb: 'removed' },
   ].filter(({ count }) => count > 0);
   if (changes.length === 0) return null;
-  return changes.map(({ count, verb }) => `${pluralize('item', count, true)} ${verb}`).join(' · ');
+  return `Your list: ${changes.map(({ count, verb }) => `${count} ${verb}`).join(', ')}`;
 }

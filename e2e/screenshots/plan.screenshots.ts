@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { addDays, addWeeks, getCalendarDate, getWeekStart } from '../../domain';
+import { captureScreen, createRows, expect, test, type TestMember } from '../support';
+
+// The device's clock is set to a Tuesday, so that the pictures do not depend on the day of the run.
+const MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now(), 'UTC')), 2);
+const TUESDAY = addDays(MONDAY, 1);
+
+const MEALS = [
+  [-6, 'dinner', 'shakshuka'],
+  [-4, 'lunch', 'squash-soup'],
+  [0, 'lunch', 'squash-soup'],
+  [0, 'dinner', 'spaghetti-pomodoro'],
+  [1, 'dinner', 'shakshuka'],
+  [2, 'breakfast', 'fluffy-pancakes'],
+  [2, 'dinner', 'salmon-rice-bowl'],
+  [4, 'dinner', 'margherita-pizza'],
+  [5, 'breakfast', 'sweet-crepes'],
+] as const;
+
+async function createKitchen(owner: TestMember) {
+  await createRows(owner, '/pantry', [
+    { name: 'Spinach', quantity: 200, unit: 'g', expiresOn: addDays(TUESDAY, 2) },
+    { name: 'Mushrooms', quantity: 250, unit: 'g', expiresOn: addDays(TUESDAY, 4) },
+    ...['Eggs', 'Onions', 'Garlic', 'Lemons'].map((name) => ({ name, quantity: 6, unit: 'pcs' })),
+    ...['Spaghetti', 'Rice', 'Butter', 'Parmesan', 'Flour'].map((name) => ({
+      name,
+      quantity: 500,
+      unit: 'g',
+    })),
+  ]);
+  await createRows(
+    owner,
+    '/plan',
+    MEALS.map(([dayOffset, slot, recipeId]) => ({
+      date: addDays(MONDAY, dayOffset),
+      slot,
+      recipeId,
+      servings: 2,
+      cooked: dayOffset <= 0,
+    })),
+  );
+}
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function closeSheet(page: Page) {
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test.beforeEach(async ({ page, owner, openApp }) => {
+  await createKitchen(owner);
+  await page.clock.setSystemTime(`${TUESDAY}T12:00:00Z`);
+  await openApp(owner);
+  await page.getByRole('tab', { name: 'Plan' }).click();
+  await expect(page.getByRole('button', { name: 'Tuesday dinner: Shakshuka' })).toBeVisible();
+});
+
+test('weeks', async ({ page, context }) => {
+  await captureScreen(page, 'plan');
+  await pressButton(page, 'Next week');
+  await captureScreen(page, 'plan-empty');
+  await pressButton(page, 'Back to this week');
+  await pressButton(page, 'Previous week');
+  await captureScreen(page, 'plan-past');
+  await pressButton(page, 'Previous week');
+  await context.setOffline(true);
+  await captureScreen(page, 'plan-past-empty-offline');
+});
+
+test('one meal', async ({ page }) => {
+  await pressButton(page, 'Add Thursday dinner');
+  await captureScreen(page, 'plan-picker');
+  await page.getByRole('searchbox', { name: 'Search recipes' }).last().fill('xylophone');
+  await captureScreen(page, 'plan-picker-no-results');
+  await closeSheet(page);
+  await pressButton(page, 'Tuesday dinner: Shakshuka');
+  await captureScreen(page, 'plan-meal');
+  await pressButton(page, /^Move$/);
+  await page.getByRole('radio', { name: /^Wed/ }).click();
+  await captureScreen(page, 'plan-move');
+});
+
+test('fill and shop', async ({ page }) => {
+  await pressButton(page, 'Next week');
+  await pressButton(page, 'Fill my week');
+  await page.getByRole('radio', { name: 'Vegan' }).click();
+  await page.getByRole('radio', { name: '20 min' }).click();
+  await pressButton(page, 'Fill 7 meals');
+  await captureScreen(page, 'plan-fill-too-few');
+  await closeSheet(page);
+
+  await pressButton(page, 'Back to this week');
+  await pressButton(page, 'Fill my week');
+  await page.getByRole('radio', { name: 'Anything' }).click();
+  await page.getByRole('radio', { name: '45 min' }).click();
+  await page.getByRole('checkbox', { name: 'Lunch' }).click();
+  await captureScreen(page, 'plan-fill-choices');
+  await pressButton(page, 'Fill 9 meals');
+  await captureScreen(page, 'plan-fill-result');
+  await pressButton(page, 'Shop for this week');
+  await captureScreen(page, 'plan-shopping-summary');
+});
