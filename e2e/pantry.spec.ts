@@ -131,6 +131,20 @@ test.describe('reminders', () => {
       .toContain('Expiring today: Milk, Spinach. Tap for recipes.');
   });
 
+  test('do not repeat on one day after the time is changed', async ({ page }) => {
+    await page.clock.setSystemTime('2027-06-09T18:00:00-07:00');
+    await page.getByRole('tab', { name: 'More' }).click();
+    await page.getByRole('button', { name: /^Expiry reminders/ }).click();
+
+    await page.getByRole('button', { name: /^Time/ }).click();
+    await page.getByLabel('Picker time').fill('20:00');
+    await getButton(page, 'OK').click();
+
+    await expect
+      .poll(async () => (await readFakeDevice(page)).scheduledNotifications)
+      .toMatchObject([{ fireAt: Date.parse('2027-06-11T20:00:00-07:00') }]);
+  });
+
   test('are cancelled when the item is deleted', async ({ page }) => {
     await getRow(page, 'Spinach').click();
     await getButton(page, 'Delete').click();

@@ -20,6 +20,10 @@ function runRowAction(name, actionName) {
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
+// FlashList sets state from timers after a test has ended.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('without items', () => {
   test('offers the basics', () => {
     const { navigations } = renderScreen(PantryScreen);
