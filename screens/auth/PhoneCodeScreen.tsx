@@ -6,6 +6,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getErrorCode } from '../../services/api/errors';
 import { CodeField } from './fields';
 import { ResendButton } from './ResendButton';
+import { useCodeCompletion } from './useCodeCompletion';
 import { validateCode } from './validators';
 
 export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCode'>) {
@@ -25,6 +26,7 @@ export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCod
       }
     },
   });
+  useCodeCompletion(form.values.code, form.submitOnce);
 
   return (
     <RequestFormScreen
@@ -33,7 +35,7 @@ export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCod
       message={`We texted it to ${phone}. It works for ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`}
       submitLabel="Continue"
     >
-      <CodeField onComplete={form.submitOnce} />
+      <CodeField />
       <ResendButton
         initialDelaySeconds={resendAfterSeconds}
         requestCode={() => requestCode.mutateAsync(phone)}

@@ -6,6 +6,7 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { CodeField, PasswordField } from './fields';
 import { ResendButton } from './ResendButton';
+import { useCodeCompletion } from './useCodeCompletion';
 import { validateCode, validateNewPassword } from './validators';
 
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
@@ -19,6 +20,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
     fieldsByErrorCode: { invalid_code: 'code' },
     sendRequest: ({ code, password }) => resetPassword.mutateAsync({ email, code, password }),
   });
+  useCodeCompletion(form.values.code, () => passwordRef.current?.focus());
 
   return (
     <RequestFormScreen
@@ -27,7 +29,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
       message={`If ${email} has an account, a code is on its way. A new password signs out your other devices.`}
       submitLabel="Save and sign in"
     >
-      <CodeField onComplete={() => passwordRef.current?.focus()} />
+      <CodeField />
       <PasswordField ref={passwordRef} label="New password" isNew onSubmitEditing={form.submitOnce} />
       <ResendButton
         initialDelaySeconds={resendAfterSeconds}

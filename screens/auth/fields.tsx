@@ -1,5 +1,4 @@
 import { useField } from 'formik';
-import { useEffect, useEffectEvent } from 'react';
 import { FormTextField, TextField, type TextFieldProps } from '../../components';
 import { LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
 
@@ -52,15 +51,8 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew: boolean
 }
 
 /** Keeps only the digits, so that a code pasted with spaces or words around it fits. */
-export function CodeField({ onComplete }: { onComplete(): void }) {
+export function CodeField() {
   const [{ value }, { error, touched }, { setValue }] = useField<string>('code');
-  const notifyComplete = useEffectEvent(onComplete);
-
-  // Formik submits the values of its last render, so completion is reported after that render.
-  useEffect(() => {
-    if (value.length === VERIFICATION_CODE_LENGTH) notifyComplete();
-  }, [value]);
-
   return (
     <TextField
       label="Code"
