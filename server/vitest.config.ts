@@ -6,6 +6,8 @@ export default defineConfig({
   resolve: { dedupe: Object.keys(manifest.dependencies) },
   oxc: { tsconfig: false },
   test: {
+    // The import's child process inherits these arguments and loads TypeScript.
+    execArgv: ['--import', 'tsx'],
     include: ['{src,dev,seed,test}/**/*.test.ts'],
     globalSetup: 'test/helpers/globalSetup.ts',
     testTimeout: 60_000,

@@ -9,6 +9,7 @@ const ENTRY_POINTS = [
   // Loaded at run time by path.
   'src/auth/passwordWorker.js',
   'src/ocr/ocrProcess.ts',
+  'src/transfer/import/importProcess.ts',
 ];
 
 await rm('dist', { recursive: true, force: true });

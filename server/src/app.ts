@@ -20,6 +20,8 @@ import { productRoutes } from './products/routes';
 import { receiptRoutes } from './receipts/routes';
 import { cookbookPageRoutes } from './recipes/pageRoutes';
 import { libraryRoutes } from './recipes/routes';
+import { exportRoutes } from './transfer/export/routes';
+import { importRoutes } from './transfer/import/routes';
 import { userRoutes } from './users/routes';
 import { voiceRoutes } from './voice/routes';
 
@@ -41,6 +43,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   // Own recipes
   cookbookPageRoutes,
   photoRoutes,
+  importRoutes,
+  exportRoutes,
   // Voice
   voiceRoutes,
   oauthRoutes,

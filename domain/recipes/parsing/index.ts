@@ -1,3 +1,4 @@
+export * from './importedFields';
 export * from './ingredientLine';
 export * from './recipeContent';
 export * from './recipeText';

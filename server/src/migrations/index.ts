@@ -5,6 +5,7 @@ import { Products1799000000050 } from './1799000000050-products';
 import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-corrections';
 import { Voice1799000000070 } from './1799000000070-voice';
 import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
+import { RecipeImports1799000000081 } from './1799000000081-recipe-imports';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
@@ -22,6 +23,7 @@ export const MIGRATIONS = [
   ReceiptCorrections1799000000060,
   // Own recipes
   RecipePhotoFiles1799000000080,
+  RecipeImports1799000000081,
   // Voice
   Voice1799000000070,
 ];

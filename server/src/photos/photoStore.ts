@@ -4,25 +4,26 @@ import { commitMutation, type Author } from '../kitchen/commitMutation';
 import { RecipePhotoFileEntity } from './entities';
 import type { PhotoImages, PhotoSize } from './resizePhoto';
 
-/** Sets or replaces the photo of a library or own recipe. A new `photoId` invalidates every device's cache. */
-export function savePhoto(
-  manager: EntityManager,
-  author: Author,
-  recipeId: string,
-  images: PhotoImages,
-): Promise<{ photoId: string; revision: number }> {
-  const photoId = createId();
+export interface NewPhoto extends PhotoImages {
+  recipeId: string;
+  /** A new id for every photo, so that a device can cache each one forever. */
+  photoId: string;
+}
+
+/** Sets or replaces the photos of library or own recipes, and returns the household's new revision. */
+export function savePhotos(manager: EntityManager, author: Author, photos: NewPhoto[]): Promise<number> {
   return manager.transaction(async (transaction) => {
     const { revision } = await commitMutation(transaction, author, createId(), {
       collection: 'recipePhotos',
-      operations: [{ type: 'create', id: recipeId, fields: { photoId } }],
+      operations: photos.map(({ recipeId, photoId }) => ({
+        type: 'create',
+        id: recipeId,
+        fields: { photoId },
+      })),
     });
-    await transaction.upsert(
-      RecipePhotoFileEntity,
-      { householdId: author.householdId, recipeId, photoId, ...images },
-      ['householdId', 'recipeId'],
-    );
-    return { photoId, revision };
+    const rows = photos.map((photo) => ({ ...photo, householdId: author.householdId }));
+    await transaction.upsert(RecipePhotoFileEntity, rows, ['householdId', 'recipeId']);
+    return revision;
   });
 }
 

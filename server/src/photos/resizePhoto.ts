@@ -23,3 +23,13 @@ export async function resizePhoto(image: Buffer): Promise<PhotoImages> {
   const full = await encodeJpeg(image, 'full');
   return { full, thumbnail: await encodeJpeg(full, 'thumbnail') };
 }
+
+/** Like `resizePhoto`, but keeps the bytes of an exported photo, which encoding again would degrade. */
+export async function restorePhoto(image: Buffer): Promise<PhotoImages> {
+  const { format, width, height, exif, icc, iptc, xmp } = await sharp(image).metadata();
+  const isInStoredForm =
+    format === 'jpeg' && Math.max(width, height) <= MAX_SIDE_PIXELS.full && !(exif || icc || iptc || xmp);
+  return isInStoredForm
+    ? { full: image, thumbnail: await encodeJpeg(image, 'thumbnail') }
+    : resizePhoto(image);
+}

@@ -5,8 +5,9 @@ import { ApiError } from '../http/errors';
 import { IMAGE_UPLOAD_ROUTE, readImageUpload } from '../http/imageUpload';
 import { createRateLimiter } from '../http/rateLimits';
 import { StringEnum, UuidSchema } from '../http/schemas';
+import { createId } from '../ids';
 import { RecipeIdSchema } from '../kitchen/rowSchemas';
-import { findPhotoBytes, savePhoto } from './photoStore';
+import { findPhotoBytes, savePhotos } from './photoStore';
 import { PHOTO_SIZES, resizePhoto } from './resizePhoto';
 
 const JpegSchema = {
@@ -33,7 +34,8 @@ export const photoRoutes: RoutePlugin = async (app, context) => {
       const member = requireMember(request);
       await uploadLimiter.consume(member.id);
       const images = await resizePhoto(await readImageUpload(request));
-      return savePhoto(manager, member, request.params.recipeId, images);
+      const photo = { ...images, recipeId: request.params.recipeId, photoId: createId() };
+      return { photoId: photo.photoId, revision: await savePhotos(manager, member, [photo]) };
     },
   );
 
