@@ -1,5 +1,29 @@
-import { View } from 'react-native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ScrollView } from 'react-native';
+import { Banner, StackScreen, useBottomInset } from '../../components';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { VoiceSection } from './voice/VoiceSection';
 
 export function VoiceAndDevicesScreen() {
-  return <View testID="unbuilt-screen" className="flex-1 bg-background" />;
+  const isOnline = useKitchenStore((state) => state.isOnline);
+  const bottomInset = useBottomInset();
+
+  return (
+    <StackScreen title="Voice & Devices">
+      {!isOnline && (
+        <Banner
+          icon={WifiOff}
+          title="Offline"
+          message="Linking and unlinking need a connection."
+          className="mx-5 mb-3"
+        />
+      )}
+      <ScrollView
+        contentContainerClassName="gap-6 px-5 pt-1"
+        contentContainerStyle={{ paddingBottom: bottomInset + 20 }}
+      >
+        <VoiceSection />
+      </ScrollView>
+    </StackScreen>
+  );
 }
