@@ -20,15 +20,17 @@ function StatusBarScrim({ height }: { height: number }) {
   const { background } = useColors();
 
   return (
-    <Svg aria-hidden width="100%" height={height}>
-      <Defs>
-        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={background} stopOpacity={0.7} />
-          <Stop offset="1" stopColor={background} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-    </Svg>
+    <View aria-hidden>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={background} stopOpacity={0.7} />
+            <Stop offset="1" stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+      </Svg>
+    </View>
   );
 }
 

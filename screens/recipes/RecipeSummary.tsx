@@ -5,6 +5,7 @@ import { getMatchTone } from '../../components/RecipeCard';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
 import { DIET_LABELS } from './labels';
 
+const MAX_LARGE_TITLE_LENGTH = 36;
 const DIETS_IMPLIED_BY_VEGAN: readonly Diet[] = ['vegetarian', 'dairy-free'];
 
 function describeDiets(diets: readonly Diet[]): string {
@@ -25,7 +26,7 @@ function listFacts({ recipe: { cuisine, totalMinutes }, match }: RankedRecipe): 
 export function RecipeSummary({ recipe, match }: RankedRecipe) {
   return (
     <View className="gap-2">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}>
         {recipe.title}
       </Text>
       <View className="flex-row items-center gap-2.5">

@@ -108,6 +108,7 @@ test('shows the recipes that use expiring food when opened from a reminder', () 
 
   renderRecipes({ params: { useItUp: true }, rows: { pantry: [{ name: 'carrots', expiresOn }] } });
 
+  expect(screen.getByText('Use up: Carrots')).toBeOnTheScreen();
   expect(listTitles()).toEqual(['Beef stew']);
 });
 
