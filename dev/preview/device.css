@@ -40,3 +40,12 @@ svg {
 .phone-insets body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With React Navigation's display: none, a FlashList would
+ * measure every row as 0 high, render all of them and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
