@@ -7,13 +7,20 @@ export interface LocalFile {
   byteCount: number | null;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  onProgress?(downloadedBytes: number): void;
+}
+
 export interface FilesAdapter {
   /** Opens the system's document picker. Resolves to null if the user cancels. */
   pickDocument(): Promise<LocalFile | null>;
   /** Returns a multipart body that holds `file` under `fieldName`. */
   createUploadBody(fieldName: string, file: LocalFile): Promise<FormData>;
   /** Downloads `url` into the cache directory. Rejects on a status other than 200. */
-  download(request: { url: string; headers: Record<string, string>; fileName: string }): Promise<LocalFile>;
+  download(request: DownloadRequest): Promise<LocalFile>;
   /** Deletes a file that the app created. Resolves if it is already absent. */
   remove(file: LocalFile): Promise<void>;
 }

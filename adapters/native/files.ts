@@ -38,9 +38,14 @@ export const nativeFiles: FilesAdapter = {
     return body;
   },
 
-  async download({ url, headers, fileName }) {
+  async download({ url, headers, fileName, onProgress }) {
     const path = `${Dirs.CacheDir}/${fileName}`;
-    const response = await FileSystem.fetch(url, { headers, path });
+    const response = await FileSystem.fetch(url, { headers, path }, onProgress).catch(
+      async (error: unknown) => {
+        await removePath(path);
+        throw error;
+      },
+    );
     if (response.status !== 200) {
       await removePath(path);
       throw new Error(`GET ${url} returned status ${response.status}.`);

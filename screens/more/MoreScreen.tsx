@@ -12,6 +12,7 @@ import { ScrollView } from 'react-native';
 import { Row, RowGroup, TabScreen, useTabBarInset } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useHousehold } from '../../hooks/useHousehold';
+import { ExportRow } from './ExportRow';
 import { AppearanceRow, UnitsRow } from './preferenceRows';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
@@ -59,6 +60,7 @@ export function MoreScreen() {
             title="Import recipes"
             onPress={() => navigate('ImportRecipes')}
           />
+          <ExportRow />
         </RowGroup>
         <RowGroup title="Help">
           <Row icon={MessageCircle} tone="warning" title="Feedback" onPress={() => navigate('Feedback')} />

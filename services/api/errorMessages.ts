@@ -38,6 +38,16 @@ const MESSAGES_BY_CODE = new Map<string, string>([
   ['recipe_not_found', 'That recipe was deleted'],
 
   ['platform_not_configured', "This assistant isn't set up on this Sorrel server"],
+
+  ['import_unreadable', "It's damaged, or it isn't a Paprika, JSON or zip file. Export it again"],
+  ['import_no_recipes', 'We found no recipes in it. Export them in Paprika or schema.org format'],
+  [
+    'import_too_large',
+    `It holds more than ${LIMITS.importUnpackedBytes / 2 ** 20} MB. Export fewer recipes at a time`,
+  ],
+  ['import_too_many_recipes', `It holds more than ${LIMITS.ownRecipes} recipes. Export fewer at a time`],
+  ['import_running', 'Another import is still running. Try again when it has finished'],
+  ['import_busy', "We're busy with other imports. Try again in a minute"],
 ]);
 
 /** Returns the user's wording of an API or kitchen error code. */

@@ -1,0 +1,105 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Cloud from 'lucide-react-native/icons/cloud';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Leaf from 'lucide-react-native/icons/leaf';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ScrollView } from 'react-native';
+import { Banner, Button, EmptyState, Row, RowGroup, StackScreen } from '../../../components';
+import { formatFileSize } from '../../../components/formatFileSize';
+import { LIMITS } from '../../../domain';
+import { useKitchenStore } from '../../../hooks/useKitchenStore';
+import type { RecipeImport } from '../../../hooks/useLatestImportQuery';
+import { getErrorMessage } from '../../../services/api/errorMessages';
+import { summarizeResults } from './resultLabels';
+
+const FOOTNOTE = `Up to ${LIMITS.ownRecipes.toLocaleString('en-US')} recipes and ${formatFileSize(LIMITS.importUnpackedBytes)} a file. Recipes you already imported are skipped.`;
+
+interface ImportIntroductionProps {
+  failedUpload: { fileName: string; error: unknown } | null;
+  lastImport: RecipeImport | null;
+  onOpenImport(importId: string): void;
+  isPicking: boolean;
+  onChooseFile(): void;
+}
+
+export function ImportIntroduction({
+  failedUpload,
+  lastImport,
+  onOpenImport,
+  isPicking,
+  onChooseFile,
+}: ImportIntroductionProps) {
+  const isOnline = useKitchenStore((state) => state.isOnline);
+
+  const footer = (
+    <>
+      {!isOnline && <Banner icon={WifiOff} message="You're offline. Connect to import recipes." />}
+      {isOnline && failedUpload && (
+        <Banner
+          tone="danger"
+          title={`Couldn't import ${failedUpload.fileName}`}
+          message={getErrorMessage(failedUpload.error)}
+        />
+      )}
+      <Button
+        label="Choose a file"
+        icon={FileUp}
+        isDisabled={!isOnline}
+        isLoading={isPicking}
+        onPress={onChooseFile}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title="Import recipes" footer={footer}>
+      <ScrollView contentContainerClassName="gap-5 px-5 pb-4">
+        {lastImport ? (
+          <RowGroup className="pt-1">
+            <Row
+              icon={ListChecks}
+              tone="success"
+              title="Last import"
+              subtitle={summarizeResults(lastImport.results)}
+              onPress={() => onOpenImport(lastImport.id)}
+            />
+          </RowGroup>
+        ) : (
+          <EmptyState
+            title="Bring your recipes along"
+            message="They'll match your pantry and join your plans, photos and all."
+            foods={['pancakes', 'croissant', 'pie']}
+            className="-mx-5 -mb-7 -mt-9"
+          />
+        )}
+        <RowGroup title="Where to get a file" footnote={FOOTNOTE}>
+          <Row
+            icon={NotebookText}
+            title="Paprika"
+            subtitle="Settings, Export Recipes, then Paprika Recipe Format"
+          />
+          <Row
+            icon={Cloud}
+            tone="info"
+            title="Nextcloud Cookbook"
+            subtitle="Download your Recipes folder as a zip"
+          />
+          <Row
+            icon={Leaf}
+            tone="success"
+            title="Another Sorrel household"
+            subtitle="More, then Export my data"
+          />
+          <Row
+            icon={BookOpen}
+            tone="warning"
+            title="Other recipe apps"
+            subtitle="Export as schema.org or JSON-LD, zipped or not"
+          />
+        </RowGroup>
+      </ScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import pluralize from 'pluralize';
+import { LIMITS } from '../../../domain';
+import type { ImportResult } from '../../../hooks/useLatestImportQuery';
+import { describeRecipeProblem } from '../describeRecipeProblem';
+
+export type ResultStatus = ImportResult['status'];
+
+const SUMMARY_LABELS: [ResultStatus, string][] = [
+  ['imported', 'imported'],
+  ['duplicate', 'already here'],
+  ['failed', 'not imported'],
+];
+
+export function filterResults(results: ImportResult[], status: ResultStatus): ImportResult[] {
+  return results.filter((result) => result.status === status);
+}
+
+/** Returns a text such as "12 imported · 1 not imported". */
+export function summarizeResults(results: ImportResult[]): string {
+  const parts = SUMMARY_LABELS.map(([status, label]) => ({
+    count: filterResults(results, status).length,
+    label,
+  }))
+    .filter(({ count }) => count > 0)
+    .map(({ count, label }) => `${count} ${label}`);
+  return parts.join(' · ') || 'Nothing imported';
+}
+
+export function getResultsHeadline(results: ImportResult[]): string {
+  const imported = filterResults(results, 'imported');
+  const recipeCount = imported.filter(({ kind }) => kind === 'recipe').length;
+  if (recipeCount > 0) return `${pluralize('recipe', recipeCount, true)} added`;
+  if (imported.length > 0) return `${pluralize('photo', imported.length, true)} added`;
+  return filterResults(results, 'duplicate').length > 0 ? 'Nothing new to add' : 'No recipes added';
+}
+
+function describeFailure({ code, index }: NonNullable<ImportResult['failure']>): string {
+  switch (code) {
+    case 'unreadable':
+      return 'This part of the file is damaged';
+    case 'recipe_empty':
+      return 'It has no ingredients or steps';
+    case 'household_full':
+      return `Your household already has ${LIMITS.ownRecipes} recipes`;
+    default:
+      return describeRecipeProblem({ code, index });
+  }
+}
+
+/** Returns what the user should know about a result beyond its status, or null. */
+export function describeResult({ kind, failure, isPhotoUnreadable }: ImportResult): string | null {
+  if (failure) return describeFailure(failure);
+  if (isPhotoUnreadable) return "Its photo couldn't be read";
+  return kind === 'libraryPhoto' ? 'Your photo of this recipe' : null;
+}
