@@ -1,9 +1,11 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge, FoodIcon, Icon, Text } from '../../components';
 import {
   capitalizeName,
+  findExactFood,
   findFood,
   formatIngredientAmount,
   reviseIngredient,
@@ -14,15 +16,28 @@ import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { LineList, type LineListProps } from './LineList';
 import { LineRow, type LineRowProps } from './LineRow';
 
+function findWarning({ name }: RecipeIngredient): string | null {
+  // A misread or mistyped fraction ends up in the name: "1%2 tsp thyme".
+  if (/^[\d/]/.test(name) && findExactFood(name) === null) return 'Check the amount';
+  return findFood(name) === null ? 'Unknown food' : null;
+}
+
+function IngredientIcon({ ingredient }: { ingredient: RecipeIngredient | null }) {
+  if (!ingredient) return <Icon icon={CircleDashed} color="outline" />;
+  if (!findFood(ingredient.name)) return <Icon icon={CircleQuestionMark} color="warning" size={22} />;
+  return <FoodIcon name={ingredient.name} size={26} />;
+}
+
 function ParsedIngredient({ ingredient }: { ingredient: RecipeIngredient }) {
   const amount = formatIngredientAmount(ingredient, useUnitSystem());
+  const warning = findWarning(ingredient);
 
   return (
     <>
       <Text variant="caption" numberOfLines={2} className="shrink">
         {[amount, capitalizeName(ingredient.name)].filter(Boolean).join(' · ')}
       </Text>
-      {findFood(ingredient.name) === null && <Badge tone="warning" label="Unknown food" />}
+      {warning ? <Badge tone="warning" label={warning} /> : null}
     </>
   );
 }
@@ -39,13 +54,7 @@ const IngredientLine = memo(function IngredientLine({
       noun="Ingredient"
       placeholder={rowProps.index === 0 ? 'Like “2 cloves garlic, crushed”' : 'Next ingredient'}
       autoCapitalize="none"
-      leading={
-        ingredient ? (
-          <FoodIcon name={ingredient.name} size={26} />
-        ) : (
-          <Icon icon={CircleDashed} color="outline" />
-        )
-      }
+      leading={<IngredientIcon ingredient={ingredient} />}
     >
       {rowProps.line.text.trim() !== '' && (
         <View className="-mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-1.5">

@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
 import { Button, Sheet, TextField } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { LIMITS } from '../../domain';
+import { LIMITS, parseRecipeText } from '../../domain';
 import type { EditorDraft } from '../../stores/recipeDraftStore';
 import { createDraftFromText } from './drafts';
 
@@ -36,7 +36,7 @@ export function PasteSheet({ isOpen, onClose, onParse }: PasteSheetProps) {
       return setError('That’s a link. Open the page, then copy the recipe’s text');
     }
     if (text.length > MAX_TEXT_LENGTH) return setError('That’s too much text. Copy just one recipe');
-    const draft = createDraftFromText(text);
+    const draft = createDraftFromText(parseRecipeText(text));
     if (!draft) return setError('We found no ingredients or steps. Put each ingredient on its own line');
     const { ingredients, steps } = draft.values;
     if (ingredients.length > LIMITS.recipeIngredients || steps.length > LIMITS.recipeSteps) {

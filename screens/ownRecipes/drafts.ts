@@ -2,8 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import {
   buildRecipeContent,
   formatIngredientLine,
-  parseRecipeText,
   type OwnRecipe,
+  type ParsedRecipeText,
   type Recipe,
   type RecipeContent,
 } from '../../domain';
@@ -49,9 +49,9 @@ export function createCopyDraft(recipe: Recipe): EditorDraft {
   return { ...createEmptyDraft(base), copyFromId: recipe.id };
 }
 
-/** Returns null if `text` holds neither ingredients nor steps. */
-export function createDraftFromText(text: string): EditorDraft | null {
-  const { title, description, servings, totalMinutes, ingredientLines, steps } = parseRecipeText(text);
+/** Returns null if `parsedText` holds neither ingredients nor steps. */
+export function createDraftFromText(parsedText: ParsedRecipeText): EditorDraft | null {
+  const { title, description, servings, totalMinutes, ingredientLines, steps } = parsedText;
   if (ingredientLines.length === 0 && steps.length === 0) return null;
   const draft = createEmptyDraft();
   const toLines = (texts: string[]) => (texts.length === 0 ? [BLANK_LINE] : texts.map(createLine));

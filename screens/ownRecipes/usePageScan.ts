@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { LocalFile } from '../../adapters/files';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { parseScannedPage } from '../../domain';
 import { useCookbookPageReader } from '../../hooks/useCookbookPageReader';
 import type { EditorDraft } from '../../stores/recipeDraftStore';
 import { createDraftFromText } from './drafts';
@@ -20,7 +21,7 @@ export function usePageScan(onRead: (draft: EditorDraft) => void) {
     const scanId = ++scanIdRef.current;
     setScan({ status: 'reading', photoUri: file.uri });
     try {
-      const draft = createDraftFromText(await readText(file));
+      const draft = createDraftFromText(parseScannedPage(await readText(file)));
       if (scanId !== scanIdRef.current) return;
       if (draft) onRead(draft);
       else setScan({ status: 'unreadable' });

@@ -1,5 +1,6 @@
 export * from './importedFields';
 export * from './ingredientLine';
 export * from './recipeContent';
-export * from './recipeText';
+export { parseRecipeText, type ParsedRecipeText } from './recipeText';
 export * from './revision';
+export * from './scannedPage';

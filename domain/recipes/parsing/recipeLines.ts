@@ -79,6 +79,9 @@ export function isInstruction(line: string): boolean {
 export function isIngredient(line: string): boolean {
   if (isInstruction(line)) return false;
   const { name, quantity, unit } = parseIngredientLine(line);
+  // In "A quiet soup for a cold evening." the article is not a count.
+  const isSentence = /[.!?](?: |$)/.test(line) || name.split(' ').length > MAX_INGREDIENT_WORDS;
+  if (/^(?:an?|one) /i.test(line) && unit === null && isSentence) return false;
   return (
     quantity !== null || unit !== null || findExactFood(name) !== null || removeListMarker(line) !== line
   );

@@ -28,6 +28,9 @@ const MIN_WRAPPED_LENGTH = 35;
 const UNFINISHED_ENDING =
   /(?:[,(]|\p{L}-| (?:and|or|of|the|a|an|into|in|to|with|for|until|plus|finely|thinly|roughly))$/u;
 
+/** Can also end a complete ingredient: "chicken thighs, bone in". */
+const AMBIGUOUS_ENDING = /(?:,|\b(?:bones?|stones?|seeds|left) in)$/;
+
 function removeMarkdown(line: string): string {
   return line
     .replace(/^#{1,6} ?/, '')
@@ -40,7 +43,7 @@ function isUnfinished(line: string): boolean {
 }
 
 /** Joins a wrapped line to the text before it, mending a word that was hyphenated at the margin. */
-function joinWrapped(text: string, line: string): string {
+export function joinWrapped(text: string, line: string): string {
   return /[a-z]-$/.test(text.slice(-2)) && /^[a-z]/.test(line)
     ? text.slice(0, -1) + line
     : `${text} ${line}`.trim();
@@ -69,6 +72,13 @@ function isTitle(line: string): boolean {
   return line.length <= MAX_TITLE_LENGTH && !isAmount && !isSubheading(line);
 }
 
+/** A printed title can take two lines. */
+function continuesTitle(title: string, line: string): boolean {
+  const isUppercase = (text: string) => /\p{Lu}/u.test(text) && text === text.toUpperCase();
+  const isWrapped = isUnfinished(title.toLowerCase()) || (isUppercase(title) && isUppercase(line));
+  return isWrapped && isTitle(`${title} ${line}`) && !isSubheading(line) && !/^\d/.test(line);
+}
+
 function splitSections(lines: readonly string[]) {
   const sections: Record<Section, string[]> = { introduction: [], ingredients: [], steps: [], notes: [] };
   const headedSections = new Set(
@@ -78,7 +88,8 @@ function splitSections(lines: readonly string[]) {
   let title = '';
   let section: Section = 'introduction';
 
-  for (const line of lines) {
+  for (const [lineIndex, line] of lines.entries()) {
+    const previousLine = lines[lineIndex - 1];
     const heading = readSectionHeading(line);
     // Among the steps, "Bake 20 minutes" is an instruction and not the cooking time.
     const isStep: boolean = section !== 'introduction' && startsWithVerb(line) && !/:|\btime\b/i.test(line);
@@ -101,6 +112,8 @@ function splitSections(lines: readonly string[]) {
       isTitle(line)
     ) {
       title = line;
+    } else if (section === 'introduction' && title === previousLine && continuesTitle(title, line)) {
+      title = `${title} ${line}`;
     } else {
       section = inferSection(line, section, headedSections, sections[section].at(-1) ?? '');
       sections[section].push(line);
@@ -114,7 +127,7 @@ function groupIngredientLines(lines: readonly string[]): string[] {
   let previousLine = '';
   for (const line of lines) {
     const text = removeListMarker(line);
-    const isNewItem = text !== line || (previousLine.endsWith(',') && isIngredient(line));
+    const isNewItem = text !== line || (AMBIGUOUS_ENDING.test(previousLine) && isIngredient(line));
     const isWrapped =
       previousLine !== '' && !isNewItem && (isUnfinished(previousLine) || line.startsWith('('));
     const isContent = /[\p{L}\p{N}]/u.test(text) && !isSubheading(text);
@@ -130,6 +143,11 @@ function continuesParagraph(previousLine: string, line: string): boolean {
   return isUnfinished(previousLine) || (previousLine.length >= MIN_WRAPPED_LENGTH && !startsNewSentence);
 }
 
+/** The number that the next step would have marks a step whatever its first word: "2 Tuck in the chicken". */
+function removeBareNumber(line: string, stepNumber: number): string | null {
+  return new RegExp(`^${stepNumber} ([A-Z].*)`).exec(line)?.[1] ?? null;
+}
+
 /** Groups lines into steps by their numbers or, without numbers, by sentence ends. */
 function groupSteps(lines: readonly string[]): string[] {
   const steps: string[] = [];
@@ -139,7 +157,9 @@ function groupSteps(lines: readonly string[]): string[] {
   for (const line of lines) {
     // A wrapped sentence can end in a number: "gas mark" / "6. Grease a tin".
     const numberedText =
-      isUnfinished(previousLine) || / (?:gas|mark)$/i.test(previousLine) ? null : removeStepNumber(line);
+      isUnfinished(previousLine) || / (?:gas|mark)$/i.test(previousLine)
+        ? null
+        : (removeStepNumber(line) ?? removeBareNumber(line, steps.length + 1));
     if (isSubheading(line) && !continuesParagraph(previousLine, line)) {
       subheading = `${line.replace(/:$/, '')}: `;
       isInNumberedStep = false;
