@@ -26,7 +26,7 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
 
   return (
     <StackScreen title="New recipe">
-      <ScrollView contentContainerStyle={{ flexGrow: scan ? 1 : 0, paddingBottom: bottomInset + 20 }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + 20 }}>
         {scan ? (
           <PageScanStatus scan={scan} onRetake={() => setOpenSheet('photo')} onCancel={cancelScan} />
         ) : (
@@ -36,9 +36,8 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
             ) : (
               <EmptyState
                 foods={['pie', 'lemon', 'basil']}
-                title="Add a family favourite"
+                title="Add a family recipe"
                 message="It’s matched to your pantry, and everyone at home can plan and cook it."
-                className="-mt-6"
               />
             )}
             <RowGroup title={drafts.length > 0 ? 'Start a new one' : undefined} className="px-5">

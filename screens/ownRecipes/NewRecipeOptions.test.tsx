@@ -1,0 +1,92 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestAdapters, TEST_PHOTO } from '../../test/createTestAdapters';
+import { createErrorResponse } from '../../test/fakeApi';
+import { renderScreen } from '../../test/renderScreen';
+import { RecipeEditorScreen } from './RecipeEditorScreen';
+
+const RECIPE_TEXT = 'Leek soup\nServes 2\n3 leeks\n1 l stock\nFry the leeks for 5 minutes.';
+
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+describe('pasting', () => {
+  async function pasteText(text) {
+    const { adapters } = renderScreen(RecipeEditorScreen);
+    adapters.clipboard.setText(text);
+    await pressButton(/Paste a recipe/);
+    await pressButton('Paste from clipboard');
+    await pressButton('Review recipe');
+  }
+
+  it('splits the text for review', async () => {
+    await pasteText(RECIPE_TEXT);
+    const labels = ['Title', 'Servings', 'Ingredient 2', 'Step 1'];
+    expect(labels.map((label) => screen.getByLabelText(label).props.value)).toEqual([
+      'Leek soup',
+      '2',
+      '1 l stock',
+      'Fry the leeks for 5 minutes.',
+    ]);
+  });
+
+  it.each([
+    ['a link', 'https://example.com/soup', /That’s a link/],
+    ['text without a recipe', 'Hello there', /no ingredients or steps/],
+    ['too many ingredients', '1 egg\n'.repeat(201), /up to 200 ingredients/],
+    ['a whole book', 'word '.repeat(20_000), /too much text/],
+  ])('refuses %s', async (_description, text, message) => {
+    await pasteText(text);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('photographing a page', () => {
+  async function photographPage(handleRead, options = {}) {
+    const result = renderScreen(RecipeEditorScreen, {
+      api: { 'POST /cookbook-pages/read': handleRead },
+      ...options,
+    });
+    await pressButton(/Photograph a page/);
+    await pressButton('Take a photo');
+    return result;
+  }
+
+  it('splits the page for review', async () => {
+    await photographPage(() => ({ text: RECIPE_TEXT }));
+    expect(await screen.findByLabelText('Ingredient 1')).toHaveDisplayValue('3 leeks');
+  });
+
+  it.each([
+    ['success', () => ({ text: RECIPE_TEXT })],
+    ['failure', () => createErrorResponse(502, 'reader_failed')],
+  ])('removes the photo after a %s', async (_outcome, handleRead) => {
+    const { adapters } = await photographPage(handleRead);
+    await waitFor(() => expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO));
+  });
+
+  it('offers a retake of an unreadable page', async () => {
+    await photographPage(() => ({ text: '' }));
+    expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+  });
+
+  it('ignores the response to a cancelled scan', async () => {
+    let resolveRead;
+    const { adapters } = await photographPage(() => new Promise((resolve) => (resolveRead = resolve)));
+    await pressButton('Cancel');
+    await act(async () => resolveRead({ text: RECIPE_TEXT }));
+    await waitFor(() => expect(adapters.files.remove).toHaveBeenCalled());
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  it('takes no photo while offline', async () => {
+    const { adapters } = await photographPage(jest.fn(), { isOnline: false });
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    expect(adapters.imagePicker.takePhoto).not.toHaveBeenCalled();
+  });
+
+  it('leads to the settings if the camera is denied', async () => {
+    const adapters = createTestAdapters({ cameraPermission: 'denied' });
+    await photographPage(jest.fn(), { adapters });
+    await pressButton('Open settings');
+    expect(adapters.system.openSettings).toHaveBeenCalled();
+  });
+});

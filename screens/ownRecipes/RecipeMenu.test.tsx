@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays, buildRecipeContent, formatDate, getCalendarDate } from '../../domain';
+import { TEST_PHOTO } from '../../test/createTestAdapters';
+import { createTestRecipe } from '../../test/createTestRecipe';
+import { createErrorResponse } from '../../test/fakeApi';
+import { renderScreen } from '../../test/renderScreen';
+import { RecipeMenu } from './RecipeMenu';
+
+const SOUP = buildRecipeContent({ title: 'Leek soup', ingredientLines: ['3 leeks'], steps: [] });
+const TOMORROW = addDays(getCalendarDate(Date.now(), 'UTC'), 1);
+const PLAN = [{ date: TOMORROW, slot: 'lunch', recipeId: 'soup' }];
+
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+
+async function openMenu({ origin = 'household', rows = {}, ...options } = {}) {
+  const recipe = createTestRecipe({ id: 'soup', title: SOUP.title, origin });
+  const result = renderScreen(() => <RecipeMenu recipe={recipe} />, {
+    rows: { ownRecipes: [{ id: 'soup', ...SOUP }], ...rows },
+    ...options,
+  });
+  await pressButton('Recipe options');
+  return result;
+}
+
+it('offers neither Edit nor Delete for a library recipe', async () => {
+  await openMenu({ origin: 'library' });
+  expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
+});
+
+it.each([
+  ['Edit', { recipeId: 'soup' }],
+  [/Make a copy/, { copyFromId: 'soup' }],
+])('opens the editor from %s', async (name, params) => {
+  const { navigations } = await openMenu();
+  await pressButton(name);
+  expect(navigations).toMatchObject([{ name: 'RecipeEditor', params }]);
+});
+
+describe('deleting', () => {
+  it('names the planned meals first', async () => {
+    await openMenu({ rows: { plan: PLAN } });
+    await pressButton('Delete');
+    expect(screen.getByText(formatDate(TOMORROW, 'dddd [lunch], D MMM'))).toBeOnTheScreen();
+  });
+
+  it('removes the recipe and its meals', async () => {
+    const { listRows } = await openMenu({ rows: { plan: PLAN } });
+    await pressButton('Delete');
+    await pressButton('Delete recipe');
+    expect([...listRows('ownRecipes'), ...listRows('plan')]).toEqual([]);
+  });
+});
+
+describe('the photo', () => {
+  async function addPhoto(handleUpload) {
+    const result = await openMenu({ api: { 'PUT /recipes/soup/photo': handleUpload } });
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+    return result;
+  }
+
+  it('is uploaded and then removed from the device', async () => {
+    const { adapters } = await addPhoto(() => ({ photoId: 'photo', revision: 2 }));
+    await screen.findByText('Photo saved');
+    expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO);
+  });
+
+  it('reports why an upload failed', async () => {
+    await addPhoto(() => createErrorResponse(413, 'image_too_large'));
+    expect(await screen.findByText('Photo not saved. That photo is too large')).toBeOnTheScreen();
+  });
+
+  it('needs a connection', async () => {
+    await openMenu({ isOnline: false });
+    await pressButton('Add photo');
+    expect(screen.getByRole('button', { name: 'Choose from library' })).toBeDisabled();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const { listRows } = await openMenu({ rows: { recipePhotos: [{ id: 'soup', photoId: 'photo' }] } });
+    await pressButton('Remove photo');
+    expect(listRows('recipePhotos')).toHaveLength(1);
+    await pressButton('Remove photo');
+    expect(listRows('recipePhotos')).toEqual([]);
+  });
+});
