@@ -62,6 +62,19 @@ test('item form', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'pantry-item-discard');
 });
 
+test('scanned items', async ({ page, owner, openApp }) => {
+  await openApp(owner, { cameraPermission: 'granted' });
+  await getButton(page, 'Scan a barcode').click();
+  await getButton(page, 'Known product').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await captureScreen(page, 'pantry-item-scanned');
+
+  await getButton(page, 'Save and scan next').click();
+  await getButton(page, 'Unlisted product').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await captureScreen(page, 'pantry-item-unlisted');
+});
+
 test('item deleted by another member', async ({ page, owner, member, openApp }) => {
   const [id] = await createRows(owner, '/pantry', [{ name: 'Milk', unit: 'l' }]);
   await openApp(owner);
