@@ -63,3 +63,20 @@ test('shares a saved recipe with the household', async ({
   await memberPage.getByRole('button', { name: 'Saved recipes' }).click();
   await expect(memberPage.getByRole('button', { name: /^Shakshuka/ })).toBeVisible();
 });
+
+test('keeps the scroll position while a recipe is open', async ({ page, owner, openApp }) => {
+  await openApp(owner);
+  await openRecipesTab(page);
+  await page.getByRole('heading', { name: 'All recipes' }).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('heading', { name: 'All recipes' })).not.toBeInViewport();
+
+  await page
+    .getByRole('button', { name: /missing/ })
+    .nth(4)
+    .click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Recipes', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'All recipes' })).not.toBeInViewport();
+});
