@@ -6,7 +6,8 @@ import { KNOWN_BARCODE, UNKNOWN_BARCODE } from './fakeDevice';
 import { createLocalFile, pickBrowserFile } from './fakeFiles';
 import { cameraPermission } from './permissions';
 
-const SAMPLE_RECEIPT_URL = new URL('./sample-receipt.png', import.meta.url).href;
+// Inlined as a data URL, so the shutter works offline.
+const SAMPLE_RECEIPT_URL = new URL('./sample-receipt.png?inline', import.meta.url).href;
 
 /** A real scanner reports a code on every frame that shows it. */
 const FRAMES_PER_SCAN = 3;
@@ -33,11 +34,21 @@ function FakeViewfinder({ isActive, isTorchOn, imageUri, children }: FakeViewfin
         <img
           src={imageUri}
           alt=""
-          style={{ position: 'absolute', width: '64%', height: '56%', objectFit: 'contain' }}
+          style={{
+            position: 'absolute',
+            top: 32,
+            width: '64%',
+            height: 'calc(100% - 172px)',
+            objectFit: 'contain',
+          }}
         />
       )}
       {isActive && (
-        <div role="group" aria-label="Simulated camera" style={{ ...styles.panel, position: 'relative' }}>
+        <div
+          role="group"
+          aria-label="Simulated camera"
+          style={{ ...styles.panel, position: 'absolute', bottom: imageUri ? 28 : undefined }}
+        >
           {children}
           <FakeButton label="Deny permission" onPress={() => cameraPermission.changeInSettings('denied')} />
         </div>

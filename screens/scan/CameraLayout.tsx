@@ -40,7 +40,7 @@ export function CameraLayout({ title, camera, guide, cameraView, children }: Cam
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       <View className="min-h-16 flex-row items-center gap-2.5 px-5 py-2.5">
         <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
-        <Text role="heading" variant="section" className="flex-1 text-center">
+        <Text role="heading" variant="section" className="flex-1">
           {title}
         </Text>
         <IconButton

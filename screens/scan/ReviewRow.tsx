@@ -29,8 +29,10 @@ export const ReviewRow = memo(function ReviewRow({ line, onChange, onEdit }: Rev
       >
         <FoodIcon name={line.name} category={classification?.category} size={26} />
         <View className="flex-1">
-          <Text variant="bodyMedium">{line.name}</Text>
-          <Text variant="label" color="foreground-muted" numberOfLines={2}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {line.name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
             {classification?.isFood === false ? `${printedText} · not food` : printedText}
           </Text>
         </View>

@@ -4,7 +4,7 @@ import { findBarcodeProblem, normalizeBarcode, type BarcodeProblem } from '../..
 
 const PROBLEM_MESSAGES: Record<BarcodeProblem, string> = {
   wrong_format: 'Enter all 8, 12 or 13 digits',
-  wrong_check_digit: 'One digit looks wrong. Check them against the package',
+  wrong_check_digit: 'One digit looks wrong. Check the package',
 };
 
 interface TypeBarcodeSheetProps {
