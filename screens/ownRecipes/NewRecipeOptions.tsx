@@ -37,20 +37,20 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
               <EmptyState
                 foods={['pie', 'lemon', 'basil']}
                 title="Add a family recipe"
-                message="It’s matched to your pantry, and everyone at home can plan and cook it."
+                message="Everyone at home can plan it, shop for it and cook it."
               />
             )}
             <RowGroup title={drafts.length > 0 ? 'Start a new one' : undefined} className="px-5">
               <Row
                 title="Paste a recipe"
-                subtitle="From a website, a note or a message"
+                subtitle="From a website or a note"
                 icon={ClipboardPaste}
                 tone="primary"
                 onPress={() => setOpenSheet('paste')}
               />
               <Row
                 title="Photograph a page"
-                subtitle="From a cookbook or a magazine"
+                subtitle="From a cookbook"
                 icon={Camera}
                 tone="info"
                 onPress={() => setOpenSheet('photo')}

@@ -34,7 +34,7 @@ export function PageScanStatus({ scan, onRetake, onCancel }: PageScanStatusProps
       <EmptyState
         picture={<PagePreview uri={scan.photoUri} />}
         title="Reading the page…"
-        message="This can take half a minute. The photo isn’t kept."
+        message="This can take up to a minute. Your photo is read, then discarded."
         secondaryAction={{ label: 'Cancel', onPress: onCancel }}
       />
     );

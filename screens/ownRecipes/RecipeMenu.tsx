@@ -68,7 +68,12 @@ export function RecipeMenu({ recipe }: { recipe: Recipe }) {
       onPress: () => navigation.navigate('RecipeEditor', { copyFromId: recipe.id }),
     },
     { label: photoLabel, icon: Camera, tone: 'info', onPress: () => setOpenOverlay('photoSource') },
-    hasPhoto && { label: 'Remove photo', icon: ImageOff, onPress: () => setOpenOverlay('removePhoto') },
+    hasPhoto && {
+      label: 'Remove photo',
+      icon: ImageOff,
+      tone: 'neutral',
+      onPress: () => setOpenOverlay('removePhoto'),
+    },
     isOwnRecipe && {
       label: 'Delete',
       icon: Trash2,

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { captureScreen, createRows, expect, test } from '../support';
+import {
+  choosePhoto,
+  chooseRecipeOption,
+  createDishPhoto,
+  getField,
+  LEEK_BAKE_TEXT,
+  openNewRecipe,
+  openRecipe,
+  pasteRecipe,
+  pressButton,
+  renderPage,
+} from '../support/ownRecipes';
+import { addDays, buildRecipeContent, getCalendarDate, parseRecipeText } from '../../domain';
+
+const scrollToHeading = (page, name) =>
+  page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
+const openPhotoSources = (page) => page.getByRole('button', { name: 'Photograph a page' }).click();
+
+test('pasted recipe', async ({ page, owner, openApp }) => {
+  await openNewRecipe(await openApp(owner));
+  await captureScreen(page, 'own-new');
+  await page.getByRole('button', { name: 'Paste a recipe' }).click();
+  await captureScreen(page, 'own-paste');
+  await getField(page, 'Recipe text').fill('https://example.com/leek-bake');
+  await pressButton(page, 'Review recipe');
+  await captureScreen(page, 'own-paste-error');
+  await getField(page, 'Recipe text').fill(
+    LEEK_BAKE_TEXT.replace('- Salt', '- 1 tbsp zhoug, optional\n- Salt'),
+  );
+  await pressButton(page, 'Review recipe');
+  await captureScreen(page, 'own-editor');
+  await scrollToHeading(page, 'Ingredients');
+  await captureScreen(page, 'own-editor-ingredients');
+  await scrollToHeading(page, 'Steps');
+  await captureScreen(page, 'own-editor-steps');
+  await pressButton(page, 'Options for step 2');
+  await captureScreen(page, 'own-editor-line-menu');
+});
+
+test('typed recipe and drafts', async ({ page, owner, openApp }) => {
+  await openNewRecipe(await openApp(owner));
+  await page.getByRole('button', { name: 'Type it in' }).click();
+  await captureScreen(page, 'own-editor-empty');
+  await getField(page, 'Servings').fill('0');
+  await pressButton(page, 'Save recipe');
+  await captureScreen(page, 'own-editor-errors');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'own-discard');
+  await pressButton(page, 'Discard draft');
+  await openNewRecipe(page);
+  await pasteRecipe(page, LEEK_BAKE_TEXT);
+  await pressButton(page, 'Back');
+  await openNewRecipe(page);
+  await captureScreen(page, 'own-new-drafts');
+});
+
+test('cookbook page', async ({ page, context, owner, openApp }) => {
+  const photo = await renderPage(LEEK_BAKE_TEXT.split('\n'));
+  await openNewRecipe(await openApp(owner));
+  await openPhotoSources(page);
+  await captureScreen(page, 'own-page-source');
+  await page.route('**/cookbook-pages/read', () => {});
+  await choosePhoto(page, photo);
+  await captureScreen(page, 'own-page-reading');
+  await pressButton(page, 'Cancel');
+
+  await page.route('**/cookbook-pages/read', (route) => route.fulfill({ json: { text: '' } }));
+  await openPhotoSources(page);
+  await choosePhoto(page, photo);
+  await expect(page.getByText('Couldn’t read this page')).toBeVisible();
+  await captureScreen(page, 'own-page-unreadable');
+
+  await page.route('**/cookbook-pages/read', (route) => route.abort());
+  await pressButton(page, 'Retake');
+  await choosePhoto(page, photo);
+  await captureScreen(page, 'own-page-failed');
+
+  await context.setOffline(true);
+  await pressButton(page, 'Retake');
+  await captureScreen(page, 'own-page-offline');
+});
+
+test('denied camera', async ({ page, owner, openApp }) => {
+  await openNewRecipe(await openApp(owner, { cameraPermission: 'denied' }));
+  await openPhotoSources(page);
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'own-page-denied');
+});
+
+test('recipe options', async ({ page, owner, openApp }) => {
+  const content = buildRecipeContent(parseRecipeText(LEEK_BAKE_TEXT));
+  const [recipeId] = await createRows(owner, '/own-recipes', [content]);
+  const today = getCalendarDate(Date.now());
+  const meals = [1, 3].map((dayCount) => ({ date: addDays(today, dayCount), slot: 'dinner', recipeId }));
+  await createRows(owner, '/plan', meals);
+  await openRecipe(await openApp(owner), content.title);
+  await captureScreen(page, 'own-detail');
+  await chooseRecipeOption(page, 'Add photo');
+  await choosePhoto(page, await createDishPhoto());
+  await expect(page.getByText('Photo saved')).toBeVisible();
+  await pressButton(page, 'Recipe options');
+  await captureScreen(page, 'own-menu');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'own-delete');
+  await pressButton(page, 'Cancel');
+  await chooseRecipeOption(page, 'Remove photo');
+  await captureScreen(page, 'own-remove-photo');
+});
+
+test('edit of a deleted recipe', async ({ page, owner, openApp }) => {
+  const content = buildRecipeContent(parseRecipeText(LEEK_BAKE_TEXT));
+  const [id] = await createRows(owner, '/own-recipes', [content]);
+  await openRecipe(await openApp(owner), content.title);
+  await chooseRecipeOption(page, 'Edit');
+  await getField(page, 'Ingredient 1').fill('1%2 tsp thyme\n1 tbsp zhoug');
+  await owner.api.put('/own-recipes', { mutationId: randomUUID(), operations: [{ type: 'delete', id }] });
+  await page.getByText('Someone deleted this recipe').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'own-editor-deleted');
+});
+
+test('copy of a library recipe', async ({ page, owner, openApp }) => {
+  await openRecipe(await openApp(owner), 'Margherita pizza');
+  await chooseRecipeOption(page, 'Make a copy');
+  await scrollToHeading(page, 'Ingredients');
+  await captureScreen(page, 'own-copy');
+});
