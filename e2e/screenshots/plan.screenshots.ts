@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { FAKE_DEVICE_KEYS } from '../../dev/fakes/fakeDevice';
 import { addDays, addWeeks, getCalendarDate, getWeekStart } from '../../domain';
 import { captureScreen, createRows, expect, test, type TestMember } from '../support';
 
@@ -103,4 +104,42 @@ test('fill and shop', async ({ page }) => {
   await captureScreen(page, 'plan-fill-result');
   await pressButton(page, 'Shop for this week');
   await captureScreen(page, 'plan-shopping-summary');
+});
+
+test('short shopping summaries', async ({ page, owner }) => {
+  const nextMonday = addWeeks(MONDAY, 1);
+  await createRows(owner, '/plan', [{ date: nextMonday, slot: 'dinner', recipeId: 'spaghetti-pomodoro' }]);
+  await pressButton(page, 'Next week');
+  await expect(page.getByRole('button', { name: 'Monday dinner: Spaghetti pomodoro' })).toBeVisible();
+  await pressButton(page, 'Shop for this week');
+  await captureScreen(page, 'plan-shopping-short');
+  await closeSheet(page);
+
+  await pressButton(page, 'Monday dinner: Spaghetti pomodoro');
+  await pressButton(page, 'Mark as cooked');
+  await pressButton(page, 'Shop for this week');
+  await captureScreen(page, 'plan-shopping-nothing');
+});
+
+test('add to plan', async ({ page }) => {
+  await pressButton(page, 'Tuesday dinner: Shakshuka');
+  await pressButton(page, 'Open recipe');
+  await pressButton(page, /plan$/i);
+  await page.getByRole('radio', { name: /^Wed/ }).click();
+  await captureScreen(page, 'plan-add');
+});
+
+test('first load', async ({ owner, openSecondDevice }) => {
+  const page = await openSecondDevice();
+  await page.route('**/changes*', () => {});
+  await page.evaluate(([key, token]) => localStorage.setItem(key, token), [
+    FAKE_DEVICE_KEYS.token,
+    owner.token,
+  ] as const);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Plan' }).click();
+  await captureScreen(page, 'plan-loading');
+  await page.context().setOffline(true);
+  await expect(page.getByText("Couldn't load your plan")).toBeVisible();
+  await captureScreen(page, 'plan-error');
 });

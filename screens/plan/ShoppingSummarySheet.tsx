@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
 import { Button, EmptyState, FoodIcon, RowGroup, Sheet, Text } from '../../components';
-import { CATEGORIES, formatAmount, type ListItem } from '../../domain';
+import { CATEGORIES, formatListAmount, groupListItems, type ListItem } from '../../domain';
 import type { ShoppingOutcome } from '../../hooks/useShopForWeek';
 import { showToast } from '../../stores/toastStore';
 import { describeListChanges } from './labels';
@@ -11,23 +11,14 @@ import { SheetList } from './SheetList';
 /** A longer summary fills the window and scrolls under its buttons. */
 const MAX_FITTED_ITEM_COUNT = 5;
 
-function compareItems(first: ListItem, second: ListItem): number {
-  return (
-    CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category) ||
-    first.name.localeCompare(second.name)
-  );
-}
-
-function ItemRow({ item: { name, category, quantity, unit } }: { item: ListItem }) {
+function ItemRow({ item }: { item: ListItem }) {
   return (
     <View accessible className="min-h-11 flex-row items-center gap-3 px-3.5 py-2">
-      <FoodIcon name={name} category={category} />
+      <FoodIcon name={item.name} category={item.category} />
       <Text variant="bodyMedium" className="flex-1">
-        {name}
+        {item.name}
       </Text>
-      {quantity !== null && unit !== null && (
-        <Text variant="caption">{formatAmount({ quantity, unit })}</Text>
-      )}
+      <Text variant="caption">{formatListAmount(item)}</Text>
     </View>
   );
 }
@@ -40,7 +31,7 @@ interface ShoppingSummarySheetProps {
 
 export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetProps) {
   const navigation = useNavigation();
-  const items = outcome ? [...outcome.items].sort(compareItems) : [];
+  const items = groupListItems(outcome?.items ?? [], CATEGORIES).flatMap((section) => section.items);
   const changes = outcome && describeListChanges(outcome);
 
   function undoChanges() {
