@@ -24,8 +24,19 @@ export function findExactFood(name: string): Food | null {
   return findFoodByTokens(tokenize(name));
 }
 
+const lineagesByFood = new Map<Food, readonly Food[]>();
+
 /** Returns `food`, its parent and so on, up to the most general food. */
-export function listLineage(food: Food): Food[] {
+export function listLineage(food: Food): readonly Food[] {
+  const cachedLineage = lineagesByFood.get(food);
+  if (cachedLineage) return cachedLineage;
   const parent = food.parent === null ? undefined : getFoodsByName().get(food.parent);
-  return parent ? [food, ...listLineage(parent)] : [food];
+  const lineage = parent ? [food, ...listLineage(parent)] : [food];
+  lineagesByFood.set(food, lineage);
+  return lineage;
+}
+
+export function getRootFood(food: Food): Food {
+  const lineage = listLineage(food);
+  return lineage[lineage.length - 1] ?? food;
 }

@@ -1,4 +1,4 @@
-import { findFoodByTokens, listLineage } from './foodIndex';
+import { findFoodByTokens, getRootFood, listLineage } from './foodIndex';
 import { memoize } from './memoize';
 import { parseAlternatives, parseName, type ParsedName } from './parseName';
 import type { Food } from './types';
@@ -54,11 +54,11 @@ export interface PantryIndex<Item> {
 export function createPantryIndex<Item extends { name: string; quantity: number }>(
   items: readonly Item[],
 ): PantryIndex<Item> {
-  const entriesByKey = new Map<string, { item: Item; index: number }[]>();
+  const entriesByKey = new Map<string, { item: Item; index: number; stocked: ParsedName }[]>();
   items.forEach((item, index) => {
     if (item.quantity <= 0) return;
-    const entry = { item, index };
-    for (const key of listIndexKeys(parseName(item.name))) {
+    const entry = { item, index, stocked: parseName(item.name) };
+    for (const key of listIndexKeys(entry.stocked)) {
       const entries = entriesByKey.get(key);
       if (entries) entries.push(entry);
       else entriesByKey.set(key, [entry]);
@@ -75,11 +75,14 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
   }
 
   function hasMatch(ingredientName: string): boolean {
-    return parseAlternatives(ingredientName).some((required) =>
-      listIndexKeys(required).some((key) =>
-        entriesByKey.get(key)?.some(({ item }) => areNamesMatching(parseName(item.name), required)),
-      ),
-    );
+    for (const required of parseAlternatives(ingredientName)) {
+      for (const key of listIndexKeys(required)) {
+        for (const { stocked } of entriesByKey.get(key) ?? []) {
+          if (areNamesMatching(stocked, required)) return true;
+        }
+      }
+    }
+    return false;
   }
 
   return { findMatches: memoize(findMatches, INGREDIENT_CACHE_SIZE), hasMatch };
@@ -88,10 +91,6 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
 /** Returns keys such that any two matching names share at least one. */
 function listIndexKeys({ food, keywords }: ParsedName): readonly string[] {
   return food ? [getRootFood(food).name, ...keywords] : keywords;
-}
-
-function getRootFood(food: Food): Food {
-  return listLineage(food).pop() ?? food;
 }
 
 function findCommonAncestor(first: Food, second: Food): Food | null {

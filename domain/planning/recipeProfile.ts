@@ -1,5 +1,5 @@
 import { findFood, isStaple, type PantryIndex } from '../catalog';
-import { listLineage } from '../catalog/foodIndex';
+import { getRootFood } from '../catalog/foodIndex';
 import { getFoodKey } from '../kitchen';
 import {
   compareByExpiry,
@@ -59,8 +59,7 @@ function listMainFoods(ingredients: readonly RecipeIngredient[]): string[] {
     const food = findFood(ingredient.name);
     // Stock and milk outweigh everything else without defining the dish.
     if (!food || food.unit === 'ml' || food.unit === 'l') return [];
-    const family = listLineage(food).pop() ?? food;
-    return { name: family.name, grams: convertIngredientToUnit(ingredient, 'g') ?? 0 };
+    return { name: getRootFood(food).name, grams: convertIngredientToUnit(ingredient, 'g') ?? 0 };
   });
   const names = weighedFoods.sort((first, second) => second.grams - first.grams).map(({ name }) => name);
   return [...new Set(names)].slice(0, MAIN_FOOD_COUNT);
