@@ -1,20 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, getCalendarDate, proposeExpiryDate } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { PantryItemScreen } from './PantryItemScreen';
 
 const TODAY = getCalendarDate(Date.now());
 
-const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const chooseOption = (name) => act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+const chooseOption = (name) => pressControl('radio', name);
 
 describe('adding', () => {
   test('a suggested food brings its unit, category, location and expiry', async () => {
     const { listRows, navigations } = renderScreen(PantryItemScreen);
 
-    await typeText('Name', 'spin');
+    await fillField('Name', 'spin');
     await pressButton('Spinach');
     await pressButton('Save');
 
@@ -31,7 +30,7 @@ describe('adding', () => {
     await chooseOption('pack');
     await chooseOption('Freezer');
     await chooseOption('1 week');
-    await typeText('Name', 'Spinach');
+    await fillField('Name', 'Spinach');
     await pressButton('Save');
 
     expect(listRows('pantry')).toMatchObject([
@@ -42,8 +41,8 @@ describe('adding', () => {
   test('a typed quantity keeps its unit when the name changes', async () => {
     const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Butter' } });
 
-    await typeText('Quantity', '200');
-    await typeText('Name', 'Milk');
+    await fillField('Quantity', '200');
+    await fillField('Name', 'Milk');
     await pressButton('Save');
 
     expect(listRows('pantry')).toMatchObject([{ quantity: 200, unit: 'g' }]);
@@ -75,7 +74,7 @@ describe('adding', () => {
   ])('an invalid %s is explained and not saved (%#)', async (label, text, expectedMessage) => {
     const { listRows } = renderScreen(PantryItemScreen, { params: { name: 'Milk' } });
 
-    await typeText(label, text);
+    await fillField(label, text);
     await pressButton('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -135,7 +134,7 @@ describe('editing', () => {
     const { applyOperation, listOperations } = renderMilk();
     applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { location: 'freezer' } });
 
-    await typeText('Quantity', '0,75');
+    await fillField('Quantity', '0,75');
     await pressButton('Save');
 
     expect(listOperations().pop()).toEqual({
@@ -156,7 +155,7 @@ describe('editing', () => {
 
   test('saving restores an item that was deleted meanwhile', async () => {
     const { applyOperation, listRows } = renderMilk();
-    await typeText('Name', 'Oat milk');
+    await fillField('Name', 'Oat milk');
 
     applyOperation({ type: 'delete', id: 'milk' });
     expect(screen.getByText('Someone deleted this item')).toBeOnTheScreen();
@@ -173,7 +172,7 @@ describe('editing', () => {
     const { applyOperation, listRows } = renderMilk(FormOnceUsedUp);
     applyOperation({ type: 'deduct', id: 'milk', quantity: 1, unit: 'l', deleteIfEmpty: false });
 
-    await typeText('Name', 'Oat milk');
+    await fillField('Name', 'Oat milk');
     await pressButton('Save');
 
     expect(listRows('pantry')).toMatchObject([{ name: 'Oat milk', quantity: 0 }]);
