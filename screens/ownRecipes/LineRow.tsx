@@ -1,6 +1,5 @@
-import { clsx } from 'clsx';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput, View, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
 import { Field, IconButton } from '../../components';
 import type { EditorLine } from '../../stores/recipeDraftStore';
@@ -41,7 +40,6 @@ export function LineRow({
 }: LineRowProps & LineContentProps) {
   const colors = useColors();
   const scheme = useScheme();
-  const [isFocused, setIsFocused] = useState(false);
   const label = `${noun} ${index + 1}`;
 
   function handleKeyPress(event: TextInputKeyPressEvent) {
@@ -52,12 +50,7 @@ export function LineRow({
   }
 
   return (
-    <View
-      className={clsx(
-        'flex-row items-start gap-2.5 py-1 pl-3.5',
-        isFocused ? 'bg-surface-muted/50' : 'bg-transparent',
-      )}
-    >
+    <View className="flex-row items-start gap-2.5 py-1 pl-3.5">
       <View className="min-h-11 min-w-7 items-center justify-center">{leading}</View>
       <Field error={error} className="flex-1">
         <View>
@@ -73,8 +66,6 @@ export function LineRow({
             value={line.text}
             onChangeText={(text) => actions.changeText(line, index, text)}
             onKeyPress={handleKeyPress}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
             placeholderTextColor={colors['foreground-muted']}
             cursorColor={colors.primary}
             keyboardAppearance={scheme}
