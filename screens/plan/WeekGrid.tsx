@@ -78,7 +78,10 @@ export function WeekGrid({
   }
 
   if (isWide) {
-    return listWeekDates(weekStart).map((date) => (
+    const dates = listWeekDates(weekStart).filter(
+      (date) => !cellProps.isReadOnly || weekMeals.some((meal) => meal.date === date),
+    );
+    return dates.map((date) => (
       <View key={date} className="gap-2 pt-2">
         <SectionHeader title={formatDate(date, 'dddd D')} detail={date === today ? 'Today' : undefined} />
         {renderCells(date)}

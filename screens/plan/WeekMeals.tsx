@@ -44,8 +44,9 @@ export function WeekMeals({ weekStart, today, weekMeals }: WeekMealsProps) {
   );
 
   // The sheets show the live entry, so another member's edit appears and their removal closes the sheet.
-  const getSheetEntry = (name: 'meal' | 'move') =>
-    (sheet?.name === name && weekMeals.find(({ id }) => id === sheet.entryId)) || null;
+  const entryId = sheet && sheet.name !== 'picker' ? sheet.entryId : null;
+  const sheetEntry = weekMeals.find(({ id }) => id === entryId) ?? null;
+  if (entryId !== null && sheetEntry === null) closeSheet();
   const pickerTarget = sheet?.name === 'picker' ? sheet.target : null;
 
   function planRecipe(recipe: Recipe) {
@@ -69,14 +70,14 @@ export function WeekMeals({ weekStart, today, weekMeals }: WeekMealsProps) {
       />
       <RecipePickerSheet target={pickerTarget} onPick={planRecipe} onClose={closeSheet} />
       <MealSheet
-        entry={getSheetEntry('meal')}
+        entry={sheet?.name === 'meal' ? sheetEntry : null}
         isReadOnly={isInPastWeek(weekStart, today)}
         onClose={closeSheet}
         onSwap={openPicker}
         onMove={({ id }) => setSheet({ name: 'move', entryId: id })}
         onRemove={removeMeal}
       />
-      <MoveMealSheet entry={getSheetEntry('move')} onClose={closeSheet} />
+      <MoveMealSheet entry={sheet?.name === 'move' ? sheetEntry : null} onClose={closeSheet} />
     </>
   );
 }
