@@ -3,7 +3,7 @@ import { useHouseholdServices } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
 import { createTimedFetch, readData } from '../services/api/client';
 
-export const LOOKUP_TIMEOUT_MS = 4000;
+const LOOKUP_TIMEOUT_MS = 4000;
 
 /** Resolves to null offline, without a request. Never cached: saving an item changes the answer. */
 export function useProductLookup() {

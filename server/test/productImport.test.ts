@@ -47,6 +47,11 @@ describe('Open Food Facts', () => {
     expect(await findRow()).toMatchObject({ name: 'Crème de marrons', quantity: 500, unit: 'g' });
   });
 
+  test.each(['\r\n', '\r'])('reads lines that end in %j', async (lineEnding) => {
+    await importPath(await writeFixture('products.csv', `${TSV_HEADER}${lineEnding}${BARCODE}\tTea\t`));
+    expect((await findRow()).name).toBe('Tea');
+  });
+
   test('reads a gzip file', async () => {
     await importPath(await writeFixture('products.csv.gz', gzipSync(`${TSV_HEADER}\n${BARCODE}\tTea\t`)));
     expect((await findRow()).name).toBe('Tea');
@@ -119,6 +124,11 @@ describe('USDA Branded Foods', () => {
   test('joins the two files and restores leading zeros', async () => {
     await importUsda(['"7","42100005264","16 oz/1 lb/454 g"'], ['"6","SALSA"', '"7","ONION DIP, ONION"']);
     expect(await findRow()).toMatchObject({ name: 'Onion dip', quantity: 454, unit: 'g', source: 'usda' });
+  });
+
+  test('reads ids and barcodes that were saved as decimal numbers', async () => {
+    await importUsda(['7.0,42100005264.0,'], ['7,Salsa']);
+    expect((await findRow()).name).toBe('Salsa');
   });
 
   test('keeps the revision with the highest id', async () => {

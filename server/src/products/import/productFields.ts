@@ -1,8 +1,8 @@
 import { capitalizeName, cleanName, LIMITS, normalizeBarcode } from '../../../../domain';
 
-/** Normalizes a barcode whose leading zeros may have been removed or added. Returns null if it is invalid. */
+/** Normalizes a barcode that may have been stored as a number (42100005264.0), or returns null. */
 export function parseDumpBarcode(text: string): string | null {
-  const significantDigits = /^0*([1-9]\d{4,12})$/.exec(text)?.[1];
+  const significantDigits = /^0*([1-9]\d{4,12})(?:\.0)?$/.exec(text)?.[1];
   if (significantDigits === undefined) return null;
   return normalizeBarcode(significantDigits.padStart(significantDigits.length <= 8 ? 8 : 13, '0'));
 }

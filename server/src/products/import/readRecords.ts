@@ -17,7 +17,7 @@ function streamRows(path: string, dialect: Options): AsyncIterable<string[]> {
   const parser = parse({
     ...dialect,
     bom: true,
-    record_delimiter: ['\r\n', '\n'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     skip_records_with_empty_values: true,
@@ -31,13 +31,14 @@ function streamRows(path: string, dialect: Options): AsyncIterable<string[]> {
 
 function indexColumns<Column extends string>(
   header: string[],
-  { requiredColumns, optionalColumns = [] }: ReadOptions<Column>,
+  { requiredColumns, optionalColumns = [], dialect }: ReadOptions<Column>,
 ): [Column, number][] {
   const names = header.map((name) => name.trim().toLowerCase());
   const missingColumns = requiredColumns.filter((column) => !names.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `its first line lacks the columns ${missingColumns.join(', ')}. Use the file as downloaded`,
+      `its first line, split at ${JSON.stringify(dialect.delimiter)}, lacks the columns ` +
+        `${missingColumns.join(', ')}. Use the file as downloaded`,
     );
   }
   return [...requiredColumns, ...optionalColumns].map((column) => [column, names.indexOf(column)]);

@@ -7,7 +7,7 @@ import { stageRecords, type ImportContext } from './staging';
 const DIALECT = { delimiter: ',' };
 
 /** Returns null, which joins no row, for a value that is not an id. */
-const parseFdcId = (text: string): number | null => (/^\d{1,15}$/.test(text) ? Number(text) : null);
+const parseFdcId = (text: string): number | null => (/^\d{1,15}(?:\.0)?$/.test(text) ? Number(text) : null);
 
 /** Fills `staged_products` from `directory`: branded_food.csv has the barcodes and food.csv the names. */
 export async function stageUsda(context: ImportContext, directory: string): Promise<void> {

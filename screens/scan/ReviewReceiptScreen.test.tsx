@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '../../test/interactions';
+import { renderScreen } from '../../test/renderScreen';
+import { ReviewReceiptScreen } from './ReviewReceiptScreen';
+
+const LINES = [
+  {
+    raw: 'WHL MLK',
+    name: 'Whole milk',
+    quantity: 2,
+    unit: 'l',
+    selected: true,
+    category: 'dairy',
+    isFood: true,
+  },
+  {
+    raw: 'GV PARM',
+    name: 'GV PARM',
+    quantity: 1,
+    unit: 'pcs',
+    selected: true,
+    category: 'other',
+    isFood: true,
+  },
+  {
+    raw: 'PPR TWL',
+    name: 'Paper towels',
+    quantity: 1,
+    unit: 'pack',
+    selected: false,
+    category: 'household',
+    isFood: false,
+  },
+];
+
+const renderReview = (rows = {}) =>
+  renderScreen(ReviewReceiptScreen, {
+    params: { lines: LINES },
+    rows,
+    api: { 'PUT /receipts/corrections': () => new Response(null, { status: 204 }) },
+  });
+
+const listNames = (rows) => rows.map(({ name }) => name);
+
+async function submitLine(buttonName, values) {
+  await pressButton(buttonName);
+  for (const [label, text] of Object.entries(values)) await fillField(label, text);
+  await pressButton('Done');
+}
+
+async function saveLine(buttonName, values) {
+  await submitLine(buttonName, values);
+  await waitFor(() => expect(screen.queryByText('Done')).not.toBeOnTheScreen());
+}
+
+test('adds the selected lines in one mutation', async () => {
+  const { listRows, kitchenStore } = renderReview();
+  await pressButton('Add selected (2)');
+  expect(listRows('pantry')).toMatchObject([
+    { name: 'Whole milk', quantity: 2, unit: 'l', source: 'receipt', expiresOn: expect.any(String) },
+    { name: 'GV PARM' },
+  ]);
+  expect(kitchenStore.getState().queue).toHaveLength(1);
+});
+
+test('does not double the quantities on a second press', async () => {
+  const { listRows } = renderReview();
+  await pressButton('Add selected (2)');
+  await pressButton('Add selected (2)');
+  expect(listRows('pantry')[0].quantity).toBe(2);
+});
+
+test('leaves out an unchecked line', async () => {
+  const { listRows } = renderReview();
+  await pressControl('checkbox', 'GV PARM');
+  await pressButton('Add selected (1)');
+  expect(listNames(listRows('pantry'))).toEqual(['Whole milk']);
+});
+
+test('selects all lines, including non-food', async () => {
+  renderReview();
+  await pressButton('Select all');
+  expect(screen.getByRole('checkbox', { name: 'Paper towels' })).toBeChecked();
+});
+
+test('adds a renamed line under the category of its new name', async () => {
+  const { listRows, requests } = renderReview();
+  await saveLine(/GV PARM/, { Name: 'Parmesan', Quantity: '0,5' });
+  await pressButton('Add selected (2)');
+  expect(listRows('pantry')[1]).toMatchObject({ name: 'Parmesan', quantity: 0.5, category: 'dairy' });
+  await waitFor(() => expect(requests).toHaveLength(1));
+});
+
+test('sends only the renamed lines as corrections', async () => {
+  const { requests } = renderReview();
+  await saveLine(/GV PARM/, { Name: 'Parmesan' });
+  await pressButton('Add selected (2)');
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ body: { corrections: [{ raw: 'GV PARM', name: 'Parmesan' }] } }]),
+  );
+});
+
+test('refuses an empty name', async () => {
+  renderReview();
+  await submitLine(/GV PARM/, { Name: ' ' });
+  expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
+});
+
+test('adds a missed line', async () => {
+  const { listRows } = renderReview();
+  await saveLine('Add a missed item', { Name: 'Lemons' });
+  await pressButton('Add selected (3)');
+  expect(listNames(listRows('pantry'))).toContain('Lemons');
+});
+
+describe('the shopping list', () => {
+  const rows = { list: [{ name: 'Milk' }, { name: 'Paper towels' }] };
+
+  test('loses the items that the selected lines cover', async () => {
+    const { listRows } = renderReview(rows);
+    await pressButton('Add selected (2)');
+    await pressButton('Clear from list (1)');
+    expect(listNames(listRows('list'))).toEqual(['Paper towels']);
+  });
+
+  test('keeps its items if the user declines', async () => {
+    const { listRows } = renderReview(rows);
+    await pressButton('Add selected (2)');
+    await pressButton('Keep on list');
+    expect(listRows('list')).toHaveLength(2);
+  });
+});
