@@ -10,15 +10,13 @@ export type LinkCodePlatform = RequestBody<'/voice-links/codes', 'post'>['platfo
 
 const POLL_INTERVAL_MS = 2000;
 
-/** Polls until `watchedPlatform` is linked and has been used, since both happen outside the app. */
-export function useVoiceLinksQuery(watchedPlatform: VoicePlatform | null) {
+/** Polls while `isPolling`, since linking and the first command both happen outside the app. */
+export function useVoiceLinksQuery(isPolling: boolean) {
   const { api } = useServices();
   return useQuery({
     queryKey: queryKeys.voiceLinks,
     queryFn: async () => (await readData(api.GET('/voice-links'))).items,
-    refetchInterval: ({ state }) =>
-      state.data?.some((link) => link.platform === watchedPlatform && link.lastUsedAt === null) &&
-      POLL_INTERVAL_MS,
+    refetchInterval: isPolling && POLL_INTERVAL_MS,
   });
 }
 

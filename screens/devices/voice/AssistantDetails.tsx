@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { Banner, Button } from '../../../components';
 import type { VoiceLink } from '../../../hooks/useVoiceLinks';
 import { ASSISTANTS } from './assistants';
@@ -16,6 +17,8 @@ interface AssistantDetailsProps {
 export function AssistantDetails({ link, siriTokenMutation, onUnlink }: AssistantDetailsProps) {
   const { platform, linkedAt, lastUsedAt } = link;
   const { name, phrases } = ASSISTANTS[platform];
+  // The server is not told when the user unlinks in the assistant's own app, so a link can be replaced.
+  const [replacedLinkedAt, setReplacedLinkedAt] = useState<string | null>(null);
   const unlinkButton = <Button variant="dangerGhost" label={`Unlink ${name}`} onPress={onUnlink} />;
 
   if (platform === 'siri' && siriTokenMutation.data) {
@@ -26,7 +29,7 @@ export function AssistantDetails({ link, siriTokenMutation, onUnlink }: Assistan
       </>
     );
   }
-  if (linkedAt === null) {
+  if (linkedAt === null || linkedAt === replacedLinkedAt) {
     return platform === 'siri' ? (
       <SiriKeyPrompt tokenMutation={siriTokenMutation} hasKey={false} />
     ) : (
@@ -46,6 +49,9 @@ export function AssistantDetails({ link, siriTokenMutation, onUnlink }: Assistan
       />
       <PhraseList title="What you can say" phrases={phrases} />
       {platform === 'siri' && <SiriKeyPrompt tokenMutation={siriTokenMutation} hasKey />}
+      {platform !== 'siri' && link.isConfigured && (
+        <Button variant="secondary" label="Link again" onPress={() => setReplacedLinkedAt(linkedAt)} />
+      )}
       {unlinkButton}
     </>
   );

@@ -55,6 +55,14 @@ function LinkCodeCard({ code, expiresAt, onRenew }: LinkCodeCardProps) {
             </Text>
           </View>
           <Button size="medium" icon={icon} label={isCopied ? 'Copied' : 'Copy code'} onPress={copyText} />
+          <Button
+            variant="ghost"
+            size="small"
+            icon={RefreshCw}
+            label="Get a new code"
+            onPress={onRenew}
+            className="-my-2"
+          />
         </>
       )}
     </Card>
@@ -78,7 +86,7 @@ export function LinkCodeSetup({ platform }: { platform: LinkCodePlatform }) {
       )}
       {!data && !error && (
         <SkeletonGroup label="Getting a code">
-          <Skeleton className="h-[188px] rounded-card" />
+          <Skeleton className="h-[230px] rounded-card" />
         </SkeletonGroup>
       )}
       <NumberedStep number={1} text={PLATFORM_STEPS[platform]} />

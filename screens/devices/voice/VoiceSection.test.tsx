@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { VoiceAndDevicesScreen } from '../VoiceAndDevicesScreen';
+import { VoiceSection } from './VoiceSection';
 
 const LINKED = { linkedAt: '2027-01-05T12:00:00.000Z' };
 const POLL_TIMEOUT = { timeout: 10_000 };
@@ -17,13 +18,13 @@ function createLinks(overridesByPlatform = {}) {
   return { items };
 }
 
-function renderVoice(api = {}, options = {}) {
+function renderVoice(api = {}) {
   const defaultApi = {
     'GET /voice-links': () => createLinks(),
     'POST /voice-links/codes': () => ({ code: 'ABCD2345', expiresInSeconds: 600 }),
     'POST /voice-links': () => ({ platform: 'siri', token: 'siri-token' }),
   };
-  return renderScreen(VoiceAndDevicesScreen, { api: { ...defaultApi, ...api }, ...options });
+  return renderScreen(VoiceSection, { api: { ...defaultApi, ...api } });
 }
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -54,9 +55,10 @@ test('loads again after a failure', async () => {
 });
 
 test('says that linking needs a connection while offline', async () => {
-  renderVoice({}, { isOnline: false });
+  renderScreen(VoiceAndDevicesScreen, { isOnline: false });
+  await screen.findByText("Couldn't load your voice assistants");
 
-  expect(await screen.findByText('Linking and unlinking need a connection.')).toBeOnTheScreen();
+  expect(screen.getByText('Linking and unlinking need a connection.')).toBeOnTheScreen();
 });
 
 test('copies the link code', async () => {
@@ -90,6 +92,15 @@ test('notices that linking has completed', async () => {
 
   expect(await screen.findByText('Alexa is linked', {}, POLL_TIMEOUT)).toBeOnTheScreen();
 }, 20_000);
+
+test('shows a code to link a linked assistant again', async () => {
+  renderVoice({ 'GET /voice-links': () => createLinks({ alexa: LINKED }) });
+  await pressButton(/Alexa/);
+
+  await pressButton('Link again');
+
+  expect(await screen.findByText('ABCD 2345')).toBeOnTheScreen();
+});
 
 test('copies the address and key of the Siri shortcut', async () => {
   const { adapters } = renderVoice();

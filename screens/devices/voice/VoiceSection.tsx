@@ -16,7 +16,7 @@ import { VoiceIntroduction } from './VoiceIntroduction';
 export function VoiceSection() {
   const [openPlatform, setOpenPlatform] = useState<VoicePlatform | null>(null);
   const [platformToUnlink, setPlatformToUnlink] = useState<VoicePlatform | null>(null);
-  const { data: links, isError, isFetching, refetch } = useVoiceLinksQuery(openPlatform);
+  const { data: links, isError, isFetching, refetch } = useVoiceLinksQuery(openPlatform !== null);
   // Held here, so that closing the sheet by accident does not lose the token.
   const siriTokenMutation = useSiriTokenMutation();
   const unlinkMutation = useUnlinkVoiceMutation();
@@ -40,10 +40,7 @@ export function VoiceSection() {
   return (
     <View className="gap-6">
       <VoiceIntroduction />
-      <RowGroup
-        title="Voice assistants"
-        footnote="These links are yours. Everyone at home can link their own."
-      >
+      <RowGroup title="Voice assistants" footnote="Everyone at home can link their own.">
         {links?.map((link) => (
           <AssistantRow key={link.platform} link={link} onPress={() => setOpenPlatform(link.platform)} />
         ))}
