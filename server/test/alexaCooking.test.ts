@@ -71,6 +71,15 @@ test('scales the ingredients to the planned servings', async () => {
   );
 });
 
+test("reads the ingredients of today's dinner, not those of yesterday's recipe", async () => {
+  const { say, planDinner, startRecipe } = await createCook();
+  await startRecipe("nana's scones");
+  await server.dataSource.query(`UPDATE voice_cooking_progress SET "updatedAt" = now() - interval '1 day'`);
+  await planDinner('shakshuka', 3);
+
+  expect(await say('ReadIngredientsIntent')).toMatch(/^To make Shakshuka for 3/);
+});
+
 test("reads temperatures in the user's units", async () => {
   const { owner, startRecipe } = await createCook();
   readBody(await owner.patch('/me', { unitSystem: 'us' }));

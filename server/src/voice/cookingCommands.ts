@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { EntityManager } from 'typeorm';
 import { convertStepTemperatures, scaleIngredient, type Recipe, type UnitSystem } from '../../../domain';
 import type { Member } from '../households/access';
@@ -6,6 +7,7 @@ import { findRecipe, listUpcomingMeals, searchRecipeTitles } from './recipeLooku
 import { describeIngredient, joinWithOr, spellOutAmounts } from './speech';
 
 const MAX_SPOKEN_CHOICES = 3;
+const ACTIVE_COOKING_HOURS = 4;
 const NO_RECIPE_TEXT =
   "We haven't started a recipe. Say start cooking, or say cook and the name of a recipe.";
 const NO_DINNER_TEXT = "There's no dinner planned for today. To pick a recipe, say cook and its name.";
@@ -29,7 +31,7 @@ async function findDinner(manager: EntityManager, { householdId }: Member): Prom
 async function findCurrentDish(
   manager: EntityManager,
   member: Member,
-): Promise<(Dish & { stepIndex: number }) | null> {
+): Promise<(Dish & { stepIndex: number; updatedAt: Date }) | null> {
   const progress = await manager.findOneBy(CookingProgressEntity, { userId: member.id });
   if (!progress) return null;
   const recipe = await findRecipe(manager, member.householdId, progress.recipeId);
@@ -38,6 +40,7 @@ async function findCurrentDish(
   return {
     recipe,
     servings: progress.servings,
+    updatedAt: progress.updatedAt,
     stepIndex: Math.min(progress.stepIndex, recipe.steps.length - 1),
   };
 }
@@ -93,9 +96,11 @@ export async function startRecipe(manager: EntityManager, cook: Cook, spokenTitl
   return startDish(manager, cook, { recipe, servings });
 }
 
-/** Reads the ingredients of the current recipe, or else those of today's dinner. */
+/** Reads the ingredients of the recipe being cooked. Today's dinner precedes a recipe from hours ago. */
 export async function describeIngredients(manager: EntityManager, cook: Cook): Promise<string> {
-  const dish = (await findCurrentDish(manager, cook)) ?? (await findDinner(manager, cook));
+  const currentDish = await findCurrentDish(manager, cook);
+  const isCooking = currentDish && dayjs().diff(currentDish.updatedAt, 'hour') < ACTIVE_COOKING_HOURS;
+  const dish = isCooking ? currentDish : ((await findDinner(manager, cook)) ?? currentDish);
   if (!dish) return NO_RECIPE_TEXT;
 
   const { recipe, servings } = dish;
