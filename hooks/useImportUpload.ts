@@ -34,7 +34,11 @@ export function useImportUpload() {
         }),
       );
     },
-    onSuccess: (recipeImport) => queryClient.setQueryData(queryKeys.latestImport, recipeImport),
+    async onSuccess(recipeImport) {
+      // A slow response about the previous import must not replace this one.
+      await queryClient.cancelQueries({ queryKey: queryKeys.latestImport });
+      queryClient.setQueryData(queryKeys.latestImport, recipeImport);
+    },
     // An import may be running although this request failed: its response was lost, or another member started one.
     onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.latestImport }),
     onSettled: (_recipeImport, _error, file) => void files.remove(file),

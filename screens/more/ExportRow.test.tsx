@@ -10,7 +10,7 @@ async function shareExport({ adapters }) {
   await screen.findByRole('button', { name: /Export my data/ });
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 test('shares the downloaded archive', async () => {
   const rendered = renderScreen(ExportRow);
@@ -34,7 +34,6 @@ test('shows how much has been downloaded', async () => {
 });
 
 test('removes the temporary file once the receiving app has had time to read it', async () => {
-  jest.useFakeTimers();
   const rendered = renderScreen(ExportRow);
   await shareExport(rendered);
   expect(rendered.adapters.files.remove).not.toHaveBeenCalled();

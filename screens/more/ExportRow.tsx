@@ -35,7 +35,7 @@ export function ExportRow() {
       <Dialog
         isOpen={isError}
         onClose={reset}
-        title="Couldn't export your data"
+        title="Couldn't export"
         message={describeFailure(isOnline, waitingCount)}
         confirmLabel="Try again"
         onConfirm={() => mutate()}

@@ -17,6 +17,8 @@ const FINISHED_IMPORT = {
   ],
 };
 
+jest.useFakeTimers();
+
 function renderImport({
   file = FILE,
   latestImport = null,

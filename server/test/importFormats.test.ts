@@ -88,6 +88,12 @@ describe('schema.org', () => {
     ]);
   });
 
+  test('gives a recipe the same id whatever its punctuation', async () => {
+    const straight = await readSchemaOrgItem({ name: "Nan's soup" });
+
+    expect((await readSchemaOrgItem({ name: 'Nan’s soup' })).recipeId).toBe(straight.recipeId);
+  });
+
   test('keeps a photo in a data URL', async () => {
     const image = { url: `data:image/jpeg;base64,${PHOTO.toString('base64')}` };
 

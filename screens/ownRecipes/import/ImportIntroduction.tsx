@@ -12,7 +12,7 @@ import { LIMITS } from '../../../domain';
 import { useKitchenStore } from '../../../hooks/useKitchenStore';
 import type { RecipeImport } from '../../../hooks/useLatestImportQuery';
 import { getErrorMessage } from '../../../services/api/errorMessages';
-import { summarizeResults } from './resultLabels';
+import { getResultsHeadline } from './resultLabels';
 
 const FOOTNOTE = `Up to ${LIMITS.ownRecipes.toLocaleString('en-US')} recipes and ${formatFileSize(LIMITS.importUnpackedBytes)} a file. Recipes you already imported are skipped.`;
 
@@ -55,14 +55,14 @@ export function ImportIntroduction({
 
   return (
     <StackScreen title="Import recipes" footer={footer}>
-      <ScrollView contentContainerClassName="gap-5 px-5 pb-4">
+      <ScrollView tabIndex={0} contentContainerClassName="gap-5 px-5 pb-4">
         {lastImport ? (
           <RowGroup className="pt-1">
             <Row
               icon={ListChecks}
               tone="success"
               title="Last import"
-              subtitle={summarizeResults(lastImport.results)}
+              subtitle={getResultsHeadline(lastImport.results)}
               onPress={() => onOpenImport(lastImport.id)}
             />
           </RowGroup>
@@ -96,7 +96,7 @@ export function ImportIntroduction({
             icon={BookOpen}
             tone="warning"
             title="Other recipe apps"
-            subtitle="Export as schema.org or JSON-LD, zipped or not"
+            subtitle="Export as schema.org JSON"
           />
         </RowGroup>
       </ScrollView>

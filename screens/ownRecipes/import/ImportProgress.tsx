@@ -22,6 +22,7 @@ import type { RecipeImport } from '../../../hooks/useLatestImportQuery';
 function CenteredContent({ children }: { children: ReactNode }) {
   return (
     <ScrollView
+      tabIndex={0}
       contentContainerClassName="grow justify-center"
       contentContainerStyle={{ paddingBottom: useBottomInset() }}
     >

@@ -8,7 +8,7 @@ import { Banner, Button, Card, Icon, SectionHeader, StackScreen, Text } from '..
 import type { ImportResult, RecipeImport } from '../../../hooks/useLatestImportQuery';
 import { useRecipes } from '../../../hooks/useRecipes';
 import { ImportResultRow } from './ImportResultRow';
-import { filterResults, getResultsHeadline, summarizeResults, type ResultStatus } from './resultLabels';
+import { filterResults, getResultsHeadline, summarizeSkipped, type ResultStatus } from './resultLabels';
 
 /** Failures come first, so that thousands of imported recipes cannot hide them. */
 const SECTIONS: [ResultStatus, string][] = [
@@ -39,6 +39,7 @@ function ResultsSummary({
   recipeImport: RecipeImport;
 }) {
   const hasRecipes = results.some((result) => result.status !== 'failed');
+  const detail = summarizeSkipped(results) ?? (hasRecipes ? 'Ready to plan and cook' : 'Try the file again');
   const tone = hasRecipes ? 'success' : 'danger';
 
   return (
@@ -59,7 +60,7 @@ function ResultsSummary({
             {getResultsHeadline(results)}
           </Text>
           <Text variant="caption" color="foreground">
-            {summarizeResults(results)}
+            {detail}
           </Text>
         </View>
       </Card>

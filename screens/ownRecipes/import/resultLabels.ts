@@ -5,8 +5,7 @@ import { describeRecipeProblem } from '../describeRecipeProblem';
 
 export type ResultStatus = ImportResult['status'];
 
-const SUMMARY_LABELS: [ResultStatus, string][] = [
-  ['imported', 'imported'],
+const SKIPPED_LABELS: [ResultStatus, string][] = [
   ['duplicate', 'already here'],
   ['failed', 'not imported'],
 ];
@@ -15,15 +14,15 @@ export function filterResults(results: ImportResult[], status: ResultStatus): Im
   return results.filter((result) => result.status === status);
 }
 
-/** Returns a text such as "12 imported · 1 not imported". */
-export function summarizeResults(results: ImportResult[]): string {
-  const parts = SUMMARY_LABELS.map(([status, label]) => ({
+/** Returns a text such as "2 already here · 1 not imported", or null if every result is imported. */
+export function summarizeSkipped(results: ImportResult[]): string | null {
+  const parts = SKIPPED_LABELS.map(([status, label]) => ({
     count: filterResults(results, status).length,
     label,
   }))
     .filter(({ count }) => count > 0)
     .map(({ count, label }) => `${count} ${label}`);
-  return parts.join(' · ') || 'Nothing imported';
+  return parts.join(' · ') || null;
 }
 
 export function getResultsHeadline(results: ImportResult[]): string {

@@ -14,6 +14,7 @@ import { isPaprikaRecipe, readPaprikaDraft } from './paprika';
 import { readSchemaOrgDraft } from './schemaOrg';
 import type { FailedItem, RecipeItem } from './types';
 
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const RECIPE_ID_NAMESPACE = '6f1d3c0e-52b7-4a8e-9c41-0d7e8a3b5f26';
 
 export function createFailedItem(title: string, failure: ImportFailure): FailedItem {
@@ -21,10 +22,11 @@ export function createFailedItem(title: string, failure: ImportFailure): FailedI
   return { kind: 'failed', title: removeInvalidCharacters(shortTitle), failure };
 }
 
-/** The id depends only on the imported text, so a second import finds the recipe even after it was edited. */
+/** The id depends only on the imported words, so a second import finds the recipe even after it was edited. */
 function deriveRecipeId({ title, ingredients, steps }: RecipeContent): string {
   const texts = [title, ...ingredients.map(({ originalText }) => originalText ?? ''), ...steps];
-  return createNameBasedUuid(cleanName(texts.join(' ')).normalize('NFC').toLowerCase(), RECIPE_ID_NAMESPACE);
+  const words = texts.join(' ').normalize('NFC').toLowerCase().match(WORD) ?? [];
+  return createNameBasedUuid(words.join(' '), RECIPE_ID_NAMESPACE);
 }
 
 /** Checks the counts before `buildRecipeContent`, whose time grows with their product. */
