@@ -20,7 +20,7 @@ export function ErrorBoundary({ onBack, children }: ErrorBoundaryProps) {
             <EmptyState
               icon={CookingPot}
               title="Something went wrong"
-              message="Sorrel couldn’t show this screen. Everything you saved is still there."
+              message="Sorrel couldn't show this screen. Everything you saved is still there."
               action={{ label: 'Try again', onPress: resetErrorBoundary }}
               secondaryAction={onBack && { label: 'Go back', onPress: onBack }}
             />

@@ -11,7 +11,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title = 'That didn’t load',
+  title = "Couldn't load this",
   message = 'Check your connection and try again.',
   onRetry,
   isRetrying,

@@ -41,7 +41,7 @@ test('a timer survives a restart and notifies at its end', async ({ page, owner,
   await expect(page.getByRole('timer')).toContainText(/3:[345]\d/);
 
   await page.clock.fastForward('04:00');
-  await expect(page.getByRole('dialog', { name: 'Time’s up' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: "Time's up" })).toBeVisible();
   await expect
     .poll(async () => (await readFakeDevice(page)).deliveredNotifications)
     .toMatchObject([{ body: 'Margherita pizza, step 1' }]);

@@ -30,7 +30,7 @@ export function useDiscardConfirmation(hasChanges: boolean) {
   const dialogProps = {
     isOpen: blockedAction !== null,
     title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
+    message: "What you entered hasn't been saved.",
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     isDestructive: true,

@@ -9,7 +9,7 @@ import { showToast } from '../stores/toastStore';
 import { useNotificationPermission } from './useNotificationPermission';
 
 function showSchedulingError() {
-  showToast({ message: 'Couldn’t set the timer’s alert. Keep Sorrel open to see it end.' });
+  showToast({ message: "Couldn't set the timer's alert. Keep Sorrel open to see it end." });
 }
 
 /** Schedules a notification for each running timer, and opens the timer's step when one is pressed. */

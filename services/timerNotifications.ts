@@ -15,7 +15,7 @@ function listTimerNotifications({ sessions }: CookingState): LocalNotification[]
       .map(({ id, stepIndex, endsAt }) => ({
         id: `timer/${recipeId}/${id}`,
         channel: 'timers' as const,
-        title: 'Time’s up',
+        title: "Time's up",
         body: `${title}, step ${stepIndex + 1}`,
         fireAt: endsAt,
         data: { kind: NOTIFICATION_KIND, recipeId, stepIndex: String(stepIndex) },

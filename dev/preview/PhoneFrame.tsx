@@ -15,7 +15,7 @@ export function PhoneFrame({ apiUrl }: { apiUrl: string }) {
       await signInToDemo(apiUrl, login);
       frameRef.current?.contentWindow?.location.replace('/');
     } catch (error) {
-      setErrorMessage(`Couldn’t sign in at ${apiUrl}. ${String(error)}`);
+      setErrorMessage(`Couldn't sign in at ${apiUrl}. ${String(error)}`);
     }
   }
 

@@ -29,7 +29,7 @@ test('cooking steps', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'cooking-add-timer');
   await pressButton('Start 5 min timer');
   await page.clock.fastForward('05:00');
-  await page.getByRole('dialog', { name: 'Time’s up' }).waitFor();
+  await page.getByRole('dialog', { name: "Time's up" }).waitFor();
   await captureScreen(page, 'cooking-timer-ended');
 
   await pressButton('Done');

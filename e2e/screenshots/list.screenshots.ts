@@ -15,8 +15,8 @@ test('list', async ({ page, openApp }) => {
 
   await page.getByRole('button', { name: 'List options' }).click();
   await captureScreen(page, 'list-options');
-  await page.getByRole('button', { name: 'Reorder aisles' }).click();
-  await captureScreen(page, 'list-aisles');
+  await page.getByRole('button', { name: 'Reorder categories' }).click();
+  await captureScreen(page, 'list-categories');
 });
 
 test('empty list', async ({ page, owner, openApp }) => {

@@ -69,7 +69,7 @@ test('cookbook page', async ({ page, context, owner, openApp }) => {
   await page.route('**/cookbook-pages/read', (route) => route.fulfill({ json: { text: '' } }));
   await openPhotoSources(page);
   await choosePhoto(page, photo);
-  await expect(page.getByText('Couldn’t read this page')).toBeVisible();
+  await expect(page.getByText("Couldn't read this page")).toBeVisible();
   await captureScreen(page, 'own-page-unreadable');
 
   await page.route('**/cookbook-pages/read', (route) => route.abort());

@@ -87,7 +87,7 @@ test('item deleted by another member', async ({ page, owner, member, openApp }) 
 
 test('long names, offline', async ({ page, context, owner, openApp }) => {
   await createRows(owner, '/pantry', [
-    { name: 'Grandma’s slow-roasted tomato and red pepper sauce with basil', expiresOn: '2020-01-01' },
+    { name: "Grandma's slow-roasted tomato and red pepper sauce with basil", expiresOn: '2020-01-01' },
     { name: 'Basmati rice', quantity: 1_000_000, unit: 'g' },
   ]);
   await openApp(owner);
@@ -105,7 +105,7 @@ test('first load', async ({ page, owner, openApp }) => {
 
   await page.route('**/changes*', (route) => route.abort());
   await page.reload();
-  await expect(page.getByText('Your pantry didn’t load')).toBeVisible();
+  await expect(page.getByText("Couldn't load your pantry")).toBeVisible();
   await captureScreen(page, 'pantry-error');
 });
 

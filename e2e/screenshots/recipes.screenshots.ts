@@ -46,7 +46,7 @@ test('recipes before the library loads', async ({ page, owner, openApp }) => {
   await page.route('**/recipes', (route) => route.abort());
   await page.reload();
   await openRecipesTab(page);
-  await page.getByText('Recipes didn’t load').waitFor();
+  await page.getByText("Couldn't load recipes").waitFor();
   await captureScreen(page, 'recipes-error');
 });
 
@@ -70,7 +70,7 @@ test('recipe detail', async ({ page, owner, openApp }) => {
 });
 
 test('a long own recipe that is then deleted', async ({ page, owner, openApp }) => {
-  const title = 'Grandmother’s slow roasted Sunday shoulder of lamb with herbs';
+  const title = "Grandmother's slow roasted Sunday shoulder of lamb with herbs";
   const content = buildRecipeContent({
     title,
     ingredientLines: ['2 kg bone-in shoulder of lamb from the butcher on the corner, trimmed', 'rosemary'],

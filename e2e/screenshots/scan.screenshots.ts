@@ -73,7 +73,7 @@ test('receipt failures', async ({ page, context, owner, openApp }) => {
   await page.unrouteAll();
   await context.setOffline(true);
   await clickButton(page, 'Take photo');
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await captureScreen(page, 'scan-receipt-offline');
 });
 

@@ -48,7 +48,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('steps', () => {
-  test('shows the step’s ingredients, scaled to the servings', async () => {
+  test("shows the step's ingredients, scaled to the servings", async () => {
     await renderCooking();
 
     expect(screen.getByText('400 g')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('timers', () => {
 
     await advanceMinutes(10);
 
-    expect(screen.getByText('Time’s up')).toBeOnTheScreen();
+    expect(screen.getByText("Time's up")).toBeOnTheScreen();
     expect(adapters.haptics.trigger).toHaveBeenCalledWith('warning');
   });
 
@@ -222,7 +222,7 @@ describe('timer notifications', () => {
     expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
   });
 
-  test('opens the timer’s step when pressed', async () => {
+  test("opens the timer's step when pressed", async () => {
     const { adapters, navigations } = await renderCooking();
     await pressButton('Start timer');
     await pressButton('Next step');

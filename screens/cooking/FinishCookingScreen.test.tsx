@@ -56,7 +56,7 @@ test('uses an edited amount', async () => {
 
 test.each([
   ['7', 'You only had 6 pcs'],
-  ['', 'Enter what’s left'],
+  ['', "Enter what's left"],
   ['some', 'Enter a number, like 2 or 0.75'],
 ])('refuses "%s" as the amount left', async (text, expectedMessage) => {
   const { listRows } = renderReview({ pantry: [EGGS] });

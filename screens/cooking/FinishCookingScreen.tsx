@@ -92,8 +92,8 @@ function DeductionReview({
       </View>
       {hasDrafts ? (
         <View className="gap-2">
-          <SectionHeader variant="overline" title="What’s left in your pantry" />
-          <RowGroup footnote="Change any amount, or untick what you didn’t use.">
+          <SectionHeader variant="overline" title="What's left in your pantry" />
+          <RowGroup footnote="Change any amount, or uncheck what you didn't use.">
             {drafts.map((draft, index) => (
               <DeductionRow
                 key={draft.item.id}

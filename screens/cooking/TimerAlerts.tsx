@@ -27,7 +27,7 @@ function EndedTimerDialog({ session, timer }: { session: CookingSession; timer: 
   return (
     <Dialog
       isOpen
-      title="Time’s up"
+      title="Time's up"
       message={`${session.title}, step ${timer.stepIndex + 1}`}
       confirmLabel="Done"
       cancelLabel={null}

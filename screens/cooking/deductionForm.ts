@@ -38,7 +38,7 @@ export function validateDeductionDraft({
   remainingText,
 }: DeductionDraft): string | undefined {
   if (!isSelected) return undefined;
-  if (remainingText.trim() === '') return 'Enter what’s left';
+  if (remainingText.trim() === '') return "Enter what's left";
   const exceedsStock = (parseQuantityInput(remainingText) ?? 0) > item.quantity;
   return exceedsStock
     ? `You only had ${formatAmount(item)}`

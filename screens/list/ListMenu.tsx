@@ -16,8 +16,8 @@ export function ListMenu({ isOpen, hasCheckedItems, onClose }: ListMenuProps) {
   const [isOrderOpen, setIsOrderOpen] = useState(false);
 
   const reorderAction = {
-    label: 'Reorder aisles',
-    description: 'Match the way you walk through your shop',
+    label: 'Reorder categories',
+    description: 'Match the way you walk through your store',
     icon: ArrowDownUp,
     onPress: () => setIsOrderOpen(true),
   };
@@ -40,7 +40,7 @@ export function ListMenu({ isOpen, hasCheckedItems, onClose }: ListMenuProps) {
       <Sheet
         isOpen={isOrderOpen}
         onClose={() => setIsOrderOpen(false)}
-        title="Reorder aisles"
+        title="Reorder categories"
         subtitle="Everyone at home gets this order"
       >
         <CategoryOrderEditor />

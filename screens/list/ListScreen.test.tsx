@@ -102,7 +102,7 @@ it('shares the list as text', () => {
 it('reorders the categories', () => {
   const { kitchenStore } = renderList();
   pressButton('List options');
-  pressButton(/Reorder aisles/);
+  pressButton(/Reorder categories/);
   pressButton('Move Produce down');
   expect(getCategoryOrder(kitchenStore.getState().kitchen.settings).slice(0, 2)).toEqual([
     'dairy',

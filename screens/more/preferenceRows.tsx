@@ -16,7 +16,7 @@ const APPEARANCE_OPTIONS = [
 ] as const;
 
 const UNIT_SYSTEM_OPTIONS = [
-  { value: 'metric', label: 'Metric', description: 'Grams, millilitres and °C' },
+  { value: 'metric', label: 'Metric', description: 'Grams, milliliters and °C' },
   { value: 'us', label: 'US', description: 'Cups, ounces, pounds and °F' },
 ] as const;
 

@@ -76,7 +76,7 @@ export function DeleteRecipeDialog({ recipe, isOpen, onClose }: DeleteRecipeDial
       isOpen={isOpen}
       onClose={onClose}
       title={`Delete ${recipe.title}?`}
-      message="It will be gone for everyone at home. This can’t be undone."
+      message="It will be gone for everyone at home. This can't be undone."
       confirmLabel="Delete recipe"
       isDestructive
       onConfirm={deleteRecipe}

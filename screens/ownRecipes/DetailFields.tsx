@@ -23,7 +23,7 @@ export function DetailFields() {
       <FormTextField
         name="description"
         label="Description"
-        placeholder="Where it’s from, or why you love it"
+        placeholder="Where it's from, or why you love it"
         multiline
         style={DESCRIPTION_STYLE}
       />

@@ -61,7 +61,7 @@ const IngredientLine = memo(function IngredientLine({
           {ingredient ? (
             <ParsedIngredient ingredient={ingredient} />
           ) : (
-            <Text variant="caption">Not an ingredient, so it won’t be saved</Text>
+            <Text variant="caption">Not an ingredient, so it won't be saved</Text>
           )}
         </View>
       )}

@@ -29,7 +29,7 @@ describe('pasting', () => {
   });
 
   it.each([
-    ['a link', 'https://example.com/soup', /That’s a link/],
+    ['a link', 'https://example.com/soup', /That's a link/],
     ['text without a recipe', 'Hello there', /no ingredients or steps/],
     ['too many ingredients', '1 egg\n'.repeat(201), /up to 200 ingredients/],
     ['a whole book', 'word '.repeat(20_000), /too much text/],
@@ -79,7 +79,7 @@ describe('photographing a page', () => {
 
   it('takes no photo while offline', async () => {
     const { adapters } = await photographPage(jest.fn(), { isOnline: false });
-    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(adapters.imagePicker.takePhoto).not.toHaveBeenCalled();
   });
 

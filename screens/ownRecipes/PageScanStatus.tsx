@@ -45,7 +45,7 @@ export function PageScanStatus({ scan, onRetake, onCancel }: PageScanStatusProps
     <EmptyState
       icon={isUnreadable ? ScanText : CircleAlert}
       tone={isUnreadable ? 'warning' : 'danger'}
-      title="Couldn’t read this page"
+      title="Couldn't read this page"
       message={
         isUnreadable
           ? 'Lay the page flat in good light, with the ingredients and steps filling the frame.'

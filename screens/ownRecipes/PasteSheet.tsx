@@ -33,9 +33,9 @@ export function PasteSheet({ isOpen, onClose, onParse }: PasteSheetProps) {
 
   function parseText() {
     if (/^https?:\/\/\S+$/i.test(text.trim())) {
-      return setError('That’s a link. Open the page, then copy the recipe’s text');
+      return setError("That's a link. Open the page, then copy the recipe's text");
     }
-    if (text.length > MAX_TEXT_LENGTH) return setError('That’s too much text. Copy just one recipe');
+    if (text.length > MAX_TEXT_LENGTH) return setError("That's too much text. Copy just one recipe");
     const draft = createDraftFromText(parseRecipeText(text));
     if (!draft) return setError('We found no ingredients or steps. Put each ingredient on its own line');
     const { ingredients, steps } = draft.values;
@@ -52,7 +52,7 @@ export function PasteSheet({ isOpen, onClose, onParse }: PasteSheetProps) {
       isOpen={isOpen}
       onClose={onClose}
       title="Paste a recipe"
-      subtitle="We’ll sort it out for you to check"
+      subtitle="We'll sort it out for you to check"
     >
       <TextField
         label="Recipe text"

@@ -33,8 +33,8 @@ export function PhotoSourceSheet({ offlineMessage, onPick, ...sheetProps }: Phot
       showToast({
         message:
           method === 'takePhoto'
-            ? 'The camera isn’t available. Choose from your library instead'
-            : 'Couldn’t open that photo. Try another',
+            ? "The camera isn't available. Choose from your library instead"
+            : "Couldn't open that photo. Try another",
       });
     }
   }
@@ -43,7 +43,7 @@ export function PhotoSourceSheet({ offlineMessage, onPick, ...sheetProps }: Phot
     <>
       <Sheet {...sheetProps}>
         {!isOnline && (
-          <Banner tone="warning" icon={CloudOff} title="You’re offline" message={offlineMessage} />
+          <Banner tone="warning" icon={CloudOff} title="You're offline" message={offlineMessage} />
         )}
         <RowGroup>
           <Row

@@ -143,7 +143,7 @@ function ScanResult({ barcode, product }: ScannedBarcode) {
       message={
         product
           ? 'Found it. Check the details and save.'
-          : 'We couldn’t look this one up. Give it a name to add it.'
+          : "We couldn't look this one up. Give it a name to add it."
       }
     />
   );

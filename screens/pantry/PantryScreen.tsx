@@ -68,7 +68,7 @@ function PantryPlaceholder({ onAdd }: { onAdd: () => void }) {
   return (
     <StateScrollView>
       {status === 'error' ? (
-        <ErrorState title="Your pantry didn’t load" onRetry={retry} />
+        <ErrorState title="Couldn't load your pantry" onRetry={retry} />
       ) : (
         <EmptyState
           foods={['tomatoes', 'milk', 'bread']}

@@ -52,7 +52,7 @@ export const RecipeResults = memo(function RecipeResults(props: RecipeResultsPro
     return (
       <StateScrollView bottomInset={bottomInset}>
         {status === 'error' ? (
-          <ErrorState title="Recipes didn’t load" onRetry={retry} />
+          <ErrorState title="Couldn't load recipes" onRetry={retry} />
         ) : (
           <NoResults {...props} />
         )}

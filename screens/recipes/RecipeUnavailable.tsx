@@ -36,7 +36,7 @@ export function RecipeUnavailable() {
     <StackScreen>
       <StateScrollView bottomInset={bottomInset}>
         {failedSource ? (
-          <ErrorState title="This recipe didn’t load" onRetry={failedSource.retry} />
+          <ErrorState title="Couldn't load this recipe" onRetry={failedSource.retry} />
         ) : (
           <EmptyState
             icon={BookX}

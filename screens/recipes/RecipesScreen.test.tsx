@@ -91,7 +91,7 @@ test.each([
   expect(listTitles()).toEqual(expectedTitles);
 });
 
-test('filters by the household’s own recipes', () => {
+test("filters by the household's own recipes", () => {
   const { id, origin, diets, imageUrl, thumbnailUrl, ...content } = createTestRecipe({
     title: 'Our toast',
     ingredients: ['bread'],

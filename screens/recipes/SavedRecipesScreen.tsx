@@ -23,7 +23,7 @@ function SavedRecipes({ onBrowse }: { onBrowse: () => void }) {
   if (failedSource) {
     return (
       <StateScrollView bottomInset={bottomInset}>
-        <ErrorState title="Saved recipes didn’t load" onRetry={failedSource.retry} />
+        <ErrorState title="Couldn't load saved recipes" onRetry={failedSource.retry} />
       </StateScrollView>
     );
   }

@@ -11,7 +11,7 @@ const MESSAGES: Record<BlockedStatus, { title: string; message: string }> = {
   undetermined: { title: 'Camera access is off', message: 'Sorrel needs the camera to scan.' },
   denied: { title: 'Camera access is off', message: 'Allow the camera in Settings, then come back to scan.' },
   unavailable: { title: 'No camera found', message: 'This device has no camera, or it is turned off.' },
-  failed: { title: 'The camera didn’t start', message: 'Another app may be using it.' },
+  failed: { title: "The camera didn't start", message: 'Another app may be using it.' },
 };
 
 export function isCameraBlocked(status: CameraStatus): status is BlockedStatus {

@@ -69,7 +69,7 @@ export function ScanBarcodeScreen({ navigation }: RootScreenProps<'ScanBarcode'>
 
 function ScanHint({ isLookingUp }: { isLookingUp: boolean }) {
   const isOnline = useKitchenStore((state) => state.isOnline);
-  const hint = isOnline ? 'Hold the barcode inside the frame' : 'You’re offline. Scan, then type its name';
+  const hint = isOnline ? 'Hold the barcode inside the frame' : "You're offline. Scan, then type its name";
   useAnnouncement(isLookingUp ? LOOKUP_MESSAGE : undefined);
 
   return (

@@ -107,7 +107,7 @@ describe('a failure', () => {
   test('is explained offline', async () => {
     renderScanner(rejectRequest, { isOnline: false });
     await takePhoto();
-    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
 
   test('is reported without an upload for a file above the limit', async () => {

@@ -77,7 +77,7 @@ function ReceiptScanner({ navigation }: RootScreenProps<'ScanReceipt'>) {
       cameraView={<cameraAdapter.PhotoCamera ref={cameraRef} {...camera.viewProps} />}
     >
       <Text variant="bodyMedium" color={isOnline ? 'foreground' : 'warning'} className="py-1.5 text-center">
-        {isOnline ? 'Lay it flat and fit every item in' : 'You’re offline. Receipts need a connection'}
+        {isOnline ? 'Lay it flat and fit every item in' : "You're offline. Receipts need a connection"}
       </Text>
       <View className="flex-row items-center justify-around">
         <IconButton

@@ -25,11 +25,11 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
   switch (getErrorCode(error)) {
     case UNREACHABLE_CODE:
       return isOnline
-        ? { ...UNREADABLE, message: 'The server didn’t answer. Check your connection and try again.' }
+        ? { ...UNREADABLE, message: "The server didn't answer. Check your connection and try again." }
         : {
             icon: WifiOff,
-            title: 'You’re offline',
-            message: 'Keep the receipt and scan it when you’re back online.',
+            title: "You're offline",
+            message: "Keep the receipt and scan it when you're back online.",
           };
     case 'reader_busy':
       return {
@@ -40,7 +40,7 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
     case 'rate_limited':
       return {
         icon: Hourglass,
-        title: 'That’s a lot of receipts',
+        title: "That's a lot of receipts",
         message: 'Wait a while before you scan the next one.',
       };
     case 'image_too_large':
@@ -53,7 +53,7 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
     case 'invalid_image':
       return {
         icon: ImageOff,
-        title: 'That photo won’t open',
+        title: "That photo won't open",
         message: 'Choose a JPEG or PNG picture, or take a new photo here.',
       };
     case 'reader_timeout':

@@ -33,7 +33,7 @@ function listNames({ collection, operations }: Mutation, kitchen: Kitchen): (str
     case 'recipePhotos':
       return ['A recipe photo'];
     case 'settings':
-      return ['The aisle order'];
+      return ['The category order'];
   }
 }
 

@@ -76,7 +76,7 @@ export function VoiceSection() {
           isOpen
           isDestructive
           title={`Unlink ${ASSISTANTS[platformToUnlink].name}?`}
-          message="It won't be able to reach your list any more. You can link it again later."
+          message="It won't be able to reach your list anymore. You can link it again later."
           confirmLabel="Unlink"
           mutation={unlinkMutation}
           onConfirm={() => unlinkPlatform(platformToUnlink)}

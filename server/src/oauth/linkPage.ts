@@ -77,8 +77,8 @@ export function renderLinkForm({ platform, cancelUrl, typedCode = '', error }: L
 /** `detail` is the technical cause, for the operator. */
 export function renderErrorPage(detail: string): string {
   return renderPage(
-    'Linking didn’t work',
-    `<p>Nothing was linked. Go back to your assistant’s app and start again.</p>
+    "Linking didn't work",
+    `<p>Nothing was linked. Go back to your assistant's app and start again.</p>
     <div class="card">
       <p class="note">If it keeps happening, pass this on to whoever runs your Sorrel server:</p>
       <code>${escapeHtml(detail)}</code>
