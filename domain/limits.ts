@@ -7,6 +7,8 @@ export const LIMITS = {
   quantityDecimals: 3,
   pantryItems: 5000,
   listItems: 2000,
+  /** Beyond this, a list item keeps the quantity of its oldest contribution but no longer its source. */
+  contributionsPerItem: 50,
   planEntries: 20_000,
   ownRecipes: 5000,
   operationsPerMutation: 500,

@@ -1,4 +1,5 @@
 import { createTestKitchen } from '../../test/createTestKitchen';
+import { LIMITS } from '../limits';
 
 let kitchen;
 beforeEach(() => {
@@ -100,4 +101,22 @@ it('does not count what was bought for another recipe', () => {
   updateFirstItem({ checked: true });
   addMissing('b', ['carrots', 3, 'pcs']);
   expect(listItems()[1]).toMatchObject({ checked: false, quantity: 3 });
+});
+
+it('gives incompatible amounts of one food a row each', () => {
+  addMissing('a', ['yogurt', 2, 'pcs'], ['yogurt', 500, 'g']);
+  expect(listItems()).toMatchObject([{ unit: 'pcs' }, { unit: 'g' }]);
+});
+
+it('keeps the row whose id a needed item reuses', () => {
+  const { id } = kitchen.create('list', { name: 'milk' });
+  const items = [{ id, name: 'carrots', quantity: 2, unit: 'pcs', recipeIds: ['a'] }];
+  kitchen.mutate('list', [{ type: 'contribute', source: 'recipe', id: 'a', recipeIds: ['a'], items }]);
+  expect(listItems()).toMatchObject([{ name: 'milk' }, { name: 'carrots' }]);
+});
+
+it('keeps the quantity of the contributions beyond the limit', () => {
+  const recipeCount = LIMITS.contributionsPerItem + 1;
+  for (let index = 0; index < recipeCount; index++) addMissing(`recipe-${index}`, ['carrots', 1, 'pcs']);
+  expect(listItems()).toMatchObject([{ quantity: recipeCount, contributions: { length: recipeCount - 1 } }]);
 });

@@ -1,4 +1,5 @@
 import { findExactFood } from '../catalog';
+import { LIMITS } from '../limits';
 import { normalizeName } from '../names';
 import { areUnitsCompatible, roundQuantity } from '../quantities';
 import type { KitchenDraft } from './draft';
@@ -13,6 +14,7 @@ import {
 } from './listAmounts';
 import type { ContributeOperation, NeededItem, OperationResult } from './operations';
 import { toNameFields } from './refusal';
+import type { KeySelector } from './rowIndex';
 import type { Contribution, ListItem } from './rows';
 
 /** Returns a key that is equal for synonyms, such as "courgettes" and "zucchini". */
@@ -20,13 +22,22 @@ export function getFoodKey(name: string): string {
   return findExactFood(name)?.name ?? normalizeName(name);
 }
 
+const selectFoodKeys: KeySelector<ListItem> = (item) => [
+  getFoodKey(item.name),
+  ...item.contributions.map(({ foodKey }) => foodKey),
+];
+
+const selectSourceIds: KeySelector<ListItem> = (item) => item.contributions.map(({ sourceId }) => sourceId);
+
 export function applyContribution(draft: KitchenDraft, operation: ContributeOperation): OperationResult {
-  const itemsByFoodKey = groupByFoodKey(draft.list.filter(() => true));
+  // The items are looked up before any is created, so that 2 pcs and 500 g of one food get a row each.
+  const demands = operation.items.map((needed) => {
+    const foodKey = getFoodKey(needed.name);
+    return { needed, foodKey, items: draft.list.listByKey(selectFoodKeys, foodKey) };
+  });
   const additionsByItemId = new Map<string, Contribution[]>();
 
-  for (const needed of operation.items) {
-    const foodKey = getFoodKey(needed.name);
-    const items = itemsByFoodKey.get(foodKey) ?? [];
+  for (const { needed, foodKey, items } of demands) {
     if (isCoveredByPlannedWeek(items, operation)) continue;
     const amount = subtractCheckedItems(toOptionalAmount(needed), items, operation);
     if (amount === null) continue;
@@ -37,19 +48,14 @@ export function applyContribution(draft: KitchenDraft, operation: ContributeOper
     additionsByItemId.set(target.id, [...(additionsByItemId.get(target.id) ?? []), contribution]);
   }
 
-  for (const item of draft.list.filter((candidate) => !candidate.checked)) {
-    replaceContributions(draft, item, additionsByItemId.get(item.id) ?? [], operation);
+  const earlierItemIds = [operation.id, ...operation.recipeIds].flatMap((sourceId) =>
+    draft.list.listByKey(selectSourceIds, sourceId).map(({ id }) => id),
+  );
+  for (const id of new Set([...additionsByItemId.keys(), ...earlierItemIds])) {
+    const item = draft.list.requireById(id);
+    if (!item.checked) replaceContributions(draft, item, additionsByItemId.get(id) ?? [], operation);
   }
   return { id: operation.id };
-}
-
-function groupByFoodKey(items: ListItem[]): Map<string, ListItem[]> {
-  const groups = new Map<string, ListItem[]>();
-  for (const item of items) {
-    const foodKeys = new Set([getFoodKey(item.name), ...item.contributions.map(({ foodKey }) => foodKey)]);
-    foodKeys.forEach((foodKey) => groups.set(foodKey, [...(groups.get(foodKey) ?? []), item]));
-  }
-  return groups;
 }
 
 function isReplacedBy(operation: ContributeOperation, { source, sourceId }: Contribution): boolean {
@@ -101,7 +107,7 @@ function findTargetItem(items: ListItem[], amount: OptionalAmount, operation: Co
 }
 
 function createEmptyItem(draft: KitchenDraft, needed: NeededItem, operation: ContributeOperation): ListItem {
-  return draft.list.put(needed.id, {
+  return draft.list.put(draft.list.getUnusedId(needed.id), {
     ...toNameFields(needed.name),
     ...NO_AMOUNT,
     category: getItemCategory(draft.itemHistory.rows, needed.name),
@@ -123,7 +129,10 @@ function replaceContributions(
   const removals = item.contributions.filter((contribution) => isReplacedBy(operation, contribution));
   if (serializeContributions(removals) === serializeContributions(additions)) return;
 
-  const contributions = [...item.contributions.filter((kept) => !removals.includes(kept)), ...additions];
+  const contributions = [
+    ...item.contributions.filter((kept) => !removals.includes(kept)),
+    ...additions,
+  ].slice(-LIMITS.contributionsPerItem);
   const unit = item.unit ?? additions.find((addition) => addition.unit !== null)?.unit ?? null;
   const quantity = unit
     ? roundQuantity(sumQuantitiesIn(unit, [item, ...additions]) - sumQuantitiesIn(unit, removals))

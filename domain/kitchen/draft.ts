@@ -1,7 +1,9 @@
+import { v5 as deriveUuid } from 'uuid';
 import type { CalendarDate } from '../dates';
 import { mapCollections, type Kitchen } from './kitchen';
 import type { OperationResult } from './operations';
 import { MutationRefusedError } from './refusal';
+import { RowIndex, selectMergedIds, type KeySelector } from './rowIndex';
 import type { CollectionName, KitchenRows, Row } from './rows';
 
 export interface MutationContext {
@@ -23,6 +25,7 @@ const MAX_MERGED_ID_COUNT = 20;
 export class CollectionDraft<DraftRow extends Row> {
   private readonly original: ReadonlyMap<string, DraftRow>;
   private readonly context: MutationContext;
+  private readonly indexes = new Map<KeySelector<DraftRow>, RowIndex<DraftRow>>();
   private copy: Map<string, DraftRow> | null = null;
 
   constructor(original: ReadonlyMap<string, DraftRow>, context: MutationContext) {
@@ -36,7 +39,7 @@ export class CollectionDraft<DraftRow extends Row> {
 
   /** Returns the row with `id`, or the row that `id` merged into. */
   findById(id: string): DraftRow | undefined {
-    return this.rows.get(id) ?? [...this.rows.values()].find((row) => row.mergedIds.includes(id));
+    return this.rows.get(id) ?? this.listByKey(selectMergedIds, id)[0];
   }
 
   requireById(id: string): DraftRow {
@@ -45,9 +48,24 @@ export class CollectionDraft<DraftRow extends Row> {
     return row;
   }
 
-  /** Returns the matching rows ordered by id, so that the server and every device choose the same one. */
-  filter(predicate: (row: DraftRow) => boolean): DraftRow[] {
-    return [...this.rows.values()].filter(predicate).sort((first, second) => (first.id < second.id ? -1 : 1));
+  /**
+   * Returns the rows that have `key`, ordered by id, so that the server and every device choose the same one.
+   * The index is built on first use and cached by the identity of `selectKeys`.
+   */
+  listByKey(selectKeys: KeySelector<DraftRow>, key: string): DraftRow[] {
+    const index = this.indexes.get(selectKeys) ?? new RowIndex(selectKeys, this.rows);
+    this.indexes.set(selectKeys, index);
+    return index
+      .listIds(key)
+      .sort()
+      .flatMap((id) => this.rows.get(id) ?? []);
+  }
+
+  /** Returns `id`, or if a row already answers to it, an id that the server and every device derive alike. */
+  getUnusedId(id: string): string {
+    let unusedId = id;
+    while (this.findById(unusedId)) unusedId = deriveUuid(unusedId, deriveUuid.URL);
+    return unusedId;
   }
 
   /** Creates the row `id`, or overwrites every field of the existing one. */
@@ -70,8 +88,10 @@ export class CollectionDraft<DraftRow extends Row> {
   /** Deleting an absent row is not an error: another member deleted it first. */
   delete(id: string): OperationResult {
     const row = this.findById(id);
-    if (row) this.getWritableRows().delete(row.id);
-    return { id: row?.id ?? id };
+    if (!row) return { id };
+    this.indexes.forEach((index) => index.remove(row));
+    this.getWritableRows().delete(row.id);
+    return { id: row.id };
   }
 
   /** Returns the result of overwriting `row`, which identifies the other member if `baseVersion` is stale. */
@@ -83,6 +103,11 @@ export class CollectionDraft<DraftRow extends Row> {
   private write(row: DraftRow): DraftRow {
     const { now, userId } = this.context;
     const written = { ...row, version: row.version + 1, updatedAt: now, updatedBy: userId };
+    const previous = this.rows.get(row.id);
+    this.indexes.forEach((index) => {
+      if (previous) index.remove(previous);
+      index.add(written);
+    });
     this.getWritableRows().set(row.id, written);
     return written;
   }

@@ -1,4 +1,5 @@
 import { createTestKitchen } from '../../test/createTestKitchen';
+import { createUndoMutations } from './undo';
 
 let kitchen;
 beforeEach(() => {
@@ -87,4 +88,29 @@ describe('moveToPantry', () => {
     moveToPantry(addItem({ name: 'milk' }).id);
     expect(listItems()).toHaveLength(1);
   });
+});
+
+it('keeps the pantry row that an undone move merged into when the item is moved as another food', () => {
+  kitchen.create('pantry', { name: 'milk' });
+  const { id } = addItem({ name: 'milk', checked: true });
+  const before = kitchen.getState();
+  moveToPantry(id);
+  for (const { collection, operations } of createUndoMutations(before, kitchen.getState())) {
+    kitchen.mutate(collection, operations);
+  }
+
+  kitchen.update('list', id, { name: 'oat milk' });
+  moveToPantry(id);
+
+  expect(kitchen.listRows('pantry')).toMatchObject([{ name: 'milk' }, { name: 'oat milk' }]);
+});
+
+it('merges by the name that an earlier operation of the mutation set', () => {
+  kitchen.mutate('list', [
+    { type: 'create', id: 'first', fields: { name: 'milk' } },
+    { type: 'update', id: 'first', baseVersion: 1, fields: { name: 'eggs' } },
+    { type: 'create', id: 'second', fields: { name: 'milk' } },
+    { type: 'create', id: 'third', fields: { name: 'eggs' } },
+  ]);
+  expect(listItems()).toMatchObject([{ name: 'eggs', mergedIds: ['third'] }, { id: 'second' }]);
 });

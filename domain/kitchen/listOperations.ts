@@ -14,6 +14,7 @@ import type {
 } from './operations';
 import { addPantryItem } from './pantryOperations';
 import { toNameFields } from './refusal';
+import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
 
 export function applyListOperation(draft: KitchenDraft, operation: ListOperation): OperationResult {
@@ -43,9 +44,9 @@ function addListItem(draft: KitchenDraft, { id, fields }: CreateOperation<NewLis
   const checked = fields.checked ?? false;
   recordAddition(draft, nameFields);
 
-  const candidates = draft.list.filter(
-    (item) => !item.checked && item.normalizedName === nameFields.normalizedName,
-  );
+  const candidates = draft.list
+    .listByKey(selectNormalizedName, nameFields.normalizedName)
+    .filter((item) => !item.checked);
   const existing = checked ? undefined : findMergeTarget(candidates, amount);
   if (existing) {
     const unit = existing.unit ?? amount.unit;
@@ -98,7 +99,8 @@ function moveToPantry(draft: KitchenDraft, { id, purchasedOn }: MoveToPantryOper
   if (!item?.checked) return { id };
 
   draft.list.delete(item.id);
-  return addPantryItem(draft, item.id, {
+  // After an undone move, a pantry row still answers to the item's id.
+  return addPantryItem(draft, draft.pantry.getUnusedId(item.id), {
     name: item.name,
     quantity: item.quantity ?? undefined,
     unit: item.unit ?? undefined,

@@ -13,6 +13,7 @@ import type {
   UpdateOperation,
 } from './operations';
 import { toNameFields, toStoredQuantity } from './refusal';
+import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
 
 export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
@@ -33,24 +34,30 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
   }
 }
 
-/**
- * Returns the row that a new item adds to. Without a `location`, a row anywhere qualifies, and one in the
- * default location is preferred. Ties go by id, so that the server and every device choose the same row.
- */
+type MergeFields = Pick<PantryFields, 'name' | 'unit' | 'category'> & Partial<Pick<PantryFields, 'location'>>;
+
+/** Returns the row that a new item with `fields` would add to. */
 export function findPantryMergeTarget(
   pantry: Kitchen['pantry'],
-  {
-    name,
-    unit,
-    category,
-    location,
-  }: Pick<PantryFields, 'name' | 'unit' | 'category'> & Partial<Pick<PantryFields, 'location'>>,
+  fields: MergeFields,
 ): PantryItem | undefined {
-  const normalizedName = normalizeName(name);
-  const preferredLocation = location ?? getDefaultLocation(name, category);
-  const candidates = [...pantry.values()]
-    .filter((item) => item.normalizedName === normalizedName && areUnitsCompatible(item.unit, unit))
+  const normalizedName = normalizeName(fields.name);
+  const sameNameItems = [...pantry.values()]
+    .filter((item) => item.normalizedName === normalizedName)
     .sort((first, second) => (first.id < second.id ? -1 : 1));
+  return selectMergeTarget(sameNameItems, fields);
+}
+
+/**
+ * Without a `location`, a row anywhere qualifies, and one in the default location is preferred.
+ * `sameNameItems` are ordered by id, so that the server and every device choose the same row.
+ */
+function selectMergeTarget(
+  sameNameItems: PantryItem[],
+  { name, unit, category, location }: MergeFields,
+): PantryItem | undefined {
+  const preferredLocation = location ?? getDefaultLocation(name, category);
+  const candidates = sameNameItems.filter((item) => areUnitsCompatible(item.unit, unit));
   return (
     candidates.find((item) => item.location === preferredLocation) ?? (location ? undefined : candidates[0])
   );
@@ -61,7 +68,7 @@ export function addPantryItem(draft: KitchenDraft, id: string, fields: NewPantry
   const { name, normalizedName } = toNameFields(fields.name);
   const amount = { quantity: toStoredQuantity(fields.quantity ?? 1), unit: fields.unit ?? 'pcs' };
   const category = fields.category ?? categorizeItem(name);
-  const existing = findPantryMergeTarget(draft.pantry.rows, {
+  const existing = selectMergeTarget(draft.pantry.listByKey(selectNormalizedName, normalizedName), {
     name,
     unit: amount.unit,
     category,

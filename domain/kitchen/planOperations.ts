@@ -11,10 +11,13 @@ import type {
 } from './operations';
 import { assertRecipeExists } from './recipeOperations';
 import { MutationRefusedError } from './refusal';
+import type { KeySelector } from './rowIndex';
 import type { PlanEntry } from './rows';
 
 const MAX_DEFAULT_SERVINGS = 8;
 const NO_BASE_VERSION = 0;
+
+const selectDate: KeySelector<PlanEntry> = (entry) => [entry.date];
 
 export function getDefaultServings(memberCount: number): number {
   return Math.min(Math.max(memberCount, 1), MAX_DEFAULT_SERVINGS);
@@ -50,7 +53,7 @@ function assertEditable({ context }: KitchenDraft, date: CalendarDate): void {
 }
 
 function findOccupant(draft: KitchenDraft, { id, date, slot }: Pick<PlanEntry, 'id' | 'date' | 'slot'>) {
-  return draft.plan.filter((entry) => entry.date === date && entry.slot === slot && entry.id !== id)[0];
+  return draft.plan.listByKey(selectDate, date).find((entry) => entry.slot === slot && entry.id !== id);
 }
 
 function addPlanEntry(draft: KitchenDraft, { id, fields }: CreateOperation<NewPlanFields>): OperationResult {

@@ -6,6 +6,10 @@ import type {
   SavedRecipeOperation,
 } from './operations';
 import { MutationRefusedError } from './refusal';
+import type { KeySelector } from './rowIndex';
+import type { PlanEntry } from './rows';
+
+const selectRecipeId: KeySelector<PlanEntry> = (entry) => [entry.recipeId];
 
 export function assertRecipeExists(draft: KitchenDraft, recipeId: string): void {
   if (!draft.ownRecipes.rows.has(recipeId) && !draft.context.isLibraryRecipe(recipeId)) {
@@ -45,7 +49,7 @@ export function applyOwnRecipeOperation(draft: KitchenDraft, operation: OwnRecip
       return draft.ownRecipes.describeOverwrite(recipe, operation.baseVersion);
     }
     case 'delete':
-      draft.plan.filter((entry) => entry.recipeId === id).forEach((entry) => draft.plan.delete(entry.id));
+      draft.plan.listByKey(selectRecipeId, id).forEach((entry) => draft.plan.delete(entry.id));
       draft.savedRecipes.delete(id);
       draft.recipePhotos.delete(id);
       return draft.ownRecipes.delete(id);
