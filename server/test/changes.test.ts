@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { NIL as NIL_UUID } from 'uuid';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { pruneSyncRecords } from '../src/kitchen/pruning';
 import { addMember, createClient, createOwner, expectError, startTestServer, useTestServer } from './helpers';
-import { createOperation, createRow, readChanges, sendOperations } from './helpers/kitchen';
+import { createOperation, createRow, readChanges, readItems, sendOperations } from './helpers/kitchen';
 
 const server = useTestServer();
 let mia;
@@ -50,6 +51,33 @@ it('returns a full snapshot for a cursor whose last mutation is not in the datab
   const { revision } = await readChanges(mia);
   const response = await mia.get(`/changes?since=${revision}&lastMutationId=${randomUUID()}`);
   expect(response.json()).toMatchObject({ isFullSnapshot: true });
+});
+
+it('returns a full snapshot for a cursor that skipped a mutation of a restored database', async () => {
+  await createRow(mia, '/list', { name: 'milk' });
+  const [lastMutationId] = (await readChanges(mia)).appliedMutationIds;
+  await createRow(mia, '/list', { name: 'eggs' });
+  const { revision } = await readChanges(mia);
+  const response = await mia.get(`/changes?since=${revision}&lastMutationId=${lastMutationId}`);
+  expect(response.json()).toMatchObject({ isFullSnapshot: true });
+});
+
+it('keeps the cursor of a device in a household without mutations', async () => {
+  const { revision } = await readChanges(mia);
+  const response = await mia.get(`/changes?since=${revision}&lastMutationId=${NIL_UUID}`);
+  expect(response.json()).toMatchObject({ isFullSnapshot: false });
+});
+
+it('formats updatedAt as a device does', async () => {
+  await createRow(mia, '/list', { name: 'milk' });
+  const [{ updatedAt }] = (await readChanges(mia)).list;
+  expect(updatedAt).toBe(new Date(updatedAt).toISOString());
+});
+
+it.each(['pantry', 'list'])('returns the same rows as GET /%s', async (collection) => {
+  await createRow(mia, `/${collection}`, { name: 'milk', quantity: 1.5 });
+  const [row] = (await readChanges(mia))[collection];
+  expect(await readItems(mia, `/${collection}`)).toEqual([{ ...row, householdId: mia.household.id }]);
 });
 
 describe('pruning', () => {

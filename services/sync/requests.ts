@@ -1,3 +1,4 @@
+import { NIL as NIL_UUID } from 'uuid';
 import type { QueuedMutation, Snapshot } from '../../stores/kitchen/types';
 import { createTimedFetch, readData, type ApiClient } from '../api/client';
 import type { Changes, ResponseBody } from '../api/types';
@@ -21,7 +22,7 @@ export function fetchChanges(
   const query = {
     householdId,
     since: snapshot?.revision ?? 0,
-    lastMutationId: snapshot?.lastMutationId,
+    lastMutationId: snapshot?.lastMutationId ?? NIL_UUID,
     waitMs: shouldWait ? LONG_POLL_WAIT_MS : 0,
   };
   const timeout = snapshot ? {} : { fetch: createTimedFetch(FULL_SNAPSHOT_TIMEOUT_MS) };

@@ -57,21 +57,21 @@ export class ChangeListener {
       this.callbacksByHouseholdId.get(payload)?.forEach((settle) => settle(true));
     });
     client.on('error', () => void client.end());
-    // Notifications may have been lost, so waiting requests read again. The next one reconnects.
-    client.once('end', () => {
-      this.connection = null;
-      this.settleAll(true);
-    });
 
     try {
       await client.connect();
       await client.query(`LISTEN ${HOUSEHOLD_CHANGES_CHANNEL}`);
-      return client;
     } catch (error) {
       this.connection = null;
       void client.end();
       throw error;
     }
+    // Notifications may have been lost, so waiting requests read again. The next one reconnects.
+    client.once('end', () => {
+      this.connection = null;
+      this.settleAll(true);
+    });
+    return client;
   }
 
   private settleAll(hasChanged: boolean): void {

@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { NIL as NIL_UUID } from 'uuid';
 import { COLLECTION_NAMES, mapCollections, type KitchenChanges, type KitchenRowLists } from '../../../domain';
 import { createHouseholdRequiredError } from '../households/access';
 import { readHousehold } from '../households/readHousehold';
@@ -19,27 +20,32 @@ const MAX_APPLIED_MUTATION_ID_COUNT = 500;
 
 export interface Cursor {
   since: number;
-  /** The newest mutation that the device has received. */
+  /** The newest mutation that the device has received, or the nil UUID if there is none. */
   lastMutationId?: string;
 }
 
 // A cursor starts again from 0 if it is older than the retained tombstones, or if the database was restored
-// from a backup that lacks it. A restored database reuses revisions, so only lastMutationId proves the latter.
+// from a backup that lacks it. A restored database reuses revisions, so the device must also agree on
+// which mutation is the newest at its revision.
 const CURSOR_SQL = `
   SELECT revision, CASE
     WHEN $2::bigint BETWEEN "oldestCursor" AND revision
-      AND ($3::uuid IS NULL OR EXISTS (SELECT FROM mutation_records WHERE "householdId" = $1 AND "mutationId" = $3))
+      AND ($3::uuid IS NULL OR $3 = coalesce(
+        (SELECT "mutationId" FROM mutation_records WHERE "householdId" = $1 AND revision <= $2
+         ORDER BY revision DESC LIMIT 1),
+        '${NIL_UUID}'))
     THEN $2::bigint ELSE 0 END AS since
   FROM households WHERE id = $1`;
 
 const CHANGES_SQL = `
+  WITH household AS MATERIALIZED (${CURSOR_SQL})
   SELECT revision, since = 0 AS "isFullSnapshot",
     ${COLLECTION_NAMES.map((collection) => buildRowListSql(collection, 'revision > since')).join(', ')},
     (SELECT coalesce(json_agg(json_build_object('collection', collection, 'id', id)), '[]')
      FROM tombstones WHERE "householdId" = $1 AND since > 0 AND revision > since) AS deletions,
     ARRAY(SELECT "mutationId"::text FROM mutation_records WHERE "householdId" = $1 AND revision > since
           ORDER BY revision DESC LIMIT ${MAX_APPLIED_MUTATION_ID_COUNT}) AS "appliedMutationIds"
-  FROM (${CURSOR_SQL}) household`;
+  FROM household`;
 
 /** Returns the changes after the revision `since`, and waits up to `waitMs` if there are none yet. */
 export async function pollChanges(

@@ -19,7 +19,7 @@ import {
   SettingsMutationSchema,
 } from './operationSchemas';
 import { pruneSyncRecords } from './pruning';
-import { readKitchen } from './rowQueries';
+import { readCollectionJson } from './rowQueries';
 import { ChangesSchema, ListItemSchema, PantryItemSchema, PlanEntrySchema } from './rowSchemas';
 
 const MAX_WAIT_MS = 3000;
@@ -52,7 +52,8 @@ const ChangesQuerySchema = Type.Object({
   householdId: Type.Optional(UuidSchema),
   lastMutationId: Type.Optional(
     Type.With(UuidSchema, {
-      description: 'The newest of the received `appliedMutationIds`. Detects a restored database.',
+      description:
+        'The newest of the received `appliedMutationIds`, or the nil UUID. Detects a restored database.',
     }),
   ),
 });
@@ -68,10 +69,10 @@ export const kitchenRoutes: RoutePlugin = async (app, { config, dataSource: { ma
       summary: `Read the household's ${collection}`,
       response: { 200: Type.Object({ items }) },
     };
-    app.get(url, { schema }, async (request) => {
-      const { householdId } = requireMember(request);
-      const kitchen = await readKitchen(manager, householdId, { [collection]: 'all' });
-      return { items: [...kitchen[collection].values()].map((row) => ({ ...row, householdId })) };
+    app.get(url, { schema }, async (request, reply) => {
+      const itemsJson = await readCollectionJson(manager, requireMember(request).householdId, collection);
+      // PostgreSQL has already serialized the rows; parsing and serializing them again dominated this route.
+      return reply.type('application/json').send(`{"items":${itemsJson}}` as never);
     });
   }
 

@@ -1,4 +1,4 @@
-import { In, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import {
   COLLECTION_NAMES,
   createKitchen,
@@ -6,25 +6,54 @@ import {
   type Kitchen,
   type KitchenChanges,
   type KitchenRowLists,
+  type Row,
 } from '../../../domain';
-import { COLLECTION_ENTITIES, TombstoneEntity } from './entities';
+import { COLLECTION_ENTITIES } from './entities';
 
 /** Which rows of each collection to read: all, or those that have one of the ids or absorbed it in a merge. */
 export type RowSelection = Partial<Record<CollectionName, 'all' | string[]>>;
+
+interface Stamp {
+  householdId: string;
+  revision: number;
+}
+
+// The format of `toISOString` whatever the session's time zone, because timestamps are compared as strings.
+const UPDATED_AT_SQL = `to_char("updatedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
+
+function describeTable(collection: CollectionName) {
+  const { tableName, columns } = COLLECTION_ENTITIES[collection].options;
+  const rowColumns = Object.keys(columns)
+    .filter((column) => column !== 'householdId' && column !== 'revision')
+    .map((column) => `"${column}"`);
+  const selectList = rowColumns.map((column) => (column === '"updatedAt"' ? UPDATED_AT_SQL : column));
+  return { tableName, rowColumns, selectList };
+}
 
 /**
  * Returns an SQL expression for the JSON array of the rows of `collection` that satisfy `condition`, in the
  * household `$1`. Several of them in one statement read one consistent snapshot in one round trip.
  */
 export function buildRowListSql(collection: CollectionName, condition: string): string {
-  const { tableName, columns } = COLLECTION_ENTITIES[collection].options;
-  const columnList = Object.keys(columns)
-    .filter((column) => column !== 'householdId' && column !== 'revision')
-    .map((column) => `"${column}"`)
-    .join(', ');
+  const { tableName, selectList } = describeTable(collection);
   return `(SELECT coalesce(json_agg(selected), '[]') FROM (
-    SELECT ${columnList} FROM ${tableName} WHERE "householdId" = $1 AND ${condition}
+    SELECT ${selectList.join(', ')} FROM ${tableName} WHERE "householdId" = $1 AND ${condition}
   ) selected) AS "${collection}"`;
+}
+
+/** Returns the JSON text of an array of every row of `collection`, each with its `householdId`. */
+export async function readCollectionJson(
+  manager: EntityManager,
+  householdId: string,
+  collection: CollectionName,
+): Promise<string> {
+  const { tableName, selectList } = describeTable(collection);
+  const [{ json }] = await manager.query<[{ json: string }]>(
+    `SELECT coalesce(json_agg(selected), '[]')::text AS json
+     FROM (SELECT "householdId", ${selectList.join(', ')} FROM ${tableName} WHERE "householdId" = $1) selected`,
+    [householdId],
+  );
+  return json;
 }
 
 /** Reads the selected rows of a household. The other collections of the result are empty. */
@@ -51,25 +80,49 @@ export async function readKitchen(
 /** Stores `changes`, stamping every row and tombstone with `revision`. */
 export async function writeKitchenChanges(
   manager: EntityManager,
-  { householdId, revision }: { householdId: string; revision: number },
+  stamp: Stamp,
   changes: KitchenChanges,
 ): Promise<void> {
   for (const collection of COLLECTION_NAMES) {
-    const entity = COLLECTION_ENTITIES[collection];
-    const deletions = changes.deletions.filter((deletion) => deletion.collection === collection);
-    if (deletions.length > 0) {
-      await manager.delete(entity, { householdId, id: In(deletions.map(({ id }) => id)) });
-      const tombstones = deletions.map((deletion) => ({
-        ...deletion,
-        householdId,
-        revision,
-        deletedAt: new Date(),
-      }));
-      await manager.upsert(TombstoneEntity, tombstones, ['householdId', 'collection', 'id']);
-    }
-    if (changes[collection].length > 0) {
-      const rows = changes[collection].map((row) => ({ ...row, householdId, revision }));
-      await manager.upsert(entity, rows, ['householdId', 'id']);
-    }
+    const deletedIds = changes.deletions
+      .filter((deletion) => deletion.collection === collection)
+      .map(({ id }) => id);
+    if (deletedIds.length > 0) await deleteRows(manager, stamp, collection, deletedIds);
+    if (changes[collection].length > 0) await upsertRows(manager, stamp, collection, changes[collection]);
   }
+}
+
+async function deleteRows(
+  manager: EntityManager,
+  { householdId, revision }: Stamp,
+  collection: CollectionName,
+  ids: string[],
+): Promise<void> {
+  await manager.query(
+    `WITH deleted AS (
+       DELETE FROM ${describeTable(collection).tableName} WHERE "householdId" = $1 AND id = ANY($4) RETURNING id
+     )
+     INSERT INTO tombstones ("householdId", revision, collection, id, "deletedAt")
+     SELECT $1, $2, $3, id, now() FROM deleted
+     ON CONFLICT ("householdId", collection, id) DO UPDATE SET revision = $2, "deletedAt" = now()`,
+    [householdId, revision, collection, ids],
+  );
+}
+
+/** The rows are one JSON parameter: a statement takes at most 65,535, fewer than a large mutation has values. */
+async function upsertRows(
+  manager: EntityManager,
+  { householdId, revision }: Stamp,
+  collection: CollectionName,
+  rows: Row[],
+): Promise<void> {
+  const { tableName, rowColumns } = describeTable(collection);
+  const columnList = rowColumns.join(', ');
+  const assignments = rowColumns.map((column) => `${column} = excluded.${column}`).join(', ');
+  await manager.query(
+    `INSERT INTO ${tableName} ("householdId", revision, ${columnList})
+     SELECT $1, $2, ${columnList} FROM jsonb_populate_recordset(NULL::${tableName}, $3)
+     ON CONFLICT ("householdId", id) DO UPDATE SET revision = $2, ${assignments}`,
+    [householdId, revision, JSON.stringify(rows)],
+  );
 }

@@ -62,6 +62,7 @@ export const STORED_LIST_FIELDS = {
       quantity: LIST_FIELDS.quantity,
       unit: LIST_FIELDS.unit,
     }),
+    { maxItems: LIMITS.contributionsPerItem },
   ),
 };
 
