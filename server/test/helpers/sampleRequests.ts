@@ -14,6 +14,7 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, operati
     path,
     isPublic: security.length === 0,
     parameters,
+    content: requestBody?.content,
     bodySchema: requestBody?.content['application/json']?.schema,
   })),
 );
