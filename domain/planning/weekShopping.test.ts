@@ -180,3 +180,18 @@ it('reports no change when repeated', () => {
     removedCount: 0,
   });
 });
+
+describe('stock with an expiry date', () => {
+  test.each([
+    ['has expired', '2027-06-08', MONDAY, ['Cream']],
+    ['expires today', TODAY, MONDAY, []],
+    ['expires before a later week', '2027-06-13', NEXT_MONDAY, ['Cream']],
+  ])('that %s', (_case, expiresOn, weekStart, expectedNames) => {
+    kitchen.create('pantry', { name: 'cream', quantity: 1, unit: 'l', expiresOn });
+    planRecipes([createRecipe(['cream', 200, 'milliliter'])], {
+      date: weekStart === MONDAY ? TODAY : weekStart,
+    });
+
+    expect(shopForWeek(weekStart).items.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});

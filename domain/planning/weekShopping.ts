@@ -23,7 +23,8 @@ export interface ShoppingSummary {
 
 /**
  * Returns the operation that puts the demand of the week's uncooked meals on the list, or null if the recipe of
- * such a meal is not in `recipesById`. The meals between `today` and a later week get the stock first.
+ * such a meal is not in `recipesById`. The meals between `today` and a later week get the stock first. Food
+ * that has expired, or expires before the week begins, is not stock.
  */
 export function createWeekContribution(
   { meals, recipesById, pantryItems, weekStart, today }: WeekShoppingRequest,
@@ -40,14 +41,21 @@ export function createWeekContribution(
   if (weekMeals.some(({ recipeId }) => !recipesById.has(recipeId))) return null;
 
   const earlierMeals = uncookedMeals.filter(({ date }) => date >= today && date < weekStart);
-  const stock = subtractMeals(pantryItems, attachRecipes(earlierMeals));
+  const stock = subtractMeals(listUnexpiredItems(pantryItems, today), attachRecipes(earlierMeals));
   return {
     type: 'contribute',
     source: 'plan',
     id: weekStart,
     recipeIds: [...new Set(weekMeals.map(({ recipeId }) => recipeId))],
-    items: listNeededItems(attachRecipes(weekMeals), stock).map((item) => ({ id: createId(), ...item })),
+    items: listNeededItems(attachRecipes(weekMeals), listUnexpiredItems(stock, weekStart)).map((item) => ({
+      id: createId(),
+      ...item,
+    })),
   };
+}
+
+function listUnexpiredItems(pantryItems: readonly StockItem[], date: CalendarDate): StockItem[] {
+  return pantryItems.filter(({ expiresOn }) => expiresOn === null || expiresOn >= date);
 }
 
 function subtractMeals(pantryItems: readonly StockItem[], meals: readonly Meal[]): StockItem[] {
