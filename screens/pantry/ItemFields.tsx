@@ -12,7 +12,7 @@ import {
 import { formatAmount, proposeExpiryDate, type CalendarDate, type PantryItem } from '../../domain';
 import { ExpiryField } from './ExpiryField';
 import { FoodSuggestions } from './FoodSuggestions';
-import type { CompleteItemValues, ItemFormValues } from './itemFormValues';
+import { extractTypedAmount, type CompleteItemValues, type ItemFormValues } from './itemFormValues';
 import { LOCATION_OPTIONS } from './locationOptions';
 
 interface ItemFieldsProps {
@@ -35,7 +35,7 @@ export function ItemFields({ values, mergeTarget, today }: ItemFieldsProps) {
   }
 
   function selectSuggestion(name: string) {
-    chooseValues({ name });
+    void setValues((currentValues) => ({ ...extractTypedAmount(currentValues), name }));
     setIsSuggesting(false);
     quantityInputRef.current?.focus();
   }
@@ -52,6 +52,7 @@ export function ItemFields({ values, mergeTarget, today }: ItemFieldsProps) {
           returnKeyType="next"
           submitBehavior="submit"
           onChangeText={() => setIsSuggesting(true)}
+          onBlur={() => void setValues(extractTypedAmount)}
           onSubmitEditing={() => quantityInputRef.current?.focus()}
           trailing={
             values.name !== '' && (

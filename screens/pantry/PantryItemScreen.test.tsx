@@ -24,6 +24,35 @@ describe('adding', () => {
     expect(navigations).toMatchObject([{ name: 'Tabs' }]);
   });
 
+  test('an amount typed into the name becomes the quantity', async () => {
+    const { listRows } = renderScreen(PantryItemScreen);
+
+    await fillField('Name', '2 kg potatoes');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ name: 'potatoes', quantity: 2, unit: 'kg' }]);
+  });
+
+  test('a suggestion keeps the amount typed into the name', async () => {
+    const { listRows } = renderScreen(PantryItemScreen);
+
+    await fillField('Name', '300 g spin');
+    await pressButton('Spinach');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ name: 'Spinach', quantity: 300, unit: 'g' }]);
+  });
+
+  test('a size stays in the name when a quantity was entered', async () => {
+    const { listRows } = renderScreen(PantryItemScreen);
+
+    await fillField('Quantity', '6');
+    await fillField('Name', 'Cola 330ml');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ name: 'Cola 330ml', quantity: 6 }]);
+  });
+
   test('typing a name keeps what the user chose', async () => {
     const { listRows } = renderScreen(PantryItemScreen);
 

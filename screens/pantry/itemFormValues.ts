@@ -7,6 +7,7 @@ import {
   getDefaultLocation,
   getItemCategory,
   normalizeName,
+  parseItemText,
   parseQuantityInput,
   proposeExpiryDate,
   roundQuantity,
@@ -37,11 +38,19 @@ interface ProposalContext {
   productLocation?: StorageLocation;
 }
 
+/** Moves an amount typed into the name ("2 kg potatoes") to its fields, unless a quantity was entered. */
+export function extractTypedAmount(values: ItemFormValues): ItemFormValues {
+  const { name, quantity, unit } = parseItemText(values.name);
+  if (values.quantityText !== undefined || name === '' || quantity === null || unit === null) return values;
+  return { unit, ...values, name, quantityText: String(quantity) };
+}
+
 /** Fills each omitted field of `values` from a pantry row of the same name, or else from the catalog. */
 export function completeItemValues(
-  values: ItemFormValues,
+  enteredValues: ItemFormValues,
   { kitchen, today, productLocation }: ProposalContext,
 ): CompleteItemValues {
+  const values = extractTypedAmount(enteredValues);
   const { name } = values;
   const normalizedName = normalizeName(name);
   const namesake = [...kitchen.pantry.values()].find((item) => item.normalizedName === normalizedName);
@@ -69,7 +78,11 @@ export function toItemValues(item: PantryItem): CompleteItemValues {
 }
 
 /** `isUsedUp` lets an item whose stored quantity is 0 keep it. */
-export function validateItemValues(values: ItemFormValues, isUsedUp: boolean): FormikErrors<ItemFormValues> {
+export function validateItemValues(
+  enteredValues: ItemFormValues,
+  isUsedUp: boolean,
+): FormikErrors<ItemFormValues> {
+  const values = extractTypedAmount(enteredValues);
   const errors: FormikErrors<ItemFormValues> = {};
   const nameError = validateNameText(values.name);
   if (nameError) errors.name = nameError;
