@@ -1,6 +1,6 @@
 import { createTestKitchen } from '../../test/createTestKitchen';
 import { CATEGORIES } from '../categories';
-import { parseItemLines, parseItemText } from '../text';
+import { parseTypedItems, parseItemText } from '../text';
 import {
   formatListAsText,
   groupListItems,
@@ -40,10 +40,10 @@ describe('formatListAsText', () => {
     expect(formatList()).toBe('Produce:\n• 6 apples');
   });
 
-  it('is read back by parseItemLines', () => {
+  it('is read back by parseTypedItems', () => {
     addItems('6 apples', '1.5 l milk', '2 packs rice', 'bagels');
     const toText = ({ name, quantity, unit }) => `${quantity} ${unit} ${name}`;
-    expect(parseItemLines(formatList()).map(toText).sort()).toEqual(
+    expect(parseTypedItems(formatList()).map(toText).sort()).toEqual(
       kitchen.listRows('list').map(toText).sort(),
     );
   });

@@ -1,4 +1,4 @@
-import { categorizeItem, findExactFood } from '../catalog';
+import { categorizeItem } from '../catalog';
 import type { Category } from '../categories';
 import { LIMITS } from '../limits';
 import { cleanName } from '../names';
@@ -9,7 +9,6 @@ import {
   startsWithNumberedName,
   type ItemAmountMatch,
 } from './itemAmount';
-import { removeListMarker, splitLines } from './lines';
 import { MEASURES, readMeasure } from './measures';
 import { convertLeadingNumberWords } from './numberWords';
 
@@ -23,7 +22,7 @@ export interface ParsedItem {
 export type ItemProblem = 'name_missing' | 'name_too_long' | 'quantity_too_small' | 'quantity_too_large';
 
 /** Longer text cannot hold a name within the limit, so it is not parsed. */
-const MAX_TEXT_LENGTH = 2 * LIMITS.nameLength;
+export const MAX_ITEM_TEXT_LENGTH = 2 * LIMITS.nameLength;
 const VAGUE_QUANTIFIER = /^(?:(?:the|some|more|a few|a little|a bit of|a lot of|lots of) ){1,2}/i;
 const UNCANNED_CATEGORIES: readonly Category[] = ['produce', 'meat', 'seafood', 'dry_goods'];
 
@@ -57,7 +56,7 @@ function readAmount(text: string): ItemAmountMatch | null {
  */
 export function parseItemText(text: string): ParsedItem {
   const cleanText = cleanName(text);
-  if (cleanText.length > MAX_TEXT_LENGTH) {
+  if (cleanText.length > MAX_ITEM_TEXT_LENGTH) {
     return { name: cleanText, quantity: null, unit: null, category: 'other' };
   }
   const itemText = cleanText.replace(/[ .,;!?]+$/, '').replace(VAGUE_QUANTIFIER, '');
@@ -83,62 +82,4 @@ export function findItemProblem({
   if (quantity !== null && roundQuantity(quantity) <= 0) return 'quantity_too_small';
   if (quantity !== null && quantity > LIMITS.quantity) return 'quantity_too_large';
   return null;
-}
-
-/** Parses pasted text into one item per line. Blank lines and headings ("Dairy:") are skipped. */
-export function parseItemLines(text: string): ParsedItem[] {
-  return splitLines(text)
-    .map(removeListMarker)
-    .filter((line) => /[\p{L}\p{N}\p{So}]/u.test(line) && !line.endsWith(':'))
-    .map(parseItemText);
-}
-
-/** Phrases in which "and" does not separate two items, in addition to the catalog's names. */
-const INSEPARABLE_PHRASE = new RegExp(
-  `\\b(?:${[
-    'mac(?:aroni)? and cheese',
-    'half and half',
-    'sweet and sour',
-    'salt and vinegar \\w+',
-    '(?:cheese|cream|sage) and (?:onion|chive) (?:crisps|chips|dip|stuffing|pasty)',
-    'cookies and cream',
-    'fruit and (?:nut|fibre|fiber)',
-    'pork and beans',
-    'ben and jerry',
-    'head and shoulders',
-    'arm and hammer',
-    'm and m',
-    'hundred and \\w+',
-    '(?:\\d|one|two|three|four|five|kilo|pound|litre|liter|pint)s? and a (?:half|quarter) ',
-  ].join('|')})`,
-  'i',
-);
-
-function isOneItem(first: string, second: string): boolean {
-  if (first.length + second.length > MAX_TEXT_LENGTH) return false;
-  const afterLastConjunction = first.split(' and ').at(-1);
-  if (INSEPARABLE_PHRASE.test(`${afterLastConjunction} and ${second}`)) return true;
-  // The catalog may list two foods that recipes name together, such as "salt and pepper".
-  const areBothFoods = findExactFood(parseItemText(first).name) && findExactFood(second);
-  return !areBothFoods && Boolean(findExactFood(parseItemText(`${first} and ${second}`).name));
-}
-
-function splitOnConjunctions(phrase: string): string[] {
-  const itemTexts: string[] = [];
-  for (const part of phrase.replace(/^(?:and|plus) /i, '').split(/ (?:and|plus) /i)) {
-    const previous = itemTexts.at(-1);
-    if (previous !== undefined && isOneItem(previous, part))
-      itemTexts.splice(-1, 1, `${previous} and ${part}`);
-    else itemTexts.push(part);
-  }
-  return itemTexts;
-}
-
-/** Parses a spoken enumeration: "eggs, two litres of milk and bread" is three items. */
-export function parseSpokenItems(text: string): ParsedItem[] {
-  return cleanName(text)
-    .split(/[,;](?!\d)/)
-    .flatMap((phrase) => splitOnConjunctions(phrase.trim()))
-    .filter((itemText) => itemText !== '')
-    .map(parseItemText);
 }

@@ -49,10 +49,23 @@ describe('quick-add', () => {
     expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'eggs']);
   });
 
+  it('adds one item per comma', () => {
+    const { listRows } = renderList();
+    submitQuickAdd('milk, eggs, bread');
+    expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'eggs', 'bread']);
+  });
+
+  it('completes the last of several items with a suggestion', () => {
+    const { listRows } = renderList();
+    fireEvent.changeText(getQuickAdd(), 'milk, avoc');
+    pressButton('Add Avocados');
+    expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'Avocados']);
+  });
+
   it('keeps the text and names the problem with an amount beyond the limit', () => {
     renderList();
     submitQuickAdd('2000000 kg rice');
-    expect(screen.getByText('The amount can be up to 1,000,000')).toBeOnTheScreen();
+    expect(screen.getByText('The quantity can be up to 1,000,000')).toBeOnTheScreen();
     expect(getQuickAdd()).toHaveDisplayValue('2000000 kg rice');
   });
 

@@ -6,7 +6,7 @@ import { Chip, ChipRow, FoodIcon, IconButton, TextField } from '../../components
 import {
   findItemProblem,
   LIMITS,
-  parseItemLines,
+  parseTypedItems,
   parseItemText,
   suggestItemNames,
   toNewListFields,
@@ -19,10 +19,10 @@ import { useListActions } from '../../hooks/useListActions';
 const SUGGESTION_COUNT = 6;
 
 const PROBLEM_MESSAGES: Record<ItemProblem, string> = {
-  name_missing: 'Add a name after the amount',
+  name_missing: 'Add a name after the quantity',
   name_too_long: `Names can have up to ${LIMITS.nameLength} characters`,
-  quantity_too_small: 'The amount needs to be more than 0',
-  quantity_too_large: 'The amount can be up to 1,000,000',
+  quantity_too_small: 'The quantity needs to be more than 0',
+  quantity_too_large: 'The quantity can be up to 1,000,000',
 };
 
 export const QuickAdd = memo(function QuickAdd() {
@@ -44,12 +44,19 @@ export const QuickAdd = memo(function QuickAdd() {
     setError(undefined);
     setText(nextText.replace(/\n+$/, ''));
     // A new line arrives from a hardware Enter key or with a pasted list.
-    if (nextText.split('\n').length > text.split('\n').length) submitItems(parseItemLines(nextText));
+    if (nextText.split('\n').length > text.split('\n').length) submitItems(parseTypedItems(nextText));
   }
 
-  const typedItem = parseItemText(text);
-  const suggestions = error ? [] : suggestItemNames(typedItem.name, history, SUGGESTION_COUNT);
-  const submitText = () => submitItems(parseItemLines(text));
+  const typedItems = parseTypedItems(text);
+  const lastItem = typedItems.at(-1);
+  const suggestions = lastItem && !error ? suggestItemNames(lastItem.name, history, SUGGESTION_COUNT) : [];
+  const submitText = () => submitItems(typedItems);
+
+  /** The suggestion completes the last typed item, which keeps its amount. */
+  function submitSuggestion(name: string) {
+    const amount = { quantity: lastItem?.quantity ?? null, unit: lastItem?.unit ?? null };
+    submitItems([...typedItems.slice(0, -1), { ...parseItemText(name), name, ...amount }]);
+  }
 
   return (
     <View className="gap-1 pb-1">
@@ -90,11 +97,7 @@ export const QuickAdd = memo(function QuickAdd() {
               label={name}
               aria-label={`Add ${name}`}
               leading={<FoodIcon name={name} size={18} />}
-              onPress={() =>
-                submitItems([
-                  { ...parseItemText(name), name, quantity: typedItem.quantity, unit: typedItem.unit },
-                ])
-              }
+              onPress={() => submitSuggestion(name)}
             />
           ))}
         </ChipRow>
