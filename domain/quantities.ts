@@ -44,6 +44,11 @@ export function roundToWholeAmount({ quantity, unit }: Amount): Amount {
   return { quantity: roundQuantity(wholeQuantity / 1000), unit: unit === 'g' ? 'kg' : 'l' };
 }
 
+/** Rounds the fraction for display, to three significant digits: 1.139 is "1.14", and 1250 stays "1250". */
+export function formatQuantity(quantity: number): string {
+  return String(quantity >= 100 ? Math.round(quantity) : Number(roundQuantity(quantity).toPrecision(3)));
+}
+
 export function formatAmount({ quantity, unit }: Amount): string {
-  return `${roundQuantity(quantity)} ${unit}`;
+  return `${formatQuantity(quantity)} ${unit}`;
 }

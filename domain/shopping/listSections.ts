@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS, type Category } from '../categories';
 import type { ListItem } from '../kitchen';
+import { formatAmount, formatQuantity } from '../quantities';
 
 export interface ListSection {
   category: Category;
@@ -18,10 +19,10 @@ export function groupListItems(items: Iterable<ListItem>, categoryOrder: readonl
 /** Returns "6" for pieces, "500 g" for another unit, and an empty string without a quantity. */
 export function formatListAmount({ quantity, unit }: Pick<ListItem, 'quantity' | 'unit'>): string {
   if (quantity === null) return '';
-  return unit === 'pcs' ? `${quantity}` : `${quantity} ${unit}`;
+  return unit === null || unit === 'pcs' ? formatQuantity(quantity) : formatAmount({ quantity, unit });
 }
 
-/** Returns the unchecked items as text that `parseItemLines` reads back. */
+/** Returns the unchecked items as text that `parseTypedItems` reads back. */
 export function formatListAsText(items: Iterable<ListItem>, categoryOrder: readonly Category[]): string {
   const formatItem = (item: ListItem) => ['•', formatListAmount(item), item.name].filter(Boolean).join(' ');
   const uncheckedItems = [...items].filter((item) => !item.checked);

@@ -1,6 +1,5 @@
 import { validateQuantityText } from '../../components';
 import {
-  formatAmount,
   parseQuantityInput,
   proposeRemainingQuantity,
   roundQuantity,
@@ -41,7 +40,7 @@ export function validateDeductionDraft({
   if (remainingText.trim() === '') return "Enter what's left";
   const exceedsStock = (parseQuantityInput(remainingText) ?? 0) > item.quantity;
   return exceedsStock
-    ? `You only had ${formatAmount(item)}`
+    ? `You only had ${item.quantity} ${item.unit}`
     : validateQuantityText(remainingText, { isZeroAllowed: true });
 }
 
