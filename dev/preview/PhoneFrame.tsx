@@ -8,6 +8,11 @@ import { signInToDemo } from './signInToDemo';
 export function PhoneFrame({ apiUrl }: { apiUrl: string }) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const largeTextSwitchRef = useRef<HTMLInputElement>(null);
+
+  function applyFontScale() {
+    frameRef.current?.contentWindow?.setFontScale(largeTextSwitchRef.current?.checked ? 2 : 1);
+  }
 
   async function signIn(login: (typeof DEMO_LOGINS)[number]) {
     setErrorMessage(null);
@@ -22,7 +27,13 @@ export function PhoneFrame({ apiUrl }: { apiUrl: string }) {
   return (
     <div className="preview">
       <div className="preview-phone">
-        <iframe ref={frameRef} title="Sorrel" src={location.href} allow="clipboard-read; clipboard-write" />
+        <iframe
+          ref={frameRef}
+          title="Sorrel"
+          src={location.href}
+          allow="clipboard-read; clipboard-write"
+          onLoad={applyFontScale}
+        />
       </div>
       <section className="preview-panel" aria-label="Preview controls">
         <h1>Sorrel</h1>
@@ -37,7 +48,7 @@ export function PhoneFrame({ apiUrl }: { apiUrl: string }) {
           </button>
         ))}
         {errorMessage && <p role="alert">{errorMessage}</p>}
-        <h2>Connection</h2>
+        <h2>Device</h2>
         <label className="preview-control">
           <input
             type="checkbox"
@@ -47,6 +58,11 @@ export function PhoneFrame({ apiUrl }: { apiUrl: string }) {
           />
           <strong>Offline</strong>
           <span>Changes wait until you reconnect</span>
+        </label>
+        <label className="preview-control">
+          <input ref={largeTextSwitchRef} type="checkbox" role="switch" onChange={applyFontScale} />
+          <strong>Large text</strong>
+          <span>The system text size at 200%</span>
         </label>
       </section>
     </div>

@@ -4,6 +4,7 @@ import './polyfills';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createFakeAdapters } from '../fakes';
+import { installFontScale } from './fontScale';
 import { installOfflineSwitch } from './offlineSwitch';
 import { PhoneFrame } from './PhoneFrame';
 
@@ -18,6 +19,7 @@ if (!hasPhoneInsets && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
   root.render(<PhoneFrame apiUrl={apiUrl} />);
 } else {
   if (isInsideFrame) installOfflineSwitch();
+  installFontScale();
   document.documentElement.classList.toggle('phone-insets', hasPhoneInsets);
   root.render(<App adapters={createFakeAdapters()} apiUrl={apiUrl} />);
 }

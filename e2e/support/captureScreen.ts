@@ -4,6 +4,7 @@ import axe from 'axe-core';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_FONT_SCALE = 2;
 const FRAME_INTERVAL_MS = 200;
 const MAX_FRAME_COUNT = 6;
 
@@ -27,6 +28,13 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
   return previousFrame;
 }
 
+async function captureLargeText(page: Page): Promise<Buffer> {
+  await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
+  const frame = await captureStableFrame(page);
+  await page.evaluate(() => window.setFontScale(1));
+  return frame;
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
@@ -36,7 +44,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 }
 
 /**
- * Saves the current screen as output/screenshots/<name>-<light|dark>-<390|320>.png.
+ * Saves the current screen as output/screenshots/<name>-<light|dark>-<390|320>.png,
+ * and with 200% text as <name>-large-text-390.png.
  * A serious or critical axe violation fails the test once it has captured its remaining screens.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
@@ -59,5 +68,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 
   await page.emulateMedia({ colorScheme: 'light' });
+  await writeFile(
+    `${OUTPUT_DIRECTORY}/${name}-large-text-${LARGE_PHONE.width}.png`,
+    await captureLargeText(page),
+  );
   await session.detach();
 }
