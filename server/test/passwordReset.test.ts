@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { RELINK_TEXT } from '../src/voice/commands';
 import {
   createClient,
   createEmail,
@@ -8,8 +9,15 @@ import {
   TEST_PASSWORD,
   useTestServer,
 } from './helpers';
+import {
+  createLinkCode,
+  createVoiceToken,
+  sendCommand,
+  submitLinkCode,
+  VOICE_SETTINGS,
+} from './helpers/voice';
 
-const server = useTestServer();
+const server = useTestServer({ config: VOICE_SETTINGS });
 const NEW_PASSWORD = 'a new password';
 
 const postRequest = (email) => createClient(server).post('/auth/password-reset/request', { email });
@@ -38,6 +46,24 @@ test('a reset ends the other sessions and starts a new one', async () => {
 
   expectError(await user.get('/me'), 401, 'unauthorized');
   expect(readBody(await createClient(server, token).get('/me')).id).toBe(user.id);
+});
+
+test('a reset revokes the voice links', async () => {
+  const user = await signUp(server);
+  const voiceToken = await createVoiceToken(user);
+
+  readBody(await postConfirm(user.email, await requestCode(user.email)));
+
+  expect(await sendCommand(server, voiceToken, 'add', 'milk')).toBe(RELINK_TEXT);
+});
+
+test('a reset invalidates an unused link code', async () => {
+  const user = await signUp(server);
+  const linkCode = await createLinkCode(user);
+
+  readBody(await postConfirm(user.email, await requestCode(user.email)));
+
+  expect((await submitLinkCode(server, linkCode)).statusCode).toBe(400);
 });
 
 test('a code cannot be used twice', async () => {

@@ -2,6 +2,8 @@ import { VERIFICATION_CODE_LIFETIME_MINUTES } from '../../../domain';
 import type { AppContext } from '../context';
 import type { Email } from '../messaging/mailer';
 import { UserEntity } from '../users/entities';
+import { revokeLink } from '../voice/links';
+import { VOICE_PLATFORMS } from '../voice/platforms';
 import { parseEmail } from './emailAccounts';
 import { SessionEntity } from './entities';
 import { hashPassword } from './passwords';
@@ -25,7 +27,7 @@ export async function startPasswordReset(context: AppContext, email: string): Pr
   };
 }
 
-/** Sets the password, ends the user's sessions and starts a new one. */
+/** Sets the password, ends the user's sessions and voice links, and starts a new session. */
 export async function resetPassword(context: AppContext, input: PasswordReset): Promise<Session> {
   const email = parseEmail(input.email);
   const storedCode = await verifyCode(context, email, input.code);
@@ -38,6 +40,7 @@ export async function resetPassword(context: AppContext, input: PasswordReset): 
 
     await manager.update(UserEntity, { id: user.id }, { passwordHash });
     await manager.delete(SessionEntity, { userId: user.id });
+    for (const platform of VOICE_PLATFORMS) await revokeLink(manager, user.id, platform);
     return createSession(manager, user.id);
   });
 }
