@@ -40,6 +40,23 @@ describe('sortIntoReadingOrder', () => {
     expect(sortIntoReadingOrder(boxes)).toEqual([title, ...ingredients, ...steps]);
   });
 
+  test.each([
+    [
+      ['2 eggs', '1 onion', 'salt'],
+      ['1 leek', 'pepper', '2 limes'],
+    ],
+    [
+      ['2 eggs', '1 onion', 'salt'],
+      ['1 leek', 'pepper'],
+    ],
+  ])('separates the narrow ingredient columns %j and %j', (leftTexts, rightTexts) => {
+    const boxes = [
+      ...leftTexts.map((text, index) => createBox(text, 0, index)),
+      ...rightTexts.map((text, index) => createBox(text, 150, index)),
+    ];
+    expect(sortIntoReadingOrder(boxes)).toEqual([...leftTexts, ...rightTexts]);
+  });
+
   test('keeps a narrow column of amounts with its ingredients', () => {
     const boxes = [
       ...['200 g', '2', '300 ml'].map((text, index) => createBox(text, 0, index)),
