@@ -1,10 +1,9 @@
 import pg from 'pg';
-import { createConnectionError } from '../src/database/dataSource';
+import { CONNECT_TIMEOUT_MS, createConnectionError } from '../src/database/dataSource';
 
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/sorrel';
 
-const CONNECT_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQL_STATE = '3D000';
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {

@@ -5,7 +5,17 @@ import { MIGRATIONS } from '../migrations';
 import { StartupError } from '../startup';
 import { ENTITIES } from './entities';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
+
+const CONNECTION_OPTIONS = {
+  // A process that hangs inside a transaction keeps its household's lock. PostgreSQL ends that session,
+  // and until then the waiting writes fail instead of occupying every pooled connection.
+  idle_in_transaction_session_timeout: 60_000,
+  lock_timeout: 20_000,
+  // Detects a connection whose peer disappeared without closing it.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+} satisfies pg.ClientConfig;
 
 // By default pg shifts a date by the process's time zone and returns bigint and numeric as strings.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -22,6 +32,7 @@ export function createDataSource(config: DatabaseConfig): DataSource {
     poolSize: config.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     applicationName: 'sorrel',
+    extra: CONNECTION_OPTIONS,
     installExtensions: false,
     entities: ENTITIES,
     migrations: MIGRATIONS,
