@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { RECIPE_DEFINITIONS } from '../seed/recipes';
 import { resolveServerPath } from '../src/paths';
 import { findLibraryRecipe } from '../src/recipes/library';
@@ -25,13 +25,13 @@ function defineToast(id, title = 'Toast') {
 describe('GET /recipes', () => {
   const server = useTestServer();
 
-  async function getRecipes(headers = {}) {
+  async function requestLibrary(headers = {}) {
     const user = await signUp(server);
     return user.inject({ url: '/recipes', headers });
   }
 
   it('lists every seeded recipe', async () => {
-    const { items } = readBody(await getRecipes());
+    const { items } = readBody(await requestLibrary());
 
     expect(items.map(({ id }) => id).sort()).toEqual(RECIPE_DEFINITIONS.map(({ id }) => id).sort());
   });
@@ -41,18 +41,18 @@ describe('GET /recipes', () => {
   });
 
   it('answers 304 without a body to the current ETag', async () => {
-    const { etag } = (await getRecipes()).headers;
+    const { etag } = (await requestLibrary()).headers;
 
-    const response = await getRecipes({ 'if-none-match': etag });
+    const response = await requestLibrary({ 'if-none-match': etag });
 
     expect([response.statusCode, response.body]).toEqual([304, '']);
   });
 
   it('compresses the body for a client that accepts gzip', async () => {
-    const response = await getRecipes({ 'accept-encoding': 'gzip, deflate' });
+    const response = await requestLibrary({ 'accept-encoding': 'gzip, deflate' });
 
     expect(response.headers['content-encoding']).toBe('gzip');
-    expect(gunzipSync(response.rawPayload).toString()).toBe((await getRecipes()).body);
+    expect(gunzipSync(response.rawPayload).toString()).toBe((await requestLibrary()).body);
   });
 });
 
@@ -123,7 +123,7 @@ describe('seedLibrary', () => {
     expect(items.filter(({ id }) => id === 'updated-toast')).toMatchObject([{ title: 'Better toast' }]);
   });
 
-  it('keeps a recipe that was dropped from the seed', async () => {
+  it('keeps the row of a recipe that was dropped from the seed', async () => {
     await seed([defineToast('dropped-toast')]);
 
     await seed();
@@ -154,5 +154,54 @@ describe('seedLibrary', () => {
     await seed([defineToast('plain-toast')]);
 
     expect(await findRecipe('plain-toast')).toMatchObject({ imageUrl: null, thumbnailUrl: null });
+  });
+});
+
+describe('a recipe that was dropped from the seed', () => {
+  const server = useTestServer();
+  const seed = (...ids) =>
+    seedLibrary(
+      server.dataSource.manager,
+      ids.map((id) => defineToast(id)),
+    );
+  const listRecipeIds = async (client) => (await readItems(client, '/recipes')).map(({ id }) => id);
+  const saveRecipe = (client, id) => sendOperations(client, '/saved-recipes', [{ type: 'create', id }]);
+
+  beforeEach(() => seed('dropped', 'kept'));
+
+  it.each([
+    ['saved', (owner) => saveRecipe(owner, 'dropped')],
+    [
+      'planned',
+      (owner) => createRow(owner, '/plan', { date: '2099-06-09', slot: 'dinner', recipeId: 'dropped' }),
+    ],
+  ])('stays listed for a household that %s it', async (_action, referToRecipe) => {
+    const owner = await createOwner(server);
+    await referToRecipe(owner);
+
+    await seed('kept');
+
+    expect(await listRecipeIds(owner)).toEqual(['dropped', 'kept']);
+  });
+
+  it('is no longer listed for another household', async () => {
+    const [owner, otherOwner] = [await createOwner(server), await createOwner(server)];
+    await saveRecipe(owner, 'dropped');
+    await listRecipeIds(otherOwner);
+
+    await seed('kept');
+    await listRecipeIds(owner);
+
+    expect(await listRecipeIds(otherOwner)).toEqual(['kept']);
+  });
+
+  it('is listed again when the seed restores it', async () => {
+    const owner = await createOwner(server);
+    await seed('kept');
+    await listRecipeIds(owner);
+
+    await seed('dropped', 'kept');
+
+    expect(await listRecipeIds(owner)).toEqual(['dropped', 'kept']);
   });
 });

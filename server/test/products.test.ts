@@ -107,3 +107,12 @@ test('seeding again adds no product', async () => {
   await seedProducts(server.dataSource.manager);
   expect(await server.dataSource.manager.count(ProductEntity)).toBe(BUNDLED_PRODUCTS.length);
 });
+
+test('seeding deletes a bundled product that the seed no longer has', async () => {
+  const { manager } = server.dataSource;
+  await manager.insert(ProductEntity, { barcode: UNLISTED_BARCODE, name: 'Tea', source: 'bundled' });
+
+  await seedProducts(manager);
+
+  expect(await manager.existsBy(ProductEntity, { barcode: UNLISTED_BARCODE })).toBe(false);
+});

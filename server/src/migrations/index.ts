@@ -7,6 +7,7 @@ import { Voice1799000000070 } from './1799000000070-voice';
 import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
 import { RecipeImports1799000000081 } from './1799000000081-recipe-imports';
 import { Recipes1799000100000 } from './1799000100000-recipes';
+import { RetiredRecipes1799000100001 } from './1799000100001-retiredRecipes';
 
 /** TypeORM runs migrations in the order of the timestamps that end their names. */
 export const MIGRATIONS = [
@@ -17,6 +18,7 @@ export const MIGRATIONS = [
   Kitchen1799000000010,
   // Recipe library
   Recipes1799000100000,
+  RetiredRecipes1799000100001,
   // Products
   Products1799000000050,
   // Receipts

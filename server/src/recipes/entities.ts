@@ -5,6 +5,8 @@ export interface LibraryRecipeRow {
   id: string;
   content: RecipeContent;
   diets: Diet[];
+  /** True if the seed no longer contains the recipe. */
+  isRetired: boolean;
   updatedAt: Date;
 }
 
@@ -15,6 +17,7 @@ export const LibraryRecipeEntity = new EntitySchema<LibraryRecipeRow>({
     id: { type: 'text', primary: true },
     content: { type: 'jsonb' },
     diets: { type: 'text', array: true },
+    isRetired: { type: 'boolean' },
     updatedAt: { type: 'timestamptz', updateDate: true },
   },
 });

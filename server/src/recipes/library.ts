@@ -1,7 +1,25 @@
-import type { EntityManager } from 'typeorm';
+import { In, type EntityManager } from 'typeorm';
 import type { Recipe } from '../../../domain';
 import { LibraryRecipeEntity, type LibraryRecipeRow } from './entities';
 import { getRecipeImageUrl } from './images';
+
+export interface RecipeTitle {
+  id: string;
+  title: string;
+  isOwn: boolean;
+}
+
+interface LibraryVersion {
+  updatedAt: string;
+  /** The retired recipes that the household still receives. */
+  retainedIds: string[];
+}
+
+/** Whether the household `$1` has planned, saved or photographed the row of `recipes`. */
+const IS_REFERENCED_SQL = `recipes.id IN (
+  SELECT "recipeId" FROM plan_entries WHERE "householdId" = $1
+  UNION ALL SELECT id FROM saved_recipes WHERE "householdId" = $1
+  UNION ALL SELECT id FROM recipe_photos WHERE "householdId" = $1)`;
 
 async function convertToRecipe({ id, content, diets }: LibraryRecipeRow): Promise<Recipe> {
   return {
@@ -19,15 +37,34 @@ export async function findLibraryRecipe(manager: EntityManager, id: string): Pro
   return row && convertToRecipe(row);
 }
 
-export async function listLibraryRecipes(manager: EntityManager): Promise<Recipe[]> {
-  const rows = await manager.find(LibraryRecipeEntity, { order: { id: 'ASC' } });
+/** Lists the current recipes and those retired ones that are in `retainedIds`. */
+export async function listLibraryRecipes(manager: EntityManager, retainedIds: string[]): Promise<Recipe[]> {
+  const rows = await manager.find(LibraryRecipeEntity, {
+    where: [{ isRetired: false }, { id: In(retainedIds) }],
+    order: { id: 'ASC' },
+  });
   return Promise.all(rows.map(convertToRecipe));
 }
 
-/** Returns a value that changes whenever seeding inserts or updates a recipe. */
-export async function getLibraryVersion(manager: EntityManager): Promise<string> {
-  const [{ version }] = await manager.query<[{ version: string }]>(
-    'SELECT max("updatedAt")::text AS version FROM recipes',
+/** Returns a value that changes whenever the library that the household receives does. */
+export async function readLibraryVersion(
+  manager: EntityManager,
+  householdId: string | null,
+): Promise<LibraryVersion> {
+  const [version] = await manager.query<[LibraryVersion]>(
+    `SELECT (SELECT max("updatedAt")::text FROM recipes) AS "updatedAt",
+       ARRAY(SELECT id FROM recipes WHERE "isRetired" AND ${IS_REFERENCED_SQL} ORDER BY id) AS "retainedIds"`,
+    [householdId],
   );
   return version;
+}
+
+/** Lists the household's own recipes, then the library recipes that it receives. */
+export function listRecipeTitles(manager: EntityManager, householdId: string): Promise<RecipeTitle[]> {
+  return manager.query(
+    `SELECT id, content->>'title' AS title, true AS "isOwn" FROM own_recipes WHERE "householdId" = $1
+     UNION ALL SELECT id, content->>'title', false FROM recipes WHERE NOT "isRetired" OR ${IS_REFERENCED_SQL}
+     ORDER BY "isOwn" DESC, id`,
+    [householdId],
+  );
 }

@@ -24,7 +24,7 @@ export const libraryRoutes: RoutePlugin = async (app, { dataSource }) => {
       },
     },
     async (request, reply) => {
-      const { body, gzippedBody, hash } = await loadLibraryResponse();
+      const { body, gzippedBody, hash } = await loadLibraryResponse(request.user.householdId);
       // The ETag is weak because both encodings share it.
       reply.headers({ etag: `W/"${hash}"`, 'cache-control': 'private, no-cache', vary: 'accept-encoding' });
       if (request.headers['if-none-match']?.includes(`"${hash}"`)) return reply.code(304).send();

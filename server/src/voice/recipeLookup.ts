@@ -10,18 +10,13 @@ import {
 } from '../../../domain';
 import { readHousehold } from '../households/readHousehold';
 import { readKitchen } from '../kitchen/rowQueries';
-import { findLibraryRecipe } from '../recipes/library';
+import { findLibraryRecipe, listRecipeTitles, type RecipeTitle } from '../recipes/library';
 
 const UPCOMING_DAY_COUNT = 7;
 
-export type PlannedMeal = Pick<PlanEntry, 'slot' | 'recipeId' | 'servings' | 'cooked'> & {
+export type UpcomingMeal = Pick<PlanEntry, 'slot' | 'recipeId' | 'servings' | 'cooked'> & {
   daysAhead: number;
 };
-
-interface RecipeTitle {
-  id: string;
-  title: string;
-}
 
 /** Returns the household's own recipe or the library recipe with the id `recipeId`, or null. */
 export async function findRecipe(
@@ -35,7 +30,10 @@ export async function findRecipe(
 }
 
 /** Lists the meals of the seven days from the household's current date, earliest first. */
-export async function listUpcomingMeals(manager: EntityManager, householdId: string): Promise<PlannedMeal[]> {
+export async function listUpcomingMeals(
+  manager: EntityManager,
+  householdId: string,
+): Promise<UpcomingMeal[]> {
   const { timeZone } = await readHousehold(manager, householdId);
   const today = getCalendarDate(new Date(), timeZone);
   const entries = await manager.query<PlanEntry[]>(
@@ -60,12 +58,7 @@ export async function searchRecipeTitles(
   const titleKey = tokenize(spokenTitle).join(' ');
   if (titleKey === '') return [];
 
-  const recipes = await manager.query<RecipeTitle[]>(
-    `SELECT id, content->>'title' AS title, true AS "isOwn" FROM own_recipes WHERE "householdId" = $1
-     UNION ALL SELECT id, content->>'title', false FROM recipes
-     ORDER BY "isOwn" DESC, id`,
-    [householdId],
-  );
+  const recipes = await listRecipeTitles(manager, householdId);
   const findPlanned = (candidates: RecipeTitle[]) =>
     candidates.find(({ id }) => plannedRecipeIds.includes(id));
 

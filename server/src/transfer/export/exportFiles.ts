@@ -3,6 +3,7 @@ import { normalizeName, type Kitchen } from '../../../../domain';
 import { readHousehold } from '../../households/readHousehold';
 import { readKitchen } from '../../kitchen/rowQueries';
 import { findPhotoBytes } from '../../photos/photoStore';
+import { listRecipeTitles, type RecipeTitle } from '../../recipes/library';
 import {
   ARCHIVE_VERSION,
   buildSchemaOrgRecipe,
@@ -14,12 +15,6 @@ import type { ArchiveFile } from './streamZip';
 const RECIPES_PER_QUERY = 100;
 const MAX_SLUG_LENGTH = 50;
 
-interface RecipeTitle {
-  id: string;
-  title: string;
-  isOwn: boolean;
-}
-
 function createJsonFile(path: string, value: unknown): ArchiveFile {
   return { path, bytes: Buffer.from(`${JSON.stringify(value, null, 2)}\n`) };
 }
@@ -28,14 +23,6 @@ function createJsonFile(path: string, value: unknown): ArchiveFile {
 function getRecipeDirectory(id: string, title: string): string {
   const words = normalizeName(title).match(/[a-z0-9]+/g) ?? ['recipe'];
   return `recipes/${words.join('-').slice(0, MAX_SLUG_LENGTH)}-${id}`;
-}
-
-function listRecipeTitles(manager: EntityManager, householdId: string): Promise<RecipeTitle[]> {
-  return manager.query(
-    `SELECT id, content->>'title' AS title, true AS "isOwn" FROM own_recipes WHERE "householdId" = $1
-     UNION ALL SELECT id, content->>'title', false FROM recipes`,
-    [householdId],
-  );
 }
 
 function listKitchenFiles(kitchen: Kitchen, recipes: RecipeTitle[]): ArchiveFile[] {
