@@ -7,6 +7,7 @@ export * from './dates';
 export * from './kitchen';
 export * from './limits';
 export * from './names';
+export * from './ovens';
 export * from './planning';
 export * from './quantities';
 export * from './recipes';

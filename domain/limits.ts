@@ -36,4 +36,6 @@ export const LIMITS = {
   recipeSourceLength: 2000,
   recipeMinutes: 100_000,
   ovenTempC: 500,
+  /** A Home Assistant address or token. */
+  ovenLinkFieldLength: 2000,
 } as const;

@@ -23,5 +23,5 @@ export {
 } from './ranking';
 export * from './search';
 export * from './stock';
-export { convertStepTemperatures, formatTemperature } from './temperatures';
+export { convertStepTemperatures, formatExactTemperature, formatTemperature } from './temperatures';
 export * from './types';

@@ -51,6 +51,11 @@ export function formatTemperature(tempC: number, unitSystem: UnitSystem): string
   return unitSystem === 'us' ? `${toFahrenheit(tempC, 'C')} °F` : `${Math.round(tempC)} °C`;
 }
 
+/** Unlike `formatTemperature`, does not round to the marks on an oven's dial. */
+export function formatExactTemperature(tempC: number, unitSystem: UnitSystem): string {
+  return unitSystem === 'us' ? `${Math.round((tempC * 9) / 5 + 32)} °F` : `${Math.round(tempC)} °C`;
+}
+
 function toReading(match: RegExpMatchArray, text: string, hasOvenContext: boolean): Reading | null {
   const [matchedText, gasMark, prefix = '', lower, upper, degreeSign, scaleName, fanSuffix] = match;
   const start = match.index ?? 0;

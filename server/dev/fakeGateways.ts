@@ -2,6 +2,7 @@ import type { Email } from '../src/messaging/mailer';
 import type { Sms } from '../src/messaging/smsGateway';
 import { OcrReader } from '../src/ocr/ocrReader';
 import { FakeMessageGateway } from './fakeMessaging';
+import { createFakeOvenFactory } from './fakeOvens';
 
 /** Returns the gateways of the development server and the tests. */
 export function createFakeGateways() {
@@ -14,6 +15,7 @@ export function createFakeGateways() {
       trustedRoots: [],
       downloadChain: () => Promise.reject(new Error('The fake gateway downloads no certificate.')),
     },
+    createApplianceGateway: createFakeOvenFactory(),
   };
 }
 

@@ -10,6 +10,7 @@ import { exposeInviteAging } from './exposeInviteAging';
 import { exposeMessages } from './exposeMessages';
 import { fakeAssistantRoutes } from './fakeAssistants';
 import { createFakeGateways } from './fakeGateways';
+import { FAKE_OVEN_SETTINGS } from './fakeOvens';
 import { seedDemo } from './seedDemo';
 import { createVoiceSettings } from './voiceSettings';
 
@@ -17,6 +18,7 @@ await runProgram(async () => {
   const config = loadConfig({
     LOG_LEVEL: 'warn',
     ...createVoiceSettings(`http://127.0.0.1:${process.env.PORT || 3000}`),
+    ...FAKE_OVEN_SETTINGS,
     ...process.env,
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
   });

@@ -2,6 +2,7 @@ import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { LIMITS } from '../../domain';
+import { applianceRoutes } from './appliances/routes';
 import { registerAuthentication } from './auth/authentication';
 import { authRoutes } from './auth/routes';
 import type { AppContext, RoutePlugin } from './context';
@@ -48,6 +49,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   // Voice
   voiceRoutes,
   oauthRoutes,
+  // Ovens
+  applianceRoutes,
 ];
 
 const REQUEST_TIMEOUT_MS = 300_000;

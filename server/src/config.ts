@@ -24,6 +24,8 @@ const ConfigSchema = Type.Object({
   ALEXA_REDIRECT_URIS: Type.Optional(Type.String()),
   GOOGLE_CLIENT_SECRET: Type.Optional(Type.String({ minLength: 32 })),
   GOOGLE_REDIRECT_URIS: Type.Optional(Type.String()),
+  HOME_ASSISTANT_ORIGINS: Type.Optional(Type.String()),
+  APPLIANCE_TOKEN_KEY: Type.Optional(Type.String({ pattern: '^[0-9a-fA-F]{64}$' })),
 });
 
 export type Config = Static<typeof ConfigSchema>;

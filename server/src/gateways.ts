@@ -1,3 +1,5 @@
+import type { ApplianceGatewayFactory } from './appliances/gateway';
+import { createHomeAssistantGateway } from './appliances/homeAssistant/homeAssistantGateway';
 import type { Config } from './config';
 import { createMailer, type Mailer } from './messaging/mailer';
 import { createSmsGateway, type SmsGateway } from './messaging/smsGateway';
@@ -16,6 +18,7 @@ export interface Gateways {
   sms: SmsGateway | null;
   receiptReader: ReceiptReader;
   alexaCertificates: AlexaCertificateGateway;
+  createApplianceGateway: ApplianceGatewayFactory;
 }
 
 export function createGateways(config: Config): Gateways {
@@ -24,5 +27,6 @@ export function createGateways(config: Config): Gateways {
     sms: createSmsGateway(config),
     receiptReader: new OcrReader(),
     alexaCertificates: createAlexaCertificateGateway(),
+    createApplianceGateway: createHomeAssistantGateway,
   };
 }

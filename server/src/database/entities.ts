@@ -1,3 +1,4 @@
+import { APPLIANCE_ENTITIES } from '../appliances/entities';
 import { SessionEntity } from '../auth/entities';
 import { FeedbackEntity } from '../feedback/entities';
 import { HouseholdEntity, MemberEntity } from '../households/entities';
@@ -31,4 +32,6 @@ export const ENTITIES = [
   // Voice
   ...VOICE_ENTITIES,
   AuthorizationCodeEntity,
+  // Ovens
+  ...APPLIANCE_ENTITIES,
 ];

@@ -6,6 +6,7 @@ import { ReceiptCorrections1799000000060 } from './1799000000060-receipt-correct
 import { Voice1799000000070 } from './1799000000070-voice';
 import { RecipePhotoFiles1799000000080 } from './1799000000080-recipe-photo-files';
 import { RecipeImports1799000000081 } from './1799000000081-recipe-imports';
+import { Appliances1799000000090 } from './1799000000090-appliances';
 import { Recipes1799000100000 } from './1799000100000-recipes';
 import { RetiredRecipes1799000100001 } from './1799000100001-retiredRecipes';
 
@@ -28,4 +29,6 @@ export const MIGRATIONS = [
   RecipeImports1799000000081,
   // Voice
   Voice1799000000070,
+  // Ovens
+  Appliances1799000000090,
 ];
