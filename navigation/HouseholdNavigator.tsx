@@ -3,6 +3,7 @@ import { useUnitSystemSync } from '../hooks/useUnitSystemSync';
 import { CookingScreen } from '../screens/cooking/CookingScreen';
 import { FinishCookingScreen } from '../screens/cooking/FinishCookingScreen';
 import { TimerAlerts } from '../screens/cooking/TimerAlerts';
+import { LinkOvensScreen } from '../screens/devices/ovens/LinkOvensScreen';
 import { VoiceAndDevicesScreen } from '../screens/devices/VoiceAndDevicesScreen';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { AboutScreen } from '../screens/more/AboutScreen';
@@ -48,6 +49,7 @@ export function HouseholdNavigator() {
         <StackRoute name="RecipeEditor" component={RecipeEditorScreen} />
         <StackRoute name="ImportRecipes" component={ImportRecipesScreen} />
         <StackRoute name="VoiceAndDevices" component={VoiceAndDevicesScreen} />
+        <StackRoute name="LinkOvens" component={LinkOvensScreen} />
         <StackRoute name="Household" component={HouseholdScreen} />
         <StackRoute name="Feedback" component={FeedbackScreen} />
         <StackRoute name="About" component={AboutScreen} />

@@ -68,6 +68,8 @@ export type RootStackParamList = {
   About: undefined;
   DeleteAccount: undefined;
   VoiceAndDevices: undefined;
+  /** `address` is that of an expired link. */
+  LinkOvens: { address: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,9 +3,9 @@ import { RowGroup, Text, useAnnouncement, type TextVariant } from '../../compone
 import { convertStepTemperatures, scaleIngredient, type Recipe, type TimerDefinition } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
+import { OvenStepCard } from '../ovens/OvenStepCard';
 import { IngredientRow } from '../recipes/IngredientRow';
 import { AddTimerButton } from './AddTimerButton';
-import { OvenSettingCard } from './OvenSettingCard';
 import { StepTimers } from './StepTimers';
 
 /** The window area per character, in square points, at which a step fills about a third of the screen. */
@@ -43,7 +43,7 @@ export function StepContent({ recipe, session, onStartTimer }: StepContentProps)
         <Text variant={chooseStepVariant(text.length, width * height)}>{text}</Text>
       </View>
       <StepTimers recipe={recipe} session={session} onStart={onStartTimer} />
-      {ovenStep && <OvenSettingCard ovenStep={ovenStep} />}
+      {ovenStep && <OvenStepCard recipeId={recipe.id} step={ovenStep} />}
       {ingredients.length > 0 && (
         <RowGroup
           title="For this step"

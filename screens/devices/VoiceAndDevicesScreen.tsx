@@ -2,6 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ScrollView } from 'react-native';
 import { Banner, StackScreen, useBottomInset } from '../../components';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { OvenSection } from './ovens/OvenSection';
 import { VoiceSection } from './voice/VoiceSection';
 
 export function VoiceAndDevicesScreen() {
@@ -23,6 +24,7 @@ export function VoiceAndDevicesScreen() {
         contentContainerStyle={{ paddingBottom: bottomInset + 20 }}
       >
         <VoiceSection />
+        <OvenSection />
       </ScrollView>
     </StackScreen>
   );

@@ -6,6 +6,7 @@ import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useRecipes } from '../../hooks/useRecipes';
 import type { RootScreenProps } from '../../navigation/types';
 import { findSession } from '../../stores/cookingStore';
+import { SendToOven } from '../ovens/SendToOven';
 import { RecipeMenu } from '../ownRecipes/RecipeMenu';
 import { IngredientsSection } from './IngredientsSection';
 import { RecipeFooter } from './RecipeFooter';
@@ -47,6 +48,7 @@ function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProp
       }
     >
       <RecipeSummary recipe={recipe} match={matchRecipe(recipe, pantryIndex)} />
+      {recipe.applianceSteps.length > 0 && <SendToOven recipe={recipe} />}
       <IngredientsSection
         recipe={recipe}
         statuses={getIngredientStatuses(recipe, servings, pantryIndex)}

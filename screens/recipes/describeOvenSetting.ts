@@ -1,8 +1,8 @@
 import {
   formatMinutes,
   formatTemperature,
-  type ApplianceStep,
   type OvenProgram,
+  type OvenSetting,
   type UnitSystem,
 } from '../../domain';
 
@@ -16,9 +16,10 @@ const PROGRAM_LABELS: Record<OvenProgram, string> = {
 
 /** Returns "Fan · 250 °C · 10 min". A duration of 0 is left out. */
 export function describeOvenSetting(
-  { program, tempC, minutes }: ApplianceStep,
+  { program, tempC, minutes }: OvenSetting,
   unitSystem: UnitSystem,
+  temperatureText = formatTemperature(tempC, unitSystem),
 ): string {
-  const setting = `${PROGRAM_LABELS[program]} · ${formatTemperature(tempC, unitSystem)}`;
+  const setting = `${PROGRAM_LABELS[program]} · ${temperatureText}`;
   return minutes > 0 ? `${setting} · ${formatMinutes(minutes)}` : setting;
 }

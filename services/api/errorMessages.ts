@@ -39,6 +39,16 @@ const MESSAGES_BY_CODE = new Map<string, string>([
 
   ['platform_not_configured', "This assistant isn't set up on this Sorrel server"],
 
+  ['ovens_not_enabled', "Ovens aren't enabled on this Sorrel server"],
+  [
+    'address_not_allowed',
+    "This address isn't allowed yet. Check it, or ask whoever runs your Sorrel server to add it",
+  ],
+  ['hub_unreachable', "Home Assistant didn't answer at this address"],
+  ['token_rejected', "Home Assistant didn't accept the token. Create a new one"],
+  ['link_expired', 'The oven link has expired'],
+  ['appliance_not_found', 'That oven is no longer linked'],
+
   ['import_unreadable', "It's damaged, or it isn't a Paprika, JSON or zip file. Export it again"],
   ['import_no_recipes', 'We found no recipes in it. Export them in Paprika or schema.org format'],
   [

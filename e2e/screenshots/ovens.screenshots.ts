@@ -1,0 +1,75 @@
+import { captureScreen, expect, test } from '../support';
+import { clickButton, fillField, openMoreRow } from '../support/accounts';
+import { linkOvens, openOvenStep, OVEN_ADDRESS } from '../support/ovens';
+import { openRecipe } from '../support/recipes';
+
+async function captureWithText(page, text, name) {
+  await page.getByText(text).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+test('ovens in Cooking Mode', async ({ page, owner, openApp }) => {
+  await linkOvens(owner);
+  await openOvenStep(await openApp(owner));
+  await captureWithText(page, /^Send$/, 'ovens-step');
+
+  await page.getByRole('radio', { name: 'Steam oven' }).click();
+  await captureWithText(page, /^Send$/, 'ovens-step-offline');
+
+  await page.getByRole('radio', { name: 'Kitchen oven' }).click();
+  await clickButton(page, 'Send');
+  await captureWithText(page, /^Running$/, 'ovens-step-running');
+});
+
+test('ovens on Recipe Detail', async ({ page, owner, openApp }) => {
+  await linkOvens(owner, 'failing');
+  await openRecipe(await openApp(owner), 'Margherita pizza');
+  await captureWithText(page, 'Send to oven', 'ovens-recipe');
+
+  await clickButton(page, 'Send to oven');
+  await clickButton(page, 'Send');
+  await captureWithText(page, 'Send again', 'ovens-recipe-failed');
+
+  await linkOvens(owner, 'expiring');
+  await page.reload();
+  await openOvenStep(page);
+  await clickButton(page, 'Send');
+  await captureWithText(page, 'Oven link expired', 'ovens-step-expired');
+});
+
+test('ovens linking', async ({ page, owner, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Voice & Devices');
+  await captureWithText(page, /^Works with Bosch/, 'ovens-unlinked');
+
+  await clickButton(page, /^Link your ovens/);
+  await fillField(page, 'Home Assistant address', OVEN_ADDRESS);
+  await page.getByLabel('Access token').fill('invalid');
+  await clickButton(page, 'Link Home Assistant');
+  await captureWithText(page, /didn't accept the token/, 'ovens-link-form');
+
+  await page.getByLabel('Access token').fill('demo');
+  await clickButton(page, 'Link Home Assistant');
+  await expect(page.getByText('Kitchen oven')).toBeVisible();
+  await captureWithText(page, /^Linked for everyone/, 'ovens-linked');
+
+  await clickButton(page, 'Unlink ovens');
+  await captureScreen(page, 'ovens-unlink');
+});
+
+for (const [name, status, items, lastText] of [
+  ['expired', 'expired', null, /^Linked for everyone/],
+  ['unreachable', 'unreachable', null, /^Linked for everyone/],
+  ['none-found', 'active', [], /^Linked for everyone/],
+  ['not-enabled', null, [], /^Works with Bosch/],
+]) {
+  test(`ovens section: ${name}`, async ({ page, owner, openApp }) => {
+    const json = {
+      isEnabled: status !== null,
+      link: status && { accountRef: OVEN_ADDRESS, status },
+      items: items ?? (await linkOvens(owner, 'offline')).items,
+    };
+    await page.route('**/appliances', (route) => route.fulfill({ json }));
+    await openMoreRow(await openApp(owner), 'Voice & Devices');
+    await captureWithText(page, lastText, `ovens-${name}`);
+  });
+}

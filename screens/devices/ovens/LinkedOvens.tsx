@@ -1,0 +1,77 @@
+import Heater from 'lucide-react-native/icons/heater';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { Badge, Banner, RequestDialog, Row, RowGroup } from '../../../components';
+import { useUnlinkAppliancesMutation, type Appliance, type Appliances } from '../../../hooks/useAppliances';
+import { showToast } from '../../../stores/toastStore';
+import { ExpiredLinkBanner } from '../../ovens/ExpiredLinkBanner';
+import { STATUS_BADGES } from '../../ovens/ovenText';
+
+interface LinkedOvensProps {
+  link: NonNullable<Appliances['link']>;
+  ovens: Appliance[];
+}
+
+function describeOven({ brand, online, isRemoteStartEnabled }: Appliance): string {
+  return [brand, online && !isRemoteStartEnabled && 'Remote start is off'].filter(Boolean).join(' · ');
+}
+
+export function LinkedOvens({ link, ovens }: LinkedOvensProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unlinkMutation = useUnlinkAppliancesMutation();
+
+  function unlinkOvens() {
+    unlinkMutation.mutate(undefined, { onSuccess: () => showToast({ message: 'Ovens unlinked' }) });
+  }
+
+  return (
+    <>
+      <RowGroup title="Ovens" footnote={`Linked for everyone at home through ${link.accountRef}`}>
+        {link.status === 'expired' && <ExpiredLinkBanner accountRef={link.accountRef} className="m-3.5" />}
+        {link.status === 'unreachable' && (
+          <Banner
+            tone="warning"
+            title="Can't reach Home Assistant"
+            message="Check that it's running. We'll keep trying."
+            className="m-3.5"
+          />
+        )}
+        {link.status === 'active' && ovens.length === 0 && (
+          <Row
+            icon={Heater}
+            tone="neutral"
+            title="No ovens found yet"
+            subtitle="Add the Home Connect or Miele integration in Home Assistant, and switch the oven on."
+          />
+        )}
+        {ovens.map((oven) => (
+          <Row
+            key={oven.id}
+            icon={Heater}
+            tone={oven.online ? 'primary' : 'neutral'}
+            title={oven.name}
+            subtitle={describeOven(oven)}
+            trailing={<Badge {...STATUS_BADGES[oven.status]} />}
+          />
+        ))}
+        <Row
+          isDestructive
+          icon={Unlink}
+          title="Unlink ovens"
+          trailing={null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowGroup>
+      <RequestDialog
+        isOpen={isConfirming}
+        isDestructive
+        title="Unlink your ovens?"
+        message="Sorrel deletes its copy of your token. An oven that's on stays on."
+        confirmLabel="Unlink"
+        mutation={unlinkMutation}
+        onConfirm={unlinkOvens}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
