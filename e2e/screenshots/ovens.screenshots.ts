@@ -3,7 +3,9 @@ import { clickButton, fillField, openMoreRow } from '../support/accounts';
 import { linkOvens, openOvenStep, OVEN_ADDRESS } from '../support/ovens';
 import { openRecipe } from '../support/recipes';
 
+/** Scrolls at the small phone's size, which is captured first. */
 async function captureWithText(page, text, name) {
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.getByText(text).last().scrollIntoViewIfNeeded();
   await captureScreen(page, name);
 }
