@@ -1,7 +1,8 @@
 import type { EntityManager } from 'typeorm';
 import {
   addDays,
-  getWeekStart,
+  buildRecipeContent,
+  isInPastWeek,
   parseItemText,
   type CalendarDate,
   type MealSlot,
@@ -22,6 +23,7 @@ const PANTRY: Record<StorageLocation, [text: string, daysUntilExpiry?: number][]
     ['250 g Butter', 40],
     ['500 g Carrots', 14],
     ['3 Lemons', 12],
+    ['30 g Basil', 6],
     ['300 g Cheddar', 24],
     ['120 g Parmesan', 45],
     ['500 g Greek yogurt', 8],
@@ -66,15 +68,46 @@ const MEMBER_LIST: NewListFields[] = [
   { name: 'Bagels', quantity: 4 },
 ];
 
-const MEALS: [dayIndex: number, slot: MealSlot, recipeId: string][] = [
-  [0, 'lunch', 'squash-soup'],
+/** Added and cleared on two earlier trips, so they appear under "Buy again". */
+const REGULAR_NAMES = ['Whole milk', 'Bananas', 'Coffee', 'Eggs', 'Greek yogurt', 'Paper towels'];
+const EARLIER_TRIP_COUNT = 2;
+
+/** Meals before this week are left out, because past weeks are read-only. */
+const MEALS: [daysFromToday: number, slot: MealSlot, recipeId: string][] = [
+  [-6, 'dinner', 'margherita-pizza'],
+  [-5, 'dinner', 'shakshuka'],
+  [-3, 'dinner', 'salmon-rice-bowl'],
+  [-2, 'lunch', 'squash-soup'],
+  [-1, 'breakfast', 'fluffy-pancakes'],
+  [0, 'breakfast', 'sweet-crepes'],
   [0, 'dinner', 'spaghetti-pomodoro'],
   [1, 'dinner', 'shakshuka'],
+  [2, 'lunch', 'squash-soup'],
   [2, 'dinner', 'salmon-rice-bowl'],
   [4, 'dinner', 'margherita-pizza'],
   [5, 'breakfast', 'fluffy-pancakes'],
-  [6, 'breakfast', 'sweet-crepes'],
 ];
+
+const OWN_RECIPE = buildRecipeContent({
+  title: "Grandma's cheesy potato bake",
+  description: 'The one everybody asks for on cold evenings.',
+  servings: 4,
+  totalMinutes: 65,
+  mealTypes: ['dinner'],
+  ingredientLines: [
+    '1 kg potatoes, thinly sliced',
+    '1 onion, thinly sliced',
+    '400 ml whole milk',
+    '30 g butter',
+    '150 g cheddar, grated',
+    '1 tsp salt',
+  ],
+  steps: [
+    'Simmer the potatoes and onion in the milk with the salt for 10 minutes, stirring gently.',
+    'Rub a baking dish with the butter, tip everything in and cover with the cheddar.',
+    'Bake at 190 °C for 40 minutes, until golden and a knife slides through easily.',
+  ],
+});
 
 const SAVED_RECIPE_IDS = ['shakshuka', 'fluffy-pancakes', 'margherita-pizza'];
 
@@ -103,15 +136,27 @@ export async function seedDemoKitchen(
       };
     }),
   );
-  const planFields = MEALS.map(([dayIndex, slot, recipeId]) => {
-    const date = addDays(getWeekStart(today), dayIndex);
-    return { date, slot, recipeId, cooked: date < today };
-  });
+  const planFields = MEALS.map(([daysFromToday, slot, recipeId]) => ({
+    date: addDays(today, daysFromToday),
+    slot,
+    recipeId,
+    cooked: daysFromToday < 0,
+  })).filter(({ date }) => !isInPastWeek(date, today));
+
+  for (let tripIndex = 0; tripIndex < EARLIER_TRIP_COUNT; tripIndex++) {
+    const additions = REGULAR_NAMES.map((name) => toCreateOperation({ name }));
+    await commit(owner, { collection: 'list', operations: additions });
+    await commit(owner, {
+      collection: 'list',
+      operations: additions.map(({ id }) => ({ type: 'delete', id })),
+    });
+  }
 
   await commit(owner, { collection: 'pantry', operations: pantryFields.map(toCreateOperation) });
   await commit(owner, { collection: 'list', operations: OWNER_LIST.map(toCreateOperation) });
   await commit(member, { collection: 'list', operations: MEMBER_LIST.map(toCreateOperation) });
   await commit(owner, { collection: 'plan', operations: planFields.map(toCreateOperation) });
+  await commit(member, { collection: 'ownRecipes', operations: [toCreateOperation(OWN_RECIPE)] });
   await commit(owner, {
     collection: 'savedRecipes',
     operations: SAVED_RECIPE_IDS.map((id) => ({ type: 'create', id })),
