@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
 import {
+  capitalizeName,
   formatListAmount,
   getCalendarDate,
   type ListFields,
@@ -39,13 +40,13 @@ export function useListActions() {
       deleteItem: ({ id, name }: ListItem) =>
         mutate(
           { collection: 'list', operations: [{ type: 'delete', id }] },
-          { undoMessage: `Removed ${name}` },
+          { undoMessage: `${capitalizeName(name)} deleted` },
         ),
       clearCheckedItems: () => mutateCheckedItems(({ id }) => ({ type: 'delete', id }), 'cleared'),
       moveCheckedItemsToPantry: () =>
         mutateCheckedItems(
           ({ id }) => ({ type: 'moveToPantry', id, purchasedOn: getCalendarDate(Date.now()) }),
-          'moved to the pantry',
+          'moved to your pantry',
         ),
     };
   }, [kitchenStore, mutate]);
@@ -54,10 +55,11 @@ export function useListActions() {
 function describeAddition({ before, after, results }: EnqueuedMutation): string {
   const [firstId = '', ...otherIds] = results.map(({ id }) => id);
   const item = after.list.get(firstId);
-  if (!item || otherIds.length > 0) return `Added ${results.length} items`;
+  if (!item || otherIds.length > 0) return `${results.length} items added`;
 
+  const name = capitalizeName(item.name);
   const earlier = before.list.get(firstId);
-  if (!earlier) return `Added ${item.name}`;
-  if (earlier.quantity === item.quantity) return `Already on the list: ${item.name}`;
-  return `Updated ${item.name} to ${formatListAmount(item)}`;
+  if (!earlier) return `${name} added`;
+  if (earlier.quantity === item.quantity) return `${name} already on your list`;
+  return `${name} updated to ${formatListAmount(item)}`;
 }

@@ -67,7 +67,7 @@ export function DeleteRecipeDialog({ recipe, isOpen, onClose }: DeleteRecipeDial
     onClose();
     if (!mutate({ collection: 'ownRecipes', operations: [{ type: 'delete', id: recipe.id }] })) return;
     recipeDraftStore.getState().removeDraft(recipe.id);
-    showToast({ message: `Deleted ${recipe.title}` });
+    showToast({ message: `${recipe.title} deleted` });
     navigation.goBack();
   }
 

@@ -116,7 +116,7 @@ function FillResultList({
   function undoFill() {
     onClose();
     if (entries.length > 0 && removeMeals(entries))
-      showToast({ message: `Removed ${formatMealCount(entries.length)}` });
+      showToast({ message: `${formatMealCount(entries.length)} removed` });
   }
 
   return (

@@ -38,7 +38,7 @@ export function WeekMeals({ weekStart, today, weekMeals }: WeekMealsProps) {
   const removeMeal = useCallback(
     (entry: PlanEntry) => {
       setSheet(null);
-      removeMeals([entry], `Removed ${getMealTitle(recipesById.get(entry.recipeId))}`);
+      removeMeals([entry], `${getMealTitle(recipesById.get(entry.recipeId))} removed`);
     },
     [recipesById, removeMeals],
   );
