@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useSession } from '../hooks/useSession';
+import { useUserRefresh } from '../hooks/useUserRefresh';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { HouseholdNavigator } from './HouseholdNavigator';
 import { HouseholdProvider } from './HouseholdProvider';
@@ -15,6 +16,7 @@ export function RootNavigator() {
   const isRestoring = useSession((session) => session.isRestoring);
   const userId = useSession((session) => session.user?.id);
   const householdId = useSession((session) => session.user?.householdId);
+  useUserRefresh();
 
   useEffect(() => {
     if (!isRestoring) system.hideSplash();

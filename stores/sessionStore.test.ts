@@ -39,3 +39,14 @@ it('drops the data of a household that the user has left', () => {
   session.setUser({ ...USER, householdId: null });
   expect(adapters.storage.getItem(QUEUE_KEY)).toBeNull();
 });
+
+it('keeps a change that was made while the user was being refreshed', async () => {
+  const store = createSessionStore(adapters);
+  await store.getState().signIn({ token: 'secret-token', user: { ...USER, householdId: null } });
+
+  const refresh = store.getState().refreshUser(async () => ({ ...USER, householdId: null }));
+  store.getState().setUser(USER);
+  await refresh;
+
+  expect(store.getState().user).toEqual(USER);
+});

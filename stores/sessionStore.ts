@@ -19,6 +19,8 @@ export interface SessionState {
   isExpired: boolean;
   /** Reads the token from the keychain and the user from storage, so that a cold start needs no network. */
   restore(fetchUser: () => Promise<User>): Promise<void>;
+  /** Replaces the user with the server's. A failed request, or one that a local change overtook, changes nothing. */
+  refreshUser(fetchUser: () => Promise<User>): Promise<void>;
   signIn(session: { token: string; user: User }): Promise<void>;
   /** Stores the signed-in user's profile, and drops the data of any household that they no longer belong to. */
   setUser(user: User): void;
@@ -55,10 +57,15 @@ export function createSessionStore({
       const token = await keychain.getToken().catch(() => null);
       const user = token ? readStoredValue<User>(storage, USER_KEY) : null;
       set({ token, user, isRestoring: token !== null && user === null });
-      if (!token) return;
-      // Without a response the stored user stays in effect.
-      await fetchUser().then(get().setUser, () => {});
+      await get().refreshUser(fetchUser);
       set({ isRestoring: false });
+    },
+
+    async refreshUser(fetchUser) {
+      const { token, user } = get();
+      if (!token) return;
+      const fetchedUser = await fetchUser().catch(() => null);
+      if (fetchedUser && get().user === user) get().setUser(fetchedUser);
     },
 
     async signIn({ token, user }) {
