@@ -1,4 +1,5 @@
 import { useExpiryReminders } from '../hooks/useExpiryReminders';
+import { useReceiptCorrectionSync } from '../hooks/useReceiptCorrectionSync';
 import { useUnitSystemSync } from '../hooks/useUnitSystemSync';
 import { CookingScreen } from '../screens/cooking/CookingScreen';
 import { FinishCookingScreen } from '../screens/cooking/FinishCookingScreen';
@@ -30,6 +31,7 @@ const CAMERA_OPTIONS = { freezeOnBlur: false };
 
 export function HouseholdNavigator() {
   useUnitSystemSync();
+  useReceiptCorrectionSync();
   useExpiryReminders();
 
   return (

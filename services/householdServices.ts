@@ -3,6 +3,7 @@ import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
 import { createFillChoicesStore } from '../stores/fillChoicesStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
+import { createReceiptCorrectionStore } from '../stores/receiptCorrectionStore';
 import { createRecipeDraftStore } from '../stores/recipeDraftStore';
 import { createReminderStore } from '../stores/reminderStore';
 import { createProfileStore } from '../stores/profileStore';
@@ -33,12 +34,12 @@ export function createHouseholdServices(
     householdId,
     onConflict: ({ label, changedBy }) => showToast({ message: `${label} was also changed by ${changedBy}` }),
     onHouseholdLost() {
-      const { user, setUser } = sessionStore.getState();
+      const { user, setUser, refreshUser } = sessionStore.getState();
       if (user?.householdId !== householdId) return;
       setUser({ ...user, householdId: null });
       showToast({ message: "You're no longer in that household" });
       // The user may have joined another household on another device.
-      fetchUser().then(setUser, () => {});
+      void refreshUser(fetchUser);
     },
   });
 
@@ -48,6 +49,7 @@ export function createHouseholdServices(
     fillChoicesStore: createFillChoicesStore(storage),
     profileStore: createProfileStore(storage),
     reminderStore: createReminderStore(storage),
+    receiptCorrectionStore: createReceiptCorrectionStore(storage),
     recipeDraftStore: createRecipeDraftStore(storage),
     cookingStore: createCookingStore(storage),
   };

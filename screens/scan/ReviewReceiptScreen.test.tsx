@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useReceiptCorrectionSync } from '../../hooks/useReceiptCorrectionSync';
+import { createTestAdapters } from '../../test/createTestAdapters';
 import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ReviewReceiptScreen } from './ReviewReceiptScreen';
@@ -33,8 +35,14 @@ const LINES = [
   },
 ];
 
-const renderReview = (rows = {}) =>
-  renderScreen(ReviewReceiptScreen, {
+function SyncedReviewScreen(props) {
+  useReceiptCorrectionSync();
+  return <ReviewReceiptScreen {...props} />;
+}
+
+const renderReview = (rows = {}, options = {}) =>
+  renderScreen(SyncedReviewScreen, {
+    ...options,
     params: { lines: LINES },
     rows,
     api: { 'PUT /receipts/corrections': () => new Response(null, { status: 204 }) },
@@ -98,6 +106,19 @@ test('sends only the renamed lines as corrections', async () => {
   await waitFor(() =>
     expect(requests).toMatchObject([{ body: { corrections: [{ raw: 'GV PARM', name: 'Parmesan' }] } }]),
   );
+});
+
+test('sends corrections made offline after a restart', async () => {
+  const adapters = createTestAdapters();
+  const { unmount } = renderReview({}, { adapters, isOnline: false });
+  await saveLine(/GV PARM/, { Name: 'Parmesan' });
+  await pressButton('Add selected (2)');
+  unmount();
+
+  const { requests, receiptCorrectionStore } = renderReview({}, { adapters });
+
+  await waitFor(() => expect(receiptCorrectionStore.getState().batches).toEqual([]));
+  expect(requests).toMatchObject([{ body: { corrections: [{ raw: 'GV PARM', name: 'Parmesan' }] } }]);
 });
 
 test('refuses an empty name', async () => {

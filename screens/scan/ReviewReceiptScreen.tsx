@@ -4,10 +4,10 @@ import pluralize from 'pluralize';
 import { Fragment, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Card, Dialog, Divider, Icon, StackScreen, Text } from '../../components';
+import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { createPantryIndex, type ListItem } from '../../domain';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
-import { useReceiptCorrections } from '../../hooks/useReceiptCorrections';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
 import { ClearListDialog } from './ClearListDialog';
@@ -24,7 +24,7 @@ import { ReviewRow } from './ReviewRow';
 export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'ReviewReceipt'>) {
   const today = useToday();
   const mutate = useKitchenMutation();
-  const correctionsMutation = useReceiptCorrections();
+  const { receiptCorrectionStore } = useHouseholdServices();
   const { dialogProps, leaveWithoutAsking } = useDiscardConfirmation(true);
   const [lines, setLines] = useState(() => route.params.lines.map(toReviewLine));
   const [editedLine, setEditedLine] = useState<ReviewLine | null>(null);
@@ -55,7 +55,7 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
     if (!outcome) return;
 
     const corrections = listCorrections(lines);
-    if (corrections.length > 0) correctionsMutation.mutate(corrections);
+    if (corrections.length > 0) receiptCorrectionStore.getState().addBatch(corrections);
 
     const purchases = createPantryIndex(selectedLines);
     const listItems = [...outcome.after.list.values()].filter(({ name }) => purchases.hasMatch(name));

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Amount, CalendarDate, PantryOperation } from '../../domain';
-import type { ReceiptCorrection } from '../../hooks/useReceiptCorrections';
 import type { ReceiptLine } from '../../services/api/types';
+import type { ReceiptCorrection } from '../../stores/receiptCorrectionStore';
 
 export interface ReviewLine extends Amount {
   /** Also the id of the pantry item, which makes a repeated "Add selected" idempotent. */
