@@ -7,7 +7,7 @@ dayjs.extend(utc);
 export type CalendarDate = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the IANA `timeZone`, or in the device's zone if omitted. */

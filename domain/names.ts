@@ -35,15 +35,13 @@ export function cleanName(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+export function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
 /** Returns the comparison key of a name: lowercase, without accents, each word singular. */
 export function normalizeName(name: string): string {
-  return cleanName(name)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .split(' ')
-    .map(singularizeWord)
-    .join(' ');
+  return removeAccents(cleanName(name).toLowerCase()).split(' ').map(singularizeWord).join(' ');
 }
 
 export function capitalizeName(name: string): string {

@@ -29,6 +29,10 @@ export function areUnitsCompatible(first: Unit, second: Unit): boolean {
   return UNIT_DEFINITIONS[first].baseUnit === UNIT_DEFINITIONS[second].baseUnit;
 }
 
+export function isVolumeUnit(unit: Unit | undefined): boolean {
+  return unit === 'ml' || unit === 'l';
+}
+
 /** Returns the quantity of `amount` in `unit`, or null if the units are incompatible. */
 export function convertAmount(amount: Amount, unit: Unit): number | null {
   if (!areUnitsCompatible(amount.unit, unit)) return null;

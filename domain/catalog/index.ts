@@ -7,7 +7,7 @@ export { findFood } from './parseName';
 export { getDefaultLocation, proposeExpiryDate } from './storage';
 export { suggestFoods, type FoodSuggestion } from './suggestFoods';
 export * from './types';
-export { tokenize } from './tokenize';
+export { createKey, tokenize } from './tokenize';
 export {
   CLAUSE_WORDS,
   DESCRIPTORS,

@@ -1,3 +1,4 @@
+import { removeAccents } from '../names';
 import { FOODS } from './data';
 import { EVERYDAY_FOOD_NAMES } from './data/everydayFoods';
 import { createLazyGetter } from './memoize';
@@ -65,5 +66,5 @@ function createSearchEntries(food: Food): SearchEntry[] {
 
 /** Returns `text` unaccented, with a space before each word. Plurals stay: a partial word has no singular. */
 function createSearchText(text: string): string {
-  return ` ${splitWords(text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')).join(' ')}`;
+  return ` ${splitWords(removeAccents(text)).join(' ')}`;
 }

@@ -9,7 +9,7 @@ import {
   applyRecipePhotoOperation,
   applySavedRecipeOperation,
 } from './recipeOperations';
-import { assertRowCount } from './refusal';
+import { assertRowCount } from './validation';
 import { COLLECTION_NAMES } from './rows';
 import { applySettingsOperation } from './settingsOperations';
 

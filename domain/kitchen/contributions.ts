@@ -13,7 +13,7 @@ import {
   type OptionalAmount,
 } from './listAmounts';
 import type { ContributeOperation, NeededItem, OperationResult } from './operations';
-import { toNameFields } from './refusal';
+import { toNameFields } from './validation';
 import type { KeySelector } from './rowIndex';
 import type { Contribution, ListItem } from './rows';
 
@@ -52,7 +52,7 @@ export function applyContribution(draft: KitchenDraft, operation: ContributeOper
     draft.list.listByKey(selectSourceIds, sourceId).map(({ id }) => id),
   );
   for (const id of new Set([...additionsByItemId.keys(), ...earlierItemIds])) {
-    const item = draft.list.requireById(id);
+    const item = draft.list.requireRow(id);
     if (!item.checked) replaceContributions(draft, item, additionsByItemId.get(id) ?? [], operation);
   }
   return { id: operation.id };

@@ -38,12 +38,12 @@ export class CollectionDraft<DraftRow extends Row> {
   }
 
   /** Returns the row with `id`, or the row that `id` merged into. */
-  findById(id: string): DraftRow | undefined {
+  findRow(id: string): DraftRow | undefined {
     return this.rows.get(id) ?? this.listByKey(selectMergedIds, id)[0];
   }
 
-  requireById(id: string): DraftRow {
-    const row = this.findById(id);
+  requireRow(id: string): DraftRow {
+    const row = this.findRow(id);
     if (!row) throw new MutationRefusedError('item_not_found', `no row has the id ${id}`);
     return row;
   }
@@ -64,13 +64,13 @@ export class CollectionDraft<DraftRow extends Row> {
   /** Returns `id`, or if a row already answers to it, an id that the server and every device derive alike. */
   getUnusedId(id: string): string {
     let unusedId = id;
-    while (this.findById(unusedId)) unusedId = deriveUuid(unusedId, deriveUuid.URL);
+    while (this.findRow(unusedId)) unusedId = deriveUuid(unusedId, deriveUuid.URL);
     return unusedId;
   }
 
   /** Creates the row `id`, or overwrites every field of the existing one. */
   put(id: string, fields: RowFields<DraftRow>): DraftRow {
-    const existing = this.findById(id) ?? { id, version: 0, mergedIds: [] };
+    const existing = this.findRow(id) ?? { id, version: 0, mergedIds: [] };
     return this.write({ ...existing, ...fields } as DraftRow);
   }
 
@@ -87,7 +87,7 @@ export class CollectionDraft<DraftRow extends Row> {
 
   /** Deleting an absent row is not an error: another member deleted it first. */
   delete(id: string): OperationResult {
-    const row = this.findById(id);
+    const row = this.findRow(id);
     if (!row) return { id };
     this.indexes.forEach((index) => index.remove(row));
     this.getWritableRows().delete(row.id);

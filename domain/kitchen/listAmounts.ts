@@ -1,5 +1,5 @@
 import { areUnitsCompatible, convertAmount, type Unit } from '../quantities';
-import { toStoredQuantity } from './refusal';
+import { toStoredQuantity } from './validation';
 
 export interface OptionalAmount {
   quantity: number | null;

@@ -13,7 +13,7 @@ import type {
   UpdateOperation,
 } from './operations';
 import { addPantryItem } from './pantryOperations';
-import { toNameFields } from './refusal';
+import { toNameFields } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
 
@@ -36,7 +36,7 @@ export function applyListOperation(draft: KitchenDraft, operation: ListOperation
 
 /** Adds to the unchecked item with the same name and a compatible unit, or else creates the row `id`. */
 function addListItem(draft: KitchenDraft, { id, fields }: CreateOperation<NewListFields>): OperationResult {
-  const duplicate = draft.list.findById(id);
+  const duplicate = draft.list.findRow(id);
   if (duplicate) return { id: duplicate.id };
 
   const nameFields = toNameFields(fields.name);
@@ -71,7 +71,7 @@ function addListItem(draft: KitchenDraft, { id, fields }: CreateOperation<NewLis
 }
 
 function updateListItem(draft: KitchenDraft, operation: UpdateOperation<ListFields>): OperationResult {
-  const item = draft.list.requireById(operation.id);
+  const item = draft.list.requireRow(operation.id);
   const { name, category } = operation.fields;
   const updated = draft.list.update(item, {
     ...operation.fields,
@@ -94,7 +94,7 @@ function restoreListItem(draft: KitchenDraft, { id, fields }: RestoreOperation<L
 }
 
 function moveToPantry(draft: KitchenDraft, { id, purchasedOn }: MoveToPantryOperation): OperationResult {
-  const item = draft.list.findById(id);
+  const item = draft.list.findRow(id);
   // Another member moved, deleted or unchecked the item first.
   if (!item?.checked) return { id };
 

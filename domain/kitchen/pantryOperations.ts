@@ -12,14 +12,14 @@ import type {
   PantryOperation,
   UpdateOperation,
 } from './operations';
-import { toNameFields, toStoredQuantity } from './refusal';
+import { toNameFields, toStoredQuantity } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
 
 export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
   switch (operation.type) {
     case 'create': {
-      const duplicate = draft.pantry.findById(operation.id);
+      const duplicate = draft.pantry.findRow(operation.id);
       return duplicate ? { id: duplicate.id } : addPantryItem(draft, operation.id, operation.fields);
     }
     case 'update':
@@ -99,7 +99,7 @@ function getEarlierDate(first: CalendarDate | null, second: CalendarDate | null)
 }
 
 function updatePantryItem(draft: KitchenDraft, operation: UpdateOperation<PantryFields>): OperationResult {
-  const item = draft.pantry.requireById(operation.id);
+  const item = draft.pantry.requireRow(operation.id);
   const { name, quantity } = operation.fields;
   draft.pantry.update(item, {
     ...operation.fields,
@@ -110,7 +110,7 @@ function updatePantryItem(draft: KitchenDraft, operation: UpdateOperation<Pantry
 }
 
 function deductFromPantryItem(draft: KitchenDraft, operation: DeductOperation): OperationResult {
-  const item = draft.pantry.findById(operation.id);
+  const item = draft.pantry.findRow(operation.id);
   const deduction = item ? convertAmount(operation, item.unit) : null;
   // Another member deleted the item or restocked it in an incompatible unit.
   if (!item || deduction === null) return { id: operation.id };

@@ -34,7 +34,7 @@ export function applyPlanOperation(draft: KitchenDraft, operation: PlanOperation
     case 'update':
       return updatePlanEntry(draft, operation);
     case 'delete': {
-      const entry = draft.plan.findById(operation.id);
+      const entry = draft.plan.findRow(operation.id);
       if (entry) assertEditable(draft, entry.date);
       return draft.plan.delete(operation.id);
     }
@@ -57,7 +57,7 @@ function findOccupant(draft: KitchenDraft, { id, date, slot }: Pick<PlanEntry, '
 }
 
 function addPlanEntry(draft: KitchenDraft, { id, fields }: CreateOperation<NewPlanFields>): OperationResult {
-  const duplicate = draft.plan.findById(id);
+  const duplicate = draft.plan.findRow(id);
   if (duplicate) return { id: duplicate.id };
 
   const { date, slot, recipeId } = fields;
@@ -78,7 +78,7 @@ function addPlanEntry(draft: KitchenDraft, { id, fields }: CreateOperation<NewPl
 
 /** Moving a meal to an occupied slot swaps the two meals. */
 function updatePlanEntry(draft: KitchenDraft, operation: UpdateOperation<PlanFields>): OperationResult {
-  const entry = draft.plan.requireById(operation.id);
+  const entry = draft.plan.requireRow(operation.id);
   const updated = draft.plan.update(entry, operation.fields);
   assertEditable(draft, entry.date);
   assertEditable(draft, updated.date);
@@ -90,7 +90,7 @@ function updatePlanEntry(draft: KitchenDraft, operation: UpdateOperation<PlanFie
 }
 
 function restorePlanEntry(draft: KitchenDraft, { id, fields }: RestoreOperation<PlanEntry>): OperationResult {
-  const current = draft.plan.findById(id);
+  const current = draft.plan.findRow(id);
   if (current) assertEditable(draft, current.date);
   assertEditable(draft, fields.date);
   assertRecipeExists(draft, fields.recipeId);

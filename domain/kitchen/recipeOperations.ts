@@ -44,7 +44,7 @@ export function applyOwnRecipeOperation(draft: KitchenDraft, operation: OwnRecip
       if (!draft.ownRecipes.rows.has(id)) draft.ownRecipes.put(id, { content: operation.fields });
       return { id };
     case 'update': {
-      const recipe = draft.ownRecipes.requireById(id);
+      const recipe = draft.ownRecipes.requireRow(id);
       draft.ownRecipes.update(recipe, { content: { ...recipe.content, ...omitUndefined(operation.fields) } });
       return draft.ownRecipes.describeOverwrite(recipe, operation.baseVersion);
     }

@@ -24,7 +24,7 @@ export function listEligibleRecipes(
 /** Returns a function that lists the recipes worth scoring for a slot. */
 export function createCandidateLister(context: PlanningContext): (target: PlanSlot) => Recipe[] {
   const { recipes, choices, pantryIndex, savedRecipeIds, today, weekStart } = context;
-  const expiringItems = context.getExpiringItems(today > weekStart ? today : weekStart);
+  const expiringItems = context.getItemsExpiringFrom(today > weekStart ? today : weekStart);
   const candidatesByFilter = new Map<string, Recipe[]>();
 
   function estimateCost(recipe: Recipe): number {

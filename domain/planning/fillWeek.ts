@@ -46,7 +46,7 @@ export function fillWeek(request: PlanningRequest, seed: number): WeekFill {
       const otherMeals = [...context.plannedMeals, ...mealsByTarget.values()];
       const recipe = pickBestRecipe(context, target, listCandidates(target), otherMeals, seed);
       if (!recipe) continue;
-      const profile = context.getProfile(recipe);
+      const profile = context.getRecipeProfile(recipe);
       mealsByTarget.set(target, { ...target, profile, servings: request.servings, isUpcoming: true });
     }
   }
@@ -87,7 +87,7 @@ function pickBestRecipe(
   let bestScore = -Infinity;
   for (const recipe of candidates) {
     if (plannedRecipes.has(recipe)) continue;
-    const score = scoreProfile(context.getProfile(recipe));
+    const score = scoreProfile(context.getRecipeProfile(recipe));
     if (score <= bestScore) continue;
     bestRecipe = recipe;
     bestScore = score;

@@ -41,14 +41,14 @@ export function createPlanningContext(request: PlanningRequest) {
   const profilesByRecipe = new Map<Recipe, RecipeProfile>();
   const expiringItemsByDate = new Map<CalendarDate, ReadonlySet<StockItem>>();
 
-  function getProfile(recipe: Recipe): RecipeProfile {
+  function getRecipeProfile(recipe: Recipe): RecipeProfile {
     const profile = profilesByRecipe.get(recipe) ?? profileRecipe(recipe, pantryIndex);
     profilesByRecipe.set(recipe, profile);
     return profile;
   }
 
   /** Returns the pantry items that are still good on `date` and expire soon after it. */
-  function getExpiringItems(date: CalendarDate): ReadonlySet<StockItem> {
+  function getItemsExpiringFrom(date: CalendarDate): ReadonlySet<StockItem> {
     const items = expiringItemsByDate.get(date) ?? new Set(listExpiringItems(pantryItems, date));
     expiringItemsByDate.set(date, items);
     return items;
@@ -60,10 +60,19 @@ export function createPlanningContext(request: PlanningRequest) {
   const plannedMeals = request.meals.flatMap(({ date, slot, recipeId, servings, cooked }): ContextMeal[] => {
     const recipe = date >= firstDate && date <= lastDate && recipesById.get(recipeId);
     if (!recipe) return [];
-    return [{ date, slot, servings, profile: getProfile(recipe), isUpcoming: !cooked && date >= today }];
+    return [
+      { date, slot, servings, profile: getRecipeProfile(recipe), isUpcoming: !cooked && date >= today },
+    ];
   });
   const previousWeekMeals = listWeekMeals(request.meals, addWeeks(weekStart, -1));
   const previousWeekRecipeIds = new Set(previousWeekMeals.map(({ recipeId }) => recipeId));
 
-  return { ...request, pantryIndex, plannedMeals, previousWeekRecipeIds, getProfile, getExpiringItems };
+  return {
+    ...request,
+    pantryIndex,
+    plannedMeals,
+    previousWeekRecipeIds,
+    getRecipeProfile,
+    getItemsExpiringFrom,
+  };
 }

@@ -38,7 +38,7 @@ function findReason(
   { meal, supply, firstUsedItems }: SuppliedMeal,
   otherMeals: readonly SuppliedMeal[],
 ): PickReason {
-  const expiringItems = firstUsedItems.filter((item) => context.getExpiringItems(meal.date).has(item));
+  const expiringItems = firstUsedItems.filter((item) => context.getItemsExpiringFrom(meal.date).has(item));
   if (expiringItems.length > 0) {
     return { kind: 'expiring', itemNames: expiringItems.sort(compareByExpiry).map(({ name }) => name) };
   }

@@ -1,6 +1,7 @@
 import { findFood, isStaple, type PantryIndex } from '../catalog';
 import { getRootFood } from '../catalog/foodIndex';
 import { getFoodKey } from '../kitchen';
+import { isVolumeUnit } from '../quantities';
 import {
   compareByExpiry,
   convertIngredientToUnit,
@@ -58,7 +59,7 @@ function listMainFoods(ingredients: readonly RecipeIngredient[]): string[] {
   const weighedFoods = ingredients.flatMap((ingredient) => {
     const food = findFood(ingredient.name);
     // Stock and milk outweigh everything else without defining the dish.
-    if (!food || food.unit === 'ml' || food.unit === 'l') return [];
+    if (!food || isVolumeUnit(food.unit)) return [];
     return { name: getRootFood(food).name, grams: convertIngredientToUnit(ingredient, 'g') ?? 0 };
   });
   const names = weighedFoods.sort((first, second) => second.grams - first.grams).map(({ name }) => name);

@@ -31,7 +31,7 @@ export function createScorer(
 ) {
   const { servings, savedRecipeIds, previousWeekRecipeIds } = context;
   const { usage } = simulateMeals(otherMeals.filter(({ isUpcoming }) => isUpcoming));
-  const expiringItems = context.getExpiringItems(target.date);
+  const expiringItems = context.getItemsExpiringFrom(target.date);
   const scoreRepetition = createRepetitionScorer(target, otherMeals);
 
   return (profile: RecipeProfile): number => {

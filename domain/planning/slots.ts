@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, getWeekStart, listWeekDates, type CalendarDate } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  listWeekDates,
+  type CalendarDate,
+} from '../dates';
 import { MEAL_SLOTS, type MealSlot, type PlanEntry } from '../kitchen';
 
 /** One cell of the plan. It holds at most one meal. */
@@ -9,7 +16,6 @@ export interface PlanSlot {
 
 export type PlannedMeal = Pick<PlanEntry, 'date' | 'slot' | 'recipeId' | 'servings' | 'cooked'>;
 
-const DAYS_PER_WEEK = 7;
 const WEEKDAY_COUNT = 5;
 
 export function addWeeks(date: CalendarDate, weekCount: number): CalendarDate {

@@ -1,10 +1,7 @@
 import type { CalendarDate } from '../dates';
-import type { StockItem } from '../recipes';
+import { NEGLIGIBLE_SHARE, type StockItem } from '../recipes';
 import type { ProfiledIngredient, RecipeProfile } from './recipeProfile';
 import { compareSlots, type PlanSlot } from './slots';
-
-/** A smaller share of an item or ingredient is within the error of the unit conversions. */
-const NEGLIGIBLE_SHARE = 0.01;
 
 export interface SimulatedMeal extends PlanSlot {
   profile: RecipeProfile;

@@ -1,4 +1,5 @@
 import { findFood, isIngredientMatch, type Food } from '../catalog';
+import { isVolumeUnit } from '../quantities';
 import { findMeasure, MEASURES, type Measure } from '../text/measures';
 import { convertMeasure, type MeasuredIngredient } from './conversion';
 import type { UnitSystem } from './types';
@@ -115,7 +116,7 @@ function formatVolume(quantity: number, measure: Measure, food: Food | null, uni
     ? milliliters <= MAX_SPOON_MILLILITERS
     : milliliters < QUARTER_CUP_MILLILITERS;
   if (isSpoonAmount) return formatSpoons(milliliters, measure);
-  const isLiquid = food?.unit === 'ml' || food?.unit === 'l';
+  const isLiquid = isVolumeUnit(food?.unit);
   const grams = isLiquid ? null : convertMeasure({ quantity, measure }, gram, food);
   return grams === null
     ? formatMetric(milliliters, milliliter, liter, true)

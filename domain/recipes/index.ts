@@ -10,7 +10,6 @@ export * from './formatting';
 export * from './parsing';
 export * from './problems';
 export {
-  filterRecipes,
   isReadyToCook,
   matchRecipe,
   passesRecipeFilters,

@@ -1,5 +1,5 @@
 import { createPantryIndex } from '../catalog';
-import { filterRecipes, isReadyToCook, matchRecipe, rankRecipes } from './ranking';
+import { isReadyToCook, matchRecipe, passesRecipeFilters, rankRecipes } from './ranking';
 
 const createRecipe = (names, totalMinutes = 30) => ({
   ingredients: names.map((name) => ({ name })),
@@ -38,7 +38,7 @@ test('recipes rank by match, then by time, with an unknown time last', () => {
   expect(rankRecipes([...expected].reverse(), pantryItems).map(({ recipe }) => recipe)).toEqual(expected);
 });
 
-describe('filterRecipes', () => {
+describe('passesRecipeFilters', () => {
   const salad = { mealTypes: ['lunch'], totalMinutes: 30, diets: ['vegan'] };
   const stew = { mealTypes: ['dinner'], totalMinutes: 90, diets: [] };
   const untimed = { mealTypes: ['dinner'], totalMinutes: 0, diets: [] };
@@ -49,6 +49,6 @@ describe('filterRecipes', () => {
     [{ maxMinutes: 30 }, [salad]],
     [{ diet: 'vegan' }, [salad]],
   ])('applies %j', (filters, expected) => {
-    expect(filterRecipes([salad, stew, untimed], filters)).toEqual(expected);
+    expect([salad, stew, untimed].filter((recipe) => passesRecipeFilters(recipe, filters))).toEqual(expected);
   });
 });

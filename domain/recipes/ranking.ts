@@ -86,10 +86,3 @@ export function passesRecipeFilters(recipe: FilterableRecipe, filters: RecipeFil
   if (maxMinutes && (recipe.totalMinutes === 0 || recipe.totalMinutes > maxMinutes)) return false;
   return !diet || recipe.diets.includes(diet);
 }
-
-export function filterRecipes<RecipeType extends FilterableRecipe>(
-  recipes: readonly RecipeType[],
-  filters: RecipeFilters,
-): RecipeType[] {
-  return recipes.filter((recipe) => passesRecipeFilters(recipe, filters));
-}

@@ -40,7 +40,7 @@ interface Usage {
 type PortionedRecipe = Pick<RecipeContent, 'ingredients' | 'servings'>;
 
 /** A smaller uncovered share of an ingredient is within the error of the densities and piece weights. */
-const NEGLIGIBLE_SHARE = 0.01;
+export const NEGLIGIBLE_SHARE = 0.01;
 
 /** Takes `ingredient` from `items` in order, records that in `usages`, and returns the uncovered share. */
 function drawIngredient<Item extends StockItem>(

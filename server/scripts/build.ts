@@ -6,6 +6,7 @@ const ENTRY_POINTS = [
   'src/main.ts',
   'src/migrate.ts',
   'src/importProducts.ts',
+  'src/evaluateReceipts.ts',
   // Loaded at run time by path.
   'src/auth/passwordWorker.js',
   'src/ocr/ocrProcess.ts',

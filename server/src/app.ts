@@ -19,7 +19,7 @@ import { oauthRoutes } from './oauth/routes';
 import { photoRoutes } from './photos/routes';
 import { productRoutes } from './products/routes';
 import { receiptRoutes } from './receipts/routes';
-import { cookbookPageRoutes } from './recipes/pageRoutes';
+import { cookbookPageRoutes } from './recipes/cookbookPageRoutes';
 import { libraryRoutes } from './recipes/routes';
 import { exportRoutes } from './transfer/export/routes';
 import { importRoutes } from './transfer/import/routes';

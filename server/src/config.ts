@@ -30,7 +30,7 @@ const ConfigSchema = Type.Object({
 
 export type Config = Static<typeof ConfigSchema>;
 
-function createConfigError(problem: string): StartupError {
+export function createConfigError(problem: string): StartupError {
   return new StartupError(`Invalid configuration: ${problem}. See docs/server.md.`);
 }
 

@@ -26,7 +26,7 @@ await runProgram(async () => {
   const [path, ...extraArguments] = process.argv.slice(2);
   if (!path || extraArguments.length > 0) {
     throw new StartupError(
-      'Usage: npm run products:import -- <USDA Branded Foods directory | Open Food Facts .csv or .csv.gz>',
+      'Expected one argument: a USDA Branded Foods directory, or an Open Food Facts .csv or .csv.gz file.',
     );
   }
   const dataSource = await connectDatabase(loadConfig(process.env));

@@ -81,8 +81,8 @@ describe('SMTP mailer', () => {
   });
 
   test.each([
-    [{ SMTP_URL: 'smtp://127.0.0.1' }, 'SMTP_URL requires MAIL_FROM.'],
-    [{ SUPPORT_EMAIL: 'help@example.com' }, 'SUPPORT_EMAIL requires SMTP_URL.'],
+    [{ SMTP_URL: 'smtp://127.0.0.1' }, 'SMTP_URL requires MAIL_FROM'],
+    [{ SUPPORT_EMAIL: 'help@example.com' }, 'SUPPORT_EMAIL requires SMTP_URL'],
   ])('refuses the incomplete configuration %j', (variables, expectedMessage) => {
     expect(() => createMailer({ ...server.config, ...variables })).toThrow(expectedMessage);
   });

@@ -8,7 +8,7 @@ import {
   createAuthorizationCode,
   createAuthorizationUrl,
   createLinkCode,
-  exchangeCode,
+  redeemAuthorizationCode,
   linkAccount,
   OAUTH_CLIENTS,
   requestToken,
@@ -103,7 +103,7 @@ describe('code exchange', () => {
   const createCode = async () => createAuthorizationCode(server, await createOwner(server));
 
   test('returns an uncached token response that lasts at least an hour', async () => {
-    const response = await exchangeCode(server, await createCode());
+    const response = await redeemAuthorizationCode(server, await createCode());
 
     expect(readBody(response)).toMatchObject({ token_type: 'Bearer', refresh_token: expect.any(String) });
     expect(readBody(response).expires_in).toBeGreaterThanOrEqual(3600);
@@ -119,21 +119,21 @@ describe('code exchange', () => {
     ['another redirect URI', { redirect_uri: OAUTH_CLIENTS.google.redirectUri }, 'invalid_request'],
     ['another grant type', { grant_type: 'client_credentials' }, 'unauthorized_client'],
   ])('refuses %s', async (_fault, overrides, error) => {
-    expectOAuthError(await exchangeCode(server, await createCode(), overrides), error);
+    expectOAuthError(await redeemAuthorizationCode(server, await createCode(), overrides), error);
   });
 
   test('refuses a used code', async () => {
     const code = await createCode();
-    readBody(await exchangeCode(server, code));
+    readBody(await redeemAuthorizationCode(server, code));
 
-    expectOAuthError(await exchangeCode(server, code), 'invalid_grant');
+    expectOAuthError(await redeemAuthorizationCode(server, code), 'invalid_grant');
   });
 
   test('refuses an expired code', async () => {
     const code = await createCode();
     await expireRows('oauth_authorization_codes');
 
-    expectOAuthError(await exchangeCode(server, code), 'invalid_grant');
+    expectOAuthError(await redeemAuthorizationCode(server, code), 'invalid_grant');
   });
 
   test('refuses a code from before an unlink', async () => {
@@ -141,7 +141,7 @@ describe('code exchange', () => {
     const code = await createAuthorizationCode(server, owner);
     await owner.delete('/voice-links/alexa');
 
-    expectOAuthError(await exchangeCode(server, code), 'invalid_grant');
+    expectOAuthError(await redeemAuthorizationCode(server, code), 'invalid_grant');
   });
 });
 

@@ -66,6 +66,12 @@ describe('Open Food Facts', () => {
     expect((await findRow()).name).toBe('Herbal tea '.repeat(11).trim());
   });
 
+  test('imports a long name whose cut falls inside an emoji', async () => {
+    await importTsv(`${BARCODE}\tT${'🍵'.repeat(100)}\t`);
+
+    expect((await findRow()).name).toBe(`T${'🍵'.repeat(59)}`);
+  });
+
   test('counts the skipped rows by reason', async () => {
     const summary = await importTsv(
       `${BARCODE}\tTea\t`,

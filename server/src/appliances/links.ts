@@ -1,6 +1,7 @@
 import { In, Not, type EntityManager } from 'typeorm';
 import type { AppContext } from '../context';
 import type { Member } from '../households/access';
+import { lockHousehold } from '../households/revisions';
 import { ApiError } from '../http/errors';
 import { createId } from '../ids';
 import { ApplianceEntity, ApplianceLinkEntity, type ApplianceLinkRow, type ApplianceRow } from './entities';
@@ -120,7 +121,7 @@ export async function createLink(
   }
 
   const appliances = await dataSource.transaction(async (manager) => {
-    await manager.query('SELECT 1 FROM households WHERE id = $1 FOR NO KEY UPDATE', [householdId]);
+    await lockHousehold(manager, householdId);
     await manager.delete(ApplianceLinkEntity, { householdId });
     await manager.insert(ApplianceLinkEntity, link);
     return storeAppliances(manager, id, reported);

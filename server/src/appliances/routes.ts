@@ -4,17 +4,11 @@ import { schedulePruning } from '../database/pruning';
 import { requireMember } from '../households/access';
 import { ApiError } from '../http/errors';
 import { createRateLimiter } from '../http/rateLimits';
-import { NoContentSchema } from '../http/schemas';
+import { NoContentSchema, RecipeIdSchema } from '../http/schemas';
 import { listCurrentCommands, pruneCommands, refreshCommands } from './commandStatus';
 import type { ApplianceLinkRow } from './entities';
 import { createLink, deleteLink, findLink, refreshAppliances, type LinkState } from './links';
-import {
-  AppliancesSchema,
-  CommandRequestSchema,
-  CommandSchema,
-  LinkRequestSchema,
-  RecipeIdSchema,
-} from './schemas';
+import { AppliancesSchema, CommandRequestSchema, CommandSchema, LinkRequestSchema } from './schemas';
 import { sendCommand } from './sendCommand';
 import { loadApplianceSettings } from './settings';
 

@@ -1,15 +1,18 @@
 import { Type, type Static } from 'typebox';
 import { LIMITS, OVEN_PROGRAMS, OVEN_STATUSES } from '../../../domain';
-import { Nullable, StringEnum, TimestampSchema, UuidSchema } from '../http/schemas';
+import {
+  ClosedObject,
+  Nullable,
+  RecipeIdSchema,
+  StringEnum,
+  TimestampSchema,
+  UuidSchema,
+} from '../http/schemas';
 import { COMMAND_STATES, LINK_STATUSES } from './entities';
 
 const ProgramSchema = StringEnum(OVEN_PROGRAMS);
-export const RecipeIdSchema = Type.String({ minLength: 1, maxLength: LIMITS.nameLength });
 
-const SettingSchema = Type.Object(
-  { program: ProgramSchema, tempC: Type.Integer(), minutes: Type.Number() },
-  { additionalProperties: false },
-);
+const SettingSchema = ClosedObject({ program: ProgramSchema, tempC: Type.Integer(), minutes: Type.Number() });
 
 const ApplianceSchema = Type.Object({
   id: UuidSchema,

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { findSendBlocker, fitSettingToOven } from '../../../domain';
 import { getDatabaseError } from '../database/errors';
 import { ApiError } from '../http/errors';
-import { findRecipe } from '../voice/recipeLookup';
+import { findRecipe } from '../recipes/findRecipe';
 import { refreshCommands } from './commandStatus';
 import { ApplianceCommandEntity, type ApplianceCommandRow, type ApplianceLinkRow } from './entities';
 import { GatewayError, type GatewayCommand } from './gateway';

@@ -1,5 +1,4 @@
-import type { Config } from '../config';
-import { StartupError } from '../startup';
+import { createConfigError, type Config } from '../config';
 
 export interface ApplianceSettings {
   allowedOrigins: string[];
@@ -15,12 +14,12 @@ function parseHttpOrigin(text: string): string | null {
 export function loadApplianceSettings(config: Config): ApplianceSettings | null {
   if (!config.HOME_ASSISTANT_ORIGINS) return null;
   if (!config.APPLIANCE_TOKEN_KEY) {
-    throw new StartupError('HOME_ASSISTANT_ORIGINS requires APPLIANCE_TOKEN_KEY. See docs/ovens.md.');
+    throw createConfigError('HOME_ASSISTANT_ORIGINS requires APPLIANCE_TOKEN_KEY');
   }
   const allowedOrigins = config.HOME_ASSISTANT_ORIGINS.split(',').map((entry, index) => {
     const origin = parseHttpOrigin(entry);
     if (origin) return origin;
-    throw new StartupError(`Entry ${index + 1} of HOME_ASSISTANT_ORIGINS is not an http or https URL.`);
+    throw createConfigError(`Entry ${index + 1} of HOME_ASSISTANT_ORIGINS is not an http or https URL`);
   });
   return { allowedOrigins, tokenKey: Buffer.from(config.APPLIANCE_TOKEN_KEY, 'hex') };
 }

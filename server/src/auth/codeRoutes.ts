@@ -5,7 +5,7 @@ import { ApiError } from '../http/errors';
 import { getAddressKey } from '../http/rateLimits';
 import { parseEmail } from './emailAccounts';
 import { createAuthLimiters } from './limiters';
-import { resetPassword, startPasswordReset } from './passwordReset';
+import { confirmPasswordReset, startPasswordReset } from './passwordReset';
 import { logInByPhone, parsePhone, sendSignInCode } from './phoneAccounts';
 import {
   CodeSentSchema,
@@ -101,7 +101,7 @@ export const codeRoutes: RoutePlugin = async (app, context) => {
     },
     async (request) => {
       await limiters.codeAttemptByAddress.consume(getAddressKey(request));
-      return resetPassword(context, request.body);
+      return confirmPasswordReset(context, request.body);
     },
   );
 };

@@ -7,7 +7,7 @@ import { createId } from '../ids';
 import { UserEntity } from '../users/entities';
 import { hashPassword, verifyPassword } from './passwords';
 import type { Credentials, Session, SignUp } from './schemas';
-import { createSession } from './sessions';
+import { startSession } from './sessions';
 
 export function parseEmail(text: string): string {
   const email = text.trim().toLowerCase();
@@ -28,7 +28,7 @@ export async function signUp({ config, dataSource }: AppContext, input: SignUp):
     if (!isConstraintViolation(error, 'users_email_unique')) throw error;
     throw new ApiError(409, 'email_taken', 'An account with this email exists.');
   }
-  return createSession(dataSource.manager, user.id);
+  return startSession(dataSource.manager, user.id);
 }
 
 export async function logIn({ config, dataSource }: AppContext, input: Credentials): Promise<Session> {
@@ -47,7 +47,7 @@ export async function logIn({ config, dataSource }: AppContext, input: Credentia
       lock: { mode: 'pessimistic_read' },
     });
     if (currentUser?.passwordHash !== user.passwordHash) throw createInvalidCredentialsError();
-    return createSession(manager, user.id);
+    return startSession(manager, user.id);
   });
 }
 

@@ -8,7 +8,7 @@ import { parseEmail } from './emailAccounts';
 import { SessionEntity } from './entities';
 import { hashPassword } from './passwords';
 import type { PasswordReset, Session } from './schemas';
-import { createSession } from './sessions';
+import { startSession } from './sessions';
 import { consumeCode, createInvalidCodeError, issueCode, verifyCode } from './verificationCodes';
 
 /**
@@ -28,7 +28,7 @@ export async function startPasswordReset(context: AppContext, email: string): Pr
 }
 
 /** Sets the password, ends the user's sessions and voice links, and starts a new session. */
-export async function resetPassword(context: AppContext, input: PasswordReset): Promise<Session> {
+export async function confirmPasswordReset(context: AppContext, input: PasswordReset): Promise<Session> {
   const email = parseEmail(input.email);
   const storedCode = await verifyCode(context, email, input.code);
   const passwordHash = await hashPassword(input.password, context.config.PASSWORD_HASH_COST);
@@ -41,6 +41,6 @@ export async function resetPassword(context: AppContext, input: PasswordReset): 
     await manager.update(UserEntity, { id: user.id }, { passwordHash });
     await manager.delete(SessionEntity, { userId: user.id });
     for (const platform of VOICE_PLATFORMS) await revokeLink(manager, user.id, platform);
-    return createSession(manager, user.id);
+    return startSession(manager, user.id);
   });
 }

@@ -7,7 +7,7 @@ import { createId } from '../ids';
 import type { SmsGateway } from '../messaging/smsGateway';
 import { UserEntity } from '../users/entities';
 import type { PhoneNumberInput, PhoneVerification, Session } from './schemas';
-import { createSession } from './sessions';
+import { startSession } from './sessions';
 import { consumeCode, deleteCode, issueCode, verifyCode } from './verificationCodes';
 
 /** Returns the number in E.164 format. `region` applies if the number has no country code. */
@@ -39,7 +39,7 @@ export async function logInByPhone(context: AppContext, input: PhoneVerification
   return context.dataSource.transaction(async (manager) => {
     await consumeCode(manager, storedCode);
     const user = await manager.findOneBy(UserEntity, { phone });
-    if (user) return createSession(manager, user.id);
+    if (user) return startSession(manager, user.id);
 
     // The rollback restores the code, so the client can repeat the request with a name.
     if (input.displayName === undefined) {
@@ -47,6 +47,6 @@ export async function logInByPhone(context: AppContext, input: PhoneVerification
     }
     const id = createId();
     await manager.insert(UserEntity, { id, phone, displayName: parseName(input.displayName, 'displayName') });
-    return createSession(manager, id);
+    return startSession(manager, id);
   });
 }

@@ -7,7 +7,7 @@ import { codeRoutes } from './codeRoutes';
 import { logIn, parseEmail, signUp } from './emailAccounts';
 import { createAuthLimiters } from './limiters';
 import { CredentialsSchema, MethodsSchema, SessionSchema, SignUpSchema } from './schemas';
-import { deleteSession, pruneSessions } from './sessions';
+import { endSession, pruneSessions } from './sessions';
 import { pruneCodes } from './verificationCodes';
 
 export const authRoutes: RoutePlugin = async (app, context) => {
@@ -64,7 +64,7 @@ export const authRoutes: RoutePlugin = async (app, context) => {
     { schema: { summary: 'End this session', response: { 204: NoContentSchema } } },
     async (request, reply) => {
       const token = getBearerToken(request);
-      if (token) await deleteSession(dataSource.manager, token);
+      if (token) await endSession(dataSource.manager, token);
       return reply.code(204).send(null);
     },
   );

@@ -13,7 +13,7 @@ function getNextExpiry(): Date {
   return dayjs().add(SESSION_LIFETIME_DAYS, 'day').toDate();
 }
 
-export async function createSession(manager: EntityManager, userId: string): Promise<Session> {
+export async function startSession(manager: EntityManager, userId: string): Promise<Session> {
   const token = createToken();
   await manager.insert(SessionEntity, { tokenHash: hashToken(token), userId, expiresAt: getNextExpiry() });
   return { token, user: await readUser(manager, userId) };
@@ -40,7 +40,7 @@ export async function findSessionUser(manager: EntityManager, token: string): Pr
   return user;
 }
 
-export async function deleteSession(manager: EntityManager, token: string): Promise<void> {
+export async function endSession(manager: EntityManager, token: string): Promise<void> {
   await manager.delete(SessionEntity, { tokenHash: hashToken(token) });
 }
 

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { EntityManager, EntitySchema } from 'typeorm';
 
 const PRUNE_INTERVAL_MS = 3_600_000;
 
@@ -19,4 +20,21 @@ export function schedulePruning(app: FastifyInstance, name: string, prune: () =>
     clearInterval(timer);
     await currentRun;
   });
+}
+
+/** Deletes the household's rows of `entity` except the `maxRowCount` with the latest `updatedAt`. */
+export async function deleteOldestRows<Row extends { householdId: string; updatedAt: Date }>(
+  manager: EntityManager,
+  entity: EntitySchema<Row>,
+  householdId: string,
+  maxRowCount: number,
+): Promise<void> {
+  const { tableName, primaryColumns } = manager.getRepository(entity).metadata;
+  const key = primaryColumns.map(({ databaseName }) => `"${databaseName}"`).join(', ');
+  await manager.query(
+    `DELETE FROM ${tableName} WHERE (${key}) IN (
+       SELECT ${key} FROM ${tableName} WHERE "householdId" = $1 ORDER BY "updatedAt" DESC OFFSET $2
+     )`,
+    [householdId, maxRowCount],
+  );
 }

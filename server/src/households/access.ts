@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../http/errors';
 import type { User } from '../users/schemas';
+import type { Household } from './schemas';
 
 export type Member = User & { householdId: string };
 
@@ -12,4 +13,8 @@ export function createHouseholdRequiredError(): ApiError {
 export function requireMember({ user }: Pick<FastifyRequest, 'user'>): Member {
   if (user.householdId === null) throw createHouseholdRequiredError();
   return { ...user, householdId: user.householdId };
+}
+
+export function hasMember(household: Household, userId: string): boolean {
+  return household.members.some(({ id }) => id === userId);
 }

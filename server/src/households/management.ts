@@ -2,7 +2,7 @@ import type { EntityManager } from 'typeorm';
 import { cleanName } from '../../../domain';
 import { ApiError } from '../http/errors';
 import { parseName } from '../http/names';
-import { createHouseholdRequiredError, type Member } from './access';
+import { createHouseholdRequiredError, hasMember, type Member } from './access';
 import { HouseholdEntity, MemberEntity } from './entities';
 import { createInvite } from './invites';
 import { readHousehold } from './readHousehold';
@@ -11,10 +11,6 @@ import type { Household, HouseholdSettings } from './schemas';
 import { parseTimeZone } from './timeZones';
 
 // Every exported function must run in a transaction: a refusal rolls the revision back.
-
-function hasMember(household: Household, userId: string): boolean {
-  return household.members.some(({ id }) => id === userId);
-}
 
 /** Advances the revision and reads the household under its lock, so the checks see concurrent changes. */
 export async function beginMemberChange(manager: EntityManager, member: Member): Promise<Household> {

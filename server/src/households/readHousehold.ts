@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { buildIsoTimestampSql } from '../database/timestamps';
 import { createHouseholdRequiredError } from './access';
 import type { Household } from './schemas';
 
@@ -13,7 +14,7 @@ export async function readHousehold(
          'id', users.id,
          'displayName', users."displayName",
          'role', CASE WHEN users.id = "ownerId" THEN 'owner' ELSE 'member' END,
-         'joinedAt', to_char("joinedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+         'joinedAt', ${buildIsoTimestampSql('joinedAt')}
        ) ORDER BY "joinedAt") AS members
      FROM households
      JOIN members ON members."householdId" = households.id

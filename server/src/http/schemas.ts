@@ -1,4 +1,5 @@
-import { Type, type Static, type TSchema, type TSchemaOptions } from 'typebox';
+import { Type, type Static, type TProperties, type TSchema, type TSchemaOptions } from 'typebox';
+import { LIMITS } from '../../../domain';
 
 /** A string that is one of `values`. */
 export function StringEnum<const Values extends readonly string[]>(values: Values, options?: TSchemaOptions) {
@@ -14,6 +15,24 @@ export function Nullable<Schema extends TSchema>(schema: Schema) {
       : { ...schema, type: [type, 'null'], ...(values && { enum: [...values, null] }) },
   );
 }
+
+/** An object that refuses unknown properties. */
+export function ClosedObject<Properties extends TProperties>(properties: Properties) {
+  return Type.Object(properties, { additionalProperties: false });
+}
+
+/** A response of bytes. `Body` is the type that the handler sends. */
+export function BinaryResponse<Body>(mediaType: string, description: string) {
+  return {
+    description,
+    content: { [mediaType]: { schema: Type.Unsafe<Body>({ type: 'string', format: 'binary' }) } },
+  };
+}
+
+export const NameSchema = Type.String({ minLength: 1, maxLength: LIMITS.nameLength });
+
+/** A library recipe's slug or an own recipe's UUID. */
+export const RecipeIdSchema = NameSchema;
 
 /** A lowercase UUID. The format alone also accepts a `urn:uuid:` prefix, which PostgreSQL rejects. */
 export const UuidSchema = Type.String({ format: 'uuid', pattern: '^[0-9a-f-]{36}$' });

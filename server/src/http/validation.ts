@@ -2,17 +2,15 @@ import { Stream } from 'node:stream';
 import { Ajv } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { FastifyInstance } from 'fastify';
+import { isStorableText } from '../database/text';
 import { createInvalidTextError } from './errors';
-
-// PostgreSQL can store neither. With the `u` flag, \p{Cs} matches only an unpaired surrogate.
-const INVALID_CHARACTER = /[\0\p{Cs}]/u;
 
 /** Checks every key and string in `root`. Iterative, so deep nesting cannot overflow the call stack. */
 function containsInvalidText(root: unknown): boolean {
   const pendingValues = [root];
   while (pendingValues.length > 0) {
     const value = pendingValues.pop();
-    if (typeof value === 'string' && INVALID_CHARACTER.test(value)) return true;
+    if (typeof value === 'string' && !isStorableText(value)) return true;
     if (typeof value !== 'object' || value === null) continue;
     if (Buffer.isBuffer(value) || value instanceof Stream) continue;
     for (const [key, child] of Object.entries(value)) pendingValues.push(key, child);

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { CONNECT_TIMEOUT_MS } from '../database/dataSource';
 import { HOUSEHOLD_CHANGES_CHANNEL } from '../households/revisions';
 
 export interface ChangeSubscription {
@@ -6,8 +7,6 @@ export interface ChangeSubscription {
   wait(timeoutMs: number): Promise<boolean>;
   unsubscribe(): void;
 }
-
-const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Receives every API process's change notifications over one connection, so a waiting request holds none. */
 export class ChangeListener {

@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import { COLLECTION_NAMES, mapCollections, type KitchenChanges, type KitchenRowLists } from '../../../domain';
-import { createHouseholdRequiredError } from '../households/access';
+import { createHouseholdRequiredError, hasMember } from '../households/access';
 import { readHousehold } from '../households/readHousehold';
 import type { Household } from '../households/schemas';
 import type { ChangeListener } from './changeListener';
@@ -76,7 +76,7 @@ async function readChanges(manager: EntityManager, member: Author, cursor: Curso
   const [changes] = await manager.query<Changes[]>(CHANGES_SQL, toParameters(member, cursor));
   // Membership is checked after the rows are read, so a removed member never receives a later change.
   const household = await readHousehold(manager, member.householdId);
-  if (!changes || !household.members.some(({ id }) => id === member.id)) throw createHouseholdRequiredError();
+  if (!changes || !hasMember(household, member.id)) throw createHouseholdRequiredError();
   return { ...changes, household };
 }
 

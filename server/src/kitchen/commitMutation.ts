@@ -13,7 +13,7 @@ import {
 } from '../../../domain';
 import { createHouseholdRequiredError, type Member } from '../households/access';
 import { readHousehold } from '../households/readHousehold';
-import { advanceRevision } from '../households/revisions';
+import { advanceRevision, lockHousehold } from '../households/revisions';
 import { ApiError } from '../http/errors';
 import { recordHouseholdProducts } from '../products/householdProducts';
 import { LibraryRecipeEntity } from '../recipes/entities';
@@ -41,7 +41,7 @@ export async function commitMutation(
   const { householdId } = author;
   try {
     return await manager.transaction(async (transaction) => {
-      await transaction.query('SELECT FROM households WHERE id = $1 FOR NO KEY UPDATE', [householdId]);
+      await lockHousehold(transaction, householdId);
       const context = await readMutationContext(transaction, author, mutation);
       const record = await transaction.findOneBy(MutationRecordEntity, { householdId, mutationId });
       if (record) return resolveMemberNames(record, context);

@@ -1,5 +1,5 @@
 import { EntitySchema, type EntitySchemaColumnOptions } from 'typeorm';
-import type { CollectionName, Deletion, KitchenRows, OperationResult, Row } from '../../../domain';
+import type { CollectionName, KitchenRows, OperationResult, Row } from '../../../domain';
 
 export type StoredRow<KitchenRow extends Row = Row> = KitchenRow & { householdId: string; revision: number };
 
@@ -73,24 +73,6 @@ export const COLLECTION_ENTITIES: Record<CollectionName, EntitySchema<StoredRow>
   }),
 };
 
-export interface TombstoneRow extends Deletion {
-  householdId: string;
-  revision: number;
-  deletedAt: Date;
-}
-
-export const TombstoneEntity = new EntitySchema<TombstoneRow>({
-  name: 'Tombstone',
-  tableName: 'tombstones',
-  columns: {
-    householdId: { type: 'uuid', primary: true },
-    collection: { type: 'text', primary: true },
-    id: { type: 'text', primary: true },
-    revision: { type: 'bigint' },
-    deletedAt: { type: 'timestamptz' },
-  },
-});
-
 /** An applied mutation with its response, which a retry receives again. */
 export interface MutationRecordRow {
   householdId: string;
@@ -112,8 +94,4 @@ export const MutationRecordEntity = new EntitySchema<MutationRecordRow>({
   },
 });
 
-export const KITCHEN_ENTITIES = [
-  ...Object.values(COLLECTION_ENTITIES),
-  TombstoneEntity,
-  MutationRecordEntity,
-];
+export const KITCHEN_ENTITIES = [...Object.values(COLLECTION_ENTITIES), MutationRecordEntity];

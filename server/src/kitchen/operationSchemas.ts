@@ -1,16 +1,20 @@
 import { Type, type Static, type TProperties, type TSchema } from 'typebox';
 import { CONTRIBUTION_SOURCES, LIMITS, SETTINGS_ID } from '../../../domain';
-import { CalendarDateSchema, StringEnum, UuidSchema } from '../http/schemas';
+import {
+  CalendarDateSchema,
+  ClosedObject,
+  NameSchema,
+  RecipeIdSchema,
+  StringEnum,
+  UuidSchema,
+} from '../http/schemas';
 import { RecipeContentSchema } from '../recipes/schemas';
 import {
   CategoryOrderSchema,
-  ClosedObject,
   LIST_FIELDS,
-  NameSchema,
   PANTRY_FIELDS,
   PLAN_FIELDS,
   QuantitySchema,
-  RecipeIdSchema,
   RecipeIdsSchema,
   STORED_LIST_FIELDS,
   STORED_PANTRY_FIELDS,

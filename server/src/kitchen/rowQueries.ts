@@ -8,6 +8,7 @@ import {
   type KitchenRowLists,
   type Row,
 } from '../../../domain';
+import { buildIsoTimestampSql } from '../database/timestamps';
 import { COLLECTION_ENTITIES } from './entities';
 
 /** Which rows of each collection to read: all, or those that have one of the ids or absorbed it in a merge. */
@@ -18,8 +19,8 @@ interface Stamp {
   revision: number;
 }
 
-// The format of `toISOString` whatever the session's time zone, because timestamps are compared as strings.
-const UPDATED_AT_SQL = `to_char("updatedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
+// Devices compare timestamps as strings.
+const UPDATED_AT_SQL = `${buildIsoTimestampSql('updatedAt')} AS "updatedAt"`;
 
 function describeTable(collection: CollectionName) {
   const { tableName, columns } = COLLECTION_ENTITIES[collection].options;

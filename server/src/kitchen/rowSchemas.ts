@@ -11,18 +11,20 @@ import {
   UNITS,
 } from '../../../domain';
 import { HouseholdSchema } from '../households/schemas';
-import { CalendarDateSchema, Nullable, StringEnum, UuidSchema } from '../http/schemas';
+import {
+  CalendarDateSchema,
+  ClosedObject,
+  NameSchema,
+  Nullable,
+  RecipeIdSchema,
+  StringEnum,
+  UuidSchema,
+} from '../http/schemas';
 import { RecipeContentSchema } from '../recipes/schemas';
 
-export function ClosedObject<Properties extends TProperties>(properties: Properties) {
-  return Type.Object(properties, { additionalProperties: false });
-}
-
-export const NameSchema = Type.String({ minLength: 1, maxLength: LIMITS.nameLength });
 export const QuantitySchema = Type.Number({ exclusiveMinimum: 0, maximum: LIMITS.quantity });
 export const UnitSchema = StringEnum(UNITS);
-export const CategorySchema = StringEnum(CATEGORIES);
-export const RecipeIdSchema = Type.String({ minLength: 1, maxLength: LIMITS.nameLength });
+const CategorySchema = StringEnum(CATEGORIES);
 export const RecipeIdsSchema = Type.Array(RecipeIdSchema, { maxItems: 100 });
 export const CategoryOrderSchema = Type.Array(CategorySchema, { maxItems: CATEGORIES.length });
 

@@ -1,6 +1,5 @@
 import nodemailer from 'nodemailer';
-import type { Config } from '../config';
-import { StartupError } from '../startup';
+import { createConfigError, type Config } from '../config';
 
 export interface Email {
   to: string;
@@ -42,9 +41,9 @@ function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 
 export function createMailer({ SMTP_URL, MAIL_FROM, SUPPORT_EMAIL }: Config): Mailer | null {
   if (!SMTP_URL) {
-    if (SUPPORT_EMAIL) throw new StartupError('SUPPORT_EMAIL requires SMTP_URL.');
+    if (SUPPORT_EMAIL) throw createConfigError('SUPPORT_EMAIL requires SMTP_URL');
     return null;
   }
-  if (!MAIL_FROM) throw new StartupError('SMTP_URL requires MAIL_FROM.');
+  if (!MAIL_FROM) throw createConfigError('SMTP_URL requires MAIL_FROM');
   return createSmtpMailer(SMTP_URL, MAIL_FROM);
 }

@@ -1,8 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
-import type { Config } from '../config';
+import { createConfigError, type Config } from '../config';
 import { ApiError } from '../http/errors';
 import { hashToken } from '../ids';
-import { StartupError } from '../startup';
 import { OAUTH_PLATFORMS, type OAuthPlatform } from '../voice/platforms';
 
 /** The only scope. Every token has it, whichever scope the client requests. */
@@ -52,13 +51,11 @@ export function assertClientsConfigured(config: Config): void {
 
     const missingNames = [...variables, 'PUBLIC_URL' as const].filter((name) => !config[name]);
     if (missingNames.length > 0) {
-      throw new StartupError(
-        `Invalid configuration: ${platform} also needs ${missingNames.join(', ')}. See docs/voice.md.`,
-      );
+      throw createConfigError(`${platform} also needs ${missingNames.join(', ')}`);
     }
     if (!findOAuthClient(config, platform)?.redirectUris.every((uri) => URL.canParse(uri))) {
-      throw new StartupError(
-        `Invalid configuration: ${platform.toUpperCase()}_REDIRECT_URIS must be a comma-separated list of URLs. See docs/voice.md.`,
+      throw createConfigError(
+        `${platform.toUpperCase()}_REDIRECT_URIS must be a comma-separated list of URLs`,
       );
     }
   }

@@ -71,10 +71,10 @@ export class OcrReader implements ReceiptReader {
       env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
       serialization: 'advanced',
     });
-    const forgetChild = () => {
+    const clearChild = () => {
       if (this.child === child) this.child = null;
     };
-    return child.on('exit', forgetChild).on('error', forgetChild);
+    return child.on('exit', clearChild).on('error', clearChild);
   }
 
   private runScan(request: OcrRequest): Promise<string[]> {

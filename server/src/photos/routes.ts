@@ -4,16 +4,12 @@ import { requireMember } from '../households/access';
 import { ApiError } from '../http/errors';
 import { IMAGE_UPLOAD_ROUTE, readImageUpload } from '../http/imageUpload';
 import { createRateLimiter } from '../http/rateLimits';
-import { StringEnum, UuidSchema } from '../http/schemas';
+import { BinaryResponse, RecipeIdSchema, StringEnum, UuidSchema } from '../http/schemas';
 import { createId } from '../ids';
-import { RecipeIdSchema } from '../kitchen/rowSchemas';
 import { findPhotoBytes, savePhotos } from './photoStore';
 import { PHOTO_SIZES, resizePhoto } from './resizePhoto';
 
-const JpegSchema = {
-  description: 'The photo',
-  content: { 'image/jpeg': { schema: Type.Unsafe<Buffer>({ type: 'string', format: 'binary' }) } },
-};
+const JpegSchema = BinaryResponse<Buffer>('image/jpeg', 'The photo');
 
 export const photoRoutes: RoutePlugin = async (app, context) => {
   const { manager } = context.dataSource;

@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { cleanName, normalizeBarcode, type Mutation } from '../../../domain';
+import { deleteOldestRows } from '../database/pruning';
 import { HouseholdProductEntity, type HouseholdProductRow } from './entities';
 
 /** Beyond this number, a household's least recently saved products are deleted. */
@@ -34,10 +35,5 @@ export async function recordHouseholdProducts(
   if (rowsByBarcode.size === 0) return;
 
   await manager.upsert(HouseholdProductEntity, [...rowsByBarcode.values()], ['householdId', 'barcode']);
-  await manager.query(
-    `DELETE FROM household_products WHERE "householdId" = $1 AND barcode IN (
-       SELECT barcode FROM household_products WHERE "householdId" = $1 ORDER BY "updatedAt" DESC OFFSET $2
-     )`,
-    [householdId, MAX_HOUSEHOLD_PRODUCTS],
-  );
+  await deleteOldestRows(manager, HouseholdProductEntity, householdId, MAX_HOUSEHOLD_PRODUCTS);
 }

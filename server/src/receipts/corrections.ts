@@ -1,10 +1,11 @@
 import type { EntityManager } from 'typeorm';
+import { deleteOldestRows } from '../database/pruning';
 import { parseName } from '../http/names';
 import { ReceiptCorrectionEntity } from './entities';
 import { createDescriptionKey } from './parser/purchases';
 import type { Correction } from './schemas';
 
-/** Beyond this number, a household's oldest corrections are forgotten. */
+/** Beyond this number, a household's oldest corrections are deleted. */
 export const MAX_CORRECTIONS = 5000;
 
 /** Returns the household's names for printed texts, keyed by `createDescriptionKey`. */
@@ -38,11 +39,5 @@ export async function saveCorrections(
     updatedAt,
   }));
   await manager.upsert(ReceiptCorrectionEntity, rows, ['householdId', 'descriptionKey']);
-  await manager.query(
-    `DELETE FROM receipt_corrections WHERE "householdId" = $1 AND "descriptionKey" IN (
-       SELECT "descriptionKey" FROM receipt_corrections
-       WHERE "householdId" = $1 ORDER BY "updatedAt" DESC OFFSET $2
-     )`,
-    [householdId, MAX_CORRECTIONS],
-  );
+  await deleteOldestRows(manager, ReceiptCorrectionEntity, householdId, MAX_CORRECTIONS);
 }

@@ -1,6 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { CATEGORIES, LIMITS, UNITS } from '../../../domain';
-import { StringEnum } from '../http/schemas';
+import { NameSchema, StringEnum } from '../http/schemas';
 
 const ReceiptItemSchema = Type.Object({
   raw: Type.String({ description: 'The printed description, without item code and price' }),
@@ -14,8 +14,6 @@ const ReceiptItemSchema = Type.Object({
 export type ReceiptItem = Static<typeof ReceiptItemSchema>;
 
 export const ParsedReceiptSchema = Type.Object({ lines: Type.Array(ReceiptItemSchema) });
-
-const NameSchema = Type.String({ minLength: 1, maxLength: LIMITS.nameLength });
 
 const CorrectionSchema = Type.Object({ raw: NameSchema, name: NameSchema });
 export type Correction = Static<typeof CorrectionSchema>;

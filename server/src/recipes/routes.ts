@@ -2,6 +2,7 @@ import { Type } from 'typebox';
 import { LIMITS } from '../../../domain';
 import type { RoutePlugin } from '../context';
 import { ApiError } from '../http/errors';
+import { BinaryResponse } from '../http/schemas';
 import { hashContent } from './hashContent';
 import { readRecipeImage } from './images';
 import { createLibraryResponseLoader } from './libraryResponse';
@@ -46,11 +47,7 @@ export const libraryRoutes: RoutePlugin = async (app, { dataSource }) => {
           fileName: Type.String({ pattern: '^[a-z0-9-]+\\.webp$', maxLength: LIMITS.nameLength }),
         }),
 
-        response: {
-          200: {
-            content: { 'image/webp': { schema: Type.Unsafe<Buffer>({ type: 'string', format: 'binary' }) } },
-          },
-        },
+        response: { 200: BinaryResponse<Buffer>('image/webp', 'The image') },
       },
     },
     async ({ params }, reply) => {

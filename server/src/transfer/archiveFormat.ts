@@ -1,15 +1,10 @@
 // What the export writes and the import reads back. docs/import-export.md describes the archive.
-import { formatIngredientAmount, type RecipeContent, type RecipeIngredient } from '../../../domain';
+import { formatIngredientLine, type RecipeContent } from '../../../domain';
 
 export const ARCHIVE_VERSION = 1;
 export const LIBRARY_PHOTO_DIRECTORY = 'library-photos';
 export const PHOTO_FILE_NAME = 'full.jpg';
 export const CONTENT_MEDIA_TYPE = `application/vnd.sorrel.recipe.v${ARCHIVE_VERSION}+json`;
-
-function formatIngredientLine(ingredient: RecipeIngredient): string {
-  const amountAndName = `${formatIngredientAmount(ingredient, 'metric')} ${ingredient.name}`.trim();
-  return ingredient.originalText ?? [amountAndName, ingredient.note].filter(Boolean).join(', ');
-}
 
 /** Returns the schema.org properties that other apps read. An unknown value is undefined. */
 export function buildStandardProperties(content: RecipeContent) {

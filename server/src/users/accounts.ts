@@ -7,7 +7,7 @@ import { UserEntity } from './entities';
 import { lockUser } from './readUser';
 import type { ProfileChanges, User } from './schemas';
 
-export function updateProfile(
+export function applyProfileChanges(
   dataSource: DataSource,
   userId: string,
   changes: ProfileChanges,
@@ -30,7 +30,7 @@ export function updateProfile(
  * Deletes the user. An owner's household is deleted too, so `confirmation` must then be its name.
  * Foreign keys delete the user's own rows and clear the user's id from the household's rows.
  */
-export function deleteAccount(dataSource: DataSource, userId: string, confirmation: string): Promise<void> {
+export function deleteUser(dataSource: DataSource, userId: string, confirmation: string): Promise<void> {
   return dataSource.transaction(async (manager) => {
     const user = await lockUser(manager, userId);
     if (user.householdId !== null) {

@@ -1,4 +1,5 @@
 import { EntitySchema } from 'typeorm';
+import type { UnitSystem } from '../../../domain';
 
 export interface UserRow {
   id: string;
@@ -7,7 +8,7 @@ export interface UserRow {
   /** E.164. */
   phone: string | null;
   passwordHash: string | null;
-  unitSystem: 'metric' | 'us' | null;
+  unitSystem: UnitSystem | null;
   createdAt: Date;
 }
 

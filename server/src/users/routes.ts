@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import type { RoutePlugin } from '../context';
 import { ConfirmationSchema } from '../households/schemas';
 import { NoContentSchema } from '../http/schemas';
-import { deleteAccount, updateProfile } from './accounts';
+import { deleteUser, applyProfileChanges } from './accounts';
 import { ProfileChangesSchema, UserSchema } from './schemas';
 
 export const userRoutes: RoutePlugin = async (app, { dataSource }) => {
@@ -15,7 +15,7 @@ export const userRoutes: RoutePlugin = async (app, { dataSource }) => {
   app.patch(
     '/me',
     { schema: { summary: 'Change the profile', body: ProfileChangesSchema, response: { 200: UserSchema } } },
-    (request) => updateProfile(dataSource, request.user.id, request.body),
+    (request) => applyProfileChanges(dataSource, request.user.id, request.body),
   );
 
   app.delete(
@@ -32,7 +32,7 @@ export const userRoutes: RoutePlugin = async (app, { dataSource }) => {
       },
     },
     async (request, reply) => {
-      await deleteAccount(dataSource, request.user.id, request.body.confirmation ?? '');
+      await deleteUser(dataSource, request.user.id, request.body.confirmation ?? '');
       return reply.code(204).send(null);
     },
   );

@@ -1,10 +1,10 @@
 import { Type, type Static } from 'typebox';
-import { LIMITS } from '../../../domain';
+import { LIMITS, UNIT_SYSTEMS } from '../../../domain';
 import { Nullable, StringEnum, TimestampSchema, UuidSchema } from '../http/schemas';
 
 export const DisplayNameSchema = Type.String({ minLength: 1, maxLength: LIMITS.displayNameLength });
 
-const UnitSystemSchema = Nullable(StringEnum(['metric', 'us']));
+const UnitSystemSchema = Nullable(StringEnum(UNIT_SYSTEMS));
 
 export const UserSchema = Type.Object({
   id: UuidSchema,

@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import type { EntityManager } from 'typeorm';
 import { convertStepTemperatures, scaleIngredient, type Recipe, type UnitSystem } from '../../../domain';
 import type { Member } from '../households/access';
+import { findRecipe } from '../recipes/findRecipe';
 import { CookingProgressEntity } from './entities';
-import { findRecipe, listUpcomingMeals, searchRecipeTitles } from './recipeLookup';
+import { listUpcomingMeals, searchRecipeTitles } from './recipeLookup';
 import { describeIngredient, joinWithOr, spellOutAmounts } from './speech';
 
 const MAX_SPOKEN_CHOICES = 3;

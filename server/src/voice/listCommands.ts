@@ -10,6 +10,7 @@ import {
   type ListOperation,
 } from '../../../domain';
 import type { Member } from '../households/access';
+import { lockHousehold } from '../households/revisions';
 import { ApiError } from '../http/errors';
 import { createId } from '../ids';
 import { commitMutation } from '../kitchen/commitMutation';
@@ -75,7 +76,7 @@ export async function removeItems(manager: EntityManager, member: Member, text: 
   if (itemText === '') return PROBLEM_TEXTS.name_missing;
 
   // The plan depends on the rows, so they must not change before it is committed.
-  await manager.query('SELECT FROM households WHERE id = $1 FOR NO KEY UPDATE', [member.householdId]);
+  await lockHousehold(manager, member.householdId);
   const { list } = await readKitchen(manager, member.householdId, { list: 'all' });
   const { operations, answer } = planRemoval([...list.values()], itemText);
   return operations.length === 0 ? answer : commitOperations(manager, member, operations, answer);

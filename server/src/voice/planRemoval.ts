@@ -10,7 +10,7 @@ import {
 import { findListItems } from './findListItems';
 import { describeItem, joinWithAnd, joinWithOr } from './speech';
 
-export const ABSENT_ITEM_TEXT = "That isn't on your list";
+const ABSENT_ITEM_TEXT = "That isn't on your list";
 const MAX_SPOKEN_CHOICES = 4;
 
 type SpokenItem = Pick<ParsedItem, 'name' | 'quantity' | 'unit'>;

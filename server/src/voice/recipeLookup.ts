@@ -1,33 +1,19 @@
 import type { EntityManager } from 'typeorm';
 import {
   countDaysBetween,
+  createKey,
   createRecipeSearchIndex,
   getCalendarDate,
-  tokenize,
-  toRecipe,
   type PlanEntry,
-  type Recipe,
 } from '../../../domain';
 import { readHousehold } from '../households/readHousehold';
-import { readKitchen } from '../kitchen/rowQueries';
-import { findLibraryRecipe, listRecipeTitles, type RecipeTitle } from '../recipes/library';
+import { listRecipeTitles, type RecipeTitle } from '../recipes/library';
 
 const UPCOMING_DAY_COUNT = 7;
 
 export type UpcomingMeal = Pick<PlanEntry, 'slot' | 'recipeId' | 'servings' | 'cooked'> & {
   daysAhead: number;
 };
-
-/** Returns the household's own recipe or the library recipe with the id `recipeId`, or null. */
-export async function findRecipe(
-  manager: EntityManager,
-  householdId: string,
-  recipeId: string,
-): Promise<Recipe | null> {
-  const { ownRecipes } = await readKitchen(manager, householdId, { ownRecipes: [recipeId] });
-  const ownRecipe = ownRecipes.get(recipeId);
-  return ownRecipe ? toRecipe(ownRecipe) : findLibraryRecipe(manager, recipeId);
-}
 
 /** Lists the meals of the seven days from the household's current date, earliest first. */
 export async function listUpcomingMeals(
@@ -55,14 +41,14 @@ export async function searchRecipeTitles(
   spokenTitle: string,
   plannedRecipeIds: string[],
 ): Promise<RecipeTitle[]> {
-  const titleKey = tokenize(spokenTitle).join(' ');
+  const titleKey = createKey(spokenTitle);
   if (titleKey === '') return [];
 
   const recipes = await listRecipeTitles(manager, householdId);
   const findPlanned = (candidates: RecipeTitle[]) =>
     candidates.find(({ id }) => plannedRecipeIds.includes(id));
 
-  const exactMatches = recipes.filter(({ title }) => tokenize(title).join(' ') === titleKey);
+  const exactMatches = recipes.filter(({ title }) => createKey(title) === titleKey);
   const exactMatch = findPlanned(exactMatches) ?? exactMatches[0];
   if (exactMatch) return [exactMatch];
 

@@ -75,7 +75,7 @@ export function requestToken(server, platform, parameters, headers = {}) {
   return postForm(server, '/oauth/token', { ...credentials, ...parameters }, headers);
 }
 
-export function exchangeCode(server, code, overrides = {}, platform = 'alexa') {
+export function redeemAuthorizationCode(server, code, overrides = {}, platform = 'alexa') {
   return requestToken(server, platform, {
     grant_type: 'authorization_code',
     code,
@@ -88,6 +88,11 @@ export function exchangeCode(server, code, overrides = {}, platform = 'alexa') {
 /** Runs the whole OAuth flow and returns the token response. */
 export async function linkAccount(server, user, platform = 'alexa') {
   return readBody(
-    await exchangeCode(server, await createAuthorizationCode(server, user, platform), {}, platform),
+    await redeemAuthorizationCode(
+      server,
+      await createAuthorizationCode(server, user, platform),
+      {},
+      platform,
+    ),
   );
 }

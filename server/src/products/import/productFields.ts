@@ -1,4 +1,5 @@
 import { capitalizeName, cleanName, LIMITS, normalizeBarcode } from '../../../../domain';
+import { toStorableText } from '../../database/text';
 
 /** Normalizes a barcode that may have been stored as a number (42100005264.0), or returns null. */
 export function parseDumpBarcode(text: string): string | null {
@@ -16,5 +17,6 @@ export function parseDumpName(text: string): string {
   const casedName = capitalizeName(name === name.toUpperCase() ? name.toLowerCase() : name);
   if (casedName.length <= LIMITS.nameLength) return casedName;
   const lastSpaceIndex = casedName.lastIndexOf(' ', LIMITS.nameLength);
-  return casedName.slice(0, lastSpaceIndex > 0 ? lastSpaceIndex : LIMITS.nameLength);
+  // The cut can split a surrogate pair.
+  return toStorableText(casedName.slice(0, lastSpaceIndex > 0 ? lastSpaceIndex : LIMITS.nameLength));
 }

@@ -1,4 +1,4 @@
-import { findFood, tokenize } from '../../../../domain';
+import { createKey, findFood } from '../../../../domain';
 import { createDescriptionKey } from '../parser/purchases';
 import type { ReceiptItem } from '../schemas';
 
@@ -41,8 +41,7 @@ function getSimilarity(first: string, second: string): number {
 export function isCorrectName(name: string, labelledFood: string): boolean {
   const food = findFood(name);
   const expected = findFood(labelledFood);
-  if (!food || !expected)
-    return ` ${tokenize(name).join(' ')}`.endsWith(` ${tokenize(labelledFood).join(' ')}`);
+  if (!food || !expected) return ` ${createKey(name)}`.endsWith(` ${createKey(labelledFood)}`);
   return food === expected || food.parent === expected.name || expected.parent === food.name;
 }
 
@@ -50,7 +49,7 @@ export function isCorrectName(name: string, labelledFood: string): boolean {
  * Pairs each distinct printed text with at most one item, the most similar pairs first. The parser
  * merges repeats, so labels with the same text share their item.
  */
-export function pairItems(labels: readonly Label[], items: readonly ReceiptItem[]): Map<string, ReceiptItem> {
+function pairItems(labels: readonly Label[], items: readonly ReceiptItem[]): Map<string, ReceiptItem> {
   const candidates = labels
     .flatMap(({ printed }) =>
       items.map((item) => ({ printed, item, similarity: getSimilarity(item.raw, printed) })),

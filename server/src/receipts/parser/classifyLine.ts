@@ -1,4 +1,4 @@
-import { cleanName, LIMITS, type Category } from '../../../../domain';
+import { cleanName, LIMITS, removeAccents, type Category } from '../../../../domain';
 import {
   BOOKKEEPING_LINE,
   DEPARTMENTS,
@@ -39,10 +39,7 @@ const LEADING_MARKS = /^(?:[^\p{Script=Latin}\d]+|WT )+/u;
 const TRAILING_MARKS = /(?: (?:NF|NP|FN|FC|TF|PC|[FTN])|[^\p{Script=Latin}\d%)]+)+$/u;
 
 function extractLetters(text: string): string {
-  return text
-    .toUpperCase()
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+  return removeAccents(text.toUpperCase())
     .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O')
     .replace(/\b[A-Z]\b/g, '')
     .replace(/[^A-Z]/g, '');

@@ -1,4 +1,4 @@
-import { LIMITS, roundToWholeAmount, type Amount, type Food } from '../../../../domain';
+import { isVolumeUnit, LIMITS, roundToWholeAmount, type Amount, type Food } from '../../../../domain';
 import { identifyProduct } from '../naming/identifyProduct';
 import type { ReceiptItem } from '../schemas';
 import { attachMeasures } from './attachMeasures';
@@ -14,7 +14,7 @@ function getAmount(purchase: Purchase, food: Food | null, isBritish: boolean): A
   if (kilograms !== null) return { quantity: kilograms * 1000, unit: 'g' };
 
   const count = getCount(purchase);
-  const isLiquid = food?.unit === 'l' || food?.unit === 'ml';
+  const isLiquid = isVolumeUnit(food?.unit);
   const size = parseSize(purchase.description, { isLiquid, isBritish });
   if (size) return { quantity: size.quantity * count, unit: size.unit };
 

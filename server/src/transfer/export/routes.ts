@@ -1,15 +1,12 @@
 import type { Readable } from 'node:stream';
-import { Type } from 'typebox';
 import type { RoutePlugin } from '../../context';
 import { requireMember } from '../../households/access';
 import { createRateLimiter } from '../../http/rateLimits';
+import { BinaryResponse } from '../../http/schemas';
 import { generateExportFiles } from './exportFiles';
 import { streamZip } from './streamZip';
 
-const ZipSchema = {
-  description: 'The archive',
-  content: { 'application/zip': { schema: Type.Unsafe<Readable>({ type: 'string', format: 'binary' }) } },
-};
+const ZipSchema = BinaryResponse<Readable>('application/zip', 'The archive');
 
 export const exportRoutes: RoutePlugin = async (app, context) => {
   const exportLimiter = createRateLimiter(context, { name: 'export', points: 20, durationSeconds: 3600 });

@@ -1,9 +1,7 @@
 import { compile } from 'html-to-text';
+import { toStorableText } from '../../../database/text';
 
 export type JsonObject = Record<string, unknown>;
-
-/** NUL and unpaired surrogates. */
-const INVALID_CHARACTERS = /[\0\p{Cs}]/gu;
 
 const convertHtml = compile({
   wordwrap: false,
@@ -35,7 +33,7 @@ export function readTexts(value: unknown): string[] {
       .map((item) => (isJsonObject(item) ? (item['@value'] ?? item.text ?? item.name) : item))
       .filter((item) => typeof item === 'string' || typeof item === 'number')
       // Many sites escape their HTML twice: "&amp;frac12;".
-      .map((item) => convertHtml(convertHtml(String(item).replace(INVALID_CHARACTERS, ''))).trim())
+      .map((item) => convertHtml(convertHtml(toStorableText(String(item)))).trim())
       .filter(Boolean)
   );
 }
@@ -47,7 +45,7 @@ export function readText(value: unknown): string {
 /** Returns a copy that PostgreSQL can store. Shortening a text can split a surrogate pair. */
 export function removeInvalidCharacters<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value), (_key, item: unknown) =>
-    typeof item === 'string' ? item.replace(INVALID_CHARACTERS, '') : item,
+    typeof item === 'string' ? toStorableText(item) : item,
   );
 }
 

@@ -2,10 +2,10 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join, parse, resolve } from 'node:path';
-import { OcrReader } from '../src/ocr/ocrReader';
-import { scoreReceipt, type Label, type ReceiptScore } from '../src/receipts/evaluation/scoreReceipt';
-import { parseReceipt } from '../src/receipts/parser/parseReceipt';
-import { runProgram, StartupError } from '../src/startup';
+import { OcrReader } from './ocr/ocrReader';
+import { scoreReceipt, type Label, type ReceiptScore } from './receipts/evaluation/scoreReceipt';
+import { parseReceipt } from './receipts/parser/parseReceipt';
+import { runProgram, StartupError } from './startup';
 
 const IMAGE_FILE = /\.(?:jpe?g|png|webp)$/i;
 
@@ -30,7 +30,8 @@ function getMedian(values: readonly number[]): number {
 
 await runProgram(async () => {
   const [directoryArgument] = process.argv.slice(2);
-  if (!directoryArgument) throw new StartupError('Usage: npm run receipts:evaluate -- <directory>');
+  if (!directoryArgument)
+    throw new StartupError('Expected one argument: a directory of labelled receipts. See docs/receipts.md.');
   const directory = resolve(process.env.INIT_CWD ?? '.', directoryArgument);
   const getLabelPath = (fileName: string) => join(directory, `${parse(fileName).name}.json`);
   const fileNames = (existsSync(directory) ? await readdir(directory) : []).filter(
