@@ -1,7 +1,8 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { StorageAdapter } from '../storage';
 
-const mmkv = createMMKV({ id: 'sorrel' });
+// By default a checksum error discards the whole file, including the mutation queue.
+const mmkv = createMMKV({ id: 'sorrel', recoveryStrategy: 'recover-on-error' });
 
 export const nativeStorage: StorageAdapter = {
   getItem: (key) => mmkv.getString(key) ?? null,
