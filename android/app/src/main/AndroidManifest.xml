@@ -1,4 +1,5 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.CAMERA" />
@@ -10,6 +11,7 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
     <!-- React Native's Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- The app is in English, so supportsRtl is false: a right-to-left locale would mirror its layout. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -19,7 +21,8 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
@@ -34,5 +37,10 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+
+      <!-- ML Kit has no metrics setting. Without this service, its transport has no backend and drops them. -->
+      <service
+        android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+        tools:node="remove" />
     </application>
 </manifest>
