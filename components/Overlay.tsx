@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,9 +15,17 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal layer over the whole window. `children` keep their React contexts and stay above the keyboard. */
+/**
+ * A modal layer over the whole window. `children` keep their React contexts and stay above the keyboard.
+ * That includes the responder chain: if it holds a text field, an enclosing ScrollView needs
+ * `keyboardShouldPersistTaps="handled"`, or it takes the first tap to dismiss the keyboard.
+ */
 export function Overlay({ label, onRequestClose, backdrop, children }: OverlayProps) {
   const scheme = useScheme();
+  const isFocused = useIsFocused();
+  // A blurred screen freezes after one more render. An overlay left in it would block the window's touches.
+  if (!isFocused) return null;
+
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onRequestClose}>
       <ThemeScope scheme={scheme}>
