@@ -13,6 +13,7 @@ export function HouseholdLoader({ children }: { children(household: Household): 
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-5 px-5 pt-2"
       contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
     >

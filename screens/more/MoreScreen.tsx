@@ -28,6 +28,7 @@ export function MoreScreen() {
   return (
     <TabScreen title="More" banner={<SyncBanner />}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-5 px-5 pt-1"
         contentContainerStyle={{ paddingBottom: tabBarInset + 8 }}
       >

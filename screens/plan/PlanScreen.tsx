@@ -156,7 +156,7 @@ export function PlanScreen() {
         </>
       }
     >
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
         <View
           className="grow gap-3 px-5"
           style={{ paddingBottom: tabBarInset + (isCurrentWeek ? 0 : FLOATING_BUTTON_CLEARANCE) }}
