@@ -1,6 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useAdapters } from '../contexts/AdaptersContext';
 import { useSession } from '../hooks/useSession';
 import { useUserRefresh } from '../hooks/useUserRefresh';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
@@ -11,16 +9,11 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 
 /** Chooses the screens for the session: signed out, without a household, or in one. */
 export function RootNavigator() {
-  const { system } = useAdapters();
   const theme = useNavigationTheme();
   const isRestoring = useSession((session) => session.isRestoring);
   const userId = useSession((session) => session.user?.id);
   const householdId = useSession((session) => session.user?.householdId);
   useUserRefresh();
-
-  useEffect(() => {
-    if (!isRestoring) system.hideSplash();
-  }, [isRestoring, system]);
 
   if (isRestoring) return null;
   return (

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ErrorBoundary } from '../components';
 import { ListScreen } from '../screens/list/ListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
@@ -13,6 +14,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Pantry" component={PantryScreen} />

@@ -9,10 +9,16 @@ interface StoredValue<Value> {
   state: Value;
 }
 
+/** Returns null if the value is absent, has another format version or is not valid JSON. */
 export function readStoredValue<Value>(storage: StorageAdapter, key: string): Value | null {
   const text = storage.getItem(key);
-  const stored: StoredValue<Value> | null = text === null ? null : JSON.parse(text);
-  return stored?.version === STORAGE_FORMAT_VERSION ? stored.state : null;
+  if (text === null) return null;
+  try {
+    const stored: StoredValue<Value> = JSON.parse(text);
+    return stored.version === STORAGE_FORMAT_VERSION ? stored.state : null;
+  } catch {
+    return null;
+  }
 }
 
 export function writeStoredValue<Value>(storage: StorageAdapter, key: string, state: Value): void {

@@ -17,6 +17,8 @@ export interface SessionState {
   user: User | null;
   /** True from the API's rejection of the session until the next sign-in. */
   isExpired: boolean;
+  /** True if `restore` could not read the keychain, as before a phone's first unlock. */
+  isKeychainLocked: boolean;
   /** Reads the token from the keychain and the user from storage, so that a cold start needs no network. */
   restore(fetchUser: () => Promise<User>): Promise<void>;
   /** Replaces the user with the server's. A failed request, or one that a local change overtook, changes nothing. */
@@ -52,11 +54,17 @@ export function createSessionStore({
     token: null,
     user: null,
     isExpired: false,
+    isKeychainLocked: false,
 
     async restore(fetchUser) {
-      const token = await keychain.getToken().catch(() => null);
+      let token: string | null;
+      try {
+        token = await keychain.getToken();
+      } catch {
+        return set({ isRestoring: false, isKeychainLocked: true });
+      }
       const user = token ? readStoredValue<User>(storage, USER_KEY) : null;
-      set({ token, user, isRestoring: token !== null && user === null });
+      set({ token, user, isKeychainLocked: false, isRestoring: token !== null && user === null });
       await get().refreshUser(fetchUser);
       set({ isRestoring: false });
     },
@@ -70,7 +78,7 @@ export function createSessionStore({
 
     async signIn({ token, user }) {
       await keychain.setToken(token);
-      set({ token, isExpired: false });
+      set({ token, isExpired: false, isKeychainLocked: false });
       get().setUser(user);
     },
 

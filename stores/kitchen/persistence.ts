@@ -13,9 +13,14 @@ interface StoredSyncState extends Omit<PersistedKitchenState, 'snapshot'> {
 export function loadKitchenState(storage: StorageAdapter): PersistedKitchenState {
   const stored = readStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY);
   const { cursor, queue, refusals } = stored ?? { cursor: null, queue: [], refusals: [] };
-  const loadRows = () =>
-    mapCollections<KitchenRowLists>((name) => readStoredValue(storage, `rows/${name}`) ?? []);
-  return { snapshot: cursor && { ...cursor, kitchen: createKitchen(loadRows()) }, queue, refusals };
+  const rows = cursor && loadRows(storage);
+  return { snapshot: cursor && rows && { ...cursor, kitchen: createKitchen(rows) }, queue, refusals };
+}
+
+/** Returns null if any collection is unreadable: polling from the stored cursor would never restore its rows. */
+function loadRows(storage: StorageAdapter): KitchenRowLists | null {
+  const rows = mapCollections<KitchenRowLists>((name) => readStoredValue(storage, `rows/${name}`));
+  return COLLECTION_NAMES.every((name) => Array.isArray(rows[name])) ? rows : null;
 }
 
 /** Writes what differs from `previous`. Rows go first, so the stored cursor is never ahead of them. */
