@@ -38,6 +38,7 @@ export function createTimedFetch(timeoutMs: number): (request: Request) => Promi
     const abort = () => controller.abort();
     const timer = setTimeout(abort, timeoutMs);
     request.signal.addEventListener('abort', abort);
+    if (request.signal.aborted) abort();
     try {
       return await fetch(request, { signal: controller.signal });
     } catch (error) {
