@@ -6,6 +6,11 @@ it('returns the date in the given time zone', () => {
   expect(getCalendarDate(instant, 'Pacific/Auckland')).toBe('2027-06-14');
 });
 
+it("uses the device's time zone in place of one that the device does not know", () => {
+  const instant = Date.parse('2027-06-14T02:00:00Z');
+  expect(getCalendarDate(instant, 'America/Unknown')).toBe(getCalendarDate(instant));
+});
+
 it.each(['2027-06-07', '2027-06-09', '2027-06-13'])('starts the week of %s on Monday', (date) => {
   expect(getWeekStart(date)).toBe('2027-06-07');
 });

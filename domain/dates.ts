@@ -21,11 +21,19 @@ export function getCalendarDate(instant: Date | number, timeZone?: string): Cale
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 
 function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    dateFormatters.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  const formatter = dateFormatters.get(timeZone) ?? createDateFormatter(timeZone);
   dateFormatters.set(timeZone, formatter);
   return formatter;
+}
+
+/** Hermes uses the phone's time zone table, which can be older than the server's. An unknown zone becomes the device's. */
+function createDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', options);
+  }
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
