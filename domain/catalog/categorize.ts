@@ -2,26 +2,28 @@ import type { Category } from '../categories';
 import { listTerms, TERM_KINDS } from './categoryTerms';
 import { findExactFood } from './foodIndex';
 import { parseName, splitClauses } from './parseName';
+import { applyProductForm } from './productForms';
 import { tokenize } from './tokenize';
 
-const PACKING_LIQUID = /\sin\s(?:\S+\s){0,3}(?:water|brine|syrup|juice|oil)\b/i;
-const SWEET_COATING = /\b(?:chocolate|yogh?urt|candy|fudge)[\s-](?:covered|coated|dipped)\b/i;
 const ACCOMPANIMENT = /\s(?:with|in|for|from|w\/)\s[^,]*/i;
 
 /** Returns the shop category of an item named `name`; `other` if no word of it is known. */
 export function categorizeItem(name: string): Category {
   const exactFood = findExactFood(name);
   if (exactFood) return exactFood.category;
-  const tokens = tokenize(name);
-  if (tokens.includes('frozen')) return 'frozen';
+  if (tokenize(name).includes('frozen')) return 'frozen';
 
-  const category = findCategory(name.replace(ACCOMPANIMENT, '')) ?? findCategory(name) ?? 'other';
-  if (category === 'beverages' || category === 'household') return category;
-  if (category !== 'frozen' && category !== 'bakery' && SWEET_COATING.test(name)) return 'snacks';
-  if (tokens.includes('canned')) return 'canned';
-  if ((category === 'produce' || category === 'seafood') && PACKING_LIQUID.test(name)) return 'canned';
-  if (category === 'produce' && tokens.includes('dried')) return 'dry_goods';
-  return category;
+  const category =
+    findDominantCategory(name) ?? findCategory(name.replace(ACCOMPANIMENT, '')) ?? findCategory(name);
+  return applyProductForm(name, category ?? 'other');
+}
+
+/** Searches every clause, as labels can end in the product: "multigrain with almonds cereal". */
+function findDominantCategory(name: string): Category | null {
+  const terms = splitClauses(name).filter(hasNewToken).flatMap(listTerms);
+  const dominantTerms = terms.filter((term) => term.isDominant);
+  const brand = dominantTerms.find((term) => term.kind === 'brand');
+  return (brand ?? dominantTerms[0])?.category ?? null;
 }
 
 function findCategory(name: string): Category | null {
@@ -31,9 +33,11 @@ function findCategory(name: string): Category | null {
 
   const terms = clauses.flatMap(listTerms);
   const brand = terms.find((term) => term.kind === 'brand');
-  // The brand selects among several products: "Pringles crisps pizza".
+  // The brand selects among several products: "Ritz crackers cheese".
   const brandProduct = terms.find(
-    (term) => term.kind !== 'brand' && term.kind !== 'flavor' && term.category === brand?.category,
+    (term) =>
+      (term.kind === 'head' || term.kind === 'product' || term.kind === 'ambiguous') &&
+      term.category === brand?.category,
   );
   const [bestTerm] = TERM_KINDS.flatMap((kind) => terms.filter((term) => term.kind === kind));
   return (brandProduct ?? bestTerm)?.category ?? null;

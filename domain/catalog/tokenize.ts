@@ -29,8 +29,10 @@ const SPELLINGS = new Map([
   ['yoghurt', 'yogurt'],
 ]);
 
-/** Plurals whose singular is an adjective or another food. */
-const DISTINCT_PLURALS = createWordSet('crisps greens mints pops sours straws sweets tenders thins');
+/** Plurals and brands whose singular is an adjective or another word. */
+const DISTINCT_PLURALS = createWordSet(
+  'cremes crisps dills frenchs greens hunts minis mints pops sours straws sweets tenders thins toasts',
+);
 
 const normalizeWord = memoize((word) => {
   if (DISTINCT_PLURALS.has(word)) return word;

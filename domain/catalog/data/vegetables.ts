@@ -100,7 +100,7 @@ export const VEGETABLES = [
   ...defineFoods({ category: 'produce', storage: 'firmVegetables', unit: 'pcs', icon: '🥒', density: 0.55 }, [
     ['cucumber, english cucumber', { piece: 300 }],
     ['persian cucumbers, mini cucumbers', { piece: 85, parent: 'cucumber' }],
-    ['zucchini, courgettes', { piece: 200 }],
+    ['zucchini, zucchini squash, courgettes', { piece: 200 }],
     ['yellow squash, summer squash', { piece: 200 }],
     ['eggplant, aubergine', { icon: '🍆', density: 0.35, piece: 350 }],
     ['fennel, fennel bulb', { icon: '🥬', density: 0.37, piece: 250 }],
