@@ -1,78 +1,108 @@
-function parseTable(entries: string): ReadonlyMap<string, string[]> {
-  return new Map(
-    entries
-      .trim()
-      .split(/\s*[;\n]\s*/)
-      .flatMap((entry) => {
-        const [keys = '', meanings = ''] = entry.split(': ');
-        return keys.split(' ').map((key) => [key, meanings.split(', ')] as const);
-      }),
-  );
-}
+import { parseTable } from './parseTable';
 
 /**
  * Shop abbreviations that are too short or irregular for `scoreReading`, and a few words of shops
- * in the euro area. The first meaning is the most likely; a meaning may be several words.
+ * in Australia and the euro area. The first meaning is the most likely; a meaning may be several words.
  */
 export const ABBREVIATIONS = parseTable(`
-  alm: almond; ap: all purpose; app apl: apple; asp: asparagus; avo avoc: avocado; ban: banana
-  bc bcn: bacon; bf: beef; bgl: bagel; bkd: baked; bkg: baking; blk: black; blu: blue; bn bns: beans
-  bluebry blubry blbry: blueberry; br brs brst: breast; brd: bread; brn brwn: brown; broc: broccoli
-  brgr: burger; bry brry: berry; btr bttr: butter; cab: cabbage; cacao: cocoa, chocolate; car crt: carrot; cauli: cauliflower
-  ched chd chdr: cheddar; chs chz chse cheez cheeze: cheese; chp chps: chips, chop, chopped
-  chix chx chk ckn chkn chic chick chckn: chicken; cho chc choco: chocolate; cin cinn: cinnamon
-  ck cke: cake; cky ckie cook: cookie; cnd: canned; cof coff: coffee; cott: cottage; cer crl: cereal
-  crkr crckr crax: cracker; crm: cream; crn: corn; cuke cuc: cucumber; dbl: double; dk drk: dark
-  drsg drs: dressing; eng: english; evoo: extra virgin olive oil; xv xvoo: extra virgin
-  flr: flour; flt fil: fillet; frnk frank franks: hot dog; frt: fruit; frz frzn fzn froz: frozen
-  gar garl: garlic; gld: gold; gr grd grnd: ground; grk: greek; grn: green, ground, grain
-  grm grms: graham crackers; grp: grape; hmbrgr hamb: hamburger; hny: honey; homo: whole; hvy: heavy
-  ic: ice cream; ital: italian; jal: jalapeno; jc jce: juice; lem lmn: lemon; lett ltc: lettuce; loaf: bread
-  mac: macaroni; mayo: mayonnaise; mlk: milk; mnc: mince; moz mozz: mozzarella; mpl: maple
-  mush shroom: mushroom; mxd mx: mixed; mxbry: mixed berry; ndl: noodle; oj: orange juice; olv: olive; oni onn: onion
-  orng: orange; parm: parmesan; pb: peanut butter; pch: peach; pep: pepper, pepperoni; ppr: pepper
-  pnt pnut: peanut; pot pots: potato; prk: pork; prov: provolone; pwd pdr: powder; pza piz: pizza
-  rasp: raspberry; rc: rice; rd: red; rnd: round; rom: romaine; rst: roast; saus ssg: sausage, sauce
-  sce sc: sauce; sgr sug: sugar; shl shls shll: shell; sld: salad; slmn: salmon; slt: salt; smk smkd: smoked; spag: spaghetti
-  spin: spinach; sr: sour, self raising; stk: steak, stock, stick; straw strw strwb: strawberry
-  swt: sweet; syr: syrup; thgh: thigh; tky trky turk: turkey; tom toms tmto: tomato; tort: tortilla
-  unsltd: unsalted; sltd: salted; van: vanilla; vin: vinegar; wh whl: whole; wht: white, wheat; wtr: water; ww: whole wheat
-  yel ylw: yellow; yog ygt ygrt: yogurt; zuc zucc: zucchini; sskim: semi skimmed; wmeal: wholemeal
-  milch lait leche melk: milk; vollmilch: whole milk; eier oeufs huevos eieren: eggs; brot brood: bread
-  beurre boter: butter; kase kaese fromage queso kaas: cheese; mehl farine harina: flour; zucker sucre: sugar
-  kartoffeln patatas aardappelen: potatoes; zwiebeln oignons cebollas uien: onions; apfel pommes appels: apples
-  tomaten tomates: tomatoes; bananen bananes platanos: bananas; joghurt yaourt yogur: yogurt; gurke: cucumber
+  alf alfd alfr: alfredo; ap: all purpose; alm almd: almond; amer amr: american; apl app appl: apple
+  acv: apple cider vinegar; aj: apple juice; apfel appels pommes: apples; aplsc applsce: applesauce
+  apr: apricot; artich: artichoke; asia: asiago; asp: asparagus; avcd avo avoc avos: avocado; bby: baby
+  bac bacn bc bcn: bacon; bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans; bkg: baking
+  bals: balsamic; ban bana bnn bnna nana: banana; bananen bananes platanos: bananas; basm bsmti: basmati
+  bn bns: beans, bun; bf: beef; brry bry: berry; bev: beverage; bisc bsct: biscuit; blk: black
+  blkbry: blackberry; blnd: blend; blu: blue; blbry blubry bluebry blues: blueberry; bolo: bologna
+  bouil: bouillon; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast; br brs brst: breast
+  broc: broccoli; brth: broth; brn brwn: brown; brsl brus brussel: brussels; brgr burg: burger
+  beurre boter btr bttr but buttr: butter; bmilk btrmlk: buttermilk; bnut: butternut; cab cabb cbg: cabbage
+  cdbry: cadbury; ck cke: cake; cndy: candy; cnd: canned; cnla: canola; cant lope rockmelon: cantaloupe
+  car carr crrt crt: carrot; cshw: cashew; cauli: cauliflower; cel clry: celery; cer cerl crl: cereal
+  chard: chard, chardonnay; chd chddr chdr ched chedd tasty: cheddar
+  chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese; chry: cherry
+  chck chckn chic chick chik chikn chix chk chkin chkn chn chx ckn: chicken; chp chps: chips, chop, chopped
+  chc chclt cho choclt choco: chocolate; chuk: chuck; cil cilan clntro: cilantro; cin cinn: cinnamon
+  clem clems: clementine; cacao: cocoa, chocolate; ccnt cocnt coco: coconut, cocoa
+  cfe cff cof coff coffe: coffee; conf: confectioners; ckie ckies cks cky coo cook: cookie; crn: corn
+  cot cott ctg cttg: cottage; crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream
+  crmr: creamer; crimini: cremini; crois crsnt: croissant; crmb crmbs: crumb; crsh crshd: crushed
+  cuc cucu cucum cuke gurke: cucumber; dk drk: dark; dnt dnts: donut; dbl: double
+  dres dress drs drsg drsng: dressing; drnk: drink; drmstk drum drums: drumstick; eg egs: egg
+  eggplnt: eggplant; eier eieren huevos oeufs: eggs; enrgy: energy; eng: english; esp: espresso
+  xv xvoo: extra virgin; evoo: extra virgin olive oil; ext xtrct: extract; farflle: farfalle
+  fett: fettuccine; fil flt: fillet; fsh: fish; flk flks: flake; farine flr harina mehl: flour
+  frstd: frosted; fro froz frz frzn fz fzn: frozen; frt: fruit; garb garbz: garbanzo
+  gar garl grl grlc: garlic; gngr: ginger; gld: gold; grm grms: graham crackers
+  gran grnla: granola, granulated; grp grps: grape; grpfrt: grapefruit; grk: greek
+  grn: green, ground, grain; gr grd grnd: ground; guac: guacamole; hf hlf: half; hm: ham
+  hamb hmbrgr: hamburger; hvy thickened: heavy; hny hon: honey; frank franks frnk hd: hot dog
+  hmms humm: hummus; ic icecrm icrm: ice cream; icd: iced; ital: italian; jck jk: jack; jal: jalapeno
+  jas jasm: jasmine; jly: jelly; jc jce jui juic: juice; ketch ktch ktchp: ketchup; kdny kid: kidney
+  komb: kombucha; lmb: lamb; las lasag: lasagna; lem lmn: lemon; lemnade lmnd: lemonade; lntl: lentil
+  let lett ltc ltce lttc: lettuce; lm: lime, lemon; ling: linguine; mac: macaroni; mand mndrn: mandarin
+  mng mngo: mango; mpl: maple; marg: margarine; mrnra: marinara; marsh mrsh: marshmallow
+  mayo mayonn: mayonnaise; mtball mtbl: meatball; mex: mexican; lait leche melk mik milch mk mlk: milk
+  mnc: mince; mx mxd: mixed; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl: mozzarella
+  mfn muf muff: muffin; msh mshrm mush mushr mushrm shroom: mushroom; mstrd must: mustard; nect: nectarine
+  ndl ndls nood: noodle; nug nugg: nugget; oatml otml: oatmeal; ol: oil, olive; olv: olive
+  oni onin onn ons: onion; cebollas oignons uien zwiebeln: onions; orn orng ornge: orange; oj: orange juice
+  oreg: oregano; pnck pncke: pancake; papr: paprika; parm: parmesan; pars prsly: parsley
+  pst psta: pasta, paste; ptty pty: patty; pch: peach; pean pnt pnut: peanut; pb: peanut butter; pcn: pecan
+  pepp pepr peps ppr pprs: pepper; pep: pepper, pepperoni; pepprni pepproni peproni pproni: pepperoni
+  pckl pkl pkls: pickle; pine pineap pnapl: pineapple; pist: pistachio; piz pizz pza pzza: pizza
+  pom pomg: pomegranate; pcorn ppcrn: popcorn; prk: pork; portabl: portobello
+  pot pota pots ptto tater: potato; aardappelen kartoffeln patatas: potatoes; pdr powd pwd pwdr: powder
+  pres prsv: preserves; pretz prtzl: pretzel; pros prosc: prosciutto; prov: provolone; rad: radish
+  rais rsn: raisin; rnch: ranch; rasp raspb rasps rspbry: raspberry; rd: red; refr rfrd: refried
+  rbeye: ribeye; rc: rice; rica ricot: ricotta; rig: rigatoni; rst: roast; rl rls: roll; rom: romaine
+  rotis rtsr: rotisserie; rnd: round; sld: salad; sal: salad, salami, salmon; salm slmn: salmon; slsa: salsa
+  slt: salt; sltd: salted; sand sandw sndw sndwch: sandwich; sc sce: sauce; sau sauc: sauce, sausage
+  saug sausg sge snags ssge: sausage; saus ssg: sausage, sauce; sauv: sauvignon; scal: scallion
+  seas ssnng: seasoning; seltz sltzr: seltzer; sskim: semi skimmed; shl shll shls: shell; shmp shrmp: shrimp
+  sirl srln: sirloin; skim skm skmd: skim, skimmed; smk smkd: smoked; sp: soup; sr: sour, self raising
+  sdough sourdo srdgh: sourdough; spag: spaghetti; spk spkl spklg sprk: sparkling; spin spn spnch: spinach
+  spr sprg: spring; sprt sprts: sprout; sq sqsh: squash; stk: steak, stock, stick; stck: stock, stick
+  stbry straw strawb strawbs strb strw strwb strwbry: strawberry; sgar sgr sucre sug zucker: sugar
+  swt: sweet; swis sws: swiss; silverbeet: swiss chard; syr syrp: syrup; tloin tndrln: tenderloin
+  tndr tndrs: tenders; teri: teriyaki; thg thgh thghs thi: thigh; tlpa: tilapia
+  tmt tmto tmts tom toma toms: tomato; tomaten tomates: tomatoes; tort tortl trt trtla: tortilla
+  tky trk trkey trky tur turk: turkey; unsltd: unsalted; van: vanilla; veggies vegs vg: vegetable
+  vin vineg vngr: vinegar; wffl wfl: waffle; wlnt: walnut; wat watr wtr: water; wmelon wtrmln: watermelon
+  whip whp whpg: whipping, whipped; wht: white, wheat; homo wh whl: whole; vollmilch: whole milk
+  ww: whole wheat; wmeal: wholemeal; wng wngs: wing; worc worcs: worcestershire; yst: yeast; yel ylw: yellow
+  joghurt yaourt yght ygr ygrt ygt yo yog yogh yogrt yogur: yogurt; zuc zucc: zucchini
 `);
 
-/** Abbreviated sizes, grades and packaging. Like the catalog's descriptors, they name no food. */
+/** Abbreviations with a slash or an ampersand that stand for more than one word. */
+export const PUNCTUATED_ABBREVIATIONS = parseTable(`
+  b/eye: birdseye; b/berries b/berry: blueberries; b/s bnls/sknls: boneless skinless; c/cup: button
+  e/v x/v: extra virgin; f/f: fat free; f/r f/range: free range; g/f: gluten free; h&h: half and half
+  i/c i/cream: ice cream; l/f l/fat: low fat; l/s: low sodium; m&c: mac and cheese
+  c/mush c/mushr: mushrooms; o/j: orange juice; p/butter: peanut butter; p&d: peeled; r/f r/fat: reduced fat
+  s&v: salt and vinegar flavor; s/r s/raising: self raising; s/skim s/skimmed s/skm s/skmd: semi skimmed
+  s/cream: sour cream; s/onion s/onions: spring onions; s/dried: sun dried; w/w: whole wheat
+  w/g w/grain: wholegrain
+`);
+
+/** Sizes, grades, cuts and packaging. Like the catalog's descriptors, they name no food. */
 export const SHOP_DESCRIPTORS = `
-  org orgnc og bio lg lrg med sm sml xl jmb bnls bnlss sknls sknlss bnl bs bi ln slcd slc shrd shred shrdd
-  dcd chpd pld sdls sdlss frsh nat natl orig reg asst astd assorted unsltd unswt unswtnd sltd rdcd lf ff rf
-  nf gf fr ls lt shrp mld pkg pkt bnch btl ea each per perkg perlb prepack ppk bulk fp vp deluxe dlx grade
-  cage pasture raised fat creamy crunchy smooth chunky chnky style snack snk fairtrade australian irish usda
-  red green yellow white brown gold vine hothouse bagged twin multi party roasted rstd smoked spicy hot stew seasoning seasng ssng
+  aa abf alaskan ambrosia angus anjou applewood artisan assorted asst asstd astd ataulfo atl atlantic
+  australian authentic bagged bakery bartlett bg bi bio bnch bnl bnls bnlss bone bosc braeburn brit british
+  brown brushed bs btl btls bulk bx cage calif california campari cara carved cavendish center cf chnk chnky
+  chpd chunky ckd closed cn conference continental conv conventional cooked cornish country creamy crmbl
+  crmy crnchy crowns crunchy crwn ctn cubed cumberland cured curly cut cv danjou dcd deli delicious deluxe
+  diet dlx domestic doz dutch dz ea each empire enr enriched envy fairtrade fam family fancy farm farmers
+  farmhouse farms fashioned fat ff fine flat flavor florida flrt flvr fncy forest fp fr frsh fuji gala
+  garnet gf giant gold gourmet grade grassfed green grilled grld grtd hardwood hass hearty heirloom hereford
+  hg hickory hnycrsp homestyle homogenized honeycrisp hot hothouse hrt hrts idaho imperfect import imported
+  inst iqf irish jazz jersey jewel jmb jr jum kent king lacinato lar lebanese lf lg lge lincolnshire lite ln
+  loose lowfat lrg ls lse lt marinated mcintosh md mdm med mega mesquite mexico meyer mld multi nat natl
+  navel nf nonfat norwegian nsa og old opal org orga orgnc orgnic orig oven ovengold pacific pack packham
+  party pasture pc pck per perfectly perkg perlb persian petite piccolo pkg pkt plain pld pln pointed ppk
+  prem prepack prev produce ps pulp qtr qtrs quarters quick raised rdc rdcd rdy ready red reg rf ripen
+  roasted royal rspca rstd rtc rte rustic sav saver savers scot scottish sdls sdlss seasnd seasng seasoned
+  seasoning shaved shd shr shrd shrdd shred shreds shrp signature single sknls sknlss slc slcd slcs sli sltd
+  sm sml smoked smooth smth snack sngl snk sockeye special spicy split ssng star stew stlk style sweetheart
+  swtnd thck thick thk thn tiger trad traditional truss tuscan twin uht ultimate unbl unblchd uncured unsltd
+  unsmkd unsw unsweet unswt unswtd unswtnd unwashed usda val valencia value var variety vidalia vine vintage
+  vit vitd vp walla washed wdg white wide wm wonky wt xl xlg xsharp xtra yellow zero
 `;
-
-/** Store brands of US, UK and Australian shops, and their abbreviations. They start a description. */
-export const STORE_BRANDS = `
-  gv mm ks kirkland kro krgr kroger sto simple truth prsl sig signature lucerne luc publix pub pbx gw
-  greenwise gg mp sb np tj tjs wfm ee heb hcf wb meijer wegmans winco aldi lidl tesco js ssc sstc ttd
-  sainsburys asda morrisons waitrose wr ess ms coop coles woolworths macro essentials homebrand
-`;
-
-/** Makers' brands that shops print in place of the food. Keys have no spaces. */
-export const BRAND_FOODS = parseTable(`
-  cheerios wheaties chex weetabix weetbix shreddies specialk frootloops luckycharms krispies: cereal
-  ritz triscuit triscuits wheatthins townhouse ryvita jatz: crackers; cheezit cheezeit goldfish: cheese crackers
-  lays ruffles pringles walkers smiths: potato chips; doritos tostitos: tortilla chips; fritos: corn chips
-  oreo oreos chipsahoy timtam timtams hobnobs: cookies; eggo: waffles; manwich: sloppy joe sauce
-  coke cocacola pepsi: cola; sprite fanta drpepper mtndew: soda; lacroix perrier pellegrino: sparkling water
-  dasani aquafina evian: bottled water; gatorade powerade: sports drink; tropicana: orange juice
-  chobani fage yoplait oikos activia dannon danone siggis twogood muller noosa: yogurt; philadelphia: cream cheese
-  lurpak kerrygold: butter; magnum klondike: ice cream bars; haagendazs breyers benjerry: ice cream
-  jif skippy: peanut butter; hellmanns: mayonnaise; prego ragu dolmio: pasta sauce; barilla: pasta
-  folgers nescafe lavazza stok: coffee; pgtips tetley twinings lipton: tea; digiorno totinos: pizza
-  redbaron tombstone freschetta: pizza; vitasoy: soy milk; oatly: oat milk; almondbreeze: almond milk
-  silk alpro: plant milk; bega tillamook sargento cathedralcity babybel: cheese; jordans alpen: cereal
-  hovis warburtons kingsmill tiptop: bread; snickers twix kitkat hersheys cadbury lindt: chocolate
-`);

@@ -36,6 +36,14 @@ test.each([
   ['CHOBANI PEACH', 'Peach yogurt'],
   ['MILK CHOCOLATE', 'Milk chocolate'],
   ['CHOCOLATE MILK', 'Chocolate milk'],
+  ['P/APPLE CHUNKS', 'Pineapple'],
+  ['B/S THIGHS', 'Chicken thighs'],
+  ['8ANANAS', 'Bananas'],
+  ['MlLK', 'Milk'],
+  ['POTATO SEBAGO', 'Potatoes'],
+  ['MARIS PIPER', 'Potatoes'],
+  ['TILLAMOOK BUTTER', 'Butter'],
+  ['ACME TOM', 'Tomatoes'],
   ['HOT DOG BUNS', 'Hot dog buns'],
 ])('expands "%s" to "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, isFood: true });
@@ -45,6 +53,9 @@ test.each([
   ['XQ ZRBL', 'Xq zrbl'],
   ['ACME QQ CHS', 'Acme qq chs'],
   ['STRAWBERRY ZINGERS', 'Strawberry zingers'],
+  ['GALA ZINGERS', 'Gala zingers'],
+  ['SHASTA LIME', 'Shasta lime'],
+  ['CHKN ZRBLO', 'Chkn zrblo'],
   ['PICNIC HAMPER', 'Picnic hamper'],
 ])('keeps the printed text of "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, food: null });
@@ -63,6 +74,10 @@ test('marks an unknown product as non-food when it is taxed and has no food flag
 
 test('gives an unknown product the category of its department', () => {
   expect(identify('XQ ZRBL', { department: 'dairy' }).category).toBe('dairy');
+});
+
+test('gives an unknown product without a department the category of its brand', () => {
+  expect(identify('SHASTA ZRBL').category).toBe('beverages');
 });
 
 test("prefers the household's correction to the catalog", () => {

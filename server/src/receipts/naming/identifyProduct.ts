@@ -48,11 +48,12 @@ export function identifyProduct({
     if (!isNonFood || !product.isFood) return product;
   }
 
-  const isFood = !isNonFood && department !== 'household' && !isTaxedNonFood(taxFlags);
+  const category = department ?? categorizeItem(description);
+  const isFood = !isNonFood && category !== 'household' && !isTaxedNonFood(taxFlags);
   return {
     name: /[a-z]/.test(description) ? description : capitalizeName(description.toLowerCase()),
     food: null,
-    category: isFood ? (department ?? 'other') : 'household',
+    category: isFood ? category : 'household',
     isFood,
   };
 }

@@ -1,5 +1,6 @@
 import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../../../domain';
-import { BRAND_FOODS, SHOP_DESCRIPTORS, STORE_BRANDS } from './abbreviations';
+import { SHOP_DESCRIPTORS } from './abbreviations';
+import { BRAND_FOODS, GENERAL_BRANDS, IMPLIED_FOODS } from './brands';
 import { createTokenSet, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 
 /** A name or synonym of a food. */
@@ -11,7 +12,7 @@ export interface Term {
 }
 
 /** Words that a receipt omits from a food's name: "MAC CHEESE", "EYE RND STK". */
-export const CONNECTIVES = createTokenSet('and of for the');
+export const CONNECTIVES = createTokenSet('and of for the au');
 
 /** Words that do not change which food a description names. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set([
@@ -20,7 +21,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...PORTION_WORDS,
   ...CONNECTIVES,
   ...tokenize(SHOP_DESCRIPTORS),
-  ...tokenize(STORE_BRANDS),
+  ...tokenize(GENERAL_BRANDS),
 ]);
 
 function groupBy<Value>(values: Iterable<Value>, getKey: (value: Value) => string): Map<string, Value[]> {
@@ -52,6 +53,7 @@ const EXPANDABLE_WORDS = new Set([
   ...PRODUCT_FORMS,
   ...NON_FOOD_WORDS,
   ...BRAND_FOODS.keys(),
+  ...IMPLIED_FOODS.keys(),
 ]);
 
 const WORDS_BY_INITIAL = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(0));

@@ -7,15 +7,17 @@ import {
   PROCESSING_WORDS,
   tokenize,
 } from '../../../../domain';
-import { BRAND_FOODS } from './abbreviations';
+import { ABBREVIATIONS } from './abbreviations';
+import { BRAND_FOODS, IMPLIED_FOODS } from './brands';
 import { CONNECTIVES, FILLER_WORDS } from './lexicon';
 import { listMatches, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
 import { createTokens, isFoodWord, isInClass, listLikelyWords, type Token } from './tokens';
-import { NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
+import { FLAVOR_WORDS, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 
 /** In these categories only short names ("milk", "butter") also describe other products. */
 const STAPLE_CATEGORIES = new Set(['dairy', 'bakery']);
+const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 const MAX_FLAVOR_LENGTH = 6;
 
 const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(tokenize(name).join(' '));
@@ -47,7 +49,10 @@ function listHeadTokens(tokens: readonly Token[]): Token[] {
   ].filter((token) => token !== undefined);
 }
 
-/** A lone short abbreviation among unknown words is a guess: "XYZ QQ CHS" may be a cheese pizza. */
+/**
+ * A lone short abbreviation among unknown words is a guess: "XYZ QQ CHS" may be a cheese pizza.
+ * One unknown word at the start is taken for a brand.
+ */
 function isGuess(match: Match, tokens: readonly Token[]): boolean {
   const [token, ...otherTokens] = match.tokens;
   if (!token || otherTokens.length > 0 || token.printed.length > 4) return false;
@@ -55,7 +60,9 @@ function isGuess(match: Match, tokens: readonly Token[]): boolean {
   const isPlain =
     match.score >= SCORES.exact ||
     ((token.printed.length === 4 || isInClass(token, PRODUCT_FORMS)) && !isAmbiguousToken(token));
-  return !isPlain && tokens.some(isUnexplained);
+  const isListed = match.score >= SCORES.listed && token.printed.length > 2 && !isAmbiguousToken(token);
+  const mayFollowBrand = isListed && !isInClass(token, FLAVOR_WORDS);
+  return !isPlain && tokens.slice(mayFollowBrand ? 1 : 0).some(isUnexplained);
 }
 
 const isAmbiguousToken = ({ readings }: Token): boolean =>
@@ -67,9 +74,11 @@ function isNoFlavor({ term, tokens: matchedTokens, score }: Match, tokens: reado
   const nextToken = tokens[tokens.findLastIndex((token) => matchedTokens.includes(token)) + 1];
   const isLongStaple =
     term.name.length > MAX_FLAVOR_LENGTH && STAPLE_CATEGORIES.has(categorizeItem(term.name));
-  return (
-    term.words.length > 1 || isLongStaple || (nextToken !== undefined && isInClass(nextToken, PORTION_WORDS))
-  );
+  // An unknown plural is likely the product ("CARROT ZINGERS"), and a singular its variety ("POTATO SEBAGO").
+  const hasVariety =
+    !term.words.some((word) => FLAVOR_WORDS.has(word)) && !tokens.at(-1)?.printed.endsWith('s');
+  const hasPortion = nextToken !== undefined && isInClass(nextToken, PORTION_WORDS);
+  return term.words.length > 1 || isLongStaple || hasVariety || hasPortion;
 }
 
 /** Returns the best match that covers a head token, unless another food fits equally well. */
@@ -108,17 +117,35 @@ function addModifiers(name: string, otherTokens: readonly Token[]): string {
   return [...new Set(modifiers), name].join(' ');
 }
 
-/** An abbreviation counts as a brand only if it is long and can stand for nothing else. */
-function listBrandFoods(token: Token): string[] {
+/** An abbreviation counts as a key of `table` only if it is long and can stand for nothing else. */
+function listTableFoods(token: Token, table: ReadonlyMap<string, string[]>): string[] {
   const [word = '', ...otherWords] = listLikelyWords(token);
-  const isUnique = token.printed.length > 4 && otherWords.length === 0;
-  return BRAND_FOODS.get(token.printed) ?? (isUnique ? BRAND_FOODS.get(word) : undefined) ?? [];
+  const isUnique =
+    token.printed.length > (ABBREVIATIONS.has(token.printed) ? 3 : 4) && otherWords.length === 0;
+  return table.get(token.printed) ?? (isUnique ? table.get(word) : undefined) ?? [];
 }
+
+const listBrandFoods = (token: Token): string[] => listTableFoods(token, BRAND_FOODS);
 
 /** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
 const isFlavor = ({ term }: Match, brandFood: string): boolean =>
   !term.words.some((word) => PRODUCT_FORMS.has(word)) &&
   categorizeItem(term.name) !== categorizeItem(brandFood);
+
+/** Returns the food that a variety or a brand implies, unless a word names another: "GALA", not "GALA ZINGERS". */
+function findImpliedFood(tokens: readonly Token[]): string | null {
+  const index = tokens.findLastIndex((token) => listTableFoods(token, IMPLIED_FOODS).length > 0);
+  const token = tokens[index];
+  if (!token || tokens.slice(index + 1).some(isSignificant)) return null;
+  return listTableFoods(token, IMPLIED_FOODS)[0] ?? null;
+}
+
+/** Returns whether `match` is a flavor and a brand or noun puts `description` in another category: "SHASTA LIME". */
+function isFlavorOfOtherProduct({ term }: Match, description: string): boolean {
+  if (!term.words.every((word) => FLAVOR_WORDS.has(word))) return false;
+  const category = categorizeItem(description);
+  return FLAVORED_CATEGORIES.has(category) && category !== categorizeItem(term.name);
+}
 
 /** Returns the full name of the catalog item that `description` abbreviates, or null when unsure. */
 export function matchFood(description: string): string | null {
@@ -130,7 +157,8 @@ export function matchFood(description: string): string | null {
     const flavorTokens = tokens.filter((token) => listBrandFoods(token).length === 0);
     return isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood;
   }
-  if (!best) return null;
+  if (!best) return findImpliedFood(tokens);
+  if (isFlavorOfOtherProduct(best, description)) return null;
   const otherTokens = tokens.filter((token) => !best.tokens.includes(token));
   return addModifiers(best.term.name, otherTokens);
 }

@@ -1,6 +1,8 @@
 import { tokenize } from '../../../../domain';
-import { ABBREVIATIONS, BRAND_FOODS } from './abbreviations';
+import { ABBREVIATIONS } from './abbreviations';
+import { BRAND_FOODS, IMPLIED_FOODS } from './brands';
 import { FILLER_WORDS, isKnownWord, listCandidateWords } from './lexicon';
+import { normalizeDescription } from './normalizeDescription';
 import { scoreReading, SCORES } from './scoreReading';
 
 /** One printed word, with the score of each word that it may stand for. */
@@ -61,8 +63,9 @@ function findDivision(printed: string): string[] | null {
     if (!head) continue;
     for (let end = start + 2; end <= printed.length; end++) {
       const word = printed.slice(start, end);
-      // Two letters are a store brand at the start or a packaging mark at the end.
-      if (word.length === 2 && !(FILLER_WORDS.has(word) && (start === 0 || end === printed.length))) continue;
+      // Two letters are a store brand at the start, a packaging mark at the end, or a preposition.
+      const isAtEdge = start === 0 || end === printed.length;
+      if (word.length === 2 && !(FILLER_WORDS.has(word) && isAtEdge) && word !== 'on') continue;
       const wordScore = getBestScore(createToken(word));
       if (wordScore < getMinPartScore(word)) continue;
       const score = head.score + wordScore * word.length - 1;
@@ -97,7 +100,7 @@ function splitJoinedWords(printed: string): string[] {
 
 function isSplitWord(first: string, second: string): boolean {
   const joined = first + second;
-  if (BRAND_FOODS.has(joined)) return true;
+  if (BRAND_FOODS.has(joined) || IMPLIED_FOODS.has(joined)) return true;
   if (joined.length < MIN_JOINED_LENGTH || [first, second].every(isWholeWord)) return false;
   return ABBREVIATIONS.has(joined) || isWholeWord(joined);
 }
@@ -125,14 +128,7 @@ function expandPhrase(printed: string, words: readonly string[]): string[] {
 }
 
 export function createTokens(description: string): Token[] {
-  const text = description
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z]{2})/g, 'o')
-    .replace(/(?<=[a-z])1(?=[a-z])/g, 'i')
-    .replace(/(?<= )w\//g, 'with ');
-  const words = (text.match(/[a-z]+|\d+%?/g) ?? []).filter(
+  const words = (normalizeDescription(description).match(/[a-z]+|\d+%?/g) ?? []).filter(
     (word) => !/^\d+$/.test(word) || isKnownWord(word),
   );
   const spacedWords = joinSplitWords(words).flatMap(splitJoinedWords);

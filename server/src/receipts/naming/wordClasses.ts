@@ -6,7 +6,7 @@ export const createTokenSet = (words: string): ReadonlySet<string> => new Set(to
 export const PRODUCT_FORMS = createTokenSet(`
   yogurt juice soup broth stock chips crisps cereal sauce dip dressing jam jelly cookies biscuits crackers
   cake pie pizza muffins bagels bread tea coffee soda candy bar syrup vinegar oil flour milk salsa hummus
-  granola smoothie sausage salad powder paste
+  granola smoothie sausage salad powder paste kombucha seltzer ramen popcorn spam
 `);
 
 /** Words that make a product non-food even beside a food word: "LEMON DISH SOAP", "CAT FOOD TUNA". */
@@ -18,4 +18,11 @@ export const NON_FOOD_WORDS = createTokenSet(`
   vitamin ibuprofen paracetamol aspirin bandage mascara lipstick polish balm scented filter charcoal
   colgate tide persil clorox lysol charmin kleenex andrex pampers huggies ziploc duracell febreze
   purina whiskas pedigree friskies tylenol advil pantene nivea gillette
+`);
+
+/** Foods that often name the flavor of a product whose own name is missing or unknown. */
+export const FLAVOR_WORDS = createTokenSet(`
+  strawberry raspberry blueberry blackberry cranberry berry cherry grape lemon lime orange grapefruit peach
+  mango pineapple coconut watermelon vanilla chocolate caramel honey cinnamon mint ginger garlic pepper
+  chili salt butter cream fruit chicken beef
 `);

@@ -1,0 +1,38 @@
+import { tokenize } from '../../../../domain';
+import { PUNCTUATED_ABBREVIATIONS } from './abbreviations';
+import { listCandidateWords } from './lexicon';
+
+/** Characters that recognition returns in place of a capital letter, by where they stand in a word. */
+const MISREAD_CHARACTERS: [RegExp, string][] = [
+  [/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])/g, 'I'],
+  [/(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z]{2})/gi, 'O'],
+  [/(?<=[a-z])1(?=[a-z])/gi, 'I'],
+  [/(?<=[a-z]{3})5(?![\d%.])|(?<![\d.])5(?=[a-z]{4})/gi, 'S'],
+  [/(?<![\d.])8(?=[a-z]{4})/gi, 'B'],
+];
+
+const PUNCTUATED_WORD = /\b[a-z]+[/&][a-z]+\b/g;
+const SHORTENED_COMPOUND = /\b([a-z])\/([a-z]{3,})\b/g;
+
+/** Restores a compound whose first part is cut to its initial, if only one word fits: "P/APPLE", "W/MEAL". */
+function expandCompound(printed: string, initial: string, ending: string): string {
+  const singularEnding = tokenize(ending).at(-1) ?? ending;
+  const words = new Set(
+    listCandidateWords(initial).filter(
+      (word) => word.endsWith(singularEnding) && word.length > singularEnding.length + 2,
+    ),
+  );
+  const [word] = words;
+  return word !== undefined && words.size === 1 ? word : printed;
+}
+
+/** Returns `description` in lowercase without accents, misread digits and abbreviations with a slash. */
+export function normalizeDescription(description: string): string {
+  return MISREAD_CHARACTERS.reduce((text, [pattern, letter]) => text.replace(pattern, letter), description)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(PUNCTUATED_WORD, (printed) => PUNCTUATED_ABBREVIATIONS.get(printed)?.[0] ?? printed)
+    .replace(SHORTENED_COMPOUND, expandCompound)
+    .replace(/(?<= )w\//g, 'with ');
+}
