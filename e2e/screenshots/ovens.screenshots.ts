@@ -23,6 +23,20 @@ test('ovens in Cooking Mode', async ({ page, owner, openApp }) => {
   await captureWithText(page, /^Running$/, 'ovens-step-running');
 });
 
+test('ovens without an answer', async ({ page, context, owner, openApp }) => {
+  await linkOvens(owner);
+  await openOvenStep(await openApp(owner));
+  const heldRoute = new Promise((resolve) => page.route('**/appliance-commands', resolve));
+  await clickButton(page, 'Send');
+  await captureWithText(page, /^Sending$/, 'ovens-step-sending');
+
+  await (await heldRoute).abort();
+  await captureWithText(page, 'Send again', 'ovens-step-unknown');
+
+  await context.setOffline(true);
+  await captureWithText(page, /Nothing is sent later/, 'ovens-step-phone-offline');
+});
+
 test('ovens on Recipe Detail', async ({ page, owner, openApp }) => {
   await linkOvens(owner, 'failing');
   await openRecipe(await openApp(owner), 'Margherita pizza');

@@ -13,6 +13,7 @@ const COMMAND_BADGES = {
   sent: { label: 'Sent', tone: 'info' },
   running: { label: 'Running', tone: 'success' },
   failed: { label: 'Failed', tone: 'danger' },
+  unknown: { label: 'No answer', tone: 'warning' },
 } as const;
 
 interface LinkedOvenCardProps {
@@ -39,7 +40,8 @@ export function LinkedOvenCard({ recipeId, step, ovens }: LinkedOvenCardProps) {
   );
   const { summary, adjustment } = describeFittedSetting(step, setting, unitSystem);
   const blockerNotice = isOnline ? blocker && BLOCKER_NOTICES[blocker] : DEVICE_OFFLINE_NOTICE;
-  const commandState = activeState ?? (failure && 'failed');
+  const failureState = failure?.code === 'outcome_unknown' ? 'unknown' : 'failed';
+  const commandState = activeState ?? (failure && failureState);
   const badge = commandState && COMMAND_BADGES[commandState];
   useAnnouncement(badge ? `${oven.name}: ${badge.label}` : undefined);
 

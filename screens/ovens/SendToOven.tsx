@@ -22,7 +22,7 @@ export function SendToOven({ recipe }: { recipe: Recipe }) {
         isOpen={isOpen}
         onClose={closeSheet}
         title="Send to oven"
-        subtitle="It starts at once, so check what's inside."
+        subtitle="It starts at once, so look inside first."
       >
         {recipe.applianceSteps.map((step) => (
           <View key={step.stepIndex} className="gap-1.5">

@@ -11,6 +11,8 @@ import type { Tone } from '../../theme';
 import { describeOvenSetting } from '../recipes/describeOvenSetting';
 import type { OvenFailure } from './useOvenStep';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface OvenNotice {
   title: string;
   message: string;
@@ -78,7 +80,7 @@ export function describeFittedSetting(step: OvenSetting, setting: OvenSetting, u
   if (setting.tempC === step.tempC)
     return { summary: describeOvenSetting(setting, unitSystem), adjustment: null };
 
-  const ovenTemperature = formatExactTemperature(setting.tempC, unitSystem);
+  const ovenTemperature = formatExactTemperature(setting.tempC, unitSystem).replace(' ', NO_BREAK_SPACE);
   return {
     summary: describeOvenSetting(setting, unitSystem, ovenTemperature),
     adjustment: `The recipe says ${formatTemperature(step.tempC, unitSystem)}. This oven's closest is ${ovenTemperature}.`,

@@ -120,6 +120,7 @@ describe('after a lost response', () => {
     await pressButton('Send');
 
     expect(await screen.findByText('Check the oven')).toBeOnTheScreen();
+    expect(screen.getByText('No answer')).toBeOnTheScreen();
     expect(listSentBodies()).toHaveLength(1);
   });
 
