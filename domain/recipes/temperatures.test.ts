@@ -18,6 +18,9 @@ test.each([
   ['Bake at 425°.', 'metric', 'Bake at 220 °C.'],
   ['Cook until done (165°F).', 'metric', 'Cook until done (74 °C).'],
   ['Warm to 110-115°F.', 'metric', 'Warm to 43–46 °C.'],
+  ['Boil the syrup to 127 °C.', 'us', 'Boil the syrup to 261 °F.'],
+  ['Boil to 290°F on a thermometer.', 'metric', 'Boil to 143 °C on a thermometer.'],
+  ['Add the syrup and bake at 180 °C.', 'us', 'Add the syrup and bake at 350 °F.'],
   ['Freeze at -18 °C.', 'us', 'Freeze at 0 °F.'],
 ])('converts "%s" to %s', (text, unitSystem, expected) => {
   expect(convertStepTemperatures(text, unitSystem)).toBe(expected);

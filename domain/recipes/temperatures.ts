@@ -32,18 +32,21 @@ const READING =
   /\bgas(?: mark)? ?([1-9])\b|(\bfan(?: oven)? ?|[-−]|\b)(\d{2,3})(?:(?: ?[-–] ?| to )(\d{2,3}))?(?!\d)( ?(?:[°º˚]|deg(?:rees?)?\b\.?))?(?: ?(c|f|celsius|centigrade|fahrenheit)\b)?( ?\(fan\)| ?(?:fan(?:[ -](?:oven|forced|assisted))?|convection)\b(?! ?\d))?/gi;
 const ALTERNATIVE_SEPARATOR = /^\)?,? ?(?:[/(|]|or )? ?$/;
 const OVEN_CONTEXT = /\b(?:oven|preheat|bake|roast)\b/i;
+/** A few degrees decide the stage of boiled sugar, so such a temperature is not rounded to a dial. */
+const SUGAR_CONTEXT = /\b(?:thermometer|syrup|caramel|toffee|(?:ball|crack) stage)\b/i;
 const ANGLE_CONTEXT =
   /\b(?:rotat\w+|turn(?:ing)?)(?: (?:it|them|the (?:pan|tin|tray|sheet|dish|dough)s?))? $/i;
 
-function toCelsius(value: number, scale: Scale): number {
+function toCelsius(value: number, scale: Scale, isExact = false): number {
   if (scale === 'C') return value;
   const celsius = ((value - 32) * 5) / 9;
-  return celsius >= MIN_OVEN_CELSIUS ? Math.round(celsius / 10) * 10 : Math.round(celsius);
+  return celsius >= MIN_OVEN_CELSIUS && !isExact ? Math.round(celsius / 10) * 10 : Math.round(celsius);
 }
 
-function toFahrenheit(value: number, scale: Scale): number {
+function toFahrenheit(value: number, scale: Scale, isExact = false): number {
   if (scale === 'F') return value;
-  const step = value >= MIN_OVEN_CELSIUS ? 25 : 5;
+  const dialStep = value >= MIN_OVEN_CELSIUS ? 25 : 5;
+  const step = isExact ? 1 : dialStep;
   return Math.round(((value * 9) / 5 + 32) / step) * step;
 }
 
@@ -126,22 +129,23 @@ export function findTemperatures(text: string): TemperatureMention[] {
   });
 }
 
-function formatReading({ values, scale, isFan }: Reading, targetScale: Scale): string {
+function formatReading({ values, scale, isFan }: Reading, targetScale: Scale, isExact: boolean): string {
   const convert = targetScale === 'C' ? toCelsius : toFahrenheit;
-  const convertedValues = new Set(values.map((value) => convert(value, scale)));
+  const convertedValues = new Set(values.map((value) => convert(value, scale, isExact)));
   return `${[...convertedValues].join('–')} °${targetScale}${isFan ? ' fan' : ''}`;
 }
 
 /** Rewrites each temperature in `text` in the scale of `unitSystem`, keeping a fan alternative. */
 export function convertStepTemperatures(text: string, unitSystem: UnitSystem): string {
   const scale = unitSystem === 'us' ? 'F' : 'C';
+  const isExact = SUGAR_CONTEXT.test(text) && !OVEN_CONTEXT.test(text);
   let converted = '';
   let offset = 0;
   for (const group of findReadingGroups(text)) {
     const reading = selectReading(group, scale);
     const fanReading = reading.isFan ? undefined : group.find(({ isFan }) => isFan);
-    converted += text.slice(offset, group[0].start) + formatReading(reading, scale);
-    if (fanReading) converted += ` (${formatReading(fanReading, scale)})`;
+    converted += text.slice(offset, group[0].start) + formatReading(reading, scale, isExact);
+    if (fanReading) converted += ` (${formatReading(fanReading, scale, isExact)})`;
     offset = getGroupEnd(group, text);
   }
   return converted + text.slice(offset);
