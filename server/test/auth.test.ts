@@ -55,7 +55,7 @@ describe('sign-up', () => {
 
     const responses = await Promise.all([postSignUp({ email }), postSignUp({ email: email.toUpperCase() })]);
 
-    const [created, refused] = responses.toSorted((a, b) => a.statusCode - b.statusCode);
+    const [created, refused] = responses.toSorted((first, second) => first.statusCode - second.statusCode);
     expect(created.statusCode).toBe(200);
     expectError(refused, 409, 'email_taken');
   });

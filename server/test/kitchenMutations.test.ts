@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { buildRecipeContent } from '../../domain';
 import { addMember, createOwner, expectError, readBody, useTestServer } from './helpers';
 import { createOperation, createRow, readItems, sendOperations } from './helpers/kitchen';
 
@@ -9,7 +10,7 @@ beforeEach(async () => {
   mia = await createOwner(server);
 });
 
-const updateOperation = (id, fields, baseVersion = 1) => ({ type: 'update', id, baseVersion, fields });
+const createUpdateOperation = (id, fields, baseVersion = 1) => ({ type: 'update', id, baseVersion, fields });
 
 it('derives the fields that a create omits', async () => {
   await createRow(mia, '/pantry', { name: 'Eggs' });
@@ -35,15 +36,17 @@ it('applies an update of a merged id to the surviving row', async () => {
   const survivorId = await createRow(mia, '/list', { name: 'milk' });
   const merged = createOperation({ name: 'milk' });
   await sendOperations(mia, '/list', [merged]);
-  await sendOperations(mia, '/list', [updateOperation(merged.id, { checked: true })]);
+  await sendOperations(mia, '/list', [createUpdateOperation(merged.id, { checked: true })]);
   expect(await readItems(mia, '/list')).toMatchObject([{ id: survivorId, checked: true }]);
 });
 
 it('names the other member on a version conflict', async () => {
   const jon = await addMember(server, mia.household);
   const id = await createRow(mia, '/list', { name: 'milk' });
-  await sendOperations(jon, '/list', [updateOperation(id, { quantity: 2 })]);
-  const { results } = readBody(await sendOperations(mia, '/list', [updateOperation(id, { checked: true })]));
+  await sendOperations(jon, '/list', [createUpdateOperation(id, { quantity: 2 })]);
+  const { results } = readBody(
+    await sendOperations(mia, '/list', [createUpdateOperation(id, { checked: true })]),
+  );
   expect(results).toEqual([{ id, changedBy: 'Jon' }]);
 });
 
@@ -98,7 +101,10 @@ describe('idempotency', () => {
 
 describe('refusals', () => {
   it('writes no operation of a refused mutation', async () => {
-    const operations = [createOperation({ name: 'milk' }), updateOperation(randomUUID(), { checked: true })];
+    const operations = [
+      createOperation({ name: 'milk' }),
+      createUpdateOperation(randomUUID(), { checked: true }),
+    ];
     expectError(await sendOperations(mia, '/list', operations), 409, 'item_not_found');
     expect(await readItems(mia, '/list')).toEqual([]);
   });
@@ -107,7 +113,7 @@ describe('refusals', () => {
     const id = await createRow(mia, '/list', { name: 'milk' });
     const stranger = await createOwner(server);
     expectError(
-      await sendOperations(stranger, '/list', [updateOperation(id, { checked: true })]),
+      await sendOperations(stranger, '/list', [createUpdateOperation(id, { checked: true })]),
       409,
       'item_not_found',
     );
@@ -128,9 +134,22 @@ describe('refusals', () => {
     expectError(await mia.put('/list', body), 403, 'household_required');
   });
 
+  it('refuses an own recipe whose timer refers to a missing step', async () => {
+    const content = buildRecipeContent({
+      title: 'Toast',
+      ingredientLines: ['1 egg'],
+      steps: ['Fry the egg.'],
+    });
+    const operation = createOperation({ ...content, timers: [{ stepIndex: 1, seconds: 60 }] });
+
+    expectError(await sendOperations(mia, '/own-recipes', [operation]), 409, 'invalid_recipe');
+  });
+
   it('refuses a field that the server derives', async () => {
     const id = await createRow(mia, '/list', { name: 'milk' });
-    const response = await sendOperations(mia, '/list', [updateOperation(id, { addedBy: randomUUID() })]);
+    const response = await sendOperations(mia, '/list', [
+      createUpdateOperation(id, { addedBy: randomUUID() }),
+    ]);
     expectError(response, 400, 'invalid_request');
   });
 });
@@ -148,7 +167,7 @@ describe('plan', () => {
   it('swaps two meals', async () => {
     const id = await createRow(mia, '/plan', meal);
     await createRow(mia, '/plan', { ...meal, slot: 'lunch', recipeId: 'squash-soup' });
-    readBody(await sendOperations(mia, '/plan', [updateOperation(id, { slot: 'lunch' })]));
+    readBody(await sendOperations(mia, '/plan', [createUpdateOperation(id, { slot: 'lunch' })]));
     const slots = (await readItems(mia, '/plan')).map((entry) => `${entry.slot} ${entry.recipeId}`);
     expect(slots.sort()).toEqual(['dinner squash-soup', 'lunch shakshuka']);
   });

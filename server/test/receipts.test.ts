@@ -14,15 +14,14 @@ import {
   signUp,
   useTestServer,
 } from './helpers';
+import { uploadFile } from './helpers/uploads';
 
 const SAMPLE_RECEIPT = await readFile(new URL('../../dev/fakes/sample-receipt.png', import.meta.url));
 
 type Client = ReturnType<typeof createClient>;
 
 function uploadImage(client: Client, image: Buffer = SAMPLE_RECEIPT, fieldName = 'image') {
-  const payload = new FormData();
-  payload.append(fieldName, new Blob([image]), 'receipt.jpg');
-  return client.inject({ method: 'POST', url: '/receipts/parse', payload });
+  return uploadFile(client, 'POST', '/receipts/parse', fieldName, image);
 }
 
 async function scanNames(client: Client) {

@@ -26,9 +26,9 @@ async function createSpeaker(rows = []) {
   const owner = await createOwner(server);
   const token = await createVoiceToken(owner);
   for (const row of rows) await createRow(owner, '/list', typeof row === 'string' ? { name: row } : row);
-  const add = (item) => sendCommand(server, token, 'add', item);
-  const remove = (item) => sendCommand(server, token, 'remove', item);
-  return { owner, token, add, remove };
+  const addItem = (item) => sendCommand(server, token, 'add', item);
+  const removeItem = (item) => sendCommand(server, token, 'remove', item);
+  return { owner, token, addItem, removeItem };
 }
 
 describe('add', () => {
@@ -51,16 +51,16 @@ describe('add', () => {
     ['Milk to my shopping list, please.', 'Milk', ['Milk']],
     ['flux capacitor', 'flux capacitor', ['flux capacitor']],
   ])('understands "%s"', async (text, description, names) => {
-    const { owner, add } = await createSpeaker();
+    const { owner, addItem } = await createSpeaker();
 
-    expect(await add(text)).toBe(`I added ${description} to your list.`);
+    expect(await addItem(text)).toBe(`I added ${description} to your list.`);
     expect(await listItemNames(owner)).toEqual(names);
   });
 
   test('merges with an existing item', async () => {
-    const { owner, add } = await createSpeaker([{ name: 'Lemons', quantity: 2, unit: 'pcs' }]);
+    const { owner, addItem } = await createSpeaker([{ name: 'Lemons', quantity: 2, unit: 'pcs' }]);
 
-    await add('a lemon');
+    await addItem('a lemon');
 
     expect(await readItems(owner, '/list')).toMatchObject([{ name: 'Lemons', quantity: 3 }]);
   });
@@ -71,14 +71,14 @@ describe('add', () => {
     ['a large amount', '2000000 kg rice', 'too large'],
     ['a large total', '900000 kg rice and 900000 kg rice', 'too large'],
   ])('names the cause and adds nothing for %s', async (_fault, text, cause) => {
-    const { owner, add } = await createSpeaker();
+    const { owner, addItem } = await createSpeaker();
 
-    expect(await add(text)).toContain(cause);
+    expect(await addItem(text)).toContain(cause);
     expect(await listItemNames(owner)).toEqual([]);
   });
 
   test('says that the list is full', async () => {
-    const { owner, add } = await createSpeaker();
+    const { owner, addItem } = await createSpeaker();
     const operations = Array.from({ length: LIMITS.listItems }, (_, index) =>
       createOperation({ name: `item ${index}` }),
     );
@@ -86,7 +86,7 @@ describe('add', () => {
       readBody(await sendOperations(owner, '/list', operations.splice(0, LIMITS.operationsPerMutation)));
     }
 
-    expect(await add('milk')).toBe('Your list is full. Remove some items first.');
+    expect(await addItem('milk')).toBe('Your list is full. Remove some items first.');
   });
 });
 
@@ -100,9 +100,9 @@ describe('remove', () => {
     ['wipes and nappies', 'Wipes and nappies'],
     ['bread from my list', 'Bread'],
   ])('"%s" removes %s', async (text, name) => {
-    const { owner, remove } = await createSpeaker([name, 'Rice']);
+    const { owner, removeItem } = await createSpeaker([name, 'Rice']);
 
-    expect(await remove(text)).toBe(`I removed ${name} from your list.`);
+    expect(await removeItem(text)).toBe(`I removed ${name} from your list.`);
     expect(await listItemNames(owner)).toEqual(['Rice']);
   });
 
@@ -114,53 +114,53 @@ describe('remove', () => {
     ['tomatoes', 'Tomato paste'],
     ['whole milk', 'Skimmed milk'],
   ])('"%s" does not remove %s', async (text, name) => {
-    const { owner, remove } = await createSpeaker([name]);
+    const { owner, removeItem } = await createSpeaker([name]);
 
-    expect(await remove(text)).toBe("That isn't on your list");
+    expect(await removeItem(text)).toBe("That isn't on your list");
     expect(await listItemNames(owner)).toEqual([name]);
   });
 
   test('prefers the exact name to a partial one', async () => {
-    const { owner, remove } = await createSpeaker(['Whole milk', 'Milk']);
+    const { owner, removeItem } = await createSpeaker(['Whole milk', 'Milk']);
 
-    await remove('milk');
+    await removeItem('milk');
 
     expect(await listItemNames(owner)).toEqual(['Whole milk']);
   });
 
   test('removes one item if its name is said twice', async () => {
-    const { owner, remove } = await createSpeaker(['Whole milk', 'Milk']);
+    const { owner, removeItem } = await createSpeaker(['Whole milk', 'Milk']);
 
-    expect(await remove('milk and milk')).toBe('I removed Milk from your list.');
+    expect(await removeItem('milk and milk')).toBe('I removed Milk from your list.');
     expect(await listItemNames(owner)).toEqual(['Whole milk']);
   });
 
   test('asks which item an ambiguous name means', async () => {
-    const { owner, remove } = await createSpeaker(['Whole milk', 'Skimmed milk']);
+    const { owner, removeItem } = await createSpeaker(['Whole milk', 'Skimmed milk']);
 
-    expect(await remove('milk')).toMatch(/^Did you mean Skimmed milk or Whole milk\?/);
+    expect(await removeItem('milk')).toMatch(/^Did you mean Skimmed milk or Whole milk\?/);
     expect(await listItemNames(owner)).toHaveLength(2);
   });
 
   test('keeps the checked row of an item that is also unchecked', async () => {
-    const { owner, remove } = await createSpeaker([{ name: 'Milk', checked: true }, 'Milk']);
+    const { owner, removeItem } = await createSpeaker([{ name: 'Milk', checked: true }, 'Milk']);
 
-    await remove('milk');
+    await removeItem('milk');
 
     expect(await readItems(owner, '/list')).toMatchObject([{ checked: true }]);
   });
 
   test('subtracts a smaller amount', async () => {
-    const { owner, remove } = await createSpeaker([{ name: 'Rice', quantity: 2, unit: 'kg' }]);
+    const { owner, removeItem } = await createSpeaker([{ name: 'Rice', quantity: 2, unit: 'kg' }]);
 
-    expect(await remove('500 grams of rice')).toBe('That leaves 1.5 kilograms of Rice on your list.');
+    expect(await removeItem('500 grams of rice')).toBe('That leaves 1.5 kilograms of Rice on your list.');
     expect(await readItems(owner, '/list')).toMatchObject([{ quantity: 1.5 }]);
   });
 
   test('names the absent items among several', async () => {
-    const { remove } = await createSpeaker(['Eggs']);
+    const { removeItem } = await createSpeaker(['Eggs']);
 
-    expect(await remove('eggs and bread')).toBe(
+    expect(await removeItem('eggs and bread')).toBe(
       "I removed Eggs from your list. I couldn't find bread on your list.",
     );
   });
@@ -182,11 +182,11 @@ describe('tokens', () => {
   });
 
   test('a revoked token gets the re-link prompt', async () => {
-    const { owner, add } = await createSpeaker();
+    const { owner, addItem } = await createSpeaker();
 
     await owner.delete('/voice-links/siri');
 
-    expect(await add('milk')).toBe(RELINK_TEXT);
+    expect(await addItem('milk')).toBe(RELINK_TEXT);
   });
 
   test('no session route accepts a voice token', async () => {
@@ -218,8 +218,8 @@ describe('tokens', () => {
 
 describe('without Alexa or Google configured', () => {
   test('lists the state of each platform', async () => {
-    const { owner, add } = await createSpeaker();
-    await add('milk');
+    const { owner, addItem } = await createSpeaker();
+    await addItem('milk');
 
     expect(readBody(await owner.get('/voice-links')).items).toEqual([
       { platform: 'alexa', isConfigured: false, linkedAt: null, lastUsedAt: null },
