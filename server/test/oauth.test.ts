@@ -100,7 +100,7 @@ describe('linking page', () => {
     const response = await submitLinkCode(server, code, createAuthorizationUrl('alexa', overrides));
 
     expect(response.statusCode).toBe(400);
-    expect(response.body).toContain("Linking didn't work");
+    expect(response.body).toContain('<h1>Linking didn&#39;t work</h1>');
     expect((await submitLinkCode(server, code)).statusCode).toBe(303);
   });
 });
