@@ -20,6 +20,8 @@ if (!hasPhoneInsets && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
 } else {
   if (isInsideFrame) installOfflineSwitch();
   installFontScale();
+  // A phone has every font offline; a browser fetches each at its first use.
+  document.fonts.forEach((font) => void font.load());
   document.documentElement.classList.toggle('phone-insets', hasPhoneInsets);
   root.render(<App adapters={createFakeAdapters()} apiUrl={apiUrl} />);
 }
