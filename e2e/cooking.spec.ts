@@ -36,7 +36,6 @@ test('a timer survives a restart and notifies at its end', async ({ page, owner,
 
   await page.clock.fastForward('04:00');
   await page.reload();
-  await openRecipesTab(page);
   await page.getByRole('button', { name: /^Continue cooking/ }).click();
   await expect(page.getByRole('timer')).toContainText(/3:[345]\d/);
 

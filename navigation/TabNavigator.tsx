@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ErrorBoundary } from '../components';
+import { useHouseholdServices } from '../contexts/HouseholdContext';
 import { ListScreen } from '../screens/list/ListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
@@ -11,8 +12,13 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const { cookingStore } = useHouseholdServices();
+  // The Recipes tab offers to continue an interrupted cook.
+  const isCooking = cookingStore.getState().sessions.length > 0;
+
   return (
     <Tab.Navigator
+      initialRouteName={isCooking ? 'Recipes' : 'Pantry'}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={(props) => <TabBar {...props} />}
