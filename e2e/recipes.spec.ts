@@ -80,3 +80,21 @@ test('keeps the scroll position while a recipe is open', async ({ page, owner, o
   await expect(page.getByRole('heading', { name: 'Recipes', exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'All recipes' })).not.toBeInViewport();
 });
+
+test('has the library offline although no recipe was opened before', async ({
+  page,
+  context,
+  owner,
+  openApp,
+}) => {
+  const libraryResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/recipes') && response.request().method() === 'GET',
+  );
+  await openApp(owner);
+  await (await libraryResponse).finished();
+  await context.setOffline(true);
+
+  await openRecipesTab(page);
+
+  await expect(page.getByRole('heading', { name: 'All recipes' })).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { useExpiryReminders } from '../hooks/useExpiryReminders';
 import { useReceiptCorrectionSync } from '../hooks/useReceiptCorrectionSync';
+import { useRecipeLibraryPrefetch } from '../hooks/useRecipeLibraryQuery';
 import { useUnitSystemSync } from '../hooks/useUnitSystemSync';
 import { CookingScreen } from '../screens/cooking/CookingScreen';
 import { FinishCookingScreen } from '../screens/cooking/FinishCookingScreen';
@@ -32,6 +33,7 @@ const CAMERA_OPTIONS = { freezeOnBlur: false };
 export function HouseholdNavigator() {
   useUnitSystemSync();
   useReceiptCorrectionSync();
+  useRecipeLibraryPrefetch();
   useExpiryReminders();
 
   return (
