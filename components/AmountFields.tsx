@@ -1,8 +1,8 @@
 import type { Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { LIMITS, parseQuantityInput, roundQuantity, UNITS, type Unit } from '../domain';
 import { SegmentedControl } from './SegmentedControl';
-import { TextField } from './TextField';
+import { Field, TextField } from './TextField';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 
@@ -43,15 +43,19 @@ export function AmountFields({
   unit,
   onChangeQuantityText,
   onChangeUnit,
+  placeholder,
+  error,
+  hint,
   inputRef,
-  ...textFieldProps
 }: AmountFieldsProps) {
   return (
-    <View className="gap-2">
+    <Field hint={error ? undefined : hint}>
       <TextField
-        {...textFieldProps}
         ref={inputRef}
         label={label}
+        placeholder={placeholder}
+        error={error}
+        accessibilityHint={error ?? hint}
         value={quantityText}
         onChangeText={onChangeQuantityText}
         inputMode="decimal"
@@ -59,6 +63,6 @@ export function AmountFields({
         selectTextOnFocus
       />
       <SegmentedControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
-    </View>
+    </Field>
   );
 }

@@ -11,6 +11,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -28,6 +29,7 @@ interface BannerProps {
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -38,10 +40,27 @@ export function Banner({
   icon = TONE_ICONS[tone],
   action,
   onDismiss,
+  maxFontSizeMultiplier,
   className,
 }: BannerProps) {
   const { color } = TONES[tone];
   useAnnouncement(tone === 'danger' ? message : undefined);
+  const isLargeText = useIsLargeText();
+
+  const actionButton = action && (
+    <Pressable
+      role="button"
+      onPress={() => action.onPress()}
+      className={clsx(
+        'min-h-11 min-w-11 justify-center active:opacity-70',
+        !isLargeText && 'max-w-[40%] pr-3.5',
+      )}
+    >
+      <Text variant="captionStrong" color={tone === 'neutral' ? 'foreground' : color}>
+        {action.label}
+      </Text>
+    </Pressable>
+  );
 
   return (
     <View
@@ -50,22 +69,17 @@ export function Banner({
     >
       <Icon icon={icon} color={color} size={18} />
       <View className="flex-1 py-2.5 pl-2.5 pr-3">
-        {title ? <Text variant="captionStrong">{title}</Text> : null}
-        <Text variant="caption" color="foreground">
+        {title ? (
+          <Text variant="captionStrong" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="foreground" maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </Text>
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] justify-center pr-3.5 active:opacity-70"
-        >
-          <Text variant="captionStrong" color={tone === 'neutral' ? 'foreground' : color}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      {!isLargeText && actionButton}
       {onDismiss && <IconButton variant="ghost" icon={X} label="Dismiss" onPress={onDismiss} />}
     </View>
   );

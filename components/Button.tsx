@@ -29,6 +29,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'disabled
   icon?: LucideIcon;
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -39,6 +40,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier,
   className,
   ...pressableProps
 }: ButtonProps) {
@@ -62,7 +64,12 @@ export function Button({
     >
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={SIZES[size].iconSize} />}
-      <Text variant={SIZES[size].textVariant} color={color} className="shrink text-center">
+      <Text
+        variant={SIZES[size].textVariant}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TONES, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { FoodIcon } from './FoodIcon';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+/** Below this window height, at normal text size, the picture shrinks to keep the actions in view. */
+const MIN_REGULAR_HEIGHT = 650;
 
 type StateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading'>;
 
@@ -63,10 +66,19 @@ export function EmptyState({
   secondaryAction,
   className,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+
   return (
-    <View className={clsx('grow items-center justify-center gap-2 px-8 py-8', className)}>
-      {foods && <FoodPicture foods={foods} />}
-      {icon && <IconPicture icon={icon} tone={tone} />}
+    <View
+      className={clsx('grow items-center justify-center gap-2', isCompact ? 'px-5 py-3' : 'p-8', className)}
+    >
+      {(foods || icon) && (
+        <View style={isCompact ? styles.compactPicture : undefined}>
+          {foods && <FoodPicture foods={foods} />}
+          {icon && <IconPicture icon={icon} tone={tone} />}
+        </View>
+      )}
       {picture}
       <Text role="heading" aria-level={2} variant="headline" className="text-center">
         {title}
@@ -85,3 +97,5 @@ export function EmptyState({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ compactPicture: { marginVertical: -20, transform: [{ scale: 0.7 }] } });

@@ -3,6 +3,8 @@ import { clsx } from 'clsx';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useToastStore } from '../stores/toastStore';
+import { MAX_PINNED_FONT_SCALE, SHADOWS } from '../theme';
+import { Button, type ButtonProps } from './Button';
 import { useBottomInset, useTabBarInset } from './useBottomInset';
 
 /** Keeps toasts above the bottom `footerHeight` points of the window while this screen is focused. */
@@ -16,13 +18,13 @@ function useToastClearance(footerHeight: number): void {
 }
 
 interface FooterProps {
-  className?: string;
+  hasDivider?: boolean;
   onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
 /** The actions at the bottom of a stack screen, above the home indicator. */
-export function Footer({ className, onHeightChange, children }: FooterProps) {
+export function Footer({ hasDivider = true, onHeightChange, children }: FooterProps) {
   const [height, setHeight] = useState(0);
   const bottomInset = useBottomInset();
   useToastClearance(height);
@@ -35,7 +37,7 @@ export function Footer({ className, onHeightChange, children }: FooterProps) {
   return (
     <View
       onLayout={handleLayout}
-      className={clsx('gap-2.5 bg-background px-5 pt-3', className)}
+      className={clsx('gap-2.5 bg-background px-5 pt-3', hasDivider && 'border-t border-border')}
       style={{ paddingBottom: bottomInset }}
     >
       {children}
@@ -43,8 +45,8 @@ export function Footer({ className, onHeightChange, children }: FooterProps) {
   );
 }
 
-/** An action that floats above the tab bar. */
-export function FloatingFooter({ children }: { children: ReactNode }) {
+/** A button that floats above the tab bar. */
+export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
   const [height, setHeight] = useState(0);
   const tabBarInset = useTabBarInset();
   useToastClearance(tabBarInset + height);
@@ -52,10 +54,10 @@ export function FloatingFooter({ children }: { children: ReactNode }) {
   return (
     <View
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      className="absolute max-w-[90%] self-center"
-      style={{ bottom: tabBarInset }}
+      className="absolute max-w-[90%] self-center rounded-full"
+      style={{ ...SHADOWS.floating, bottom: tabBarInset }}
     >
-      {children}
+      <Button variant="dark" size="medium" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} {...props} />
     </View>
   );
 }

@@ -42,7 +42,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, match, variant = 't
         recipe={recipe}
         size={isHero ? 'full' : 'thumbnail'}
         className="rounded-t-card"
-        style={{ aspectRatio: isHero ? 1.8 : 1.38 }}
+        style={{ aspectRatio: isHero ? 1.5 : 4 / 3 }}
       />
       <View className={isHero ? 'gap-0.5 px-4 pb-3.5 pt-3' : 'gap-0.5 px-3 pb-3 pt-2.5'}>
         <Text variant={isHero ? 'section' : 'card'} numberOfLines={3}>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
+import { Pressable, View, type PressableProps } from 'react-native';
 import type { Tone } from '../theme';
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -10,9 +10,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { SectionHeader } from './SectionHeader';
 import { Text } from './Text';
-
-/** Above this system font scale, a row gives the width of its icon to the text. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -41,12 +39,12 @@ export function Row({
   isDisabled = false,
   ...accessibilityProps
 }: RowProps) {
-  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const isLargeText = useIsLargeText();
   const rowClassName = clsx('min-h-14 flex-row items-center gap-3 px-3.5 py-2.5', isDisabled && 'opacity-40');
   const content = (
     <>
       {leading}
-      {icon && hasRoomForIcon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
       <View className="flex-1">
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'foreground'}>
           {title}

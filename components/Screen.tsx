@@ -5,11 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ThemeScope } from '../theme';
+import { MAX_PINNED_FONT_SCALE, ThemeScope } from '../theme';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
+import { useIsLargeText } from './useIsLargeText';
 
 const SCREEN_PADDING = 20;
 const KEYBOARD_GAP = 12;
@@ -49,16 +50,27 @@ interface TabScreenProps {
 }
 
 export function TabScreen({ title, subtitle, actions, banner, children }: TabScreenProps) {
+  const isLargeText = useIsLargeText();
+  // One line, so that a change of the subtitle moves no content.
+  const subtitleText = subtitle ? (
+    <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+      {subtitle}
+    </Text>
+  ) : null;
+
   return (
     <Screen>
-      <View className="flex-row items-center gap-2.5 px-5 pb-3 pt-2.5">
-        <View className="flex-1">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      <View className="px-5 pb-3 pt-2.5">
+        <View className="flex-row items-center gap-2.5">
+          <View className="flex-1">
+            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+              {title}
+            </Text>
+            {!isLargeText && subtitleText}
+          </View>
+          {actions}
         </View>
-        {actions}
+        {isLargeText && subtitleText}
       </View>
       {banner}
       <View className="flex-1">{children}</View>
@@ -94,7 +106,12 @@ export function StackScreen({
         {backButton === 'close' && <IconButton icon={X} label="Close" onPress={goBack} />}
         <View className="flex-1">
           {title ? (
-            <Text role="heading" variant="section" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="section"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPRING } from '../theme';
+import { MAX_PINNED_FONT_SCALE, SPRING } from '../theme';
 import { Backdrop, OVERLAY_TRANSITION_MS } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -37,10 +37,14 @@ const SheetContent = memo(
     const header = (
       <View className="flex-row items-center gap-3 px-5 pb-3">
         <View className="flex-1">
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {title}
           </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
       </View>

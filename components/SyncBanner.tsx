@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useKitchenStore } from '../hooks/useKitchenStore';
 import { getMessageForCode } from '../services/api/errorMessages';
 import { countWaitingMutations } from '../stores/kitchen/kitchenStore';
+import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Banner } from './Banner';
 
 /** Shows that the device is offline, and the oldest change that the server refused. */
@@ -18,13 +19,18 @@ export function SyncBanner() {
   return (
     <View className="gap-2 px-5 pb-3">
       {offlineWaitingCount !== null && (
-        <Banner icon={CloudOff} message={describeOfflineState(offlineWaitingCount)} />
+        <Banner
+          icon={CloudOff}
+          message={describeOfflineState(offlineWaitingCount)}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        />
       )}
       {refusal && (
         <Banner
           tone="danger"
           title={`${refusal.label} wasn't saved`}
           message={getMessageForCode(refusal.code)}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onDismiss={() => dismissRefusal(refusal.mutationId)}
         />
       )}

@@ -14,7 +14,7 @@ const VARIANTS = {
   display: { className: 'font-serif text-display', maxScale: 1.3 },
   title: { className: 'font-serif text-title', maxScale: 1.5 },
   headline: { className: 'font-serif text-headline', maxScale: 1.7 },
-  section: { className: 'font-serif text-section' },
+  section: { className: 'font-serif text-section', maxScale: 1.8 },
   card: { className: 'font-serif text-card' },
   body: { className: 'font-sans text-body' },
   bodyMedium: { className: 'font-sans-medium text-body' },

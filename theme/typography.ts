@@ -22,3 +22,6 @@ export const FONT_SIZES = {
   // No line height: iOS misaligns the text of a single-line input that has one.
   input: '15px',
 };
+
+/** The font scale limit of headers and floating buttons, which stay on screen and take room from the content. */
+export const MAX_PINNED_FONT_SCALE = 1.4;

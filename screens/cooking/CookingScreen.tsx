@@ -9,6 +9,7 @@ import type { Recipe } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useStopCooking } from '../../hooks/useStopCooking';
 import type { RootScreenProps } from '../../navigation/types';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import { RecipeUnavailable } from '../recipes/RecipeUnavailable';
 import { OtherTimersRow } from './OtherTimersRow';
 import { OverviewSheet } from './OverviewSheet';
@@ -40,7 +41,13 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
     <Screen>
       <View className="flex-row items-center gap-3 px-5 pb-3.5 pt-2.5">
         <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
-        <Text role="heading" variant="bodyStrong" numberOfLines={2} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          className="flex-1 text-center"
+        >
           {recipe.title}
         </Text>
         <IconButton icon={List} label="All ingredients and steps" onPress={() => setIsOverviewOpen(true)} />
@@ -57,8 +64,8 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
           <StepContent recipe={recipe} session={session} onStartTimer={startStepTimer} />
         </StepSwipeArea>
       </ScrollView>
-      <OtherTimersRow session={session} onSelectStep={goToStep} />
       <Footer>
+        <OtherTimersRow session={session} onSelectStep={goToStep} />
         <View className="flex-row gap-2.5">
           <Button
             variant="secondary"

@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { Checkbox, Chip, Field, FoodIcon, Text, TextField } from '../../components';
+import { Checkbox, Chip, Field, FoodIcon, Text, TextField, useIsLargeText } from '../../components';
 import { capitalizeName, formatAmount, roundQuantity } from '../../domain';
 import { getUsedQuantity, type DeductionDraft } from './deductionForm';
 
@@ -26,18 +27,19 @@ interface DeductionRowProps {
 
 export function DeductionRow({ draft, isAmountUnknown, error, onChange }: DeductionRowProps) {
   const { item, isSelected, remainingText } = draft;
+  const isLargeText = useIsLargeText();
   const name = capitalizeName(item.name);
   const summary = describeUse(draft, isAmountUnknown);
   const setRemainingText = (text: string) => onChange({ item, isSelected: true, remainingText: text });
 
   return (
     <Field error={error} className="px-3.5 py-2.5">
-      <View className="flex-row items-center gap-2">
+      <View className={clsx('gap-2', !isLargeText && 'flex-row items-center')}>
         <Checkbox
           label={`${name} ${summary}`}
           isChecked={isSelected}
           onChange={(isChecked) => onChange({ ...draft, isSelected: isChecked })}
-          className="flex-1"
+          className={isLargeText ? undefined : 'flex-1'}
         >
           <FoodIcon name={item.name} category={item.category} size={24} />
           <View className="flex-1">
@@ -61,7 +63,7 @@ export function DeductionRow({ draft, isAmountUnknown, error, onChange }: Deduct
               {item.unit}
             </Text>
           }
-          className="w-[34%]"
+          className={isLargeText ? 'pl-[34px]' : 'w-[34%]'}
         />
       </View>
       {isAmountUnknown && (

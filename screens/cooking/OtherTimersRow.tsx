@@ -63,7 +63,7 @@ export function OtherTimersRow({ session, onSelectStep }: OtherTimersRowProps) {
   if (stepChips.length + recipeChips.length === 0) return null;
 
   return (
-    <View className="pt-1.5">
+    <View className="-mx-5 -my-1">
       <ChipRow>
         {stepChips}
         {recipeChips}

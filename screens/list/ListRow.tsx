@@ -44,20 +44,24 @@ export const ListRow = memo(function ListRow({ itemId, isFirst, isLast, onEdit }
           className="flex-1 pl-3.5"
         >
           {hasRoomForIcon && <FoodIcon name={item.name} category={item.category} />}
-          <Text
-            numberOfLines={2}
-            color={item.checked ? 'foreground-muted' : 'foreground'}
-            className={clsx('flex-1 py-1', item.checked && 'line-through')}
-          >
-            {item.name}
-          </Text>
-          {amount !== '' && <Text variant="caption">{amount}</Text>}
-          {isFromVoice && (
-            <View testID="voice-icon">
-              <Icon icon={Mic} color="foreground-muted" size={15} />
+          {/* The details wrap below a name that leaves no room for them. */}
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5 py-2">
+            <Text
+              color={item.checked ? 'foreground-muted' : 'foreground'}
+              className={clsx('max-w-full grow', item.checked && 'line-through')}
+            >
+              {item.name}
+            </Text>
+            <View className="flex-row items-center gap-2.5">
+              {amount !== '' && <Text variant="caption">{amount}</Text>}
+              {isFromVoice && (
+                <View testID="voice-icon">
+                  <Icon icon={Mic} color="foreground-muted" size={15} />
+                </View>
+              )}
+              {item.addedBy && authorName && <NameBadge name={authorName} userId={item.addedBy} />}
             </View>
-          )}
-          {item.addedBy && authorName && <NameBadge name={authorName} userId={item.addedBy} />}
+          </View>
         </Checkbox>
         <Pressable
           role="button"

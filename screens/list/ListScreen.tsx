@@ -2,7 +2,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { Button, ErrorState, FloatingFooter, IconButton, SkeletonRows, TabScreen } from '../../components';
+import {
+  ErrorState,
+  FloatingButton,
+  IconButton,
+  StateScrollView,
+  TabScreen,
+  useTabBarInset,
+} from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
@@ -12,6 +19,7 @@ import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useListActions } from '../../hooks/useListActions';
 import { ListMenu } from './ListMenu';
 import { ListSections } from './ListSections';
+import { ListSkeleton } from './ListSkeleton';
 import { QuickAdd } from './QuickAdd';
 
 export function ListScreen() {
@@ -19,6 +27,7 @@ export function ListScreen() {
   const { kitchenStore } = useHouseholdServices();
   const { status, retry } = useKitchenStatus();
   const { moveCheckedItemsToPantry } = useListActions();
+  const tabBarInset = useTabBarInset();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const items = useKitchenRows('list');
@@ -42,8 +51,12 @@ export function ListScreen() {
         </>
       }
     >
-      {status === 'loading' && <SkeletonRows rowCount={8} label="Loading your list" className="px-5" />}
-      {status === 'error' && <ErrorState title="Couldn't load your list" onRetry={retry} />}
+      {status === 'loading' && <ListSkeleton />}
+      {status === 'error' && (
+        <StateScrollView bottomInset={tabBarInset}>
+          <ErrorState title="Couldn't load your list" onRetry={retry} />
+        </StateScrollView>
+      )}
       {status === 'ready' && (
         <>
           <QuickAdd />
@@ -51,15 +64,11 @@ export function ListScreen() {
         </>
       )}
       {checkedCount > 0 && (
-        <FloatingFooter>
-          <Button
-            variant="dark"
-            size="medium"
-            icon={Refrigerator}
-            label="Move checked to pantry"
-            onPress={moveCheckedItemsToPantry}
-          />
-        </FloatingFooter>
+        <FloatingButton
+          icon={Refrigerator}
+          label="Move checked to pantry"
+          onPress={moveCheckedItemsToPantry}
+        />
       )}
       <ListMenu isOpen={isMenuOpen} hasCheckedItems={checkedCount > 0} onClose={() => setIsMenuOpen(false)} />
     </TabScreen>

@@ -26,7 +26,7 @@ function EmptyList() {
         icon: CalendarDays,
         onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }),
       }}
-      className="pt-14"
+      className="mt-6"
     />
   );
 }

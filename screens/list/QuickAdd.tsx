@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Chip, ChipRow, FoodIcon, IconButton, TextField } from '../../components';
+import { Chip, ChipRow, FoodIcon, IconButton, TextField, useIsLargeText } from '../../components';
 import {
   findItemProblem,
   LIMITS,
@@ -28,6 +28,7 @@ const PROBLEM_MESSAGES: Record<ItemProblem, string> = {
 export const QuickAdd = memo(function QuickAdd() {
   const { addItems } = useListActions();
   const history = useKitchenStore((state) => state.kitchen.itemHistory);
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -65,7 +66,7 @@ export const QuickAdd = memo(function QuickAdd() {
         ref={inputRef}
         label="Add an item"
         isLabelHidden
-        placeholder="Add an item, like “2 kg rice”"
+        placeholder={isLargeText ? 'Add an item' : 'Add an item, like “2 kg rice”'}
         icon={Plus}
         iconColor="primary"
         className="px-5"

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Badge, Divider, FoodTile, SwipeableRow, Text } from '../../components';
+import { Badge, Divider, FoodTile, SwipeableRow, Text, useIsLargeText } from '../../components';
 import {
   capitalizeName,
   formatAmount,
@@ -29,6 +29,7 @@ interface PantryRowProps {
 
 export const PantryRow = memo(function PantryRow({ item, today, onEdit }: PantryRowProps) {
   const { addItemToList, deleteItem } = usePantryItemActions();
+  const isLargeText = useIsLargeText();
   const name = capitalizeName(item.name);
   const amount = item.quantity > 0 ? formatAmount(item) : 'Used up';
   const expiry = item.quantity > 0 && item.expiresOn ? getExpiryStatus(item.expiresOn, today) : null;
@@ -48,12 +49,17 @@ export const PantryRow = memo(function PantryRow({ item, today, onEdit }: Pantry
       >
         <FoodTile name={item.name} category={item.category} />
         <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
             {name}
           </Text>
           <Text variant="caption">{amount}</Text>
+          {expiry && isLargeText && (
+            <View className="flex-row">
+              <ExpiryBadge {...expiry} />
+            </View>
+          )}
         </View>
-        {expiry && <ExpiryBadge {...expiry} />}
+        {expiry && !isLargeText && <ExpiryBadge {...expiry} />}
       </SwipeableRow>
       <Divider className="mx-5" />
     </View>

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
   IconButton,
   Skeleton,
   SkeletonRows,
+  StateScrollView,
   TabScreen,
   useTabBarInset,
 } from '../../components';
@@ -63,10 +64,11 @@ export function PantryScreen() {
 function PantryPlaceholder({ onAdd }: { onAdd: () => void }) {
   const navigation = useNavigation();
   const { status, retry } = useKitchenStatus();
+  const tabBarInset = useTabBarInset();
 
   if (status === 'loading') return <PantrySkeleton />;
   return (
-    <StateScrollView>
+    <StateScrollView bottomInset={tabBarInset}>
       {status === 'error' ? (
         <ErrorState title="Couldn't load your pantry" onRetry={retry} />
       ) : (
@@ -86,13 +88,6 @@ function PantryPlaceholder({ onAdd }: { onAdd: () => void }) {
   );
 }
 
-function StateScrollView({ children }: { children: ReactNode }) {
-  const tabBarInset = useTabBarInset();
-  return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>{children}</ScrollView>
-  );
-}
-
 function PantrySkeleton() {
   return (
     <View className="gap-3.5 px-5">
@@ -102,6 +97,7 @@ function PantrySkeleton() {
           <Skeleton key={index} className={`h-9 rounded-full ${widthClassName}`} />
         ))}
       </View>
+      <Skeleton className="-mb-2 mt-2.5 h-5 w-20 rounded-full" />
       <SkeletonRows label="Loading your pantry" rowCount={8} />
     </View>
   );

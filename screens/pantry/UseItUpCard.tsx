@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Skeleton, SkeletonGroup, Text } from '../../components';
+import { Card, Icon, Skeleton, SkeletonGroup, Text, useIsLargeText } from '../../components';
 import { RecipePicture } from '../../components/RecipePicture';
 import { rankRecipes, suggestUseItUp, type CalendarDate, type PantryItem } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
@@ -20,6 +20,7 @@ export function UseItUpCard({ items, today }: UseItUpCardProps) {
 
 const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCardProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   // useRankedRecipes follows the live pantry, so it would rank again during the tap that changed it.
   const { recipes, status } = useRecipes();
   if (status === 'loading') return <SuggestionSkeleton />;
@@ -38,7 +39,7 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
       <RecipePicture recipe={recipe} size="thumbnail" className="h-14 w-14 rounded-input" />
       <View className="flex-1">
         <Text variant="card">{recipe.mealTypes.includes('dinner') ? 'Use it up tonight' : 'Use it up'}</Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={isLargeText ? undefined : 2}>
           {recipe.title} uses your {soonestName}
         </Text>
       </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Badge, Button, Row, RowGroup, Sheet } from '../../components';
+import { Badge, Button, Row, RowGroup, Sheet, useIsLargeText } from '../../components';
 import { RecipePicture } from '../../components/RecipePicture';
 import { formatMinutes, type PlanEntry, type Recipe } from '../../domain';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
@@ -31,6 +32,7 @@ interface RecipeActionsProps extends Pick<MealSheetProps, 'isReadOnly' | 'onClos
 
 function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   // A past week is read-only, so cooking its recipe again must not mark the entry.
   const params = {
     recipeId: recipe.id,
@@ -45,30 +47,29 @@ function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProp
   }
 
   return (
-    <>
-      <RecipePicture recipe={recipe} size="full" className="h-32 rounded-card">
+    <View className={clsx('gap-3', !isLargeText && 'flex-row items-center')}>
+      <RecipePicture
+        recipe={recipe}
+        size="full"
+        className={clsx('rounded-card', !isLargeText && 'w-[44%]')}
+        style={{ aspectRatio: 4 / 3 }}
+      >
         {entry.cooked && (
-          <Badge label="Cooked" tone="success" icon={CircleCheck} className="absolute left-3 top-3" />
+          <Badge label="Cooked" tone="success" icon={CircleCheck} className="absolute left-2 top-2" />
         )}
       </RecipePicture>
-      <View className="flex-row flex-wrap gap-2">
+      <View className={clsx('gap-2.5', !isLargeText && 'flex-1')}>
         <Button
           variant="secondary"
           size="medium"
           label="Open recipe"
-          className="grow"
           onPress={() => openScreen('RecipeDetail')}
         />
         {!isReadOnly && recipe.steps.length > 0 && (
-          <Button
-            size="medium"
-            label="Start cooking"
-            className="grow"
-            onPress={() => openScreen('Cooking')}
-          />
+          <Button size="medium" label="Start cooking" onPress={() => openScreen('Cooking')} />
         )}
       </View>
-    </>
+    </View>
   );
 }
 

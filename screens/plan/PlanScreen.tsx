@@ -7,15 +7,15 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   Banner,
-  Button,
   Card,
   EmptyState,
   ErrorState,
-  FloatingFooter,
+  FloatingButton,
   FoodIcon,
   IconButton,
   TabScreen,
   Text,
+  useIsLargeText,
   useTabBarInset,
 } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -47,9 +47,10 @@ interface WeekProps {
 }
 
 function EmptyWeekCard() {
+  const isLargeText = useIsLargeText();
   return (
     <Card tone="primary" className="flex-row items-center gap-3 p-4">
-      <FoodIcon name="spaghetti" size={48} />
+      {!isLargeText && <FoodIcon name="spaghetti" size={48} />}
       <View className="flex-1">
         <Text role="heading" aria-level={2} variant="section">
           Plan your week
@@ -165,14 +166,7 @@ export function PlanScreen() {
         </View>
       </ScrollView>
       {!isCurrentWeek && (
-        <FloatingFooter>
-          <Button
-            variant="dark"
-            size="small"
-            label="Back to this week"
-            onPress={() => setSelectedWeekStart(null)}
-          />
-        </FloatingFooter>
+        <FloatingButton label="Back to this week" onPress={() => setSelectedWeekStart(null)} />
       )}
     </TabScreen>
   );

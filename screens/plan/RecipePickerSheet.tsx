@@ -12,6 +12,7 @@ import {
   SkeletonRows,
   Text,
   useBottomInset,
+  useIsLargeText,
 } from '../../components';
 import { describeRankedRecipe, getMatchTone } from '../../components/RecipeCard';
 import { RecipePicture } from '../../components/RecipePicture';
@@ -35,6 +36,9 @@ const RecipeOption = memo(function RecipeOption({
   match,
   onPick,
 }: RankedRecipe & Pick<RecipePickerProps, 'onPick'>) {
+  const isLargeText = useIsLargeText();
+  const matchBadge = <Badge label={`${match.percent}%`} tone={getMatchTone(match)} />;
+
   function handlePress() {
     Keyboard.dismiss();
     onPick(recipe);
@@ -52,8 +56,9 @@ const RecipeOption = memo(function RecipeOption({
           {recipe.title}
         </Text>
         <Text variant="caption">{describeRankedRecipe({ recipe, match })}</Text>
+        {isLargeText && <View className="flex-row pb-2 pt-1">{matchBadge}</View>}
       </View>
-      <Badge label={`${match.percent}%`} tone={getMatchTone(match)} />
+      {!isLargeText && matchBadge}
     </Pressable>
   );
 });

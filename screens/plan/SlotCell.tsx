@@ -38,7 +38,7 @@ export const EmptyCell = memo(function EmptyCell({
       onPress={() => onPress({ date, slot })}
       className={clsx(
         shape,
-        'flex-row items-center justify-center gap-2 border border-dashed border-outline/50 active:bg-surface-muted',
+        'flex-row items-center justify-center gap-2 border border-dashed border-outline/40 active:bg-surface-muted',
       )}
     >
       <Icon icon={Plus} color="foreground-muted" size={18} />
@@ -75,7 +75,7 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
       <RecipePicture
         recipe={recipe ?? { id: entry.recipeId, imageUrl: null, thumbnailUrl: null }}
         size="thumbnail"
-        className={isWide ? 'w-20 rounded-l-input' : 'h-11 rounded-t-input'}
+        className={isWide ? 'w-20 rounded-l-input' : 'min-h-11 grow rounded-t-input'}
       >
         {entry.cooked && (
           <View className="flex-1 items-center justify-center bg-surface/50">
@@ -85,7 +85,7 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
           </View>
         )}
       </RecipePicture>
-      <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'grow px-1.5 py-1')}>
+      <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'px-1.5 py-1')}>
         {isWide && <Text variant="caption">{SLOT_LABELS[entry.slot]}</Text>}
         <Text
           variant={isWide ? 'bodyStrong' : 'tab'}

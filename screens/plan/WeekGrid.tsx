@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
-import { SectionHeader, Skeleton, SkeletonGroup, Text } from '../../components';
+import { View } from 'react-native';
+import { SectionHeader, Skeleton, SkeletonGroup, Text, useIsLargeText } from '../../components';
 import {
   findMealInSlot,
   formatDate,
@@ -14,9 +14,6 @@ import {
 import { useRecipes } from '../../hooks/useRecipes';
 import { SLOT_LABELS } from './labels';
 import { EmptyCell, MealCell } from './SlotCell';
-
-/** Above this system font scale, three columns are too narrow for a title, so the slots of a day are stacked. */
-const MAX_FONT_SCALE_WITH_COLUMNS = 1.3;
 
 interface WeekGridProps {
   weekStart: CalendarDate;
@@ -56,7 +53,8 @@ export function WeekGrid({
   onRemoveMeal,
 }: WeekGridProps) {
   const { recipesById } = useRecipes();
-  const isWide = useWindowDimensions().fontScale > MAX_FONT_SCALE_WITH_COLUMNS;
+  // With large text, three columns are too narrow for a title, so the slots of a day are stacked.
+  const isWide = useIsLargeText();
   const cellProps = { isWide, isReadOnly: isInPastWeek(weekStart, today) };
 
   function renderCells(date: CalendarDate) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, View } from 'react-native';
-import { Card, IconButton, Text } from '../../components';
+import { Card, IconButton, Text, useIsLargeText } from '../../components';
 import { RecipePicture } from '../../components/RecipePicture';
 import { formatCountdown, type CookingTimer, type Recipe } from '../../domain';
 import { useCookingStore } from '../../hooks/useCookingStore';
@@ -16,6 +16,7 @@ function TimeLeft({ timer }: { timer: CookingTimer }) {
 
 function ContinueCookingCard({ session, recipe }: { session: CookingSession; recipe: Recipe }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const stopCooking = useStopCooking();
   const { recipeId, servings, stepIndex, timers } = session;
   const [nextTimer] = timers
@@ -29,7 +30,9 @@ function ContinueCookingCard({ session, recipe }: { session: CookingSession; rec
         onPress={() => navigation.navigate('Cooking', { recipeId, servings })}
         className="flex-1 flex-row items-center gap-3 p-2.5 active:opacity-70"
       >
-        <RecipePicture recipe={recipe} size="thumbnail" className="h-16 w-16 rounded-input" />
+        {!isLargeText && (
+          <RecipePicture recipe={recipe} size="thumbnail" className="h-16 w-16 rounded-input" />
+        )}
         <View className="flex-1">
           <Text variant="overline" color="primary">
             Continue cooking

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FoodIcon, Text } from '../../components';
+import { FoodIcon, Text, useIsLargeText } from '../../components';
 import { capitalizeName, formatIngredientAmount, type RecipeIngredient } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 
@@ -14,11 +14,12 @@ interface IngredientRowProps {
 
 export function IngredientRow({ ingredient, shortfall, trailing }: IngredientRowProps) {
   const unitSystem = useUnitSystem();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View accessible className="min-h-12 flex-row items-center gap-2.5 px-3.5 py-2">
-      <FoodIcon name={ingredient.name} size={24} />
-      <View className="flex-1">
+    <View accessible className="min-h-12 flex-row flex-wrap items-center gap-x-2.5 px-3.5 py-2">
+      {!isLargeText && <FoodIcon name={ingredient.name} size={24} />}
+      <View className={isLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="bodyMedium">{capitalizeName(ingredient.name)}</Text>
         {ingredient.note ? <Text variant="caption">{ingredient.note}</Text> : null}
         {shortfall && (
@@ -27,7 +28,7 @@ export function IngredientRow({ ingredient, shortfall, trailing }: IngredientRow
           </Text>
         )}
       </View>
-      <Text variant="captionStrong" className="max-w-[32%] text-right">
+      <Text variant="captionStrong" className={isLargeText ? 'flex-1' : 'max-w-[32%] text-right'}>
         {formatIngredientAmount(ingredient, unitSystem)}
       </Text>
       {trailing}

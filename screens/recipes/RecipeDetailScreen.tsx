@@ -13,7 +13,6 @@ import { RecipeFooter } from './RecipeFooter';
 import { RecipeHeroLayout } from './RecipeHeroLayout';
 import { RecipeSummary } from './RecipeSummary';
 import { RecipeUnavailable } from './RecipeUnavailable';
-import { SaveRecipeButton } from './SaveRecipeButton';
 import { StepsSection } from './StepsSection';
 
 interface RecipeDetailProps {
@@ -32,12 +31,7 @@ function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProp
   return (
     <RecipeHeroLayout
       recipe={recipe}
-      actions={
-        <>
-          <SaveRecipeButton recipeId={recipe.id} />
-          <RecipeMenu recipe={recipe} />
-        </>
-      }
+      action={<RecipeMenu recipe={recipe} />}
       footer={
         <RecipeFooter
           recipe={recipe}

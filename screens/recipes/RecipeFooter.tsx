@@ -29,7 +29,7 @@ export function RecipeFooter({ recipe, chosenServings, planEntryId, isInProgress
   const servings = chosenServings ?? recipe.servings;
 
   return (
-    <Footer className="border-t border-border">
+    <Footer>
       <View className="flex-row items-center gap-2.5">
         {width / fontScale >= MIN_WIDTH_WITH_LABELS ? (
           <Button variant="secondary" {...planButtonProps} />

@@ -1,13 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import pluralize from 'pluralize';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { SectionHeader, Skeleton, SkeletonGroup } from '../../components';
+import { View } from 'react-native';
+import { SectionHeader, Skeleton, SkeletonGroup, useIsLargeText } from '../../components';
 import { RecipeCard } from '../../components/RecipeCard';
 import type { RankedRecipe } from '../../domain';
-
-/** Above this system font scale, a title no longer fits half the screen. */
-const MAX_FONT_SCALE_WITH_COLUMNS = 1.4;
 
 export interface RecipeSection {
   title?: string;
@@ -66,7 +63,7 @@ export const RecipeGrid = memo(function RecipeGrid({
   scrollResetKey,
 }: RecipeGridProps) {
   const listRef = useRef<FlashListRef<GridRow>>(null);
-  const hasColumns = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_COLUMNS;
+  const hasColumns = !useIsLargeText();
   const rows = useMemo(
     () => sections.flatMap((section) => createSectionRows(section, hasColumns)),
     [sections, hasColumns],
@@ -96,7 +93,7 @@ export function RecipeGridSkeleton() {
   return (
     <SkeletonGroup label="Loading recipes" className="gap-3 px-5 pt-3">
       <Skeleton className="h-5 w-2/5 rounded-full" />
-      <Skeleton className="h-64 rounded-card" />
+      <Skeleton className="h-[300px] rounded-card" />
       <View className="flex-row gap-3">
         <Skeleton className="h-44 flex-1 rounded-card" />
         <Skeleton className="h-44 flex-1 rounded-card" />

@@ -8,11 +8,11 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { IconButton, Text } from '../../components';
 import { RecipePicture } from '../../components/RecipePicture';
 import type { Recipe } from '../../domain';
-import { useColors } from '../../theme';
+import { MAX_PINNED_FONT_SCALE, useColors } from '../../theme';
 
 const BAR_HEIGHT = 60;
-/** How far the content's rounded top edge overlaps the picture. */
-const CONTENT_OVERLAP = 28;
+/** The library's illustrations are 4:3, and the dish fills most of their height. */
+const PICTURE_ASPECT_RATIO = 4 / 3;
 const FADE_DURATION_MS = 160;
 
 /** Keeps the status bar legible over any picture. */
@@ -36,19 +36,19 @@ function StatusBarScrim({ height }: { height: number }) {
 
 interface RecipeHeroLayoutProps {
   recipe: Recipe;
-  /** Icon buttons at the end of the top bar. */
-  actions: ReactNode;
+  /** One icon button at the end of the top bar. A second would cover the dish. */
+  action: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** A page under the recipe's picture. The top bar gains a background and the title once the picture has gone. */
-export function RecipeHeroLayout({ recipe, actions, footer, children }: RecipeHeroLayoutProps) {
+export function RecipeHeroLayout({ recipe, action, footer, children }: RecipeHeroLayoutProps) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const pictureHeight = Math.min(width * 0.82, height * 0.4);
-  const collapseOffset = pictureHeight - CONTENT_OVERLAP - top - BAR_HEIGHT;
+  const pictureHeight = Math.min(width / PICTURE_ASPECT_RATIO, height / 2);
+  const collapseOffset = pictureHeight - top - BAR_HEIGHT;
   const [isCollapsed, setIsCollapsed] = useState(false);
   const barStyle = useAnimatedStyle(
     () => ({ opacity: withTiming(isCollapsed ? 1 : 0, { duration: FADE_DURATION_MS }) }),
@@ -65,24 +65,32 @@ export function RecipeHeroLayout({ recipe, actions, footer, children }: RecipeHe
           <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
           <View className="flex-1" style={styles.inert}>
             {isCollapsed && (
-              <Text aria-hidden variant="card" numberOfLines={1}>
+              <Text
+                aria-hidden
+                variant="section"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              >
                 {recipe.title}
               </Text>
             )}
           </View>
-          {actions}
+          {action}
         </View>
       </View>
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > collapseOffset)}
       >
-        <RecipePicture recipe={recipe} size="full" style={{ height: pictureHeight }}>
-          <StatusBarScrim height={top * 1.6} />
+        <RecipePicture
+          recipe={recipe}
+          size="full"
+          className="rounded-b-[28px]"
+          style={{ height: pictureHeight }}
+        >
+          <StatusBarScrim height={top * 1.2} />
         </RecipePicture>
-        <View className="gap-6 rounded-t-[28px] bg-background px-5 pb-6 pt-5" style={styles.content}>
-          {children}
-        </View>
+        <View className="gap-6 px-5 pb-6 pt-4">{children}</View>
       </ScrollView>
       {footer}
     </View>
@@ -91,7 +99,6 @@ export function RecipeHeroLayout({ recipe, actions, footer, children }: RecipeHe
 
 const styles = StyleSheet.create({
   bar: { height: BAR_HEIGHT },
-  content: { marginTop: -CONTENT_OVERLAP },
   inert: { pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },
 });

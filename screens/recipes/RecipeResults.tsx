@@ -1,13 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
-import { EmptyState, ErrorState, useTabBarInset } from '../../components';
+import { EmptyState, ErrorState, StateScrollView, useTabBarInset } from '../../components';
 import { isReadyToCook } from '../../domain';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRankedRecipes } from '../../hooks/useRankedRecipes';
 import { ContinueCookingCards } from './ContinueCookingCards';
 import { RecipeGrid, RecipeGridSkeleton } from './RecipeGrid';
-import { StateScrollView } from './StateScrollView';
 import { StockPantryCard } from './StockPantryCard';
 import { hasActiveFilter, useRecipeSections, type BrowseFilters } from './useRecipeSections';
 

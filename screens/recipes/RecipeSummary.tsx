@@ -4,6 +4,7 @@ import { Badge, Icon, Text } from '../../components';
 import { getMatchTone } from '../../components/RecipeCard';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
 import { DIET_LABELS } from './labels';
+import { SaveRecipeButton } from './SaveRecipeButton';
 
 const MAX_LARGE_TITLE_LENGTH = 36;
 const DIETS_IMPLIED_BY_VEGAN: readonly Diet[] = ['vegetarian', 'dairy-free'];
@@ -26,12 +27,19 @@ function listFacts({ recipe: { cuisine, totalMinutes }, match }: RankedRecipe): 
 export function RecipeSummary({ recipe, match }: RankedRecipe) {
   return (
     <View className="gap-2">
-      <Text role="heading" variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}>
-        {recipe.title}
-      </Text>
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row items-start gap-2.5">
+        <Text
+          role="heading"
+          className="flex-1 self-center"
+          variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+        >
+          {recipe.title}
+        </Text>
+        <SaveRecipeButton recipeId={recipe.id} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
         <Badge label={`${match.percent}% match`} tone={getMatchTone(match)} />
-        <Text variant="caption" className="flex-1">
+        <Text variant="caption" className="max-w-full">
           {listFacts({ recipe, match }).join(' · ')}
         </Text>
       </View>

@@ -5,13 +5,12 @@ import {
   ErrorState,
   Skeleton,
   SkeletonGroup,
-  SkeletonRows,
   StackScreen,
+  StateScrollView,
   useBottomInset,
 } from '../../components';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useRecipes } from '../../hooks/useRecipes';
-import { StateScrollView } from './StateScrollView';
 
 /** The screen for a recipe that is still loading, failed to load or no longer exists. */
 export function RecipeUnavailable() {
@@ -24,10 +23,12 @@ export function RecipeUnavailable() {
     return (
       <StackScreen>
         <SkeletonGroup label="Loading recipe" className="gap-4 px-5 pb-4">
-          <Skeleton className="h-48 rounded-card" />
+          <Skeleton className="h-44 rounded-card" />
           <Skeleton className="h-7 w-2/3 rounded-full" />
+          <Skeleton className="h-4 w-1/2 rounded-full" />
+          <Skeleton className="mt-4 h-5 w-1/3 rounded-full" />
+          <Skeleton className="h-64 rounded-card" />
         </SkeletonGroup>
-        <SkeletonRows label="Loading ingredients" rowCount={5} className="px-5" />
       </StackScreen>
     );
   }

@@ -1,13 +1,12 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useMemo } from 'react';
-import { EmptyState, ErrorState, StackScreen, useBottomInset } from '../../components';
+import { EmptyState, ErrorState, StackScreen, StateScrollView, useBottomInset } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRankedRecipes } from '../../hooks/useRankedRecipes';
 import type { RootScreenProps } from '../../navigation/types';
 import { RecipeGrid, RecipeGridSkeleton } from './RecipeGrid';
-import { StateScrollView } from './StateScrollView';
 
 function SavedRecipes({ onBrowse }: { onBrowse: () => void }) {
   const bottomInset = useBottomInset();

@@ -61,7 +61,7 @@ export function CameraLayout({ title, camera, guide, cameraView, children }: Cam
           </View>
         </View>
       </View>
-      <Footer>{children}</Footer>
+      <Footer hasDivider={false}>{children}</Footer>
     </View>
   );
 }
