@@ -8,6 +8,7 @@ import { authRoutes } from './auth/routes';
 import type { AppContext, RoutePlugin } from './context';
 import { feedbackRoutes } from './feedback/routes';
 import { householdRoutes } from './households/routes';
+import { registerDefaultCacheControl } from './http/caching';
 import { handleError, handleNotFound } from './http/errors';
 import { healthRoutes } from './http/healthRoutes';
 import { createLoggerOptions } from './http/logging';
@@ -67,6 +68,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   registerConnectionDraining(app);
+  registerDefaultCacheControl(app);
   registerValidation(app);
   registerAuthentication(app, context);
   await registerOpenApi(app);

@@ -26,6 +26,12 @@ describe('health', () => {
   });
 });
 
+test('a response is not cacheable by default', async () => {
+  const user = await signUp(server);
+
+  expect((await user.get('/me')).headers['cache-control']).toBe('no-store');
+});
+
 describe('invalid input', () => {
   test.each([
     ['a NUL', '{"displayName":"a\\u0000b"}'],
