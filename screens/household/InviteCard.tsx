@@ -9,6 +9,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { INVITE_LIFETIME_HOURS, LIMITS } from '../../domain';
 import { useRegenerateInviteMutation } from '../../hooks/useHouseholdMutations';
 import { useNow } from '../../hooks/useNow';
+import { useShareText } from '../../hooks/useShareText';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Household } from '../../services/api/types';
 import { showToast } from '../../stores/toastStore';
@@ -53,7 +54,8 @@ export function InviteCard(props: InviteCardProps) {
 }
 
 function ActiveInvite({ household, isOwner, isOnline }: InviteCardProps) {
-  const { clipboard, share } = useAdapters();
+  const { clipboard } = useAdapters();
+  const shareText = useShareText();
   const regenerateInvite = useRegenerateInviteMutation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = () => setIsDialogOpen(false);
@@ -93,7 +95,7 @@ function ActiveInvite({ household, isOwner, isOnline }: InviteCardProps) {
           size="medium"
           icon={Share}
           label="Share"
-          onPress={() => share.shareText(formatInvitation(household))}
+          onPress={() => shareText(formatInvitation(household))}
           className="grow"
         />
       </View>

@@ -11,19 +11,19 @@ import {
   useTabBarInset,
 } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
-import { useAdapters } from '../../contexts/AdaptersContext';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { formatListAsText, getCategoryOrder } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useListActions } from '../../hooks/useListActions';
+import { useShareText } from '../../hooks/useShareText';
 import { ListMenu } from './ListMenu';
 import { ListSections } from './ListSections';
 import { ListSkeleton } from './ListSkeleton';
 import { QuickAdd } from './QuickAdd';
 
 export function ListScreen() {
-  const { share } = useAdapters();
+  const shareText = useShareText();
   const { kitchenStore } = useHouseholdServices();
   const { status, retry } = useKitchenStatus();
   const { moveCheckedItemsToPantry } = useListActions();
@@ -36,7 +36,7 @@ export function ListScreen() {
 
   function shareList() {
     const { list, settings } = kitchenStore.getState().kitchen;
-    void share.shareText(formatListAsText(list.values(), getCategoryOrder(settings)));
+    shareText(formatListAsText(list.values(), getCategoryOrder(settings)));
   }
 
   return (
