@@ -78,7 +78,6 @@ import hotPepper from '@lobehub/fluent-emoji-3d/assets/1f336-fe0f.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f368.webp';
 import iceCube from '@lobehub/fluent-emoji-3d/assets/1f9ca.webp';
 import jackOLantern from '@lobehub/fluent-emoji-3d/assets/1f383.webp';
-import jar from '@lobehub/fluent-emoji-3d/assets/1fad9.webp';
 import kiwifruit from '@lobehub/fluent-emoji-3d/assets/1f95d.webp';
 import leafyGreen from '@lobehub/fluent-emoji-3d/assets/1f96c.webp';
 import lemon from '@lobehub/fluent-emoji-3d/assets/1f34b.webp';
@@ -89,7 +88,6 @@ import mango from '@lobehub/fluent-emoji-3d/assets/1f96d.webp';
 import mapleLeaf from '@lobehub/fluent-emoji-3d/assets/1f341.webp';
 import meatOnBone from '@lobehub/fluent-emoji-3d/assets/1f356.webp';
 import melon from '@lobehub/fluent-emoji-3d/assets/1f348.webp';
-import mushroom from '@lobehub/fluent-emoji-3d/assets/1f344.webp';
 import octopus from '@lobehub/fluent-emoji-3d/assets/1f419.webp';
 import oden from '@lobehub/fluent-emoji-3d/assets/1f362.webp';
 import olive from '@lobehub/fluent-emoji-3d/assets/1fad2.webp';
@@ -224,7 +222,6 @@ export const EMOJI_IMAGES = {
   '🍨': iceCream,
   '🧊': iceCube,
   '🎃': jackOLantern,
-  '🫙': jar,
   '🥝': kiwifruit,
   '🥬': leafyGreen,
   '🍋': lemon,
@@ -235,7 +232,6 @@ export const EMOJI_IMAGES = {
   '🍁': mapleLeaf,
   '🍖': meatOnBone,
   '🍈': melon,
-  '🍄': mushroom,
   '🐙': octopus,
   '🍢': oden,
   '🫒': olive,

@@ -1,8 +1,11 @@
 import type { ImageSourcePropType } from 'react-native';
 import { findFood, type Category } from '../../domain';
+import { DRAWING_IMAGES } from './drawingImages';
 import { EMOJI_IMAGES } from './emojiImages';
 
-const CATEGORY_EMOJIS: Record<Category, keyof typeof EMOJI_IMAGES> = {
+export const ICON_IMAGES = { ...EMOJI_IMAGES, ...DRAWING_IMAGES };
+
+const CATEGORY_ICONS: Record<Category, keyof typeof ICON_IMAGES> = {
   produce: '🥬',
   dairy: '🥛',
   meat: '🥩',
@@ -10,8 +13,8 @@ const CATEGORY_EMOJIS: Record<Category, keyof typeof EMOJI_IMAGES> = {
   bakery: '🍞',
   dry_goods: '🌾',
   canned: '🥫',
-  condiments: '🫙',
-  spices: '🧂',
+  condiments: 'condimentJar',
+  spices: 'spiceJar',
   snacks: '🍿',
   beverages: '🥤',
   frozen: '🧊',
@@ -19,11 +22,11 @@ const CATEGORY_EMOJIS: Record<Category, keyof typeof EMOJI_IMAGES> = {
   other: '🛒',
 };
 
-const imagesByEmoji = new Map<string, ImageSourcePropType>(Object.entries(EMOJI_IMAGES));
+const imagesByIcon = new Map<string, ImageSourcePropType>(Object.entries(ICON_IMAGES));
 
 /** Returns the image of the food that `name` denotes, or that of `category` if the catalog has none. */
 export function getFoodIcon(name: string, category: Category): ImageSourcePropType {
-  const emoji = findFood(name)?.icon;
-  const foodImage = emoji ? imagesByEmoji.get(emoji) : undefined;
-  return foodImage ?? EMOJI_IMAGES[CATEGORY_EMOJIS[category]];
+  const icon = findFood(name)?.icon;
+  const foodImage = icon ? imagesByIcon.get(icon) : undefined;
+  return foodImage ?? ICON_IMAGES[CATEGORY_ICONS[category]];
 }

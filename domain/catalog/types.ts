@@ -16,7 +16,7 @@ export interface Food {
   /** Whether the foods that have this one as their parent stand in for each other, as milks do. */
   hasInterchangeableChildren: boolean;
   category: Category;
-  /** The emoji that depicts the food; null falls back to the category's icon. */
+  /** The emoji or the name of the drawing that depicts the food; null falls back to the category's icon. */
   icon: string | null;
   unit: Unit;
   location: StorageLocation;

@@ -2,7 +2,14 @@ import { defineFoods } from './defineFoods';
 
 export const BAKING = [
   ...defineFoods(
-    { category: 'dry_goods', storage: 'flour', unit: 'kg', icon: '🌾', density: 0.53, contains: ['gluten'] },
+    {
+      category: 'dry_goods',
+      storage: 'flour',
+      unit: 'kg',
+      icon: 'flour',
+      density: 0.53,
+      contains: ['gluten'],
+    },
     [
       'flour, wheat flour',
       ['all-purpose flour, plain flour, white flour', { parent: 'flour' }],
@@ -16,7 +23,7 @@ export const BAKING = [
       ['oat flour', { storage: 'wholeGrain', density: 0.4 }],
     ],
   ),
-  ...defineFoods({ category: 'dry_goods', storage: 'flour', unit: 'g', icon: '🌾', density: 0.53 }, [
+  ...defineFoods({ category: 'dry_goods', storage: 'flour', unit: 'g', icon: 'flour', density: 0.53 }, [
     'gluten-free flour',
     ['almond flour, ground almonds, almond meal', { icon: '🌰', density: 0.41 }],
     ['coconut flour', { icon: '🥥', density: 0.47 }],
@@ -28,29 +35,32 @@ export const BAKING = [
     'tapioca starch, tapioca flour, arrowroot',
     ['potato starch', { icon: '🥔', density: 0.65 }],
   ]),
-  ...defineFoods({ category: 'dry_goods', storage: 'nonPerishable', unit: 'g', icon: '🍬', density: 0.85 }, [
-    ['sugar', { unit: 'kg', interchangeable: true }],
-    ['granulated sugar, white sugar, cane sugar', { unit: 'kg', parent: 'sugar' }],
-    ['caster sugar, superfine sugar, golden caster sugar', { parent: 'sugar' }],
-    ['brown sugar', { density: 0.9, interchangeable: true }],
-    ['light brown sugar, light brown soft sugar', { density: 0.9, parent: 'brown sugar' }],
-    ['dark brown sugar, muscovado sugar, dark brown soft sugar', { density: 0.9, parent: 'brown sugar' }],
-    ['demerara sugar, turbinado sugar', { parent: 'brown sugar' }],
-    ["powdered sugar, icing sugar, confectioners' sugar", { density: 0.5 }],
-    ['coconut sugar', { density: 0.7 }],
-    'palm sugar, jaggery',
-    ['sweetener, stevia', { unit: 'pack' }],
-  ]),
-  ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'pack', icon: '🧁' }, [
+  ...defineFoods(
+    { category: 'dry_goods', storage: 'nonPerishable', unit: 'g', icon: 'sugar', density: 0.85 },
+    [
+      ['sugar', { unit: 'kg', interchangeable: true }],
+      ['granulated sugar, white sugar, cane sugar', { unit: 'kg', parent: 'sugar' }],
+      ['caster sugar, superfine sugar, golden caster sugar', { parent: 'sugar' }],
+      ['brown sugar', { density: 0.9, interchangeable: true }],
+      ['light brown sugar, light brown soft sugar', { density: 0.9, parent: 'brown sugar' }],
+      ['dark brown sugar, muscovado sugar, dark brown soft sugar', { density: 0.9, parent: 'brown sugar' }],
+      ['demerara sugar, turbinado sugar', { parent: 'brown sugar' }],
+      ["powdered sugar, icing sugar, confectioners' sugar", { density: 0.5 }],
+      ['coconut sugar', { density: 0.7 }],
+      'palm sugar, jaggery',
+      ['sweetener, stevia', { unit: 'pack' }],
+    ],
+  ),
+  ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'pack', icon: 'bakingTin' }, [
     ['baking powder', { density: 0.9 }],
     ['baking soda, bicarbonate of soda, bicarb', { storage: 'groundSpices', density: 1 }],
     ['cream of tartar', { density: 0.65 }],
-    ['yeast, dried yeast, dry yeast', { icon: '🍞', density: 0.63, piece: 7, interchangeable: true }],
+    ['yeast, dried yeast, dry yeast', { density: 0.63, piece: 7, interchangeable: true }],
     [
       'instant yeast, fast-action yeast, fast-action dried yeast',
-      { icon: '🍞', density: 0.63, piece: 7, parent: 'yeast' },
+      { density: 0.63, piece: 7, parent: 'yeast' },
     ],
-    ['active dry yeast', { icon: '🍞', density: 0.63, piece: 7, parent: 'yeast' }],
+    ['active dry yeast', { density: 0.63, piece: 7, parent: 'yeast' }],
     ['nutritional yeast', { density: 0.25 }],
     ['gelatin, gelatine', { density: 0.65, contains: ['animal'] }],
     ['agar agar', { density: 0.5 }],

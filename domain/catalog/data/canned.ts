@@ -19,7 +19,7 @@ export const CANNED = [
       ['sun-dried tomatoes, sundried tomatoes', { icon: '🍅', unit: 'g', density: 0.46, piece: 5 }],
       [
         'roasted red peppers, roasted peppers, pimentos, pimientos',
-        { icon: '🫑', unit: 'g', density: 0.75, piece: 80 },
+        { icon: 'redPepper', unit: 'g', density: 0.75, piece: 80 },
       ],
       ['artichoke hearts, canned artichokes', { unit: 'g', density: 0.7, piece: 30 }],
       ['canned green chilies, diced green chilies', { icon: '🌶️', piece: 113 }],
@@ -66,7 +66,7 @@ export const CANNED = [
       ['canned peas', { icon: '🫛', parent: 'peas' }],
       ['mushy peas', { icon: '🫛', piece: 300 }],
       ['canned green beans', { icon: '🫛', parent: 'green beans' }],
-      ['canned mushrooms', { icon: '🍄', parent: 'mushrooms' }],
+      ['canned mushrooms', { icon: 'mushroom', parent: 'mushrooms' }],
       ['pumpkin purée, canned pumpkin', { icon: '🎃', density: 1.03, piece: 425 }],
       ['hominy', { icon: '🌽' }],
       ['water chestnuts', { piece: 225 }],

@@ -46,7 +46,7 @@ export const DAIRY = [
     ],
   ),
   ...defineFoods(
-    { category: 'dairy', storage: 'yogurt', unit: 'g', icon: '🥣', density: 1.03, contains: ['dairy'] },
+    { category: 'dairy', storage: 'yogurt', unit: 'g', icon: 'yogurt', density: 1.03, contains: ['dairy'] },
     [
       'yogurt',
       ['plain yogurt, natural yogurt', { parent: 'yogurt' }],

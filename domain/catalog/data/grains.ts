@@ -164,7 +164,7 @@ export const GRAINS = [
     ['textured vegetable protein, soy protein', { density: 0.4 }],
     [
       'dried mushrooms, dried porcini, porcini mushrooms, dried shiitake, dried porcini mushrooms',
-      { icon: '🍄', density: 0.15 },
+      { icon: 'mushroom', density: 0.15 },
     ],
     ['nori, seaweed, nori sheets', { icon: '🍙', unit: 'pack', piece: 3 }],
     ['kombu, wakame', { icon: '🍙' }],

@@ -199,8 +199,11 @@ export const MEAT = [
         'chorizo, chorizo sausage',
         { icon: '🌭', storage: 'drySausage', piece: 60, contains: ['meat', 'dairy'] },
       ],
-      ['duck fat, goose fat', { icon: '🫙', storage: 'margarine', density: 0.87 }],
-      ['bacon fat, bacon grease, beef dripping', { icon: '🫙', storage: 'margarine', density: 0.87 }],
+      ['duck fat, goose fat', { icon: 'condimentJar', storage: 'margarine', density: 0.87 }],
+      [
+        'bacon fat, bacon grease, beef dripping',
+        { icon: 'condimentJar', storage: 'margarine', density: 0.87 },
+      ],
       [
         'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn',
         { icon: '🌱', contains: ['gluten', 'egg'] },

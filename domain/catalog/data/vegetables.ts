@@ -66,7 +66,7 @@ export const VEGETABLES = [
     { category: 'produce', storage: 'firmVegetables', unit: 'pcs', icon: '🫑', density: 0.62, piece: 150 },
     [
       ['bell peppers, sweet peppers, capsicum, mixed peppers', { interchangeable: true }],
-      ['red bell peppers, red peppers, red capsicum', { parent: 'bell peppers' }],
+      ['red bell peppers, red peppers, red capsicum', { icon: 'redPepper', parent: 'bell peppers' }],
       ['green bell peppers, green peppers, green capsicum', { parent: 'bell peppers' }],
       ['yellow bell peppers, yellow peppers, yellow capsicum', { parent: 'bell peppers' }],
       ['orange bell peppers, orange peppers', { parent: 'bell peppers' }],
@@ -182,7 +182,7 @@ export const VEGETABLES = [
     ['salad kit', { unit: 'pack', contains: ['meat', 'fish', 'dairy', 'egg', 'gluten'] }],
   ]),
   ...defineFoods(
-    { category: 'produce', storage: 'mushrooms', unit: 'g', icon: '🍄', density: 0.3, piece: 20 },
+    { category: 'produce', storage: 'mushrooms', unit: 'g', icon: 'mushroom', density: 0.3, piece: 20 },
     [
       ['mushrooms', { interchangeable: true }],
       ['button mushrooms, white mushrooms, closed cup mushrooms', { parent: 'mushrooms' }],
