@@ -1,3 +1,4 @@
+import { buildRecipeContent } from '../../domain';
 import { captureScreen, createRows, test } from '../support';
 import { finishSteps, openRecipe } from '../support/recipes';
 
@@ -57,4 +58,22 @@ test('cooking review', async ({ page, owner, openApp }) => {
   await page.getByRole('textbox', { name: 'Flour left' }).fill('1');
   await page.getByRole('button', { name: 'Update pantry' }).click();
   await captureScreen(page, 'cooking-emptied');
+});
+
+test('a long step and nothing to deduct, offline', async ({ page, context, owner, openApp }) => {
+  const title = "Grandmother's slow roasted Sunday shoulder of lamb with herbs";
+  const content = buildRecipeContent({
+    title,
+    ingredientLines: ['2 kg bone-in shoulder of lamb from the butcher on the corner, trimmed'],
+    steps: [`${'Rub the lamb all over with salt and plenty of herbs. '.repeat(6)}Roast for 4 hours.`],
+  });
+  await createRows(owner, '/own-recipes', [content]);
+  await openApp(owner);
+  await openRecipe(page, title);
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Start cooking' }).click();
+  await captureScreen(page, 'cooking-long');
+
+  await finishSteps(page);
+  await captureScreen(page, 'cooking-review-empty');
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FOODS } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
 import { captureScreen, createRows, expect, logIn, test } from '../support';
 
@@ -68,4 +69,13 @@ test('list before the first sync', async ({ page, owner, openApp }) => {
   await openList(page);
   await expect(page.getByText("Couldn't load your list")).toBeVisible();
   await captureScreen(page, 'list-error');
+});
+
+test('500 list items', async ({ page, owner, openApp }) => {
+  const items = FOODS.slice(0, 500).map(({ name }, index) => ({ name, checked: index % 4 === 0 }));
+  await createRows(owner, '/list', items);
+  await openList(await openApp(owner));
+  await page.getByRole('heading', { name: 'Produce' }).hover();
+  await page.mouse.wheel(0, 6000);
+  await captureScreen(page, 'list-500-rows');
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { FOODS } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
 import { captureScreen, createRows, expect, logIn, test } from '../support';
 
@@ -121,4 +122,16 @@ test('reminders without permission', async ({ page, openApp }) => {
   await getButton(page, 'Turn on').click();
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen(page, 'reminders-denied');
+});
+
+test('500 pantry items', async ({ page, owner, openApp }) => {
+  await createRows(
+    owner,
+    '/pantry',
+    FOODS.slice(0, 500).map(({ name }) => ({ name })),
+  );
+  await openApp(owner);
+  await page.getByRole('heading', { name: 'Fridge' }).hover();
+  await page.mouse.wheel(0, 6000);
+  await captureScreen(page, 'pantry-500-rows');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { FAKE_DEVICE_KEYS } from '../../dev/fakes/fakeDevice';
-import { addDays, addWeeks, getCalendarDate, getWeekStart } from '../../domain';
+import { addDays, addWeeks, buildRecipeContent, getCalendarDate, getWeekStart } from '../../domain';
 import { captureScreen, createRows, expect, test, type TestMember } from '../support';
 
 // The device's clock is set to a Tuesday, so that the pictures do not depend on the day of the run.
@@ -142,4 +142,16 @@ test('first load', async ({ owner, openSecondDevice }) => {
   await page.context().setOffline(true);
   await expect(page.getByText("Couldn't load your plan")).toBeVisible();
   await captureScreen(page, 'plan-error');
+});
+
+test('a meal with a long title, offline', async ({ page, context, owner }) => {
+  const title = "Grandmother's slow roasted Sunday shoulder of lamb with herbs";
+  const content = buildRecipeContent({ title, ingredientLines: ['2 kg lamb'], steps: ['Roast the lamb.'] });
+  const [recipeId] = await createRows(owner, '/own-recipes', [content]);
+  await createRows(owner, '/plan', [{ date: MONDAY, slot: 'breakfast', recipeId }]);
+  await expect(page.getByRole('button', { name: title })).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'plan-long-offline');
+  await pressButton(page, title);
+  await captureScreen(page, 'plan-meal-long');
 });

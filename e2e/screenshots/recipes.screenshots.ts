@@ -22,6 +22,8 @@ test('recipes of a stocked pantry', async ({ page, context, openApp }) => {
   await context.setOffline(true);
   await searchRecipes(page, 'marmalade');
   await captureScreen(page, 'recipes-no-results');
+  await page.getByRole('button', { name: 'Saved recipes' }).click();
+  await captureScreen(page, 'recipes-saved-offline');
 });
 
 test('recipes of an empty pantry', async ({ page, owner, openApp }) => {
@@ -42,12 +44,17 @@ test('recipes before the library loads', async ({ page, owner, openApp }) => {
   await openApp(owner);
   await openRecipesTab(page);
   await captureScreen(page, 'recipes-loading');
+  await page.getByRole('button', { name: 'Saved recipes' }).click();
+  await captureScreen(page, 'recipes-saved-loading');
 
   await page.route('**/recipes', (route) => route.abort());
   await page.reload();
   await openRecipesTab(page);
   await page.getByText("Couldn't load recipes").waitFor();
   await captureScreen(page, 'recipes-error');
+  await page.getByRole('button', { name: 'Saved recipes' }).click();
+  await page.getByText("Couldn't load saved recipes").waitFor();
+  await captureScreen(page, 'recipes-saved-error');
 });
 
 test('recipe detail', async ({ page, owner, openApp }) => {
