@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import baseConfig from './vitest.config';
+import baseConfig from './vitest.config.ts';
 
 // These tests start their own PostgreSQL instance and the production build, so they need no template database.
 export default defineConfig({

@@ -1,8 +1,10 @@
 // Sends generated input to every route in openapi.json. FUZZ_SEED and FUZZ_RUNS vary the search.
+import { Ajv } from 'ajv';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { RECIPE_DEFINITIONS } from '../seed/recipes';
 import { buildRecipe } from '../seed/recipes/buildRecipe';
+import { ChangesSchema } from '../src/kitchen/rowSchemas';
 import { VOICE_PLATFORMS } from '../src/voice/platforms';
 import { createFakeReceiptReader } from './fakes/receiptReader';
 import { createClient, createOwner, readBody, useTestServer } from './helpers';
@@ -22,6 +24,7 @@ const IMPORT_PATH = '/recipe-imports';
 const receiptReader = createFakeReceiptReader(['MILK 1.99']);
 const server = useTestServer({ config: VOICE_SETTINGS, gateways: { receiptReader } });
 const image = await createImage().toBuffer();
+const validateChanges = new Ajv({ allowUnionTypes: true, validateFormats: false }).compile(ChangesSchema);
 let ownedRowsSql: string;
 
 beforeAll(async () => {
@@ -87,10 +90,12 @@ async function sendGeneratedRequests(operation, isBroken: boolean): Promise<numb
     if (statusCode >= 400) return void expect(await listOwnedRows(owner)).toEqual(rowsBefore);
     if (operation.path === IMPORT_PATH) await waitForImport(owner);
 
-    // The stored rows must remain readable, unless the request ended the session or the membership.
+    // The stored rows must still match the contract, unless the request ended the session or the membership.
     const changes = await owner.get('/changes');
     expect([200, 401, 403], changes.body).toContain(changes.statusCode);
-    if (changes.statusCode !== 200) owner = await createStockedOwner();
+    if (changes.statusCode === 200)
+      expect(validateChanges(changes.json()) || validateChanges.errors).toBe(true);
+    else owner = await createStockedOwner();
   });
   // Each accepted import starts a child process.
   const numRuns = operation.path === IMPORT_PATH ? Math.ceil(RUN_COUNT / 5) : RUN_COUNT;

@@ -80,6 +80,14 @@ it.each(['pantry', 'list'])('returns the same rows as GET /%s', async (collectio
   expect(await readItems(mia, `/${collection}`)).toEqual([{ ...row, householdId: mia.household.id }]);
 });
 
+it('refuses a cursor that overflows a number', async () => {
+  expectError(await mia.get('/changes?since=1e999'), 400, 'invalid_request');
+});
+
+it('returns the same household as GET /household', async () => {
+  expect((await readChanges(mia)).household).toEqual((await mia.get('/household')).json());
+});
+
 describe('pruning', () => {
   async function pruneAfterDays(dayCount) {
     const age = `${dayCount} days`;

@@ -10,7 +10,9 @@ async function patchProfile(payload, contentType = 'application/json') {
 }
 
 function failNextQuery(message) {
-  const spy = vi.spyOn(server.dataSource, 'query').mockRejectedValueOnce(new Error(message));
+  const spy = vi.spyOn(server.dataSource, 'createQueryRunner').mockImplementationOnce(() => {
+    throw new Error(message);
+  });
   onTestFinished(() => spy.mockRestore());
 }
 

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { DataSource, EntityManager } from 'typeorm';
+import { runPreparedQuery } from '../database/preparedQuery';
 import { createToken, hashToken } from '../ids';
 import { readUser, USER_COLUMNS } from '../users/readUser';
 import type { User } from '../users/schemas';
@@ -22,7 +23,8 @@ export async function startSession(manager: EntityManager, userId: string): Prom
 /** Returns the user of an unexpired session, or null. Extends the session at most once a day. */
 export async function findSessionUser(manager: EntityManager, token: string): Promise<User | null> {
   const tokenHash = hashToken(token);
-  const [row] = await manager.query<(User & { expiresAt: Date })[]>(
+  const [row] = await runPreparedQuery<User & { expiresAt: Date }>(
+    manager,
     `SELECT ${USER_COLUMNS}, sessions."expiresAt"
      FROM sessions
      JOIN users ON users.id = sessions."userId"

@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { runPreparedQuery } from '../database/preparedQuery';
 import { createHouseholdRequiredError } from './access';
 
 /** The PostgreSQL notification channel. The payload is the id of the household that changed. */
@@ -14,7 +15,8 @@ export async function lockHousehold(manager: EntityManager, householdId: string)
  * `manager` ends, so revisions commit in order, and listeners are notified at the commit.
  */
 export async function advanceRevision(manager: EntityManager, householdId: string): Promise<number> {
-  const [row] = await manager.query<{ revision: number }[]>(
+  const [row] = await runPreparedQuery<{ revision: number }>(
+    manager,
     `WITH updated AS (UPDATE households SET revision = revision + 1 WHERE id = $1 RETURNING id, revision)
      SELECT revision, pg_notify($2, id::text) FROM updated`,
     [householdId, HOUSEHOLD_CHANGES_CHANNEL],

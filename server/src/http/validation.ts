@@ -25,12 +25,20 @@ function createAjv(coerceTypes: 'array' | false): Ajv {
 }
 
 export function registerValidation(app: FastifyInstance): void {
-  // Coercion would turn null into 0 or '' in a body. The other request parts arrive as strings and need it.
-  const bodyAjv = createAjv(false);
+  const strictAjv = createAjv(false);
   const coercingAjv = createAjv('array');
-  app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === 'body' ? bodyAjv : coercingAjv).compile(schema),
-  );
+  app.setValidatorCompiler(({ schema, httpPart }) => {
+    // Coercion would turn null into 0 or '' in a body. The other request parts arrive as strings and need it.
+    const validate = strictAjv.compile(schema);
+    if (httpPart === 'body') return validate;
+
+    // Ajv coerces "1e999" to Infinity and then skips its range, so the coerced values are validated again.
+    const coerce = coercingAjv.compile(schema);
+    return (data) => {
+      coerce(data);
+      return validate(data) || { error: validate.errors ?? [] };
+    };
+  });
 
   app.addHook('preValidation', async ({ params, query, body }) => {
     if (containsInvalidText([params, query, body])) throw createInvalidTextError();

@@ -1,8 +1,9 @@
 import type { EntityManager } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import { COLLECTION_NAMES, mapCollections, type KitchenChanges, type KitchenRowLists } from '../../../domain';
-import { createHouseholdRequiredError, hasMember } from '../households/access';
-import { readHousehold } from '../households/readHousehold';
+import { runPreparedQuery } from '../database/preparedQuery';
+import { createHouseholdRequiredError } from '../households/access';
+import { HOUSEHOLD_SQL } from '../households/readHousehold';
 import type { Household } from '../households/schemas';
 import type { ChangeListener } from './changeListener';
 import type { Author } from './commitMutation';
@@ -37,47 +38,47 @@ const CURSOR_SQL = `
     THEN $2::bigint ELSE 0 END AS since
   FROM households WHERE id = $1`;
 
+// One statement reads the rows and the membership of the user `$4`, so a removed member receives no later change.
 const CHANGES_SQL = `
-  WITH household AS MATERIALIZED (${CURSOR_SQL})
-  SELECT revision, since = 0 AS "isFullSnapshot",
-    ${COLLECTION_NAMES.map((collection) => buildRowListSql(collection, 'revision > since')).join(', ')},
-    (SELECT coalesce(json_agg(json_build_object('collection', collection, 'id', id)), '[]')
-     FROM tombstones WHERE "householdId" = $1 AND since > 0 AND revision > since) AS deletions,
-    ARRAY(SELECT "mutationId"::text FROM mutation_records WHERE "householdId" = $1 AND revision > since
-          ORDER BY revision DESC LIMIT ${MAX_APPLIED_MUTATION_ID_COUNT}) AS "appliedMutationIds"
-  FROM household`;
+  WITH effective_cursor AS MATERIALIZED (${CURSOR_SQL})
+  SELECT row_to_json(changes)::text AS json FROM (
+    SELECT revision, since = 0 AS "isFullSnapshot",
+      (SELECT to_jsonb(household) - 'revision' FROM (${HOUSEHOLD_SQL}) household) AS household,
+      ${COLLECTION_NAMES.map((collection) => buildRowListSql(collection, 'revision > since')).join(', ')},
+      (SELECT coalesce(json_agg(json_build_object('collection', collection, 'id', id)), '[]')
+       FROM tombstones WHERE "householdId" = $1 AND since > 0 AND revision > since) AS deletions,
+      ARRAY(SELECT "mutationId" FROM mutation_records WHERE "householdId" = $1 AND revision > since
+            ORDER BY revision DESC LIMIT ${MAX_APPLIED_MUTATION_ID_COUNT}) AS "appliedMutationIds"
+    FROM effective_cursor WHERE EXISTS (SELECT FROM members WHERE "householdId" = $1 AND "userId" = $4)
+  ) changes`;
 
-/** Returns the changes after the revision `since`, and waits up to `waitMs` if there are none yet. */
-export async function pollChanges(
+/** Returns the JSON text of the `Changes` after the revision `since`, and waits up to `waitMs` if there are none. */
+export async function pollChangesJson(
   manager: EntityManager,
   listener: ChangeListener,
   member: Author,
-  { waitMs, ...cursor }: Cursor & { waitMs: number },
-): Promise<Changes> {
+  { since, lastMutationId, waitMs }: Cursor & { waitMs: number },
+): Promise<string> {
+  const cursorValues = [member.householdId, since, lastMutationId ?? null];
   const subscription = await listener.subscribe(member.householdId);
   try {
-    const [position] = await manager.query<{ revision: number; since: number }[]>(
+    const [position] = await runPreparedQuery<{ revision: number; since: number }>(
+      manager,
       CURSOR_SQL,
-      toParameters(member, cursor),
+      cursorValues,
     );
     const isCurrent = position !== undefined && position.since === position.revision;
-    const hasChanged = !isCurrent || (await subscription.wait(waitMs));
-    return hasChanged ? await readChanges(manager, member, cursor) : createEmptyChanges(cursor.since);
+    if (isCurrent && !(await subscription.wait(waitMs))) return JSON.stringify(createEmptyChanges(since));
   } finally {
     subscription.unsubscribe();
   }
-}
 
-function toParameters({ householdId }: Author, { since, lastMutationId }: Cursor): unknown[] {
-  return [householdId, since, lastMutationId ?? null];
-}
-
-async function readChanges(manager: EntityManager, member: Author, cursor: Cursor): Promise<Changes> {
-  const [changes] = await manager.query<Changes[]>(CHANGES_SQL, toParameters(member, cursor));
-  // Membership is checked after the rows are read, so a removed member never receives a later change.
-  const household = await readHousehold(manager, member.householdId);
-  if (!changes || !hasMember(household, member.id)) throw createHouseholdRequiredError();
-  return { ...changes, household };
+  const [changes] = await runPreparedQuery<{ json: string }>(manager, CHANGES_SQL, [
+    ...cursorValues,
+    member.id,
+  ]);
+  if (!changes) throw createHouseholdRequiredError();
+  return changes.json;
 }
 
 function createEmptyChanges(revision: number): Changes {

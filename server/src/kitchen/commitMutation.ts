@@ -9,7 +9,6 @@ import {
   type Kitchen,
   type Mutation,
   type MutationContext,
-  type OperationResult,
 } from '../../../domain';
 import { createHouseholdRequiredError, type Member } from '../households/access';
 import { readHousehold } from '../households/readHousehold';
@@ -17,16 +16,12 @@ import { advanceRevision, lockHousehold } from '../households/revisions';
 import { ApiError } from '../http/errors';
 import { recordHouseholdProducts } from '../products/householdProducts';
 import { LibraryRecipeEntity } from '../recipes/entities';
-import { COLLECTION_ENTITIES, MutationRecordEntity } from './entities';
+import { COLLECTION_ENTITIES } from './entities';
+import { findMutationRecord, insertMutationRecord, type MutationResponse } from './mutationRecords';
 import { listRecipeIds, selectMutationRows } from './mutationScope';
 import { readKitchen, writeKitchenChanges } from './rowQueries';
 
 export type Author = Pick<Member, 'id' | 'householdId'>;
-
-export interface MutationResponse {
-  revision: number;
-  results: OperationResult[];
-}
 
 /**
  * Applies `mutation` to the author's household in one transaction, which joins that of `manager` if it has one.
@@ -43,16 +38,11 @@ export async function commitMutation(
     return await manager.transaction(async (transaction) => {
       await lockHousehold(transaction, householdId);
       const context = await readMutationContext(transaction, author, mutation);
-      const record = await transaction.findOneBy(MutationRecordEntity, { householdId, mutationId });
+      const record = await findMutationRecord(transaction, householdId, mutationId);
       if (record) return resolveMemberNames(record, context);
 
       const response = await storeMutation(transaction, householdId, mutation, context);
-      await transaction.insert(MutationRecordEntity, {
-        householdId,
-        mutationId,
-        ...response,
-        createdAt: new Date(),
-      });
+      await insertMutationRecord(transaction, householdId, mutationId, response);
       return resolveMemberNames(response, context);
     });
   } catch (error) {

@@ -1,5 +1,5 @@
 import { EntitySchema, type EntitySchemaColumnOptions } from 'typeorm';
-import type { CollectionName, KitchenRows, OperationResult, Row } from '../../../domain';
+import type { CollectionName, KitchenRows, Row } from '../../../domain';
 
 export type StoredRow<KitchenRow extends Row = Row> = KitchenRow & { householdId: string; revision: number };
 
@@ -73,25 +73,4 @@ export const COLLECTION_ENTITIES: Record<CollectionName, EntitySchema<StoredRow>
   }),
 };
 
-/** An applied mutation with its response, which a retry receives again. */
-export interface MutationRecordRow {
-  householdId: string;
-  mutationId: string;
-  revision: number;
-  results: OperationResult[];
-  createdAt: Date;
-}
-
-export const MutationRecordEntity = new EntitySchema<MutationRecordRow>({
-  name: 'MutationRecord',
-  tableName: 'mutation_records',
-  columns: {
-    householdId: { type: 'uuid', primary: true },
-    mutationId: { type: 'uuid', primary: true },
-    revision: { type: 'bigint' },
-    results: { type: 'jsonb' },
-    createdAt: { type: 'timestamptz' },
-  },
-});
-
-export const KITCHEN_ENTITIES = [...Object.values(COLLECTION_ENTITIES), MutationRecordEntity];
+export const KITCHEN_ENTITIES = Object.values(COLLECTION_ENTITIES);

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Type, type TObject, type TSchema } from 'typebox';
 import type { Mutation } from '../../../domain';
 import type { RoutePlugin } from '../context';
@@ -6,7 +6,7 @@ import { schedulePruning } from '../database/pruning';
 import { createHouseholdRequiredError, requireMember, type Member } from '../households/access';
 import { UuidSchema } from '../http/schemas';
 import { ChangeListener } from './changeListener';
-import { pollChanges } from './changes';
+import { pollChangesJson } from './changes';
 import { commitMutation } from './commitMutation';
 import {
   ListMutationSchema,
@@ -71,8 +71,7 @@ export const kitchenRoutes: RoutePlugin = async (app, { config, dataSource: { ma
     };
     app.get(url, { schema }, async (request, reply) => {
       const itemsJson = await readCollectionJson(manager, requireMember(request).householdId, collection);
-      // PostgreSQL has already serialized the rows; parsing and serializing them again dominated this route.
-      return reply.type('application/json').send(`{"items":${itemsJson}}` as never);
+      return sendJsonText(reply, `{"items":${itemsJson}}`);
     });
   }
 
@@ -98,10 +97,17 @@ export const kitchenRoutes: RoutePlugin = async (app, { config, dataSource: { ma
         response: { 200: ChangesSchema },
       },
     },
-    (request) =>
-      pollChanges(manager, listener, requireMemberOf(request, request.query.householdId), request.query),
+    async (request, reply) => {
+      const member = requireMemberOf(request, request.query.householdId);
+      return sendJsonText(reply, await pollChangesJson(manager, listener, member, request.query));
+    },
   );
 };
+
+/** Sends what PostgreSQL serialized. Parsing and serializing a snapshot again would block the event loop. */
+function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
+}
 
 /** Keeps a device's cursor and queue from reaching a household that the user joined on another device. */
 function requireMemberOf(

@@ -8,6 +8,7 @@ import {
   type KitchenRowLists,
   type Row,
 } from '../../../domain';
+import { runPreparedQuery } from '../database/preparedQuery';
 import { buildIsoTimestampSql } from '../database/timestamps';
 import { COLLECTION_ENTITIES } from './entities';
 
@@ -21,6 +22,9 @@ interface Stamp {
 
 // Devices compare timestamps as strings.
 const UPDATED_AT_SQL = `${buildIsoTimestampSql('updatedAt')} AS "updatedAt"`;
+
+/** The rows of the other collections never merge, so the primary key alone finds them. */
+const MERGING_COLLECTIONS = new Set<CollectionName>(['pantry', 'list', 'plan']);
 
 function describeTable(collection: CollectionName) {
   const { tableName, columns } = COLLECTION_ENTITIES[collection].options;
@@ -49,12 +53,13 @@ export async function readCollectionJson(
   collection: CollectionName,
 ): Promise<string> {
   const { tableName, selectList } = describeTable(collection);
-  const [{ json }] = await manager.query<[{ json: string }]>(
-    `SELECT coalesce(json_agg(selected), '[]')::text AS json
+  const [row] = await runPreparedQuery<{ json: string | null }>(
+    manager,
+    `SELECT json_agg(selected)::text AS json
      FROM (SELECT "householdId", ${selectList.join(', ')} FROM ${tableName} WHERE "householdId" = $1) selected`,
     [householdId],
   );
-  return json;
+  return row?.json ?? '[]';
 }
 
 /** Reads the selected rows of a household. The other collections of the result are empty. */
@@ -69,9 +74,11 @@ export async function readKitchen(
     if (selected === undefined) return [];
     if (selected === 'all') return buildRowListSql(collection, 'true');
     const ids = `$${parameters.push(selected)}::text[]`;
-    return buildRowListSql(collection, `(id = ANY(${ids}) OR "mergedIds" && ${ids})`);
+    const mergeCondition = MERGING_COLLECTIONS.has(collection) ? `OR "mergedIds" && ${ids}` : '';
+    return buildRowListSql(collection, `(id = ANY(${ids}) ${mergeCondition})`);
   });
-  const [rowLists] = await manager.query<Partial<KitchenRowLists>[]>(
+  const [rowLists] = await runPreparedQuery<Partial<KitchenRowLists>>(
+    manager,
     `SELECT ${expressions.join(', ')}`,
     parameters,
   );
@@ -99,7 +106,8 @@ async function deleteRows(
   collection: CollectionName,
   ids: string[],
 ): Promise<void> {
-  await manager.query(
+  await runPreparedQuery(
+    manager,
     `WITH deleted AS (
        DELETE FROM ${describeTable(collection).tableName} WHERE "householdId" = $1 AND id = ANY($4) RETURNING id
      )
@@ -120,7 +128,8 @@ async function upsertRows(
   const { tableName, rowColumns } = describeTable(collection);
   const columnList = rowColumns.join(', ');
   const assignments = rowColumns.map((column) => `${column} = excluded.${column}`).join(', ');
-  await manager.query(
+  await runPreparedQuery(
+    manager,
     `INSERT INTO ${tableName} ("householdId", revision, ${columnList})
      SELECT $1, $2, ${columnList} FROM jsonb_populate_recordset(NULL::${tableName}, $3)
      ON CONFLICT ("householdId", id) DO UPDATE SET revision = $2, ${assignments}`,
