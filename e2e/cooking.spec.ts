@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createRows, expect, readFakeDevice, test } from './support';
-import { CREPE_PANTRY, finishSteps, openRecipe, openRecipesTab } from './support/recipes';
+import { CREPE_PANTRY, finishSteps, openRecipe } from './support/recipes';
 
 async function startCooking(page: Page, title: string) {
   await openRecipe(page, title);
