@@ -32,6 +32,18 @@ describe('suggestUseItUp', () => {
     });
   });
 
+  test('prefers a recipe that needs no purchase to one that uses one more expiring item', () => {
+    const items = ['eggs', 'spinach'].map((name) => ({ name, quantity: 1, expiresOn: TODAY }));
+    const scramble = {
+      totalMinutes: 5,
+      ingredients: [{ name: 'eggs' }, { name: 'spinach' }, { name: 'tofu' }],
+    };
+
+    const suggestion = suggestUseItUp(rankRecipes([scramble, ...recipes], items), items, TODAY);
+
+    expect(suggestion.recipe.title).toBe('Omelette');
+  });
+
   test('never proposes expired food', () => {
     expect(suggest({ spinach: '2027-06-08' })).toBeNull();
   });

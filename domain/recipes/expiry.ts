@@ -57,8 +57,8 @@ export function listExpiringItems<Item extends PerishableItem>(
 
 /**
  * Returns the recipes that use soon-expiring items, best first: by the soonest expiry, then ready to cook,
- * then by the number of such items, then in the order of `rankedRecipes`. A recipe is left out if the only
- * stock of one of its ingredients has expired.
+ * then by such items used minus ingredients missing, then in the order of `rankedRecipes`. A recipe is left out
+ * if the only stock of one of its ingredients has expired.
  */
 export function listUseItUpSuggestions<RecipeType extends MatchableRecipe, Item extends PerishableItem>(
   rankedRecipes: readonly RankedRecipe<RecipeType>[],
@@ -81,7 +81,7 @@ export function listUseItUpSuggestions<RecipeType extends MatchableRecipe, Item 
       (first, second) =>
         compareByExpiry(first.items[0], second.items[0]) ||
         Number(isReadyToCook(second.match)) - Number(isReadyToCook(first.match)) ||
-        second.items.length - first.items.length,
+        second.items.length - second.match.missingCount - (first.items.length - first.match.missingCount),
     );
 }
 
