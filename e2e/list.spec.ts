@@ -95,3 +95,17 @@ test('keeps the focus in quick-add for the next item', async ({ page, owner, ope
   await page.keyboard.type('lemons x5\n');
   await expect(getRow(page, 'lemons, 5')).toBeVisible();
 });
+
+test('shows an item that is added above the first row', async ({ page, owner, openApp }) => {
+  await createRows(
+    owner,
+    '/list',
+    Array.from({ length: 30 }, (_, index) => ({ name: `Soap ${index}`, category: 'household' })),
+  );
+  await openApp(owner);
+  await openList(page);
+
+  await addItem(page, 'apples, leeks');
+
+  await expect(getRow(page, /^apples/)).toBeInViewport();
+});

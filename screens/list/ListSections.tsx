@@ -35,6 +35,7 @@ export const ListSections = memo(function ListSections() {
   const entries = useKitchenStore(useShallow(selectListEntries));
   const tabBarInset = useTabBarInset();
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<ListEntry>) {
     const category = getHeaderCategory(entry);
@@ -61,7 +62,9 @@ export const ListSections = memo(function ListSections() {
         ListFooterComponent={BuyAgain}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+        // At the top, keeping the first row in place would hide the rows that are added above it.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: tabBarInset + FLOATING_BUTTON_SPACE }}
       />
       <EditItemSheet item={editedItem} onClose={() => setEditedItem(null)} />
