@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Checkbox, Divider, FoodIcon, Icon, NameBadge, Text } from '../../components';
-import { formatListAmount, type ListItem } from '../../domain';
+import { capitalizeName, formatListAmount, type ListItem } from '../../domain';
 import { useMemberName } from '../../hooks/useHousehold';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useListActions } from '../../hooks/useListActions';
@@ -50,7 +50,7 @@ export const ListRow = memo(function ListRow({ itemId, isFirst, isLast, onEdit }
               color={item.checked ? 'foreground-muted' : 'foreground'}
               className={clsx('max-w-full grow', item.checked && 'line-through')}
             >
-              {item.name}
+              {capitalizeName(item.name)}
             </Text>
             <View className="flex-row items-center gap-2.5">
               {amount !== '' && <Text variant="caption">{amount}</Text>}

@@ -39,6 +39,6 @@ function describeAddition({ after, results }: EnqueuedMutation, newItemId: strin
   const item = after.pantry.get(results[0]?.id ?? newItemId);
   if (!item) return 'Added to your pantry';
   return item.id === newItemId
-    ? `${capitalizeName(item.name)} added to the ${item.location}`
+    ? `${capitalizeName(item.name)} added to your ${item.location}`
     : `Combined with your ${item.name.toLowerCase()}: ${formatAmount(item)} now`;
 }
