@@ -36,3 +36,12 @@ it('dismisses a refusal', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
   expect(screen.queryByText("Milk wasn't saved")).toBeNull();
 });
+
+it('warns while the storage cannot be written', () => {
+  const { kitchenStore, adapters } = renderScreen(SyncBanner);
+  jest.spyOn(adapters.storage, 'setItem').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  addMilk(kitchenStore);
+  expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
+});

@@ -7,14 +7,15 @@ import { countWaitingMutations } from '../stores/kitchen/kitchenStore';
 import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Banner } from './Banner';
 
-/** Shows that the device is offline, and the oldest change that the server refused. */
+/** Shows that the device is offline or cannot store changes, and the oldest change that the server refused. */
 export function SyncBanner() {
   const offlineWaitingCount = useKitchenStore((state) =>
     state.isOnline ? null : countWaitingMutations(state),
   );
   const refusal = useKitchenStore((state) => state.refusals[0]);
   const dismissRefusal = useKitchenStore((state) => state.dismissRefusal);
-  if (offlineWaitingCount === null && !refusal) return null;
+  const isStorageFailing = useKitchenStore((state) => state.isStorageFailing);
+  if (offlineWaitingCount === null && !refusal && !isStorageFailing) return null;
 
   return (
     <View className="gap-2 px-5 pb-3">
@@ -22,6 +23,14 @@ export function SyncBanner() {
         <Banner
           icon={CloudOff}
           message={describeOfflineState(offlineWaitingCount)}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        />
+      )}
+      {isStorageFailing && (
+        <Banner
+          tone="warning"
+          title="Couldn't save on this phone"
+          message="Free up some storage. Unsent changes are lost if Sorrel closes."
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         />
       )}

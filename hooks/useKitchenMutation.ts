@@ -12,18 +12,21 @@ interface MutateOptions {
 
 /**
  * Returns a stable function that applies a mutation at once, offline too, and queues it for the server.
- * If the mutation breaks a rule, the function shows the reason and returns null.
+ * If the mutation breaks a rule, the function shows the reason and returns null. A refused Undo also shows its reason.
  */
 export function useKitchenMutation() {
   const { kitchenStore } = useHouseholdServices();
 
   return useCallback(
     (mutation: Mutation, { undoMessage }: MutateOptions = {}): EnqueuedMutation | null => {
-      const outcome = runWithRefusalToast(() => kitchenStore.getState().enqueue(mutation));
-      if (outcome && undoMessage !== undefined) {
+      const enqueued = runWithRefusalToast(() => kitchenStore.getState().enqueue(mutation));
+      if (!enqueued) return null;
+
+      const outcome = { ...enqueued, undo: () => void runWithRefusalToast(enqueued.undo) };
+      if (undoMessage !== undefined) {
         showToast({
           message: typeof undoMessage === 'string' ? undoMessage : undoMessage(outcome),
-          action: { label: 'Undo', onPress: () => runWithRefusalToast(outcome.undo) },
+          action: { label: 'Undo', onPress: outcome.undo },
         });
       }
       return outcome;
@@ -33,7 +36,7 @@ export function useKitchenMutation() {
 }
 
 /** Returns the result of `action`, or null after showing why its mutation was refused. */
-export function runWithRefusalToast<Result>(action: () => Result): Result | null {
+function runWithRefusalToast<Result>(action: () => Result): Result | null {
   try {
     return action();
   } catch (error) {

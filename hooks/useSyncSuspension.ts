@@ -6,10 +6,10 @@ export interface SyncSuspension {
 }
 
 /**
- * Returns mutation options for a request that ends the user's membership. They stop the sync loop, which would
- * otherwise report the intended change as a removal or an expired session, and restart it after a failure.
+ * Returns mutation options for a request that ends the user's membership. They suspend the sync loop, which would
+ * otherwise report the intended change as a removal or an expired session, and resume it after a failure.
  */
 export function useSyncSuspension(): SyncSuspension {
   const { syncLoop } = useHouseholdServices();
-  return { onMutate: () => syncLoop.stop(), onError: () => syncLoop.start() };
+  return { onMutate: () => syncLoop.suspend(), onError: () => syncLoop.resume() };
 }

@@ -144,7 +144,7 @@ function replaceContributions(
 }
 
 // PostgreSQL's jsonb reorders object keys, so the values are listed in a fixed order.
-function serializeContributions(contributions: Contribution[]): string {
+export function serializeContributions(contributions: Contribution[]): string {
   return JSON.stringify(
     contributions.map(({ source, sourceId, recipeIds, quantity, unit }) => [
       source,

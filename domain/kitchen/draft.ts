@@ -42,6 +42,14 @@ export class CollectionDraft<DraftRow extends Row> {
     return this.rows.get(id) ?? this.listByKey(selectMergedIds, id)[0];
   }
 
+  /**
+   * True if `operation` would delete or overwrite a whole row through an id that merged into it. Its device did
+   * not know of the merge, so the row also holds another member's addition.
+   */
+  wouldDiscardMerge({ type, id }: { type: string; id: string }): boolean {
+    return (type === 'delete' || type === 'restore') && !this.rows.has(id) && this.findRow(id) !== undefined;
+  }
+
   requireRow(id: string): DraftRow {
     const row = this.findRow(id);
     if (!row) throw new MutationRefusedError('item_not_found', `no row has the id ${id}`);

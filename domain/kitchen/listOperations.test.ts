@@ -95,7 +95,8 @@ it('keeps the pantry row that an undone move merged into when the item is moved 
   const { id } = addItem({ name: 'milk', checked: true });
   const before = kitchen.getState();
   moveToPantry(id);
-  for (const { collection, operations } of createUndoMutations(before, kitchen.getState())) {
+  const after = kitchen.getState();
+  for (const { collection, operations } of createUndoMutations({ before, after, current: after })) {
     kitchen.mutate(collection, operations);
   }
 

@@ -18,6 +18,7 @@ import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
 
 export function applyListOperation(draft: KitchenDraft, operation: ListOperation): OperationResult {
+  if (draft.list.wouldDiscardMerge(operation)) return { id: operation.id };
   switch (operation.type) {
     case 'create':
       return addListItem(draft, operation);

@@ -17,6 +17,7 @@ import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
 
 export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
+  if (draft.pantry.wouldDiscardMerge(operation)) return { id: operation.id };
   switch (operation.type) {
     case 'create': {
       const duplicate = draft.pantry.findRow(operation.id);

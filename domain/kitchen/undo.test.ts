@@ -6,12 +6,19 @@ beforeEach(() => {
   kitchen = createTestKitchen();
 });
 
-function mutateAndUndo(collection, operations) {
+/** Applies the operations and returns the function that undoes them. */
+function mutateUndoably(collection, operations) {
   const before = kitchen.getState();
   kitchen.mutate(collection, operations);
-  for (const mutation of createUndoMutations(before, kitchen.getState())) {
-    kitchen.mutate(mutation.collection, mutation.operations);
-  }
+  const after = kitchen.getState();
+  return () =>
+    createUndoMutations({ before, after, current: kitchen.getState() }).forEach((mutation) =>
+      kitchen.mutate(mutation.collection, mutation.operations),
+    );
+}
+
+function mutateAndUndo(collection, operations) {
+  mutateUndoably(collection, operations)();
 }
 
 it('restores a deleted item with its author', () => {
@@ -37,4 +44,82 @@ it('reverts a swap of two meals', () => {
   const [{ id }] = meals.map((meal) => kitchen.create('plan', meal));
   mutateAndUndo('plan', [{ type: 'update', id, baseVersion: 1, fields: { slot: 'dinner' } }]);
   expect(kitchen.listRows('plan')).toMatchObject(meals);
+});
+
+describe.each(['list', 'pantry'])('after a later change to the %s', (collection) => {
+  const addMilk = (quantity) =>
+    mutateUndoably(collection, [
+      { type: 'create', id: kitchen.createId(), fields: { name: 'milk', quantity } },
+    ]);
+
+  it('keeps what was added to the created item', () => {
+    const undo = addMilk(1);
+    addMilk(2);
+    undo();
+    expect(kitchen.listRows(collection)).toMatchObject([{ quantity: 2 }]);
+  });
+
+  it('subtracts only its own part of a merged quantity', () => {
+    addMilk(2);
+    const undo = addMilk(1);
+    addMilk(4);
+    undo();
+    expect(kitchen.listRows(collection)).toMatchObject([{ quantity: 6 }]);
+  });
+
+  it('keeps an edit of another field', () => {
+    const { id } = kitchen.create(collection, { name: 'milk', quantity: 2 });
+    const undo = addMilk(1);
+    kitchen.update(collection, id, { name: 'oat milk' });
+    undo();
+    expect(kitchen.listRows(collection)).toMatchObject([{ name: 'oat milk', quantity: 2 }]);
+  });
+
+  it('does not restore an item that was deleted', () => {
+    const { id } = kitchen.create(collection, { name: 'milk', quantity: 2 });
+    const undo = addMilk(1);
+    kitchen.mutate(collection, [{ type: 'delete', id }]);
+    undo();
+    expect(kitchen.listRows(collection)).toEqual([]);
+  });
+});
+
+it('adds an undone deduction to a restocked item', () => {
+  const { id } = kitchen.create('pantry', { name: 'eggs', quantity: 6 });
+  const undo = mutateUndoably('pantry', [
+    { type: 'deduct', id, quantity: 2, unit: 'pcs', deleteIfEmpty: false },
+  ]);
+  kitchen.create('pantry', { name: 'eggs', quantity: 12 });
+  undo();
+  expect(kitchen.listRows('pantry')).toMatchObject([{ quantity: 18 }]);
+});
+
+it("keeps another recipe's contribution", () => {
+  kitchen.create('list', { name: 'eggs', quantity: 1 });
+  const contributeEggs = (id, quantity) => {
+    const items = [{ id: kitchen.createId(), name: 'eggs', quantity, unit: 'pcs', recipeIds: [id] }];
+    return mutateUndoably('list', [{ type: 'contribute', source: 'recipe', id, recipeIds: [id], items }]);
+  };
+  const undo = contributeEggs('library-omelet', 2);
+  contributeEggs('library-cake', 4);
+  undo();
+  expect(kitchen.listRows('list')).toMatchObject([
+    { quantity: 5, contributions: [{ sourceId: 'library-cake' }] },
+  ]);
+});
+
+it('changes nothing if the mutation was refused', () => {
+  kitchen.create('list', { name: 'milk', quantity: 2 });
+  const before = kitchen.getState();
+  kitchen.create('list', { name: 'milk', quantity: 1 });
+  expect(createUndoMutations({ before, after: kitchen.getState(), current: before })).toEqual([]);
+});
+
+it('keeps a meal that was planned in the slot of the removed one', () => {
+  const slot = { date: '2027-06-10', slot: 'dinner' };
+  const { id } = kitchen.create('plan', { ...slot, recipeId: 'library-soup' });
+  const undo = mutateUndoably('plan', [{ type: 'delete', id }]);
+  kitchen.create('plan', { ...slot, recipeId: 'library-stew' });
+  undo();
+  expect(kitchen.listRows('plan')).toMatchObject([{ recipeId: 'library-stew' }]);
 });

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import type { Mutation, PlanEntry } from '../../domain';
-import { runWithRefusalToast, useKitchenMutation } from '../../hooks/useKitchenMutation';
+import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { showToast } from '../../stores/toastStore';
 import type { ConfirmedDeduction } from './deductionForm';
 import type { EmptiedItemsChoice } from './EmptiedItemsSheet';
@@ -52,7 +52,7 @@ export function useFinishCooking(recipeId: string, planEntry: PlanEntry | undefi
   return (outcome: CookingOutcome): void => {
     const mutations = createMutations(outcome, planEntry);
     const applied = mutations.flatMap((mutation) => mutate(mutation) ?? []);
-    const undoAll = () => [...applied].reverse().forEach(({ undo }) => runWithRefusalToast(undo));
+    const undoAll = () => [...applied].reverse().forEach(({ undo }) => undo());
 
     navigation.navigate('Tabs', undefined, { pop: true });
     cookingStore.getState().removeSession(recipeId);

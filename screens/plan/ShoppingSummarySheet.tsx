@@ -36,8 +36,9 @@ export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetP
 
   function undoChanges() {
     onClose();
-    outcome?.undo();
     showToast({ message: 'Your list is back as it was' });
+    // A refusal replaces that toast with its reason.
+    outcome?.undo();
   }
 
   function openList() {

@@ -23,6 +23,7 @@ export class SyncLoop {
   private readonly flushTimer = new RetryTimer();
   private pollController = new AbortController();
   private isForeground = true;
+  private isSuspended = false;
   /** Aborted while the loop is stopped. */
   private runController: AbortController | null = null;
 
@@ -41,8 +42,21 @@ export class SyncLoop {
   }
 
   stop(): void {
+    this.isSuspended = false;
     this.runController?.abort();
     this.retryNow();
+  }
+
+  suspend(): void {
+    this.stop();
+    this.isSuspended = true;
+  }
+
+  /** Ends a suspension. Does nothing if the loop has since been stopped, as after a sign-out. */
+  resume(): void {
+    if (!this.isSuspended) return;
+    this.isSuspended = false;
+    this.start();
   }
 
   /** Polling stops in the background. Sending continues for as long as the system runs the app. */

@@ -5,13 +5,14 @@ import {
   applyMutation,
   createKitchen,
   createUndoMutations,
+  diffKitchens,
   type Kitchen,
   type Mutation,
   type OperationResult,
 } from '../../domain';
 import type { Changes } from '../../services/api/types';
 import { applyQueue, createMutationContext } from './overlay';
-import { loadKitchenState, saveKitchenState } from './persistence';
+import { createKitchenWriter, loadKitchenState } from './persistence';
 import { createQueueEntries, foldIntoUnsentCreate, withdrawUnsentEntries } from './queue';
 import type { PersistedKitchenState, QueuedMutation, Snapshot } from './types';
 
@@ -20,7 +21,7 @@ export interface EnqueuedMutation {
   before: Kitchen;
   after: Kitchen;
   results: OperationResult[];
-  /** Reverts the mutation's changes to the pantry, list and plan. */
+  /** Reverts the mutation's changes to the pantry, list and plan, and keeps later ones. Only the first call acts. */
   undo(): void;
 }
 
@@ -28,6 +29,8 @@ export interface KitchenState extends PersistedKitchenState {
   /** The snapshot with the queue applied on top. Screens read only this. */
   kitchen: Kitchen;
   isOnline: boolean;
+  /** True from a failed write to the device's storage until the next successful one. */
+  isStorageFailing: boolean;
   /** Applies `mutation` at once and queues it. Throws `MutationRefusedError` if it breaks a rule. */
   enqueue(mutation: Mutation): EnqueuedMutation;
   dismissRefusal(mutationId: string): void;
@@ -63,6 +66,7 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
       ...withOverlay(stored.snapshot, stored.queue),
       refusals: stored.refusals,
       isOnline: true,
+      isStorageFailing: false,
 
       enqueue(mutation) {
         const { snapshot, queue, kitchen: before } = get();
@@ -78,10 +82,13 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
             : { queue: [...queue, ...entries], kitchen: after },
         );
 
+        let isUndone = false;
         function undo() {
-          const remainingQueue = withdrawUnsentEntries(get().queue, entries);
+          if (isUndone) return;
+          isUndone = true;
+          const remainingQueue = withdrawUnsentEntries(get().queue, entries, diffKitchens(before, after));
           if (remainingQueue) set(withOverlay(get().snapshot, remainingQueue));
-          else createUndoMutations(before, after).forEach(get().enqueue);
+          else createUndoMutations({ before, after, current: get().kitchen }).forEach(get().enqueue);
         }
         return { before, after, results, undo };
       },
@@ -131,6 +138,12 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
     };
   });
 
-  store.subscribe((state, previous) => saveKitchenState(storage, state, previous));
+  const writeState = createKitchenWriter(storage, stored);
+  store.subscribe((state, previous) => {
+    const { snapshot, queue, refusals } = state;
+    if (snapshot === previous.snapshot && queue === previous.queue && refusals === previous.refusals) return;
+    const isStorageFailing = !writeState(state);
+    if (isStorageFailing !== state.isStorageFailing) store.setState({ isStorageFailing });
+  });
   return store;
 }

@@ -6,10 +6,10 @@ import { loadKitchenState } from './persistence';
 const HOUSEHOLD = { id: 'home', timeZone: 'UTC', members: [] };
 const TRUNCATED_JSON = '{"version":1,"sta';
 
-let storage;
+let storage, store;
 beforeEach(() => {
   ({ storage } = createTestAdapters());
-  const store = createKitchenStore(storage, 'mia');
+  store = createKitchenStore(storage, 'mia');
   store.setState({ snapshot: { revision: 3, household: HOUSEHOLD, kitchen: createKitchen() } });
   store
     .getState()
@@ -36,4 +36,35 @@ test('starts empty when the sync state is corrupt', () => {
   storage.setItem('sync', TRUNCATED_JSON);
 
   expect(loadKitchenState(storage)).toEqual({ snapshot: null, queue: [], refusals: [] });
+});
+
+describe('after a failed write', () => {
+  const EGGS = { id: 'eggs', name: 'eggs', mergedIds: [] };
+
+  beforeEach(() => {
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(() => {
+      throw new Error('No space left on device');
+    });
+    const { snapshot } = store.getState();
+    const { pantry } = createKitchen({ pantry: [EGGS] });
+    store.setState({ snapshot: { ...snapshot, revision: 4, kitchen: { ...snapshot.kitchen, pantry } } });
+  });
+
+  const changeQueue = () => store.getState().markSent(store.getState().queue[0].mutationId);
+
+  test('reports the failure', () => {
+    expect(store.getState().isStorageFailing).toBe(true);
+  });
+
+  test('stores the missed rows with the next change', () => {
+    changeQueue();
+
+    expect([...loadKitchenState(storage).snapshot.kitchen.pantry.values()]).toEqual([EGGS]);
+  });
+
+  test('stops reporting the failure once a write succeeds', () => {
+    changeQueue();
+
+    expect(store.getState().isStorageFailing).toBe(false);
+  });
 });

@@ -23,23 +23,31 @@ function loadRows(storage: StorageAdapter): KitchenRowLists | null {
   return COLLECTION_NAMES.every((name) => Array.isArray(rows[name])) ? rows : null;
 }
 
-/** Writes what differs from `previous`. Rows go first, so the stored cursor is never ahead of them. */
-export function saveKitchenState(
-  storage: StorageAdapter,
-  { snapshot, queue, refusals }: PersistedKitchenState,
-  previous: PersistedKitchenState,
-): void {
-  if (snapshot === previous.snapshot && queue === previous.queue && refusals === previous.refusals) return;
+/**
+ * Returns a function that stores a state and returns whether that succeeded. It writes the collections that
+ * differ from the last stored state, so a later call also writes what a failed one missed.
+ */
+export function createKitchenWriter(storage: StorageAdapter, loadedState: PersistedKitchenState) {
+  let storedKitchen = loadedState.snapshot?.kitchen;
 
-  for (const name of COLLECTION_NAMES) {
-    if (snapshot && snapshot.kitchen[name] !== previous.snapshot?.kitchen[name]) {
-      writeStoredValue(storage, `rows/${name}`, [...snapshot.kitchen[name].values()]);
+  return ({ snapshot, queue, refusals }: PersistedKitchenState): boolean => {
+    const cursor = snapshot && {
+      revision: snapshot.revision,
+      lastMutationId: snapshot.lastMutationId,
+      household: snapshot.household,
+    };
+    try {
+      // Rows go first, so the stored cursor is never ahead of them.
+      for (const name of COLLECTION_NAMES) {
+        if (snapshot && snapshot.kitchen[name] !== storedKitchen?.[name]) {
+          writeStoredValue(storage, `rows/${name}`, [...snapshot.kitchen[name].values()]);
+        }
+      }
+      storedKitchen = snapshot?.kitchen;
+      writeStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY, { cursor, queue, refusals });
+      return true;
+    } catch {
+      return false;
     }
-  }
-  const cursor = snapshot && {
-    revision: snapshot.revision,
-    lastMutationId: snapshot.lastMutationId,
-    household: snapshot.household,
   };
-  writeStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY, { cursor, queue, refusals });
 }

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { LIMITS, type Kitchen, type Mutation } from '../../domain';
+import { COLLECTION_NAMES, LIMITS, type Kitchen, type KitchenChanges, type Mutation } from '../../domain';
 import { describeMutation } from './describeMutation';
 import type { QueuedMutation } from './types';
 
@@ -33,8 +33,8 @@ export function foldIntoUnsentCreate(
   if (otherOperations.length > 0 || (edit?.type !== 'update' && edit?.type !== 'delete')) return null;
   // A later version means that another queued operation depends on the created item.
   if (kitchen[mutation.collection].get(edit.id)?.version !== 1) return null;
-  // Only an update records a category correction.
-  if (edit.type === 'update' && edit.fields.category !== undefined) return null;
+  // Only an update of a list item records a category correction.
+  if (mutation.collection === 'list' && edit.type === 'update' && edit.fields.category) return null;
 
   const isCreateOfItem = (operation: { type: string; id: string }) =>
     operation.type === 'create' && operation.id === edit.id;
@@ -44,7 +44,8 @@ export function foldIntoUnsentCreate(
       entry.mutation.collection === mutation.collection &&
       entry.mutation.operations.some(isCreateOfItem),
   );
-  if (!target) return null;
+  // A deletion and its Undo also leave version 1, and the Undo would overwrite the folded edit.
+  if (!target || hasOperationOn(queue.slice(queue.indexOf(target) + 1), new Set([edit.id]))) return null;
 
   const operations = target.mutation.operations.flatMap<object>((operation) => {
     if (!isCreateOfItem(operation) || !('fields' in operation)) return [operation];
@@ -54,14 +55,28 @@ export function foldIntoUnsentCreate(
   return queue.flatMap((entry) => (entry !== target ? [entry] : operations.length > 0 ? [folded] : []));
 }
 
-/** Removes `entries` if they are the end of the queue and unsent. Otherwise returns null. */
+/**
+ * Returns `queue` without `entries`, which made `changes`. Returns null if one of them has been sent, or if a
+ * later operation addresses a changed row.
+ */
 export function withdrawUnsentEntries(
   queue: QueuedMutation[],
   entries: QueuedMutation[],
+  changes: KitchenChanges,
 ): QueuedMutation[] | null {
-  const startIndex = queue.length - entries.length;
+  const startIndex = queue.findIndex((entry) => entry === entries[0]);
   // Sending or folding replaces an entry, so identity also proves that it is unsent and unchanged.
-  const isQueueEnd =
-    entries.length > 0 && entries.every((entry, index) => queue[startIndex + index] === entry);
-  return isQueueEnd ? queue.slice(0, startIndex) : null;
+  if (startIndex === -1 || entries.some((entry, index) => queue[startIndex + index] !== entry)) return null;
+
+  const changedRows = [
+    ...COLLECTION_NAMES.flatMap<{ id: string }>((name) => changes[name]),
+    ...changes.deletions,
+  ];
+  const laterEntries = queue.slice(startIndex + entries.length);
+  if (hasOperationOn(laterEntries, new Set(changedRows.map(({ id }) => id)))) return null;
+  return [...queue.slice(0, startIndex), ...laterEntries];
+}
+
+function hasOperationOn(entries: QueuedMutation[], rowIds: ReadonlySet<string>): boolean {
+  return entries.some(({ mutation }) => mutation.operations.some(({ id }) => rowIds.has(id)));
 }

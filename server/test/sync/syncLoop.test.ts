@@ -161,6 +161,35 @@ describe('an item that is created offline while another member adds the same one
     created.undo();
     expect(await readQuantities()).toEqual([2]);
   });
+
+  it("leaves the other member's item when it is undone after the merge", async () => {
+    await synchronize(miaDevice);
+    created.undo();
+    expect(await readQuantities()).toEqual([2]);
+  });
+
+  it('keeps the merged item when it is deleted before the merge has reached the device', async () => {
+    miaDevice.getState().markSent(miaDevice.getState().queue[0].mutationId);
+    miaDevice.enqueue('list', { type: 'delete', id: created.results[0].id });
+    expect(await readQuantities()).toEqual([3]);
+  });
+});
+
+describe('suspension', () => {
+  it('sends the queue on resume', async () => {
+    miaDevice.syncLoop.suspend();
+    miaDevice.create('list', { name: 'apples' });
+    miaDevice.syncLoop.resume();
+    await waitUntil(async () => expect(await readItems(mia, '/list')).toHaveLength(1));
+  });
+
+  it('does not resume a loop that was stopped meanwhile', () => {
+    miaDevice.syncLoop.suspend();
+    miaDevice.create('list', { name: 'apples' });
+    miaDevice.syncLoop.stop();
+    miaDevice.syncLoop.resume();
+    expect(miaDevice.getState().queue).toMatchObject([{ wasSent: false }]);
+  });
 });
 
 describe('background', () => {
