@@ -75,7 +75,7 @@ test('500 list items', async ({ page, owner, openApp }) => {
   const items = FOODS.slice(0, 500).map(({ name }, index) => ({ name, checked: index % 4 === 0 }));
   await createRows(owner, '/list', items);
   await openList(await openApp(owner));
-  await page.getByRole('heading', { name: 'Produce' }).hover();
+  await page.getByRole('checkbox').first().hover();
   await page.mouse.wheel(0, 6000);
   await captureScreen(page, 'list-500-rows');
 });

@@ -131,7 +131,7 @@ test('500 pantry items', async ({ page, owner, openApp }) => {
     FOODS.slice(0, 500).map(({ name }) => ({ name })),
   );
   await openApp(owner);
-  await page.getByRole('heading', { name: 'Fridge' }).hover();
+  await page.getByRole('searchbox').hover();
   await page.mouse.wheel(0, 6000);
   await captureScreen(page, 'pantry-500-rows');
 });

@@ -1,10 +1,8 @@
 import { useFormik } from 'formik';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import pluralize from 'pluralize';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Banner, Button, FormScreen, RowGroup, SectionHeader, Text } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { Banner, Button, FormScreen, RowGroup, SectionHeader } from '../../components';
 import {
   convertAmount,
   findEntryToMarkCooked,
@@ -18,6 +16,7 @@ import { useHouseholdToday } from '../../hooks/useToday';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/types';
 import { describeSlot } from '../plan/labels';
 import { RecipeUnavailable } from '../recipes/RecipeUnavailable';
+import { CookedRecipeHeader } from './CookedRecipeHeader';
 import {
   createDeductionDraft,
   listConfirmedDeductions,
@@ -81,15 +80,7 @@ function DeductionReview({
         </>
       }
     >
-      <View className="flex-row items-center gap-3.5">
-        <RecipePicture recipe={recipe} size="thumbnail" className="h-20 w-20 rounded-card" />
-        <View className="flex-1">
-          <Text variant="headline">Nicely done</Text>
-          <Text variant="caption">
-            {recipe.title} · {pluralize('serving', params.servings, true)}
-          </Text>
-        </View>
-      </View>
+      <CookedRecipeHeader recipe={recipe} servings={params.servings} isProminent={!hasDrafts} />
       {hasDrafts ? (
         <View className="gap-2">
           <SectionHeader variant="overline" title="What's left in your pantry" />
