@@ -17,7 +17,10 @@ export function IngredientRow({ ingredient, shortfall, trailing }: IngredientRow
   const isLargeText = useIsLargeText();
 
   return (
-    <View accessible className="min-h-12 flex-row flex-wrap items-center gap-x-2.5 px-3.5 py-2">
+    <View
+      accessible
+      className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2.5 px-3.5 py-2"
+    >
       {!isLargeText && <FoodIcon name={ingredient.name} size={24} />}
       <View className={isLargeText ? 'w-full' : 'flex-1'}>
         <Text variant="bodyMedium">{capitalizeName(ingredient.name)}</Text>
