@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, View, type AccessibilityActionEvent, type PressableProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
@@ -36,6 +36,8 @@ function SwipeActionButton({ label, icon, onPress, isDestructive }: SwipeAction)
 }
 
 interface SwipeableRowProps extends Omit<PressableProps, 'children' | 'onPress'> {
+  /** Identifies the row's item. A list can recycle the row for another item, which closes it. */
+  itemId?: string;
   /** The accessible name. Defaults to the row's text. */
   label?: string;
   actions: readonly SwipeAction[];
@@ -47,6 +49,7 @@ interface SwipeableRowProps extends Omit<PressableProps, 'children' | 'onPress'>
 
 /** A pressable row that reveals `actions` on a left swipe, and offers them to screen readers as actions. */
 export function SwipeableRow({
+  itemId = '',
   label,
   actions,
   onPress,
@@ -57,7 +60,12 @@ export function SwipeableRow({
 }: SwipeableRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons mount only during a swipe, which keeps long lists cheap.
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
+  const isRevealed = revealedItemId === itemId;
+
+  useEffect(() => {
+    if (revealedItemId !== null && revealedItemId !== itemId) swipeableRef.current?.close();
+  }, [revealedItemId, itemId]);
 
   function runAction(action: SwipeAction) {
     swipeableRef.current?.close();
@@ -83,8 +91,8 @@ export function SwipeableRow({
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
+      onSwipeableClose={() => setRevealedItemId(null)}
     >
       <Pressable
         role="button"

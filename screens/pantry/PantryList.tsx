@@ -2,12 +2,10 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { ChipGroup, EmptyState, SearchField, SectionHeader, useTabBarInset } from '../../components';
+import { ChipGroup, EmptyState, SectionHeader, useTabBarInset } from '../../components';
 import {
-  cleanName,
-  LIMITS,
   STORAGE_LOCATION_LABELS,
   type CalendarDate,
   type PantryItem,
@@ -16,6 +14,7 @@ import {
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { LOCATION_ICONS, LOCATION_OPTIONS } from './locationOptions';
 import { PantryRow } from './PantryRow';
+import { PantrySearchField } from './PantrySearchField';
 import {
   groupByLocation,
   isLocationHeading,
@@ -44,9 +43,8 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
   const tabBarInset = useTabBarInset();
   const listRef = useRef<FlashListRef<PantryEntry>>(null);
   useScrollToTop(listRef);
-  const [typedQuery, setTypedQuery] = useState('');
+  const [query, setQuery] = useState('');
   const [location, setLocation] = useState<StorageLocation | null>(null);
-  const query = useDeferredValue(cleanName(typedQuery));
   const isFiltered = query !== '' || location !== null;
 
   const sortedItems = useMemo(() => sortPantryItems(items, today), [items, today]);
@@ -75,13 +73,7 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
 
   const header = (
     <View className="gap-2.5">
-      <SearchField
-        placeholder="Search your pantry"
-        value={typedQuery}
-        onChangeText={setTypedQuery}
-        maxLength={LIMITS.nameLength}
-        className="mx-5"
-      />
+      <PantrySearchField onChangeQuery={setQuery} />
       <ChipGroup label="Show" options={FILTER_OPTIONS} value={location} onChange={setLocation} isScrollable />
       {!isFiltered && hasItemsToUseSoon && <UseItUpCard items={items} today={today} />}
       {!isFiltered && <ReminderOffer />}

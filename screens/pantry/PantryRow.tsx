@@ -37,7 +37,7 @@ export const PantryRow = memo(function PantryRow({ item, today, onEdit }: Pantry
   return (
     <View>
       <SwipeableRow
-        key={item.id}
+        itemId={item.id}
         accessibilityHint={expiry ? describeDaysLeft(expiry.daysLeft) : undefined}
         onPress={() => onEdit(item.id)}
         actions={[
