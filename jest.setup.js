@@ -7,3 +7,7 @@ jest.mock(
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+// React Native's Jest preset lacks these globals. Idle work runs only when a test calls the recorded callbacks.
+globalThis.requestIdleCallback = jest.fn();
+globalThis.cancelIdleCallback = jest.fn();

@@ -5,6 +5,10 @@ import Animated from 'react-native-reanimated';
 // react-native-web lacks this override, which affects only native views.
 Appearance.setColorScheme ??= () => {};
 
+// Safari lacks idle callbacks.
+window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+window.cancelIdleCallback ??= (handle) => window.clearTimeout(handle);
+
 // Vite loads Reanimated's precompiled JSX, which bypasses NativeWind's JSX runtime.
 remapProps(Animated.View, { className: 'style' });
 remapProps(Animated.Text, { className: 'style' });

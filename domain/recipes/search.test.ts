@@ -25,3 +25,10 @@ test.each([
 test('a blank query returns every recipe', () => {
   expect(index.search(' ')).toHaveLength(5);
 });
+
+test('a partly built index finds each recipe once', () => {
+  const partialIndex = createRecipeSearchIndex([createRecipe('Pea soup'), createRecipe('Leek soup')]);
+  partialIndex.indexRecipes(1);
+
+  expect(partialIndex.search('soup').map(({ title }) => title)).toEqual(['Pea soup', 'Leek soup']);
+});

@@ -7,6 +7,8 @@ import type { MatchableRecipe } from './ranking';
 type SearchableRecipe = MatchableRecipe & { title: string; cuisine?: string | null };
 
 export interface RecipeSearchIndex<RecipeType> {
+  /** Indexes the next `recipeCount` recipes ahead of time. `search` indexes those that remain. */
+  indexRecipes(recipeCount: number): void;
   /** Returns the recipes that match every word of `query`, most relevant first; all of them for a blank query. */
   search(query: string): RecipeType[];
 }
@@ -22,11 +24,6 @@ function listSynonyms(ingredientName: string): readonly string[] {
   return food ? [food.name, food.parent ?? '', ...food.synonyms] : [];
 }
 
-function getEditDistance(term: string): number {
-  if (term.length < MIN_FUZZY_LENGTH) return 0;
-  return term.length < TWO_EDIT_LENGTH ? 1 : 2;
-}
-
 /** Indexes titles, cuisines and ingredients with their catalog synonyms. Build it once per recipe list. */
 export function createRecipeSearchIndex<RecipeType extends SearchableRecipe>(
   recipes: readonly RecipeType[],
@@ -36,26 +33,36 @@ export function createRecipeSearchIndex<RecipeType extends SearchableRecipe>(
     tokenize,
     searchOptions: { boost: FIELD_BOOSTS, combineWith: 'AND', prefix: true },
   });
-  index.addAll(
-    recipes.map(({ title, cuisine, ingredients }, id) => ({
-      id,
-      title,
-      cuisine,
-      ingredients: ingredients.map(({ name }) => name).join(' '),
-      synonyms: ingredients.flatMap(({ name }) => listSynonyms(name)).join(' '),
-    })),
-  );
+
+  function indexRecipes(recipeCount: number): void {
+    const start = index.documentCount;
+    index.addAll(
+      recipes.slice(start, start + recipeCount).map(({ title, cuisine, ingredients }, offset) => ({
+        id: start + offset,
+        title,
+        cuisine,
+        ingredients: ingredients.map(({ name }) => name).join(' '),
+        synonyms: ingredients.flatMap(({ name }) => listSynonyms(name)).join(' '),
+      })),
+    );
+  }
+
+  // Only a word without a match of its own is taken for a typo, so "beef" never finds "beet".
+  function getEditDistance(term: string): number | false {
+    if (term.length < MIN_FUZZY_LENGTH || index.search(term).length > 0) return false;
+    return term.length < TWO_EDIT_LENGTH ? 1 : 2;
+  }
 
   function search(query: string): RecipeType[] {
     const terms = tokenize(query.slice(0, LIMITS.nameLength));
     if (terms.length === 0) return [...recipes];
     const keywords = terms.filter((term) => !STOP_WORDS.has(term));
-    // Only a word without a match of its own is taken for a typo, so "beef" never finds "beet".
+    indexRecipes(recipes.length);
     const results = index.search((keywords.length > 0 ? keywords : terms).join(' '), {
-      fuzzy: (term) => (index.search(term).length > 0 ? false : getEditDistance(term)),
+      fuzzy: getEditDistance,
     });
     return results.flatMap(({ id }) => recipes[id] ?? []);
   }
 
-  return { search };
+  return { indexRecipes, search };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip, ChipRow, FilterChip, FoodIcon, OptionSheet, type Option } from '../../components';
 import { DIETS, formatMinutes, MEAL_TYPES, type Diet, type MealType } from '../../domain';
@@ -70,7 +70,7 @@ interface RecipeFilterBarProps {
   hasExpiringItems: boolean;
 }
 
-export function RecipeFilterBar({
+export const RecipeFilterBar = memo(function RecipeFilterBar({
   filters,
   onChange,
   hasOwnRecipes,
@@ -106,4 +106,4 @@ export function RecipeFilterBar({
       )}
     </ChipRow>
   );
-}
+});

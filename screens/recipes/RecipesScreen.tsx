@@ -13,7 +13,7 @@ import type { TabParamList } from '../../navigation/types';
 import { AddRecipeButton } from './AddRecipeButton';
 import { RecipeFilterBar } from './RecipeFilterBar';
 import { RecipeResults } from './RecipeResults';
-import { NO_FILTERS } from './useRecipeSections';
+import { NO_FILTERS, type BrowseFilters } from './useRecipeSections';
 
 export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Recipes'>) {
   const rootNavigation = useNavigation();
@@ -23,6 +23,10 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const deferredQuery = useDeferredValue(query);
   const deferredFilters = useDeferredValue(filters);
   const clearQuery = useCallback(() => setQuery(''), []);
+  const changeFilters = useCallback(
+    (changes: Partial<BrowseFilters>) => setFilters((current) => ({ ...current, ...changes })),
+    [],
+  );
   const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
 
   const hasOwnRecipes = useKitchenStore((state) => state.kitchen.ownRecipes.size > 0);
@@ -68,7 +72,7 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
         />
         <RecipeFilterBar
           filters={filters}
-          onChange={(changes) => setFilters({ ...filters, ...changes })}
+          onChange={changeFilters}
           hasOwnRecipes={hasOwnRecipes}
           hasExpiringItems={hasExpiringItems}
         />

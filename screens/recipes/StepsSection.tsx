@@ -1,6 +1,6 @@
 import Heater from 'lucide-react-native/icons/heater';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Badge, SectionHeader, Text } from '../../components';
 import { convertStepTemperatures, formatMinutes, type Recipe, type StepSettings } from '../../domain';
@@ -42,7 +42,9 @@ export function StepBadges({ recipe, stepIndex }: { recipe: StepSettings; stepIn
 
 export const StepsSection = memo(function StepsSection({ recipe }: { recipe: Recipe }) {
   const unitSystem = useUnitSystem();
-  if (recipe.steps.length === 0) return null;
+  // The steps start below the screen, so they render after the first paint.
+  const isRendered = useDeferredValue(true, false);
+  if (!isRendered || recipe.steps.length === 0) return null;
 
   return (
     <View className="gap-4">
