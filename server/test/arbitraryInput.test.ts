@@ -2,6 +2,7 @@
 import { Ajv } from 'ajv';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { FAKE_OVEN_ADDRESS, FAKE_OVEN_SETTINGS } from '../dev/fakeOvens';
 import { RECIPE_DEFINITIONS } from '../seed/recipes';
 import { buildRecipe } from '../seed/recipes/buildRecipe';
 import { ChangesSchema } from '../src/kitchen/rowSchemas';
@@ -22,7 +23,10 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const IMPORT_PATH = '/recipe-imports';
 
 const receiptReader = createFakeReceiptReader(['MILK 1.99']);
-const server = useTestServer({ config: VOICE_SETTINGS, gateways: { receiptReader } });
+const server = useTestServer({
+  config: { ...VOICE_SETTINGS, ...FAKE_OVEN_SETTINGS },
+  gateways: { receiptReader },
+});
 const image = await createImage().toBuffer();
 const validateChanges = new Ajv({ allowUnionTypes: true, validateFormats: false }).compile(ChangesSchema);
 let ownedRowsSql: string;
@@ -66,6 +70,7 @@ async function createStockedOwner() {
       await sendOperations(owner, url, [createOperation(first, firstId), createOperation(second, secondId)]),
     );
   }
+  readBody(await owner.put('/appliance-link', { address: FAKE_OVEN_ADDRESS, token: 'token' }));
   return owner;
 }
 

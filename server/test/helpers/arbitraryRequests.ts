@@ -1,6 +1,7 @@
 // Generates requests from openapi.json: values of each schema, and the same values with one part broken.
 import fc from 'fast-check';
 import { addDays } from '../../../domain';
+import { FAKE_OVEN_ADDRESS } from '../../dev/fakeOvens';
 import { createSchemaOrgRecipe, toJsonBytes } from './recipeFiles';
 import { TOMORROW } from './sampleRequests';
 
@@ -47,6 +48,7 @@ const BROKEN_VALUE_MARKER = '<broken>';
 
 function generateText(name, { format, pattern = '', minLength = 0, maxLength = 2000 }) {
   if (name === 'mutationId') return fc.noShrink(fc.noBias(fc.uuid()));
+  if (name === 'address') return fc.constantFrom(FAKE_OVEN_ADDRESS, ...UNUSUAL_TEXTS);
   if (format === 'uuid') return fc.constantFrom(...ROW_IDS);
   if (format === 'date') return fc.constantFrom(...DATES);
 
