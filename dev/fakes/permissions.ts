@@ -2,13 +2,15 @@ import { FAKE_DEVICE_KEYS } from './fakeDevice';
 
 type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
-function createFakePermission(storageKey: string) {
-  const getStatus = () => (localStorage.getItem(storageKey) ?? 'undetermined') as PermissionStatus;
+/** `SeededStatus` is a further status that only a test can store. */
+function createFakePermission<SeededStatus = never>(storageKey: string) {
+  const getStatus = () =>
+    (localStorage.getItem(storageKey) ?? 'undetermined') as PermissionStatus | SeededStatus;
 
   return {
     getStatus,
     /** Grants an undetermined permission. As on a phone, a denial stays until it is changed in settings. */
-    requestAccess(): PermissionStatus {
+    requestAccess() {
       if (getStatus() === 'undetermined') localStorage.setItem(storageKey, 'granted');
       return getStatus();
     },
@@ -20,5 +22,5 @@ function createFakePermission(storageKey: string) {
   };
 }
 
-export const cameraPermission = createFakePermission(FAKE_DEVICE_KEYS.cameraPermission);
+export const cameraPermission = createFakePermission<'unavailable'>(FAKE_DEVICE_KEYS.cameraPermission);
 export const notificationPermission = createFakePermission(FAKE_DEVICE_KEYS.notificationPermission);

@@ -41,7 +41,10 @@ test('phone sign-in', async ({ page, openApp }) => {
   await captureScreen(page, 'phone-number');
   await clickButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
+  await fillField(page, 'Code', '482');
   await captureScreen(page, 'phone-code');
+  await clickButton(page, 'Continue');
+  await captureScreen(page, 'phone-code-error');
   await fillField(page, 'Code', await readSentCode(`+1${phone}`));
   await expect(page.getByText("What's your name?")).toBeVisible();
   await captureScreen(page, 'phone-name');
@@ -56,8 +59,17 @@ test('household setup', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'setup-create');
   await clickButton(page, 'Back');
   await clickButton(page, /Join a household/);
+  await captureScreen(page, 'setup-join');
   await fillField(page, 'Invite code', owner.household.inviteCode);
   await clickButton(page, 'Join household');
   await expect(page.getByText('Code expired')).toBeVisible();
   await captureScreen(page, 'setup-join-expired');
+});
+
+test('household setup with a long name', async ({ page, openApp }) => {
+  await openApp(await createUser('Maximiliana Featherstonehaugh-Okonkwo'));
+  await expect(page.getByText('Create a household')).toBeVisible();
+  await captureScreen(page, 'setup-long');
+  await clickButton(page, 'Delete account');
+  await captureScreen(page, 'setup-delete');
 });

@@ -2,6 +2,10 @@ import { DEMO_OWNER } from '../../server/dev/demoLogins';
 import { addMember, captureScreen, createOwner, expect, logIn, test } from '../support';
 import { clickButton, fillField, openMoreRow } from '../support/accounts';
 
+const LONG_DISPLAY_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
+const LONG_HOUSEHOLD_NAME = 'The Featherstonehaugh-Okonkwo farmhouse';
+const OTHER_MEMBER_NAMES = 'Sam Noor Ada Ben Cleo Dev Eli Fay Gus Hana Ivo'.split(' ');
+
 test('more', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER));
   await page.getByRole('tab', { name: 'More' }).click();
@@ -12,6 +16,9 @@ test('more', async ({ page, openApp }) => {
   await clickButton(page, /^Units/);
   await captureScreen(page, 'more-units');
   await clickButton(page, 'Close');
+  await clickButton(page, /^Appearance/);
+  await captureScreen(page, 'more-appearance');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Sign out');
   await captureScreen(page, 'more-sign-out');
 });
@@ -19,6 +26,10 @@ test('more', async ({ page, openApp }) => {
 test('feedback and about', async ({ page, owner, openApp }) => {
   await openMoreRow(await openApp(owner), 'Feedback');
   await captureScreen(page, 'feedback');
+  await page.route('**/feedback', (route) => route.abort());
+  await fillField(page, 'Your message', 'A shelf for the spices that we use every week. '.repeat(12));
+  await clickButton(page, 'Send');
+  await captureScreen(page, 'feedback-unreachable');
   await clickButton(page, 'Back');
   await clickButton(page, 'About Sorrel');
   await captureScreen(page, 'about');
@@ -38,11 +49,38 @@ test('household of its owner', async ({ page, owner, member, openApp }) => {
   await captureScreen(page, 'household-delete');
 });
 
+test('household dialogs', async ({ page, owner, member, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Household');
+  await clickButton(page, 'Rename household');
+  await captureScreen(page, 'household-rename');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Get a new code');
+  await captureScreen(page, 'household-replace-code');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, `Manage ${member.displayName}`);
+  await clickButton(page, 'Make owner');
+  await captureScreen(page, 'household-transfer');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, `Manage ${member.displayName}`);
+  await clickButton(page, 'Remove from household');
+  await captureScreen(page, 'household-remove');
+});
+
+test('full household with long names', async ({ page, openApp }) => {
+  const owner = await createOwner(LONG_DISPLAY_NAME, LONG_HOUSEHOLD_NAME);
+  for (const name of OTHER_MEMBER_NAMES) await addMember(owner, name);
+  await openApp(owner);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureScreen(page, 'more-long');
+  await clickButton(page, /^Household/);
+  await captureScreen(page, 'household-full');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Delete account');
+  await captureScreen(page, 'delete-account-long');
+});
+
 test('offline household of a member, with long names', async ({ page, context, openApp }) => {
-  const owner = await createOwner(
-    'Maximiliana Featherstonehaugh-Okonkwo',
-    'The Featherstonehaugh-Okonkwo farmhouse',
-  );
+  const owner = await createOwner(LONG_DISPLAY_NAME, LONG_HOUSEHOLD_NAME);
   await openMoreRow(await openApp(await addMember(owner)), 'Household');
   await expect(page.getByText('Sam (you)')).toBeVisible();
   await context.setOffline(true);

@@ -45,6 +45,25 @@ test('barcode scanner', async ({ page, context, owner, openApp }) => {
   await captureScreen(page, 'scan-barcode-denied');
 });
 
+test('barcode lookup', async ({ page, owner, openApp }) => {
+  await openScanner(await openApp(owner), 'Scan barcode');
+  // The lookup's timeout is shorter than a capture, so this stub ignores the abort signal.
+  await page.evaluate(() => {
+    const sendRequest = window.fetch;
+    window.fetch = (request, options) =>
+      request.url.includes('/products/') ? new Promise(() => {}) : sendRequest(request, options);
+  });
+  await clickButton(page, 'Known product');
+  await expect(page.getByText('Looking it up…')).toBeVisible();
+  await captureScreen(page, 'scan-barcode-lookup');
+});
+
+test('absent camera', async ({ page, owner, openApp }) => {
+  await openScanner(await openApp(owner, { cameraPermission: 'unavailable' }), 'Scan receipt');
+  await expect(page.getByRole('heading', { name: 'No camera found' })).toBeVisible();
+  await captureScreen(page, 'scan-receipt-no-camera');
+});
+
 test('receipt camera', async ({ page, owner, openApp }) => {
   await openScanner(await openApp(owner), 'Scan receipt');
   await captureScreen(page, 'scan-receipt');
@@ -70,6 +89,11 @@ test('receipt failures', async ({ page, context, owner, openApp }) => {
   await captureScreen(page, 'scan-receipt-busy');
 
   await clickButton(page, 'Retake');
+  await stubReceiptResponse(page, 413, { code: 'image_too_large' });
+  await clickButton(page, 'Take photo');
+  await captureScreen(page, 'scan-receipt-too-large');
+
+  await clickButton(page, 'Retake');
   await page.unrouteAll();
   await context.setOffline(true);
   await clickButton(page, 'Take photo');
@@ -89,10 +113,22 @@ test('receipt review', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'scan-review-edit');
   await clickButton(page, 'Done');
 
+  await clickButton(page, 'Add a missed item');
+  await captureScreen(page, 'scan-review-add');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+
   await clickButton(page, 'Back');
   await captureScreen(page, 'scan-review-discard');
   await clickButton(page, 'Keep reviewing');
 
   await clickButton(page, 'Add selected (6)');
   await captureScreen(page, 'scan-review-clear-list');
+});
+
+test('review of a long receipt', async ({ page, owner, openApp }) => {
+  await openScanner(await openApp(owner), 'Scan receipt');
+  await stubReceiptResponse(page, 200, { lines: Array.from({ length: 12 }, () => RECEIPT_LINES).flat() });
+  await clickButton(page, 'Take photo');
+  await page.getByText('Your photo was read').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'scan-review-long');
 });

@@ -74,3 +74,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   );
   await session.detach();
 }
+
+/** Saves the window at its current size as output/screenshots/<name>-<light|dark>.png. */
+export async function captureWideWindow(page: Page, name: string): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await writeFile(`${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, await captureStableFrame(page));
+    expect.soft(await findSeriousViolations(page), `axe violations in ${name} (${colorScheme})`).toEqual([]);
+  }
+}

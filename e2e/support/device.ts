@@ -3,7 +3,7 @@ import { FAKE_DEVICE_KEYS, type FakeDeviceRecord } from '../../dev/fakes/fakeDev
 import type { TestUser } from './users';
 
 export interface DeviceOptions {
-  cameraPermission?: 'granted' | 'denied';
+  cameraPermission?: 'granted' | 'denied' | 'unavailable';
   notificationPermission?: 'granted' | 'denied';
 }
 
