@@ -1,14 +1,20 @@
 import { FormikProvider, type FormikContextType } from 'formik';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { FormError } from './FormError';
+import { IconTile } from './IconTile';
 import { FormScreen } from './Screen';
 import { Text } from './Text';
+
+/** Below this window height divided by the font scale, the icon would push a field under the keyboard. */
+const MIN_HEIGHT_WITH_ICON = 740;
 
 interface RequestFormScreenProps<Values> {
   /** The result of `useRequestForm`. */
   form: FormikContextType<Values> & { submitOnce(): void };
+  icon: LucideIcon;
   title: string;
   message: string;
   submitLabel: string;
@@ -18,11 +24,15 @@ interface RequestFormScreenProps<Values> {
 /** A screen with one form. A failure that belongs to no field shows above the submit button. */
 export function RequestFormScreen<Values>({
   form,
+  icon,
   title,
   message,
   submitLabel,
   children,
 }: RequestFormScreenProps<Values>) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_WITH_ICON;
+
   return (
     <FormikProvider value={form}>
       <FormScreen
@@ -33,6 +43,7 @@ export function RequestFormScreen<Values>({
           </>
         }
       >
+        {hasRoomForIcon && <IconTile icon={icon} size={56} />}
         <View className="gap-1.5 pb-1">
           <Text role="heading" variant="title">
             {title}

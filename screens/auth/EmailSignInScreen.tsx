@@ -1,3 +1,4 @@
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, RequestFormScreen, SegmentedControl } from '../../components';
@@ -53,11 +54,11 @@ export function EmailSignInScreen({ navigation }: RootScreenProps<'EmailSignIn'>
   }
 
   return (
-    <RequestFormScreen form={form} {...(isSignUp ? SIGN_UP_TEXTS : SIGN_IN_TEXTS)}>
+    <RequestFormScreen form={form} icon={CookingPot} {...(isSignUp ? SIGN_UP_TEXTS : SIGN_IN_TEXTS)}>
       <SegmentedControl label="Account" options={ACCOUNT_OPTIONS} value={isSignUp} onChange={changeMode} />
       {isSignUp && (
         <DisplayNameField
-          placeholder="What they call you at home"
+          placeholder="First name"
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => emailRef.current?.focus()}

@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { RequestFormScreen } from '../../components';
 import { useRequestResetCodeMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -20,6 +21,7 @@ export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'For
   return (
     <RequestFormScreen
       form={form}
+      icon={KeyRound}
       title="Reset your password"
       message="We'll email you a code to choose a new one."
       submitLabel="Send code"

@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { RequestFormScreen } from '../../components';
 import { VERIFICATION_CODE_LIFETIME_MINUTES } from '../../domain';
 import { useRequestPhoneCodeMutation, useVerifyPhoneMutation } from '../../hooks/useAuthMutations';
@@ -31,6 +32,7 @@ export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCod
   return (
     <RequestFormScreen
       form={form}
+      icon={MessageSquareText}
       title="Enter your code"
       message={`We texted it to ${phone}. It works for ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`}
       submitLabel="Continue"

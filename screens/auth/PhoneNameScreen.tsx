@@ -1,3 +1,4 @@
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { RequestFormScreen } from '../../components';
 import { useVerifyPhoneMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -17,6 +18,7 @@ export function PhoneNameScreen({ route }: RootScreenProps<'PhoneName'>) {
   return (
     <RequestFormScreen
       form={form}
+      icon={ChefHat}
       title="What's your name?"
       message="Your household sees it beside what you add."
       submitLabel="Create account"

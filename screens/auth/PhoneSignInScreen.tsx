@@ -1,3 +1,4 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { FormTextField, RequestFormScreen } from '../../components';
 import { useRequestPhoneCodeMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -16,6 +17,7 @@ export function PhoneSignInScreen({ navigation }: RootScreenProps<'PhoneSignIn'>
   return (
     <RequestFormScreen
       form={form}
+      icon={Smartphone}
       title="What's your number?"
       message="We'll text you a code to sign in or create your account."
       submitLabel="Send code"

@@ -1,3 +1,4 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { RequestFormScreen } from '../../components';
@@ -25,6 +26,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
   return (
     <RequestFormScreen
       form={form}
+      icon={MailOpen}
       title="Check your email"
       message={`If ${email} has an account, a code is on its way. A new password signs out your other devices.`}
       submitLabel="Save and sign in"

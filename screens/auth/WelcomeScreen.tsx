@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { ScrollView, View } from 'react-native';
 import { Banner, Button, Text, useBottomInset } from '../../components';
+import { SorrelLeaf } from '../../components/SorrelLeaf';
 import { useAuthMethods } from '../../hooks/useAuthMethods';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
@@ -16,9 +17,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
     <ScrollView bounces={false} className="flex-1 bg-background" contentContainerClassName="grow">
       <WelcomeCollage />
       <View className="gap-2 px-5 pt-2" style={{ paddingBottom: bottomInset }}>
-        <Text variant="section" color="primary">
-          Sorrel
-        </Text>
+        <View className="flex-row items-center gap-1">
+          <SorrelLeaf size={24} />
+          <Text variant="section" color="primary" maxFontSizeMultiplier={1.3}>
+            Sorrel
+          </Text>
+        </View>
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
           Cook what you already have.
         </Text>

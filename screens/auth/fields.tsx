@@ -1,6 +1,9 @@
-import { useField } from 'formik';
-import { FormTextField, TextField, type TextFieldProps } from '../../components';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { FormTextField, type TextFieldProps } from '../../components';
 import { LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
+import { CodeInput } from './CodeInput';
 
 type FieldProps = Partial<Omit<TextFieldProps, 'value' | 'error'>>;
 
@@ -9,6 +12,7 @@ export function DisplayNameField(props: FieldProps) {
     <FormTextField
       name="displayName"
       label="Your name"
+      icon={UserRound}
       autoComplete="name"
       autoCapitalize="words"
       autoCorrect={false}
@@ -23,6 +27,7 @@ export function EmailField(props: FieldProps) {
     <FormTextField
       name="email"
       label="Email"
+      icon={Mail}
       placeholder="you@example.com"
       inputMode="email"
       autoComplete="email"
@@ -39,6 +44,7 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew: boolean
     <FormTextField
       name="password"
       label="Password"
+      icon={LockKeyhole}
       hint={isNew ? `At least ${LIMITS.passwordMinLength} characters` : undefined}
       secureTextEntry
       autoComplete={isNew ? 'new-password' : 'current-password'}
@@ -52,24 +58,13 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew: boolean
 
 /** Keeps only the digits, so that a code pasted with spaces or words around it fits. */
 export function CodeField() {
-  const [{ value }, { error, touched }, { setValue }] = useField<string>('code');
   return (
-    <TextField
+    <CodeInput
       label="Code"
-      value={value}
-      error={touched ? error : undefined}
-      onChangeText={(text) => setValue(text.replace(/\D/g, '').slice(0, VERIFICATION_CODE_LENGTH))}
+      length={VERIFICATION_CODE_LENGTH}
+      extractCode={(text) => text.replace(/\D/g, '')}
       inputMode="numeric"
       autoComplete="one-time-code"
-      autoFocus
-      style={CODE_INPUT_STYLE}
     />
   );
 }
-
-export const CODE_INPUT_STYLE = {
-  fontSize: 26,
-  lineHeight: 34,
-  letterSpacing: 8,
-  textAlign: 'center',
-} as const;

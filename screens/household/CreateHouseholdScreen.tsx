@@ -1,3 +1,4 @@
+import House from 'lucide-react-native/icons/house';
 import { RequestFormScreen } from '../../components';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useCreateHouseholdMutation } from '../../hooks/useSetupMutations';
@@ -14,6 +15,7 @@ export function CreateHouseholdScreen() {
   return (
     <RequestFormScreen
       form={form}
+      icon={House}
       title="Name your household"
       message="Everyone you invite sees this name. You can change it later."
       submitLabel="Create household"

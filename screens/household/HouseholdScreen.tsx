@@ -7,6 +7,7 @@ import { LIMITS } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useSession } from '../../hooks/useSession';
 import type { Household } from '../../services/api/types';
+import { HouseholdSkeleton } from './HouseholdSkeleton';
 import { DeleteHouseholdRow, LeaveHouseholdRow } from './exitRows';
 import { HouseholdLoader } from './HouseholdLoader';
 import { InviteCard } from './InviteCard';
@@ -16,7 +17,9 @@ import { RenameHouseholdForm } from './RenameHouseholdForm';
 export function HouseholdScreen() {
   return (
     <StackScreen title="Household">
-      <HouseholdLoader>{(household) => <HouseholdDetails household={household} />}</HouseholdLoader>
+      <HouseholdLoader skeleton={<HouseholdSkeleton />}>
+        {(household) => <HouseholdDetails household={household} />}
+      </HouseholdLoader>
     </StackScreen>
   );
 }

@@ -70,7 +70,7 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
         onClose={() => setIsDeleteOpen(false)}
         title="Delete your account?"
         message="This can't be undone."
-        confirmLabel="Delete my account"
+        confirmLabel="Delete for good"
         isDestructive
         mutation={deleteAccount}
         onConfirm={() => deleteAccount.mutate({})}

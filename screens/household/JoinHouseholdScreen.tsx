@@ -1,11 +1,17 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { Button, FormTextField, RequestFormScreen } from '../../components';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { Button, RequestFormScreen } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { findInviteCode, INVITE_CODE_LENGTH } from '../../domain';
+import { findInviteCode, INVITE_CODE_LENGTH, normalizeInviteCode } from '../../domain';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useJoinHouseholdMutation } from '../../hooks/useSetupMutations';
 import { showToast } from '../../stores/toastStore';
-import { CODE_INPUT_STYLE } from '../auth/fields';
+import { CodeInput } from '../auth/CodeInput';
+
+/** `text` is a typed part of the code, or a whole pasted invitation. */
+function extractInviteCode(text: string): string {
+  return findInviteCode(text) ?? normalizeInviteCode(text);
+}
 
 function validateInviteCode(text: string): string | undefined {
   return findInviteCode(text) ? undefined : `An invite code has ${INVITE_CODE_LENGTH} letters and numbers`;
@@ -18,7 +24,7 @@ export function JoinHouseholdScreen() {
     initialValues: { code: '' },
     validators: { code: validateInviteCode },
     fieldsByErrorCode: { invite_not_found: 'code', invite_expired: 'code', household_full: 'code' },
-    sendRequest: ({ code }) => joinHousehold.mutateAsync(findInviteCode(code) ?? code),
+    sendRequest: ({ code }) => joinHousehold.mutateAsync(code),
   });
 
   async function pasteCode() {
@@ -30,20 +36,19 @@ export function JoinHouseholdScreen() {
   return (
     <RequestFormScreen
       form={form}
+      icon={Ticket}
       title="Enter your invite code"
       message="Anyone in the household can find it under More, then Household."
       submitLabel="Join household"
     >
-      <FormTextField
-        name="code"
+      <CodeInput
         label="Invite code"
+        length={INVITE_CODE_LENGTH}
+        extractCode={extractInviteCode}
         autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
-        autoFocus
         enterKeyHint="go"
         onSubmitEditing={form.submitOnce}
-        style={CODE_INPUT_STYLE}
       />
       <Button
         variant="secondary"

@@ -42,7 +42,7 @@ export function MemberList({ members, isOwner, isOnline }: MemberListProps) {
             key={member.id}
             leading={<Avatar name={member.displayName} userId={member.id} />}
             title={member.id === userId ? `${member.displayName} (you)` : member.displayName}
-            subtitle={`${member.role === 'owner' ? 'Joined' : 'Member since'} ${dayjs(member.joinedAt).format('MMM YYYY')}`}
+            subtitle={`Joined ${dayjs(member.joinedAt).format('MMM YYYY')}`}
             trailing={renderTrailing(member)}
           />
         ))}

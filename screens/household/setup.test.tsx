@@ -62,6 +62,6 @@ it('deletes an account that has no household', async () => {
     'DELETE /me': () => new Response(null, { status: 204 }),
   });
   await pressButton('Delete account');
-  await pressButton('Delete my account');
+  await pressButton('Delete for good');
   await waitFor(() => expect(sessionStore.getState().user).toBeNull());
 });

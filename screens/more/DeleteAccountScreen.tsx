@@ -8,6 +8,8 @@ import {
   RequestDialog,
   Row,
   RowGroup,
+  Skeleton,
+  SkeletonGroup,
   StackScreen,
 } from '../../components';
 import { useDeleteAccountMutation } from '../../hooks/useAccountMutations';
@@ -22,8 +24,21 @@ import { TransferOwnershipDialog } from '../household/memberDialogs';
 export function DeleteAccountScreen() {
   return (
     <StackScreen title="Delete account">
-      <HouseholdLoader>{(household) => <DeletionOptions household={household} />}</HouseholdLoader>
+      <HouseholdLoader skeleton={<DeletionSkeleton />}>
+        {(household) => <DeletionOptions household={household} />}
+      </HouseholdLoader>
     </StackScreen>
+  );
+}
+
+function DeletionSkeleton() {
+  return (
+    <SkeletonGroup label="Loading your household" className="items-center gap-3 pt-32">
+      <Skeleton className="mb-2 h-28 w-28 rounded-full" />
+      <Skeleton className="h-6 w-3/5 rounded-full" />
+      <Skeleton className="h-3.5 w-4/5 rounded-full" />
+      <Skeleton className="h-3.5 w-2/3 rounded-full" />
+    </SkeletonGroup>
   );
 }
 
@@ -52,7 +67,7 @@ function DeletionOptions({ household }: { household: Household }) {
 
   return (
     <>
-      <EmptyState icon={UserX} tone="danger" {...describeConsequence(household, isOwner)} />
+      <EmptyState icon={UserX} tone="danger" className="-mx-5" {...describeConsequence(household, isOwner)} />
       {successors.length > 0 && (
         <RowGroup title="Keep it for the others">
           {successors.map((member) => (

@@ -1,3 +1,4 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useStore } from 'zustand';
 import { FormTextField, RequestFormScreen, SegmentedControl } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
@@ -56,6 +57,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
   return (
     <RequestFormScreen
       form={form}
+      icon={MessageCircle}
       title="Feedback"
       message="Share an idea, report a bug or ask for help."
       submitLabel="Send"

@@ -1,3 +1,4 @@
+import Heater from 'lucide-react-native/icons/heater';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { Card, Dialog, FormTextField, RequestFormScreen, Text } from '../../../components';
@@ -47,6 +48,7 @@ export function LinkOvensScreen({ navigation, route }: RootScreenProps<'LinkOven
   return (
     <RequestFormScreen
       form={form}
+      icon={Heater}
       title={route.params ? 'Re-link your ovens' : 'Link your ovens'}
       message="Sorrel starts them through your own Home Assistant."
       submitLabel="Link Home Assistant"
