@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView } from 'react-native';
 import { Banner, StackScreen, useBottomInset } from '../../components';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
@@ -13,9 +13,8 @@ export function VoiceAndDevicesScreen() {
     <StackScreen title="Voice & Devices">
       {!isOnline && (
         <Banner
-          icon={WifiOff}
-          title="Offline"
-          message="Linking and unlinking need a connection."
+          icon={CloudOff}
+          message="You're offline. Reconnect to link or unlink."
           className="mx-5 mb-3"
         />
       )}

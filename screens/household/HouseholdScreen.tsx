@@ -33,7 +33,7 @@ function HouseholdDetails({ household }: { household: Household }) {
 
   return (
     <>
-      {!isOnline && <Banner icon={CloudOff} message="Offline. Reconnect to change your household." />}
+      {!isOnline && <Banner icon={CloudOff} message="You're offline. Reconnect to change your household." />}
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="headline">{household.name}</Text>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { getErrorCode, UNREACHABLE_CODE } from '../../services/api/errors';
 
@@ -27,7 +27,7 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
       return isOnline
         ? { ...UNREADABLE, message: "The server didn't answer. Check your connection and try again." }
         : {
-            icon: WifiOff,
+            icon: CloudOff,
             title: "You're offline",
             message: "Keep the receipt and scan it when you're back online.",
           };

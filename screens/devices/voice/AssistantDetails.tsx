@@ -43,7 +43,7 @@ export function AssistantDetails({ link, siriTokenMutation, onUnlink }: Assistan
         title={`${name} is linked`}
         message={
           lastUsedAt
-            ? `Last used on ${dayjs(lastUsedAt).format('D MMMM YYYY')}.`
+            ? `Last used on ${dayjs(lastUsedAt).format('MMMM D, YYYY')}.`
             : 'Not used yet. Give it a try.'
         }
       />

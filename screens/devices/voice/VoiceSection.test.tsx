@@ -58,7 +58,7 @@ test('says that linking needs a connection while offline', async () => {
   renderScreen(VoiceAndDevicesScreen, { isOnline: false });
   await screen.findByText("Couldn't load your voice assistants");
 
-  expect(screen.getByText('Linking and unlinking need a connection.')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Reconnect to link or unlink.")).toBeOnTheScreen();
 });
 
 test('copies the link code', async () => {

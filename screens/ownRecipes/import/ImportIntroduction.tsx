@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Leaf from 'lucide-react-native/icons/leaf';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView } from 'react-native';
 import { Banner, Button, EmptyState, Row, RowGroup, StackScreen } from '../../../components';
 import { formatFileSize } from '../../../components/formatFileSize';
@@ -35,7 +35,7 @@ export function ImportIntroduction({
 
   const footer = (
     <>
-      {!isOnline && <Banner icon={WifiOff} message="You're offline. Connect to import recipes." />}
+      {!isOnline && <Banner icon={CloudOff} message="You're offline. Reconnect to import recipes." />}
       {isOnline && failedUpload && (
         <Banner
           tone="danger"

@@ -1,5 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import pluralize from 'pluralize';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -68,7 +68,7 @@ export function ImportProgress({
     <StackScreen title="Import recipes">
       {!isOnline && (
         <Banner
-          icon={WifiOff}
+          icon={CloudOff}
           message="You're offline. The import carries on, and its progress shows when you reconnect."
           className="mx-5"
         />
