@@ -38,6 +38,10 @@ test('parseTypedItems removes markers, headings and blank lines', () => {
 
 test.each([
   ['eggs and bread', ['eggs', 'bread']],
+  ['milk eggs and bread', ['milk', 'eggs', 'bread']],
+  ['apples green beans orange juice', ['apples', 'green beans', 'orange juice']],
+  ['banana muffins and bread flour', ['banana muffins', 'bread flour']],
+  ['milk chocolate cookies', ['milk chocolate cookies']],
   ['salt and pepper', ['salt', 'pepper']],
   ['mac and cheese', ['mac and cheese']],
   ['half and half and eggs', ['half and half', 'eggs']],

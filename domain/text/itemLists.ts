@@ -1,5 +1,5 @@
 import { DESCRIPTORS, findExactFood, PART_WORDS, PORTION_WORDS, tokenize } from '../catalog';
-import { cleanName } from '../names';
+import { cleanName, normalizeName } from '../names';
 import { MAX_ITEM_TEXT_LENGTH, parseItemText, type ParsedItem } from './itemText';
 import { removeListMarker, splitLines } from './lines';
 
@@ -96,7 +96,33 @@ export function parseTypedItems(text: string): ParsedItem[] {
   return itemTexts.map(parseItemText);
 }
 
+const MAX_FOOD_WORD_COUNT = 4;
+/** Singular names that, like plurals, do not describe a food after them, unlike "banana" in "banana muffins". */
+const STANDALONE_SINGULARS = ['milk', 'bread'];
+
+/** Returns the known foods that `words` name one after another, or null if they name anything else. */
+function splitFoodSequence(words: string[]): string[] | null {
+  for (let wordCount = Math.min(words.length, MAX_FOOD_WORD_COUNT); wordCount > 0; wordCount--) {
+    const name = words.slice(0, wordCount).join(' ');
+    if (!findExactFood(name)) continue;
+    if (wordCount === words.length) return [name];
+
+    const lastWord = words[wordCount - 1]?.toLowerCase() ?? '';
+    const isPlural = lastWord.endsWith('s') && !normalizeName(lastWord).endsWith('s');
+    const endsItem = isPlural || STANDALONE_SINGULARS.includes(lastWord);
+    const laterNames = endsItem ? splitFoodSequence(words.slice(wordCount)) : null;
+    return laterNames && [name, ...laterNames];
+  }
+  return null;
+}
+
+/** Assistants transcribe "milk, eggs and bread" without the comma. */
+function splitUnpunctuated(phrase: string): string[] {
+  const isSplittable = phrase.length <= MAX_ITEM_TEXT_LENGTH;
+  return (isSplittable && splitFoodSequence(phrase.split(' '))) || [phrase];
+}
+
 /** Parses a spoken enumeration: "eggs, two litres of milk and bread" is three items. */
 export function parseSpokenItems(text: string): ParsedItem[] {
-  return splitOnSeparators(text).flatMap(splitOnConjunctions).map(parseItemText);
+  return splitOnSeparators(text).flatMap(splitOnConjunctions).flatMap(splitUnpunctuated).map(parseItemText);
 }
