@@ -28,7 +28,7 @@ const MESSAGES_BY_CODE = new Map<string, string>([
   ['member_not_found', "They're no longer in the household"],
   ['confirmation_mismatch', 'The household has just changed. Check it and try again'],
   ['invalid_name', `Names need 1 to ${LIMITS.nameLength} characters`],
-  ['invalid_quantity', 'Amounts go from 0.001 to 1,000,000'],
+  ['invalid_quantity', 'Quantities go from 0.001 to 1,000,000'],
   ['invalid_recipe', 'Someone else changed the steps. Edit the recipe again'],
   ['invalid_image', 'Choose a JPEG, PNG or WebP photo'],
   ['image_too_large', 'That photo is too large'],

@@ -84,7 +84,7 @@ export function LinkOvensScreen({ navigation, route }: RootScreenProps<'LinkOven
           <NumberedStep key={text} number={index + 1} text={text} />
         ))}
         <Text variant="caption">
-          A token has all the rights of its user, so create it as a user who isn’t an administrator.
+          A token has all the rights of its user, so create it as a user who isn't an administrator.
         </Text>
       </Card>
       <Dialog {...dialogProps} />
