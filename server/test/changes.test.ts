@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { NIL as NIL_UUID } from 'uuid';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { pruneSyncRecords } from '../src/kitchen/pruning';
 import { addMember, createClient, createOwner, expectError, startTestServer, useTestServer } from './helpers';
 import { createOperation, createRow, readChanges, readItems, sendOperations } from './helpers/kitchen';
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 const deleteListItem = (id) => sendOperations(mia, '/list', [{ type: 'delete', id }]);
 
-it('returns a full snapshot for the cursor 0', async () => {
+test('returns a full snapshot for the cursor 0', async () => {
   await createRow(mia, '/list', { name: 'milk' });
   expect(await readChanges(mia)).toMatchObject({
     isFullSnapshot: true,
@@ -22,38 +22,38 @@ it('returns a full snapshot for the cursor 0', async () => {
   });
 });
 
-it('returns only the rows after the cursor', async () => {
+test('returns only the rows after the cursor', async () => {
   await createRow(mia, '/list', { name: 'milk' });
   const { revision } = await readChanges(mia);
   await createRow(mia, '/list', { name: 'eggs' });
   expect(await readChanges(mia, revision)).toMatchObject({ isFullSnapshot: false, list: [{ name: 'eggs' }] });
 });
 
-it('returns deletions after the cursor', async () => {
+test('returns deletions after the cursor', async () => {
   const id = await createRow(mia, '/list', { name: 'milk' });
   const { revision } = await readChanges(mia);
   await deleteListItem(id);
   expect((await readChanges(mia, revision)).deletions).toEqual([{ collection: 'list', id }]);
 });
 
-it('lists the mutations that the changes include', async () => {
+test('lists the mutations that the changes include', async () => {
   const { revision } = await readChanges(mia);
   const mutationId = randomUUID();
   await sendOperations(mia, '/list', [createOperation({ name: 'milk' })], mutationId);
   expect((await readChanges(mia, revision)).appliedMutationIds).toEqual([mutationId]);
 });
 
-it('returns a full snapshot for a cursor ahead of the server', async () => {
+test('returns a full snapshot for a cursor ahead of the server', async () => {
   expect(await readChanges(mia, 1000)).toMatchObject({ isFullSnapshot: true });
 });
 
-it('returns a full snapshot for a cursor whose last mutation is not in the database', async () => {
+test('returns a full snapshot for a cursor whose last mutation is not in the database', async () => {
   const { revision } = await readChanges(mia);
   const response = await mia.get(`/changes?since=${revision}&lastMutationId=${randomUUID()}`);
   expect(response.json()).toMatchObject({ isFullSnapshot: true });
 });
 
-it('returns a full snapshot for a cursor that skipped a mutation of a restored database', async () => {
+test('returns a full snapshot for a cursor that skipped a mutation of a restored database', async () => {
   await createRow(mia, '/list', { name: 'milk' });
   const [lastMutationId] = (await readChanges(mia)).appliedMutationIds;
   await createRow(mia, '/list', { name: 'eggs' });
@@ -62,29 +62,29 @@ it('returns a full snapshot for a cursor that skipped a mutation of a restored d
   expect(response.json()).toMatchObject({ isFullSnapshot: true });
 });
 
-it('keeps the cursor of a device in a household without mutations', async () => {
+test('keeps the cursor of a device in a household without mutations', async () => {
   const { revision } = await readChanges(mia);
   const response = await mia.get(`/changes?since=${revision}&lastMutationId=${NIL_UUID}`);
   expect(response.json()).toMatchObject({ isFullSnapshot: false });
 });
 
-it('formats updatedAt as a device does', async () => {
+test('formats updatedAt as a device does', async () => {
   await createRow(mia, '/list', { name: 'milk' });
   const [{ updatedAt }] = (await readChanges(mia)).list;
   expect(updatedAt).toBe(new Date(updatedAt).toISOString());
 });
 
-it.each(['pantry', 'list'])('returns the same rows as GET /%s', async (collection) => {
+test.each(['pantry', 'list'])('returns the same rows as GET /%s', async (collection) => {
   await createRow(mia, `/${collection}`, { name: 'milk', quantity: 1.5 });
   const [row] = (await readChanges(mia))[collection];
   expect(await readItems(mia, `/${collection}`)).toEqual([{ ...row, householdId: mia.household.id }]);
 });
 
-it('refuses a cursor that overflows a number', async () => {
+test('refuses a cursor that overflows a number', async () => {
   expectError(await mia.get('/changes?since=1e999'), 400, 'invalid_request');
 });
 
-it('returns the same household as GET /household', async () => {
+test('returns the same household as GET /household', async () => {
   expect((await readChanges(mia)).household).toEqual((await mia.get('/household')).json());
 });
 
@@ -96,7 +96,7 @@ describe('pruning', () => {
     await pruneSyncRecords(server.dataSource.manager);
   }
 
-  it.each([
+  test.each([
     [89, false],
     [91, true],
   ])(
@@ -110,7 +110,7 @@ describe('pruning', () => {
     },
   );
 
-  it('deletes expired mutation records', async () => {
+  test('deletes expired mutation records', async () => {
     await createRow(mia, '/list', { name: 'milk' });
     await pruneAfterDays(91);
     expect((await readChanges(mia)).appliedMutationIds).toEqual([]);
@@ -118,12 +118,12 @@ describe('pruning', () => {
 });
 
 describe('long polling', () => {
-  it('returns the same revision when nothing changes', async () => {
+  test('returns the same revision when nothing changes', async () => {
     const { revision } = await readChanges(mia);
     expect(await readChanges(mia, revision, 20)).toMatchObject({ revision, list: [] });
   });
 
-  it('wakes on a write through another API process', async () => {
+  test('wakes on a write through another API process', async () => {
     const otherServer = await startTestServer(server.config.DATABASE_URL);
     onTestFinished(() => otherServer.close());
     const { revision } = await readChanges(mia);
@@ -132,7 +132,7 @@ describe('long polling', () => {
     expect(await poll).toMatchObject({ list: [{ name: 'milk' }] });
   });
 
-  it('wakes again after the listener connection was terminated', async () => {
+  test('wakes again after the listener connection was terminated', async () => {
     const { revision } = await readChanges(mia);
     const listeners = `FROM pg_stat_activity WHERE application_name = 'sorrel-listener' AND datname = current_database()`;
     await server.dataSource.query(`SELECT pg_terminate_backend(pid) ${listeners}`);
@@ -144,7 +144,7 @@ describe('long polling', () => {
     expect(await poll).toMatchObject({ list: [{ name: 'milk' }] });
   });
 
-  it('refuses a waiting member who is removed', async () => {
+  test('refuses a waiting member who is removed', async () => {
     const jon = await addMember(server, mia.household);
     const { revision } = await readChanges(jon);
     const poll = jon.get(`/changes?since=${revision}&waitMs=3000`);

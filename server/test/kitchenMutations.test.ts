@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildRecipeContent } from '../../domain';
 import { addMember, createOwner, expectError, readBody, useTestServer } from './helpers';
 import { createOperation, createRow, readItems, sendOperations } from './helpers/kitchen';
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 const createUpdateOperation = (id, fields, baseVersion = 1) => ({ type: 'update', id, baseVersion, fields });
 
-it('derives the fields that a create omits', async () => {
+test('derives the fields that a create omits', async () => {
   await createRow(mia, '/pantry', { name: 'Eggs' });
   expect(await readItems(mia, '/pantry')).toMatchObject([
     {
@@ -26,13 +26,13 @@ it('derives the fields that a create omits', async () => {
   ]);
 });
 
-it('merges into a stored decimal quantity', async () => {
+test('merges into a stored decimal quantity', async () => {
   await createRow(mia, '/pantry', { name: 'rice', quantity: 1.5, unit: 'kg' });
   await createRow(mia, '/pantry', { name: 'rice', quantity: 250, unit: 'g' });
   expect(await readItems(mia, '/pantry')).toMatchObject([{ quantity: 1.75, unit: 'kg' }]);
 });
 
-it('applies an update of a merged id to the surviving row', async () => {
+test('applies an update of a merged id to the surviving row', async () => {
   const survivorId = await createRow(mia, '/list', { name: 'milk' });
   const merged = createOperation({ name: 'milk' });
   await sendOperations(mia, '/list', [merged]);
@@ -40,7 +40,7 @@ it('applies an update of a merged id to the surviving row', async () => {
   expect(await readItems(mia, '/list')).toMatchObject([{ id: survivorId, checked: true }]);
 });
 
-it('names the other member on a version conflict', async () => {
+test('names the other member on a version conflict', async () => {
   const jon = await addMember(server, mia.household);
   const id = await createRow(mia, '/list', { name: 'milk' });
   await sendOperations(jon, '/list', [createUpdateOperation(id, { quantity: 2 })]);
@@ -50,14 +50,14 @@ it('names the other member on a version conflict', async () => {
   expect(results).toEqual([{ id, changedBy: 'Jon' }]);
 });
 
-it('stores the name __proto__ as text', async () => {
+test('stores the name __proto__ as text', async () => {
   await createRow(mia, '/list', { name: '__proto__' });
   await createRow(mia, '/list', { name: '__proto__' });
   expect(await readItems(mia, '/list')).toMatchObject([{ name: '__proto__' }]);
 });
 
 describe('idempotency', () => {
-  it('returns the first response for concurrent deliveries of one mutation', async () => {
+  test('returns the first response for concurrent deliveries of one mutation', async () => {
     const mutationId = randomUUID();
     const operations = [createOperation({ name: 'milk', quantity: 1, unit: 'l' })];
     const responses = await Promise.all(
@@ -66,7 +66,7 @@ describe('idempotency', () => {
     expect(new Set(responses.map((response) => JSON.stringify(readBody(response)))).size).toBe(1);
   });
 
-  it('deducts once when a mutation is repeated', async () => {
+  test('deducts once when a mutation is repeated', async () => {
     const id = await createRow(mia, '/pantry', { name: 'eggs', quantity: 6 });
     const mutationId = randomUUID();
     const operations = [{ type: 'deduct', id, quantity: 2, unit: 'pcs', deleteIfEmpty: false }];
@@ -75,7 +75,7 @@ describe('idempotency', () => {
     expect(await readItems(mia, '/pantry')).toMatchObject([{ quantity: 4 }]);
   });
 
-  it('moves a checked item once when two members move it together', async () => {
+  test('moves a checked item once when two members move it together', async () => {
     const jon = await addMember(server, mia.household);
     const id = await createRow(mia, '/list', { name: 'eggs', quantity: 6, checked: true });
     const operations = [{ type: 'moveToPantry', id, purchasedOn: '2027-06-09' }];
@@ -83,7 +83,7 @@ describe('idempotency', () => {
     expect(await readItems(mia, '/pantry')).toMatchObject([{ quantity: 6 }]);
   });
 
-  it('keeps the version of a row when the same contribution is repeated', async () => {
+  test('keeps the version of a row when the same contribution is repeated', async () => {
     const contribute = () => {
       const items = [
         { id: randomUUID(), name: 'butter', quantity: 500, unit: 'g', recipeIds: ['shakshuka'] },
@@ -100,7 +100,7 @@ describe('idempotency', () => {
 });
 
 describe('refusals', () => {
-  it('writes no operation of a refused mutation', async () => {
+  test('writes no operation of a refused mutation', async () => {
     const operations = [
       createOperation({ name: 'milk' }),
       createUpdateOperation(randomUUID(), { checked: true }),
@@ -109,7 +109,7 @@ describe('refusals', () => {
     expect(await readItems(mia, '/list')).toEqual([]);
   });
 
-  it("does not update another household's row", async () => {
+  test("does not update another household's row", async () => {
     const id = await createRow(mia, '/list', { name: 'milk' });
     const stranger = await createOwner(server);
     expectError(
@@ -119,13 +119,13 @@ describe('refusals', () => {
     );
   });
 
-  it("does not delete another household's row", async () => {
+  test("does not delete another household's row", async () => {
     const id = await createRow(mia, '/list', { name: 'milk' });
     await sendOperations(await createOwner(server), '/list', [{ type: 'delete', id }]);
     expect(await readItems(mia, '/list')).toHaveLength(1);
   });
 
-  it('refuses a mutation that was queued for another household', async () => {
+  test('refuses a mutation that was queued for another household', async () => {
     const body = {
       mutationId: randomUUID(),
       householdId: randomUUID(),
@@ -134,7 +134,7 @@ describe('refusals', () => {
     expectError(await mia.put('/list', body), 403, 'household_required');
   });
 
-  it('refuses an own recipe whose timer refers to a missing step', async () => {
+  test('refuses an own recipe whose timer refers to a missing step', async () => {
     const content = buildRecipeContent({
       title: 'Toast',
       ingredientLines: ['1 egg'],
@@ -145,7 +145,7 @@ describe('refusals', () => {
     expectError(await sendOperations(mia, '/own-recipes', [operation]), 409, 'invalid_recipe');
   });
 
-  it('refuses a field that the server derives', async () => {
+  test('refuses a field that the server derives', async () => {
     const id = await createRow(mia, '/list', { name: 'milk' });
     const response = await sendOperations(mia, '/list', [
       createUpdateOperation(id, { addedBy: randomUUID() }),
@@ -158,13 +158,13 @@ describe('plan', () => {
   const meal = { date: '2099-06-09', slot: 'dinner', recipeId: 'shakshuka' };
   afterEach(() => vi.useRealTimers());
 
-  it('keeps one meal when two members fill a slot together', async () => {
+  test('keeps one meal when two members fill a slot together', async () => {
     const jon = await addMember(server, mia.household);
     await Promise.all([mia, jon].map((member) => createRow(member, '/plan', meal)));
     expect(await readItems(mia, '/plan')).toMatchObject([meal]);
   });
 
-  it('swaps two meals', async () => {
+  test('swaps two meals', async () => {
     const id = await createRow(mia, '/plan', meal);
     await createRow(mia, '/plan', { ...meal, slot: 'lunch', recipeId: 'squash-soup' });
     readBody(await sendOperations(mia, '/plan', [createUpdateOperation(id, { slot: 'lunch' })]));
@@ -172,7 +172,7 @@ describe('plan', () => {
     expect(slots.sort()).toEqual(['dinner squash-soup', 'lunch shakshuka']);
   });
 
-  it.each([
+  test.each([
     ['America/Los_Angeles', 200],
     ['Pacific/Auckland', 409],
   ])('at 02:00 UTC on Monday, answers an edit of Sunday in %s with %i', async (timeZone, statusCode) => {
@@ -182,7 +182,7 @@ describe('plan', () => {
     expect(response.statusCode).toBe(statusCode);
   });
 
-  it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+  test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
     'returns the planned date unchanged in %s',
     async (timeZone) => {
       const owner = await createOwner(server, { timeZone });

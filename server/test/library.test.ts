@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { RECIPE_DEFINITIONS } from '../seed/recipes';
 import { resolveServerPath } from '../src/paths';
 import { findLibraryRecipe } from '../src/recipes/library';
@@ -30,17 +30,17 @@ describe('GET /recipes', () => {
     return user.inject({ url: '/recipes', headers });
   }
 
-  it('lists every seeded recipe', async () => {
+  test('lists every seeded recipe', async () => {
     const { items } = readBody(await requestLibrary());
 
     expect(items.map(({ id }) => id).sort()).toEqual(RECIPE_DEFINITIONS.map(({ id }) => id).sort());
   });
 
-  it('requires a session', async () => {
+  test('requires a session', async () => {
     expectError(await createClient(server).get('/recipes'), 401, 'unauthorized');
   });
 
-  it('answers 304 without a body to the current ETag', async () => {
+  test('answers 304 without a body to the current ETag', async () => {
     const { etag } = (await requestLibrary()).headers;
 
     const response = await requestLibrary({ 'if-none-match': etag });
@@ -48,7 +48,7 @@ describe('GET /recipes', () => {
     expect([response.statusCode, response.body]).toEqual([304, '']);
   });
 
-  it('compresses the body for a client that accepts gzip', async () => {
+  test('compresses the body for a client that accepts gzip', async () => {
     const response = await requestLibrary({ 'accept-encoding': 'gzip, deflate' });
 
     expect(response.headers['content-encoding']).toBe('gzip');
@@ -61,7 +61,7 @@ describe('GET /recipe-images', () => {
   const findShakshuka = () => findLibraryRecipe(server.dataSource.manager, 'shakshuka');
   const getImage = (url) => createClient(server).get(url);
 
-  it.each([
+  test.each([
     ['imageUrl', 'shakshuka.webp'],
     ['thumbnailUrl', 'shakshuka-thumbnail.webp'],
   ])('serves the %s without a session', async (field, fileName) => {
@@ -73,23 +73,23 @@ describe('GET /recipe-images', () => {
     );
   });
 
-  it('marks an image as immutable', async () => {
+  test('marks an image as immutable', async () => {
     const response = await getImage((await findShakshuka()).imageUrl);
 
     expect(response.headers['cache-control']).toBe('public, max-age=31536000, immutable');
   });
 
-  it('answers 404 to the hash of other content', async () => {
+  test('answers 404 to the hash of other content', async () => {
     const { thumbnailUrl } = await findShakshuka();
 
     expectError(await getImage(thumbnailUrl.replace('-thumbnail', '')), 404, 'not_found');
   });
 
-  it('answers 404 to an unknown file name', async () => {
+  test('answers 404 to an unknown file name', async () => {
     expectError(await getImage('/recipe-images/0123456789abcdef/unknown.webp'), 404, 'not_found');
   });
 
-  it('refuses a file name that contains a path', async () => {
+  test('refuses a file name that contains a path', async () => {
     expectError(
       await getImage('/recipe-images/0123456789abcdef/..%2Fshakshuka.webp'),
       400,
@@ -104,7 +104,7 @@ describe('seedLibrary', () => {
   const findRecipe = (id) => findLibraryRecipe(server.dataSource.manager, id);
   const readRows = () => server.dataSource.query('SELECT *, xmin::text FROM recipes ORDER BY id');
 
-  it('writes no row when it runs again', async () => {
+  test('writes no row when it runs again', async () => {
     const rows = await readRows();
 
     await seed();
@@ -112,7 +112,7 @@ describe('seedLibrary', () => {
     expect(await readRows()).toEqual(rows);
   });
 
-  it('serves an updated recipe to a client that has the previous ETag', async () => {
+  test('serves an updated recipe to a client that has the previous ETag', async () => {
     const user = await signUp(server);
     await seed([defineToast('updated-toast')]);
     const { etag } = (await user.get('/recipes')).headers;
@@ -123,7 +123,7 @@ describe('seedLibrary', () => {
     expect(items.filter(({ id }) => id === 'updated-toast')).toMatchObject([{ title: 'Better toast' }]);
   });
 
-  it('keeps the row of a recipe that was dropped from the seed', async () => {
+  test('keeps the row of a recipe that was dropped from the seed', async () => {
     await seed([defineToast('dropped-toast')]);
 
     await seed();
@@ -131,7 +131,7 @@ describe('seedLibrary', () => {
     expect(await findRecipe('dropped-toast')).toMatchObject({ title: 'Toast', origin: 'library' });
   });
 
-  it('keeps a planned meal when its recipe is updated', async () => {
+  test('keeps a planned meal when its recipe is updated', async () => {
     const owner = await createOwner(server);
     const meal = { date: '2099-06-09', slot: 'dinner', recipeId: 'shakshuka' };
     await createRow(owner, '/plan', meal);
@@ -141,7 +141,7 @@ describe('seedLibrary', () => {
     expect(await readItems(owner, '/plan')).toMatchObject([meal]);
   });
 
-  it('keeps a saved recipe when it is updated', async () => {
+  test('keeps a saved recipe when it is updated', async () => {
     const owner = await createOwner(server);
     readBody(await sendOperations(owner, '/saved-recipes', [{ type: 'create', id: 'squash-soup' }]));
 
@@ -150,7 +150,7 @@ describe('seedLibrary', () => {
     expect((await readChanges(owner)).savedRecipes).toMatchObject([{ id: 'squash-soup' }]);
   });
 
-  it('gives null image URLs to a recipe without image files', async () => {
+  test('gives null image URLs to a recipe without image files', async () => {
     await seed([defineToast('plain-toast')]);
 
     expect(await findRecipe('plain-toast')).toMatchObject({ imageUrl: null, thumbnailUrl: null });
@@ -169,7 +169,7 @@ describe('a recipe that was dropped from the seed', () => {
 
   beforeEach(() => seed('dropped', 'kept'));
 
-  it.each([
+  test.each([
     ['saved', (owner) => saveRecipe(owner, 'dropped')],
     [
       'planned',
@@ -184,7 +184,7 @@ describe('a recipe that was dropped from the seed', () => {
     expect(await listRecipeIds(owner)).toEqual(['dropped', 'kept']);
   });
 
-  it('is no longer listed for another household', async () => {
+  test('is no longer listed for another household', async () => {
     const [owner, otherOwner] = [await createOwner(server), await createOwner(server)];
     await saveRecipe(owner, 'dropped');
     await listRecipeIds(otherOwner);
@@ -195,7 +195,7 @@ describe('a recipe that was dropped from the seed', () => {
     expect(await listRecipeIds(otherOwner)).toEqual(['kept']);
   });
 
-  it('is listed again when the seed restores it', async () => {
+  test('is listed again when the seed restores it', async () => {
     const owner = await createOwner(server);
     await seed('kept');
     await listRecipeIds(owner);

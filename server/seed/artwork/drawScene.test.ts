@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { drawScene } from './drawScene';
 import type { Scene } from './types';
 
@@ -10,11 +10,11 @@ const SCENE: Scene = {
 };
 
 describe('drawScene', () => {
-  it('returns the same document for the same recipe id', () => {
+  test('returns the same document for the same recipe id', () => {
     expect(drawScene('tomato-soup', SCENE)).toBe(drawScene('tomato-soup', SCENE));
   });
 
-  it('returns a different document for a different recipe id', () => {
+  test('returns a different document for a different recipe id', () => {
     expect(drawScene('tomato-soup', SCENE)).not.toBe(drawScene('pepper-soup', SCENE));
   });
 });

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { RECIPE_DEFINITIONS } from '../recipes';
 import { drawScene } from './drawScene';
 import { listImageFiles } from './imageFiles';
@@ -11,11 +11,11 @@ const recipeIds = RECIPE_DEFINITIONS.map((recipe) => recipe.id);
 const imageFiles = recipeIds.flatMap(listImageFiles);
 
 describe('scenes', () => {
-  it('defines a scene for every library recipe and for no other id', () => {
+  test('defines a scene for every library recipe and for no other id', () => {
     expect([...SCENES.keys()].sort()).toEqual([...recipeIds].sort());
   });
 
-  it('draws every scene without an invalid number or color', () => {
+  test('draws every scene without an invalid number or color', () => {
     const invalidIds = [...SCENES]
       .filter(([recipeId, scene]) => /NaN|Infinity|undefined/.test(drawScene(recipeId, scene)))
       .map(([recipeId]) => recipeId);
@@ -25,13 +25,13 @@ describe('scenes', () => {
 });
 
 describe('image files', () => {
-  it('has each image of every library recipe as WebP in its declared size', async () => {
+  test('has each image of every library recipe as WebP in its declared size', async () => {
     for (const { path, width, height } of imageFiles) {
       expect(await sharp(path).metadata(), path).toMatchObject({ format: 'webp', width, height });
     }
   });
 
-  it('has no image without a recipe', () => {
+  test('has no image without a recipe', () => {
     const expectedNames = new Set(imageFiles.map(({ path }) => basename(path)));
 
     const actualNames = readdirSync(new URL('../images', import.meta.url));

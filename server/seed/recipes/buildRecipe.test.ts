@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildRecipe } from './buildRecipe';
 
 function buildWithSteps(steps) {
@@ -26,25 +26,25 @@ function listStepIndexes(steps) {
 }
 
 describe('buildRecipe', () => {
-  it('links an ingredient to each step that refers to words of its name', () => {
+  test('links an ingredient to each step that refers to words of its name', () => {
     expect(listStepIndexes(['Peel the [onions].', 'Wait.', 'Turn each [onion].'])[0]).toEqual([0, 2]);
   });
 
-  it('prefers an exact name to a name that contains the reference', () => {
+  test('prefers an exact name to a name that contains the reference', () => {
     expect(listStepIndexes(['Add the [sugar].'])).toEqual([[], [], [], [0], []]);
   });
 
-  it('removes the brackets from the text', () => {
+  test('removes the brackets from the text', () => {
     expect(buildWithSteps(['Peel the [onions].']).content.steps).toEqual(['Peel the onions.']);
   });
 
-  it.each(['oil', 'butter'])('rejects the ambiguous or unknown reference [%s]', (reference) => {
+  test.each(['oil', 'butter'])('rejects the ambiguous or unknown reference [%s]', (reference) => {
     expect(() => buildWithSteps([`Add the [${reference}].`])).toThrow(
       `[${reference}] in recipe "roast-onions"`,
     );
   });
 
-  it('gives an oven step a timer and an appliance step', () => {
+  test('gives an oven step a timer and an appliance step', () => {
     const steps = ['Heat the oven.', { text: 'Roast.', minutes: 30, oven: { program: 'fan', tempC: 200 } }];
 
     expect(buildWithSteps(steps).content).toMatchObject({
@@ -53,7 +53,7 @@ describe('buildRecipe', () => {
     });
   });
 
-  it('derives the diets from the ingredients', () => {
+  test('derives the diets from the ingredients', () => {
     expect(buildWithSteps([]).diets).toEqual(['vegetarian', 'vegan', 'gluten-free', 'dairy-free']);
   });
 });

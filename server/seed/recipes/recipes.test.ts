@@ -1,5 +1,5 @@
 import { Value } from 'typebox/value';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findExactFood, isReadyToCook, isStaple, LIMITS, rankRecipes } from '../../../domain';
 import { RecipeContentSchema } from '../../src/recipes/schemas';
 import { RECIPE_DEFINITIONS } from '.';
@@ -48,40 +48,40 @@ function expectAll(recipes, isValid) {
 }
 
 describe('every recipe', () => {
-  it.each(['id', 'title', 'description'])('has a unique %s', (field) => {
+  test.each(['id', 'title', 'description'])('has a unique %s', (field) => {
     expect(new Set(RECIPES.map((recipe) => recipe[field])).size).toBe(RECIPES.length);
   });
 
-  it('has a slug as its id', () => {
+  test('has a slug as its id', () => {
     expectAll(RECIPES, ({ id }) => /^[a-z]+(-[a-z]+)*$/.test(id));
   });
 
-  it("conforms to the API's schema", () => {
+  test("conforms to the API's schema", () => {
     expectAll(RECIPE_DEFINITIONS.map(buildRecipe), ({ content }) =>
       Value.Check(RecipeContentSchema, content),
     );
   });
 
-  it('has servings that a meal plan allows', () => {
+  test('has servings that a meal plan allows', () => {
     expectAll(RECIPES, ({ servings }) => servings <= LIMITS.servings);
   });
 
-  it('has only ingredients that are in the catalog', () => {
+  test('has only ingredients that are in the catalog', () => {
     expect(RECIPES.flatMap(listIngredientNames).filter((name) => !findExactFood(name))).toEqual([]);
   });
 
-  it('lists each food once', () => {
+  test('lists each food once', () => {
     expectAll(
       RECIPES,
       (recipe) => new Set(listIngredientNames(recipe).map(findExactFood)).size === recipe.ingredients.length,
     );
   });
 
-  it('uses each ingredient in a step', () => {
+  test('uses each ingredient in a step', () => {
     expectAll(RECIPES, ({ ingredients }) => ingredients.every(({ stepIndexes }) => stepIndexes.length > 0));
   });
 
-  it.each([
+  test.each([
     [null, 'gramsPerPiece'],
     ['teaspoon', 'gramsPerMilliliter'],
     ['tablespoon', 'gramsPerMilliliter'],
@@ -92,15 +92,15 @@ describe('every recipe', () => {
     expect(names.filter((name) => !isStaple(name) && !findExactFood(name)[property])).toEqual([]);
   });
 
-  it('has steps that fit on one screen', () => {
+  test('has steps that fit on one screen', () => {
     expectAll(RECIPES, ({ steps }) => steps.every((step) => step.length <= MAX_STEP_LENGTH));
   });
 
-  it('keeps quantities, which scale with servings, out of its steps', () => {
+  test('keeps quantities, which scale with servings, out of its steps', () => {
     expectAll(RECIPES, ({ steps }) => !steps.some((step) => WRITTEN_QUANTITY.test(step)));
   });
 
-  it("states each timer's duration in its step", () => {
+  test("states each timer's duration in its step", () => {
     const listDurations = (seconds) => [`${seconds / 60} minute`, `${seconds / 3600} hour`];
 
     expectAll(RECIPES, ({ steps, timers }) =>
@@ -110,15 +110,15 @@ describe('every recipe', () => {
     );
   });
 
-  it('has a total time that covers its timers', () => {
+  test('has a total time that covers its timers', () => {
     expectAll(RECIPES, (recipe) => sumSequentialMinutes(recipe) < recipe.totalMinutes);
   });
 
-  it('has a total time that its timers account for', () => {
+  test('has a total time that its timers account for', () => {
     expectAll(RECIPES, (recipe) => recipe.totalMinutes - sumSequentialMinutes(recipe) <= MAX_UNTIMED_MINUTES);
   });
 
-  it('gives the oven setting no later than the step that uses it', () => {
+  test('gives the oven setting no later than the step that uses it', () => {
     expectAll(RECIPES, ({ steps, applianceSteps }) =>
       applianceSteps.every(({ stepIndex, program, tempC }) => {
         const setting = program.includes('grill') ? 'the broiler' : `${tempC} °C`;
@@ -129,13 +129,13 @@ describe('every recipe', () => {
 });
 
 describe('food safety', () => {
-  it('gives a safe temperature or a doneness cue for raw meat and fish', () => {
+  test('gives a safe temperature or a doneness cue for raw meat and fish', () => {
     expectAll(listRecipesWith(isRawMeatOrFish), ({ steps }) =>
       steps.some((step) => DONENESS_CUE.test(step) || CRISP_CURED_MEAT.test(step)),
     );
   });
 
-  it('cooks chicken to 74 °C', () => {
+  test('cooks chicken to 74 °C', () => {
     const recipes = listRecipesWith((name) => isRawMeatOrFish(name) && name.includes('chicken'));
 
     expectAll(recipes, ({ steps }) => steps.some((step) => step.includes('74 °C')));
@@ -143,7 +143,7 @@ describe('food safety', () => {
 });
 
 describe('the library', () => {
-  it.each([
+  test.each([
     [160, 'recipes', () => true],
     [30, 'breakfasts', ({ mealTypes }) => mealTypes[0] === 'breakfast'],
     [40, 'lunches', ({ mealTypes }) => mealTypes[0] === 'lunch'],
@@ -157,7 +157,7 @@ describe('the library', () => {
     expect(RECIPES.filter(isCounted).length).toBeGreaterThanOrEqual(minimumCount);
   });
 
-  it('has at least 20 recipes that are ready to cook from a typical 30-item pantry', () => {
+  test('has at least 20 recipes that are ready to cook from a typical 30-item pantry', () => {
     const pantryItems = TYPICAL_PANTRY.map((name) => ({ name, quantity: 1 }));
 
     const readyRecipes = rankRecipes(RECIPES, pantryItems).filter(({ match }) => isReadyToCook(match));
@@ -165,7 +165,7 @@ describe('the library', () => {
     expect(readyRecipes.length).toBeGreaterThanOrEqual(20);
   });
 
-  it('has a recipe of exactly eggs, flour, milk, sugar and salt', () => {
+  test('has a recipe of exactly eggs, flour, milk, sugar and salt', () => {
     const crepes = RECIPES.find(({ id }) => id === 'sweet-crepes');
 
     expect(listIngredientNames(crepes)).toEqual(['eggs', 'flour', 'milk', 'sugar', 'salt']);

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
 
-export const HOME_ASSISTANT_TOKEN = 'long-lived-test-token';
+const HOME_ASSISTANT_TOKEN = 'long-lived-test-token';
 const MODE_PREFIX = 'cooking_oven_program_heating_mode_';
 
 /** `entities` maps a translation key to the entity's state and attributes. */

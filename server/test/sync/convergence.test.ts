@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addMember, createOwner, useTestServer } from '../helpers';
 import { readItems } from '../helpers/kitchen';
 import { deliverRequest, failRequest, loseResponse, startDevice, synchronize } from './testDevice';
@@ -97,7 +97,7 @@ async function runSteps(steps) {
 const sumQuantities = (rows) => rows.reduce((sum, row) => sum + row.quantity, 0);
 const indexById = (rows) => new Map(rows.map(({ householdId, ...row }) => [row.id, row]));
 
-it('converges on the rows of the server', { timeout: 300_000 }, async () => {
+test('converges on the rows of the server', { timeout: 300_000 }, async () => {
   const property = fc.asyncProperty(createStepsArbitrary(ALL_ACTIONS), async (steps) => {
     const { owner, devices } = await runSteps(steps);
     for (const collection of ['pantry', 'list', 'plan']) {
@@ -108,7 +108,7 @@ it('converges on the rows of the server', { timeout: 300_000 }, async () => {
   await fc.assert(property, RUN_OPTIONS);
 });
 
-it('applies every addition exactly once', { timeout: 300_000 }, async () => {
+test('applies every addition exactly once', { timeout: 300_000 }, async () => {
   const property = fc.asyncProperty(createStepsArbitrary(CONSERVING_ACTIONS), async (steps) => {
     const { owner } = await runSteps(steps);
     const storedRows = [...(await readItems(owner, '/list')), ...(await readItems(owner, '/pantry'))];

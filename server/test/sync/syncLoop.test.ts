@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { addMember, createOwner, useTestServer } from '../helpers';
 import { readItems } from '../helpers/kitchen';
 import {
@@ -30,14 +30,14 @@ async function addSharedItems(...names) {
   return miaDevice.listRows('list');
 }
 
-it("shows another member's item with its author", async () => {
+test("shows another member's item with its author", async () => {
   miaDevice.create('list', { name: 'apples' });
   await waitUntil(() =>
     expect(jonDevice.listRows('list')).toMatchObject([{ name: 'apples', addedBy: mia.id }]),
   );
 });
 
-it('keeps three items checked in every state while a poll is delayed', async () => {
+test('keeps three items checked in every state while a poll is delayed', async () => {
   const items = await addSharedItems('apples', 'milk', 'eggs');
   const delayResponse = (_method, deliver) => deliver().then((response) => sleep(100, response));
   miaDevice.setInterceptor(interceptMethod('GET', delayResponse));
@@ -51,7 +51,7 @@ it('keeps three items checked in every state while a poll is delayed', async () 
   expect([...checkedCounts]).toEqual([3]);
 });
 
-it('moves items to the pantry once across an offline restart', async () => {
+test('moves items to the pantry once across an offline restart', async () => {
   const items = await addSharedItems('apples', 'milk');
   miaDevice.goOffline();
   items.forEach((item) => miaDevice.update('list', item, { checked: true }));
@@ -64,7 +64,7 @@ it('moves items to the pantry once across an offline restart', async () => {
   expect((await readItems(mia, '/pantry')).map((item) => item.quantity)).toEqual([1, 1]);
 });
 
-it('opens an editable list from storage when requests never answer', async () => {
+test('opens an editable list from storage when requests never answer', async () => {
   const [item] = await addSharedItems('apples');
   miaDevice.setInterceptor(hangRequest);
   miaDevice.restart();
@@ -72,7 +72,7 @@ it('opens an editable list from storage when requests never answer', async () =>
   expect(miaDevice.listRows('list')).toMatchObject([{ name: 'apples', checked: true }]);
 });
 
-it('does not double a quantity when the poll arrives and the response is lost', async () => {
+test('does not double a quantity when the poll arrives and the response is lost', async () => {
   await addSharedItems('apples');
   miaDevice.setInterceptor(interceptMethod('PUT', loseResponse));
   const quantities = new Set();
@@ -89,18 +89,18 @@ describe('failures', () => {
     ['apples', 'milk'].forEach((name) => miaDevice.create('list', { name }));
   }
 
-  it('retries a timeout, a 503 and a 429 without signing out', async () => {
+  test('retries a timeout, a 503 and a 429 without signing out', async () => {
     failWritesWith(failRequest, respondWith(503, 'internal_error'), respondWith(429, 'rate_limited'));
     await waitUntil(async () => expect(await readItems(mia, '/list')).toHaveLength(2));
     expect(miaDevice.onUnauthorized).not.toHaveBeenCalled();
   });
 
-  it("retries after a proxy's 403 page", async () => {
+  test("retries after a proxy's 403 page", async () => {
     failWritesWith(async () => new Response('<h1>Sign in to this network</h1>', { status: 403 }));
     await waitUntil(async () => expect(await readItems(mia, '/list')).toHaveLength(2));
   });
 
-  it('keeps the queue on a 401 and flushes it in the next session', async () => {
+  test('keeps the queue on a 401 and flushes it in the next session', async () => {
     failWritesWith(failRequest, respondWith(503, 'internal_error'), respondWith(401, 'unauthorized'));
     await waitUntil(() => expect(miaDevice.onUnauthorized).toHaveBeenCalledOnce());
     expect(miaDevice.getState().queue).toHaveLength(2);
@@ -108,7 +108,7 @@ describe('failures', () => {
     await waitUntil(async () => expect(await readItems(mia, '/list')).toHaveLength(2));
   });
 
-  it('drops a refused write and records the name of its item', async () => {
+  test('drops a refused write and records the name of its item', async () => {
     const [item] = await addSharedItems('apples');
     miaDevice.goOffline();
     miaDevice.update('list', item, { quantity: 3 });
@@ -118,13 +118,13 @@ describe('failures', () => {
     expect(miaDevice.getState().refusals).toMatchObject([{ label: 'apples', code: 'item_not_found' }]);
   });
 
-  it('reports a removal from the household', async () => {
+  test('reports a removal from the household', async () => {
     await mia.delete(`/household/members/${jon.id}`);
     await waitUntil(() => expect(jonDevice.onHouseholdLost).toHaveBeenCalledOnce());
   });
 });
 
-it('reports a conflict with the name of the other member', async () => {
+test('reports a conflict with the name of the other member', async () => {
   const [item] = await addSharedItems('apples');
   miaDevice.goOffline();
   miaDevice.update('list', item, { checked: true });
@@ -147,28 +147,28 @@ describe('an item that is created offline while another member adds the same one
   const readQuantities = () =>
     synchronize(miaDevice).then(() => miaDevice.listRows('list').map((item) => item.quantity));
 
-  it("adds its edited quantity to the other member's", async () => {
+  test("adds its edited quantity to the other member's", async () => {
     miaDevice.update('list', miaDevice.listRows('list')[0], { quantity: 5 });
     expect(await readQuantities()).toEqual([7]);
   });
 
-  it("leaves the other member's item when it is deleted", async () => {
+  test("leaves the other member's item when it is deleted", async () => {
     miaDevice.enqueue('list', { type: 'delete', id: created.results[0].id });
     expect(await readQuantities()).toEqual([2]);
   });
 
-  it("leaves the other member's item when it is undone", async () => {
+  test("leaves the other member's item when it is undone", async () => {
     created.undo();
     expect(await readQuantities()).toEqual([2]);
   });
 
-  it("leaves the other member's item when it is undone after the merge", async () => {
+  test("leaves the other member's item when it is undone after the merge", async () => {
     await synchronize(miaDevice);
     created.undo();
     expect(await readQuantities()).toEqual([2]);
   });
 
-  it('keeps the merged item when it is deleted before the merge has reached the device', async () => {
+  test('keeps the merged item when it is deleted before the merge has reached the device', async () => {
     miaDevice.getState().markSent(miaDevice.getState().queue[0].mutationId);
     miaDevice.enqueue('list', { type: 'delete', id: created.results[0].id });
     expect(await readQuantities()).toEqual([3]);
@@ -176,14 +176,14 @@ describe('an item that is created offline while another member adds the same one
 });
 
 describe('suspension', () => {
-  it('sends the queue on resume', async () => {
+  test('sends the queue on resume', async () => {
     miaDevice.syncLoop.suspend();
     miaDevice.create('list', { name: 'apples' });
     miaDevice.syncLoop.resume();
     await waitUntil(async () => expect(await readItems(mia, '/list')).toHaveLength(1));
   });
 
-  it('does not resume a loop that was stopped meanwhile', () => {
+  test('does not resume a loop that was stopped meanwhile', () => {
     miaDevice.syncLoop.suspend();
     miaDevice.create('list', { name: 'apples' });
     miaDevice.syncLoop.stop();
@@ -193,7 +193,7 @@ describe('suspension', () => {
 });
 
 describe('background', () => {
-  it('sends no poll', async () => {
+  test('sends no poll', async () => {
     miaDevice.syncLoop.setForeground(false);
     const interceptor = vi.fn(deliverRequest);
     miaDevice.setInterceptor(interceptor);
@@ -202,7 +202,7 @@ describe('background', () => {
     expect(interceptor).not.toHaveBeenCalled();
   });
 
-  it('receives the missed changes on resume', async () => {
+  test('receives the missed changes on resume', async () => {
     miaDevice.syncLoop.setForeground(false);
     jonDevice.create('list', { name: 'apples' });
     await synchronize(jonDevice);

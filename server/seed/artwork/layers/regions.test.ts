@@ -1,21 +1,21 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createRandom } from '../drawing/random';
 import { samplePoints, toRegion } from './regions';
 
 const CIRCLE = toRegion([40, -20, 100]);
 
 describe('samplePoints', () => {
-  it('returns the requested count when the region has room', () => {
+  test('returns the requested count when the region has room', () => {
     expect(samplePoints(createRandom('seed'), CIRCLE, 20, 10)).toHaveLength(20);
   });
 
-  it('keeps every point inside the region', () => {
+  test('keeps every point inside the region', () => {
     const points = samplePoints(createRandom('seed'), CIRCLE, 200, 0);
 
     expect(Math.max(...points.map(([x, y]) => Math.hypot(x - 40, y + 20)))).toBeLessThanOrEqual(100);
   });
 
-  it('keeps the minimum distance when the requested count does not fit', () => {
+  test('keeps the minimum distance when the requested count does not fit', () => {
     const points = samplePoints(createRandom('seed'), CIRCLE, 200, 50);
 
     const distances = points.flatMap(([x, y], index) =>

@@ -1,11 +1,11 @@
 import {
   categorizeItem,
   CLAUSE_WORDS,
+  createKey,
   findExactFood,
   IMITATION_WORDS,
   PORTION_WORDS,
   PROCESSING_WORDS,
-  tokenize,
 } from '../../../../domain';
 import { ABBREVIATIONS } from './abbreviations';
 import { BRAND_FOODS, IMPLIED_FOODS } from './brands';
@@ -20,7 +20,7 @@ const STAPLE_CATEGORIES = new Set(['dairy', 'bakery']);
 const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 const MAX_FLAVOR_LENGTH = 6;
 
-const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(tokenize(name).join(' '));
+const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(createKey(name));
 
 const isPlural = ({ printed, readings }: Token): boolean =>
   printed.endsWith('s') && !readings.has(printed) && [...readings.values()].includes(SCORES.exact);
@@ -82,7 +82,7 @@ function isNoFlavor({ term, tokens: matchedTokens, score }: Match, tokens: reado
 }
 
 /** Returns the best match that covers a head token, unless another food fits equally well. */
-function findBestMatch(tokens: readonly Token[]): Match | null {
+function selectHeadMatch(tokens: readonly Token[]): Match | null {
   const matches = listMatches(tokens);
   const lastFoodWord = tokens.findLast(isFoodWord);
   const unambiguousMatches = matches.filter(
@@ -150,7 +150,7 @@ function isFlavorOfOtherProduct({ term }: Match, description: string): boolean {
 /** Returns the full name of the catalog item that `description` abbreviates, or null when unsure. */
 export function matchFood(description: string): string | null {
   const tokens = createTokens(description);
-  const best = findBestMatch(tokens);
+  const best = selectHeadMatch(tokens);
   const [brandFood] = tokens.flatMap(listBrandFoods);
 
   if (brandFood && (!best || isFlavor(best, brandFood))) {

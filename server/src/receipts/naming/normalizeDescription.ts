@@ -1,4 +1,4 @@
-import { tokenize } from '../../../../domain';
+import { removeAccents, tokenize } from '../../../../domain';
 import { PUNCTUATED_ABBREVIATIONS } from './abbreviations';
 import { listCandidateWords } from './lexicon';
 
@@ -28,10 +28,12 @@ function expandCompound(printed: string, initial: string, ending: string): strin
 
 /** Returns `description` in lowercase without accents, misread digits and abbreviations with a slash. */
 export function normalizeDescription(description: string): string {
-  return MISREAD_CHARACTERS.reduce((text, [pattern, letter]) => text.replace(pattern, letter), description)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  const repairedText = MISREAD_CHARACTERS.reduce(
+    (text, [pattern, letter]) => text.replace(pattern, letter),
+    description,
+  );
+  return removeAccents(repairedText.toLowerCase())
+    .replace(/['’]/g, '')
     .replace(PUNCTUATED_WORD, (printed) => PUNCTUATED_ABBREVIATIONS.get(printed)?.[0] ?? printed)
     .replace(SHORTENED_COMPOUND, expandCompound)
     .replace(/(?<= )w\//g, 'with ');
