@@ -28,7 +28,7 @@ export const EmptyCell = memo(function EmptyCell({
   isReadOnly,
   onPress,
 }: EmptyCellProps) {
-  const shape = clsx('rounded-input', isWide ? 'min-h-12 px-3 py-2' : 'min-h-[68px] flex-1');
+  const shape = clsx('rounded-input', isWide ? 'min-h-12 px-3 py-2' : 'min-h-[74px] flex-1');
   if (isReadOnly) return isWide ? null : <View className={clsx(shape, 'bg-surface-muted/60')} />;
 
   return (
@@ -70,12 +70,15 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
       onPress={() => onPress(entry)}
       {...removalProps}
       style={SHADOWS.card}
-      className={clsx('rounded-input bg-surface active:opacity-70', isWide ? 'flex-row' : 'flex-1')}
+      className={clsx(
+        'rounded-input bg-surface active:opacity-70',
+        isWide ? 'flex-row' : 'min-h-[74px] flex-1',
+      )}
     >
       <RecipePicture
         recipe={recipe ?? { id: entry.recipeId, imageUrl: null, thumbnailUrl: null }}
         size="thumbnail"
-        className={isWide ? 'w-20 rounded-l-input' : 'min-h-11 grow rounded-t-input'}
+        className={isWide ? 'w-20 rounded-l-input' : 'min-h-10 grow rounded-t-input'}
       >
         {entry.cooked && (
           <View className="flex-1 items-center justify-center bg-surface/50">
@@ -85,7 +88,7 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
           </View>
         )}
       </RecipePicture>
-      <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'px-1.5 py-1')}>
+      <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'px-1.5 py-[3px]')}>
         {isWide && <Text variant="caption">{SLOT_LABELS[entry.slot]}</Text>}
         <Text
           variant={isWide ? 'bodyStrong' : 'tab'}

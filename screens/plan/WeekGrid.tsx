@@ -88,7 +88,7 @@ export function WeekGrid({
   }
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-[5px]">
       <View aria-hidden className="flex-row gap-1.5 pl-[46px]">
         {MEAL_SLOTS.map((slot) => (
           <Text key={slot} variant="overline" maxFontSizeMultiplier={1} className="flex-1 text-center">
@@ -108,13 +108,13 @@ export function WeekGrid({
 
 export function WeekGridSkeleton({ weekStart }: { weekStart: CalendarDate }) {
   return (
-    <SkeletonGroup label="Loading your plan" className="gap-1.5">
+    <SkeletonGroup label="Loading your plan" className="gap-[5px]">
       <Skeleton className="mb-8 h-11 rounded-full" />
       {listWeekDates(weekStart).map((date) => (
         <View key={date} className="flex-row items-center gap-1.5">
           <Skeleton className="h-11 w-10 rounded-input" />
           {MEAL_SLOTS.map((slot) => (
-            <Skeleton key={slot} className="h-[68px] flex-1 rounded-input" />
+            <Skeleton key={slot} className="h-[74px] flex-1 rounded-input" />
           ))}
         </View>
       ))}

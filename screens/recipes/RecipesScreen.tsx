@@ -62,7 +62,7 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
         </>
       }
     >
-      <View className="gap-2 pb-1.5">
+      <View className="gap-2.5 pb-1">
         <SearchField
           value={query}
           onChangeText={setQuery}
