@@ -50,24 +50,44 @@ export interface PantryIndex<Item> {
   hasMatch(ingredientName: string): boolean;
 }
 
+interface IndexEntry<Item> {
+  item: Item;
+  index: number;
+  stocked: ParsedName;
+}
+
 /** Indexes the `items` with a positive quantity, for many `isIngredientMatch` queries. */
 export function createPantryIndex<Item extends { name: string; quantity: number }>(
   items: readonly Item[],
 ): PantryIndex<Item> {
-  const entriesByKey = new Map<string, { item: Item; index: number; stocked: ParsedName }[]>();
+  // Two catalog foods match only under one root. Any other match shares a keyword.
+  const knownEntriesByRoot = new Map<Food, IndexEntry<Item>[]>();
+  const unknownEntriesByKeyword = new Map<string, IndexEntry<Item>[]>();
+  const entriesByKeyword = new Map<string, IndexEntry<Item>[]>();
   items.forEach((item, index) => {
     if (item.quantity <= 0) return;
     const entry = { item, index, stocked: parseName(item.name) };
-    for (const key of listIndexKeys(entry.stocked)) {
-      const entries = entriesByKey.get(key);
-      if (entries) entries.push(entry);
-      else entriesByKey.set(key, [entry]);
+    const { food, keywords } = entry.stocked;
+    if (food) appendToGroup(knownEntriesByRoot, getRootFood(food), entry);
+    for (const keyword of keywords) {
+      appendToGroup(entriesByKeyword, keyword, entry);
+      if (!food) appendToGroup(unknownEntriesByKeyword, keyword, entry);
     }
   });
 
+  /** Returns every entry that can match the name, some of them more than once. */
+  function listCandidates({ food, keywords }: ParsedName): readonly IndexEntry<Item>[] {
+    const keywordIndex = food ? unknownEntriesByKeyword : entriesByKeyword;
+    let candidates = (food && knownEntriesByRoot.get(getRootFood(food))) ?? [];
+    for (const keyword of keywords) {
+      const entries = keywordIndex.get(keyword);
+      if (entries) candidates = candidates.concat(entries);
+    }
+    return candidates;
+  }
+
   function findMatches(ingredientName: string): Item[] {
-    const keys = parseAlternatives(ingredientName).flatMap(listIndexKeys);
-    const candidates = new Set(keys.flatMap((key) => entriesByKey.get(key) ?? []));
+    const candidates = new Set(parseAlternatives(ingredientName).flatMap(listCandidates));
     return [...candidates]
       .filter(({ item }) => isIngredientMatch(item.name, ingredientName))
       .sort((first, second) => first.index - second.index)
@@ -75,22 +95,18 @@ export function createPantryIndex<Item extends { name: string; quantity: number 
   }
 
   function hasMatch(ingredientName: string): boolean {
-    for (const required of parseAlternatives(ingredientName)) {
-      for (const key of listIndexKeys(required)) {
-        for (const { stocked } of entriesByKey.get(key) ?? []) {
-          if (areNamesMatching(stocked, required)) return true;
-        }
-      }
-    }
-    return false;
+    return parseAlternatives(ingredientName).some((required) =>
+      listCandidates(required).some(({ stocked }) => areNamesMatching(stocked, required)),
+    );
   }
 
   return { findMatches: memoize(findMatches, INGREDIENT_CACHE_SIZE), hasMatch };
 }
 
-/** Returns keys such that any two matching names share at least one. */
-function listIndexKeys({ food, keywords }: ParsedName): readonly string[] {
-  return food ? [getRootFood(food).name, ...keywords] : keywords;
+function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }
 
 function findCommonAncestor(first: Food, second: Food): Food | null {

@@ -42,7 +42,7 @@ export const parseName = memoize((name): ParsedName => {
   if (exactFood)
     return { food: exactFood, foodTokens: tokens, keywords: listKeywords(tokens), modifiers: [] };
 
-  const [mainClause = []] = splitClauses(name.replace(CITRUS_PART_PREFIX, ''));
+  const mainClause = findMainClause(name, tokens);
   const keywords = listKeywords(mainClause);
   const phrase = findHeadPhrase(mainClause);
   if (!phrase || isDifferentProduct(phrase)) return { food: null, foodTokens: [], keywords, modifiers: [] };
@@ -56,6 +56,8 @@ export const parseName = memoize((name): ParsedName => {
 
 /** Parses each alternative of `name`. They can share the last word: "chicken or vegetable stock". */
 export const parseAlternatives = memoize((name): readonly ParsedName[] => {
+  if (!ALTERNATIVE_SEPARATOR.test(name)) return [parseName(name)];
+
   const alternatives = name.split(ALTERNATIVE_SEPARATOR);
   const last = parseName(alternatives.pop() ?? name);
   const head = last.foodTokens[last.foodTokens.length - 1] ?? '';
@@ -65,6 +67,13 @@ export const parseAlternatives = memoize((name): readonly ParsedName[] => {
   });
   return [...others, last];
 }, NAME_CACHE_SIZE);
+
+/** Most names are one clause, whose `tokens` then need no second tokenization. */
+function findMainClause(name: string, tokens: readonly string[]): readonly string[] {
+  const hasOneClause = !CLAUSE_SEPARATORS.test(name) && !tokens.some((token) => CLAUSE_WORDS.has(token));
+  if (hasOneClause && !CITRUS_PART_PREFIX.test(name)) return tokens;
+  return splitClauses(name.replace(CITRUS_PART_PREFIX, ''))[0] ?? [];
+}
 
 /** Returns the tokens of each clause of `name`. A clause without a keyword joins the next one. */
 export function splitClauses(name: string): string[][] {

@@ -4,7 +4,7 @@ import { createWordSet, isKeyword } from './vocabulary';
 
 const WORD_CACHE_SIZE = 10_000;
 const APOSTROPHES = /['’]/g;
-const SEPARATORS = /[\s!-$(-/:-@[-`{-~®™©–—“”•]+/;
+const WORD = /[^\s!-$(-/:-@[-`{-~®™©–—“”•]+/g;
 
 /** Maps the singular of a variant spelling to the spelling used in keys. */
 const SPELLINGS = new Map([
@@ -42,7 +42,7 @@ const normalizeWord = memoize((word) => {
 
 /** Splits `text` into lowercase words without punctuation. */
 export function splitWords(text: string): string[] {
-  return text.toLowerCase().replace(APOSTROPHES, '').split(SEPARATORS).filter(Boolean);
+  return text.toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
 }
 
 /** Splits `text` into singular, unaccented words with one spelling for both dialects. */

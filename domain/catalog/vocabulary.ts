@@ -52,7 +52,10 @@ export const GENERIC_HEADS = createWordSet(`
   sauce paste powder mix seasoning spice seed syrup extract spread drink bar snack meat food
 `);
 
+const NON_KEYWORDS = new Set([...DESCRIPTORS, ...PART_WORDS, ...PORTION_WORDS]);
+const LEADING_DIGIT = /^\d/;
+
 /** Returns whether `token` helps to identify a food, unlike a descriptor, a part, a portion or a number. */
 export function isKeyword(token: string): boolean {
-  return !DESCRIPTORS.has(token) && !PART_WORDS.has(token) && !PORTION_WORDS.has(token) && !/^\d/.test(token);
+  return !NON_KEYWORDS.has(token) && !LEADING_DIGIT.test(token);
 }
