@@ -1,9 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from './App';
 import { writeStoredValue } from './services/storage';
 import { createTestAdapters } from './test/createTestAdapters';
 import { installFakeApi } from './test/fakeApi';
+import { changeAppState } from './test/interactions';
 
 const USER = { id: 'mia', displayName: 'Mia', householdId: null };
 
@@ -39,9 +40,22 @@ test('restores the session on resume if the keychain was locked at launch', asyn
   launchApp();
   await screen.findByText('Continue with email');
 
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await changeAppState('active');
 
   expect(await screen.findByText('Welcome, Mia')).toBeOnTheScreen();
+});
+
+test('a change made on another device arrives on resume', async () => {
+  const fetchUser = jest
+    .fn()
+    .mockReturnValueOnce(USER)
+    .mockReturnValue({ ...USER, displayName: 'Mimi' });
+  launchApp({ 'GET /me': fetchUser });
+  await screen.findByText('Welcome, Mia');
+
+  await changeAppState('active');
+
+  expect(await screen.findByText('Welcome, Mimi')).toBeOnTheScreen();
 });
 
 test('hides the splash when the first render fails', async () => {

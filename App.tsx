@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { Adapters } from './adapters';
 import { UiProvider } from './components/UiProvider';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { ServicesContext } from './contexts/ServicesContext';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createAppServices } from './services/appServices';
 
@@ -18,16 +18,7 @@ export function App({ adapters, apiUrl }: AppProps) {
   const [services] = useState(() => createAppServices(adapters, apiUrl));
   const appearance = useStore(services.appearanceStore, (state) => state.appearance);
   const isRestoring = useStore(services.sessionStore, (session) => session.isRestoring);
-
-  useEffect(() => {
-    const { sessionStore, fetchUser } = services;
-    void sessionStore.getState().restore(fetchUser);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      const { isKeychainLocked, restore } = sessionStore.getState();
-      if (appState === 'active' && isKeychainLocked) void restore(fetchUser);
-    });
-    return () => subscription.remove();
-  }, [services]);
+  useAppLifecycle(services);
 
   // Outside the error boundary, so that the splash cannot cover its fallback.
   useEffect(() => {

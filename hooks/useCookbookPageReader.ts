@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { LocalFile } from '../adapters/files';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useServices } from '../contexts/ServicesContext';
-import { createTimedFetch, readData } from '../services/api/client';
+import { readData } from '../services/api/client';
+import { createUploadOptions } from '../services/api/uploads';
 
 const READ_TIMEOUT_MS = 90_000;
 
@@ -13,14 +14,8 @@ export function useCookbookPageReader() {
 
   return useMutation({
     async mutationFn(file: LocalFile) {
-      const body = await files.createUploadBody('image', file);
-      const { text } = await readData(
-        api.POST('/cookbook-pages/read', {
-          body: { image: file.name },
-          bodySerializer: () => body,
-          fetch: createTimedFetch(READ_TIMEOUT_MS),
-        }),
-      );
+      const uploadOptions = await createUploadOptions(files, 'image', file, READ_TIMEOUT_MS);
+      const { text } = await readData(api.POST('/cookbook-pages/read', uploadOptions));
       return text;
     },
   });

@@ -47,10 +47,6 @@ export function useExpiryReminders(): void {
       reminderStore.subscribe(({ isEnabled, reminderTime }, previous) => {
         if (isEnabled !== previous.isEnabled || reminderTime !== previous.reminderTime) void rescheduleNow();
       }),
-      // Not on unmount, which also happens when Android closes the app's activity.
-      sessionStore.subscribe(() => {
-        if (!isMember()) void notifications.cancelChannel('reminders');
-      }),
     ];
 
     return () => {

@@ -4,8 +4,9 @@ import type { LocalFile } from '../adapters/files';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useServices } from '../contexts/ServicesContext';
 import { LIMITS } from '../domain';
-import { createTimedFetch, readData } from '../services/api/client';
+import { readData } from '../services/api/client';
 import { ApiError } from '../services/api/errors';
+import { createUploadOptions } from '../services/api/uploads';
 import { queryKeys } from '../services/queryKeys';
 
 const UPLOAD_TIMEOUT_MS = 360_000;
@@ -24,15 +25,8 @@ export function useImportUpload() {
       }
       const controller = new AbortController();
       controllerRef.current = controller;
-      const body = await files.createUploadBody('file', file);
-      return readData(
-        api.POST('/recipe-imports', {
-          body: { file: file.name },
-          bodySerializer: () => body,
-          fetch: createTimedFetch(UPLOAD_TIMEOUT_MS),
-          signal: controller.signal,
-        }),
-      );
+      const uploadOptions = await createUploadOptions(files, 'file', file, UPLOAD_TIMEOUT_MS);
+      return readData(api.POST('/recipe-imports', { ...uploadOptions, signal: controller.signal }));
     },
     async onSuccess(recipeImport) {
       // A slow response about the previous import must not replace this one.

@@ -9,7 +9,7 @@ export function useNotificationPermission() {
   const queryKey = queryKeys.notificationPermission;
 
   const { data: permission } = useQuery({ queryKey, queryFn: () => notifications.getPermission() });
-  const { mutate: requestPermission } = useMutation({
+  const { mutateAsync: requestPermission } = useMutation({
     mutationFn: () => notifications.requestPermission(),
     onSettled: () => queryClient.invalidateQueries({ queryKey }),
   });

@@ -4,9 +4,10 @@ import type { LocalFile } from '../adapters/files';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useServices } from '../contexts/ServicesContext';
 import { LIMITS } from '../domain';
-import { createTimedFetch, readData } from '../services/api/client';
+import { readData } from '../services/api/client';
 import { ApiError } from '../services/api/errors';
 import type { ReceiptLine } from '../services/api/types';
+import { createUploadOptions } from '../services/api/uploads';
 
 /** The upload, plus the API's own 60 s limit for recognition. */
 const READ_TIMEOUT_MS = 90_000;
@@ -27,16 +28,9 @@ export function useReceiptReader(onRead: (lines: ReceiptLine[]) => void) {
     if ((file.byteCount ?? 0) > LIMITS.imageBytes) {
       throw new ApiError(413, 'image_too_large', `The image exceeds ${LIMITS.imageBytes} bytes.`);
     }
-    const body = await files.createUploadBody('image', file);
+    const uploadOptions = await createUploadOptions(files, 'image', file, READ_TIMEOUT_MS);
     if (signal.aborted) return null;
-    const { lines } = await readData(
-      api.POST('/receipts/parse', {
-        body: { image: file.name },
-        bodySerializer: () => body,
-        fetch: createTimedFetch(READ_TIMEOUT_MS),
-        signal,
-      }),
-    );
+    const { lines } = await readData(api.POST('/receipts/parse', { ...uploadOptions, signal }));
     return lines;
   }
 

@@ -3,7 +3,8 @@ import type { LocalFile } from '../adapters/files';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
-import { createTimedFetch, readData } from '../services/api/client';
+import { readData } from '../services/api/client';
+import { createUploadOptions } from '../services/api/uploads';
 import { waitUntilSynced } from '../services/sync/waitUntilSynced';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -18,14 +19,9 @@ export function useRecipePhotoUpload() {
     async mutationFn({ recipeId, file }: { recipeId: string; file: LocalFile }) {
       // A recipe that was created a moment ago must reach the server before its photo.
       await waitUntilSynced(kitchenStore);
-      const body = await files.createUploadBody('image', file);
+      const uploadOptions = await createUploadOptions(files, 'image', file, UPLOAD_TIMEOUT_MS);
       return readData(
-        api.PUT('/recipes/{recipeId}/photo', {
-          params: { path: { recipeId } },
-          body: { image: file.name },
-          bodySerializer: () => body,
-          fetch: createTimedFetch(UPLOAD_TIMEOUT_MS),
-        }),
+        api.PUT('/recipes/{recipeId}/photo', { params: { path: { recipeId } }, ...uploadOptions }),
       );
     },
   });

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '../contexts/AdaptersContext';
@@ -13,9 +12,7 @@ export function useSyncLifecycle(syncLoop: SyncLoop): void {
     const unsubscribeFromNetwork = network.subscribe((isConnected) => syncLoop.setConnected(isConnected));
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       // iOS reports "inactive" while a system dialog covers the app, which is still visible.
-      const isForeground = state !== 'background';
-      syncLoop.setForeground(isForeground);
-      focusManager.setFocused(isForeground);
+      syncLoop.setForeground(state !== 'background');
     });
 
     return () => {

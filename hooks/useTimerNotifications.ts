@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
-import { useServices } from '../contexts/ServicesContext';
 import { readTimerPress, syncTimerNotifications } from '../services/timerNotifications';
 import { findSession } from '../stores/cookingStore';
 import { showToast } from '../stores/toastStore';
@@ -16,7 +15,6 @@ function showSchedulingError() {
 export function useTimerNotifications(): void {
   const navigation = useNavigation();
   const { notifications } = useAdapters();
-  const { sessionStore } = useServices();
   const { cookingStore } = useHouseholdServices();
   // iOS rejects a notification that is scheduled before the permission is granted.
   const isPermitted = useNotificationPermission().permission === 'granted';
@@ -24,15 +22,6 @@ export function useTimerNotifications(): void {
   useEffect(() => {
     if (isPermitted) return syncTimerNotifications(cookingStore, notifications, showSchedulingError);
   }, [cookingStore, isPermitted, notifications]);
-
-  // Not an unmount cleanup: Android also unmounts the app when its activity closes, and timers must outlive that.
-  useEffect(
-    () =>
-      sessionStore.subscribe(({ user }, previous) => {
-        if (user?.householdId !== previous.user?.householdId) void notifications.cancelChannel('timers');
-      }),
-    [notifications, sessionStore],
-  );
 
   useEffect(
     () =>

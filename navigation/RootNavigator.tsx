@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useSession } from '../hooks/useSession';
-import { useUserRefresh } from '../hooks/useUserRefresh';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { HouseholdNavigator } from './HouseholdNavigator';
 import { HouseholdProvider } from './HouseholdProvider';
@@ -13,7 +12,6 @@ export function RootNavigator() {
   const isRestoring = useSession((session) => session.isRestoring);
   const userId = useSession((session) => session.user?.id);
   const householdId = useSession((session) => session.user?.householdId);
-  useUserRefresh();
 
   if (isRestoring) return null;
   return (

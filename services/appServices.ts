@@ -31,7 +31,8 @@ export function createAppServices(adapters: Adapters, apiUrl: string) {
   sessionStore.subscribe(({ user }, previous) => {
     if (!previous.user?.householdId || user?.householdId === previous.user.householdId) return;
     queryClient.removeQueries();
-    // Scheduled notifications name the household's food and recipes.
+    // Scheduled notifications name the household's food and recipes. No hook cancels them on unmount, which
+    // also happens when Android closes the app's activity.
     void adapters.notifications.cancelChannel('timers');
     void adapters.notifications.cancelChannel('reminders');
   });

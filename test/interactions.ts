@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 // Each helper also awaits Formik's asynchronous validation.
 
@@ -15,4 +16,9 @@ export function pressButton(name: string | RegExp): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Calls every listener that has subscribed since `AppState.addEventListener` was last cleared. */
+export async function changeAppState(state: 'active' | 'background'): Promise<void> {
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }

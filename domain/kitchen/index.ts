@@ -1,6 +1,6 @@
 export * from './applyMutation';
 export { getFoodKey } from './contributions';
-export type { MutationContext } from './draft';
+export { omitUndefined, type MutationContext } from './draft';
 export { getItemCategory } from './itemHistory';
 export * from './kitchen';
 export * from './operations';
@@ -8,6 +8,7 @@ export * from './ownRecipes';
 export { findPantryMergeTarget } from './pantryOperations';
 export { getDefaultServings, isInPastWeek } from './planOperations';
 export { MutationRefusedError, type RefusalCode } from './refusal';
+export * from './rowEdits';
 export * from './rows';
 export { getCategoryOrder } from './settingsOperations';
 export * from './undo';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Text } from '../../components';
-import { useNow } from '../../hooks/useNow';
+import { useCountdown } from '../../hooks/useCountdown';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { showToast } from '../../stores/toastStore';
 
@@ -12,9 +12,8 @@ interface ResendButtonProps {
 /** Counts down the server's resend delay, then offers a new code. */
 export function ResendButton({ initialDelaySeconds, requestCode }: ResendButtonProps) {
   const [resendAt, setResendAt] = useState(() => Date.now() + initialDelaySeconds * 1000);
-  const now = useNow((time) => (time < resendAt ? 1000 : null));
   const [isSending, setIsSending] = useState(false);
-  const remainingSeconds = Math.ceil((resendAt - now) / 1000);
+  const remainingSeconds = Math.ceil(useCountdown(resendAt) / 1000);
 
   async function resendCode() {
     setIsSending(true);

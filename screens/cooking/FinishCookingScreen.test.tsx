@@ -35,6 +35,15 @@ test('deducts the amounts scaled to the servings', async () => {
   expect(listRows('pantry')).toMatchObject([{ quantity: 2 }]);
 });
 
+test('deducts once after a double tap', async () => {
+  const { listRows } = renderReview({ pantry: [EGGS] });
+
+  await pressButton('Update pantry');
+  await pressButton('Update pantry');
+
+  expect(listRows('pantry')).toMatchObject([{ quantity: 2 }]);
+});
+
 test('keeps a restock that arrived during the review', async () => {
   const { listRows, kitchenStore } = renderReview({ pantry: [EGGS] });
   const operations = [{ type: 'create', id: 'restock', fields: { name: 'eggs', quantity: 12 } }];

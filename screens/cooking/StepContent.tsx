@@ -13,7 +13,7 @@ const MIN_AREA_PER_CHARACTER = { title: 2800, headline: 1400 };
 const NO_STEPS_TEXT = 'This recipe has no steps. Cook it your way, then finish to update your pantry.';
 
 /** Returns the largest type that leaves room for the timer below a step of `characterCount` characters. */
-export function chooseStepVariant(characterCount: number, windowArea: number): TextVariant {
+function chooseStepVariant(characterCount: number, windowArea: number): TextVariant {
   const areaPerCharacter = windowArea / characterCount;
   if (areaPerCharacter >= MIN_AREA_PER_CHARACTER.title) return 'title';
   return areaPerCharacter >= MIN_AREA_PER_CHARACTER.headline ? 'headline' : 'section';

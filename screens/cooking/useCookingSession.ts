@@ -32,7 +32,7 @@ export function useCookingSession(recipe: Recipe, { servings, planEntryId }: Roo
     const { saveSession, saveTimer } = cookingStore.getState();
     saveSession(session);
     saveTimer(recipe.id, startTimer(definition, Date.now()));
-    if (permission !== 'granted') requestPermission();
+    if (permission !== 'granted') void requestPermission();
   }
 
   return { session, isLastStep: session.stepIndex === lastStepIndex, goToStep, startStepTimer };

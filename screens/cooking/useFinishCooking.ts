@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
@@ -48,8 +49,12 @@ export function useFinishCooking(recipeId: string, planEntry: PlanEntry | undefi
   const { haptics } = useAdapters();
   const { cookingStore } = useHouseholdServices();
   const mutate = useKitchenMutation();
+  const isFinishedRef = useRef(false);
 
   return (outcome: CookingOutcome): void => {
+    // The buttons stay mounted during the transition, and a second tap would deduct again.
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
     const mutations = createMutations(outcome, planEntry);
     const applied = mutations.flatMap((mutation) => mutate(mutation) ?? []);
     const undoAll = () => [...applied].reverse().forEach(({ undo }) => undo());

@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge, Banner, Button, Card, RequestDialog, Text } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { INVITE_LIFETIME_HOURS, LIMITS } from '../../domain';
+import { INVITE_LIFETIME_HOURS, LIMITS, MINUTE_MS } from '../../domain';
 import { useRegenerateInviteMutation } from '../../hooks/useHouseholdMutations';
-import { useNow } from '../../hooks/useNow';
+import { useCountdown } from '../../hooks/useCountdown';
 import { useShareText } from '../../hooks/useShareText';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Household } from '../../services/api/types';
 import { showToast } from '../../stores/toastStore';
-import { formatInvitation, formatInviteTimeLeft, MINUTE_MS } from './inviteText';
+import { formatInvitation, formatInviteTimeLeft } from './inviteText';
 
 interface InviteCardProps {
   household: Household;
@@ -23,9 +23,7 @@ interface InviteCardProps {
 
 export function InviteCard(props: InviteCardProps) {
   const { members, inviteExpiresAt } = props.household;
-  const expiresAt = Date.parse(inviteExpiresAt);
-  const remainingMs =
-    expiresAt - useNow((now) => (now < expiresAt ? Math.min(expiresAt - now, MINUTE_MS) : null));
+  const remainingMs = useCountdown(Date.parse(inviteExpiresAt), MINUTE_MS);
 
   if (members.length >= LIMITS.householdMembers) {
     return (

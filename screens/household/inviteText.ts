@@ -1,7 +1,6 @@
 import pluralize from 'pluralize';
+import { MINUTE_MS } from '../../domain';
 import type { Household } from '../../services/api/types';
-
-export const MINUTE_MS = 60_000;
 
 export function formatInviteTimeLeft(remainingMs: number): string {
   const minuteCount = Math.ceil(remainingMs / MINUTE_MS);

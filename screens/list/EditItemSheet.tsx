@@ -13,7 +13,10 @@ import {
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import {
   cleanName,
+  findCurrentRow,
+  omitUndefined,
   parseQuantityInput,
+  pickChangedFields,
   roundQuantity,
   type Category,
   type ListFields,
@@ -60,6 +63,7 @@ function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
   const { kitchenStore } = useHouseholdServices();
   const { addItems, updateItem, deleteItem } = useListActions();
 
+  const findCurrentItem = () => findCurrentRow(kitchenStore.getState().kitchen.list, item.id);
   const form = useFormik<ItemFormValues>({
     initialValues: {
       name: item.name,
@@ -69,20 +73,21 @@ function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
     },
     validate: validateItemForm,
     onSubmit(values) {
-      const fields = toListFields(values);
-      const changedFields = selectChangedFields(item, fields);
-      const listedItems = [...kitchenStore.getState().kitchen.list.values()];
-      const isListed = listedItems.some(({ id, mergedIds }) => id === item.id || mergedIds.includes(item.id));
-      // An item that another member removed meanwhile is added again, so the typed text is not lost.
-      if (Object.keys(changedFields).length > 0)
-        void (isListed ? updateItem(item, changedFields) : addItems([fields]));
-      onClose();
+      if (saveItem(toListFields(values))) onClose();
     },
   });
 
+  /** Returns false if the change was refused. */
+  function saveItem(fields: EditedFields): boolean {
+    const changedFields = pickChangedFields(item, fields);
+    if (Object.keys(changedFields).length === 0) return true;
+    // An item that another member removed meanwhile is added again, so the typed text is not lost.
+    return (findCurrentItem() ? updateItem(item, changedFields) : addItems([fields])) !== null;
+  }
+
   function removeItem() {
     onClose();
-    deleteItem(item);
+    deleteItem(findCurrentItem() ?? item);
   }
 
   return (
@@ -116,12 +121,10 @@ function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
 }
 
 function validateItemForm({ name, quantityText }: ItemFormValues): FormikErrors<ItemFormValues> {
-  const nameError = validateNameText(name);
-  const quantityError = validateQuantityText(quantityText, { isOptional: true });
-  return {
-    ...(nameError && { name: nameError }),
-    ...(quantityError && { quantityText: quantityError }),
-  };
+  return omitUndefined({
+    name: validateNameText(name),
+    quantityText: validateQuantityText(quantityText, { isOptional: true }),
+  });
 }
 
 type EditedFields = Omit<ListFields, 'checked'>;
@@ -130,16 +133,4 @@ function toListFields({ name, quantityText, unit, category }: ItemFormValues): E
   const quantity = parseQuantityInput(quantityText);
   const amount = quantity === null ? { quantity, unit: null } : { quantity: roundQuantity(quantity), unit };
   return { name: cleanName(name), category, ...amount };
-}
-
-/** The quantity and the unit change together: one member's quantity with another's unit would be wrong. */
-function selectChangedFields(
-  item: ListItem,
-  { name, category, quantity, unit }: EditedFields,
-): Partial<EditedFields> {
-  return {
-    ...(name !== item.name && { name }),
-    ...(category !== item.category && { category }),
-    ...((quantity !== item.quantity || unit !== item.unit) && { quantity, unit }),
-  };
 }

@@ -21,7 +21,7 @@ function toBaseLines(texts: readonly string[]): EditorLine[] {
   return texts.map((text, baseIndex) => ({ id: `base-${baseIndex}`, text, baseIndex }));
 }
 
-export function toFormValues(content: RecipeContent): RecipeFormValues {
+function toFormValues(content: RecipeContent): RecipeFormValues {
   return {
     title: content.title,
     description: content.description,

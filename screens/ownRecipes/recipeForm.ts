@@ -43,7 +43,7 @@ function removeUnstorableCharacters(content: RecipeContent): RecipeContent {
   );
 }
 
-export function toRecipeContent({ base, values }: EditorDraft): RecipeContent {
+function toRecipeContent({ base, values }: EditorDraft): RecipeContent {
   return removeUnstorableCharacters({
     ...base,
     title: cleanName(values.title),

@@ -159,7 +159,7 @@ describe('editing', () => {
     return { ...view, applyOperation, listOperations };
   }
 
-  test('sends only the changed field, with the version that the form opened on', async () => {
+  test('sends only the changed amount, with the version that the form opened on', async () => {
     const { applyOperation, listOperations } = renderMilk();
     applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { location: 'freezer' } });
 
@@ -170,8 +170,18 @@ describe('editing', () => {
       type: 'update',
       id: 'milk',
       baseVersion: 1,
-      fields: { quantity: 0.75 },
+      fields: { quantity: 0.75, unit: 'l' },
     });
+  });
+
+  test("does not combine its quantity with another member's unit", async () => {
+    const { applyOperation, listRows } = renderMilk();
+    applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { quantity: 500, unit: 'ml' } });
+
+    await fillField('Quantity', '2');
+    await pressButton('Save');
+
+    expect(listRows('pantry')).toMatchObject([{ quantity: 2, unit: 'l' }]);
   });
 
   test('sends nothing without a change', async () => {

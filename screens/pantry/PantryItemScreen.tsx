@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Dialog, FormScreen, IconButton } from '../../components';
-import { findPantryMergeTarget, type Kitchen, type PantryItem } from '../../domain';
+import { findCurrentRow, findPantryMergeTarget, type PantryItem } from '../../domain';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useToday } from '../../hooks/useToday';
@@ -27,7 +27,7 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
   const { itemId, scanned } = params;
   const today = useToday();
   const kitchen = useKitchenStore((state) => state.kitchen);
-  const currentItem = itemId ? findItem(kitchen, itemId) : undefined;
+  const currentItem = itemId ? findCurrentRow(kitchen.pantry, itemId) : undefined;
   const [openedItem] = useState(currentItem);
   const { createItem, updateItem } = useSavePantryItem();
   const { addItemToList, deleteItem } = usePantryItemActions();
@@ -112,11 +112,6 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
       <Dialog {...dialogProps} />
     </FormScreen>
   );
-}
-
-/** An item that was created offline may since have merged into another row. */
-function findItem({ pantry }: Kitchen, itemId: string): PantryItem | undefined {
-  return pantry.get(itemId) ?? [...pantry.values()].find(({ mergedIds }) => mergedIds.includes(itemId));
 }
 
 function getNewItemValues({

@@ -7,6 +7,7 @@ import {
   getDefaultLocation,
   getItemCategory,
   normalizeName,
+  omitUndefined,
   parseItemText,
   parseQuantityInput,
   proposeExpiryDate,
@@ -82,15 +83,14 @@ export function validateItemValues(
   enteredValues: ItemFormValues,
   isUsedUp: boolean,
 ): FormikErrors<ItemFormValues> {
-  const values = extractTypedAmount(enteredValues);
-  const errors: FormikErrors<ItemFormValues> = {};
-  const nameError = validateNameText(values.name);
-  if (nameError) errors.name = nameError;
-  const quantityError =
-    values.quantityText !== undefined &&
-    validateQuantityText(values.quantityText, { isZeroAllowed: isUsedUp });
-  if (quantityError) errors.quantityText = quantityError;
-  return errors;
+  const { name, quantityText } = extractTypedAmount(enteredValues);
+  return omitUndefined({
+    name: validateNameText(name),
+    quantityText:
+      quantityText === undefined
+        ? undefined
+        : validateQuantityText(quantityText, { isZeroAllowed: isUsedUp }),
+  });
 }
 
 /** `values` must have passed `validateItemValues`. */
@@ -100,10 +100,4 @@ export function toEditableFields({ name, quantityText, ...choices }: CompleteIte
     name: cleanName(name),
     quantity: roundQuantity(parseQuantityInput(quantityText) ?? 0),
   };
-}
-
-export function pickChangedFields(fields: EditableFields, item: PantryItem): Partial<EditableFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([key, value]) => value !== item[key as keyof EditableFields]),
-  );
 }

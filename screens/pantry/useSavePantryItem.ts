@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { capitalizeName, formatAmount, type NewPantryFields, type PantryItem } from '../../domain';
+import {
+  capitalizeName,
+  formatAmount,
+  pickChangedFields,
+  type NewPantryFields,
+  type PantryItem,
+} from '../../domain';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import type { EnqueuedMutation } from '../../stores/kitchen/kitchenStore';
-import { pickChangedFields, type EditableFields } from './itemFormValues';
+import type { EditableFields } from './itemFormValues';
 
 /** Returns the two ways in which the item form saves. Each returns false if the change was refused. */
 export function useSavePantryItem() {
@@ -21,7 +27,7 @@ export function useSavePantryItem() {
 
   /** `openedItem` is the row as it was when the form opened. */
   function updateItem(openedItem: PantryItem, fields: EditableFields): boolean {
-    const changedFields = pickChangedFields(fields, openedItem);
+    const changedFields = pickChangedFields(openedItem, fields);
     if (Object.keys(changedFields).length === 0) return true;
     const outcome = mutate({
       collection: 'pantry',

@@ -13,11 +13,11 @@ import {
   type CalendarDate,
 } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { getReminderTiming } from '../../services/reminderSchedule';
 import { formatTime } from './formatTime';
 import { NotificationPreview } from './NotificationPreview';
-import { useIsPermissionMissing } from './useIsPermissionMissing';
 
 const EXAMPLE_MESSAGE = composeReminderMessage([['Spinach'], [], ['Milk']]);
 
@@ -26,9 +26,10 @@ export function RemindersScreen() {
   const bottomInset = useBottomInset();
   const items = useKitchenRows('pantry');
   const { settings, enableReminders, disableReminders, setReminderTime } = useReminderSettings();
+  const { permission } = useNotificationPermission();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isEnabled = settings.isEnabled === true;
-  const isPermissionMissing = useIsPermissionMissing(isEnabled);
+  const isPermissionMissing = isEnabled && permission !== undefined && permission !== 'granted';
   const timeLabel = formatTime(settings.reminderTime);
   const timing = getReminderTiming(settings, Date.now());
   const [nextReminder] = planReminders(items, timing);

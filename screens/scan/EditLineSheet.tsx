@@ -7,7 +7,7 @@ import {
   validateNameText,
   validateQuantityText,
 } from '../../components';
-import { cleanName, parseQuantityInput, roundQuantity } from '../../domain';
+import { cleanName, omitUndefined, parseQuantityInput, roundQuantity } from '../../domain';
 import type { ReviewLine } from './reviewLines';
 
 interface EditLineSheetProps {
@@ -33,11 +33,8 @@ export function EditLineSheet({ line, onSave, onClose }: EditLineSheetProps) {
 function LineForm({ line, onSave }: { line: ReviewLine; onSave: EditLineSheetProps['onSave'] }) {
   const form = useFormik({
     initialValues: { name: line.name, quantityText: String(line.quantity), unit: line.unit },
-    validate(values) {
-      const name = validateNameText(values.name);
-      const quantityText = validateQuantityText(values.quantityText);
-      return { ...(name && { name }), ...(quantityText && { quantityText }) };
-    },
+    validate: ({ name, quantityText }) =>
+      omitUndefined({ name: validateNameText(name), quantityText: validateQuantityText(quantityText) }),
     onSubmit({ name, quantityText, unit }) {
       const quantity = roundQuantity(parseQuantityInput(quantityText) ?? line.quantity);
       onSave({ ...line, name: cleanName(name), quantity, unit, isSelected: true });

@@ -24,7 +24,7 @@ export interface QueuedMutation {
 }
 
 /** A mutation that the server refused, kept until the user dismisses its banner. */
-export interface Refusal {
+interface Refusal {
   mutationId: string;
   label: string;
   code: string;

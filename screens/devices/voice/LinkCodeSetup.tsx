@@ -4,13 +4,12 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Badge, Banner, Button, Card, Skeleton, SkeletonGroup, Text } from '../../../components';
 import { formatCountdown } from '../../../domain';
-import { useNow } from '../../../hooks/useNow';
+import { useCountdown } from '../../../hooks/useCountdown';
 import { useLinkCodeMutation, type LinkCodePlatform } from '../../../hooks/useVoiceLinks';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { NumberedStep } from './NumberedStep';
 import { useCopyAction } from './useCopyAction';
 
-const SECOND_MS = 1000;
 const CODE_GROUP_LENGTH = 4;
 
 const PLATFORM_STEPS: Record<LinkCodePlatform, string> = {
@@ -26,9 +25,8 @@ interface LinkCodeCardProps {
 
 function LinkCodeCard({ code, expiresAt, onRenew }: LinkCodeCardProps) {
   const { isCopied, icon, copyText } = useCopyAction(code);
-  const remainingMs =
-    expiresAt - useNow((now) => (now < expiresAt ? (expiresAt - now) % SECOND_MS || SECOND_MS : null));
-  const isExpired = remainingMs <= 0;
+  const remainingMs = useCountdown(expiresAt);
+  const isExpired = remainingMs === 0;
 
   return (
     <Card className="gap-3.5 p-4">
