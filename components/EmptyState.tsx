@@ -80,7 +80,7 @@ export function EmptyState({
         </View>
       )}
       {picture}
-      <Text role="heading" aria-level={2} variant="headline" className="text-center">
+      <Text role="heading" aria-level={2} variant="headline" className="max-w-full text-center">
         {title}
       </Text>
       {message ? (

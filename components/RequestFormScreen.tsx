@@ -43,12 +43,18 @@ export function RequestFormScreen<Values>({
           </>
         }
       >
-        {hasRoomForIcon && <IconTile icon={icon} size={56} />}
-        <View className="gap-1.5 pb-1">
-          <Text role="heading" variant="title">
+        {hasRoomForIcon && (
+          <View className="items-center">
+            <IconTile icon={icon} size={68} />
+          </View>
+        )}
+        <View className="gap-1.5 pb-2">
+          <Text role="heading" variant="title" className="text-center">
             {title}
           </Text>
-          <Text color="foreground-muted">{message}</Text>
+          <Text color="foreground-muted" className="text-center">
+            {message}
+          </Text>
         </View>
         {children}
       </FormScreen>

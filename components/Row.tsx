@@ -19,6 +19,8 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-label' | '
   icon?: LucideIcon;
   tone?: Tone;
   leading?: ReactNode;
+  /** Shown in place of the chevron, or below the subtitle at large text. */
+  badge?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -33,8 +35,9 @@ export function Row({
   icon,
   tone,
   leading,
+  badge,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="foreground-muted" size={18} />,
+  trailing = onPress && !badge && <Icon icon={ChevronRight} color="foreground-muted" size={18} />,
   isDestructive = false,
   isDisabled = false,
   ...accessibilityProps
@@ -50,12 +53,14 @@ export function Row({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isLargeText && badge ? <View className="items-start pt-1">{badge}</View> : null}
       </View>
       {value ? (
         <Text variant="caption" numberOfLines={2} className="max-w-[40%] text-right">
           {value}
         </Text>
       ) : null}
+      {!isLargeText && badge}
       {trailing}
     </>
   );

@@ -1,3 +1,4 @@
+import Phone from 'lucide-react-native/icons/phone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { FormTextField, RequestFormScreen } from '../../components';
 import { useRequestPhoneCodeMutation } from '../../hooks/useAuthMutations';
@@ -25,7 +26,8 @@ export function PhoneSignInScreen({ navigation }: RootScreenProps<'PhoneSignIn'>
       <FormTextField
         name="phone"
         label="Phone number"
-        hint="For a number from abroad, start with + and the country code."
+        icon={Phone}
+        hint="From abroad? Start with + and the country code."
         inputMode="tel"
         autoComplete="tel"
         autoFocus

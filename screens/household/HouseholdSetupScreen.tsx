@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
   useBottomInset,
+  useIsLargeText,
 } from '../../components';
 import { useDeleteAccountMutation, useSignOut } from '../../hooks/useAccountMutations';
 import { useSession } from '../../hooks/useSession';
@@ -50,7 +51,7 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
             onPress={() => navigation.navigate('JoinHousehold')}
           />
         </View>
-        <View className="items-center px-5 pt-10" style={{ paddingBottom: bottomInset }}>
+        <View className="items-center px-5 pt-6" style={{ paddingBottom: bottomInset }}>
           <Text variant="caption" className="text-center">
             Signed in as {user.email ?? user.phone}
           </Text>
@@ -86,9 +87,11 @@ interface ChoiceCardProps extends Pick<ComponentProps<typeof IconTile>, 'icon' |
 }
 
 function ChoiceCard({ icon, tone, title, subtitle, onPress }: ChoiceCardProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-3.5 p-4">
-      <IconTile icon={icon} tone={tone} size={52} />
+    <Card onPress={onPress} className="flex-row items-center gap-3 px-3.5 py-4">
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={44} />}
       <View className="flex-1 gap-0.5">
         <Text variant="card">{title}</Text>
         <Text variant="caption">{subtitle}</Text>

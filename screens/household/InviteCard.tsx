@@ -30,7 +30,7 @@ export function InviteCard(props: InviteCardProps) {
       <Banner
         tone="info"
         title="Your household is full"
-        message={`There's room for ${LIMITS.householdMembers} members.`}
+        message="To invite someone new, a member has to leave first."
       />
     );
   }

@@ -20,9 +20,8 @@ export function MemberList({ members, isOwner, isOnline }: MemberListProps) {
   const [newOwner, setNewOwner] = useState<Member | null>(null);
   const [removedMember, setRemovedMember] = useState<Member | null>(null);
 
-  function renderTrailing(member: Member) {
-    if (member.role === 'owner') return <Badge icon={Crown} tone="warning" label="Owner" />;
-    if (!isOwner) return null;
+  function renderManageButton(member: Member) {
+    if (!isOwner || member.role === 'owner') return null;
     return (
       <IconButton
         variant="ghost"
@@ -43,7 +42,8 @@ export function MemberList({ members, isOwner, isOnline }: MemberListProps) {
             leading={<Avatar name={member.displayName} userId={member.id} />}
             title={member.id === userId ? `${member.displayName} (you)` : member.displayName}
             subtitle={`Joined ${dayjs(member.joinedAt).format('MMM YYYY')}`}
-            trailing={renderTrailing(member)}
+            badge={member.role === 'owner' && <Badge icon={Crown} tone="warning" label="Owner" />}
+            trailing={renderManageButton(member)}
           />
         ))}
       </RowGroup>

@@ -49,11 +49,7 @@ function describeConsequence(household: Household, isOwner: boolean) {
       message: `Your profile and voice links are deleted. What you added stays in ${household.name}, without your name.`,
     };
   }
-  const isShared = household.members.length > 1;
-  return {
-    title: `This also deletes ${household.name}${isShared ? ' for everyone' : ''}`,
-    message: `You own this household. ${describeHouseholdDeletion(household)}`,
-  };
+  return { title: 'This also deletes your household', message: describeHouseholdDeletion(household) };
 }
 
 function DeletionOptions({ household }: { household: Household }) {

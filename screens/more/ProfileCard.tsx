@@ -2,7 +2,7 @@ import { FormikProvider } from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, FormError, IconButton, Sheet, Text } from '../../components';
+import { Avatar, Button, Card, FormError, IconButton, Sheet, Text, useIsLargeText } from '../../components';
 import { useRenameUserMutation } from '../../hooks/useAccountMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSession } from '../../hooks/useSession';
@@ -12,14 +12,17 @@ import { validateDisplayName } from '../auth/validators';
 export function ProfileCard() {
   const user = useSession((session) => session.user);
   const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   const stopEditing = () => setIsEditing(false);
   if (!user) return null;
 
   return (
-    <Card className="flex-row items-center gap-3.5 p-4">
-      <Avatar name={user.displayName} userId={user.id} size={60} />
+    <Card className="flex-row items-center gap-3 p-3.5">
+      {!isLargeText && <Avatar name={user.displayName} userId={user.id} size={56} />}
       <View className="flex-1">
-        <Text variant="section">{user.displayName}</Text>
+        <Text variant="section" numberOfLines={1}>
+          {user.displayName}
+        </Text>
         <Text variant="caption" numberOfLines={1}>
           {user.email ?? user.phone}
         </Text>

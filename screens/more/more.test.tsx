@@ -126,7 +126,7 @@ describe('account deletion', () => {
 
   it('offers an owner to transfer the household first', () => {
     renderScreen(DeleteAccountScreen);
-    expect(screen.getByText('This also deletes Home for everyone')).toBeOnTheScreen();
+    expect(screen.getByText('This also deletes your household')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Make Jon the owner/ })).toBeOnTheScreen();
   });
 

@@ -51,7 +51,7 @@ export function LinkedOvens({ link, ovens }: LinkedOvensProps) {
             tone={oven.online ? 'primary' : 'neutral'}
             title={oven.name}
             subtitle={describeOven(oven)}
-            trailing={<Badge {...STATUS_BADGES[oven.status]} />}
+            badge={<Badge {...STATUS_BADGES[oven.status]} />}
           />
         ))}
         <Row

@@ -12,7 +12,7 @@ function LinkRow() {
       icon={Heater}
       title="Link your ovens"
       subtitle="Start them straight from a recipe"
-      trailing={<Badge tone="primary" label="Set up" />}
+      badge={<Badge tone="primary" label="Set up" />}
       onPress={() => navigation.navigate('LinkOvens')}
     />
   );

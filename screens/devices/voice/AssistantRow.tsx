@@ -16,7 +16,7 @@ export function AssistantRow({ link, onPress }: { link: VoiceLink; onPress: () =
       tone={tone}
       title={name}
       subtitle={summary}
-      trailing={
+      badge={
         isLinked ? (
           <Badge tone="success" icon={Check} label="Linked" />
         ) : (
