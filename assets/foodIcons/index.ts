@@ -11,7 +11,7 @@ const CATEGORY_ICONS: Record<Category, keyof typeof ICON_IMAGES> = {
   meat: '🥩',
   seafood: '🐟',
   bakery: '🍞',
-  dry_goods: '🌾',
+  dry_goods: 'flour',
   canned: '🥫',
   condiments: 'condimentJar',
   spices: 'spiceJar',

@@ -8,7 +8,7 @@ import { IngredientRow } from '../recipes/IngredientRow';
 import { AddTimerButton } from './AddTimerButton';
 import { StepTimers } from './StepTimers';
 
-/** The window area per character, in square points, at which a step fills about a third of the screen. */
+/** The window area per character, in square points at normal text size, at which a step fills about a third of the screen. */
 const MIN_AREA_PER_CHARACTER = { title: 2800, headline: 1400 };
 const NO_STEPS_TEXT = 'This recipe has no steps. Cook it your way, then finish to update your pantry.';
 
@@ -27,7 +27,7 @@ interface StepContentProps {
 
 export function StepContent({ recipe, session, onStartTimer }: StepContentProps) {
   const { stepIndex, servings } = session;
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const text = convertStepTemperatures(recipe.steps[stepIndex] ?? NO_STEPS_TEXT, useUnitSystem());
   const ovenStep = recipe.applianceSteps.find((step) => step.stepIndex === stepIndex);
   const ingredients = recipe.ingredients.filter(({ stepIndexes }) => stepIndexes.includes(stepIndex));
@@ -40,7 +40,7 @@ export function StepContent({ recipe, session, onStartTimer }: StepContentProps)
         <Text variant="overline" color="primary">
           Step {stepIndex + 1} of {Math.max(recipe.steps.length, 1)}
         </Text>
-        <Text variant={chooseStepVariant(text.length, width * height)}>{text}</Text>
+        <Text variant={chooseStepVariant(text.length, (width * height) / fontScale ** 2)}>{text}</Text>
       </View>
       <StepTimers recipe={recipe} session={session} onStart={onStartTimer} />
       {ovenStep && <OvenStepCard recipeId={recipe.id} step={ovenStep} />}
