@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { Dialog } from './Dialog';
 
@@ -8,7 +8,19 @@ interface RequestDialogProps extends Omit<ComponentProps<typeof Dialog>, 'isLoad
 }
 
 /** Confirms one API request. It stays open until the request ends, and shows a failure. */
-export function RequestDialog({ mutation, onClose, ...dialogProps }: RequestDialogProps) {
+export function RequestDialog({ mutation, onConfirm, onClose, ...dialogProps }: RequestDialogProps) {
+  // `isPending` arrives with a later render, and the second tap of a double tap can come before it.
+  const isSendingRef = useRef(false);
+  useEffect(() => {
+    isSendingRef.current = mutation.isPending;
+  });
+
+  function confirmOnce() {
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
+    onConfirm();
+  }
+
   function closeDialog() {
     if (mutation.isPending) return;
     mutation.reset();
@@ -18,6 +30,7 @@ export function RequestDialog({ mutation, onClose, ...dialogProps }: RequestDial
   return (
     <Dialog
       {...dialogProps}
+      onConfirm={confirmOnce}
       onClose={closeDialog}
       isLoading={mutation.isPending}
       error={mutation.error ? getErrorMessage(mutation.error) : undefined}
