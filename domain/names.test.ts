@@ -6,6 +6,8 @@ describe('normalizeName', () => {
     ['Cherry  Tomatoes', 'cherry tomato'],
     ['bay leaves', 'bay leaf'],
     ['cookies', 'cookie'],
+    ['Apples 🍎', 'apple'],
+    ['🍌', '🍌'],
     ['olives', 'olive'],
     ['Jalapeños', 'jalapeno'],
   ])('normalizes %j to %j', (name, expected) => {

@@ -25,6 +25,9 @@ const SINGULARS = new Map([
   ['veggies', 'veggie'],
 ]);
 
+/** A symbol or emoji, a skin tone, a joiner or a variation selector. */
+const SYMBOL = /\p{So}|[\u{1f3fb}-\u{1f3ff}]|\u200d|\ufe0f/gu;
+
 function singularizeWord(word: string): string {
   if (!word.endsWith('s') || word.length < 3 || INVARIANT_WORDS.has(word)) return word;
   return SINGULARS.get(word) ?? pluralize.singular(word);
@@ -39,9 +42,14 @@ export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
-/** Returns the comparison key of a name: lowercase, without accents, each word singular. */
+/** Cleans `name` and removes its emoji, unless it has nothing else. */
+export function removeSymbols(name: string): string {
+  return cleanName(name.replace(SYMBOL, ' ')) || cleanName(name);
+}
+
+/** Returns the comparison key of a name: lowercase, without accents or emoji, each word singular. */
 export function normalizeName(name: string): string {
-  return removeAccents(cleanName(name).toLowerCase()).split(' ').map(singularizeWord).join(' ');
+  return removeAccents(removeSymbols(name).toLowerCase()).split(' ').map(singularizeWord).join(' ');
 }
 
 export function capitalizeName(name: string): string {

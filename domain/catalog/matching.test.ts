@@ -4,6 +4,7 @@ describe('isIngredientMatch', () => {
   test.each([
     ['a kind for the general food', 'whole milk', 'milk'],
     ['the general food for a kind', 'flour', 'all-purpose flour'],
+    ['a name with an emoji', 'Milk🥛', 'milk'],
     ['a synonym', 'courgette', 'zucchini'],
     ['another spelling', 'Greek yoghurt', 'greek yogurt'],
     ['an interchangeable kind', 'whole milk', '2% milk'],

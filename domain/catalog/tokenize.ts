@@ -1,4 +1,4 @@
-import { normalizeName } from '../names';
+import { normalizeName, removeSymbols } from '../names';
 import { memoize } from './memoize';
 import { createWordSet, isKeyword } from './vocabulary';
 
@@ -40,9 +40,9 @@ const normalizeWord = memoize((word) => {
   return SPELLINGS.get(singular) ?? singular;
 }, WORD_CACHE_SIZE);
 
-/** Splits `text` into lowercase words without punctuation. */
+/** Splits `text` into lowercase words without punctuation or emoji. */
 export function splitWords(text: string): string[] {
-  return text.toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
+  return removeSymbols(text).toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
 }
 
 /** Splits `text` into singular, unaccented words with one spelling for both dialects. */

@@ -12,6 +12,7 @@ test.each([
   ['Marks and Spencer biscuits', ['Marks and Spencer biscuits']],
   ['milk, 2 l, eggs, 12', ['milk', 'eggs']],
   ['chicken thighs, boneless, skinless', ['chicken thighs, boneless, skinless']],
+  ['tomatoes (red, on the vine), basil (2)', ['tomatoes (red, on the vine)', 'basil']],
   ['milk, skimmed', ['milk, skimmed']],
   ['- paint, the blue one\n- tea', ['paint, the blue one', 'tea']],
 ])('parseTypedItems splits %j', (text, names) => {

@@ -3,8 +3,8 @@ import { cleanName, normalizeName } from '../names';
 import { MAX_ITEM_TEXT_LENGTH, parseItemText, type ParsedItem } from './itemText';
 import { removeListMarker, splitLines } from './lines';
 
-/** A semicolon, or a comma that is not between two digits. */
-const ITEM_SEPARATOR = /;|,(?!\d)|(?<!\d),/;
+/** A semicolon, or a comma that is not between two digits, outside parentheses. */
+const ITEM_SEPARATOR = new RegExp(String.raw`(?:;|,(?!\d)|(?<!\d),)(?![^(]{0,${MAX_ITEM_TEXT_LENGTH}}\))`);
 
 /** Phrases in which "and" does not separate two items, in addition to the catalog's names. */
 const INSEPARABLE_PHRASE = new RegExp(
@@ -54,13 +54,12 @@ function containsItem(text: string): boolean {
 /** Returns whether `phrase` only describes the item before it: "2 l", "finely chopped", "skimmed" after "milk". */
 function isQualifier(phrase: string, previousText: string): boolean {
   const { name } = parseItemText(phrase);
-  if (findExactFood(name)) return false;
+  if (name === '') return true;
+  if (findExactFood(name) || !/\p{L}/u.test(name) || previousText.length > MAX_ITEM_TEXT_LENGTH) return false;
   const isQualifierWord = (word: string) =>
     DESCRIPTORS.has(word) || PART_WORDS.has(word) || PORTION_WORDS.has(word) || /^\d/.test(word);
-  const words = tokenize(name);
   return (
-    name === '' ||
-    (words.length > 0 && words.every(isQualifierWord)) ||
+    tokenize(name).every(isQualifierWord) ||
     findExactFood(`${name} ${parseItemText(previousText).name}`) !== null
   );
 }

@@ -78,3 +78,7 @@ test.each([
 ])('findItemProblem reports the limit that "%s" exceeds', (text, problem) => {
   expect(findItemProblem(parseItemText(text))).toBe(problem);
 });
+
+test('an emoji after the amount does not hide it', () => {
+  expect(parseItemText('milk 2l 🥛')).toMatchObject({ name: 'milk', quantity: 2, unit: 'l' });
+});

@@ -1,7 +1,7 @@
 import { categorizeItem } from '../catalog';
 import type { Category } from '../categories';
 import { LIMITS } from '../limits';
-import { cleanName } from '../names';
+import { cleanName, removeSymbols } from '../names';
 import { roundQuantity, type Unit } from '../quantities';
 import {
   readLeadingAmount,
@@ -60,7 +60,7 @@ export function parseItemText(text: string): ParsedItem {
     return { name: cleanText, quantity: null, unit: null, category: 'other' };
   }
   const itemText = cleanText.replace(/[ .,;!?]+$/, '').replace(VAGUE_QUANTIFIER, '');
-  const match = readAmount(itemText);
+  const match = readAmount(itemText) ?? readAmount(removeSymbols(itemText));
   const name = match?.rest ?? itemText;
   const category = categorizeItem(name);
   const isCanned = match?.container === MEASURES.can && UNCANNED_CATEGORIES.includes(category);
