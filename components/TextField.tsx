@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useColors, useScheme, type ColorToken } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -19,6 +19,21 @@ interface FieldProps {
   children: ReactNode;
 }
 
+function FieldError({ message }: { message: string }) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View role="alert" className="flex-row gap-1.5">
+      <View style={{ paddingTop: 2 * fontScale }}>
+        <Icon icon={CircleAlert} color="danger" size={14 * fontScale} />
+      </View>
+      <Text variant="caption" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 /** Places a label above a control, and its error or hint below. */
 export function Field({ label, error, hint, className, children }: FieldProps) {
   useAnnouncement(error);
@@ -27,16 +42,7 @@ export function Field({ label, error, hint, className, children }: FieldProps) {
     <View className={clsx('gap-1.5', className)}>
       {label ? <Text variant="captionStrong">{label}</Text> : null}
       {children}
-      {error ? (
-        <View role="alert" className="flex-row gap-1.5">
-          <View className="pt-0.5">
-            <Icon icon={CircleAlert} color="danger" size={14} />
-          </View>
-          <Text variant="caption" color="danger" className="flex-1">
-            {error}
-          </Text>
-        </View>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -89,7 +89,15 @@
 
 .preview-control input {
   float: right;
-  width: 20px;
+  width: 36px;
   height: 20px;
-  accent-color: #b04e24;
+  border-radius: 10px;
+  appearance: none;
+  background: radial-gradient(circle, #fff 7.5px, transparent 8px) left / 20px no-repeat #8f847c;
+  cursor: pointer;
+}
+
+.preview-control input:checked {
+  background-color: #b04e24;
+  background-position: right;
 }

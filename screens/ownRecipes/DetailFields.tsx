@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { Chip, Field, FormTextField } from '../../components';
+import { Chip, Field, FormTextField, useIsLargeText } from '../../components';
 import { MEAL_TYPES, type MealType } from '../../domain';
 import type { RecipeFormValues } from '../../stores/recipeDraftStore';
 import { MEAL_TYPE_LABELS } from '../recipes/labels';
@@ -11,6 +11,8 @@ const DESCRIPTION_STYLE = { minHeight: 72 };
 
 export function DetailFields() {
   const { values, setFieldValue } = useFormikContext<RecipeFormValues>();
+  const isLargeText = useIsLargeText();
+  const numberFieldClassName = isLargeText ? undefined : 'flex-1';
 
   function toggleMealType(toggledType: MealType) {
     const mealTypes = MEAL_TYPES.filter((type) => values.mealTypes.includes(type) !== (type === toggledType));
@@ -27,14 +29,14 @@ export function DetailFields() {
         multiline
         style={DESCRIPTION_STYLE}
       />
-      <View className="flex-row gap-3">
+      <View className={isLargeText ? 'gap-4' : 'flex-row gap-3'}>
         <FormTextField
           name="servingsText"
           label="Servings"
           icon={Users}
           inputMode="numeric"
           selectTextOnFocus
-          className="flex-1"
+          className={numberFieldClassName}
         />
         <FormTextField
           name="minutesText"
@@ -43,7 +45,7 @@ export function DetailFields() {
           icon={Clock}
           inputMode="numeric"
           selectTextOnFocus
-          className="flex-1"
+          className={numberFieldClassName}
         />
       </View>
       <Field label="Good for">

@@ -100,7 +100,7 @@ export function LineList({
           <Pressable
             role="button"
             onPress={addLine}
-            className="min-h-13 flex-row items-center gap-2.5 px-3.5 active:bg-surface-muted"
+            className="min-h-13 flex-row items-center gap-2.5 px-3.5 py-2.5 active:bg-surface-muted"
           >
             <View className="min-w-7 items-center">
               <Icon icon={Plus} color="primary" />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Banner, Button, Dialog, FormScreen } from '../../components';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import type { EditorDraft } from '../../stores/recipeDraftStore';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import { DetailFields } from './DetailFields';
 import { IngredientLines } from './IngredientLines';
 import type { RecipeFormErrors } from './recipeForm';
@@ -44,7 +45,13 @@ export function RecipeEditor({ draft, origin, onSaved }: RecipeEditorProps) {
       title={getScreenTitle(draft)}
       actions={
         hasChanges && (
-          <Button variant="dangerGhost" size="small" label="Discard" onPress={() => setIsDiscardOpen(true)} />
+          <Button
+            variant="dangerGhost"
+            size="small"
+            label="Discard"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            onPress={() => setIsDiscardOpen(true)}
+          />
         )
       }
       footer={

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Footer, IconButton, Text } from '../../components';
+import { Footer, IconButton, StackScreen } from '../../components';
 import type { Camera } from './useCamera';
 
 const GUIDE_SIZES = {
@@ -31,26 +28,21 @@ interface CameraLayoutProps {
 }
 
 export function CameraLayout({ title, camera, guide, cameraView, children }: CameraLayoutProps) {
-  const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
   const { isTorchOn } = camera.viewProps;
   const isGranted = camera.status === 'granted';
 
+  const torchButton = (
+    <IconButton
+      variant={isTorchOn ? 'primary' : 'surface'}
+      icon={isTorchOn ? Flashlight : FlashlightOff}
+      label={isTorchOn ? 'Turn light off' : 'Turn light on'}
+      isDisabled={!isGranted}
+      onPress={camera.toggleTorch}
+    />
+  );
+
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
-      <View className="min-h-16 flex-row items-center gap-2.5 px-5 py-2.5">
-        <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
-        <Text role="heading" variant="section" className="flex-1">
-          {title}
-        </Text>
-        <IconButton
-          variant={isTorchOn ? 'primary' : 'surface'}
-          icon={isTorchOn ? Flashlight : FlashlightOff}
-          label={isTorchOn ? 'Turn light off' : 'Turn light on'}
-          isDisabled={!isGranted}
-          onPress={camera.toggleTorch}
-        />
-      </View>
+    <StackScreen title={title} backButton="close" actions={torchButton}>
       <View className="mx-2 flex-1 overflow-hidden rounded-[28px] bg-black">
         {isGranted && cameraView}
         <View className="flex-1 items-center justify-center p-4" style={styles.guideLayer}>
@@ -62,7 +54,7 @@ export function CameraLayout({ title, camera, guide, cameraView, children }: Cam
         </View>
       </View>
       <Footer hasDivider={false}>{children}</Footer>
-    </View>
+    </StackScreen>
   );
 }
 

@@ -1,14 +1,7 @@
-import { useEffect } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import type { LocalFile } from '../../adapters/files';
 import { Button } from '../../components';
+import { ScannedPhoto } from '../../components/ScannedPhoto';
 import { MessageLayout } from './MessageLayout';
-
-const PHOTO_WIDTH = 168;
-const PHOTO_HEIGHT = 224;
-const LINE_HEIGHT = 4;
-const SWEEP_DURATION_MS = 1400;
 
 interface ReceiptProgressProps {
   screenTitle: string;
@@ -28,30 +21,3 @@ export function ReceiptProgress({ screenTitle, photo, onCancel }: ReceiptProgres
     </MessageLayout>
   );
 }
-
-function ScannedPhoto({ uri }: { uri: string }) {
-  const offsetY = useSharedValue(0);
-  const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-
-  useEffect(() => {
-    offsetY.set(
-      withRepeat(withTiming(PHOTO_HEIGHT - LINE_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true),
-    );
-  }, [offsetY]);
-
-  return (
-    <View accessible role="progressbar" aria-label="Reading" className="mb-4 items-center">
-      <View className="overflow-hidden rounded-card bg-surface">
-        <Image aria-hidden source={{ uri }} resizeMethod="resize" style={styles.photo} />
-      </View>
-      <Animated.View style={[styles.line, lineStyle]}>
-        <View className="flex-1 rounded-full bg-primary" />
-      </Animated.View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  photo: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT },
-  line: { position: 'absolute', top: 0, width: PHOTO_WIDTH + 32, height: LINE_HEIGHT },
-});

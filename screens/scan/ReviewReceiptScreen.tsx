@@ -76,7 +76,7 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
     >
       <ScrollView contentContainerClassName="px-5 pb-5">
         <View className="-mr-2.5 flex-row items-center pl-1">
-          <Text variant="caption" className="flex-1">
+          <Text variant="caption" className="flex-1 py-2">
             {pluralize('item', route.params.lines.length, true)} found. Tap one to edit.
           </Text>
           <Button

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Checkbox, FoodIcon, Text } from '../../components';
+import { Checkbox, FoodIcon, Text, useIsLargeText } from '../../components';
 import { formatAmount } from '../../domain';
 import { getClassification, type ReviewLine } from './reviewLines';
 
@@ -13,6 +13,13 @@ interface ReviewRowProps {
 export const ReviewRow = memo(function ReviewRow({ line, onChange, onEdit }: ReviewRowProps) {
   const classification = getClassification(line);
   const printedText = line.parsed?.raw ?? 'Added by you';
+  const isLargeText = useIsLargeText();
+
+  const amountPill = (
+    <View className="rounded-full bg-surface-muted px-3 py-2">
+      <Text variant="captionStrong">{formatAmount(line)}</Text>
+    </View>
+  );
 
   return (
     <View className="flex-row pl-1">
@@ -29,16 +36,13 @@ export const ReviewRow = memo(function ReviewRow({ line, onChange, onEdit }: Rev
       >
         <FoodIcon name={line.name} category={classification?.category} size={26} />
         <View className="flex-1">
-          <Text variant="bodyMedium" numberOfLines={2}>
-            {line.name}
-          </Text>
+          <Text variant="bodyMedium">{line.name}</Text>
           <Text variant="caption" numberOfLines={2}>
             {classification?.isFood === false ? `${printedText} · not food` : printedText}
           </Text>
+          {isLargeText && <View className="items-start pt-1.5">{amountPill}</View>}
         </View>
-        <View className="max-w-[40%] rounded-full bg-surface-muted px-3 py-2">
-          <Text variant="captionStrong">{formatAmount(line)}</Text>
-        </View>
+        {!isLargeText && amountPill}
       </Pressable>
     </View>
   );

@@ -75,7 +75,7 @@ function ScanHint({ isLookingUp }: { isLookingUp: boolean }) {
   return (
     <View className="min-h-9 flex-row items-center justify-center gap-2">
       {isLookingUp && <Spinner />}
-      <Text variant="bodyMedium" className="shrink text-center">
+      <Text variant="bodyMedium" color={isOnline ? 'foreground' : 'warning'} className="shrink text-center">
         {isLookingUp ? LOOKUP_MESSAGE : hint}
       </Text>
     </View>
