@@ -8,6 +8,7 @@ export * from './Card';
 export * from './CategoryField';
 export * from './Checkbox';
 export * from './Chip';
+export * from './DeferredSearchField';
 export * from './Dialog';
 export * from './Divider';
 export * from './EmptyState';

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { ChipGroup, EmptyState, SectionHeader, useTabBarInset } from '../../components';
+import { ChipGroup, DeferredSearchField, EmptyState, SectionHeader, useTabBarInset } from '../../components';
 import {
   STORAGE_LOCATION_LABELS,
   type CalendarDate,
@@ -14,7 +14,6 @@ import {
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { LOCATION_ICONS, LOCATION_OPTIONS } from './locationOptions';
 import { PantryRow } from './PantryRow';
-import { PantrySearchField } from './PantrySearchField';
 import {
   groupByLocation,
   isLocationHeading,
@@ -73,7 +72,7 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
 
   const header = (
     <View className="gap-2.5">
-      <PantrySearchField onChangeQuery={setQuery} />
+      <DeferredSearchField placeholder="Search your pantry" onChangeQuery={setQuery} className="mx-5" />
       <ChipGroup label="Show" options={FILTER_OPTIONS} value={location} onChange={setLocation} isScrollable />
       {!isFiltered && hasItemsToUseSoon && <UseItUpCard items={items} today={today} />}
       {!isFiltered && <ReminderOffer />}

@@ -1,12 +1,12 @@
 import { BottomSheetSectionList } from '@gorhom/bottom-sheet';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Keyboard, Pressable, View, type SectionListData } from 'react-native';
 import {
   Badge,
+  DeferredSearchField,
   EmptyState,
   ErrorState,
-  SearchField,
   SectionHeader,
   Sheet,
   SkeletonRows,
@@ -23,6 +23,9 @@ import { useRecipeSearch } from '../../hooks/useRecipeSearch';
 import { describeSlot } from './labels';
 
 const SCREEN_PADDING = 20;
+
+/** The list's default of 21 mounts every result after each keystroke. */
+const RENDERED_SCREEN_COUNT = 5;
 
 type PickerSection = SectionListData<RankedRecipe, { title: string }>;
 
@@ -68,11 +71,10 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   const savedRecipes = useKitchenStore((state) => state.kitchen.savedRecipes);
   const bottomInset = useBottomInset();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query).trim();
-  const results = useRecipeSearch(rankedRecipes, deferredQuery);
+  const results = useRecipeSearch(rankedRecipes, query);
 
   const sections = useMemo((): PickerSection[] => {
-    if (deferredQuery !== '') return [{ title: 'Results', data: results }];
+    if (query !== '') return [{ title: 'Results', data: results }];
     const isSaved = ({ recipe }: RankedRecipe) => savedRecipes.has(recipe.id);
     const suitsSlot = ({ recipe }: RankedRecipe) =>
       recipe.mealTypes.length === 0 || recipe.mealTypes.includes(slot);
@@ -83,7 +85,7 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
         data: results.filter((ranked) => !isSaved(ranked) && suitsSlot(ranked)),
       },
     ];
-  }, [deferredQuery, results, savedRecipes, slot]);
+  }, [query, results, savedRecipes, slot]);
 
   function renderEmptyState() {
     if (status === 'loading') return <SkeletonRows label="Loading recipes" className="pt-3" />;
@@ -100,7 +102,7 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   return (
     <>
       <View className="px-5 pb-1">
-        <SearchField placeholder="Search recipes" value={query} onChangeText={setQuery} />
+        <DeferredSearchField placeholder="Search recipes" onChangeQuery={setQuery} />
       </View>
       <BottomSheetSectionList
         sections={sections.filter(({ data }) => data.length > 0)}
@@ -110,6 +112,7 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
           <SectionHeader variant="overline" title={section.title} className="pb-1 pt-4" />
         )}
         ListEmptyComponent={renderEmptyState()}
+        windowSize={RENDERED_SCREEN_COUNT}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
