@@ -1,17 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ErrorBoundary } from '../components';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
+import { useCatalogWarmUp } from '../hooks/useCatalogWarmUp';
 import { ListScreen } from '../screens/list/ListScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { TabBar } from './TabBar';
+import { TabPreloader } from './TabPreloader';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useCatalogWarmUp();
   const { cookingStore } = useHouseholdServices();
   // The Recipes tab offers to continue an interrupted cook.
   const isCooking = cookingStore.getState().sessions.length > 0;
@@ -20,6 +23,7 @@ export function TabNavigator() {
     <Tab.Navigator
       initialRouteName={isCooking ? 'Recipes' : 'Pantry'}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      layout={(props) => <TabPreloader {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={(props) => <TabBar {...props} />}
     >
