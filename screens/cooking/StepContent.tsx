@@ -8,7 +8,7 @@ import { IngredientRow } from '../recipes/IngredientRow';
 import { AddTimerButton } from './AddTimerButton';
 import { StepTimers } from './StepTimers';
 
-/** The window area per character, in square points at normal text size, at which a step fills about a third of the screen. */
+/** The area per character, in square points at normal text size, at which a step fills a third of the window. */
 const MIN_AREA_PER_CHARACTER = { title: 2800, headline: 1400 };
 const NO_STEPS_TEXT = 'This recipe has no steps. Cook it your way, then finish to update your pantry.';
 

@@ -26,7 +26,7 @@ export function CategoryOrderEditor() {
       {order.map((category, index) => (
         <View key={category} className="flex-row items-center pl-3.5 pr-1">
           <FoodIcon name="" category={category} />
-          <Text variant="bodyMedium" className="flex-1 px-3">
+          <Text variant="bodyMedium" className="flex-1 px-3 py-2">
             {CATEGORY_LABELS[category]}
           </Text>
           <IconButton
