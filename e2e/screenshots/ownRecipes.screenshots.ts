@@ -56,6 +56,17 @@ test('typed recipe and drafts', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'own-new-drafts');
 });
 
+test('long recipe', async ({ page, owner, openApp }) => {
+  const title = "Nan's slow-cooked winter vegetable stew with herb dumplings";
+  const ingredients = '- 250 g extra mature West Country farmhouse cheddar, coarsely grated\n'.repeat(40);
+  await openNewRecipe(await openApp(owner));
+  await pasteRecipe(page, `${title}\n\nIngredients\n${ingredients}\nMethod\n1. Simmer for 2 hours.`);
+  await captureScreen(page, 'own-editor-long');
+  await pressButton(page, 'Back');
+  await openNewRecipe(page);
+  await captureScreen(page, 'own-new-long');
+});
+
 test('cookbook page', async ({ page, context, owner, openApp }) => {
   const photo = await renderPage(LEEK_BAKE_TEXT.split('\n'));
   await openNewRecipe(await openApp(owner));

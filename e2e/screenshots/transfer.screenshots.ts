@@ -68,6 +68,16 @@ test('running and interrupted import', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'import-interrupted');
 });
 
+test('import of 500 recipes', async ({ page, owner, openApp }) => {
+  const recipes = Array.from({ length: 500 }, (_, index) =>
+    createRecipeJson(`Slow-cooked winter vegetable stew with herb dumplings no. ${index + 1}`),
+  );
+  await openImportScreen(await openApp(owner));
+  await chooseImportFile(page, 'recipes.json', Buffer.from(JSON.stringify(recipes)));
+  await expect(page.getByText('500 recipes added')).toBeVisible(IMPORT_TIMEOUT);
+  await captureScreen(page, 'import-results-long');
+});
+
 test('export', async ({ page, context, owner, openApp }) => {
   await openApp(owner);
   await page.getByRole('tab', { name: 'More' }).click();

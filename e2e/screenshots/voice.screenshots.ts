@@ -1,4 +1,5 @@
 import { captureScreen, expect, test } from '../support';
+import { captureWebPage } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 
 async function openVoiceAndDevices(page) {
@@ -73,13 +74,13 @@ test('voice on a server without Alexa or Google', async ({ page, owner, openApp 
 
 test('voice linking page', async ({ page }) => {
   await page.goto(`${API_URL}/dev/assistants/alexa`);
-  await captureScreen(page, 'voice-page');
+  await captureWebPage(page, 'voice-page');
 
   await page.getByLabel('Link code').fill('ABCD 2345');
   await page.getByRole('button', { name: 'Link Alexa' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'voice-page-wrong-code');
+  await captureWebPage(page, 'voice-page-wrong-code');
 
   await page.goto(page.url().replace('callback', 'other'));
-  await captureScreen(page, 'voice-page-error');
+  await captureWebPage(page, 'voice-page-error');
 });

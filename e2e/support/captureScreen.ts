@@ -28,13 +28,6 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
   return previousFrame;
 }
 
-async function captureLargeText(page: Page): Promise<Buffer> {
-  await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
-  const frame = await captureStableFrame(page);
-  await page.evaluate(() => window.setFontScale(1));
-  return frame;
-}
-
 async function findSeriousViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
@@ -43,44 +36,54 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/**
- * Saves the current screen as output/screenshots/<name>-<light|dark>-<390|320>.png,
- * and with 200% text as <name>-large-text-390.png.
- * A serious or critical axe violation fails the test once it has captured its remaining screens.
- */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+async function saveFrame(page: Page, fileName: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const session = await page.context().newCDPSession(page);
+  await writeFile(`${OUTPUT_DIRECTORY}/${fileName}.png`, await captureStableFrame(page));
+}
 
+/** A serious or critical axe violation fails the test once it has captured its remaining screens. */
+async function checkAccessibility(page: Page, label: string): Promise<void> {
+  expect.soft(await findSeriousViolations(page), `axe violations in ${label}`).toEqual([]);
+}
+
+async function captureOnPhones(page: Page, session: CDPSession, name: string): Promise<void> {
   // The large phone comes last, so the test continues at its usual size.
   for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
     await emulatePhone(page, session, phone);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      const frame = await captureStableFrame(page);
-      await writeFile(`${OUTPUT_DIRECTORY}/${name}-${colorScheme}-${phone.width}.png`, frame);
-      if (phone === LARGE_PHONE) {
-        expect
-          .soft(await findSeriousViolations(page), `axe violations in ${name} (${colorScheme})`)
-          .toEqual([]);
-      }
+      await saveFrame(page, `${name}-${colorScheme}-${phone.width}`);
+      if (phone === LARGE_PHONE) await checkAccessibility(page, `${name} (${colorScheme})`);
     }
   }
-
   await page.emulateMedia({ colorScheme: 'light' });
-  await writeFile(
-    `${OUTPUT_DIRECTORY}/${name}-large-text-${LARGE_PHONE.width}.png`,
-    await captureLargeText(page),
-  );
+}
+
+/**
+ * Saves the current screen as output/screenshots/<name>-<light|dark>-<390|320>.png,
+ * and with 200% text as <name>-large-text-390.png.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await captureOnPhones(page, session, name);
+  await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
+  await saveFrame(page, `${name}-large-text-${LARGE_PHONE.width}`);
+  await page.evaluate(() => window.setFontScale(1));
+  await session.detach();
+}
+
+/** Like `captureScreen`, for a page that the API serves, which has no font scale to set. */
+export async function captureWebPage(page: Page, name: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await captureOnPhones(page, session, name);
   await session.detach();
 }
 
 /** Saves the window at its current size as output/screenshots/<name>-<light|dark>.png. */
 export async function captureWideWindow(page: Page, name: string): Promise<void> {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    await writeFile(`${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, await captureStableFrame(page));
-    expect.soft(await findSeriousViolations(page), `axe violations in ${name} (${colorScheme})`).toEqual([]);
+    await saveFrame(page, `${name}-${colorScheme}`);
+    await checkAccessibility(page, `${name} (${colorScheme})`);
   }
 }

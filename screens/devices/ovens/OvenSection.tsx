@@ -29,7 +29,7 @@ export function OvenSection() {
             tone="danger"
             message="Couldn't load your ovens"
             action={{ label: 'Try again', onPress: refetch }}
-            className="m-3.5"
+            className="py-2"
           />
         ) : (
           <SkeletonRows rowCount={1} label="Loading ovens" className="px-3.5" />

@@ -11,7 +11,7 @@ interface NumberedStepProps {
 export function NumberedStep({ number, text, children }: NumberedStepProps) {
   return (
     <View className="flex-row items-start gap-3">
-      <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle">
+      <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle px-2 py-1">
         <Text variant="captionStrong" color="primary">
           {number}
         </Text>

@@ -50,7 +50,7 @@ export function VoiceSection() {
               tone="danger"
               message="Couldn't load your voice assistants"
               action={{ label: 'Try again', onPress: refetch }}
-              className="m-3.5"
+              className="py-2"
             />
           ) : (
             <SkeletonRows rowCount={3} label="Loading voice assistants" className="px-3.5" />

@@ -12,6 +12,7 @@ import { LIMITS } from '../../../domain';
 import { useKitchenStore } from '../../../hooks/useKitchenStore';
 import type { RecipeImport } from '../../../hooks/useLatestImportQuery';
 import { getErrorMessage } from '../../../services/api/errorMessages';
+import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { getResultsHeadline } from './resultLabels';
 
 const FOOTNOTE = `Up to ${LIMITS.ownRecipes.toLocaleString('en-US')} recipes and ${formatFileSize(LIMITS.importUnpackedBytes)} a file. Recipes you already imported are skipped.`;
@@ -41,6 +42,7 @@ export function ImportIntroduction({
           tone="danger"
           title={`Couldn't import ${failedUpload.fileName}`}
           message={getErrorMessage(failedUpload.error)}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         />
       )}
       <Button
@@ -71,7 +73,7 @@ export function ImportIntroduction({
             title="Bring your recipes along"
             message="They'll match your pantry and join your plans, photos and all."
             foods={['pancakes', 'croissant', 'pie']}
-            className="-mx-5 -mb-7 -mt-9"
+            className="-mx-5 -mb-2 -mt-3"
           />
         )}
         <RowGroup title="Where to get a file" footnote={FOOTNOTE}>
