@@ -52,7 +52,7 @@ export function RequestFormScreen<Values>({
           <Text role="heading" variant="title" className="text-center">
             {title}
           </Text>
-          <Text color="foreground-muted" className="text-center">
+          <Text color="foreground-muted" className="px-6 text-center">
             {message}
           </Text>
         </View>

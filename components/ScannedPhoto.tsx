@@ -20,7 +20,7 @@ export function ScannedPhoto({ uri }: { uri: string }) {
 
   return (
     <View accessible role="progressbar" aria-label="Reading" className="mb-4 items-center">
-      <View className="overflow-hidden rounded-card bg-surface">
+      <View className="overflow-hidden rounded-card border border-border bg-surface">
         <Image aria-hidden source={{ uri }} resizeMethod="resize" style={styles.photo} />
       </View>
       <Animated.View style={[styles.line, lineStyle]}>
