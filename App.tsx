@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Adapters } from './adapters';
-import { UiProvider } from './components/UiProvider';
+import { UiProvider } from './components';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';

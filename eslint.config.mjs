@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -43,6 +44,10 @@ const nativeCode = [
   { group: NATIVE_ONLY_PACKAGES, message: 'Only adapters/native/ imports native-only packages.' },
   { regex: 'adapters/native', message: 'Only index.js imports the native adapters.' },
 ];
+const otherFeatureFiles = {
+  regex: `^(\\.\\./)+(${readdirSync(new URL('screens', import.meta.url)).join('|')})/`,
+  message: "Import another feature's index, or move the shared part to components/.",
+};
 const appRestrictions = [developmentCode, iconBarrel, ...nativeCode];
 
 const restrictImports = (files, patterns) => ({
@@ -82,7 +87,8 @@ export default typescript.config(
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  restrictImports(['App.tsx', 'navigation/**', 'screens/**', 'theme/**'], appRestrictions),
+  restrictImports(['App.tsx', 'navigation/**', 'theme/**'], appRestrictions),
+  restrictImports(['screens/**'], [...appRestrictions, otherFeatureFiles]),
   restrictLayer(['components', 'hooks', 'contexts'], ['screens']),
   restrictLayer(['stores', 'services'], ['screens', 'components', 'hooks', 'contexts', 'navigation']),
   restrictImports(['index.js', 'adapters/**'], [developmentCode, iconBarrel]),

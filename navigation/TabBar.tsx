@@ -7,10 +7,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Icon } from '../components/Icon';
-import { SlidingIndicator } from '../components/SlidingIndicator';
-import { Text } from '../components/Text';
-import { TAB_BAR_HEIGHT, useBottomInset } from '../components/useBottomInset';
+import { Icon, SlidingIndicator, TAB_BAR_HEIGHT, Text, useBottomInset } from '../components';
 import { SHADOWS } from '../theme';
 
 const TAB_ICONS: Record<string, LucideIcon> = {

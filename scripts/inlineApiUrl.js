@@ -9,7 +9,8 @@ module.exports = function inlineApiUrl({ types }) {
       MemberExpression(path, { file }) {
         if (!path.matchesPattern('process.env.SORREL_API_URL')) return;
 
-        const apiUrl = process.env.SORREL_API_URL ?? '';
+        // Destructured, because under Jest this plugin also transforms its own source.
+        const { SORREL_API_URL: apiUrl = '' } = process.env;
         const isHttpsUrl = URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:';
         if (file.opts.envName === 'production' && !isHttpsUrl) {
           throw new Error(`A release build needs SORREL_API_URL to be an https:// URL; it is "${apiUrl}".`);

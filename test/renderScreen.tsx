@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
-import { UiProvider } from '../components/UiProvider';
+import { UiProvider } from '../components';
 import { AdaptersContext } from '../contexts/AdaptersContext';
 import { HouseholdContext } from '../contexts/HouseholdContext';
 import { ServicesContext } from '../contexts/ServicesContext';

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { UiProvider } from '../components/UiProvider';
+import { UiProvider } from '../components';
 import { AdaptersContext } from '../contexts/AdaptersContext';
 import { hideToast } from '../stores/toastStore';
 import { createTestAdapters } from './createTestAdapters';

@@ -1,4 +1,4 @@
-import { getExpiryStatus, suggestUseItUp } from './expiry';
+import { assessExpiry, suggestUseItUp } from './expiry';
 import { rankRecipes } from './ranking';
 
 const TODAY = '2027-06-09';
@@ -11,7 +11,7 @@ test.each([
   ['2027-06-14', 'amber', 5],
   ['2027-06-15', 'fine', 6],
 ])('an expiry of %s is %s', (expiresOn, level, daysLeft) => {
-  expect(getExpiryStatus(expiresOn, TODAY)).toEqual({ level, daysLeft });
+  expect(assessExpiry(expiresOn, TODAY)).toEqual({ level, daysLeft });
 });
 
 describe('suggestUseItUp', () => {

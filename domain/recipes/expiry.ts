@@ -7,7 +7,7 @@ const AMBER_DAYS = 5;
 
 export type ExpiryLevel = 'expired' | 'today' | 'red' | 'amber' | 'fine';
 
-export interface ExpiryStatus {
+export interface ExpiryAssessment {
   level: ExpiryLevel;
   /** Negative once expired. */
   daysLeft: number;
@@ -24,7 +24,7 @@ export interface UseItUpSuggestion<RecipeType, Item> extends RankedRecipe<Recipe
   items: Item[];
 }
 
-export function getExpiryStatus(expiresOn: CalendarDate, today: CalendarDate): ExpiryStatus {
+export function assessExpiry(expiresOn: CalendarDate, today: CalendarDate): ExpiryAssessment {
   const daysLeft = countDaysBetween(today, expiresOn);
   if (daysLeft < 0) return { level: 'expired', daysLeft };
   if (daysLeft === 0) return { level: 'today', daysLeft };
@@ -49,7 +49,7 @@ export function listExpiringItems<Item extends PerishableItem>(
 ): Item[] {
   return pantryItems
     .filter(({ expiresOn }) => {
-      const level = expiresOn && getExpiryStatus(expiresOn, today).level;
+      const level = expiresOn && assessExpiry(expiresOn, today).level;
       return level === 'today' || level === 'red' || level === 'amber';
     })
     .sort(compareByExpiry);

@@ -1,14 +1,20 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, RequestFormScreen, SegmentedControl } from '../../components';
+import {
+  Button,
+  DisplayNameField,
+  RequestFormScreen,
+  SegmentedControl,
+  validateDisplayName,
+} from '../../components';
 import { useAuthMethods } from '../../hooks/useAuthMethods';
 import { useSignInMutation, useSignUpMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
-import { DisplayNameField, EmailField, PasswordField } from './fields';
-import { validateDisplayName, validateEmail, validateNewPassword, validatePassword } from './validators';
+import { EmailField, PasswordField } from './fields';
+import { validateEmail, validateNewPassword, validatePassword } from './validators';
 
 const ACCOUNT_OPTIONS = [
   { value: true, label: "I'm new" },

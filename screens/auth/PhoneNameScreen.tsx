@@ -1,10 +1,8 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import { RequestFormScreen } from '../../components';
+import { DisplayNameField, RequestFormScreen, validateDisplayName } from '../../components';
 import { useVerifyPhoneMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import type { RootScreenProps } from '../../navigation/types';
-import { DisplayNameField } from './fields';
-import { validateDisplayName } from './validators';
 
 /** The last step for a verified number that has no account. */
 export function PhoneNameScreen({ route }: RootScreenProps<'PhoneName'>) {

@@ -1,8 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { ScrollView, View } from 'react-native';
-import { Banner, Button, Text, useBottomInset } from '../../components';
-import { SorrelLeaf } from '../../components/SorrelLeaf';
+import { Banner, Button, SorrelLeaf, Text, useBottomInset } from '../../components';
 import { useAuthMethods } from '../../hooks/useAuthMethods';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';

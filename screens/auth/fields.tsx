@@ -1,26 +1,9 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
-import UserRound from 'lucide-react-native/icons/user-round';
-import { FormTextField, type TextFieldProps } from '../../components';
+import { CodeInput, FormTextField, type TextFieldProps } from '../../components';
 import { LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
-import { CodeInput } from './CodeInput';
 
 type FieldProps = Partial<Omit<TextFieldProps, 'value' | 'error'>>;
-
-export function DisplayNameField(props: FieldProps) {
-  return (
-    <FormTextField
-      name="displayName"
-      label="Your name"
-      icon={UserRound}
-      autoComplete="name"
-      autoCapitalize="words"
-      autoCorrect={false}
-      maxLength={LIMITS.displayNameLength}
-      {...props}
-    />
-  );
-}
 
 export function EmailField(props: FieldProps) {
   return (

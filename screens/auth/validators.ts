@@ -1,4 +1,4 @@
-import { cleanName, isValidEmail, LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
+import { isValidEmail, LIMITS, VERIFICATION_CODE_LENGTH } from '../../domain';
 import { getMessageForCode } from '../../services/api/errorMessages';
 
 export function validateEmail(text: string): string | undefined {
@@ -15,10 +15,6 @@ export function validateNewPassword(text: string): string | undefined {
   return text.length < LIMITS.passwordMinLength
     ? `Use at least ${LIMITS.passwordMinLength} characters`
     : undefined;
-}
-
-export function validateDisplayName(text: string): string | undefined {
-  return cleanName(text) ? undefined : 'Enter your name';
 }
 
 export function validatePhone(text: string): string | undefined {

@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Text, useIsLargeText } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { RecipePicture, Text, useIsLargeText } from '../../components';
 import type { Recipe } from '../../domain';
 
 interface CookedRecipeHeaderProps {

@@ -2,7 +2,15 @@ import { useFormik } from 'formik';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Banner, Button, FormScreen, RowGroup, SectionHeader } from '../../components';
+import {
+  Banner,
+  Button,
+  describeSlot,
+  FormScreen,
+  RecipeUnavailable,
+  RowGroup,
+  SectionHeader,
+} from '../../components';
 import {
   convertAmount,
   findEntryToMarkCooked,
@@ -14,8 +22,6 @@ import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useHouseholdToday } from '../../hooks/useToday';
 import type { RootScreenProps, RootStackParamList } from '../../navigation/types';
-import { describeSlot } from '../plan/labels';
-import { RecipeUnavailable } from '../recipes/RecipeUnavailable';
 import { CookedRecipeHeader } from './CookedRecipeHeader';
 import {
   createDeductionDraft,
@@ -23,8 +29,8 @@ import {
   validateDeductionDraft,
   type ConfirmedDeduction,
 } from './deductionForm';
-import { DeductionRow } from './DeductionRow';
 import { EmptiedItemsSheet } from './EmptiedItemsSheet';
+import { RemainingAmountRow } from './RemainingAmountRow';
 import { useFinishCooking } from './useFinishCooking';
 
 /** Compares with the current stock, which another member may have changed since the review opened. */
@@ -86,7 +92,7 @@ function DeductionReview({
           <SectionHeader variant="overline" title="What's left in your pantry" />
           <RowGroup footnote="Change any amount, or uncheck what you didn't use.">
             {drafts.map((draft, index) => (
-              <DeductionRow
+              <RemainingAmountRow
                 key={draft.item.id}
                 draft={draft}
                 isAmountUnknown={plannedDeductions[index]?.quantity === null}

@@ -1,9 +1,8 @@
 import pluralize from 'pluralize';
-import { Badge, Button, Row, RowGroup, Sheet } from '../../components';
+import { Badge, Button, IngredientAmountRow, Row, RowGroup, Sheet } from '../../components';
 import { convertStepTemperatures, scaleIngredient, type Recipe } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
-import { IngredientRow } from '../recipes/IngredientRow';
 
 interface OverviewSheetProps {
   recipe: Recipe;
@@ -35,7 +34,7 @@ export function OverviewSheet({
       {recipe.ingredients.length > 0 && (
         <RowGroup title="Ingredients">
           {recipe.ingredients.map((ingredient, index) => (
-            <IngredientRow
+            <IngredientAmountRow
               key={index}
               ingredient={scaleIngredient(ingredient, recipe.servings, session.servings)}
             />

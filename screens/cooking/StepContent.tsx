@@ -1,10 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
-import { RowGroup, Text, useAnnouncement, type TextVariant } from '../../components';
+import { IngredientAmountRow, RowGroup, Text, useAnnouncement, type TextVariant } from '../../components';
 import { convertStepTemperatures, scaleIngredient, type Recipe, type TimerDefinition } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
-import { OvenStepCard } from '../ovens/OvenStepCard';
-import { IngredientRow } from '../recipes/IngredientRow';
+import { OvenStepCard } from '../ovens';
 import { AddTimerButton } from './AddTimerButton';
 import { StepTimers } from './StepTimers';
 
@@ -51,7 +50,10 @@ export function StepContent({ recipe, session, onStartTimer }: StepContentProps)
           className="pt-2"
         >
           {ingredients.map((ingredient, index) => (
-            <IngredientRow key={index} ingredient={scaleIngredient(ingredient, recipe.servings, servings)} />
+            <IngredientAmountRow
+              key={index}
+              ingredient={scaleIngredient(ingredient, recipe.servings, servings)}
+            />
           ))}
         </RowGroup>
       )}

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView } from 'react-native';
 import { Banner, StackScreen, useBottomInset } from '../../components';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
-import { OvenSection } from './ovens/OvenSection';
+import { OvenSection } from '../ovens';
 import { VoiceSection } from './voice/VoiceSection';
 
 export function VoiceAndDevicesScreen() {

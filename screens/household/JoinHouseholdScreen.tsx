@@ -1,12 +1,11 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { Button, RequestFormScreen } from '../../components';
+import { Button, CodeInput, RequestFormScreen } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { findInviteCode, INVITE_CODE_LENGTH, normalizeInviteCode } from '../../domain';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useJoinHouseholdMutation } from '../../hooks/useSetupMutations';
 import { showToast } from '../../stores/toastStore';
-import { CodeInput } from '../auth/CodeInput';
 
 /** `text` is a typed part of the code, or a whole pasted invitation. */
 function extractInviteCode(text: string): string {

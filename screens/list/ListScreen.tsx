@@ -7,10 +7,10 @@ import {
   FloatingButton,
   IconButton,
   StateScrollView,
+  SyncBanner,
   TabScreen,
   useTabBarInset,
 } from '../../components';
-import { SyncBanner } from '../../components/SyncBanner';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { formatListAsText, getCategoryOrder } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';

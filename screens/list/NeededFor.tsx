@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Row, RowGroup } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { RecipePicture, Row, RowGroup } from '../../components';
 import type { ListItem } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
 

@@ -1,6 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { Banner, Row, RowGroup, StackScreen, Text, useBottomInset } from '../../components';
-import { SorrelLeaf } from '../../components/SorrelLeaf';
+import { Banner, Row, RowGroup, SorrelLeaf, StackScreen, Text, useBottomInset } from '../../components';
 import { version } from '../../package.json';
 
 const CREDITS = [

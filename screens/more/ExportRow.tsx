@@ -1,7 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import pluralize from 'pluralize';
-import { Dialog, Row, Spinner } from '../../components';
-import { formatFileSize } from '../../components/formatFileSize';
+import { Dialog, formatFileSize, Row, Spinner } from '../../components';
 import { useDataExport } from '../../hooks/useDataExport';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { countWaitingMutations } from '../../stores/kitchen/kitchenStore';

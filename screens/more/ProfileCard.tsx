@@ -2,12 +2,21 @@ import { FormikProvider } from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, Card, FormError, IconButton, Sheet, Text, useIsLargeText } from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  DisplayNameField,
+  FormError,
+  IconButton,
+  Sheet,
+  Text,
+  useIsLargeText,
+  validateDisplayName,
+} from '../../components';
 import { useRenameUserMutation } from '../../hooks/useAccountMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSession } from '../../hooks/useSession';
-import { DisplayNameField } from '../auth/fields';
-import { validateDisplayName } from '../auth/validators';
 
 export function ProfileCard() {
   const user = useSession((session) => session.user);

@@ -3,7 +3,7 @@ import { useUnitSystemSync } from '../../hooks/useUnitSystemSync';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen, TEST_USER } from '../../test/renderScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { DeleteAccountScreen } from '../household/DeleteAccountScreen';
 import { FeedbackScreen } from './FeedbackScreen';
 import { MoreScreen } from './MoreScreen';
 

@@ -1,9 +1,8 @@
 import Heater from 'lucide-react-native/icons/heater';
-import { Card, Row } from '../../components';
+import { Card, describeOvenSetting, Row } from '../../components';
 import type { ApplianceStep } from '../../domain';
 import { useAppliancesQuery } from '../../hooks/useAppliances';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
-import { describeOvenSetting } from '../recipes/describeOvenSetting';
 import { ExpiredLinkBanner } from './ExpiredLinkBanner';
 import { LinkedOvenCard } from './LinkedOvenCard';
 

@@ -1,3 +1,4 @@
+import { describeOvenSetting } from '../../components';
 import {
   formatExactTemperature,
   formatTemperature,
@@ -8,7 +9,6 @@ import {
 } from '../../domain';
 import { getMessageForCode } from '../../services/api/errorMessages';
 import type { Tone } from '../../theme';
-import { describeOvenSetting } from '../recipes/describeOvenSetting';
 import type { OvenFailure } from './useOvenStep';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Card, Dialog, Icon, Text } from '../../components';
+import { Card, describeSlot, Dialog, Icon, Text } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { formatDate, MEAL_SLOTS, type PlanEntry, type Recipe } from '../../domain';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useHouseholdToday } from '../../hooks/useToday';
 import { showToast } from '../../stores/toastStore';
-import { describeSlot } from '../plan/labels';
 
 const MAX_LISTED_MEALS = 4;
 

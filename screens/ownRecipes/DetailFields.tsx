@@ -2,10 +2,9 @@ import { useFormikContext } from 'formik';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { Chip, Field, FormTextField, useIsLargeText } from '../../components';
+import { Chip, Field, FormTextField, MEAL_TYPE_LABELS, useIsLargeText } from '../../components';
 import { MEAL_TYPES, type MealType } from '../../domain';
 import type { RecipeFormValues } from '../../stores/recipeDraftStore';
-import { MEAL_TYPE_LABELS } from '../recipes/labels';
 
 const DESCRIPTION_STYLE = { minHeight: 72 };
 

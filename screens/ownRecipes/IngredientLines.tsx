@@ -28,7 +28,7 @@ function IngredientIcon({ ingredient }: { ingredient: RecipeIngredient | null })
   return <FoodIcon name={ingredient.name} size={26} />;
 }
 
-function ParsedIngredient({ ingredient }: { ingredient: RecipeIngredient }) {
+function IngredientPreview({ ingredient }: { ingredient: RecipeIngredient }) {
   const amount = formatIngredientAmount(ingredient, useUnitSystem());
   const warning = findWarning(ingredient);
 
@@ -59,7 +59,7 @@ const IngredientLine = memo(function IngredientLine({
       {rowProps.line.text.trim() !== '' && (
         <View className="-mt-2 flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-1.5">
           {ingredient ? (
-            <ParsedIngredient ingredient={ingredient} />
+            <IngredientPreview ingredient={ingredient} />
           ) : (
             <Text variant="caption">Not an ingredient, so it won't be saved</Text>
           )}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { RecipeUnavailable } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { useRecipes } from '../../hooks/useRecipes';
 import type { RootScreenProps } from '../../navigation/types';
-import { RecipeUnavailable } from '../recipes/RecipeUnavailable';
 import { createCopyDraft, createEditDraft } from './drafts';
 import { NewRecipeOptions } from './NewRecipeOptions';
 import { RecipeEditor, type OpenedDraft } from './RecipeEditor';

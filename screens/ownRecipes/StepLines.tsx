@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { StepBadges, StepNumber } from '../../components';
 import { reviseStepSettings, type RecipeContent } from '../../domain';
-import { StepBadges, StepNumber } from '../recipes/StepsSection';
 import { LineList, type LineListProps } from './LineList';
 import { LineRow } from './LineRow';
 

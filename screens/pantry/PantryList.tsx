@@ -11,15 +11,15 @@ import {
   type PantryItem,
   type StorageLocation,
 } from '../../domain';
-import { ReminderOffer } from '../reminders/ReminderOffer';
+import { ReminderOffer } from '../reminders';
 import { LOCATION_ICONS, LOCATION_OPTIONS } from './locationOptions';
-import { PantryRow } from './PantryRow';
+import { PantryItemRow } from './PantryItemRow';
 import {
   groupByLocation,
   isLocationHeading,
   searchPantryItems,
   sortPantryItems,
-  type PantryEntry,
+  type PantryListEntry,
 } from './pantrySections';
 import { UseItUpCard } from './UseItUpCard';
 
@@ -28,8 +28,8 @@ const FILTER_OPTIONS = [
   ...LOCATION_OPTIONS.map(({ value, label }) => ({ value, label })),
 ];
 
-const getEntryKey = (entry: PantryEntry) => entry.id;
-const getEntryType = (entry: PantryEntry) => (isLocationHeading(entry) ? 'heading' : 'item');
+const getEntryKey = (entry: PantryListEntry) => entry.id;
+const getEntryType = (entry: PantryListEntry) => (isLocationHeading(entry) ? 'heading' : 'item');
 
 interface PantryListProps {
   items: readonly PantryItem[];
@@ -40,7 +40,7 @@ interface PantryListProps {
 export const PantryList = memo(function PantryList({ items, today, hasItemsToUseSoon }: PantryListProps) {
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
-  const listRef = useRef<FlashListRef<PantryEntry>>(null);
+  const listRef = useRef<FlashListRef<PantryListEntry>>(null);
   useScrollToTop(listRef);
   const [query, setQuery] = useState('');
   const [location, setLocation] = useState<StorageLocation | null>(null);
@@ -57,7 +57,7 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
     [navigation],
   );
   const renderEntry = useCallback(
-    ({ item: entry }: { item: PantryEntry }) =>
+    ({ item: entry }: { item: PantryListEntry }) =>
       isLocationHeading(entry) ? (
         <SectionHeader
           title={STORAGE_LOCATION_LABELS[entry.location]}
@@ -65,7 +65,7 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
           className="px-5 pt-4"
         />
       ) : (
-        <PantryRow item={entry} today={today} onEdit={editItem} />
+        <PantryItemRow item={entry} today={today} onEdit={editItem} />
       ),
     [today, editItem],
   );

@@ -11,10 +11,10 @@ import {
   Skeleton,
   SkeletonRows,
   StateScrollView,
+  SyncBanner,
   TabScreen,
   useTabBarInset,
 } from '../../components';
-import { SyncBanner } from '../../components/SyncBanner';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useToday } from '../../hooks/useToday';

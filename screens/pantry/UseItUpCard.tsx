@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Skeleton, SkeletonGroup, Text, useIsLargeText } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { Card, Icon, RecipePicture, Skeleton, SkeletonGroup, Text, useIsLargeText } from '../../components';
 import { rankRecipes, suggestUseItUp, type CalendarDate, type PantryItem } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
 

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import {
   compareByExpiry,
-  getExpiryStatus,
+  assessExpiry,
   listExpiringItems,
   normalizeName,
   STORAGE_LOCATIONS,
@@ -16,9 +16,9 @@ export interface LocationHeading {
   itemCount: number;
 }
 
-export type PantryEntry = LocationHeading | PantryItem;
+export type PantryListEntry = LocationHeading | PantryItem;
 
-export function isLocationHeading(entry: PantryEntry): entry is LocationHeading {
+export function isLocationHeading(entry: PantryListEntry): entry is LocationHeading {
   return 'itemCount' in entry;
 }
 
@@ -33,7 +33,7 @@ export function sortPantryItems(items: readonly PantryItem[], today: CalendarDat
 }
 
 function isUrgent({ quantity, expiresOn }: PantryItem, today: CalendarDate): boolean {
-  return quantity > 0 && expiresOn !== null && getExpiryStatus(expiresOn, today).level !== 'fine';
+  return quantity > 0 && expiresOn !== null && assessExpiry(expiresOn, today).level !== 'fine';
 }
 
 function compareByName(first: PantryItem, second: PantryItem): number {
@@ -60,7 +60,7 @@ export function searchPantryItems(items: readonly PantryItem[], query: string): 
 export function groupByLocation(
   items: readonly PantryItem[],
   onlyLocation: StorageLocation | null,
-): PantryEntry[] {
+): PantryListEntry[] {
   return (onlyLocation ? [onlyLocation] : STORAGE_LOCATIONS).flatMap((location) => {
     const locationItems = items.filter((item) => item.location === location);
     if (locationItems.length === 0) return [];

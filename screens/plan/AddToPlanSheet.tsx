@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Sheet } from '../../components';
+import { Button, describeSlot, Sheet } from '../../components';
 import {
   addWeeks,
   findMealInSlot,
@@ -16,7 +16,7 @@ import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useHouseholdToday } from '../../hooks/useToday';
-import { describeSlot, getMealTitle } from './labels';
+import { getMealTitle } from './labels';
 import { ServingsRow } from './ServingsRow';
 import { SlotPicker } from './SlotPicker';
 

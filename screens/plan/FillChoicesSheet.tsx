@@ -1,7 +1,16 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Chip, ChipGroup, Field, Sheet, type Option } from '../../components';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  MEAL_TYPE_LABELS,
+  Sheet,
+  type Option,
+} from '../../components';
 import {
   addWeeks,
   capitalizeName,
@@ -19,7 +28,7 @@ import {
 import { useFillChoices } from '../../hooks/useFillChoices';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { usePlanningRequest } from '../../hooks/usePlanningRequest';
-import { formatMealCount, formatWeekRange, SLOT_LABELS } from './labels';
+import { formatMealCount, formatWeekRange } from './labels';
 
 const DIET_OPTIONS: Option<Diet | null>[] = [
   { value: null, label: 'Anything' },
@@ -91,7 +100,7 @@ function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesShe
           {MEAL_SLOTS.map((slot) => (
             <Chip
               key={slot}
-              label={SLOT_LABELS[slot]}
+              label={MEAL_TYPE_LABELS[slot]}
               isSelected={choices.slots.includes(slot)}
               onPress={() => toggleSlot(slot)}
             />

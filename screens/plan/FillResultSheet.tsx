@@ -8,8 +8,17 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Icon, IconButton, RowGroup, Sheet, Text } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import {
+  Banner,
+  Button,
+  describeSlot,
+  Icon,
+  IconButton,
+  RecipePicture,
+  RowGroup,
+  Sheet,
+  Text,
+} from '../../components';
 import {
   explainMeals,
   findMealInSlot,
@@ -27,7 +36,7 @@ import { useRecipes } from '../../hooks/useRecipes';
 import { showToast } from '../../stores/toastStore';
 import type { ColorToken } from '../../theme';
 import type { FillResult } from './FillChoicesSheet';
-import { describeReason, describeSlot, formatMealCount } from './labels';
+import { describeReason, formatMealCount } from './labels';
 import { SheetList } from './SheetList';
 
 const REASON_STYLES: Record<PickReason['kind'], { icon: LucideIcon; color: ColorToken }> = {

@@ -7,12 +7,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Badge, Button, Row, RowGroup, Sheet, useIsLargeText } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import {
+  Badge,
+  Button,
+  describeSlot,
+  RecipePicture,
+  Row,
+  RowGroup,
+  Sheet,
+  useIsLargeText,
+} from '../../components';
 import { formatMinutes, type PlanEntry, type Recipe } from '../../domain';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
-import { describeSlot, getMealTitle } from './labels';
+import { getMealTitle } from './labels';
 import { ServingsRow } from './ServingsRow';
 
 interface MealSheetProps {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button, Sheet } from '../../components';
-import { getWeekStart, isSameSlot, addWeeks, type PlanEntry, type PlanSlot } from '../../domain';
+import { Button, describeSlot, Sheet } from '../../components';
+import { addWeeks, getWeekStart, isSameSlot, type PlanEntry, type PlanSlot } from '../../domain';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useHouseholdToday } from '../../hooks/useToday';
-import { describeSlot, getMealTitle } from './labels';
+import { getMealTitle } from './labels';
 import { SlotPicker } from './SlotPicker';
 
 function MoveMealForm({ entry, onClose }: { entry: PlanEntry; onClose: () => void }) {

@@ -13,12 +13,12 @@ import {
   FloatingButton,
   FoodIcon,
   IconButton,
+  SyncBanner,
   TabScreen,
   Text,
   useIsLargeText,
   useTabBarInset,
 } from '../../components';
-import { SyncBanner } from '../../components/SyncBanner';
 import {
   addWeeks,
   copyPreviousWeek,

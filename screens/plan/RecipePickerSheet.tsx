@@ -5,8 +5,12 @@ import { Keyboard, Pressable, View, type SectionListData } from 'react-native';
 import {
   Badge,
   DeferredSearchField,
+  describeRankedRecipe,
+  describeSlot,
   EmptyState,
   ErrorState,
+  getMatchTone,
+  RecipePicture,
   SectionHeader,
   Sheet,
   SkeletonRows,
@@ -14,13 +18,10 @@ import {
   useBottomInset,
   useIsLargeText,
 } from '../../components';
-import { describeRankedRecipe, getMatchTone } from '../../components/RecipeCard';
-import { RecipePicture } from '../../components/RecipePicture';
 import type { MealSlot, PlanSlot, RankedRecipe, Recipe } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRankedRecipes } from '../../hooks/useRankedRecipes';
 import { useRecipeSearch } from '../../hooks/useRecipeSearch';
-import { describeSlot } from './labels';
 
 const SCREEN_PADDING = 20;
 

@@ -3,11 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { describeSlot, Icon, MEAL_TYPE_LABELS, RecipePicture, Text } from '../../components';
 import type { PlanEntry, PlanSlot, Recipe } from '../../domain';
 import { SHADOWS } from '../../theme';
-import { describeSlot, getMealTitle, SLOT_LABELS } from './labels';
+import { getMealTitle } from './labels';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 
@@ -42,7 +41,7 @@ export const EmptyCell = memo(function EmptyCell({
       )}
     >
       <Icon icon={Plus} color="foreground-muted" size={18} />
-      {isWide && <Text variant="caption">{SLOT_LABELS[slot]}</Text>}
+      {isWide && <Text variant="caption">{MEAL_TYPE_LABELS[slot]}</Text>}
     </Pressable>
   );
 });
@@ -89,7 +88,7 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
         )}
       </RecipePicture>
       <View className={clsx('justify-center', isWide ? 'flex-1 px-3 py-2' : 'px-1.5 py-[3px]')}>
-        {isWide && <Text variant="caption">{SLOT_LABELS[entry.slot]}</Text>}
+        {isWide && <Text variant="caption">{MEAL_TYPE_LABELS[entry.slot]}</Text>}
         <Text
           variant={isWide ? 'bodyStrong' : 'tab'}
           color={entry.cooked ? 'foreground-muted' : 'foreground'}

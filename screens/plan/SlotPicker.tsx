@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
-import { Icon, Row, RowGroup, SegmentedControl, Text } from '../../components';
+import { Icon, MEAL_TYPE_LABELS, Row, RowGroup, SegmentedControl, Text } from '../../components';
 import {
   addWeeks,
   countWeeksBetween,
@@ -18,7 +18,7 @@ import {
 } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useHouseholdToday } from '../../hooks/useToday';
-import { describeWeek, SLOT_LABELS } from './labels';
+import { describeWeek } from './labels';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface DayOptionProps {
@@ -113,7 +113,7 @@ export function SlotPicker({ firstWeekStart, value, onChange, describeOccupant }
                 key={slot}
                 role="radio"
                 aria-checked={isSelected}
-                title={SLOT_LABELS[slot]}
+                title={MEAL_TYPE_LABELS[slot]}
                 subtitle={occupant ? describeOccupant(occupant, isSelected) : 'Free'}
                 trailing={
                   <Icon

@@ -1,6 +1,13 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { SectionHeader, Skeleton, SkeletonGroup, Text, useIsLargeText } from '../../components';
+import {
+  MEAL_TYPE_LABELS,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  useIsLargeText,
+} from '../../components';
 import {
   findMealInSlot,
   formatDate,
@@ -12,7 +19,6 @@ import {
   type PlanSlot,
 } from '../../domain';
 import { useRecipes } from '../../hooks/useRecipes';
-import { SLOT_LABELS } from './labels';
 import { EmptyCell, MealCell } from './SlotCell';
 
 interface WeekGridProps {
@@ -92,7 +98,7 @@ export function WeekGrid({
       <View aria-hidden className="flex-row gap-1.5 pl-[46px]">
         {MEAL_SLOTS.map((slot) => (
           <Text key={slot} variant="overline" maxFontSizeMultiplier={1} className="flex-1 text-center">
-            {SLOT_LABELS[slot]}
+            {MEAL_TYPE_LABELS[slot]}
           </Text>
         ))}
       </View>

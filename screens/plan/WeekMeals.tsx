@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { describeSlot } from '../../components';
 import {
   findMealInSlot,
   isInPastWeek,
@@ -9,7 +10,7 @@ import {
 } from '../../domain';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
-import { describeSlot, getMealTitle } from './labels';
+import { getMealTitle } from './labels';
 import { MealSheet } from './MealSheet';
 import { MoveMealSheet } from './MoveMealSheet';
 import { RecipePickerSheet } from './RecipePickerSheet';

@@ -5,23 +5,10 @@ import {
   formatDate,
   getWeekStart,
   type CalendarDate,
-  type MealSlot,
   type PickReason,
-  type PlanSlot,
   type ShoppingSummary,
   type Recipe,
 } from '../../domain';
-
-export const SLOT_LABELS: Record<MealSlot, string> = {
-  breakfast: 'Breakfast',
-  lunch: 'Lunch',
-  dinner: 'Dinner',
-};
-
-/** Returns "Monday dinner". */
-export function describeSlot({ date, slot }: PlanSlot): string {
-  return `${formatDate(date, 'dddd')} ${slot}`;
-}
 
 /** Returns "This week", "Next week", "In 3 weeks" and so on. */
 export function describeWeek(weekStart: CalendarDate, today: CalendarDate): string {

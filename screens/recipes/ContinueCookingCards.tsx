@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, View } from 'react-native';
-import { Card, IconButton, Text, useIsLargeText } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { Card, IconButton, RecipePicture, Text, useIsLargeText } from '../../components';
 import { formatCountdown, type CookingTimer, type Recipe } from '../../domain';
 import { useCookingStore } from '../../hooks/useCookingStore';
 import { useRecipes } from '../../hooks/useRecipes';

@@ -1,18 +1,17 @@
 import { useMemo, useState } from 'react';
-import { Text } from '../../components';
+import { RecipeUnavailable, Text } from '../../components';
 import { createPantryIndex, getIngredientStatuses, matchRecipe, type Recipe } from '../../domain';
 import { useCookingStore } from '../../hooks/useCookingStore';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useRecipes } from '../../hooks/useRecipes';
 import type { RootScreenProps } from '../../navigation/types';
 import { findSession } from '../../stores/cookingStore';
-import { SendToOven } from '../ovens/SendToOven';
-import { RecipeMenu } from '../ownRecipes/RecipeMenu';
-import { IngredientsSection } from './IngredientsSection';
+import { SendToOven } from '../ovens';
+import { RecipeMenu } from '../ownRecipes';
+import { IngredientAvailability } from './IngredientAvailability';
 import { RecipeFooter } from './RecipeFooter';
 import { RecipeHeroLayout } from './RecipeHeroLayout';
 import { RecipeSummary } from './RecipeSummary';
-import { RecipeUnavailable } from './RecipeUnavailable';
 import { StepsSection } from './StepsSection';
 
 interface RecipeDetailProps {
@@ -43,7 +42,7 @@ function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProp
     >
       <RecipeSummary recipe={recipe} match={matchRecipe(recipe, pantryIndex)} />
       {recipe.applianceSteps.length > 0 && <SendToOven recipe={recipe} />}
-      <IngredientsSection
+      <IngredientAvailability
         recipe={recipe}
         statuses={getIngredientStatuses(recipe, servings, pantryIndex)}
         servings={servings}

@@ -1,8 +1,16 @@
 import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Chip, ChipRow, FilterChip, FoodIcon, OptionSheet, type Option } from '../../components';
+import {
+  Chip,
+  ChipRow,
+  DIET_LABELS,
+  FilterChip,
+  FoodIcon,
+  MEAL_TYPE_LABELS,
+  OptionSheet,
+  type Option,
+} from '../../components';
 import { DIETS, formatMinutes, MEAL_TYPES, type Diet, type MealType } from '../../domain';
-import { DIET_LABELS, MEAL_TYPE_LABELS } from './labels';
 import type { BrowseFilters } from './useRecipeSections';
 
 const MEAL_TYPE_FOODS: Record<MealType, string> = {

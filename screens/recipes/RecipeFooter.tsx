@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Footer, IconButton } from '../../components';
 import { LIMITS, type Recipe } from '../../domain';
-import { AddToPlanSheet } from '../plan/AddToPlanSheet';
+import { AddToPlanSheet } from '../plan';
 
 /** The window width, at normal text size, from which both buttons fit with their labels. */
 const MIN_WIDTH_WITH_LABELS = 360;

@@ -2,8 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import pluralize from 'pluralize';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SectionHeader, Skeleton, SkeletonGroup, useIsLargeText } from '../../components';
-import { RecipeCard } from '../../components/RecipeCard';
+import { RecipeCard, SectionHeader, Skeleton, SkeletonGroup, useIsLargeText } from '../../components';
 import type { RankedRecipe } from '../../domain';
 
 export interface RecipeSection {

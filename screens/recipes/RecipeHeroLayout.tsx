@@ -5,8 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { IconButton, Text } from '../../components';
-import { RecipePicture } from '../../components/RecipePicture';
+import { IconButton, RecipePicture, Text } from '../../components';
 import type { Recipe } from '../../domain';
 import { MAX_PINNED_FONT_SCALE, useColors } from '../../theme';
 

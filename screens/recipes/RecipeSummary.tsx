@@ -1,9 +1,7 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import { View } from 'react-native';
-import { Badge, Icon, Text } from '../../components';
-import { getMatchTone } from '../../components/RecipeCard';
+import { Badge, DIET_LABELS, getMatchTone, Icon, Text } from '../../components';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
-import { DIET_LABELS } from './labels';
 import { SaveRecipeButton } from './SaveRecipeButton';
 
 const MAX_LARGE_TITLE_LENGTH = 36;

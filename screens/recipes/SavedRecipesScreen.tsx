@@ -1,7 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useMemo } from 'react';
-import { EmptyState, ErrorState, StackScreen, StateScrollView, useBottomInset } from '../../components';
-import { SyncBanner } from '../../components/SyncBanner';
+import {
+  EmptyState,
+  ErrorState,
+  StackScreen,
+  StateScrollView,
+  SyncBanner,
+  useBottomInset,
+} from '../../components';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRankedRecipes } from '../../hooks/useRankedRecipes';

@@ -1,44 +1,8 @@
-import Heater from 'lucide-react-native/icons/heater';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Badge, SectionHeader, Text } from '../../components';
-import { convertStepTemperatures, formatMinutes, type Recipe, type StepSettings } from '../../domain';
+import { SectionHeader, StepBadges, StepNumber, Text } from '../../components';
+import { convertStepTemperatures, type Recipe } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
-import { describeOvenSetting } from './describeOvenSetting';
-
-function formatDuration(seconds: number): string {
-  return seconds % 60 === 0 ? formatMinutes(seconds / 60) : `${seconds} sec`;
-}
-
-export function StepNumber({ stepIndex }: { stepIndex: number }) {
-  return (
-    <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle px-1.5">
-      <Text variant="label" color="primary">
-        {stepIndex + 1}
-      </Text>
-    </View>
-  );
-}
-
-export function StepBadges({ recipe, stepIndex }: { recipe: StepSettings; stepIndex: number }) {
-  const unitSystem = useUnitSystem();
-  const ovenStep = recipe.applianceSteps.find((step) => step.stepIndex === stepIndex);
-  const timers = recipe.timers.filter((timer) => timer.stepIndex === stepIndex);
-
-  if (ovenStep) {
-    const label = describeOvenSetting(ovenStep, unitSystem);
-    return <Badge tone="primary" icon={Heater} label={label} className="max-w-full self-start" />;
-  }
-  if (timers.length === 0) return null;
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {timers.map(({ seconds }, index) => (
-        <Badge key={index} icon={Timer} label={formatDuration(seconds)} />
-      ))}
-    </View>
-  );
-}
 
 export const StepsSection = memo(function StepsSection({ recipe }: { recipe: Recipe }) {
   const unitSystem = useUnitSystem();

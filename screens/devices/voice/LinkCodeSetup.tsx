@@ -2,12 +2,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Badge, Banner, Button, Card, Skeleton, SkeletonGroup, Text } from '../../../components';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  NumberedStep,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '../../../components';
 import { formatCountdown } from '../../../domain';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useLinkCodeMutation, type LinkCodePlatform } from '../../../hooks/useVoiceLinks';
 import { getErrorMessage } from '../../../services/api/errorMessages';
-import { NumberedStep } from './NumberedStep';
 import { useCopyAction } from './useCopyAction';
 
 const CODE_GROUP_LENGTH = 4;

@@ -1,10 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Banner, Button, Text } from '../../../components';
+import { Banner, Button, NumberedStep, Text } from '../../../components';
 import { useServices } from '../../../contexts/ServicesContext';
 import type { useSiriTokenMutation } from '../../../hooks/useVoiceLinks';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { CopyField } from './CopyField';
-import { NumberedStep } from './NumberedStep';
 
 export type SiriTokenMutation = ReturnType<typeof useSiriTokenMutation>;
 

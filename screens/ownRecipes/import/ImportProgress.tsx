@@ -9,13 +9,13 @@ import {
   Button,
   Card,
   EmptyState,
+  formatFileSize,
   ProgressBar,
   Spinner,
   StackScreen,
   Text,
   useBottomInset,
 } from '../../../components';
-import { formatFileSize } from '../../../components/formatFileSize';
 import { useKitchenStore } from '../../../hooks/useKitchenStore';
 import type { RecipeImport } from '../../../hooks/useLatestImportQuery';
 

@@ -4,11 +4,10 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import pluralize from 'pluralize';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Icon, RowGroup, Stepper, Text } from '../../components';
+import { Badge, Button, Icon, IngredientAmountRow, RowGroup, Stepper, Text } from '../../components';
 import { getFoodKey, LIMITS, type IngredientStatus, type Recipe } from '../../domain';
 import { useAddMissingToList } from '../../hooks/useAddMissingToList';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
-import { IngredientRow } from './IngredientRow';
 
 /** Missing ingredients come first, then those that are short, the stocked ones and the staples. */
 function getSortRank({ status, shortfall }: IngredientStatus): number {
@@ -36,19 +35,19 @@ function AvailabilityMark({ status, isOnList }: { status: IngredientStatus; isOn
   );
 }
 
-interface IngredientsSectionProps {
+interface IngredientAvailabilityProps {
   recipe: Recipe;
   statuses: IngredientStatus[];
   servings: number;
   onChangeServings: (servings: number) => void;
 }
 
-export function IngredientsSection({
+export function IngredientAvailability({
   recipe,
   statuses,
   servings,
   onChangeServings,
-}: IngredientsSectionProps) {
+}: IngredientAvailabilityProps) {
   const addMissingToList = useAddMissingToList();
   const listItems = useKitchenRows('list');
   const listedFoodKeys = useMemo(() => new Set(listItems.map(({ name }) => getFoodKey(name))), [listItems]);
@@ -72,7 +71,7 @@ export function IngredientsSection({
       </View>
       <RowGroup>
         {sortedStatuses.map((status, index) => (
-          <IngredientRow
+          <IngredientAmountRow
             key={index}
             ingredient={status.ingredient}
             shortfall={status.shortfall}

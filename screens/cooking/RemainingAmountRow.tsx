@@ -17,7 +17,7 @@ function describeUse(draft: DeductionDraft, isAmountUnknown: boolean): string {
   return isAmountUnknown && !draft.isSelected ? 'How much is left?' : `Had ${formatAmount(draft.item)}`;
 }
 
-interface DeductionRowProps {
+interface RemainingAmountRowProps {
   draft: DeductionDraft;
   /** True if the recipe's measure cannot be converted to the item's unit. */
   isAmountUnknown: boolean;
@@ -25,7 +25,7 @@ interface DeductionRowProps {
   onChange: (draft: DeductionDraft) => void;
 }
 
-export function DeductionRow({ draft, isAmountUnknown, error, onChange }: DeductionRowProps) {
+export function RemainingAmountRow({ draft, isAmountUnknown, error, onChange }: RemainingAmountRowProps) {
   const { item, isSelected, remainingText } = draft;
   const isLargeText = useIsLargeText();
   const name = capitalizeName(item.name);

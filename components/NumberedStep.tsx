@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components';
+import { Text } from './Text';
 
 interface NumberedStepProps {
   number: number;

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import { useField } from 'formik';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { Field, Text } from '../../components';
-import { useScheme } from '../../theme';
+import { useScheme } from '../theme';
+import { Text } from './Text';
+import { Field } from './TextField';
 
 interface CodeInputProps extends TextInputProps {
   label: string;

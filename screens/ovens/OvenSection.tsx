@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Heater from 'lucide-react-native/icons/heater';
-import { Badge, Banner, Row, RowGroup, SkeletonRows } from '../../../components';
-import { useAppliancesQuery } from '../../../hooks/useAppliances';
+import { Badge, Banner, Row, RowGroup, SkeletonRows } from '../../components';
+import { useAppliancesQuery } from '../../hooks/useAppliances';
 import { LinkedOvens } from './LinkedOvens';
 
 function LinkRow() {

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BookX from 'lucide-react-native/icons/book-x';
-import {
-  EmptyState,
-  ErrorState,
-  Skeleton,
-  SkeletonGroup,
-  StackScreen,
-  StateScrollView,
-  useBottomInset,
-} from '../../components';
-import { useKitchenStatus } from '../../hooks/useKitchenStatus';
-import { useRecipes } from '../../hooks/useRecipes';
+import { useKitchenStatus } from '../hooks/useKitchenStatus';
+import { useRecipes } from '../hooks/useRecipes';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { StackScreen } from './Screen';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { StateScrollView } from './StateScrollView';
+import { useBottomInset } from './useBottomInset';
 
 /** The screen for a recipe that is still loading, failed to load or no longer exists. */
 export function RecipeUnavailable() {

@@ -1,14 +1,13 @@
 import Heater from 'lucide-react-native/icons/heater';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { Card, Dialog, FormTextField, RequestFormScreen, Text } from '../../../components';
-import { LIMITS } from '../../../domain';
-import { useLinkAppliancesMutation } from '../../../hooks/useAppliances';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
-import { useRequestForm } from '../../../hooks/useRequestForm';
-import type { RootScreenProps } from '../../../navigation/types';
-import { showToast } from '../../../stores/toastStore';
-import { NumberedStep } from '../voice/NumberedStep';
+import { Card, Dialog, FormTextField, NumberedStep, RequestFormScreen, Text } from '../../components';
+import { LIMITS } from '../../domain';
+import { useLinkAppliancesMutation } from '../../hooks/useAppliances';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import type { RootScreenProps } from '../../navigation/types';
+import { showToast } from '../../stores/toastStore';
 
 const TOKEN_STEPS = [
   'In Home Assistant, open your profile and choose Security.',

@@ -7,32 +7,32 @@ import { Badge, Divider, FoodTile, SwipeableRow, Text, useIsLargeText } from '..
 import {
   capitalizeName,
   formatAmount,
-  getExpiryStatus,
+  assessExpiry,
   type CalendarDate,
-  type ExpiryStatus,
+  type ExpiryAssessment,
   type PantryItem,
 } from '../../domain';
 import { describeDaysLeft, formatDaysLeft } from './expiryLabels';
 import { usePantryItemActions } from './usePantryItemActions';
 
-function ExpiryBadge({ level, daysLeft }: ExpiryStatus) {
+function ExpiryBadge({ level, daysLeft }: ExpiryAssessment) {
   const label = formatDaysLeft(daysLeft);
   if (level === 'fine') return <Text variant="caption">{label}</Text>;
   return <Badge label={label} tone={level === 'amber' ? 'warning' : 'danger'} />;
 }
 
-interface PantryRowProps {
+interface PantryItemRowProps {
   item: PantryItem;
   today: CalendarDate;
   onEdit: (itemId: string) => void;
 }
 
-export const PantryRow = memo(function PantryRow({ item, today, onEdit }: PantryRowProps) {
+export const PantryItemRow = memo(function PantryItemRow({ item, today, onEdit }: PantryItemRowProps) {
   const { addItemToList, deleteItem } = usePantryItemActions();
   const isLargeText = useIsLargeText();
   const name = capitalizeName(item.name);
   const amount = item.quantity > 0 ? formatAmount(item) : 'Used up';
-  const expiry = item.quantity > 0 && item.expiresOn ? getExpiryStatus(item.expiresOn, today) : null;
+  const expiry = item.quantity > 0 && item.expiresOn ? assessExpiry(item.expiresOn, today) : null;
 
   return (
     <View>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../../test/fakeApi';
-import { fillField, pressButton } from '../../../test/interactions';
-import { createAppliances, KITCHEN_OVEN, NO_LINK, OFFLINE_OVEN } from '../../../test/ovenFixtures';
-import { renderScreen } from '../../../test/renderScreen';
+import { createErrorResponse } from '../../test/fakeApi';
+import { fillField, pressButton } from '../../test/interactions';
+import { createAppliances, KITCHEN_OVEN, NO_LINK, OFFLINE_OVEN } from '../../test/ovenFixtures';
+import { renderScreen } from '../../test/renderScreen';
 import { LinkOvensScreen } from './LinkOvensScreen';
 import { OvenSection } from './OvenSection';
 

@@ -17,9 +17,9 @@ import { useSession } from '../../hooks/useSession';
 import { useSyncSuspension } from '../../hooks/useSyncSuspension';
 import { useUnsentWarning } from '../../hooks/useUnsentWarning';
 import type { Household, Member } from '../../services/api/types';
-import { describeHouseholdDeletion } from '../household/exitRows';
-import { HouseholdLoader } from '../household/HouseholdLoader';
-import { TransferOwnershipDialog } from '../household/memberDialogs';
+import { describeHouseholdDeletion } from './exitRows';
+import { HouseholdLoader } from './HouseholdLoader';
+import { TransferOwnershipDialog } from './memberDialogs';
 
 export function DeleteAccountScreen() {
   return (

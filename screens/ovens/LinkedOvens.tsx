@@ -1,11 +1,11 @@
 import Heater from 'lucide-react-native/icons/heater';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
-import { Badge, Banner, RequestDialog, Row, RowGroup } from '../../../components';
-import { useUnlinkAppliancesMutation, type Appliance, type Appliances } from '../../../hooks/useAppliances';
-import { showToast } from '../../../stores/toastStore';
-import { ExpiredLinkBanner } from '../../ovens/ExpiredLinkBanner';
-import { STATUS_BADGES } from '../../ovens/ovenText';
+import { Badge, Banner, RequestDialog, Row, RowGroup } from '../../components';
+import { useUnlinkAppliancesMutation, type Appliance, type Appliances } from '../../hooks/useAppliances';
+import { showToast } from '../../stores/toastStore';
+import { ExpiredLinkBanner } from './ExpiredLinkBanner';
+import { STATUS_BADGES } from './ovenText';
 
 interface LinkedOvensProps {
   link: NonNullable<Appliances['link']>;

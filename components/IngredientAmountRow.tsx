@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FoodIcon, Text, useIsLargeText } from '../../components';
-import { capitalizeName, formatIngredientAmount, type RecipeIngredient } from '../../domain';
-import { useUnitSystem } from '../../hooks/useUnitSystem';
+import { capitalizeName, formatIngredientAmount, type RecipeIngredient } from '../domain';
+import { useUnitSystem } from '../hooks/useUnitSystem';
+import { FoodIcon } from './FoodIcon';
+import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
-interface IngredientRowProps {
+interface IngredientAmountRowProps {
   /** Already scaled to the servings. */
   ingredient: RecipeIngredient;
   /** The part that the stock does not cover. */
@@ -12,7 +14,7 @@ interface IngredientRowProps {
   trailing?: ReactNode;
 }
 
-export function IngredientRow({ ingredient, shortfall, trailing }: IngredientRowProps) {
+export function IngredientAmountRow({ ingredient, shortfall, trailing }: IngredientAmountRowProps) {
   const unitSystem = useUnitSystem();
   const isLargeText = useIsLargeText();
 

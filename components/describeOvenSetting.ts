@@ -4,7 +4,7 @@ import {
   type OvenProgram,
   type OvenSetting,
   type UnitSystem,
-} from '../../domain';
+} from '../domain';
 
 const PROGRAM_LABELS: Record<OvenProgram, string> = {
   fan: 'Fan',

@@ -1,4 +1,4 @@
-import type { Diet, MealType } from '../../domain';
+import { formatDate, type Diet, type MealType, type PlanSlot } from '../domain';
 
 export const MEAL_TYPE_LABELS: Record<MealType, string> = {
   breakfast: 'Breakfast',
@@ -13,3 +13,8 @@ export const DIET_LABELS: Record<Diet, string> = {
   'gluten-free': 'Gluten-free',
   'dairy-free': 'Dairy-free',
 };
+
+/** Returns "Monday dinner". */
+export function describeSlot({ date, slot }: PlanSlot): string {
+  return `${formatDate(date, 'dddd')} ${slot}`;
+}

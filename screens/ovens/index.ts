@@ -1,0 +1,3 @@
+export { OvenSection } from './OvenSection';
+export { OvenStepCard } from './OvenStepCard';
+export { SendToOven } from './SendToOven';

@@ -1,0 +1,1 @@
+export { RecipeMenu } from './RecipeMenu';

@@ -1,0 +1,1 @@
+export { AddToPlanSheet } from './AddToPlanSheet';
