@@ -10,6 +10,14 @@ async function openAddForm(page: Page) {
   await page.getByRole('button', { name: /^Add item/ }).click();
 }
 
+async function swipeRow(page: Page, name: string) {
+  await getRow(page, name).hover({ position: { x: 360, y: 30 } });
+  const rowBox = await getRow(page, name).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(80, rowBox!.y + 30, { steps: 12 });
+  await page.mouse.up();
+}
+
 async function listReminderBodies(page: Page) {
   return (await readFakeDevice(page)).scheduledNotifications.map(({ body }) => body);
 }
@@ -78,17 +86,31 @@ test('Undo restores an item deleted with a swipe', async ({ page, owner, openApp
   await createRows(owner, '/pantry', [{ name: 'Eggs', quantity: 6 }, { name: 'Rice' }]);
   await openApp(owner);
 
-  await getRow(page, 'Eggs').hover({ position: { x: 360, y: 30 } });
-  const rowBox = await getRow(page, 'Eggs').boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(80, rowBox!.y + 30, { steps: 12 });
-  await page.mouse.up();
+  await swipeRow(page, 'Eggs');
   await getButton(page, 'Delete').click();
   await expect(getRow(page, 'Eggs')).toBeHidden();
   await getButton(page, 'Undo').click();
 
   await expect(getRow(page, 'Eggs')).toContainText('6 pcs');
   await expect.poll(() => readPantry(owner)).toHaveLength(2);
+});
+
+test('a swiped row is closed when the list recycles it for another item', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createRows(owner, '/pantry', [{ name: 'Eggs' }, { name: 'Rice' }]);
+  await openApp(owner);
+  await page.getByRole('searchbox').fill('eggs');
+  await expect(getRow(page, 'Rice')).toBeHidden();
+  await swipeRow(page, 'Eggs');
+  await expect(getButton(page, 'Delete')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('rice');
+
+  await expect(getRow(page, 'Rice')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Delete')).toBeHidden();
 });
 
 test('the basics checklist stocks the pantry and leads to recipes', async ({ page, owner, openApp }) => {

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { EmptyState, ErrorState, StateScrollView, useTabBarInset } from '../../components';
 import { isReadyToCook } from '../../domain';
 import { useKitchenStatus } from '../../hooks/useKitchenStatus';
@@ -45,6 +45,17 @@ export const RecipeResults = memo(function RecipeResults(props: RecipeResultsPro
   const isPantryLoading = useKitchenStatus().status === 'loading';
   const isPantryEmpty = useKitchenStore((state) => state.kitchen.pantry.size === 0);
   const sections = useRecipeSections(rankedRecipes, filters, query);
+  const isAnyReady = rankedRecipes.some(({ match }) => isReadyToCook(match));
+  // A new element would render the grid again on every focus change and pantry edit.
+  const header = useMemo(
+    () => (
+      <>
+        <ContinueCookingCards />
+        {!isAnyReady && <StockPantryCard isPantryEmpty={isPantryEmpty} />}
+      </>
+    ),
+    [isAnyReady, isPantryEmpty],
+  );
 
   if (status === 'loading' || isPantryLoading) return <RecipeGridSkeleton />;
   if (status === 'error' || sections.length === 0) {
@@ -58,14 +69,6 @@ export const RecipeResults = memo(function RecipeResults(props: RecipeResultsPro
       </StateScrollView>
     );
   }
-
-  const isAnyReady = rankedRecipes.some(({ match }) => isReadyToCook(match));
-  const header = (
-    <>
-      <ContinueCookingCards />
-      {!isAnyReady && <StockPantryCard isPantryEmpty={isPantryEmpty} />}
-    </>
-  );
 
   return (
     <RecipeGrid
