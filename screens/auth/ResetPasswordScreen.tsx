@@ -13,13 +13,13 @@ import { validateCode, validateNewPassword } from './validators';
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
   const { email, resendAfterSeconds } = route.params;
   const requestCode = useRequestResetCodeMutation();
-  const resetPassword = useResetPasswordMutation();
+  const passwordReset = useResetPasswordMutation();
   const passwordRef = useRef<TextInput>(null);
   const form = useRequestForm({
     initialValues: { code: '', password: '' },
     validators: { code: validateCode, password: validateNewPassword },
     fieldsByErrorCode: { invalid_code: 'code' },
-    sendRequest: ({ code, password }) => resetPassword.mutateAsync({ email, code, password }),
+    sendRequest: ({ code, password }) => passwordReset.mutateAsync({ email, code, password }),
   });
   useCodeCompletion(form.values.code, () => passwordRef.current?.focus());
 

@@ -54,7 +54,7 @@ function describeConsequence(household: Household, isOwner: boolean) {
 
 function DeletionOptions({ household }: { household: Household }) {
   const isOwner = useSession((session) => session.user?.id === household.ownerId);
-  const deleteAccount = useDeleteAccountMutation(useSyncSuspension());
+  const accountDeletion = useDeleteAccountMutation(useSyncSuspension());
   const unsentWarning = useUnsentWarning();
   const [newOwner, setNewOwner] = useState<Member | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -90,8 +90,8 @@ function DeletionOptions({ household }: { household: Household }) {
         confirmationText={confirmation}
         confirmLabel="Delete for good"
         isDestructive
-        mutation={deleteAccount}
-        onConfirm={() => deleteAccount.mutate({ confirmation })}
+        mutation={accountDeletion}
+        onConfirm={() => accountDeletion.mutate({ confirmation })}
       >
         {!isOwner && unsentWarning && <Banner tone="warning" message={unsentWarning} />}
       </RequestDialog>

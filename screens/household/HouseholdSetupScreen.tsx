@@ -22,7 +22,7 @@ import type { RootScreenProps } from '../../navigation/types';
 export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdSetup'>) {
   const user = useSession((session) => session.user);
   const signOut = useSignOut();
-  const deleteAccount = useDeleteAccountMutation();
+  const accountDeletion = useDeleteAccountMutation();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const bottomInset = useBottomInset();
   if (!user) return null;
@@ -73,8 +73,8 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
         message="This can't be undone."
         confirmLabel="Delete for good"
         isDestructive
-        mutation={deleteAccount}
-        onConfirm={() => deleteAccount.mutate({})}
+        mutation={accountDeletion}
+        onConfirm={() => accountDeletion.mutate({})}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { DeleteAccountScreen } from '../household/DeleteAccountScreen';
 import { FeedbackScreen } from './FeedbackScreen';
 import { MoreScreen } from './MoreScreen';
 
-const updateProfile = { 'PATCH /me': ({ body }) => ({ ...TEST_USER, ...body }) };
+const profileHandlers = { 'PATCH /me': ({ body }) => ({ ...TEST_USER, ...body }) };
 const respondNoContent = () => new Response(null, { status: 204 });
 
 describe('profile and preferences', () => {
@@ -22,7 +22,7 @@ describe('profile and preferences', () => {
   }
 
   it('renames the user', async () => {
-    renderScreen(MoreScreen, { api: updateProfile });
+    renderScreen(MoreScreen, { api: profileHandlers });
     await pressButton('Edit your name');
     await fillField('Your name', 'Mia Park');
     await pressButton('Save');
@@ -48,7 +48,7 @@ describe('profile and preferences', () => {
     await chooseUsUnits();
     unmount();
 
-    const { sessionStore } = renderScreen(SyncedMoreScreen, { adapters, api: updateProfile });
+    const { sessionStore } = renderScreen(SyncedMoreScreen, { adapters, api: profileHandlers });
     await waitFor(() => expect(sessionStore.getState().user.unitSystem).toBe('us'));
   });
 });

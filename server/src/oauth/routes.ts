@@ -42,12 +42,10 @@ export const oauthRoutes: RoutePlugin = async (app, context) => {
     },
     async (request, reply) => {
       if (request.validationError) {
-        return reply
-          .code(400)
-          .send({
-            error: 'invalid_request',
-            error_description: 'body must be a form without repeated parameters.',
-          });
+        return reply.code(400).send({
+          error: 'invalid_request',
+          error_description: 'body must be a form without repeated parameters.',
+        });
       }
       const { status, headers, body } = await grantServer.exchangeGrant(request, request.body);
       return reply.code(status).headers(headers).send(body);
