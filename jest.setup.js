@@ -1,3 +1,5 @@
+const { cleanupAsync } = require('@testing-library/react-native/pure');
+
 require('react-native-reanimated').setUpTests();
 require('@shopify/flash-list/jestSetup');
 
@@ -11,3 +13,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom
 // React Native's Jest preset lacks these globals. Idle work runs only when a test calls the recorded callbacks.
 globalThis.requestIdleCallback = jest.fn();
 globalThis.cancelIdleCallback = jest.fn();
+
+// Testing Library's own cleanup first yields to pending timers, which would update components outside act().
+afterEach(() => cleanupAsync());

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createRows, expect, readFakeDevice, test } from './support';
+import { createRows, expect, openTab, readFakeDevice, test } from './support';
 import { CREPE_PANTRY, finishSteps, openRecipe } from './support/recipes';
 
 async function startCooking(page: Page, title: string) {
@@ -15,7 +15,7 @@ test('cooking a recipe shrinks the pantry', async ({ page, owner, openApp }) => 
   await finishSteps(page);
   await page.getByRole('button', { name: 'Update pantry' }).click();
 
-  await page.getByRole('tab', { name: 'Pantry' }).click();
+  await openTab(page, 'Pantry');
   await expect(page.getByRole('button', { name: /Eggs.*3 pcs/ })).toBeVisible();
   await expect
     .poll(async () => (await owner.api.get('/pantry')).items)

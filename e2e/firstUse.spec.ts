@@ -1,18 +1,10 @@
-import { createEmail, expect, test } from './support';
-import { clickButton, fillField } from './support/accounts';
+import { clickButton, expect, fillField, test } from './support';
+import { signUpWithHousehold } from './support/accounts';
 import { openRecipe } from './support/recipes';
 
 test('a new user stocks the pantry, finds a recipe and lists what it lacks', async ({ page, openApp }) => {
   await test.step('sign up and create a household', async () => {
-    await openApp();
-    await clickButton(page, 'Continue with email');
-    await fillField(page, 'Your name', 'Mia');
-    await fillField(page, 'Email', createEmail());
-    await fillField(page, 'Password', 'a long password');
-    await clickButton(page, 'Create account');
-    await clickButton(page, /Create a household/);
-    await fillField(page, 'Household name', 'Home');
-    await clickButton(page, 'Create household');
+    await signUpWithHousehold(await openApp());
   });
 
   await test.step('add eggs, flour and milk', async () => {

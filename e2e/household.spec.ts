@@ -1,5 +1,13 @@
-import { createRows, createUser, expect, test } from './support';
-import { clickButton, confirmDialog, fillField, openMoreRow } from './support/accounts';
+import {
+  clickButton,
+  confirmDialog,
+  createRows,
+  createUser,
+  expect,
+  fillField,
+  openMoreRow,
+  test,
+} from './support';
 
 const readStorageText = (page) => page.evaluate(() => JSON.stringify(localStorage));
 const getSetupChoice = (page) => page.getByRole('button', { name: 'Create a household' });

@@ -1,6 +1,5 @@
-import { createRows, expect, test } from './support';
+import { createRows, expect, failRequests, openTab, test } from './support';
 
-const openList = (page) => page.getByRole('tab', { name: 'List' }).click();
 const getRow = (page, name) => page.getByRole('checkbox', { name });
 
 async function addItem(page, text) {
@@ -10,8 +9,8 @@ async function addItem(page, text) {
 
 test('acceptance 8: sharing', async ({ page, owner, member, openApp, openSecondDevice }) => {
   const memberPage = await openSecondDevice(member);
-  await openList(memberPage);
-  await openList(await openApp(owner));
+  await openTab(memberPage, 'List');
+  await openTab(await openApp(owner), 'List');
   await expect(memberPage.getByText('Nothing to buy')).toBeVisible();
 
   await addItem(page, 'apples');
@@ -22,8 +21,8 @@ test('acceptance 8: sharing', async ({ page, owner, member, openApp, openSecondD
 test('acceptance 9: offline', async ({ page, context, owner, member, openApp, openSecondDevice }) => {
   await createRows(owner, '/list', [{ name: 'apples' }, { name: 'milk' }]);
   const memberPage = await openSecondDevice(member);
-  await openList(memberPage);
-  await openList(await openApp(owner));
+  await openTab(memberPage, 'List');
+  await openTab(await openApp(owner), 'List');
   await expect(getRow(page, 'apples')).toBeVisible();
 
   await context.setOffline(true);
@@ -38,13 +37,13 @@ test('acceptance 9: offline', async ({ page, context, owner, member, openApp, op
 
 test('opens with the queued changes after a cold start without the API', async ({ page, owner, openApp }) => {
   await createRows(owner, '/list', [{ name: 'apples' }]);
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await expect(getRow(page, 'apples')).toBeVisible();
-  await page.route(/\/(me|list|changes|recipes)(\?|$)/, (route) => route.abort());
+  await failRequests(page, /\/(me|list|changes|recipes)(\?|$)/);
   await getRow(page, 'apples').click();
 
   await page.reload();
-  await openList(page);
+  await openTab(page, 'List');
 
   await expect(getRow(page, 'apples')).toBeChecked();
 });
@@ -59,8 +58,8 @@ test('names the other member after a conflict', async ({
 }) => {
   await createRows(owner, '/list', [{ name: 'milk', quantity: 1 }]);
   const memberPage = await openSecondDevice(member);
-  await openList(memberPage);
-  await openList(await openApp(owner));
+  await openTab(memberPage, 'List');
+  await openTab(await openApp(owner), 'List');
   await expect(getRow(page, 'milk')).toBeVisible();
 
   await context.setOffline(true);
@@ -74,7 +73,7 @@ test('names the other member after a conflict', async ({
 
 test('moves no row while items are checked', async ({ page, owner, openApp }) => {
   await createRows(owner, '/list', [{ name: 'apples' }, { name: 'pears' }, { name: 'milk' }]);
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   const readPositions = () =>
     Promise.all(['apples', 'pears', 'milk'].map((name) => getRow(page, name).boundingBox()));
   await getRow(page, 'apples').hover();
@@ -90,7 +89,7 @@ test('moves no row while items are checked', async ({ page, owner, openApp }) =>
 });
 
 test('keeps the focus in quick-add for the next item', async ({ page, owner, openApp }) => {
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await addItem(page, '2 kg potatoes');
   await page.keyboard.type('lemons x5\n');
   await expect(getRow(page, 'lemons, 5')).toBeVisible();
@@ -103,7 +102,7 @@ test('shows an item that is added above the first row', async ({ page, owner, op
     Array.from({ length: 30 }, (_, index) => ({ name: `Soap ${index}`, category: 'household' })),
   );
   await openApp(owner);
-  await openList(page);
+  await openTab(page, 'List');
 
   await addItem(page, 'apples, leeks');
 

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { buildRecipeContent, parseRecipeText } from '../domain';
-import { createRows, expect, readFakeDevice, test } from './support';
+import { clickTopmostButton, createRows, expect, getField, openTab, readFakeDevice, test } from './support';
 import {
   choosePhoto,
   chooseRecipeOption,
   createDishPhoto,
-  getField,
   LEEK_BAKE_TEXT,
   openNewRecipe,
-  openRecipe,
   pasteRecipe,
-  pressButton,
   renderPage,
 } from './support/ownRecipes';
+import { openRecipe } from './support/recipes';
 
 const LEEK_BAKE = buildRecipeContent(parseRecipeText(LEEK_BAKE_TEXT));
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -30,17 +28,17 @@ test('pastes a recipe, sees its match, plans it and shops for it', async ({ page
   ]);
   await openNewRecipe(await openApp(owner));
   await pasteRecipe(page, LEEK_BAKE_TEXT);
-  await pressButton(page, 'Save recipe');
+  await clickTopmostButton(page, 'Save recipe');
   await expect(getVisibleText(page, '75% match')).toBeVisible();
 
-  await pressButton(page, 'Add to plan');
+  await clickTopmostButton(page, 'Add to plan');
   await page.getByRole('radio', { name: 'This week' }).click();
   await page.getByRole('radio', { name: /^Sun/ }).click();
   await page.getByRole('button', { name: /^Add to Sunday/ }).click();
-  await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Plan' }).click();
-  await pressButton(page, 'Shop for this week');
-  await pressButton(page, 'View list');
+  await clickTopmostButton(page, 'Back');
+  await openTab(page, 'Plan');
+  await clickTopmostButton(page, 'Shop for this week');
+  await clickTopmostButton(page, 'View list');
 
   // A household of one plans 1 of the recipe's 4 servings.
   await expect(page.getByRole('checkbox', { name: /cheddar, 50 g/i })).toBeVisible();
@@ -52,12 +50,12 @@ test('cooks an own recipe with its timers and deducts its ingredients', async ({
   await createRows(owner, '/own-recipes', [LEEK_BAKE]);
   await openRecipe(await openApp(owner), LEEK_BAKE.title);
 
-  await pressButton(page, 'Start cooking');
+  await clickTopmostButton(page, 'Start cooking');
   await expect(getVisibleText(page, '8:00')).toBeVisible();
-  await pressButton(page, 'Next step');
-  await pressButton(page, 'Next step');
-  await pressButton(page, 'Finish');
-  await pressButton(page, 'Update pantry');
+  await clickTopmostButton(page, 'Next step');
+  await clickTopmostButton(page, 'Next step');
+  await clickTopmostButton(page, 'Finish');
+  await clickTopmostButton(page, 'Update pantry');
 
   await expect.poll(async () => (await owner.api.get('/pantry')).items[0].quantity).toBe(8);
 });
@@ -72,11 +70,11 @@ test('leaves a recipe with an unknown food out of a diet filter', async ({ page,
     }),
   ]);
   await openApp(owner);
-  await page.getByRole('tab', { name: 'Recipes' }).click();
+  await openTab(page, 'Recipes');
   await page.getByRole('checkbox', { name: 'Ours' }).click();
   await expect(page.getByRole('button', { name: 'Secret rice' })).toBeVisible();
 
-  await pressButton(page, 'Diet');
+  await clickTopmostButton(page, 'Diet');
   await page.getByRole('radio', { name: 'Vegetarian' }).click();
 
   await expect(page.getByRole('button', { name: 'Secret rice' })).toBeHidden();
@@ -91,7 +89,7 @@ test('types ingredients with the keyboard alone', async ({ page, owner, openApp 
   await page.keyboard.type('3 eggs\n20 g butter\n');
   await page.keyboard.press('Backspace');
   await page.keyboard.type(', soft');
-  await pressButton(page, 'Save recipe');
+  await clickTopmostButton(page, 'Save recipe');
 
   await expect
     .poll(() => listServerRecipes(owner))
@@ -122,7 +120,7 @@ test('keeps an offline edit of a recipe that another member deleted', async ({
   await context.setOffline(true);
   await chooseRecipeOption(page, 'Edit');
   await getField(page, 'Title').fill('Sunday bake');
-  await pressButton(page, 'Save recipe');
+  await clickTopmostButton(page, 'Save recipe');
 
   await member.api.put('/own-recipes', { mutationId: randomUUID(), operations: [{ type: 'delete', id }] });
   await context.setOffline(false);
@@ -151,7 +149,7 @@ test('shares a photo of a new recipe with the household, and removes it', async 
 }) => {
   await openNewRecipe(await openApp(owner));
   await pasteRecipe(page, LEEK_BAKE_TEXT);
-  await pressButton(page, 'Save recipe');
+  await clickTopmostButton(page, 'Save recipe');
   const memberPage = await openSecondDevice(member);
   await openRecipe(memberPage, LEEK_BAKE.title);
 
@@ -161,6 +159,6 @@ test('shares a photo of a new recipe with the household, and removes it', async 
   expect((await photoResponse).status()).toBe(200);
 
   await chooseRecipeOption(memberPage, 'Remove photo');
-  await pressButton(memberPage, 'Remove photo');
+  await clickTopmostButton(memberPage, 'Remove photo');
   await expect.poll(async () => (await owner.api.get('/changes?since=0')).recipePhotos).toEqual([]);
 });

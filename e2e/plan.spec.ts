@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { addDays, addWeeks, buildRecipeContent, getCalendarDate, getWeekStart } from '../domain';
-import { createRows, expect, test, type TestMember } from './support';
+import { createRows, expect, openTab, test, type TestMember } from './support';
 
 const NEXT_MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now(), 'UTC')), 1);
 
@@ -25,7 +25,7 @@ async function planButterRecipes(owner: TestMember) {
 }
 
 async function openNextWeek(page: Page) {
-  await page.getByRole('tab', { name: 'Plan' }).click();
+  await openTab(page, 'Plan');
   await page.getByRole('button', { name: 'Next week' }).click();
 }
 

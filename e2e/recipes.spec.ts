@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createRows, expect, test } from './support';
-import { CREPE_PANTRY, openRecipe, openRecipesTab, searchRecipes } from './support/recipes';
+import { createRows, expect, openTab, test } from './support';
+import { CREPE_PANTRY, openRecipe, searchRecipes } from './support/recipes';
 
 const addMissingToList = (page: Page) => page.getByRole('button', { name: 'Add missing to list' }).click();
 
@@ -36,7 +36,7 @@ test('searches the cached library while offline, despite a typo', async ({
   openApp,
 }) => {
   await openApp(owner);
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await expect(page.getByRole('heading', { name: 'All recipes' })).toBeVisible();
   await context.setOffline(true);
 
@@ -59,14 +59,14 @@ test('shares a saved recipe with the household', async ({
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   const memberPage = await openSecondDevice(member);
-  await openRecipesTab(memberPage);
+  await openTab(memberPage, 'Recipes');
   await memberPage.getByRole('button', { name: 'Saved recipes' }).click();
   await expect(memberPage.getByRole('button', { name: /^Shakshuka/ })).toBeVisible();
 });
 
 test('keeps the scroll position while a recipe is open', async ({ page, owner, openApp }) => {
   await openApp(owner);
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await page.getByRole('heading', { name: 'All recipes' }).hover();
   await page.mouse.wheel(0, 2000);
   await expect(page.getByRole('heading', { name: 'All recipes' })).not.toBeInViewport();
@@ -94,7 +94,7 @@ test('has the library offline although no recipe was opened before', async ({
   await (await libraryResponse).finished();
   await context.setOffline(true);
 
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
 
   await expect(page.getByRole('heading', { name: 'All recipes' })).toBeVisible();
 });

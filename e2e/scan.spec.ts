@@ -1,5 +1,13 @@
-import { createRows, expect, KNOWN_BARCODE, readFakeDevice, test, UNKNOWN_BARCODE } from './support';
-import { clickButton } from './support/accounts';
+import {
+  clickButton,
+  createRows,
+  expect,
+  KNOWN_BARCODE,
+  readFakeDevice,
+  stallRequests,
+  test,
+  UNKNOWN_BARCODE,
+} from './support';
 import { openScanner, RECEIPT_TIMEOUT_MS } from './support/scanner';
 
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
@@ -68,7 +76,7 @@ test('"Save and scan next" returns to the scanner for the next product', async (
 });
 
 test('a lookup that times out falls back to manual entry', async ({ page, owner, openApp }) => {
-  await page.route('**/products/*', () => {});
+  await stallRequests(page, '**/products/*');
   await openScanner(await openApp(owner), 'Scan barcode');
   await clickButton(page, 'Known product');
   await expect(page.getByText('Looking it up…')).toBeVisible();

@@ -1,8 +1,8 @@
-import { createApiClient, expect, readFakeDevice, test } from './support';
+import { createApiClient, expect, openTab, readFakeDevice, test } from './support';
 import { API_URL } from './support/environment';
 
 async function openVoiceAndDevices(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await page.getByRole('button', { name: 'Voice & Devices' }).click();
 }
 
@@ -12,7 +12,7 @@ const addMilk = (platform, token) =>
 test('acceptance 10: voice', async ({ page, owner, openApp }) => {
   const { token } = await owner.api.post('/voice-links', { platform: 'alexa' });
   await openApp(owner);
-  await page.getByRole('tab', { name: 'List' }).click();
+  await openTab(page, 'List');
   await expect(page.getByText('Nothing to buy')).toBeVisible();
 
   await addMilk('alexa', token);

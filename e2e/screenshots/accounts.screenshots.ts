@@ -1,5 +1,14 @@
-import { captureScreen, createEmail, createUser, expect, test } from '../support';
-import { clickButton, createPhoneNumber, fillField, openSignInForm, readSentCode } from '../support/accounts';
+import {
+  captureScreen,
+  clickButton,
+  createEmail,
+  createUser,
+  expect,
+  failRequests,
+  fillField,
+  test,
+} from '../support';
+import { createPhoneNumber, openSignInForm, readSentCode } from '../support/accounts';
 
 test('welcome and sign-up', async ({ page, openApp }) => {
   await openApp();
@@ -21,7 +30,7 @@ test('expired session', async ({ page, owner, openApp }) => {
 
 test('sign-in and password reset', async ({ page, openApp }) => {
   await openSignInForm(await openApp());
-  await page.route('**/auth/login', (route) => route.abort());
+  await failRequests(page, '**/auth/login');
   await fillField(page, 'Email', createEmail().slice(24));
   await fillField(page, 'Password', 'a long password');
   await clickButton(page, 'Sign in');

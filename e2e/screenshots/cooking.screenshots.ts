@@ -1,5 +1,5 @@
 import { buildRecipeContent } from '../../domain';
-import { captureScreen, createRows, test } from '../support';
+import { captureScreen, createRows, openTab, test } from '../support';
 import { finishSteps, openRecipe } from '../support/recipes';
 
 const PIZZA_PANTRY = [
@@ -35,7 +35,7 @@ test('cooking steps', async ({ page, owner, openApp }) => {
 
   await pressButton('Done');
   await page.reload();
-  await page.getByRole('tab', { name: 'Recipes' }).click();
+  await openTab(page, 'Recipes');
   await captureScreen(page, 'cooking-continue');
 });
 

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { FOODS } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
-import { captureScreen, createRows, expect, logIn, test } from '../support';
-
-const openList = (page) => page.getByRole('tab', { name: 'List' }).click();
+import {
+  captureScreen,
+  createRows,
+  expect,
+  failRequests,
+  logIn,
+  openTab,
+  stallRequests,
+  test,
+} from '../support';
 
 test('list', async ({ page, openApp }) => {
   await openList(await openApp(await logIn(DEMO_OWNER)));
@@ -21,7 +28,7 @@ test('list', async ({ page, openApp }) => {
 });
 
 test('empty list', async ({ page, owner, openApp }) => {
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await expect(page.getByText('Nothing to buy')).toBeVisible();
   await captureScreen(page, 'list-empty');
 });
@@ -31,7 +38,7 @@ test('list item from recipes', async ({ page, owner, openApp }) => {
   const items = [{ id: randomUUID(), name: 'Canned tomatoes', quantity: 1.2, unit: 'kg', recipeIds }];
   const operations = [{ type: 'contribute', source: 'plan', id: '2027-01-11', recipeIds, items }];
   await owner.api.put('/list', { mutationId: randomUUID(), operations });
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await page.getByRole('button', { name: 'Edit Canned tomatoes' }).click();
   await captureScreen(page, 'list-edit');
 });
@@ -52,7 +59,7 @@ test('offline list with long names', async ({ page, context, owner, member, open
     },
     { name: 'Lemons', quantity: 4 },
   ]);
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await expect(page.getByRole('checkbox', { name: 'Lemons' })).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('checkbox', { name: 'Lemons' }).click();
@@ -60,13 +67,13 @@ test('offline list with long names', async ({ page, context, owner, member, open
 });
 
 test('list before the first sync', async ({ page, owner, openApp }) => {
-  await page.route('**/changes?*', () => {});
-  await openList(await openApp(owner));
+  await stallRequests(page, '**/changes?*');
+  await openTab(await openApp(owner), 'List');
   await captureScreen(page, 'list-loading');
 
-  await page.route('**/changes?*', (route) => route.abort());
+  await failRequests(page, '**/changes?*');
   await page.reload();
-  await openList(page);
+  await openTab(page, 'List');
   await expect(page.getByText("Couldn't load your list")).toBeVisible();
   await captureScreen(page, 'list-error');
 });
@@ -74,8 +81,22 @@ test('list before the first sync', async ({ page, owner, openApp }) => {
 test('500 list items', async ({ page, owner, openApp }) => {
   const items = FOODS.slice(0, 500).map(({ name }, index) => ({ name, checked: index % 4 === 0 }));
   await createRows(owner, '/list', items);
-  await openList(await openApp(owner));
+  await openTab(await openApp(owner), 'List');
   await page.getByRole('checkbox').first().hover();
   await page.mouse.wheel(0, 6000);
   await captureScreen(page, 'list-500-rows');
+});
+
+test('list with full storage', async ({ page, owner, openApp }) => {
+  await createRows(owner, '/list', [{ name: 'Apples' }, { name: 'Milk' }]);
+  await openTab(await openApp(owner), 'List');
+  await page.getByRole('checkbox', { name: 'Apples' }).waitFor();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await page.getByRole('checkbox', { name: 'Apples' }).click();
+  await page.getByText("Couldn't save on this phone").filter({ visible: true }).last().waitFor();
+  await captureScreen(page, 'list-storage-full');
 });

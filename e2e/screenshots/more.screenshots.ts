@@ -1,6 +1,18 @@
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
-import { addMember, captureScreen, createOwner, expect, logIn, test } from '../support';
-import { clickButton, fillField, openMoreRow } from '../support/accounts';
+import {
+  addMember,
+  captureScreen,
+  clickButton,
+  createOwner,
+  expect,
+  failRequests,
+  fillField,
+  logIn,
+  openMoreRow,
+  openTab,
+  stallRequests,
+  test,
+} from '../support';
 
 const LONG_DISPLAY_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
 const LONG_HOUSEHOLD_NAME = 'The Featherstonehaugh-Okonkwo farmhouse';
@@ -8,7 +20,7 @@ const OTHER_MEMBER_NAMES = 'Sam Noor Ada Ben Cleo Dev Eli Fay Gus Hana Ivo'.spli
 
 test('more', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER));
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await captureScreen(page, 'more');
   await clickButton(page, 'Edit your name');
   await captureScreen(page, 'more-name');
@@ -26,7 +38,7 @@ test('more', async ({ page, openApp }) => {
 test('feedback and about', async ({ page, owner, openApp }) => {
   await openMoreRow(await openApp(owner), 'Feedback');
   await captureScreen(page, 'feedback');
-  await page.route('**/feedback', (route) => route.abort());
+  await failRequests(page, '**/feedback');
   await fillField(page, 'Your message', 'A shelf for the spices that we use every week. '.repeat(12));
   await clickButton(page, 'Send');
   await captureScreen(page, 'feedback-unreachable');
@@ -70,7 +82,7 @@ test('full household with long names', async ({ page, openApp }) => {
   const owner = await createOwner(LONG_DISPLAY_NAME, LONG_HOUSEHOLD_NAME);
   for (const name of OTHER_MEMBER_NAMES) await addMember(owner, name);
   await openApp(owner);
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await captureScreen(page, 'more-long');
   await clickButton(page, /^Household/);
   await captureScreen(page, 'household-full');
@@ -88,10 +100,10 @@ test('offline household of a member, with long names', async ({ page, context, o
 });
 
 test('household before the first sync', async ({ page, owner, openApp }) => {
-  await page.route('**/changes?*', () => {});
+  await stallRequests(page, '**/changes?*');
   await openMoreRow(await openApp(owner), 'Household');
   await captureScreen(page, 'household-loading');
-  await page.route('**/changes?*', (route) => route.abort());
+  await failRequests(page, '**/changes?*');
   await page.reload();
   await openMoreRow(page, 'Household');
   await captureScreen(page, 'household-error');
@@ -108,7 +120,7 @@ test('leaving as a member', async ({ page, member, openApp }) => {
 
 test('sign-out with unsent changes', async ({ page, context, owner, openApp }) => {
   await openApp(owner);
-  await page.getByRole('tab', { name: 'List' }).click();
+  await openTab(page, 'List');
   await expect(page.getByText('Nothing to buy')).toBeVisible();
   await context.setOffline(true);
   await fillField(page, 'Add an item', 'Apples');

@@ -1,5 +1,4 @@
-import { captureScreen, expect, test } from '../support';
-import { clickButton, fillField, openMoreRow } from '../support/accounts';
+import { captureScreen, clickButton, expect, fillField, openMoreRow, test } from '../support';
 import { linkOvens, openOvenStep, OVEN_ADDRESS } from '../support/ovens';
 import { openRecipe } from '../support/recipes';
 

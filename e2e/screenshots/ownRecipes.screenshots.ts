@@ -1,18 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { captureScreen, createRows, expect, test } from '../support';
+import { addDays, buildRecipeContent, getCalendarDate, parseRecipeText } from '../../domain';
+import {
+  captureScreen,
+  clickTopmostButton,
+  createRows,
+  expect,
+  failRequests,
+  getField,
+  stallRequests,
+  test,
+} from '../support';
 import {
   choosePhoto,
   chooseRecipeOption,
   createDishPhoto,
-  getField,
   LEEK_BAKE_TEXT,
   openNewRecipe,
-  openRecipe,
   pasteRecipe,
-  pressButton,
   renderPage,
 } from '../support/ownRecipes';
-import { addDays, buildRecipeContent, getCalendarDate, parseRecipeText } from '../../domain';
+import { openRecipe } from '../support/recipes';
 
 const scrollToHeading = (page, name) =>
   page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
@@ -24,18 +31,18 @@ test('pasted recipe', async ({ page, owner, openApp }) => {
   await page.getByRole('button', { name: 'Paste a recipe' }).click();
   await captureScreen(page, 'own-paste');
   await getField(page, 'Recipe text').fill('https://example.com/leek-bake');
-  await pressButton(page, 'Review recipe');
+  await clickTopmostButton(page, 'Review recipe');
   await captureScreen(page, 'own-paste-error');
   await getField(page, 'Recipe text').fill(
     LEEK_BAKE_TEXT.replace('- Salt', '- 1 tbsp zhoug, optional\n- Salt'),
   );
-  await pressButton(page, 'Review recipe');
+  await clickTopmostButton(page, 'Review recipe');
   await captureScreen(page, 'own-editor');
   await scrollToHeading(page, 'Ingredients');
   await captureScreen(page, 'own-editor-ingredients');
   await scrollToHeading(page, 'Steps');
   await captureScreen(page, 'own-editor-steps');
-  await pressButton(page, 'Options for step 2');
+  await clickTopmostButton(page, 'Options for step 2');
   await captureScreen(page, 'own-editor-line-menu');
 });
 
@@ -44,14 +51,14 @@ test('typed recipe and drafts', async ({ page, owner, openApp }) => {
   await page.getByRole('button', { name: 'Type it in' }).click();
   await captureScreen(page, 'own-editor-empty');
   await getField(page, 'Servings').fill('0');
-  await pressButton(page, 'Save recipe');
+  await clickTopmostButton(page, 'Save recipe');
   await captureScreen(page, 'own-editor-errors');
-  await pressButton(page, 'Discard');
+  await clickTopmostButton(page, 'Discard');
   await captureScreen(page, 'own-discard');
-  await pressButton(page, 'Discard draft');
+  await clickTopmostButton(page, 'Discard draft');
   await openNewRecipe(page);
   await pasteRecipe(page, LEEK_BAKE_TEXT);
-  await pressButton(page, 'Back');
+  await clickTopmostButton(page, 'Back');
   await openNewRecipe(page);
   await captureScreen(page, 'own-new-drafts');
 });
@@ -62,7 +69,7 @@ test('long recipe', async ({ page, owner, openApp }) => {
   await openNewRecipe(await openApp(owner));
   await pasteRecipe(page, `${title}\n\nIngredients\n${ingredients}\nMethod\n1. Simmer for 2 hours.`);
   await captureScreen(page, 'own-editor-long');
-  await pressButton(page, 'Back');
+  await clickTopmostButton(page, 'Back');
   await openNewRecipe(page);
   await captureScreen(page, 'own-new-long');
 });
@@ -72,10 +79,10 @@ test('cookbook page', async ({ page, context, owner, openApp }) => {
   await openNewRecipe(await openApp(owner));
   await openPhotoSources(page);
   await captureScreen(page, 'own-page-source');
-  await page.route('**/cookbook-pages/read', () => {});
+  await stallRequests(page, '**/cookbook-pages/read');
   await choosePhoto(page, photo);
   await captureScreen(page, 'own-page-reading');
-  await pressButton(page, 'Cancel');
+  await clickTopmostButton(page, 'Cancel');
 
   await page.route('**/cookbook-pages/read', (route) => route.fulfill({ json: { text: '' } }));
   await openPhotoSources(page);
@@ -83,20 +90,20 @@ test('cookbook page', async ({ page, context, owner, openApp }) => {
   await expect(page.getByText("Couldn't read this page")).toBeVisible();
   await captureScreen(page, 'own-page-unreadable');
 
-  await page.route('**/cookbook-pages/read', (route) => route.abort());
-  await pressButton(page, 'Retake');
+  await failRequests(page, '**/cookbook-pages/read');
+  await clickTopmostButton(page, 'Retake');
   await choosePhoto(page, photo);
   await captureScreen(page, 'own-page-failed');
 
   await context.setOffline(true);
-  await pressButton(page, 'Retake');
+  await clickTopmostButton(page, 'Retake');
   await captureScreen(page, 'own-page-offline');
 });
 
 test('denied camera', async ({ page, owner, openApp }) => {
   await openNewRecipe(await openApp(owner, { cameraPermission: 'denied' }));
   await openPhotoSources(page);
-  await pressButton(page, 'Take a photo');
+  await clickTopmostButton(page, 'Take a photo');
   await captureScreen(page, 'own-page-denied');
 });
 
@@ -111,11 +118,11 @@ test('recipe options', async ({ page, owner, openApp }) => {
   await chooseRecipeOption(page, 'Add photo');
   await choosePhoto(page, await createDishPhoto());
   await expect(page.getByText('Photo saved')).toBeVisible();
-  await pressButton(page, 'Recipe options');
+  await clickTopmostButton(page, 'Recipe options');
   await captureScreen(page, 'own-menu');
-  await pressButton(page, 'Delete');
+  await clickTopmostButton(page, 'Delete');
   await captureScreen(page, 'own-delete');
-  await pressButton(page, 'Cancel');
+  await clickTopmostButton(page, 'Cancel');
   await chooseRecipeOption(page, 'Remove photo');
   await captureScreen(page, 'own-remove-photo');
 });

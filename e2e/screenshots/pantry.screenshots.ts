@@ -1,16 +1,23 @@
-import type { Page } from '@playwright/test';
 import { FOODS } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
-import { captureScreen, createRows, expect, logIn, test } from '../support';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import {
+  captureScreen,
+  clickButton,
+  createRows,
+  expect,
+  failRequests,
+  getButton,
+  logIn,
+  stallRequests,
+  test,
+} from '../support';
 
 test('stocked pantry', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER));
   await expect(page.getByText(/^Use it up/)).toBeVisible();
   await captureScreen(page, 'pantry-reminder-offer');
 
-  await getButton(page, 'Dismiss').click();
+  await clickButton(page, 'Dismiss');
   await captureScreen(page, 'pantry');
 
   await page.mouse.move(360, 480);
@@ -22,7 +29,7 @@ test('stocked pantry', async ({ page, openApp }) => {
   await page.getByRole('searchbox').fill('quince');
   await captureScreen(page, 'pantry-no-results');
 
-  await getButton(page, 'Add to pantry').click();
+  await clickButton(page, 'Add to pantry');
   await captureScreen(page, 'pantry-add-menu');
 });
 
@@ -31,7 +38,7 @@ test('empty pantry and the basics', async ({ page, owner, openApp }) => {
   await expect(getButton(page, 'Start with the basics')).toBeVisible();
   await captureScreen(page, 'pantry-empty');
 
-  await getButton(page, 'Start with the basics').click();
+  await clickButton(page, 'Start with the basics');
   for (const name of ['Eggs', 'Milk', 'Butter', 'Onions', 'Garlic', 'Flour', 'Pasta']) {
     await page.getByRole('checkbox', { name }).click();
   }
@@ -41,37 +48,37 @@ test('empty pantry and the basics', async ({ page, owner, openApp }) => {
 test('item form', async ({ page, owner, openApp }) => {
   await createRows(owner, '/pantry', [{ name: 'Tomatoes', quantity: 4, location: 'fridge' }]);
   await openApp(owner);
-  await getButton(page, /^Tomatoes/).click();
+  await clickButton(page, /^Tomatoes/);
   await captureScreen(page, 'pantry-item-edit');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Add to pantry').click();
-  await getButton(page, /^Add item/).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Add to pantry');
+  await clickButton(page, /^Add item/);
   await page.getByRole('textbox', { name: 'Quantity' }).fill('0');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await captureScreen(page, 'pantry-item-invalid');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Tomato');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('2');
   await captureScreen(page, 'pantry-item-add');
 
-  await getButton(page, /^Category/).click();
+  await clickButton(page, /^Category/);
   await captureScreen(page, 'pantry-item-category');
 
   await page.getByRole('radio', { name: 'Produce' }).click();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await captureScreen(page, 'pantry-item-discard');
 });
 
 test('scanned items', async ({ page, owner, openApp }) => {
   await openApp(owner, { cameraPermission: 'granted' });
-  await getButton(page, 'Scan a barcode').click();
-  await getButton(page, 'Known product').click();
+  await clickButton(page, 'Scan a barcode');
+  await clickButton(page, 'Known product');
   await expect(getButton(page, 'Save')).toBeVisible();
   await captureScreen(page, 'pantry-item-scanned');
 
-  await getButton(page, 'Save and scan next').click();
-  await getButton(page, 'Unlisted product').click();
+  await clickButton(page, 'Save and scan next');
+  await clickButton(page, 'Unlisted product');
   await expect(getButton(page, 'Save')).toBeVisible();
   await captureScreen(page, 'pantry-item-unlisted');
 });
@@ -79,7 +86,7 @@ test('scanned items', async ({ page, owner, openApp }) => {
 test('item deleted by another member', async ({ page, owner, member, openApp }) => {
   const [id] = await createRows(owner, '/pantry', [{ name: 'Milk', unit: 'l' }]);
   await openApp(owner);
-  await getButton(page, /^Milk/).click();
+  await clickButton(page, /^Milk/);
   await page.getByRole('radio', { name: '3 days' }).click();
   await member.api.put('/pantry', { mutationId: crypto.randomUUID(), operations: [{ type: 'delete', id }] });
   await expect(page.getByText('Someone deleted this item')).toBeVisible();
@@ -92,19 +99,19 @@ test('long names, offline', async ({ page, context, owner, openApp }) => {
     { name: 'Basmati rice', quantity: 1_000_000, unit: 'g' },
   ]);
   await openApp(owner);
-  await getButton(page, 'Dismiss').click();
+  await clickButton(page, 'Dismiss');
   await context.setOffline(true);
   await expect(page.getByText('Offline')).toBeVisible();
   await captureScreen(page, 'pantry-offline');
 });
 
 test('first load', async ({ page, owner, openApp }) => {
-  await page.route('**/changes*', () => {});
+  await stallRequests(page, '**/changes*');
   await openApp(owner);
   await expect(page.getByLabel('Loading your pantry')).toBeVisible();
   await captureScreen(page, 'pantry-loading');
 
-  await page.route('**/changes*', (route) => route.abort());
+  await failRequests(page, '**/changes*');
   await page.reload();
   await expect(page.getByText("Couldn't load your pantry")).toBeVisible();
   await captureScreen(page, 'pantry-error');
@@ -112,14 +119,14 @@ test('first load', async ({ page, owner, openApp }) => {
 
 test('reminders', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER), { notificationPermission: 'granted' });
-  await getButton(page, 'Turn on').click();
-  await getButton(page, 'Change').click();
+  await clickButton(page, 'Turn on');
+  await clickButton(page, 'Change');
   await captureScreen(page, 'reminders');
 });
 
 test('reminders without permission', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER), { notificationPermission: 'denied' });
-  await getButton(page, 'Turn on').click();
+  await clickButton(page, 'Turn on');
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen(page, 'reminders-denied');
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { FAKE_DEVICE_KEYS } from '../../dev/fakes/fakeDevice';
 import { addDays, addWeeks, buildRecipeContent, getCalendarDate, getWeekStart } from '../../domain';
-import { captureScreen, createRows, expect, test, type TestMember } from '../support';
+import { captureScreen, createRows, expect, openTab, stallRequests, test, type TestMember } from '../support';
 
 // The device's clock is set to a Tuesday, so that the pictures do not depend on the day of the run.
 const MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now(), 'UTC')), 2);
@@ -56,7 +56,7 @@ test.beforeEach(async ({ page, owner, openApp }) => {
   await createKitchen(owner);
   await page.clock.setSystemTime(`${TUESDAY}T12:00:00Z`);
   await openApp(owner);
-  await page.getByRole('tab', { name: 'Plan' }).click();
+  await openTab(page, 'Plan');
   await expect(page.getByRole('button', { name: 'Tuesday dinner: Shakshuka' })).toBeVisible();
 });
 
@@ -131,13 +131,13 @@ test('add to plan', async ({ page }) => {
 
 test('first load', async ({ owner, openSecondDevice }) => {
   const page = await openSecondDevice();
-  await page.route('**/changes*', () => {});
+  await stallRequests(page, '**/changes*');
   await page.evaluate(([key, token]) => localStorage.setItem(key, token), [
     FAKE_DEVICE_KEYS.token,
     owner.token,
   ] as const);
   await page.reload();
-  await page.getByRole('tab', { name: 'Plan' }).click();
+  await openTab(page, 'Plan');
   await captureScreen(page, 'plan-loading');
   await page.context().setOffline(true);
   await expect(page.getByText("Couldn't load your plan")).toBeVisible();

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { buildRecipeContent } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
-import { captureScreen, createRows, logIn, test } from '../support';
-import { openRecipe, openRecipesTab, searchRecipes } from '../support/recipes';
+import { captureScreen, createRows, failRequests, logIn, openTab, stallRequests, test } from '../support';
+import { openRecipe, searchRecipes } from '../support/recipes';
 
 test('recipes of a stocked pantry', async ({ page, context, openApp }) => {
   await openApp(await logIn(DEMO_OWNER));
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await captureScreen(page, 'recipes');
 
   await page.getByRole('button', { name: 'Saved recipes' }).click();
@@ -28,7 +28,7 @@ test('recipes of a stocked pantry', async ({ page, context, openApp }) => {
 
 test('recipes of an empty pantry', async ({ page, owner, openApp }) => {
   await openApp(owner);
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await captureScreen(page, 'recipes-empty-pantry');
 
   await page.getByRole('button', { name: 'Add a recipe' }).click();
@@ -40,16 +40,16 @@ test('recipes of an empty pantry', async ({ page, owner, openApp }) => {
 });
 
 test('recipes before the library loads', async ({ page, owner, openApp }) => {
-  await page.route('**/recipes', () => {});
+  await stallRequests(page, '**/recipes');
   await openApp(owner);
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await captureScreen(page, 'recipes-loading');
   await page.getByRole('button', { name: 'Saved recipes' }).click();
   await captureScreen(page, 'recipes-saved-loading');
 
-  await page.route('**/recipes', (route) => route.abort());
+  await failRequests(page, '**/recipes');
   await page.reload();
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await page.getByText("Couldn't load recipes").waitFor();
   await captureScreen(page, 'recipes-error');
   await page.getByRole('button', { name: 'Saved recipes' }).click();
@@ -86,7 +86,7 @@ test('a long own recipe that is then deleted', async ({ page, owner, openApp }) 
   });
   const [id] = await createRows(owner, '/own-recipes', [content]);
   await openApp(owner);
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await page.getByRole('checkbox', { name: 'Ours' }).click();
   await captureScreen(page, 'recipes-ours');
 

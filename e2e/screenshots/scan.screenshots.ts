@@ -1,5 +1,4 @@
-import { captureScreen, createRows, expect, test } from '../support';
-import { clickButton } from '../support/accounts';
+import { captureScreen, clickButton, createRows, expect, stallRequests, test } from '../support';
 import { openScanner } from '../support/scanner';
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
@@ -68,7 +67,7 @@ test('receipt camera', async ({ page, owner, openApp }) => {
   await openScanner(await openApp(owner), 'Scan receipt');
   await captureScreen(page, 'scan-receipt');
 
-  await page.route('**/receipts/parse', () => {});
+  await stallRequests(page, '**/receipts/parse');
   await clickButton(page, 'Take photo');
   await captureScreen(page, 'scan-receipt-reading');
   await clickButton(page, 'Cancel');

@@ -1,5 +1,4 @@
-import { captureScreen, expect, test } from '../support';
-import { openMoreRow } from '../support/accounts';
+import { captureScreen, expect, openMoreRow, test } from '../support';
 import { captureWideWindow } from '../support/captureScreen';
 
 test('error boundary', async ({ page, owner, openApp }) => {

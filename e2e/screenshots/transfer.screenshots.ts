@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, openTab, stallRequests, test } from '../support';
 import { chooseImportFile, createRecipeJson, openImportScreen } from '../support/recipeFiles';
 
 const IMPORT_TIMEOUT = { timeout: 60_000 };
@@ -25,7 +25,7 @@ test('import before the results', async ({ page, context, owner, openApp }) => {
   await expect(page.getByRole('alert')).toBeVisible(IMPORT_TIMEOUT);
   await captureScreen(page, 'import-error');
 
-  await page.route('**/recipe-imports', () => {});
+  await stallRequests(page, '**/recipe-imports');
   await chooseImportFile(page, 'My Recipes.paprikarecipes', Buffer.alloc(2_500_000));
   await captureScreen(page, 'import-uploading');
   await page.getByRole('button', { name: 'Cancel' }).click();
@@ -80,14 +80,14 @@ test('import of 500 recipes', async ({ page, owner, openApp }) => {
 
 test('export', async ({ page, context, owner, openApp }) => {
   await openApp(owner);
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   const exportRow = page.getByRole('button', { name: /Export my data/ });
   await context.setOffline(true);
   await exportRow.click();
   await captureScreen(page, 'export-offline');
 
   await context.setOffline(false);
-  await page.route('**/export', () => {});
+  await stallRequests(page, '**/export');
   await page.getByRole('button', { name: 'Try again' }).click();
   await page.getByText('About Sorrel').scrollIntoViewIfNeeded();
   await captureScreen(page, 'export-progress');

@@ -1,9 +1,9 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, openTab, stallRequests, test } from '../support';
 import { captureWebPage } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 
 async function openVoiceAndDevices(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await page.getByRole('button', { name: 'Voice & Devices' }).click();
 }
 
@@ -50,7 +50,7 @@ test('voice phrases and expired code', async ({ page, owner, openApp }) => {
 });
 
 test('voice without a response', async ({ page, context, owner, openApp }) => {
-  await page.route('**/voice-links', () => {});
+  await stallRequests(page, '**/voice-links');
   await openVoiceAndDevices(await openApp(owner));
   await captureScreen(page, 'voice-loading');
 

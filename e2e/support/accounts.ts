@@ -1,28 +1,24 @@
 import { randomInt } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createApiClient } from './api';
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
-export function confirmDialog(page: Page, name: string): Promise<void> {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
-
-/** Opens the More tab and presses the row whose name starts with `title`. */
-export async function openMoreRow(page: Page, title: string): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await clickButton(page, new RegExp(`^${title}`));
-}
+import { clickButton, fillField } from './interactions';
+import { createEmail } from './users';
 
 export async function openSignInForm(page: Page): Promise<void> {
   await clickButton(page, 'Continue with email');
   await page.getByRole('radio', { name: 'I have an account' }).click();
+}
+
+/** Signs up Mia from the Welcome screen and creates her household. */
+export async function signUpWithHousehold(page: Page): Promise<void> {
+  await clickButton(page, 'Continue with email');
+  await fillField(page, 'Your name', 'Mia');
+  await fillField(page, 'Email', createEmail());
+  await fillField(page, 'Password', 'a long password');
+  await clickButton(page, 'Create account');
+  await clickButton(page, /Create a household/);
+  await fillField(page, 'Household name', 'Home');
+  await clickButton(page, 'Create household');
 }
 
 /** Returns the ten digits of a valid US number. Only the fake SMS gateway ever receives it. */

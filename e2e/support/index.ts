@@ -4,5 +4,7 @@ export { createApiClient } from './api';
 export { captureScreen } from './captureScreen';
 export { readFakeDevice } from './device';
 export { test } from './fixtures';
+export * from './interactions';
+export { failRequests, stallRequests } from './network';
 export { addMember, createEmail, createOwner, createRows, createUser, logIn } from './users';
 export type { TestMember, TestUser } from './users';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from './accounts';
+import { clickButton } from './interactions';
 import { openRecipe } from './recipes';
 
 /** The allowed address of the development API. Its fake gateway connects to nothing. */

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { clickTopmostButton, getField, openTab } from './interactions';
 
 export const LEEK_BAKE_TEXT = `Nonna's leek bake
 What we eat on the first cold Sunday of the year.
@@ -16,37 +17,26 @@ Method
 2. Whisk the eggs with the cream and salt, and pour over the leeks.
 3. Top with the cheddar and bake for 30 minutes, until golden.`;
 
-export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
-
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 export async function openNewRecipe(page) {
-  await page.getByRole('tab', { name: 'Recipes' }).click();
-  await pressButton(page, 'Add a recipe');
+  await openTab(page, 'Recipes');
+  await clickTopmostButton(page, 'Add a recipe');
   await page.getByRole('button', { name: 'New recipe' }).click();
 }
 
 export async function pasteRecipe(page, text) {
   await page.getByRole('button', { name: 'Paste a recipe' }).click();
   await getField(page, 'Recipe text').fill(text);
-  await pressButton(page, 'Review recipe');
-}
-
-export async function openRecipe(page, title) {
-  await page.getByRole('tab', { name: 'Recipes' }).click();
-  await page.getByRole('searchbox', { name: 'Search recipes or ingredients' }).fill(title);
-  await page.getByRole('button', { name: title }).first().click();
+  await clickTopmostButton(page, 'Review recipe');
 }
 
 export async function chooseRecipeOption(page, name) {
-  await pressButton(page, 'Recipe options');
+  await clickTopmostButton(page, 'Recipe options');
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 export async function choosePhoto(page, buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
+  await clickTopmostButton(page, 'Choose from library');
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 

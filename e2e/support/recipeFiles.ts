@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openTab } from './interactions';
 
 export function createRecipeJson(name: string, overrides = {}) {
   return {
@@ -13,7 +14,7 @@ export function createRecipeJson(name: string, overrides = {}) {
 }
 
 export async function openImportScreen(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await page.getByRole('button', { name: 'Import recipes' }).click();
 }
 

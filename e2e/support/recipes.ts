@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openTab } from './interactions';
 
 /** Covers the recipe "Sweet crêpes" except for its sugar. */
 export const CREPE_PANTRY = [
@@ -7,16 +8,12 @@ export const CREPE_PANTRY = [
   { name: 'Milk', quantity: 1, unit: 'l' },
 ];
 
-export function openRecipesTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Recipes' }).click();
-}
-
 export function searchRecipes(page: Page, query: string): Promise<void> {
   return page.getByRole('searchbox', { name: 'Search recipes or ingredients' }).fill(query);
 }
 
 export async function openRecipe(page: Page, title: string): Promise<void> {
-  await openRecipesTab(page);
+  await openTab(page, 'Recipes');
   await searchRecipes(page, title);
   await page.getByRole('heading', { name: 'Results' }).waitFor();
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();

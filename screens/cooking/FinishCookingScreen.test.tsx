@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getCalendarDate } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { FinishCookingScreen } from './FinishCookingScreen';
 
@@ -22,10 +23,7 @@ const renderReview = (rows) =>
     recipes: [RECIPE],
     rows,
   });
-const pressControl = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
-const pressButton = (name) => pressControl('button', name);
-const enterEggsLeft = (text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText('Eggs left, in pcs'), text));
+const enterEggsLeft = (text) => fillField('Eggs left, in pcs', text);
 
 test('deducts the amounts scaled to the servings', async () => {
   const { listRows } = renderReview({ pantry: [EGGS] });

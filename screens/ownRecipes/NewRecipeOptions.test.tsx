@@ -1,12 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestAdapters, TEST_PHOTO } from '../../test/createTestAdapters';
 import { createErrorResponse } from '../../test/fakeApi';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipeEditorScreen } from './RecipeEditorScreen';
 
 const RECIPE_TEXT = 'Leek soup\nServes 2\n3 leeks\n1 l stock\nFry the leeks for 5 minutes.';
-
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 describe('pasting', () => {
   async function pasteText(text) {

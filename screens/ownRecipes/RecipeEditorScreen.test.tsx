@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildRecipeContent, LIMITS } from '../../domain';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { fillField, pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipeEditorScreen } from './RecipeEditorScreen';
 
@@ -12,8 +13,6 @@ const SOUP = buildRecipeContent({
   source: 'Grandma',
 });
 
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const renderEdit = (options = {}) =>
   renderScreen(RecipeEditorScreen, {
     params: { recipeId: 'soup' },
@@ -28,8 +27,8 @@ describe('a typed recipe', () => {
   async function renderTyped(options) {
     const result = renderScreen(RecipeEditorScreen, options);
     await pressButton(/Type it in/);
-    await typeText('Title', 'Omelette');
-    await typeText('Ingredient 1', '3 eggs, beaten');
+    await fillField('Title', 'Omelette');
+    await fillField('Ingredient 1', '3 eggs, beaten');
     return result;
   }
 
@@ -53,7 +52,7 @@ describe('a typed recipe', () => {
 
   it('needs an ingredient', async () => {
     const { listRows } = await renderTyped();
-    await typeText('Ingredient 1', '');
+    await fillField('Ingredient 1', '');
     await pressButton('Save recipe');
     expect(screen.getAllByText('Add at least one ingredient')).not.toHaveLength(0);
     expect(listRows('ownRecipes')).toEqual([]);
@@ -69,13 +68,13 @@ describe('lines', () => {
     ['Step 2', 'Bake at 180°C for 30 minutes.', 'Conventional · 180 °C · 30 min'],
   ])('%s "%s" shows "%s"', async (label, text, expected) => {
     renderEdit();
-    await typeText(label, text);
+    await fillField(label, text);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('splits a pasted list into lines', async () => {
     renderEdit();
-    await typeText('Ingredient 1', '- 3 leeks\n\n- 2 potatoes');
+    await fillField('Ingredient 1', '- 3 leeks\n\n- 2 potatoes');
     const texts = screen.getAllByLabelText(/^Ingredient \d/).map((input) => input.props.value);
     expect(texts).toEqual(['3 leeks', '2 potatoes', '1 l stock']);
   });
@@ -98,7 +97,7 @@ describe('limits', () => {
     ['Step 1', 'x'.repeat(LIMITS.recipeTextLength + 1)],
   ])('marks an invalid %s and queues nothing', async (label, text) => {
     const { kitchenStore } = renderEdit();
-    await typeText(label, text);
+    await fillField(label, text);
     await pressButton('Save recipe');
     expect(screen.getByLabelText(label)).toHaveProp('aria-invalid', true);
     expect(kitchenStore.getState().queue).toEqual([]);
@@ -106,7 +105,7 @@ describe('limits', () => {
 
   it('removes characters that the API refuses', async () => {
     const { listRows } = renderEdit();
-    await typeText('Description', 'Warm\0\ud83d 🍲');
+    await fillField('Description', 'Warm\0\ud83d 🍲');
     await pressButton('Save recipe');
     expect(listRows('ownRecipes')[0].content.description).toBe('Warm 🍲');
   });
@@ -115,7 +114,7 @@ describe('limits', () => {
 describe('an edit', () => {
   it('updates only the changed field', async () => {
     const { kitchenStore } = renderEdit();
-    await typeText('Servings', '6');
+    await fillField('Servings', '6');
     await pressButton('Save recipe');
     expect(getQueuedUpdate(kitchenStore).fields).toEqual({ servings: 6 });
   });
@@ -138,7 +137,7 @@ describe('an edit', () => {
 
   it('keeps a concurrent change to another field', async () => {
     const { kitchenStore, listRows } = renderEdit();
-    await typeText('Servings', '6');
+    await fillField('Servings', '6');
     mutateRecipes(kitchenStore, { type: 'update', id: 'soup', baseVersion: 1, fields: { title: 'Potage' } });
     await pressButton('Save recipe');
     expect(listRows('ownRecipes')[0].content).toEqual({ ...SOUP, title: 'Potage', servings: 6 });
@@ -146,7 +145,7 @@ describe('an edit', () => {
 
   it('is saved as a new recipe if the recipe was deleted meanwhile', async () => {
     const { kitchenStore, listRows } = renderEdit();
-    await typeText('Servings', '6');
+    await fillField('Servings', '6');
     mutateRecipes(kitchenStore, { type: 'delete', id: 'soup' });
     expect(screen.getByText('Someone deleted this recipe')).toBeOnTheScreen();
     await pressButton('Save recipe');
@@ -174,7 +173,7 @@ describe('a draft', () => {
   async function restartWithDraft() {
     const adapters = createTestAdapters();
     const { unmount } = renderEdit({ adapters });
-    await typeText('Title', 'Potage');
+    await fillField('Title', 'Potage');
     unmount();
     return renderEdit({ adapters });
   }

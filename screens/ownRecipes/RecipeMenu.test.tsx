@@ -1,17 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays, buildRecipeContent, formatDate, getCalendarDate } from '../../domain';
 import { TEST_PHOTO } from '../../test/createTestAdapters';
 import { createTestRecipe } from '../../test/createTestRecipe';
 import { createErrorResponse } from '../../test/fakeApi';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipeMenu } from './RecipeMenu';
 
 const SOUP = buildRecipeContent({ title: 'Leek soup', ingredientLines: ['3 leeks'], steps: [] });
 const TOMORROW = addDays(getCalendarDate(Date.now(), 'UTC'), 1);
 const PLAN = [{ date: TOMORROW, slot: 'lunch', recipeId: 'soup' }];
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 
 async function openMenu({ origin = 'household', rows = {}, ...options } = {}) {
   const recipe = createTestRecipe({ id: 'soup', title: SOUP.title, origin });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { pressButton, pressControl } from '../../test/interactions';
 import { renderScreen, TEST_HOUSEHOLD } from '../../test/renderScreen';
 import { AddToPlanSheet } from './AddToPlanSheet';
 import { PlanScreen } from './PlanScreen';
@@ -24,9 +25,6 @@ const SATURDAY_RISOTTO = { date: SATURDAY, slot: 'dinner', recipeId: RISOTTO.id,
 
 const renderPlan = (rows = {}, options = {}) =>
   renderScreen(PlanScreen, { recipes: RECIPES, rows, ...options });
-const pressControl = async (role, name) =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).pop());
-const pressButton = (name) => pressControl('button', name);
 
 /** Plans `plan` and moves the clock to the following week. */
 async function renderFollowingWeek(plan) {

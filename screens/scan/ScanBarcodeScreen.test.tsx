@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { createErrorResponse } from '../../test/fakeApi';
-import { fillField, pressButton } from '../../test/interactions';
+import { changeAppState, fillField, pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ScanBarcodeScreen } from './ScanBarcodeScreen';
 
@@ -14,10 +14,6 @@ const renderScanner = (options = {}) =>
   renderScreen(ScanBarcodeScreen, { api: { [LOOKUP_ROUTE]: () => OATS }, ...options });
 const scanDigits = async (digits) => fireEvent(await screen.findByTestId('barcode-scanner'), 'scan', digits);
 const getScannerProps = () => screen.getByTestId('barcode-scanner').props;
-
-function emitAppState(state) {
-  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-}
 
 function expectItemForm(navigations, product) {
   const params = { scanned: { barcode: BARCODE, product } };
@@ -95,7 +91,7 @@ describe('the camera', () => {
   test('stops in the background', async () => {
     renderScanner();
     await screen.findByTestId('barcode-scanner');
-    await emitAppState('background');
+    await changeAppState('background');
     expect(getScannerProps().isActive).toBe(false);
   });
 
@@ -116,7 +112,7 @@ describe('the camera', () => {
     const { adapters } = renderScanner({ adapters: createTestAdapters({ cameraPermission: 'denied' }) });
     await screen.findByText('Camera access is off');
     adapters.camera.getPermission.mockResolvedValue('granted');
-    await emitAppState('active');
+    await changeAppState('active');
     expect(getScannerProps().isActive).toBe(true);
   });
 

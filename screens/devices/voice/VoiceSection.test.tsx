@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { VoiceAndDevicesScreen } from '../VoiceAndDevicesScreen';
 import { VoiceSection } from './VoiceSection';
@@ -26,8 +27,6 @@ function renderVoice(api = {}) {
   };
   return renderScreen(VoiceSection, { api: { ...defaultApi, ...api } });
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('marks only the linked assistants', async () => {
   renderVoice({ 'GET /voice-links': () => createLinks({ alexa: LINKED }) });
