@@ -37,11 +37,23 @@ it('dismisses a refusal', () => {
   expect(screen.queryByText("Milk wasn't saved")).toBeNull();
 });
 
-it('warns while the storage cannot be written', () => {
-  const { kitchenStore, adapters } = renderScreen(SyncBanner);
-  jest.spyOn(adapters.storage, 'setItem').mockImplementation(() => {
-    throw new Error('No space left on device');
+describe('while the storage cannot be written', () => {
+  function renderWithFullStorage() {
+    const view = renderScreen(SyncBanner);
+    jest.spyOn(view.adapters.storage, 'setItem').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    return view;
+  }
+
+  it('warns after a change to the kitchen', () => {
+    addMilk(renderWithFullStorage().kitchenStore);
+    expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
   });
-  addMilk(kitchenStore);
-  expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
+
+  it('warns after a change to another store', () => {
+    const { reminderStore } = renderWithFullStorage();
+    act(() => void reminderStore.setState({ reminderTime: '08:30' }));
+    expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
+  });
 });

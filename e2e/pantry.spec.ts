@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
-import { createRows, expect, readFakeDevice, test, type TestMember } from './support';
+import {
+  clickButton,
+  createRows,
+  expect,
+  getButton,
+  openTab,
+  readFakeDevice,
+  test,
+  type TestMember,
+} from './support';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getRow = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name} \\d`) });
 const readPantry = async (user: TestMember) => (await user.api.get('/pantry')).items;
 
 async function openAddForm(page: Page) {
-  await getButton(page, 'Add to pantry').click();
+  await clickButton(page, 'Add to pantry');
   await page.getByRole('button', { name: /^Add item/ }).click();
 }
 
@@ -28,9 +36,9 @@ test('adds a suggested food with its proposed location and expiry', async ({ pag
 
   await openAddForm(page);
   await page.getByRole('textbox', { name: 'Name' }).fill('spin');
-  await getButton(page, 'Spinach').click();
+  await clickButton(page, 'Spinach');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('200');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
   await expect(getRow(page, 'Spinach')).toContainText('200 g');
   await expect
@@ -46,10 +54,10 @@ test('a decimal comma survives saving, reopening and saving', async ({ page, own
 
   await getRow(page, 'Milk').click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('0,75');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await getRow(page, 'Milk').click();
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('0.75');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
   await expect(getRow(page, 'Milk')).toContainText('0.75 l');
   await expect.poll(() => readPantry(owner)).toMatchObject([{ quantity: 0.75 }]);
@@ -63,7 +71,7 @@ test('an edit keeps what another member changed meanwhile', async ({ page, owner
 
   const operation = { type: 'update', id, baseVersion: 1, fields: { location: 'freezer' } };
   await member.api.put('/pantry', { mutationId: crypto.randomUUID(), operations: [operation] });
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
 
   await expect.poll(() => readPantry(owner)).toMatchObject([{ quantity: 3, location: 'freezer' }]);
 });
@@ -73,11 +81,11 @@ test('leaving the form with typed text asks first', async ({ page, owner, openAp
   await openAddForm(page);
   await page.getByRole('textbox', { name: 'Name' }).fill('Quince');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Quince');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
 
   await expect(page.getByText('Your pantry is empty — add or scan items')).toBeVisible();
 });
@@ -87,9 +95,9 @@ test('Undo restores an item deleted with a swipe', async ({ page, owner, openApp
   await openApp(owner);
 
   await swipeRow(page, 'Eggs');
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Delete');
   await expect(getRow(page, 'Eggs')).toBeHidden();
-  await getButton(page, 'Undo').click();
+  await clickButton(page, 'Undo');
 
   await expect(getRow(page, 'Eggs')).toContainText('6 pcs');
   await expect.poll(() => readPantry(owner)).toHaveLength(2);
@@ -116,10 +124,10 @@ test('a swiped row is closed when the list recycles it for another item', async 
 test('the basics checklist stocks the pantry and leads to recipes', async ({ page, owner, openApp }) => {
   await openApp(owner);
 
-  await getButton(page, 'Start with the basics').click();
-  await getButton(page, 'Select all').click();
+  await clickButton(page, 'Start with the basics');
+  await clickButton(page, 'Select all');
   await expect(page.getByText(/^\d{2,} recipes ready to cook$/)).toBeVisible();
-  await getButton(page, 'Add 27 items').click();
+  await clickButton(page, 'Add 27 items');
 
   await expect(page.getByRole('tab', { name: 'Recipes' })).toHaveAttribute('aria-selected', 'true');
   await expect.poll(() => readPantry(owner)).toHaveLength(27);
@@ -132,7 +140,7 @@ test.describe('reminders', () => {
     await createRows(owner, '/pantry', [{ name: 'Spinach', expiresOn: '2027-06-11' }]);
     await page.clock.install({ time: '2027-06-09T09:00:00-07:00' });
     await openApp(owner, { notificationPermission: 'granted' });
-    await getButton(page, 'Turn on').click();
+    await clickButton(page, 'Turn on');
     await expect.poll(() => listReminderBodies(page)).toHaveLength(2);
   });
 
@@ -155,12 +163,12 @@ test.describe('reminders', () => {
 
   test('do not repeat on one day after the time is changed', async ({ page }) => {
     await page.clock.setSystemTime('2027-06-09T18:00:00-07:00');
-    await page.getByRole('tab', { name: 'More' }).click();
+    await openTab(page, 'More');
     await page.getByRole('button', { name: /^Expiry reminders/ }).click();
 
     await page.getByRole('button', { name: /^Time/ }).click();
     await page.getByLabel('Picker time').fill('20:00');
-    await getButton(page, 'OK').click();
+    await clickButton(page, 'OK');
 
     await expect
       .poll(async () => (await readFakeDevice(page)).scheduledNotifications)
@@ -169,7 +177,7 @@ test.describe('reminders', () => {
 
   test('are cancelled when the item is deleted', async ({ page }) => {
     await getRow(page, 'Spinach').click();
-    await getButton(page, 'Delete').click();
+    await clickButton(page, 'Delete');
 
     await expect.poll(() => listReminderBodies(page)).toEqual([]);
   });

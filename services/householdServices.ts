@@ -3,13 +3,13 @@ import type { StorageAdapter } from '../adapters/storage';
 import { createCookingStore } from '../stores/cookingStore';
 import { createFillChoicesStore } from '../stores/fillChoicesStore';
 import { createKitchenStore } from '../stores/kitchen/kitchenStore';
+import { createProfileStore } from '../stores/profileStore';
 import { createReceiptCorrectionStore } from '../stores/receiptCorrectionStore';
 import { createRecipeDraftStore } from '../stores/recipeDraftStore';
 import { createReminderStore } from '../stores/reminderStore';
-import { createProfileStore } from '../stores/profileStore';
 import { showToast } from '../stores/toastStore';
 import type { AppServices } from './appServices';
-import { createScopedStorage, getHouseholdKeyPrefix } from './storage';
+import { catchWriteErrors, createScopedStorage, getHouseholdKeyPrefix } from './storage';
 import { SyncLoop } from './sync/syncLoop';
 
 export type HouseholdServices = ReturnType<typeof createHouseholdServices>;
@@ -27,6 +27,9 @@ export function createHouseholdServices(
 
   const kitchenStore = createKitchenStore(storage, userId);
   kitchenStore.subscribe(({ isOnline }) => onlineManager.setOnline(isOnline));
+
+  // These stores write their whole state on every change, so the next one makes up for a failed write.
+  const reportingStorage = catchWriteErrors(storage, () => kitchenStore.setState({ isStorageFailing: true }));
 
   const syncLoop = new SyncLoop({
     api,
@@ -46,11 +49,11 @@ export function createHouseholdServices(
   return {
     kitchenStore,
     syncLoop,
-    fillChoicesStore: createFillChoicesStore(storage),
-    profileStore: createProfileStore(storage),
-    reminderStore: createReminderStore(storage),
-    receiptCorrectionStore: createReceiptCorrectionStore(storage),
-    recipeDraftStore: createRecipeDraftStore(storage),
-    cookingStore: createCookingStore(storage),
+    fillChoicesStore: createFillChoicesStore(reportingStorage),
+    profileStore: createProfileStore(reportingStorage),
+    reminderStore: createReminderStore(reportingStorage),
+    receiptCorrectionStore: createReceiptCorrectionStore(reportingStorage),
+    recipeDraftStore: createRecipeDraftStore(reportingStorage),
+    cookingStore: createCookingStore(reportingStorage),
   };
 }

@@ -58,3 +58,17 @@ export function createScopedStorage(
         .map((key) => key.slice(prefix.length)),
   };
 }
+
+/** Returns `storage` with a `setItem` that calls `onError` in place of throwing, as when the disk is full. */
+export function catchWriteErrors(storage: StorageAdapter, onError: () => void): StorageAdapter {
+  return {
+    ...storage,
+    setItem(key, value) {
+      try {
+        storage.setItem(key, value);
+      } catch {
+        onError();
+      }
+    },
+  };
+}
