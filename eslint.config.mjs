@@ -87,6 +87,8 @@ export default typescript.config(
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Tests are not type-checked, so the compiler does not report their undefined names.
+  { files: TEST_FILES, rules: { 'no-undef': 'error' } },
   restrictImports(['App.tsx', 'navigation/**', 'theme/**'], appRestrictions),
   restrictImports(['screens/**'], [...appRestrictions, otherFeatureFiles]),
   restrictLayer(['components', 'hooks', 'contexts'], ['screens']),

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestAdapters } from '../test/createTestAdapters';
 import { renderScreen, TEST_USER } from '../test/renderScreen';
@@ -44,6 +44,15 @@ test('schedules nothing before the user opts in', async () => {
   const { listFireTimes } = await renderReminders({ isEnabled: null });
 
   expect(listFireTimes()).toEqual([]);
+});
+
+test('reports a reminder that the system refuses', async () => {
+  const { adapters, reminderStore } = await renderReminders({ isEnabled: null });
+  adapters.notifications.schedule.mockRejectedValue(new Error('refused'));
+
+  await runAndSettle(() => reminderStore.setState({ isEnabled: true }));
+
+  expect(screen.getByText("Couldn't schedule your reminders")).toBeOnTheScreen();
 });
 
 test('reschedules when the pantry changes', async () => {

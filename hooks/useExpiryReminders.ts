@@ -5,6 +5,7 @@ import { useAdapters } from '../contexts/AdaptersContext';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
 import { REMINDER_NOTIFICATION_KIND, replaceReminders } from '../services/reminderSchedule';
+import { showToast } from '../stores/toastStore';
 
 const RESCHEDULE_DEBOUNCE_MS = 500;
 
@@ -20,13 +21,19 @@ export function useExpiryReminders(): void {
     const isMember = () => sessionStore.getState().user?.householdId === householdId;
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-    async function rescheduleNow() {
-      clearTimeout(timeoutId);
-      timeoutId = undefined;
+    async function replaceWithCurrentItems() {
       const isActive =
         reminderStore.getState().isEnabled && (await notifications.getPermission()) === 'granted';
       const items = isActive && isMember() ? [...kitchenStore.getState().kitchen.pantry.values()] : [];
       await replaceReminders(notifications, reminderStore, items);
+    }
+
+    function rescheduleNow() {
+      clearTimeout(timeoutId);
+      timeoutId = undefined;
+      replaceWithCurrentItems().catch(() => {
+        if (reminderStore.getState().isEnabled) showToast({ message: "Couldn't schedule your reminders" });
+      });
     }
 
     function rescheduleSoon() {
@@ -37,7 +44,7 @@ export function useExpiryReminders(): void {
     rescheduleSoon();
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       // Timers stop in the background, so a pending change is scheduled before the app is suspended.
-      if (state === 'active' || timeoutId !== undefined) void rescheduleNow();
+      if (state === 'active' || timeoutId !== undefined) rescheduleNow();
     });
     const unsubscribeFunctions = [
       kitchenStore.subscribe(({ kitchen }, previous) => {
@@ -45,7 +52,7 @@ export function useExpiryReminders(): void {
           rescheduleSoon();
       }),
       reminderStore.subscribe(({ isEnabled, reminderTime }, previous) => {
-        if (isEnabled !== previous.isEnabled || reminderTime !== previous.reminderTime) void rescheduleNow();
+        if (isEnabled !== previous.isEnabled || reminderTime !== previous.reminderTime) rescheduleNow();
       }),
     ];
 

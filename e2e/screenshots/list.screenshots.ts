@@ -13,7 +13,7 @@ import {
 } from '../support';
 
 test('list', async ({ page, openApp }) => {
-  await openList(await openApp(await logIn(DEMO_OWNER)));
+  await openTab(await openApp(await logIn(DEMO_OWNER)), 'List');
   await expect(page.getByRole('checkbox', { name: 'Apples' })).toBeVisible();
   await captureScreen(page, 'list');
 

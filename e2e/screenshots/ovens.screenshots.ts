@@ -5,7 +5,8 @@ import { openRecipe } from '../support/recipes';
 /** Scrolls at the small phone's size, which is captured first. */
 async function captureWithText(page, text, name) {
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.getByText(text).last().scrollIntoViewIfNeeded();
+  // A notice is mounted again when the status request fails, which detaches the element that was found.
+  await expect(() => page.getByText(text).last().scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, name);
 }
 
