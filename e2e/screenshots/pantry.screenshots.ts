@@ -101,7 +101,7 @@ test('long names, offline', async ({ page, context, owner, openApp }) => {
   await openApp(owner);
   await clickButton(page, 'Dismiss');
   await context.setOffline(true);
-  await expect(page.getByText('Offline')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
   await captureScreen(page, 'pantry-offline');
 });
 

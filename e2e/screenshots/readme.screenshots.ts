@@ -88,7 +88,7 @@ test('README screens', async ({ page, owner, member, openApp }) => {
   await page.clock.setSystemTime(`${TUESDAY}T12:00:00Z`);
   await openApp(owner, { notificationPermission: 'granted' });
   await pressButton('Dismiss');
-  await expect(page.getByText(/^Use it up/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Use it up ./ })).toBeVisible();
   await captureScreen(page, 'readme-pantry');
 
   for (const name of ['Recipes', 'Plan', 'List']) {

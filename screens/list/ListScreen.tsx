@@ -43,7 +43,7 @@ export function ListScreen() {
     <TabScreen
       title="List"
       subtitle={describeCounts(uncheckedCount, checkedCount)}
-      banner={status === 'ready' && <SyncBanner />}
+      banner={<SyncBanner />}
       actions={
         <>
           {uncheckedCount > 0 && <IconButton icon={Share} label="Share list" onPress={shareList} />}

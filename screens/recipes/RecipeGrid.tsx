@@ -88,15 +88,21 @@ export const RecipeGrid = memo(function RecipeGrid({
   );
 });
 
-export function RecipeGridSkeleton() {
+function CardPairSkeleton() {
+  return (
+    <View className="flex-row gap-3">
+      <Skeleton className="h-44 flex-1 rounded-card" />
+      <Skeleton className="h-44 flex-1 rounded-card" />
+    </View>
+  );
+}
+
+export function RecipeGridSkeleton({ hasHero }: { hasHero: boolean }) {
   return (
     <SkeletonGroup label="Loading recipes" className="gap-3 px-5 pt-3">
       <Skeleton className="h-5 w-2/5 rounded-full" />
-      <Skeleton className="h-[300px] rounded-card" />
-      <View className="flex-row gap-3">
-        <Skeleton className="h-44 flex-1 rounded-card" />
-        <Skeleton className="h-44 flex-1 rounded-card" />
-      </View>
+      {hasHero ? <Skeleton className="h-[300px] rounded-card" /> : <CardPairSkeleton />}
+      <CardPairSkeleton />
     </SkeletonGroup>
   );
 }

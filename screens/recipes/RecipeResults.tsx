@@ -57,7 +57,7 @@ export const RecipeResults = memo(function RecipeResults(props: RecipeResultsPro
     [isAnyReady, isPantryEmpty],
   );
 
-  if (status === 'loading' || isPantryLoading) return <RecipeGridSkeleton />;
+  if (status === 'loading' || isPantryLoading) return <RecipeGridSkeleton hasHero />;
   if (status === 'error' || sections.length === 0) {
     return (
       <StateScrollView bottomInset={bottomInset}>

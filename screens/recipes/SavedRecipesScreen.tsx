@@ -32,7 +32,8 @@ function SavedRecipes({ onBrowse }: { onBrowse: () => void }) {
       </StateScrollView>
     );
   }
-  if (library.status === 'loading' || kitchen.status === 'loading') return <RecipeGridSkeleton />;
+  if (library.status === 'loading' || kitchen.status === 'loading')
+    return <RecipeGridSkeleton hasHero={false} />;
   if (recipes.length === 0) {
     return (
       <StateScrollView bottomInset={bottomInset}>
