@@ -1,11 +1,16 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useMemberIndex } from '../hooks/useHousehold';
 import { TONES, type Tone } from '../theme';
 import { Badge } from './Badge';
-import { pickBySeed } from './pickBySeed';
 import { Text } from './Text';
 
-const MEMBER_TONES: [Tone, ...Tone[]] = ['primary', 'info', 'success', 'warning'];
+const MEMBER_TONES: Tone[] = ['primary', 'info', 'success', 'warning'];
+
+/** Tones follow the order of joining, so that the first four members all differ. */
+function useMemberTone(userId: string): Tone {
+  return MEMBER_TONES[useMemberIndex(userId) % MEMBER_TONES.length] ?? 'primary';
+}
 
 interface MemberProps {
   name: string;
@@ -14,7 +19,7 @@ interface MemberProps {
 }
 
 export function Avatar({ name, userId, size = 40 }: MemberProps & { size?: number }) {
-  const tone = TONES[pickBySeed(MEMBER_TONES, userId)];
+  const tone = TONES[useMemberTone(userId)];
   const [initial = ''] = name.trim();
 
   return (
@@ -33,5 +38,6 @@ export function Avatar({ name, userId, size = 40 }: MemberProps & { size?: numbe
 /** A member's first name. */
 export function NameBadge({ name, userId }: MemberProps) {
   const [firstName = ''] = name.trim().split(/\s+/);
-  return <Badge label={firstName} tone={pickBySeed(MEMBER_TONES, userId)} className="max-w-24" />;
+  const tone = useMemberTone(userId);
+  return <Badge label={firstName} tone={tone} className="max-w-24" />;
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { addDays, addWeeks, buildRecipeContent, getCalendarDate, getWeekStart } from '../domain';
 import { createRows, expect, openTab, test, type TestMember } from './support';
 
-const NEXT_MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now(), 'UTC')), 1);
+const NEXT_MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now())), 1);
 
 async function createRecipe(owner: TestMember, title: string, ingredientLines: string[]): Promise<string> {
   const id = randomUUID();

@@ -12,3 +12,10 @@ export function useMemberName(userId: string | null): string | null {
     (state) => state.snapshot?.household.members.find(({ id }) => id === userId)?.displayName ?? null,
   );
 }
+
+/** Returns the member's index in the order of joining, or -1 if the household does not list the user. */
+export function useMemberIndex(userId: string): number {
+  return useKitchenStore(
+    (state) => state.snapshot?.household.members.findIndex(({ id }) => id === userId) ?? -1,
+  );
+}
