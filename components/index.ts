@@ -49,6 +49,7 @@ export * from './SorrelLeaf';
 export * from './Spinner';
 export * from './SpringIn';
 export * from './StateScrollView';
+export * from './StatusBarScrim';
 export * from './StepMarkers';
 export * from './Stepper';
 export * from './SwipeableRow';

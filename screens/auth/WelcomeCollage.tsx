@@ -1,11 +1,10 @@
 import { Image, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import pancakes from '../../assets/welcome/fluffy-pancakes.webp';
 import salmonBowl from '../../assets/welcome/salmon-rice-bowl.webp';
 import shakshuka from '../../assets/welcome/shakshuka.webp';
 import spaghetti from '../../assets/welcome/spaghetti-pomodoro.webp';
-import { useColors } from '../../theme';
+import { StatusBarScrim } from '../../components';
 
 const IMAGE_ROWS = [
   [pancakes, spaghetti],
@@ -14,6 +13,7 @@ const IMAGE_ROWS = [
 
 /** Four dishes on tilted tiles. The grid is anchored at the bottom, so a short window crops its top. */
 export function WelcomeCollage() {
+  const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const tileSize = Math.max(width * 0.6, height * 0.29);
 
@@ -32,26 +32,7 @@ export function WelcomeCollage() {
           </View>
         ))}
       </View>
-      <StatusBarScrim />
-    </View>
-  );
-}
-
-/** Keeps the status bar legible over the pictures. */
-function StatusBarScrim() {
-  const { top } = useSafeAreaInsets();
-  const { background } = useColors();
-  return (
-    <View className="absolute inset-x-0 top-0">
-      <Svg width="100%" height={top * 1.6}>
-        <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0.8} />
-            <Stop offset="1" stopColor={background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-      </Svg>
+      <StatusBarScrim height={top * 1.6} topOpacity={0.8} />
     </View>
   );
 }

@@ -4,34 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { IconButton, RecipePicture, Text } from '../../components';
+import { IconButton, RecipePicture, StatusBarScrim, Text } from '../../components';
 import type { Recipe } from '../../domain';
-import { MAX_PINNED_FONT_SCALE, useColors } from '../../theme';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 
 const BAR_HEIGHT = 60;
 /** The library's illustrations are 4:3, and the dish fills most of their height. */
 const PICTURE_ASPECT_RATIO = 4 / 3;
 const FADE_DURATION_MS = 160;
-
-/** Keeps the status bar legible over any picture. */
-function StatusBarScrim({ height }: { height: number }) {
-  const { background } = useColors();
-
-  return (
-    <View aria-hidden>
-      <Svg width="100%" height={height}>
-        <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0.7} />
-            <Stop offset="1" stopColor={background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-      </Svg>
-    </View>
-  );
-}
 
 interface RecipeHeroLayoutProps {
   recipe: Recipe;
@@ -87,7 +67,7 @@ export function RecipeHeroLayout({ recipe, action, footer, children }: RecipeHer
           className="rounded-b-[28px]"
           style={{ height: pictureHeight }}
         >
-          <StatusBarScrim height={top * 1.2} />
+          <StatusBarScrim height={top * 1.2} topOpacity={0.7} />
         </RecipePicture>
         <View className="gap-6 px-5 pb-6 pt-4">{children}</View>
       </ScrollView>
