@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderWithUi } from '../test/renderWithUi';
 import { Formik } from 'formik';
+import { fillField, pressButton } from '../test/interactions';
+import { renderWithUi } from '../test/renderWithUi';
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 
@@ -19,12 +20,11 @@ function renderForm() {
   );
 }
 
-const typeEmail = (text) => act(async () => fireEvent.changeText(screen.getByLabelText('Email'), text));
 const blurEmail = () => act(async () => fireEvent(screen.getByLabelText('Email'), 'blur'));
 
 test('shows an error only after the user leaves the field', async () => {
   renderForm();
-  await typeEmail('mia');
+  await fillField('Email', 'mia');
   expect(screen.queryByText('Enter an email address')).not.toBeOnTheScreen();
 
   await blurEmail();
@@ -43,7 +43,7 @@ test('shows no error when the user leaves an empty field', async () => {
 test('shows the error of an empty field on submission', async () => {
   renderForm();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 
   expect(await screen.findByText('Enter an email address')).toBeOnTheScreen();
 });

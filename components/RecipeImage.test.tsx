@@ -2,21 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithUi } from '../test/renderWithUi';
 import { RecipeImage } from './RecipeImage';
 
-const queryPicture = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
+const queryImage = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
 
 test('shows the cover when the image fails to load', () => {
   renderWithUi(<RecipeImage uri="http://localhost/missing.webp" seed="soup" />);
 
-  fireEvent(queryPicture('recipe-image'), 'error');
+  fireEvent(queryImage('recipe-image'), 'error');
 
-  expect(queryPicture('recipe-cover')).toBeOnTheScreen();
+  expect(queryImage('recipe-cover')).toBeOnTheScreen();
 });
 
 test('loads the next uri after a failure', () => {
   renderWithUi(<RecipeImage uri="http://localhost/missing.webp" seed="soup" />);
-  fireEvent(queryPicture('recipe-image'), 'error');
+  fireEvent(queryImage('recipe-image'), 'error');
 
   screen.rerender(<RecipeImage uri="http://localhost/pasta.webp" seed="pasta" />);
 
-  expect(queryPicture('recipe-image')).toBeOnTheScreen();
+  expect(queryImage('recipe-image')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderWithUi } from '../test/renderWithUi';
 import Trash from 'lucide-react-native/icons/trash';
+import { runAccessibilityAction } from '../test/interactions';
+import { renderWithUi } from '../test/renderWithUi';
 import { SwipeableRow } from './SwipeableRow';
 import { Text } from './Text';
 
@@ -12,9 +12,7 @@ test('offers its swipe actions to screen readers', () => {
     </SwipeableRow>,
   );
 
-  fireEvent(screen.getByRole('button', { name: 'Milk' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Delete' },
-  });
+  runAccessibilityAction('Milk', 'Delete');
 
   expect(onDelete).toHaveBeenCalled();
 });

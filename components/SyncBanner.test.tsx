@@ -2,37 +2,32 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../test/renderScreen';
 import { SyncBanner } from './SyncBanner';
 
-function addMilk(kitchenStore) {
-  const operations = [{ type: 'create', id: 'milk', fields: { name: 'Milk' } }];
-  act(() => kitchenStore.getState().enqueue({ collection: 'list', operations }));
-}
+const MILK = { name: 'Milk' };
 
-function refuseFirstMutation(kitchenStore) {
+function renderRefusal() {
+  const { addRow, kitchenStore } = renderScreen(SyncBanner);
+  addRow('list', MILK);
   const { queue, refuse } = kitchenStore.getState();
   act(() => refuse(queue[0], 'item_limit_reached'));
 }
 
-it('shows nothing while online', () => {
-  addMilk(renderScreen(SyncBanner).kitchenStore);
+test('shows no offline notice for a waiting change while online', () => {
+  renderScreen(SyncBanner).addRow('list', MILK);
   expect(screen.queryByText(/Offline/)).toBeNull();
 });
 
-it('counts the waiting changes while offline', () => {
-  addMilk(renderScreen(SyncBanner, { isOnline: false }).kitchenStore);
+test('counts the waiting changes while offline', () => {
+  renderScreen(SyncBanner, { isOnline: false }).addRow('list', MILK);
   expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen();
 });
 
-it('names the item of a refused change', () => {
-  const { kitchenStore } = renderScreen(SyncBanner);
-  addMilk(kitchenStore);
-  refuseFirstMutation(kitchenStore);
+test('names the item of a refused change', () => {
+  renderRefusal();
   expect(screen.getByText("Milk wasn't saved")).toBeOnTheScreen();
 });
 
-it('dismisses a refusal', () => {
-  const { kitchenStore } = renderScreen(SyncBanner);
-  addMilk(kitchenStore);
-  refuseFirstMutation(kitchenStore);
+test('dismisses a refusal', () => {
+  renderRefusal();
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
   expect(screen.queryByText("Milk wasn't saved")).toBeNull();
 });
@@ -46,12 +41,12 @@ describe('while the storage cannot be written', () => {
     return view;
   }
 
-  it('warns after a change to the kitchen', () => {
-    addMilk(renderWithFullStorage().kitchenStore);
+  test('warns after a change to the kitchen', () => {
+    renderWithFullStorage().addRow('list', MILK);
     expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
   });
 
-  it('warns after a change to another store', () => {
+  test('warns after a change to another store', () => {
     const { reminderStore } = renderWithFullStorage();
     act(() => void reminderStore.setState({ reminderTime: '08:30' }));
     expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();

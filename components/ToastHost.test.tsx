@@ -1,21 +1,32 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderWithUi } from '../test/renderWithUi';
 import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../stores/toastStore';
+import { renderWithUi } from '../test/renderWithUi';
 
 beforeEach(() => {
   jest.useFakeTimers();
   renderWithUi(<></>);
 });
 
-test('runs the action and hides the toast', () => {
-  const onUndo = jest.fn();
-  act(() => showToast({ message: 'Milk deleted', action: { label: 'Undo', onPress: onUndo } }));
+describe('pressing the action', () => {
+  function pressUndo(onPress = jest.fn()) {
+    act(() => showToast({ message: 'Milk deleted', action: { label: 'Undo', onPress } }));
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  }
 
-  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  test('runs it once', () => {
+    const onUndo = jest.fn();
 
-  expect(onUndo).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Milk deleted')).not.toBeOnTheScreen();
+    pressUndo(onUndo);
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  test('hides the toast', () => {
+    pressUndo();
+
+    expect(screen.queryByText('Milk deleted')).not.toBeOnTheScreen();
+  });
 });
 
 test('hides a toast after its timeout', () => {

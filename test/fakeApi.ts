@@ -7,6 +7,14 @@ export function createErrorResponse(status: number, code: string): Response {
   return Response.json({ code, message: code }, { status });
 }
 
+export function createNoContentResponse(): Response {
+  return new Response(null, { status: 204 });
+}
+
+export function throwNetworkError(): never {
+  throw new TypeError('Network request failed');
+}
+
 /** Replaces `fetch` and returns the requests that it receives. A request without a handler fails. */
 export function installFakeApi(handlers: ApiHandlers) {
   const requests: { route: string; body: unknown }[] = [];

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { UiProvider } from '../components';
 import { AdaptersContext } from '../contexts/AdaptersContext';
@@ -39,6 +39,20 @@ export const TEST_HOUSEHOLD = {
 
 beforeEach(hideToast);
 
+const toCreateOperation = ({ id = createUuid(), ...fields }) => ({ type: 'create', id, fields });
+
+/** `applyOperation` and `addRow` queue a mutation while the screen is mounted. */
+function createKitchenHelpers({ getState }) {
+  const applyOperation = (collection, operation) =>
+    act(() => void getState().enqueue({ collection, operations: [operation] }));
+  return {
+    applyOperation,
+    addRow: (collection, fields) => applyOperation(collection, toCreateOperation(fields)),
+    listRows: (collection) => [...getState().kitchen[collection].values()],
+    listQueuedOperations: () => getState().queue.flatMap(({ mutation }) => mutation.operations),
+  };
+}
+
 /**
  * Renders one screen with the real stores and API client, and without the sync loop.
  *
@@ -68,8 +82,7 @@ export function renderScreen(Screen, options = {}) {
   const snapshot = household && { revision: 1, household, kitchen: createKitchen() };
   kitchenStore.setState({ isOnline, snapshot });
   for (const [collection, fieldsList] of Object.entries(rows)) {
-    const operations = fieldsList.map(({ id = createUuid(), ...fields }) => ({ type: 'create', id, fields }));
-    kitchenStore.getState().enqueue({ collection, operations });
+    kitchenStore.getState().enqueue({ collection, operations: fieldsList.map(toCreateOperation) });
   }
   kitchenStore.setState({
     queue: [],
@@ -77,7 +90,7 @@ export function renderScreen(Screen, options = {}) {
   });
 
   const navigations = [];
-  const queriesOfScreen = render(
+  const renderResult = render(
     <AdaptersContext.Provider value={adapters}>
       <ServicesContext.Provider value={services}>
         <QueryClientProvider client={services.queryClient}>
@@ -97,6 +110,13 @@ export function renderScreen(Screen, options = {}) {
     </AdaptersContext.Provider>,
   );
 
-  const listRows = (collection) => [...kitchenStore.getState().kitchen[collection].values()];
-  return { ...queriesOfScreen, ...services, ...householdServices, adapters, requests, navigations, listRows };
+  return {
+    ...renderResult,
+    ...services,
+    ...householdServices,
+    ...createKitchenHelpers(kitchenStore),
+    adapters,
+    requests,
+    navigations,
+  };
 }

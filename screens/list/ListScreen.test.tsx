@@ -1,35 +1,37 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCategoryOrder } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ListScreen } from './ListScreen';
 
 const renderList = (list = [], options = {}) => renderScreen(ListScreen, { rows: { list }, ...options });
+const listNames = (rows) => rows.map(({ name }) => name);
 const getQuickAdd = () => screen.getByLabelText('Add an item');
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function submitQuickAdd(text) {
   fireEvent.changeText(getQuickAdd(), text);
   fireEvent(getQuickAdd(), 'submitEditing');
 }
 
-it('shows the empty state', () => {
+test('says that there is nothing to buy while the list is empty', () => {
   renderList();
   expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
 });
 
-it('offers a retry when the first load fails', () => {
+test('offers a retry when the first load fails', () => {
   renderList([], { household: null, isOnline: false });
   expect(screen.getByText("Couldn't load your list")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-it('shows the quantity, the author and the voice source of an item', () => {
+test('shows the quantity, the author and the voice source of an item', () => {
   renderList([{ name: 'milk', quantity: 2, unit: 'l', source: 'voice' }]);
   expect(screen.getByRole('checkbox', { name: 'milk, 2 l, added by Mia, by voice' })).toBeOnTheScreen();
 });
 
 describe('quick-add', () => {
-  it('parses the amount', () => {
+  test('parses the amount', () => {
     const { listRows } = renderList();
     submitQuickAdd('2 kg potatoes');
     expect(listRows('list')).toMatchObject([
@@ -37,86 +39,86 @@ describe('quick-add', () => {
     ]);
   });
 
-  it('clears the field for the next item', () => {
+  test('clears the field for the next item', () => {
     renderList();
     submitQuickAdd('milk');
     expect(getQuickAdd()).toHaveDisplayValue('');
   });
 
-  it('adds one item per pasted line', () => {
+  test('adds one item per pasted line', () => {
     const { listRows } = renderList();
     fireEvent.changeText(getQuickAdd(), '- milk\n- 6 eggs');
-    expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'eggs']);
+    expect(listNames(listRows('list'))).toEqual(['milk', 'eggs']);
   });
 
-  it('adds one item per comma', () => {
+  test('adds one item per comma', () => {
     const { listRows } = renderList();
     submitQuickAdd('milk, eggs, bread');
-    expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'eggs', 'bread']);
+    expect(listNames(listRows('list'))).toEqual(['milk', 'eggs', 'bread']);
   });
 
-  it('completes the last of several items with a suggestion', () => {
+  test('completes the last of several items with a suggestion', async () => {
     const { listRows } = renderList();
     fireEvent.changeText(getQuickAdd(), 'milk, avoc');
-    pressButton('Add Avocados');
-    expect(listRows('list').map(({ name }) => name)).toEqual(['milk', 'Avocados']);
+    await pressButton('Add Avocados');
+    expect(listNames(listRows('list'))).toEqual(['milk', 'Avocados']);
   });
 
-  it('keeps the text and names the problem with an amount beyond the limit', () => {
+  test('refuses an amount above the limit without losing the text', () => {
     renderList();
     submitQuickAdd('2000000 kg rice');
     expect(screen.getByText('The quantity can be up to 1,000,000')).toBeOnTheScreen();
     expect(getQuickAdd()).toHaveDisplayValue('2000000 kg rice');
   });
 
-  it('adds a suggestion with the typed amount', () => {
+  test('adds a suggestion with the typed amount', async () => {
     const { listRows } = renderList();
     fireEvent.changeText(getQuickAdd(), '3 avoc');
-    pressButton('Add Avocados');
+    await pressButton('Add Avocados');
     expect(listRows('list')).toMatchObject([{ name: 'Avocados', quantity: 3 }]);
   });
 });
 
-it('counts a checked item as in the basket', () => {
+test('counts a checked item as in the basket', () => {
   renderList([{ name: 'milk' }, { name: 'eggs' }]);
   fireEvent.press(screen.getByRole('checkbox', { name: /milk/ }));
   expect(screen.getByText('1 to buy · 1 in the basket')).toBeOnTheScreen();
 });
 
-it('moves only the checked items to the pantry', () => {
+test('moves only the checked items to the pantry', async () => {
   const { listRows } = renderList([{ name: 'milk', checked: true }, { name: 'eggs' }]);
-  pressButton('Move checked to pantry');
+  await pressButton('Move checked to pantry');
   expect(listRows('pantry')).toMatchObject([{ name: 'milk' }]);
 });
 
-it('clears the checked items', () => {
+test('clears the checked items', async () => {
   const { listRows } = renderList([{ name: 'milk', checked: true }, { name: 'eggs' }]);
-  pressButton('List options');
-  pressButton(/Clear checked/);
+  await pressButton('List options');
+  await pressButton(/Clear checked/);
   expect(listRows('list')).toMatchObject([{ name: 'eggs' }]);
 });
 
-it('adds a frequent item again with one tap', () => {
+test('adds a frequent item again with one tap', async () => {
   const { listRows } = renderList([
     { name: 'milk', checked: true },
     { name: 'milk', checked: true },
   ]);
-  pressButton('Move checked to pantry');
-  pressButton('Add milk');
+  await pressButton('Move checked to pantry');
+  await pressButton('Add milk');
   expect(listRows('list')).toMatchObject([{ name: 'milk', checked: false }]);
 });
 
-it('shares the list as text', () => {
+test('shares the list as text', async () => {
   const { adapters } = renderList([{ name: 'apples', quantity: 6 }]);
-  pressButton('Share list');
+  await pressButton('Share list');
   expect(adapters.share.shareText).toHaveBeenCalledWith('Produce:\n• 6 apples');
 });
 
-it('reorders the categories', () => {
+test('reorders the categories', async () => {
   const { kitchenStore } = renderList();
-  pressButton('List options');
-  pressButton(/Reorder categories/);
-  pressButton('Move Produce down');
+  await pressButton('List options');
+  await pressButton(/Reorder categories/);
+  await pressButton('Move Produce down');
   expect(getCategoryOrder(kitchenStore.getState().kitchen.settings).slice(0, 2)).toEqual([
     'dairy',
     'produce',
@@ -124,46 +126,44 @@ it('reorders the categories', () => {
 });
 
 describe('edit sheet', () => {
-  it('queues only the changed fields', async () => {
-    const { kitchenStore } = renderList([{ name: 'milk', quantity: 1, unit: 'l' }]);
-    pressButton('Edit milk');
+  test('queues only the changed fields', async () => {
+    const { listQueuedOperations } = renderList([{ name: 'milk', quantity: 1, unit: 'l' }]);
+    await pressButton('Edit milk');
     fireEvent.changeText(screen.getByLabelText('Quantity'), '0,75');
-    pressButton('Save');
-    await waitFor(() => expect(kitchenStore.getState().queue).toHaveLength(1));
-    expect(kitchenStore.getState().queue[0].mutation.operations[0].fields).toEqual({
-      quantity: 0.75,
-      unit: 'l',
-    });
+    await pressButton('Save');
+    await waitFor(() => expect(listQueuedOperations()).toHaveLength(1));
+    expect(listQueuedOperations()[0].fields).toEqual({ quantity: 0.75, unit: 'l' });
   });
 
-  it('adds the edited item again if it was removed meanwhile', async () => {
-    const { kitchenStore, listRows } = renderList([{ id: 'milk', name: 'milk' }]);
-    pressButton('Edit milk');
+  test('adds the edited item again if it was removed meanwhile', async () => {
+    const { applyOperation, listRows } = renderList([{ id: 'milk', name: 'milk' }]);
+    await pressButton('Edit milk');
     fireEvent.changeText(screen.getByLabelText('Name'), 'oat milk');
-    act(() =>
-      kitchenStore.getState().enqueue({ collection: 'list', operations: [{ type: 'delete', id: 'milk' }] }),
-    );
-    pressButton('Save');
+    applyOperation('list', { type: 'delete', id: 'milk' });
+    await pressButton('Save');
     await waitFor(() => expect(listRows('list')).toMatchObject([{ name: 'oat milk' }]));
   });
 
-  it('undoes a deletion', () => {
+  test('undoes a deletion', async () => {
     const { listRows } = renderList([{ name: 'milk' }]);
-    pressButton('Edit milk');
-    pressButton('Delete');
-    pressButton('Undo');
+    await pressButton('Edit milk');
+    await pressButton('Delete');
+    await pressButton('Undo');
     expect(listRows('list')).toMatchObject([{ name: 'milk' }]);
   });
 
-  it('names the recipes that need the item', () => {
+  test('names the recipes that need the item', async () => {
     const recipe = createTestRecipe({ title: 'Pancakes' });
-    const { kitchenStore } = renderList([], { recipes: [recipe] });
+    const { applyOperation } = renderList([], { recipes: [recipe] });
     const items = [{ id: 'sugar', name: 'sugar', quantity: 50, unit: 'g', recipeIds: [recipe.id] }];
-    const operations = [
-      { type: 'contribute', source: 'recipe', id: recipe.id, recipeIds: [recipe.id], items },
-    ];
-    act(() => kitchenStore.getState().enqueue({ collection: 'list', operations }));
-    pressButton('Edit sugar');
+    applyOperation('list', {
+      type: 'contribute',
+      source: 'recipe',
+      id: recipe.id,
+      recipeIds: [recipe.id],
+      items,
+    });
+    await pressButton('Edit sugar');
     expect(screen.getByRole('button', { name: 'Pancakes' })).toBeOnTheScreen();
   });
 });

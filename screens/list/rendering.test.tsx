@@ -8,7 +8,7 @@ jest.mock('../../components/Checkbox', () => ({
   Checkbox: jest.fn(jest.requireActual('../../components/Checkbox').Checkbox),
 }));
 
-it('renders only the checked row again', () => {
+test('checking an item re-renders only its row', () => {
   renderScreen(ListScreen, { rows: { list: [{ name: 'apples' }, { name: 'pears' }, { name: 'milk' }] } });
   Checkbox.mockClear();
   fireEvent.press(screen.getByRole('checkbox', { name: /pears/ }));

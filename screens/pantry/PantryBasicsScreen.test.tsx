@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { findExactFood } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { BASIC_FOODS } from './basics';
 import { PantryBasicsScreen } from './PantryBasicsScreen';
@@ -13,18 +14,34 @@ test('every basic food is in the catalog', () => {
   expect(BASIC_FOODS.filter(({ name }) => !findExactFood(name))).toEqual([]);
 });
 
-test('adds the selected foods in one mutation and opens Recipes', () => {
-  const { kitchenStore, listRows, navigations } = renderScreen(PantryBasicsScreen);
+describe('adding the selection', () => {
+  async function addEggsAndFlour() {
+    const view = renderScreen(PantryBasicsScreen);
+    selectFoods('Eggs', 'Flour');
+    await pressButton('Add 2 items');
+    return view;
+  }
 
-  selectFoods('Eggs', 'Flour');
-  fireEvent.press(screen.getByRole('button', { name: 'Add 2 items' }));
+  test('stocks each food in its usual location, without an expiry date', async () => {
+    const { listRows } = await addEggsAndFlour();
 
-  expect(listRows('pantry')).toMatchObject([
-    { name: 'Eggs', location: 'fridge', expiresOn: null },
-    { name: 'Flour', location: 'pantry', expiresOn: null },
-  ]);
-  expect(kitchenStore.getState().queue).toHaveLength(1);
-  expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Recipes' } }]);
+    expect(listRows('pantry')).toMatchObject([
+      { name: 'Eggs', location: 'fridge', expiresOn: null },
+      { name: 'Flour', location: 'pantry', expiresOn: null },
+    ]);
+  });
+
+  test('queues one mutation', async () => {
+    const { kitchenStore } = await addEggsAndFlour();
+
+    expect(kitchenStore.getState().queue).toHaveLength(1);
+  });
+
+  test('opens Recipes', async () => {
+    const { navigations } = await addEggsAndFlour();
+
+    expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Recipes' } }]);
+  });
 });
 
 test('a double tap adds the foods once', () => {
@@ -38,7 +55,10 @@ test('a double tap adds the foods once', () => {
 });
 
 test('counts the recipes that the selection makes ready', () => {
-  const recipes = [['eggs', 'butter'], ['salmon']].map((ingredients) => createTestRecipe({ ingredients }));
+  const recipes = [
+    createTestRecipe({ title: 'Omelette', ingredients: ['eggs', 'butter'] }),
+    createTestRecipe({ title: 'Baked salmon', ingredients: ['salmon'] }),
+  ];
   renderScreen(PantryBasicsScreen, { recipes });
 
   selectFoods('Eggs', 'Butter');

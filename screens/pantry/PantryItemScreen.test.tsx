@@ -11,7 +11,7 @@ const chooseOption = (name) => pressControl('radio', name);
 
 describe('adding', () => {
   test('a suggested food brings its unit, category, location and expiry', async () => {
-    const { listRows, navigations } = renderScreen(PantryItemScreen);
+    const { listRows } = renderScreen(PantryItemScreen);
 
     await fillField('Name', 'spin');
     await pressButton('Spinach');
@@ -21,6 +21,13 @@ describe('adding', () => {
     expect(listRows('pantry')).toMatchObject([
       { name: 'Spinach', unit: 'g', category: 'produce', location: 'fridge', expiresOn, source: 'manual' },
     ]);
+  });
+
+  test('saving returns to the tabs', async () => {
+    const { navigations } = renderScreen(PantryItemScreen, { params: { name: 'Milk' } });
+
+    await pressButton('Save');
+
     expect(navigations).toMatchObject([{ name: 'Tabs' }]);
   });
 
@@ -126,13 +133,25 @@ describe('adding a food that is in stock', () => {
     rows: { pantry: [{ name: 'Peach', quantity: 4, location: 'freezer' }] },
   };
 
-  test("merges in the existing row's location and says so", async () => {
+  test('announces the merge before saving', async () => {
+    renderScreen(PantryItemScreen, options);
+
+    expect(await screen.findByText('Adds to the 4 pcs already in the freezer')).toBeOnTheScreen();
+  });
+
+  test("merges in the existing row's location", async () => {
     const { listRows } = renderScreen(PantryItemScreen, options);
-    expect(screen.getByText('Adds to the 4 pcs already in the freezer')).toBeOnTheScreen();
 
     await pressButton('Save');
 
     expect(listRows('pantry')).toMatchObject([{ quantity: 5, location: 'freezer' }]);
+  });
+
+  test('reports the merged amount', async () => {
+    renderScreen(PantryItemScreen, options);
+
+    await pressButton('Save');
+
     expect(screen.getByText('Combined with your peach: 5 pcs now')).toBeOnTheScreen();
   });
 
@@ -148,25 +167,20 @@ describe('adding a food that is in stock', () => {
 
 describe('editing', () => {
   function renderMilk(Screen = PantryItemScreen) {
-    const view = renderScreen(Screen, {
+    return renderScreen(Screen, {
       params: { itemId: 'milk' },
       rows: { pantry: [{ id: 'milk', name: 'Milk', quantity: 1, unit: 'l' }] },
     });
-    const applyOperation = (operation) =>
-      act(() => void view.kitchenStore.getState().enqueue({ collection: 'pantry', operations: [operation] }));
-    const listOperations = () =>
-      view.kitchenStore.getState().queue.flatMap(({ mutation }) => mutation.operations);
-    return { ...view, applyOperation, listOperations };
   }
 
   test('sends only the changed amount, with the version that the form opened on', async () => {
-    const { applyOperation, listOperations } = renderMilk();
-    applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { location: 'freezer' } });
+    const { applyOperation, listQueuedOperations } = renderMilk();
+    applyOperation('pantry', { type: 'update', id: 'milk', baseVersion: 1, fields: { location: 'freezer' } });
 
     await fillField('Quantity', '0,75');
     await pressButton('Save');
 
-    expect(listOperations().pop()).toEqual({
+    expect(listQueuedOperations().pop()).toEqual({
       type: 'update',
       id: 'milk',
       baseVersion: 1,
@@ -176,7 +190,12 @@ describe('editing', () => {
 
   test("does not combine its quantity with another member's unit", async () => {
     const { applyOperation, listRows } = renderMilk();
-    applyOperation({ type: 'update', id: 'milk', baseVersion: 1, fields: { quantity: 500, unit: 'ml' } });
+    applyOperation('pantry', {
+      type: 'update',
+      id: 'milk',
+      baseVersion: 1,
+      fields: { quantity: 500, unit: 'ml' },
+    });
 
     await fillField('Quantity', '2');
     await pressButton('Save');
@@ -185,19 +204,27 @@ describe('editing', () => {
   });
 
   test('sends nothing without a change', async () => {
-    const { listOperations } = renderMilk();
+    const { listQueuedOperations } = renderMilk();
 
     await pressButton('Save');
 
-    expect(listOperations()).toEqual([]);
+    expect(listQueuedOperations()).toEqual([]);
+  });
+
+  test('warns when the item is deleted meanwhile', async () => {
+    const { applyOperation } = renderMilk();
+    await fillField('Name', 'Oat milk');
+
+    applyOperation('pantry', { type: 'delete', id: 'milk' });
+
+    expect(screen.getByText('Someone deleted this item')).toBeOnTheScreen();
   });
 
   test('saving restores an item that was deleted meanwhile', async () => {
     const { applyOperation, listRows } = renderMilk();
     await fillField('Name', 'Oat milk');
+    applyOperation('pantry', { type: 'delete', id: 'milk' });
 
-    applyOperation({ type: 'delete', id: 'milk' });
-    expect(screen.getByText('Someone deleted this item')).toBeOnTheScreen();
     await pressButton('Save');
 
     expect(listRows('pantry')).toMatchObject([{ name: 'Oat milk', quantity: 1, unit: 'l' }]);
@@ -209,7 +236,7 @@ describe('editing', () => {
       return isUsedUp && <PantryItemScreen {...props} />;
     }
     const { applyOperation, listRows } = renderMilk(FormOnceUsedUp);
-    applyOperation({ type: 'deduct', id: 'milk', quantity: 1, unit: 'l', deleteIfEmpty: false });
+    applyOperation('pantry', { type: 'deduct', id: 'milk', quantity: 1, unit: 'l', deleteIfEmpty: false });
 
     await fillField('Name', 'Oat milk');
     await pressButton('Save');
@@ -254,12 +281,17 @@ describe('after a scan', () => {
     expect(navigations).toMatchObject([{ name: 'ScanBarcode' }]);
   });
 
-  test('an unknown product shows the barcode and requires a name', async () => {
+  test('an unknown product shows its barcode', async () => {
+    renderScreen(PantryItemScreen, { params: { scanned: { barcode, product: null } } });
+
+    expect(await screen.findByText(`Barcode ${barcode}`)).toBeOnTheScreen();
+  });
+
+  test('an unknown product requires a name', async () => {
     renderScreen(PantryItemScreen, { params: { scanned: { barcode, product: null } } });
 
     await pressButton('Save');
 
-    expect(screen.getByText(`Barcode ${barcode}`)).toBeOnTheScreen();
     expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   });
 });

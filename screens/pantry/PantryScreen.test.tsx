@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, getCalendarDate } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { pressButton, pressControl, runAccessibilityAction } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { PantryScreen } from './PantryScreen';
 
@@ -14,22 +15,22 @@ const PANTRY = [
 const PANCAKES = createTestRecipe({ title: 'Pancakes', ingredients: ['milk', 'eggs'] });
 
 const renderPantry = (options = {}) => renderScreen(PantryScreen, { rows: { pantry: PANTRY }, ...options });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
-function runRowAction(name, actionName) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
-}
 
 // FlashList sets state from timers after a test has ended.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('without items', () => {
-  test('offers the basics', () => {
-    const { navigations } = renderScreen(PantryScreen);
-    expect(screen.getByText('Your pantry is empty — add or scan items')).toBeOnTheScreen();
+  test('says that the pantry is empty', () => {
+    renderScreen(PantryScreen);
 
-    pressButton('Start with the basics');
+    expect(screen.getByText('Your pantry is empty — add or scan items')).toBeOnTheScreen();
+  });
+
+  test('leads to the basics', async () => {
+    const { navigations } = renderScreen(PantryScreen);
+
+    await pressButton('Start with the basics');
 
     expect(navigations).toMatchObject([{ name: 'PantryBasics' }]);
   });
@@ -48,45 +49,50 @@ describe('without items', () => {
 });
 
 describe('the list', () => {
-  test('shows the counts, the amount and the expiry', () => {
+  test('counts all items and those to use soon', () => {
     renderPantry();
 
     expect(screen.getByText('3 items · 1 to use soon')).toBeOnTheScreen();
+  });
+
+  test("shows an item's amount and expiry", () => {
+    renderPantry();
+
     expect(screen.getByRole('button', { name: /^Milk/ })).toHaveTextContent(/1\.5 l.*Tomorrow/);
   });
 
-  test('filters by location', () => {
+  test('filters by location', async () => {
     renderPantry();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Pantry' }));
+    await pressControl('radio', 'Pantry');
 
     expect(screen.getByText('Rice')).toBeOnTheScreen();
     expect(screen.queryByText('Eggs')).toBeNull();
   });
 
-  test('offers to add what a search does not find', () => {
+  test('offers to add what a search does not find', async () => {
     const { navigations } = renderPantry();
 
     fireEvent.changeText(screen.getByRole('searchbox'), 'Quince');
-    pressButton('Add item');
+    await pressButton('Add item');
 
     expect(navigations).toMatchObject([{ name: 'PantryItem', params: { name: 'Quince' } }]);
   });
 
-  test('opens a pressed row for editing', () => {
+  test('opens a pressed row for editing', async () => {
     const { navigations } = renderPantry();
 
-    pressButton(/^Milk/);
+    await pressButton(/^Milk/);
 
     expect(navigations).toMatchObject([{ name: 'PantryItem', params: { itemId: 'milk' } }]);
   });
 
-  test('restores a deleted item on Undo', () => {
+  test('restores a deleted item on Undo', async () => {
     renderPantry();
 
-    runRowAction(/^Eggs/, 'Delete');
+    runAccessibilityAction(/^Eggs/, 'Delete');
     expect(screen.queryByText('Eggs')).toBeNull();
-    pressButton('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('Eggs')).toBeOnTheScreen();
   });
@@ -94,7 +100,7 @@ describe('the list', () => {
   test('adds an item to the shopping list', () => {
     const { listRows } = renderPantry();
 
-    runRowAction(/^Eggs/, 'Add to list');
+    runAccessibilityAction(/^Eggs/, 'Add to list');
 
     expect(listRows('list')).toMatchObject([{ name: 'Eggs', quantity: null }]);
   });
@@ -107,17 +113,17 @@ test.each([
 ])('the menu entry "%s" opens %s', async (label, expectedRoute) => {
   const { navigations } = renderPantry();
 
-  pressButton('Add to pantry');
+  await pressButton('Add to pantry');
   fireEvent.press(await screen.findByText(label));
 
   expect(navigations).toMatchObject([{ name: expectedRoute }]);
 });
 
 describe('"Use it up"', () => {
-  test('opens a recipe that uses what expires soonest', async () => {
+  test('opens a recipe that uses what expires soonest', () => {
     const { navigations } = renderPantry({ recipes: [PANCAKES] });
 
-    fireEvent.press(await screen.findByText('Pancakes uses your milk'));
+    fireEvent.press(screen.getByText('Pancakes uses your milk'));
 
     expect(navigations).toMatchObject([{ name: 'RecipeDetail', params: { recipeId: PANCAKES.id } }]);
   });
@@ -131,7 +137,7 @@ describe('"Use it up"', () => {
 });
 
 describe('the reminder offer', () => {
-  test('waits for food with an expiry date', () => {
+  test('is absent while no food has an expiry date', () => {
     renderPantry({ rows: { pantry: [{ name: 'Rice' }] } });
 
     expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
@@ -140,15 +146,15 @@ describe('the reminder offer', () => {
   test('enables reminders', async () => {
     const { reminderStore } = renderPantry();
 
-    pressButton('Turn on');
+    await pressButton('Turn on');
     await screen.findByText(/^Reminders will come at/);
 
     expect(reminderStore.getState().isEnabled).toBe(true);
   });
 
-  test('stays dismissed after a restart', () => {
+  test('stays dismissed after a restart', async () => {
     const { adapters, unmount } = renderPantry();
-    pressButton('Dismiss');
+    await pressButton('Dismiss');
     unmount();
 
     renderPantry({ adapters });

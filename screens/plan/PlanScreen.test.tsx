@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestRecipe } from '../../test/createTestRecipe';
 import { pressButton, pressControl } from '../../test/interactions';
 import { renderScreen, TEST_HOUSEHOLD } from '../../test/renderScreen';
-import { AddToPlanSheet } from './AddToPlanSheet';
 import { PlanScreen } from './PlanScreen';
 
 const FRIDAY = '2027-06-11';
@@ -26,49 +25,55 @@ const SATURDAY_RISOTTO = { date: SATURDAY, slot: 'dinner', recipeId: RISOTTO.id,
 const renderPlan = (rows = {}, options = {}) =>
   renderScreen(PlanScreen, { recipes: RECIPES, rows, ...options });
 
-/** Plans `plan` and moves the clock to the following week. */
+/** Renders the `plan` rows and advances the clock to the following week. */
 async function renderFollowingWeek(plan) {
-  const result = renderPlan({ plan });
+  const view = renderPlan({ plan });
   jest.setSystemTime(new Date('2027-06-14T12:00:00Z'));
   await screen.findByText('14 – 20 June', {}, { timeout: 60_000, interval: 30_000 });
-  return result;
+  return view;
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(`${FRIDAY}T12:00:00Z`) }));
 afterEach(() => jest.useRealTimers());
 
 describe('weeks', () => {
-  it('invites planning when the week is empty', () => {
+  test('invites planning when the week is empty', () => {
     renderPlan();
-    expect(screen.getByText('Plan your week')).toBeTruthy();
+    expect(screen.getByText('Plan your week')).toBeOnTheScreen();
   });
 
-  it('shows a skeleton before the first sync', () => {
+  test('shows a skeleton before the first sync', () => {
     renderPlan({}, { household: null });
-    expect(screen.getByLabelText('Loading your plan')).toBeTruthy();
+    expect(screen.getByLabelText('Loading your plan')).toBeOnTheScreen();
   });
 
-  it('offers a retry when the first sync fails', () => {
+  test('offers a retry when the first sync fails', () => {
     renderPlan({}, { household: null, isOnline: false });
-    expect(screen.getByText("Couldn't load your plan")).toBeTruthy();
+    expect(screen.getByText("Couldn't load your plan")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('returns to this week', async () => {
+  test('opens the next week', async () => {
     renderPlan();
     await pressButton('Next week');
-    expect(screen.getByText('14 – 20 June')).toBeTruthy();
-    await pressButton('Back to this week');
-    expect(screen.getByText('7 – 13 June')).toBeTruthy();
+    expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
   });
 
-  it("keeps the week editable on the household's Sunday evening, when it is Monday in UTC", () => {
+  test('returns to this week', async () => {
+    renderPlan();
+    await pressButton('Next week');
+    await pressButton('Back to this week');
+    expect(screen.getByText('7 – 13 June')).toBeOnTheScreen();
+  });
+
+  test("keeps the week editable on the household's Sunday evening, when it is Monday in UTC", () => {
     jest.setSystemTime(new Date('2027-06-14T02:00:00Z'));
     renderPlan({}, { household: { ...TEST_HOUSEHOLD, timeZone: 'America/Los_Angeles' } });
-    expect(screen.getByRole('heading', { name: 'Sunday 13' })).toBeTruthy();
-    expect(screen.getByRole('button', { name: 'Add Sunday dinner' })).toBeTruthy();
+    expect(screen.getByRole('heading', { name: 'Sunday 13' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add Sunday dinner' })).toBeOnTheScreen();
   });
 
-  it('offers no edits in a past week', async () => {
+  test('offers no edits in a past week', async () => {
     await renderFollowingWeek([FRIDAY_PIE]);
     await pressButton('Previous week');
     await pressButton('Friday dinner: Spinach pie');
@@ -76,7 +81,7 @@ describe('weeks', () => {
     expect(screen.queryAllByRole('button', { name: /^(Add|Remove|Fill|Shop|Move|Swap|Mark)/ })).toEqual([]);
   });
 
-  it('copies last week', async () => {
+  test('copies last week', async () => {
     const { listRows } = await renderFollowingWeek([FRIDAY_PIE]);
     await pressButton('Copy last week');
     expect(listRows('plan')).toMatchObject([{ date: FRIDAY }, { date: '2027-06-18', recipeId: PIE.id }]);
@@ -84,49 +89,49 @@ describe('weeks', () => {
 });
 
 describe('picker', () => {
-  it("plans the picked recipe with the household's size as servings", async () => {
+  test("plans the picked recipe with the household's size as servings", async () => {
     const { listRows } = renderPlan();
     await pressButton('Add Saturday dinner');
     await pressButton(/Risotto/);
     expect(listRows('plan')).toMatchObject([SATURDAY_RISOTTO]);
   });
 
-  it('lists saved recipes first', async () => {
+  test('lists saved recipes first', async () => {
     renderPlan({ savedRecipes: [{ id: STEW.id }] });
     await pressButton('Add Saturday dinner');
     expect((await screen.findAllByText(/^(Stew|Soup|Risotto)$/))[0]).toHaveTextContent('Stew');
   });
 
-  it('searches by ingredient', async () => {
+  test('searches by ingredient', async () => {
     renderPlan();
     await pressButton('Add Saturday dinner');
     fireEvent.changeText(await screen.findByLabelText('Search recipes'), 'leek');
     await waitFor(() => expect(screen.queryByText('Stew')).toBeNull());
-    expect(screen.getByText('Soup')).toBeTruthy();
+    expect(screen.getByText('Soup')).toBeOnTheScreen();
   });
 });
 
 describe('a planned meal', () => {
   async function openMeal(plan = [FRIDAY_PIE]) {
-    const result = renderPlan({ plan });
+    const view = renderPlan({ plan });
     await pressButton('Friday dinner: Spinach pie');
-    return result;
+    return view;
   }
 
-  it('is removed by a long press', () => {
+  test('is removed by a long press', () => {
     const { listRows } = renderPlan({ plan: [FRIDAY_PIE] });
     fireEvent(screen.getByRole('button', { name: 'Friday dinner: Spinach pie' }), 'longPress');
     expect(listRows('plan')).toEqual([]);
   });
 
-  it('is restored by Undo after removal', async () => {
+  test('is restored by Undo after removal', async () => {
     const { listRows } = await openMeal();
     await pressButton('Remove');
     await pressButton('Undo');
     expect(listRows('plan')).toMatchObject([FRIDAY_PIE]);
   });
 
-  it('starts cooking with the planned servings', async () => {
+  test('starts cooking with the planned servings', async () => {
     const { navigations } = await openMeal();
     await pressButton('Increase servings');
     await pressButton('Start cooking');
@@ -135,70 +140,72 @@ describe('a planned meal', () => {
     ]);
   });
 
-  it('keeps its servings when the recipe is swapped', async () => {
+  test('keeps its servings when the recipe is swapped', async () => {
     const { listRows } = await openMeal([{ ...FRIDAY_PIE, servings: 6 }]);
     await pressButton('Swap recipe');
     await pressButton(/Soup/);
     expect(listRows('plan')).toMatchObject([{ recipeId: SOUP.id, servings: 6 }]);
   });
 
-  it('trades slots with the meal that it is moved onto', async () => {
+  test('trades slots with the meal that it is moved onto', async () => {
     await openMeal([FRIDAY_PIE, SATURDAY_RISOTTO]);
     await pressButton('Move');
     await pressControl('radio', /^Sat 12/);
     await pressButton('Move to Saturday dinner');
-    expect(await screen.findByRole('button', { name: 'Friday dinner: Risotto' })).toBeTruthy();
+    expect(await screen.findByRole('button', { name: 'Friday dinner: Risotto' })).toBeOnTheScreen();
   });
 
-  it('is marked as cooked', async () => {
+  test('is marked as cooked', async () => {
     await openMeal();
     await pressButton('Mark as cooked');
-    expect(await screen.findByRole('button', { name: 'Friday dinner: Spinach pie, cooked' })).toBeTruthy();
+    expect(
+      await screen.findByRole('button', { name: 'Friday dinner: Spinach pie, cooked' }),
+    ).toBeOnTheScreen();
   });
 });
 
 describe('Fill my week', () => {
   async function fillDinners(rows = {}, options = {}, label = 'Fill 3 meals') {
-    const result = renderPlan(rows, options);
+    const view = renderPlan(rows, options);
     await pressButton('Fill my week');
     await pressButton(label);
-    return result;
+    return view;
   }
 
-  it('fills the dinners from today on, offline too', async () => {
+  test('fills the dinners from today on, offline too', async () => {
     const { listRows } = await fillDinners({}, { isOnline: false });
     expect(listRows('plan').map(({ date }) => date)).toEqual([FRIDAY, SATURDAY, SUNDAY]);
   });
 
-  it('says why it picked a meal', async () => {
+  test('says why it picked a meal', async () => {
     await fillDinners({ pantry: [{ name: 'Spinach', quantity: 200, unit: 'g', expiresOn: FRIDAY }] });
-    expect(await screen.findByText('Uses your spinach')).toBeTruthy();
+    expect(await screen.findByText('Uses your spinach')).toBeOnTheScreen();
   });
 
-  it('swaps one meal with a tap', async () => {
+  test('swaps one meal with a tap', async () => {
     const { listRows } = await fillDinners();
     await pressButton('Swap Sunday dinner');
     expect(listRows('plan').find(({ date }) => date === SUNDAY).recipeId).toBe(STEW.id);
   });
 
-  it('undoes the fill, including a swap, and keeps the earlier meals', async () => {
+  test('undoes the fill, including a swap, and keeps the earlier meals', async () => {
     const { listRows } = await fillDinners({ plan: [FRIDAY_PIE] }, {}, 'Fill 2 meals');
     await pressButton('Swap Sunday dinner');
     await pressButton('Undo');
     expect(listRows('plan')).toMatchObject([FRIDAY_PIE]);
   });
 
-  it('says when too few recipes fit', async () => {
+  test('says when too few recipes fit', async () => {
     await fillDinners({}, { recipes: [PIE] });
-    expect(await screen.findByText('2 meals left empty')).toBeTruthy();
+    expect(await screen.findByText('2 meals left empty')).toBeOnTheScreen();
   });
 
-  it('says when no recipe fits', async () => {
+  test('says when no recipe fits', async () => {
     await fillDinners({}, { recipes: [{ ...PIE, mealTypes: ['dessert'] }] });
-    expect(await screen.findByText(/^No recipe fits these choices/)).toBeTruthy();
+    expect(await screen.findByText(/^No recipe fits these choices/)).toBeOnTheScreen();
   });
 
-  it('remembers the choices after a restart', async () => {
+  test('remembers the choices after a restart', async () => {
     const { adapters, unmount } = renderPlan();
     await pressButton('Fill my week');
     await pressControl('radio', 'Vegan');
@@ -212,62 +219,30 @@ describe('Fill my week', () => {
 
 describe('Shop for this week', () => {
   async function shopForWeek(pantry = []) {
-    const result = renderPlan({ plan: [FRIDAY_PIE, SATURDAY_RISOTTO], pantry });
+    const view = renderPlan({ plan: [FRIDAY_PIE, SATURDAY_RISOTTO], pantry });
     await pressButton('Shop for this week');
-    return result;
+    return view;
   }
 
-  it('shows the summed amounts', async () => {
+  test('shows the summed amounts', async () => {
     await shopForWeek();
-    expect(await screen.findByText('500 g')).toBeTruthy();
+    expect(await screen.findByText('500 g')).toBeOnTheScreen();
   });
 
-  it('is reverted by Undo', async () => {
+  test('is reverted by Undo', async () => {
     const { listRows } = await shopForWeek();
     await pressButton('Undo');
     expect(listRows('list')).toEqual([]);
   });
 
-  it('leads to the list', async () => {
+  test('leads to the list', async () => {
     const { navigations } = await shopForWeek();
     await pressButton('View list');
     expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'List' } }]);
   });
 
-  it('says when the pantry covers the week', async () => {
+  test('says when the pantry covers the week', async () => {
     await shopForWeek(['spinach', 'butter'].map((name) => ({ name, quantity: 1, unit: 'kg' })));
-    expect(await screen.findByText('Nothing more to buy')).toBeTruthy();
-  });
-});
-
-describe('AddToPlanSheet', () => {
-  function renderSheet(props = {}) {
-    const Screen = () => <AddToPlanSheet recipe={SOUP} isOpen onClose={() => {}} {...props} />;
-    return renderScreen(Screen, { recipes: RECIPES, rows: { plan: [FRIDAY_PIE] } });
-  }
-
-  it('proposes the first free slot', async () => {
-    const { listRows } = renderSheet();
-    await pressButton('Add to Saturday dinner');
-    expect(listRows('plan')[1]).toMatchObject({ date: SATURDAY, recipeId: SOUP.id, servings: 2 });
-  });
-
-  it('names the meal that it would replace', async () => {
-    renderSheet();
-    await pressControl('radio', /^Fri 11/);
-    expect(screen.getByText('Replaces Spinach pie')).toBeTruthy();
-  });
-
-  it('plans for next week', async () => {
-    const { listRows } = renderSheet();
-    await pressControl('radio', 'Next week');
-    await pressButton('Add to Saturday dinner');
-    expect(listRows('plan')[1].date).toBe('2027-06-19');
-  });
-
-  it('caps the servings at 20', async () => {
-    const { listRows } = renderSheet({ servings: 48 });
-    await pressButton('Add to Saturday dinner');
-    expect(listRows('plan')[1].servings).toBe(20);
+    expect(await screen.findByText('Nothing more to buy')).toBeOnTheScreen();
   });
 });

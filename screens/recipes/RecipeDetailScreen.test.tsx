@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { pressButton } from '../../test/interactions';
 import { renderScreen, TEST_USER } from '../../test/renderScreen';
 import { RecipeDetailScreen } from './RecipeDetailScreen';
 
@@ -27,7 +28,6 @@ const renderDetail = (options = {}) =>
     rows: { pantry: PANTRY },
     ...options,
   });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('shows the match without counting staples', () => {
   renderDetail();
@@ -44,10 +44,10 @@ test('marks each ingredient as stocked, missing or a staple', () => {
   expect(screen.getAllByText('Staple')).toHaveLength(1);
 });
 
-test('scales the amounts with the servings', () => {
+test('scales the amounts with the servings', async () => {
   renderDetail();
 
-  pressButton('Increase servings');
+  await pressButton('Increase servings');
 
   expect(screen.getByText('300 g')).toBeOnTheScreen();
 });
@@ -58,18 +58,23 @@ test('says how much of a stocked ingredient is short', () => {
   expect(screen.getByText('Short by 2')).toBeOnTheScreen();
 });
 
-test('shows amounts and temperatures in US units', () => {
+test('shows amounts in US units', () => {
   renderDetail({ user: { ...TEST_USER, unitSystem: 'us' } });
 
   expect(screen.getByText('1 cup')).toBeOnTheScreen();
+});
+
+test('shows temperatures in US units', () => {
+  renderDetail({ user: { ...TEST_USER, unitSystem: 'us' } });
+
   expect(screen.getByText(/400.°F/)).toBeOnTheScreen();
 });
 
-test('adds a missing ingredient to the list once', () => {
+test('adds a missing ingredient to the list once after a double tap', () => {
   const { listRows } = renderDetail();
 
-  pressButton('Add missing to list');
-  pressButton('Add missing to list');
+  fireEvent.press(screen.getByRole('button', { name: 'Add missing to list' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Add missing to list' }));
 
   expect(listRows('list')).toMatchObject([{ name: 'Sugar', quantity: 50, unit: 'g', source: 'recipe' }]);
 });
@@ -80,11 +85,11 @@ test('marks a missing ingredient that is on the list', () => {
   expect(screen.getByText('On list')).toBeOnTheScreen();
 });
 
-test('undoes adding to the list', () => {
+test('undoes adding to the list', async () => {
   const { listRows } = renderDetail();
-  pressButton('Add missing to list');
+  await pressButton('Add missing to list');
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   expect(listRows('list')).toEqual([]);
 });
@@ -95,27 +100,27 @@ test('has nothing to add when the pantry covers the recipe', () => {
   expect(screen.queryByRole('button', { name: 'Add missing to list' })).toBeNull();
 });
 
-test('saves the recipe', () => {
+test('saves the recipe', async () => {
   const { listRows } = renderDetail();
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(listRows('savedRecipes')).toMatchObject([{ id: 'cake' }]);
 });
 
-test('removes a saved recipe', () => {
+test('removes a saved recipe', async () => {
   const { listRows } = renderDetail({ rows: { savedRecipes: [{ id: 'cake' }] } });
 
-  pressButton('Remove from saved');
+  await pressButton('Remove from saved');
 
   expect(listRows('savedRecipes')).toEqual([]);
 });
 
-test('starts cooking with the chosen servings and the plan entry', () => {
+test('starts cooking with the chosen servings and the plan entry', async () => {
   const { navigations } = renderDetail({ params: { recipeId: 'cake', planEntryId: 'entry' } });
-  pressButton('Increase servings');
+  await pressButton('Increase servings');
 
-  pressButton('Start cooking');
+  await pressButton('Start cooking');
 
   expect(navigations).toMatchObject([
     { name: 'Cooking', params: { recipeId: 'cake', servings: 3, planEntryId: 'entry' } },

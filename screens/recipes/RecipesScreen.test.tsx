@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDays, getCalendarDate } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
 import { createErrorResponse } from '../../test/fakeApi';
+import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipesScreen } from './RecipesScreen';
 
@@ -25,8 +26,7 @@ const renderRecipes = (options = {}) =>
   renderScreen(RecipesScreen, { recipes: RECIPES, rows: { pantry: PANTRY }, ...options });
 const listTitles = () =>
   screen.queryAllByText(/^(Beef stew|Pancakes|Omelette|Our toast)$/).map(({ props }) => props.children);
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const search = (query) => fireEvent.changeText(screen.getByLabelText('Search recipes or ingredients'), query);
+const searchRecipes = (query) => fillField('Search recipes or ingredients', query);
 
 // FlashList reports its first layout in an animation frame, which would otherwise fire outside act().
 jest.useFakeTimers();
@@ -51,29 +51,26 @@ test('shows the time, missing count and match on a card', () => {
   expect(screen.getByRole('button', { name: /Pancakes/ })).toHaveTextContent(/20 min · 1 missing.*75%/);
 });
 
-test('opens a recipe', () => {
+test('opens a recipe', async () => {
   const { navigations } = renderRecipes();
 
-  pressButton(/Pancakes/);
+  await pressButton(/Pancakes/);
 
   expect(navigations).toMatchObject([{ name: 'RecipeDetail', params: { recipeId: 'pancake' } }]);
 });
 
 test('updates the match when the pantry gains a food', () => {
-  const { kitchenStore } = renderRecipes();
+  const { addRow } = renderRecipes();
 
-  act(() => {
-    const operations = [{ type: 'create', id: 'sugar', fields: { name: 'sugar' } }];
-    kitchenStore.getState().enqueue({ collection: 'pantry', operations });
-  });
+  addRow('pantry', { name: 'sugar' });
 
   expect(screen.getByRole('button', { name: /Pancakes/ })).toHaveTextContent(/100%/);
 });
 
-test('finds a recipe by a misspelled ingredient', () => {
+test('finds a recipe by a misspelled ingredient', async () => {
   renderRecipes();
 
-  search('carots');
+  await searchRecipes('carots');
 
   expect(listTitles()).toEqual(['Beef stew']);
 });
@@ -82,23 +79,23 @@ test.each([
   ['Meal', 'Breakfast', ['Omelette']],
   ['Time', 'Up to 30 min', ['Omelette', 'Pancakes']],
   ['Diet', 'Vegetarian', ['Pancakes']],
-])('filters by %s', (filter, option, expectedTitles) => {
+])('filters by %s', async (filter, option, expectedTitles) => {
   renderRecipes();
 
-  pressButton(filter);
-  fireEvent.press(screen.getByRole('radio', { name: option }));
+  await pressButton(filter);
+  await pressControl('radio', option);
 
   expect(listTitles()).toEqual(expectedTitles);
 });
 
-test("filters by the household's own recipes", () => {
+test("filters by the household's own recipes", async () => {
   const { id, origin, diets, imageUrl, thumbnailUrl, ...content } = createTestRecipe({
     title: 'Our toast',
     ingredients: ['bread'],
   });
   renderRecipes({ rows: { ownRecipes: [content] } });
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Ours' }));
+  await pressControl('checkbox', 'Ours');
 
   expect(listTitles()).toEqual(['Our toast']);
 });
@@ -112,19 +109,19 @@ test('shows the recipes that use expiring food when opened from a reminder', () 
   expect(listTitles()).toEqual(['Beef stew']);
 });
 
-test('leads back to all recipes from a search without results', () => {
+test('leads back to all recipes from a search without results', async () => {
   renderRecipes();
-  search('marmalade');
+  await searchRecipes('marmalade');
 
-  pressButton('Show all recipes');
+  await pressButton('Show all recipes');
 
   expect(listTitles()).toHaveLength(RECIPES.length);
 });
 
-test('points to the pantry while it is empty', () => {
+test('points to the pantry while it is empty', async () => {
   const { navigations } = renderRecipes({ rows: {} });
 
-  pressButton(/Stock your pantry/);
+  await pressButton(/Stock your pantry/);
 
   expect(navigations).toMatchObject([{ name: 'Tabs', params: { screen: 'Pantry' } }]);
 });
@@ -139,24 +136,24 @@ describe('with a recipe in progress', () => {
   const SESSION = { recipeId: 'pancake', title: 'Pancakes', servings: 6, stepIndex: 0, timers: [] };
 
   function renderWithSession() {
-    const result = renderRecipes();
-    act(() => result.cookingStore.getState().saveSession(SESSION));
-    return result;
+    const view = renderRecipes();
+    act(() => view.cookingStore.getState().saveSession(SESSION));
+    return view;
   }
 
-  test('continues it at its servings', () => {
+  test('continues it at its servings', async () => {
     const { navigations } = renderWithSession();
 
-    pressButton(/Continue cooking/);
+    await pressButton(/Continue cooking/);
 
     expect(navigations).toMatchObject([{ name: 'Cooking', params: { recipeId: 'pancake', servings: 6 } }]);
   });
 
-  test('restores it when stopping is undone', () => {
+  test('restores it when stopping is undone', async () => {
     const { cookingStore } = renderWithSession();
-    pressButton('Stop cooking Pancakes');
+    await pressButton('Stop cooking Pancakes');
 
-    pressButton('Undo');
+    await pressButton('Undo');
 
     expect(cookingStore.getState().sessions).toEqual([SESSION]);
   });
