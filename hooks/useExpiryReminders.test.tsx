@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createTestAdapters } from '../test/createTestAdapters';
+import { changeAppState } from '../test/interactions';
 import { renderScreen, TEST_USER } from '../test/renderScreen';
 import { useExpiryReminders } from './useExpiryReminders';
 
@@ -11,11 +11,11 @@ function ReminderHost() {
   return null;
 }
 
+const waitForScheduling = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
 async function runAndSettle(action) {
-  await act(async () => {
-    action();
-    await jest.advanceTimersByTimeAsync(1000);
-  });
+  await act(async () => void action());
+  await waitForScheduling();
 }
 
 async function renderReminders({ isEnabled = true, notificationPermission = 'granted' } = {}) {
@@ -56,12 +56,11 @@ test('reports a reminder that the system refuses', async () => {
 });
 
 test('reschedules when the pantry changes', async () => {
-  const { kitchenStore, listFireTimes } = await renderReminders();
+  const { applyOperation, listFireTimes } = await renderReminders();
   const operation = { type: 'update', id: 'milk', baseVersion: 1, fields: { expiresOn: '2027-06-20' } };
 
-  await runAndSettle(() =>
-    kitchenStore.getState().enqueue({ collection: 'pantry', operations: [operation] }),
-  );
+  applyOperation('pantry', operation);
+  await waitForScheduling();
 
   expect(listFireTimes()).toEqual([toInstant(18, 17), toInstant(20, 17)]);
 });
@@ -76,14 +75,18 @@ test('does not remind again on the same day, however often the time changes', as
   expect(listFireTimes()).toEqual([toInstant(11, 21)]);
 });
 
+test('schedules nothing while the permission is denied', async () => {
+  const { listFireTimes } = await renderReminders({ notificationPermission: 'denied' });
+
+  expect(listFireTimes()).toEqual([]);
+});
+
 test('schedules on resume once the permission is granted', async () => {
   const { adapters, listFireTimes } = await renderReminders({ notificationPermission: 'denied' });
-  expect(listFireTimes()).toEqual([]);
   adapters.notifications.getPermission.mockResolvedValue('granted');
 
-  await runAndSettle(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await changeAppState('active');
+  await waitForScheduling();
 
   expect(listFireTimes()).toHaveLength(2);
 });
@@ -91,7 +94,10 @@ test('schedules on resume once the permission is granted', async () => {
 test.each([
   ['switching off', ({ reminderStore }) => reminderStore.setState({ isEnabled: false })],
   ['signing out', ({ sessionStore }) => sessionStore.getState().signOut()],
-  ['leaving', ({ sessionStore }) => sessionStore.getState().setUser({ ...TEST_USER, householdId: null })],
+  [
+    'leaving the household',
+    ({ sessionStore }) => sessionStore.getState().setUser({ ...TEST_USER, householdId: null }),
+  ],
 ])('%s cancels the reminders', async (_, action) => {
   const view = await renderReminders();
 

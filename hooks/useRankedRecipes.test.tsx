@@ -14,17 +14,13 @@ function renderRanking() {
     return null;
   }
 
-  const { kitchenStore } = renderScreen(RankingProbe, {
+  const { addRow } = renderScreen(RankingProbe, {
     recipes: [createTestRecipe({ ingredients: ['eggs', 'milk'] })],
     rows: { pantry: [{ name: 'eggs' }] },
   });
-  const addToPantry = (name) =>
-    act(() => {
-      const operations = [{ type: 'create', id: name, fields: { name } }];
-      kitchenStore.getState().enqueue({ collection: 'pantry', operations });
-    });
-  const coverScreen = () => act(() => navigation.push('ScreenUnderTest', { isCover: true }));
-  return { rankings, addToPantry, coverScreen };
+  const addToPantry = (name) => addRow('pantry', { name });
+  const blurScreen = () => act(() => navigation.push('ScreenUnderTest', { isSecondInstance: true }));
+  return { rankings, addToPantry, blurScreen };
 }
 
 test('ranks again when a food is stocked', () => {
@@ -44,8 +40,8 @@ test('keeps the ranking when only a quantity changes', () => {
 });
 
 test('keeps the ranking while the screen is not focused', () => {
-  const { rankings, addToPantry, coverScreen } = renderRanking();
-  coverScreen();
+  const { rankings, addToPantry, blurScreen } = renderRanking();
+  blurScreen();
 
   addToPantry('milk');
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Button } from '../components';
+import { pressButton } from '../test/interactions';
 import { renderWithUi } from '../test/renderWithUi';
 import { useShareText } from './useShareText';
 
@@ -12,7 +13,7 @@ test('shows a toast when the share sheet fails to open', async () => {
   const { adapters } = renderWithUi(<ShareButton />);
   adapters.share.shareText.mockRejectedValue(new Error('No activity'));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(await screen.findByText("Couldn't open sharing. Try again")).toBeOnTheScreen();
 });

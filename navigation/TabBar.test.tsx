@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderWithUi } from '../test/renderWithUi';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TabScreen } from '../components';
+import { renderWithUi } from '../test/renderWithUi';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();

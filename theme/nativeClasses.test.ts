@@ -7,13 +7,11 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const SOURCE_DIRECTORIES = ['adapters', 'components', 'navigation', 'screens', 'theme'];
 
 function listSourceFiles() {
-  return SOURCE_DIRECTORIES.filter((directory) => fs.existsSync(path.join(PROJECT_DIRECTORY, directory)))
-    .flatMap((directory) =>
-      fs
-        .readdirSync(path.join(PROJECT_DIRECTORY, directory), { recursive: true })
-        .map((file) => path.join(directory, file)),
-    )
-    .filter((file) => /(?<!\.test)\.tsx?$/.test(file));
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    fs
+      .readdirSync(path.join(PROJECT_DIRECTORY, directory), { recursive: true })
+      .map((file) => path.join(directory, file)),
+  ).filter((file) => /(?<!\.test)\.tsx?$/.test(file));
 }
 
 function findUnsupportedClasses(classNames) {

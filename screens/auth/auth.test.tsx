@@ -16,18 +16,18 @@ const renderSignedOut = (Screen, api = {}, options = {}) =>
   renderScreen(Screen, { user: null, api, ...options });
 
 describe('Welcome', () => {
-  const offerPhone = { 'GET /auth/methods': () => ({ phone: true, passwordReset: true }) };
+  const phoneEnabledApi = { 'GET /auth/methods': () => ({ phone: true, passwordReset: true }) };
 
-  it('offers only email when the server has never answered', async () => {
+  test('offers only email when the server has never responded', async () => {
     const { requests } = renderSignedOut(WelcomeScreen);
     await waitFor(() => expect(requests).toHaveLength(1));
     expect(screen.getByText('Continue with email')).toBeOnTheScreen();
     expect(screen.queryByText('Continue with phone')).toBeNull();
   });
 
-  it('offers phone from the stored answer while the server is unreachable', async () => {
+  test('offers phone from the stored response while the server is unreachable', async () => {
     const adapters = createTestAdapters();
-    const { unmount } = renderSignedOut(WelcomeScreen, offerPhone, { adapters });
+    const { unmount } = renderSignedOut(WelcomeScreen, phoneEnabledApi, { adapters });
     await screen.findByText('Continue with phone');
     unmount();
 
@@ -35,15 +35,15 @@ describe('Welcome', () => {
     expect(screen.getByText('Continue with phone')).toBeOnTheScreen();
   });
 
-  it('explains an expired session', async () => {
-    const { sessionStore } = renderScreen(WelcomeScreen, { api: offerPhone });
+  test('explains an expired session', async () => {
+    const { sessionStore } = renderScreen(WelcomeScreen, { api: phoneEnabledApi });
     await screen.findByText('Continue with phone');
     await act(() => sessionStore.getState().expire());
     expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
   });
 
-  it('does not report a sign-out as an expired session', async () => {
-    const { sessionStore } = renderScreen(WelcomeScreen, { api: offerPhone });
+  test('does not report a sign-out as an expired session', async () => {
+    const { sessionStore } = renderScreen(WelcomeScreen, { api: phoneEnabledApi });
     await screen.findByText('Continue with phone');
     await act(() => sessionStore.getState().signOut());
     expect(screen.queryByText('Your session has ended')).toBeNull();
@@ -58,13 +58,13 @@ describe('email', () => {
     await pressButton('Create account');
   }
 
-  it('stores the token of a new account in the keychain', async () => {
+  test('stores the token of a new account in the keychain', async () => {
     const { adapters } = renderSignedOut(EmailSignInScreen, { 'POST /auth/signup': () => SESSION });
     await submitSignUp();
     await waitFor(async () => expect(await adapters.keychain.getToken()).toBe('new-token'));
   });
 
-  it('shows each invalid field without a request', async () => {
+  test('shows each invalid field without a request', async () => {
     const { requests } = renderSignedOut(EmailSignInScreen);
     await submitSignUp({ email: 'mia@example', password: 'short' });
     expect(screen.getByText('Enter an email like you@example.com')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe('email', () => {
     expect(requests.map(({ route }) => route)).not.toContain('POST /auth/signup');
   });
 
-  it('shows a taken address on the email field', async () => {
+  test('shows a taken address on the email field', async () => {
     renderSignedOut(EmailSignInScreen, {
       'POST /auth/signup': () => createErrorResponse(409, 'email_taken'),
     });
@@ -80,14 +80,14 @@ describe('email', () => {
     expect(await screen.findByHintText(/already has an account/)).toHaveAccessibleName('Email');
   });
 
-  it('keeps the values when the server is unreachable', async () => {
+  test('keeps the values when the server is unreachable', async () => {
     renderSignedOut(EmailSignInScreen);
     await submitSignUp();
     expect(await screen.findByText("Can't reach the server, try again")).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('a long password');
   });
 
-  it('signs in with the values typed for sign-up', async () => {
+  test('signs in with the values typed for sign-up', async () => {
     const { requests } = renderSignedOut(EmailSignInScreen, { 'POST /auth/login': () => SESSION });
     await fillField('Email', 'mia@example.com');
     await fillField('Password', 'secret');
@@ -101,7 +101,7 @@ describe('email', () => {
     );
   });
 
-  it('shows a wrong reset code', async () => {
+  test('shows a wrong reset code', async () => {
     renderSignedOut(
       ResetPasswordScreen,
       { 'POST /auth/password-reset/confirm': () => createErrorResponse(400, 'invalid_code') },
@@ -117,22 +117,24 @@ describe('email', () => {
 describe('phone', () => {
   const renderCodeScreen = (api) =>
     renderSignedOut(PhoneCodeScreen, api, { params: { phone: PHONE, resendAfterSeconds: 0 } });
-  const sendCode = () => ({ phone: PHONE, resendAfterSeconds: 30 });
+  const respondWithCodeSent = () => ({ phone: PHONE, resendAfterSeconds: 30 });
 
-  it("sends the device's region with the number", async () => {
-    const { requests } = renderSignedOut(PhoneSignInScreen, { 'POST /auth/phone/request': sendCode });
+  test("sends the device's region with the number", async () => {
+    const { requests } = renderSignedOut(PhoneSignInScreen, {
+      'POST /auth/phone/request': respondWithCodeSent,
+    });
     await fillField('Phone number', '202 555 0123');
     await pressButton('Send code');
     await waitFor(() => expect(requests[0].body).toEqual({ phone: '202 555 0123', region: 'US' }));
   });
 
-  it('submits a pasted code without a press', async () => {
+  test('submits a pasted code without a press', async () => {
     const { requests } = renderCodeScreen({ 'POST /auth/phone/verify': () => SESSION });
     await fillField('Code', '123 456');
     await waitFor(() => expect(requests[0].body).toEqual({ phone: PHONE, code: '123456' }));
   });
 
-  it('asks a new user for a name', async () => {
+  test('asks a new user for a name', async () => {
     const { navigations } = renderCodeScreen({
       'POST /auth/phone/verify': () => createErrorResponse(400, 'display_name_required'),
     });
@@ -140,8 +142,8 @@ describe('phone', () => {
     await waitFor(() => expect(navigations).toMatchObject([{ name: 'PhoneName' }]));
   });
 
-  it('restarts the countdown after a resend', async () => {
-    renderCodeScreen({ 'POST /auth/phone/request': sendCode });
+  test('restarts the countdown after a resend', async () => {
+    renderCodeScreen({ 'POST /auth/phone/request': respondWithCodeSent });
     await pressButton('Send a new code');
     expect(await screen.findByText(/You can ask for a new code in \d+ s/)).toBeOnTheScreen();
   });

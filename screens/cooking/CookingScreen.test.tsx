@@ -32,14 +32,14 @@ async function advanceMinutes(minutes) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-async function renderCooking(adapters = createTestAdapters({ notificationPermission: 'granted' })) {
+async function renderCooking(adapters = createTestAdapters()) {
   const params = { recipeId: RECIPE.id, servings: 4 };
-  const result = renderScreen(CookingWithAlerts, { params, recipes: [RECIPE], adapters });
+  const view = renderScreen(CookingWithAlerts, { params, recipes: [RECIPE], adapters });
   await advanceMinutes(0);
-  return result;
+  return view;
 }
 
-async function pressButton(name) {
+async function pressAndSettle(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceMinutes(0);
 }
@@ -57,23 +57,23 @@ describe('steps', () => {
   test('shows the oven setting of an oven step', async () => {
     await renderCooking();
 
-    await pressButton('Next step');
+    await pressAndSettle('Next step');
 
     expect(screen.getByText(/^Fan · 200.°C · 20 min$/)).toBeOnTheScreen();
   });
 
   test('jumps to a step from the overview', async () => {
     await renderCooking();
-    await pressButton('All ingredients and steps');
+    await pressAndSettle('All ingredients and steps');
 
-    await pressButton(/Step 2/);
+    await pressAndSettle(/Step 2/);
 
     expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
   });
 
   test('resumes at the same step after a restart', async () => {
     const { adapters, unmount } = await renderCooking();
-    await pressButton('Next step');
+    await pressAndSettle('Next step');
     unmount();
 
     await renderCooking(adapters);
@@ -83,9 +83,9 @@ describe('steps', () => {
 
   test('opens the review from the last step', async () => {
     const { navigations } = await renderCooking();
-    await pressButton('Next step');
+    await pressAndSettle('Next step');
 
-    await pressButton('Finish');
+    await pressAndSettle('Finish');
 
     expect(navigations).toMatchObject([
       { name: 'FinishCooking', params: { recipeId: RECIPE.id, servings: 4 } },
@@ -106,7 +106,7 @@ describe('steps', () => {
 describe('timers', () => {
   test('has 6 of 10 minutes left after the app was closed for 4', async () => {
     const { adapters, unmount } = await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
     unmount();
     await advanceMinutes(4);
 
@@ -115,11 +115,11 @@ describe('timers', () => {
     expect(screen.getByText('6:00')).toBeOnTheScreen();
   });
 
-  test('runs several at once, and shows those of other steps', async () => {
+  test('counts down the timers of several steps at once', async () => {
     await renderCooking();
-    await pressButton('Start timer');
-    await pressButton('Next step');
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
+    await pressAndSettle('Next step');
+    await pressAndSettle('Start timer');
 
     await advanceMinutes(1);
 
@@ -129,49 +129,57 @@ describe('timers', () => {
 
   test('starts a timer that the recipe does not have', async () => {
     await renderCooking();
-    await pressButton('Add a timer');
+    await pressAndSettle('Add a timer');
 
-    await pressButton('Start 5 min timer');
+    await pressAndSettle('Start 5 min timer');
 
     expect(screen.getByText('5:00')).toBeOnTheScreen();
   });
 
   test('returns to the full time when it is reset', async () => {
     await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
     await advanceMinutes(4);
-    await pressButton('Pause timer');
+    await pressAndSettle('Pause timer');
 
-    await pressButton('Reset timer');
+    await pressAndSettle('Reset timer');
 
     expect(screen.getByText('10:00')).toBeOnTheScreen();
   });
 
-  test('alerts with a haptic at the end', async () => {
-    const { adapters } = await renderCooking();
-    await pressButton('Start timer');
+  test('shows an alert at the end', async () => {
+    await renderCooking();
+    await pressAndSettle('Start timer');
 
     await advanceMinutes(10);
 
     expect(screen.getByText("Time's up")).toBeOnTheScreen();
+  });
+
+  test('triggers a haptic at the end', async () => {
+    const { adapters } = await renderCooking();
+    await pressAndSettle('Start timer');
+
+    await advanceMinutes(10);
+
     expect(adapters.haptics.trigger).toHaveBeenCalledWith('warning');
   });
 
   test('runs for one more minute from the alert', async () => {
     await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
     await advanceMinutes(12);
 
-    await pressButton('1 more minute');
+    await pressAndSettle('1 more minute');
 
     expect(screen.getByText('1:00')).toBeOnTheScreen();
   });
 });
 
-describe('timer notifications', () => {
+describe("a timer's notification", () => {
   test('stays scheduled for the end time after the app closes', async () => {
     const { adapters, unmount } = await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
     unmount();
 
@@ -180,25 +188,25 @@ describe('timer notifications', () => {
 
   test('moves when a minute is added', async () => {
     const { adapters } = await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
-    await pressButton('+1 min');
+    await pressAndSettle('+1 min');
 
     expect(adapters.notifications.listScheduled()).toMatchObject([{ fireAt: Date.now() + 11 * MINUTE_MS }]);
   });
 
   test('is cancelled by pausing', async () => {
     const { adapters } = await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
-    await pressButton('Pause timer');
+    await pressAndSettle('Pause timer');
 
     expect(adapters.notifications.listScheduled()).toEqual([]);
   });
 
   test('is cancelled on sign-out', async () => {
     const { adapters, sessionStore } = await renderCooking();
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
     await act(() => sessionStore.getState().signOut());
 
@@ -209,7 +217,7 @@ describe('timer notifications', () => {
     const { adapters } = await renderCooking(createTestAdapters({ notificationPermission: 'undetermined' }));
     expect(adapters.notifications.requestPermission).not.toHaveBeenCalled();
 
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
     expect(adapters.notifications.listScheduled()).toHaveLength(1);
   });
@@ -217,15 +225,15 @@ describe('timer notifications', () => {
   test('says when notifications are off', async () => {
     await renderCooking(createTestAdapters({ notificationPermission: 'denied' }));
 
-    await pressButton('Start timer');
+    await pressAndSettle('Start timer');
 
     expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
   });
 
   test("opens the timer's step when pressed", async () => {
     const { adapters, navigations } = await renderCooking();
-    await pressButton('Start timer');
-    await pressButton('Next step');
+    await pressAndSettle('Start timer');
+    await pressAndSettle('Next step');
 
     act(() => adapters.notifications.emitPress(adapters.notifications.listScheduled()[0].data));
 

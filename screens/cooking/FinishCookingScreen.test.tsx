@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getCalendarDate } from '../../domain';
 import { createTestRecipe } from '../../test/createTestRecipe';
 import { fillField, pressButton, pressControl } from '../../test/interactions';
@@ -43,16 +43,15 @@ test('deducts once after a double tap', async () => {
 });
 
 test('keeps a restock that arrived during the review', async () => {
-  const { listRows, kitchenStore } = renderReview({ pantry: [EGGS] });
-  const operations = [{ type: 'create', id: 'restock', fields: { name: 'eggs', quantity: 12 } }];
-  act(() => void kitchenStore.getState().enqueue({ collection: 'pantry', operations }));
+  const { listRows, addRow } = renderReview({ pantry: [EGGS] });
+  addRow('pantry', { name: 'eggs', quantity: 12 });
 
   await pressButton('Update pantry');
 
   expect(listRows('pantry')).toMatchObject([{ quantity: 14 }]);
 });
 
-test('uses an edited amount', async () => {
+test('stores an edited amount left', async () => {
   const { listRows } = renderReview({ pantry: [EGGS] });
   await enterEggsLeft('4,5');
 

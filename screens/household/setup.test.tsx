@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, createNoContentResponse } from '../../test/fakeApi';
 import { fillField, pressButton } from '../../test/interactions';
 import { renderScreen, TEST_HOUSEHOLD, TEST_USER } from '../../test/renderScreen';
 import { CreateHouseholdScreen } from './CreateHouseholdScreen';
 import { HouseholdSetupScreen } from './HouseholdSetupScreen';
 import { formatInvitation } from './inviteText';
 import { JoinHouseholdScreen } from './JoinHouseholdScreen';
+
+const CREATION_API = { 'POST /households': () => TEST_HOUSEHOLD };
 
 const renderSetup = (Screen, api = {}) =>
   renderScreen(Screen, { user: { ...TEST_USER, householdId: null }, api });
@@ -15,22 +17,25 @@ async function submitName(name) {
   await pressButton('Create household');
 }
 
-it("creates a household in the device's time zone", async () => {
-  const { requests, sessionStore } = renderSetup(CreateHouseholdScreen, {
-    'POST /households': () => TEST_HOUSEHOLD,
-  });
+test("creates a household in the device's time zone", async () => {
+  const { requests } = renderSetup(CreateHouseholdScreen, CREATION_API);
   await submitName('Home');
-  await waitFor(() => expect(sessionStore.getState().user.householdId).toBe('home'));
-  expect(requests[0].body).toEqual({ name: 'Home', timeZone: 'UTC' });
+  await waitFor(() => expect(requests[0].body).toEqual({ name: 'Home', timeZone: 'UTC' }));
 });
 
-it('refuses a blank name', async () => {
+test('opens the created household', async () => {
+  const { sessionStore } = renderSetup(CreateHouseholdScreen, CREATION_API);
+  await submitName('Home');
+  await waitFor(() => expect(sessionStore.getState().user.householdId).toBe('home'));
+});
+
+test('refuses a blank name', async () => {
   renderSetup(CreateHouseholdScreen);
   await submitName('   ');
   expect(screen.getByText('Give your household a name')).toBeOnTheScreen();
 });
 
-it('opens the household whose creation response was lost', async () => {
+test('opens the household whose creation response was lost', async () => {
   const { sessionStore } = renderSetup(CreateHouseholdScreen, {
     'POST /households': () => createErrorResponse(409, 'already_in_household'),
     'GET /me': () => TEST_USER,
@@ -39,14 +44,14 @@ it('opens the household whose creation response was lost', async () => {
   await waitFor(() => expect(sessionStore.getState().user.householdId).toBe('home'));
 });
 
-it('pastes the code from a shared invitation', async () => {
+test('pastes the code from a shared invitation', async () => {
   const { adapters } = renderSetup(JoinHouseholdScreen);
   adapters.clipboard.setText(formatInvitation(TEST_HOUSEHOLD));
   await pressButton('Paste');
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('AB3K9X');
 });
 
-it.each([
+test.each([
   ['invite_expired', /Code expired/],
   ['invite_not_found', /No household has this code/],
   ['household_full', /This household is full/],
@@ -57,9 +62,9 @@ it.each([
   expect(await screen.findByHintText(expectedText)).toHaveAccessibleName('Invite code');
 });
 
-it('deletes an account that has no household', async () => {
+test('deletes an account that has no household', async () => {
   const { sessionStore } = renderSetup(HouseholdSetupScreen, {
-    'DELETE /me': () => new Response(null, { status: 204 }),
+    'DELETE /me': createNoContentResponse,
   });
   await pressButton('Delete account');
   await pressButton('Delete for good');

@@ -13,11 +13,11 @@ async function shareExport({ adapters }) {
 jest.useFakeTimers();
 
 test('shares the downloaded archive', async () => {
-  const rendered = renderScreen(ExportRow);
+  const view = renderScreen(ExportRow);
 
-  await shareExport(rendered);
+  await shareExport(view);
 
-  expect(rendered.adapters.share.shareFile).toHaveBeenCalledWith(
+  expect(view.adapters.share.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'sorrel-export.zip' }),
   );
 });
@@ -34,22 +34,22 @@ test('shows how much has been downloaded', async () => {
 });
 
 test('removes the temporary file once the receiving app has had time to read it', async () => {
-  const rendered = renderScreen(ExportRow);
-  await shareExport(rendered);
-  expect(rendered.adapters.files.remove).not.toHaveBeenCalled();
+  const view = renderScreen(ExportRow);
+  await shareExport(view);
+  expect(view.adapters.files.remove).not.toHaveBeenCalled();
 
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
 
-  expect(rendered.adapters.files.remove).toHaveBeenCalledTimes(1);
+  expect(view.adapters.files.remove).toHaveBeenCalledTimes(1);
 });
 
-test('removes the temporary file on sign-out', async () => {
-  const rendered = renderScreen(ExportRow);
-  await shareExport(rendered);
+test('removes the temporary file when it unmounts', async () => {
+  const view = renderScreen(ExportRow);
+  await shareExport(view);
 
   screen.unmount();
 
-  expect(rendered.adapters.files.remove).toHaveBeenCalledTimes(1);
+  expect(view.adapters.files.remove).toHaveBeenCalledTimes(1);
 });
 
 test('says that it needs a connection', async () => {
@@ -62,12 +62,11 @@ test('says that it needs a connection', async () => {
 });
 
 test('does not export while a change is unsent', async () => {
-  const { adapters, kitchenStore } = renderScreen(ExportRow, { isOnline: false });
-  const operations = [{ type: 'create', id: 'milk', fields: { name: 'Milk' } }];
-  act(() => void kitchenStore.getState().enqueue({ collection: 'list', operations }));
+  const { adapters, addRow } = renderScreen(ExportRow, { isOnline: false });
+  addRow('list', { name: 'Milk' });
 
   pressExport();
 
-  await screen.findByText(/^1 change on this phone would be missing/);
+  expect(await screen.findByText(/^1 change on this phone would be missing/)).toBeOnTheScreen();
   expect(adapters.files.download).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, createNoContentResponse } from '../../test/fakeApi';
 import { fillField, pressButton } from '../../test/interactions';
 import { createAppliances, KITCHEN_OVEN, NO_LINK, OFFLINE_OVEN } from '../../test/ovenFixtures';
 import { renderScreen } from '../../test/renderScreen';
@@ -35,7 +35,7 @@ describe('OvenSection', () => {
   test('unlinks after a confirmation', async () => {
     const api = {
       'GET /appliances': () => createAppliances(),
-      'DELETE /appliance-link': () => new Response(null, { status: 204 }),
+      'DELETE /appliance-link': createNoContentResponse,
     };
     renderScreen(OvenSection, { api });
 

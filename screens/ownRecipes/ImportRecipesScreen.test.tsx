@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildRecipeContent, LIMITS } from '../../domain';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { createErrorResponse } from '../../test/fakeApi';
+import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ImportRecipesScreen } from './ImportRecipesScreen';
 
@@ -37,14 +38,13 @@ function renderImport({
   return { server, ...renderScreen(ImportRecipesScreen, { adapters, api, rows, ...options }) };
 }
 
-const chooseFile = () => fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
-const openLastImport = async () =>
-  fireEvent.press(await screen.findByRole('button', { name: /Last import/ }));
+const chooseFile = () => pressButton('Choose a file');
+const openLastImport = () => pressButton(/Last import/);
 const listUploads = (requests) => requests.filter(({ route }) => route === 'POST /recipe-imports');
 
-test('shows the progress and then the results', async () => {
+test('shows the results when the running import finishes', async () => {
   const { server } = renderImport();
-  chooseFile();
+  await chooseFile();
   await screen.findByText('1 of 2 recipes');
 
   server.latestImport = FINISHED_IMPORT;
@@ -70,7 +70,7 @@ test('opens an imported recipe', async () => {
   const { navigations } = renderImport({ latestImport: FINISHED_IMPORT });
   await openLastImport();
 
-  fireEvent.press(await screen.findByRole('button', { name: /Toast/ }));
+  await pressButton(/Toast/);
 
   expect(navigations).toMatchObject([{ name: 'RecipeDetail', params: { recipeId: 'toast' } }]);
 });
@@ -86,7 +86,7 @@ test('says how to complete an interrupted import', async () => {
 test('names the cause of a refusal', async () => {
   renderImport({ onUpload: () => createErrorResponse(400, 'import_no_recipes') });
 
-  chooseFile();
+  await chooseFile();
 
   expect(await screen.findByText(/no recipes in it/)).toBeOnTheScreen();
 });
@@ -94,25 +94,25 @@ test('names the cause of a refusal', async () => {
 test('refuses a file above the limit without uploading it', async () => {
   const { requests } = renderImport({ file: { ...FILE, byteCount: LIMITS.importUnpackedBytes + 1 } });
 
-  chooseFile();
+  await chooseFile();
 
-  await screen.findByText(/more than 200 MB/);
+  expect(await screen.findByText(/more than 200 MB/)).toBeOnTheScreen();
   expect(listUploads(requests)).toEqual([]);
 });
 
 test("removes the picker's copy of the file", async () => {
   const { adapters } = renderImport();
 
-  chooseFile();
+  await chooseFile();
 
   await waitFor(() => expect(adapters.files.remove).toHaveBeenCalledWith(FILE));
 });
 
 test('returns to the start when the upload is cancelled', async () => {
   renderImport({ onUpload: () => new Promise((resolve) => setTimeout(resolve, 500, RUNNING_IMPORT)) });
-  chooseFile();
+  await chooseFile();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });

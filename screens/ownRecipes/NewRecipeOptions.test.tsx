@@ -16,7 +16,7 @@ describe('pasting', () => {
     await pressButton('Review recipe');
   }
 
-  it('splits the text for review', async () => {
+  test('splits the text for review', async () => {
     await pasteText(RECIPE_TEXT);
     const labels = ['Title', 'Servings', 'Ingredient 2', 'Step 1'];
     expect(labels.map((label) => screen.getByLabelText(label).props.value)).toEqual([
@@ -27,34 +27,34 @@ describe('pasting', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['a link', 'https://example.com/soup', /That's a link/],
     ['text without a recipe', 'Hello there', /no ingredients or steps/],
     ['too many ingredients', '1 egg\n'.repeat(201), /up to 200 ingredients/],
     ['a whole book', 'word '.repeat(20_000), /too much text/],
-  ])('refuses %s', async (_description, text, message) => {
+  ])('refuses %s', async (_description, text, expectedMessage) => {
     await pasteText(text);
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });
 
 describe('photographing a page', () => {
   async function photographPage(handleRead, options = {}) {
-    const result = renderScreen(RecipeEditorScreen, {
+    const view = renderScreen(RecipeEditorScreen, {
       api: { 'POST /cookbook-pages/read': handleRead },
       ...options,
     });
     await pressButton(/Photograph a page/);
     await pressButton('Take a photo');
-    return result;
+    return view;
   }
 
-  it('splits the page for review', async () => {
+  test('splits the page for review', async () => {
     await photographPage(() => ({ text: RECIPE_TEXT }));
     expect(await screen.findByLabelText('Ingredient 1')).toHaveDisplayValue('3 leeks');
   });
 
-  it.each([
+  test.each([
     ['success', () => ({ text: RECIPE_TEXT })],
     ['failure', () => createErrorResponse(502, 'reader_failed')],
   ])('removes the photo after a %s', async (_outcome, handleRead) => {
@@ -62,12 +62,12 @@ describe('photographing a page', () => {
     await waitFor(() => expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO));
   });
 
-  it('offers a retake of an unreadable page', async () => {
+  test('offers a retake of an unreadable page', async () => {
     await photographPage(() => ({ text: '' }));
     expect(await screen.findByRole('button', { name: 'Retake' })).toBeOnTheScreen();
   });
 
-  it('ignores the response to a cancelled scan', async () => {
+  test('ignores the response to a cancelled scan', async () => {
     let resolveRead;
     const { adapters } = await photographPage(() => new Promise((resolve) => (resolveRead = resolve)));
     await pressButton('Cancel');
@@ -76,13 +76,13 @@ describe('photographing a page', () => {
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
-  it('takes no photo while offline', async () => {
+  test('takes no photo while offline', async () => {
     const { adapters } = await photographPage(jest.fn(), { isOnline: false });
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(adapters.imagePicker.takePhoto).not.toHaveBeenCalled();
   });
 
-  it('leads to the settings if the camera is denied', async () => {
+  test('leads to the settings if the camera is denied', async () => {
     const adapters = createTestAdapters({ cameraPermission: 'denied' });
     await photographPage(jest.fn(), { adapters });
     await pressButton('Open settings');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildRecipeContent, LIMITS } from '../../domain';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { createTestRecipe } from '../../test/createTestRecipe';
@@ -19,20 +19,17 @@ const renderEdit = (options = {}) =>
     rows: { ownRecipes: [{ id: 'soup', ...SOUP }] },
     ...options,
   });
-const mutateRecipes = (kitchenStore, operation) =>
-  act(() => void kitchenStore.getState().enqueue({ collection: 'ownRecipes', operations: [operation] }));
-const getQueuedUpdate = (kitchenStore) => kitchenStore.getState().queue[0].mutation.operations.at(-1);
 
 describe('a typed recipe', () => {
   async function renderTyped(options) {
-    const result = renderScreen(RecipeEditorScreen, options);
+    const view = renderScreen(RecipeEditorScreen, options);
     await pressButton(/Type it in/);
     await fillField('Title', 'Omelette');
     await fillField('Ingredient 1', '3 eggs, beaten');
-    return result;
+    return view;
   }
 
-  it('saves offline with its original lines', async () => {
+  test('saves offline with its original lines', async () => {
     const { listRows } = await renderTyped({ isOnline: false });
     await pressButton('Save recipe');
     expect(listRows('ownRecipes')[0].content).toMatchObject({
@@ -42,7 +39,7 @@ describe('a typed recipe', () => {
     });
   });
 
-  it('opens the saved recipe', async () => {
+  test('opens the saved recipe', async () => {
     const { listRows, navigations } = await renderTyped();
     await pressButton('Save recipe');
     expect(navigations).toMatchObject([
@@ -50,7 +47,7 @@ describe('a typed recipe', () => {
     ]);
   });
 
-  it('needs an ingredient', async () => {
+  test('needs an ingredient', async () => {
     const { listRows } = await renderTyped();
     await fillField('Ingredient 1', '');
     await pressButton('Save recipe');
@@ -60,7 +57,7 @@ describe('a typed recipe', () => {
 });
 
 describe('lines', () => {
-  it.each([
+  test.each([
     ['Ingredient 1', '200g/7oz plain flour', '200 g · Plain flour'],
     ['Ingredient 1', '1 tbsp zorblat', 'Unknown food'],
     ['Ingredient 1', '1%2 tsp thyme', 'Check the amount'],
@@ -72,14 +69,14 @@ describe('lines', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('splits a pasted list into lines', async () => {
+  test('splits a pasted list into lines', async () => {
     renderEdit();
     await fillField('Ingredient 1', '- 3 leeks\n\n- 2 potatoes');
     const texts = screen.getAllByLabelText(/^Ingredient \d/).map((input) => input.props.value);
     expect(texts).toEqual(['3 leeks', '2 potatoes', '1 l stock']);
   });
 
-  it('restores a removed line with Undo', async () => {
+  test('restores a removed line with Undo', async () => {
     renderEdit();
     await pressButton('Options for ingredient 1');
     await pressButton('Remove');
@@ -89,21 +86,21 @@ describe('lines', () => {
 });
 
 describe('limits', () => {
-  it.each([
+  test.each([
     ['Title', 'x'.repeat(LIMITS.nameLength + 1)],
     ['Servings', '0'],
     ['Total minutes', '1.5'],
     ['Ingredient 2', 'x'.repeat(LIMITS.recipeLineLength + 1)],
     ['Step 1', 'x'.repeat(LIMITS.recipeTextLength + 1)],
   ])('marks an invalid %s and queues nothing', async (label, text) => {
-    const { kitchenStore } = renderEdit();
+    const { listQueuedOperations } = renderEdit();
     await fillField(label, text);
     await pressButton('Save recipe');
     expect(screen.getByLabelText(label)).toHaveProp('aria-invalid', true);
-    expect(kitchenStore.getState().queue).toEqual([]);
+    expect(listQueuedOperations()).toEqual([]);
   });
 
-  it('removes characters that the API refuses', async () => {
+  test('removes characters that the API refuses', async () => {
     const { listRows } = renderEdit();
     await fillField('Description', 'Warm\0\ud83d 🍲');
     await pressButton('Save recipe');
@@ -112,19 +109,19 @@ describe('limits', () => {
 });
 
 describe('an edit', () => {
-  it('updates only the changed field', async () => {
-    const { kitchenStore } = renderEdit();
+  test('updates only the changed field', async () => {
+    const { listQueuedOperations } = renderEdit();
     await fillField('Servings', '6');
     await pressButton('Save recipe');
-    expect(getQueuedUpdate(kitchenStore).fields).toEqual({ servings: 6 });
+    expect(listQueuedOperations().at(-1).fields).toEqual({ servings: 6 });
   });
 
-  it('updates the steps and what refers to them as one unit', async () => {
-    const { kitchenStore } = renderEdit();
+  test('updates the steps and what refers to them as one unit', async () => {
+    const { listQueuedOperations } = renderEdit();
     await pressButton('Options for step 1');
     await pressButton('Move down');
     await pressButton('Save recipe');
-    expect(getQueuedUpdate(kitchenStore).fields).toEqual({
+    expect(listQueuedOperations().at(-1).fields).toEqual({
       ingredients: [
         { ...SOUP.ingredients[0], stepIndexes: [1] },
         { ...SOUP.ingredients[1], stepIndexes: [0] },
@@ -135,38 +132,49 @@ describe('an edit', () => {
     });
   });
 
-  it('keeps a concurrent change to another field', async () => {
-    const { kitchenStore, listRows } = renderEdit();
+  test('keeps a concurrent change to another field', async () => {
+    const { applyOperation, listRows } = renderEdit();
     await fillField('Servings', '6');
-    mutateRecipes(kitchenStore, { type: 'update', id: 'soup', baseVersion: 1, fields: { title: 'Potage' } });
+    applyOperation('ownRecipes', { type: 'update', id: 'soup', baseVersion: 1, fields: { title: 'Potage' } });
     await pressButton('Save recipe');
     expect(listRows('ownRecipes')[0].content).toEqual({ ...SOUP, title: 'Potage', servings: 6 });
   });
 
-  it('is saved as a new recipe if the recipe was deleted meanwhile', async () => {
-    const { kitchenStore, listRows } = renderEdit();
+  test('shows a warning if the recipe was deleted meanwhile', async () => {
+    const { applyOperation } = renderEdit();
     await fillField('Servings', '6');
-    mutateRecipes(kitchenStore, { type: 'delete', id: 'soup' });
+    applyOperation('ownRecipes', { type: 'delete', id: 'soup' });
     expect(screen.getByText('Someone deleted this recipe')).toBeOnTheScreen();
+  });
+
+  test('is saved as a new recipe if the recipe was deleted meanwhile', async () => {
+    const { applyOperation, listRows } = renderEdit();
+    await fillField('Servings', '6');
+    applyOperation('ownRecipes', { type: 'delete', id: 'soup' });
     await pressButton('Save recipe');
     expect(listRows('ownRecipes')[0].content).toEqual({ ...SOUP, servings: 6 });
   });
 });
 
-it('copies a library recipe with the data that its text does not give', async () => {
+describe('a copy of a library recipe', () => {
   const recipe = createTestRecipe({
     ingredients: [['flour', 125, 'gram']],
     cuisine: 'French',
     timers: [{ stepIndex: 0, seconds: 90 }],
   });
-  const { listRows } = renderScreen(RecipeEditorScreen, {
-    params: { copyFromId: recipe.id },
-    recipes: [recipe],
+  const options = { params: { copyFromId: recipe.id }, recipes: [recipe] };
+
+  test('shows each ingredient as a line of text', async () => {
+    renderScreen(RecipeEditorScreen, options);
+    expect(await screen.findByLabelText('Ingredient 1')).toHaveDisplayValue('125 g flour');
   });
-  expect(screen.getByLabelText('Ingredient 1')).toHaveDisplayValue('125 g flour');
-  await pressButton('Save recipe');
-  const { cuisine, ingredients, timers } = recipe;
-  expect(listRows('ownRecipes')[0].content).toMatchObject({ cuisine, ingredients, timers });
+
+  test('keeps the data that its text does not give', async () => {
+    const { listRows } = renderScreen(RecipeEditorScreen, options);
+    await pressButton('Save recipe');
+    const { cuisine, ingredients, timers } = recipe;
+    expect(listRows('ownRecipes')[0].content).toMatchObject({ cuisine, ingredients, timers });
+  });
 });
 
 describe('a draft', () => {
@@ -178,25 +186,25 @@ describe('a draft', () => {
     return renderEdit({ adapters });
   }
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     await restartWithDraft();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Potage');
   });
 
-  it('can be discarded', async () => {
+  test('can be discarded', async () => {
     const { recipeDraftStore } = await restartWithDraft();
     await pressButton('Discard');
     await pressButton('Discard changes');
     expect(recipeDraftStore.getState().drafts).toEqual([]);
   });
 
-  it('is removed by saving', async () => {
+  test('is removed by saving', async () => {
     const { recipeDraftStore } = await restartWithDraft();
     await pressButton('Save recipe');
     expect(recipeDraftStore.getState().drafts).toEqual([]);
   });
 
-  it('is not stored without a change', () => {
+  test('is not stored without a change', () => {
     expect(renderEdit().recipeDraftStore.getState().drafts).toEqual([]);
   });
 });

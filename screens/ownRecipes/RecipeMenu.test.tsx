@@ -13,20 +13,20 @@ const PLAN = [{ date: TOMORROW, slot: 'lunch', recipeId: 'soup' }];
 
 async function openMenu({ origin = 'household', rows = {}, ...options } = {}) {
   const recipe = createTestRecipe({ id: 'soup', title: SOUP.title, origin });
-  const result = renderScreen(() => <RecipeMenu recipe={recipe} />, {
+  const view = renderScreen(() => <RecipeMenu recipe={recipe} />, {
     rows: { ownRecipes: [{ id: 'soup', ...SOUP }], ...rows },
     ...options,
   });
   await pressButton('Recipe options');
-  return result;
+  return view;
 }
 
-it('offers neither Edit nor Delete for a library recipe', async () => {
+test('offers neither Edit nor Delete for a library recipe', async () => {
   await openMenu({ origin: 'library' });
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
 });
 
-it.each([
+test.each([
   ['Edit', { recipeId: 'soup' }],
   [/Make a copy/, { copyFromId: 'soup' }],
 ])('opens the editor from %s', async (name, params) => {
@@ -36,13 +36,13 @@ it.each([
 });
 
 describe('deleting', () => {
-  it('names the planned meals first', async () => {
+  test('names the planned meals first', async () => {
     await openMenu({ rows: { plan: PLAN } });
     await pressButton('Delete');
     expect(screen.getByText(formatDate(TOMORROW, 'dddd [lunch], D MMM'))).toBeOnTheScreen();
   });
 
-  it('removes the recipe and its meals', async () => {
+  test('removes the recipe and its meals', async () => {
     const { listRows } = await openMenu({ rows: { plan: PLAN } });
     await pressButton('Delete');
     await pressButton('Delete recipe');
@@ -52,30 +52,30 @@ describe('deleting', () => {
 
 describe('the photo', () => {
   async function addPhoto(handleUpload) {
-    const result = await openMenu({ api: { 'PUT /recipes/soup/photo': handleUpload } });
+    const view = await openMenu({ api: { 'PUT /recipes/soup/photo': handleUpload } });
     await pressButton('Add photo');
     await pressButton('Choose from library');
-    return result;
+    return view;
   }
 
-  it('is uploaded and then removed from the device', async () => {
+  test('is uploaded and then removed from the device', async () => {
     const { adapters } = await addPhoto(() => ({ photoId: 'photo', revision: 2 }));
     await screen.findByText('Photo saved');
     expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO);
   });
 
-  it('reports why an upload failed', async () => {
+  test('reports why an upload failed', async () => {
     await addPhoto(() => createErrorResponse(413, 'image_too_large'));
     expect(await screen.findByText('Photo not saved. That photo is too large')).toBeOnTheScreen();
   });
 
-  it('needs a connection', async () => {
+  test('needs a connection', async () => {
     await openMenu({ isOnline: false });
     await pressButton('Add photo');
     expect(screen.getByRole('button', { name: 'Choose from library' })).toBeDisabled();
   });
 
-  it('is deleted after a confirmation', async () => {
+  test('is deleted after a confirmation', async () => {
     const { listRows } = await openMenu({ rows: { recipePhotos: [{ id: 'soup', photoId: 'photo' }] } });
     await pressButton('Remove photo');
     expect(listRows('recipePhotos')).toHaveLength(1);

@@ -29,7 +29,7 @@ describe('a scan', () => {
     await expectItemForm(navigations, OATS);
   });
 
-  test('fires once for several frames', async () => {
+  test('is handled once when several frames report it', async () => {
     const { navigations, requests, adapters } = renderScanner();
     await scanDigits(BARCODE);
     await scanDigits(BARCODE);
@@ -46,7 +46,7 @@ describe('a scan', () => {
     expect(requests).toHaveLength(1);
   });
 
-  test('passes only the barcode on a miss', async () => {
+  test('of an unknown product opens the item form with only the barcode', async () => {
     const { navigations } = renderScanner({
       api: { [LOOKUP_ROUTE]: () => createErrorResponse(404, 'product_not_found') },
     });

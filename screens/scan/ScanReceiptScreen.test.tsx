@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '../../domain';
 import { createTestAdapters, TEST_PHOTO } from '../../test/createTestAdapters';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, throwNetworkError } from '../../test/fakeApi';
 import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { ScanReceiptScreen } from './ScanReceiptScreen';
@@ -25,10 +25,6 @@ function renderScanner(respond = () => ({ lines: LINES }), options = {}) {
 async function takePhoto() {
   await screen.findByTestId('photo-camera');
   await pressButton('Take photo');
-}
-
-function rejectRequest() {
-  throw new TypeError('Network request failed');
 }
 
 /** Makes `fetch` settle only when its request is aborted. */
@@ -72,7 +68,7 @@ test('cancelling returns to the camera', async () => {
 describe('the photo is deleted', () => {
   test.each([
     ['a result', undefined],
-    ['a failure', rejectRequest],
+    ['a failure', throwNetworkError],
   ])('after %s', async (_, respond) => {
     const { adapters } = renderScanner(respond);
     await takePhoto();
@@ -105,7 +101,7 @@ describe('a failure', () => {
   });
 
   test('is explained offline', async () => {
-    renderScanner(rejectRequest, { isOnline: false });
+    renderScanner(throwNetworkError, { isOnline: false });
     await takePhoto();
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });

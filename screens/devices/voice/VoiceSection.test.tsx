@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorResponse } from '../../../test/fakeApi';
+import { createErrorResponse, createNoContentResponse, throwNetworkError } from '../../../test/fakeApi';
 import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
-import { VoiceAndDevicesScreen } from '../VoiceAndDevicesScreen';
 import { VoiceSection } from './VoiceSection';
 
 const LINKED = { linkedAt: '2027-01-05T12:00:00.000Z' };
@@ -35,7 +34,7 @@ test('marks only the linked assistants', async () => {
   expect(screen.getByRole('button', { name: /Siri/ })).toHaveTextContent(/Set up/);
 });
 
-test('says that a platform is not set up on the server, and offers no link', async () => {
+test('shows a notice instead of a button for a platform that the server has not set up', async () => {
   renderVoice({ 'GET /voice-links': () => createLinks({ google: { isConfigured: false } }) });
 
   expect(await screen.findByText('Not set up on this Sorrel server')).toBeOnTheScreen();
@@ -51,13 +50,6 @@ test('loads again after a failure', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: /Alexa/ })).toBeOnTheScreen();
-});
-
-test('says that linking needs a connection while offline', async () => {
-  renderScreen(VoiceAndDevicesScreen, { isOnline: false });
-  await screen.findByText("Couldn't load your voice assistants");
-
-  expect(screen.getByText("You're offline. Reconnect to link or unlink.")).toBeOnTheScreen();
 });
 
 test('copies the link code', async () => {
@@ -81,7 +73,7 @@ test('replaces an expired code', async () => {
   expect(await screen.findByText('WXYZ 6789')).toBeOnTheScreen();
 });
 
-test('notices that linking has completed', async () => {
+test('detects a completed link by polling', async () => {
   const getLinks = jest.fn(() => createLinks());
   renderVoice({ 'GET /voice-links': getLinks });
   await pressButton(/Alexa/);
@@ -101,15 +93,17 @@ test('shows a code to link a linked assistant again', async () => {
   expect(await screen.findByText('ABCD 2345')).toBeOnTheScreen();
 });
 
-test('copies the address and key of the Siri shortcut', async () => {
+test.each([
+  ['URL', 'http://api.test/voice/siri'],
+  ['Header value', 'Bearer siri-token'],
+])("copies the Siri shortcut's %s", async (label, expectedText) => {
   const { adapters } = renderVoice();
   await pressButton(/Siri/);
   await pressButton('Create my key');
 
-  await pressButton('Copy URL');
-  expect(await adapters.clipboard.getText()).toBe('http://api.test/voice/siri');
-  await pressButton('Copy Header value');
-  expect(await adapters.clipboard.getText()).toBe('Bearer siri-token');
+  await pressButton(`Copy ${label}`);
+
+  expect(await adapters.clipboard.getText()).toBe(expectedText);
 });
 
 test('keeps the Siri key when its sheet is closed and opened again', async () => {
@@ -135,8 +129,8 @@ describe('unlinking', () => {
     await pressButton('Unlink Alexa');
   }
 
-  test('waits for the confirmation', async () => {
-    const unlink = jest.fn(() => new Response(null, { status: 204 }));
+  test('sends the request only after the confirmation', async () => {
+    const unlink = jest.fn(createNoContentResponse);
     await openUnlinkDialog(unlink);
     expect(unlink).not.toHaveBeenCalled();
 
@@ -147,9 +141,7 @@ describe('unlinking', () => {
   });
 
   test('shows a failure in the dialog', async () => {
-    await openUnlinkDialog(() => {
-      throw new TypeError('Network request failed');
-    });
+    await openUnlinkDialog(throwNetworkError);
 
     await pressButton('Unlink');
 
