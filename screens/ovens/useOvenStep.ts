@@ -1,5 +1,5 @@
-import { useMutationState } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { findSendBlocker, fitSettingToOven, type ApplianceStep } from '../../domain';
 import {
@@ -31,9 +31,13 @@ function getFailure(requestError: Error | null, command: ApplianceCommand | unde
   return command?.state === 'failed' ? { code: command.error, detail: command.errorDetail } : null;
 }
 
-/** Returns the step's last request. It is read from the mutation cache, which outlives the step's card. */
-function useLastRequest(recipeId: string, stepIndex: number) {
-  return useMutationState({
+/**
+ * Returns the step's last request, read from the mutation cache, which outlives the step's card. The server's
+ * `command` supersedes the error of a request with the same id, whose response was lost.
+ */
+function useLastRequest(recipeId: string, stepIndex: number, command: ApplianceCommand | undefined) {
+  const mutationCache = useQueryClient().getMutationCache();
+  const request = useMutationState({
     filters: { mutationKey: queryKeys.sendApplianceCommand(recipeId, stepIndex) },
     select: ({ state }) => ({
       commandId: (state.variables as { id: string } | undefined)?.id,
@@ -41,6 +45,17 @@ function useLastRequest(recipeId: string, stepIndex: number) {
       error: state.error,
     }),
   }).at(-1);
+  const isErrorSuperseded = Boolean(request?.error) && request?.commandId === command?.id;
+
+  // The server stops listing a finished command, after which a cached error would apply again.
+  useEffect(() => {
+    if (!isErrorSuperseded) return;
+    const mutationKey = queryKeys.sendApplianceCommand(recipeId, stepIndex);
+    for (const mutation of mutationCache.findAll({ mutationKey, status: 'error' }))
+      mutationCache.remove(mutation);
+  }, [isErrorSuperseded, mutationCache, recipeId, stepIndex]);
+
+  return isErrorSuperseded ? undefined : request;
 }
 
 export function useOvenStep(recipeId: string, step: ApplianceStep, ovens: [Appliance, ...Appliance[]]) {
@@ -48,13 +63,12 @@ export function useOvenStep(recipeId: string, step: ApplianceStep, ovens: [Appli
   const [chosenOvenId, chooseOven] = useState<string | null>(null);
   const [nextCommandId, setNextCommandId] = useState(() => createUuid());
   const sendMutation = useSendCommandMutation(recipeId, stepIndex);
-  const lastRequest = useLastRequest(recipeId, stepIndex);
   const command = useApplianceCommandsQuery(recipeId).data?.find((item) => item.stepIndex === stepIndex);
+  const lastRequest = useLastRequest(recipeId, stepIndex, command);
 
   const activeCommand = command?.state === 'failed' ? undefined : command;
   const isSending = lastRequest?.isPending ?? false;
-  // A stored command with the request's id tells the outcome of a request whose response was lost.
-  const requestError = lastRequest && lastRequest.commandId !== command?.id ? lastRequest.error : null;
+  const requestError = lastRequest?.error ?? null;
   const oven =
     ovens.find(({ id }) => id === (activeCommand?.applianceId ?? chosenOvenId)) ??
     ovens.find((candidate) => findSendBlocker(step, candidate) === null) ??

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryKeys } from '../../services/queryKeys';
 import { createTestRecipe } from '../../test/createTestRecipe';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, throwNetworkError } from '../../test/fakeApi';
 import { pressButton, pressControl } from '../../test/interactions';
 import { createAppliances, KITCHEN_OVEN, NO_LINK, OFFLINE_OVEN } from '../../test/ovenFixtures';
 import { renderScreen, TEST_USER } from '../../test/renderScreen';
@@ -30,10 +31,10 @@ function renderOven({
       return commands.at(-1);
     },
   };
-  const result = renderScreen(Screen, { api: { ...handlers, ...api }, ...options });
+  const view = renderScreen(Screen, { api: { ...handlers, ...api }, ...options });
   const listSentBodies = () =>
-    result.requests.filter(({ route }) => route === SEND_ROUTE).map(({ body }) => body);
-  return { ...result, listSentBodies };
+    view.requests.filter(({ route }) => route === SEND_ROUTE).map(({ body }) => body);
+  return { ...view, listSentBodies };
 }
 
 test("shows the clamped temperature in the user's units before sending", async () => {
@@ -112,15 +113,23 @@ test('sends again with a new id after a refusal', async () => {
 });
 
 describe('after a lost response', () => {
-  const api = { [SEND_ROUTE]: () => Promise.reject(new TypeError('Network request failed')) };
+  const api = { [SEND_ROUTE]: throwNetworkError };
 
-  test('asks to check the oven and does not retry', async () => {
-    const { listSentBodies } = renderOven({ api });
+  test('asks to check the oven', async () => {
+    renderOven({ api });
 
     await pressButton('Send');
 
     expect(await screen.findByText('Check the oven')).toBeOnTheScreen();
     expect(screen.getByText('No answer')).toBeOnTheScreen();
+  });
+
+  test('does not retry automatically', async () => {
+    const { listSentBodies } = renderOven({ api });
+
+    await pressButton('Send');
+    await screen.findByText('No answer');
+
     expect(listSentBodies()).toHaveLength(1);
   });
 
@@ -132,6 +141,43 @@ describe('after a lost response', () => {
 
     await waitFor(() => expect(listSentBodies()).toHaveLength(2));
     expect(listSentBodies()[1].id).toBe(listSentBodies()[0].id);
+  });
+});
+
+describe('after a command whose response was lost has run and finished', () => {
+  async function finishLostCommand() {
+    let commands = [];
+    const view = renderOven({
+      api: {
+        'GET /appliance-commands': () => ({ items: commands }),
+        [SEND_ROUTE]({ body }) {
+          commands = [{ ...body, payload: body.expectedSetting, state: 'running' }];
+          throwNetworkError();
+        },
+      },
+    });
+    await pressButton('Send');
+    await screen.findByText('Running');
+
+    commands = [];
+    await act(() => view.queryClient.refetchQueries());
+    await screen.findByRole('button', { name: /^Send/ });
+    return view;
+  }
+
+  test('shows no failure', async () => {
+    await finishLostCommand();
+
+    expect(screen.queryByText('No answer')).toBeNull();
+  });
+
+  test('sends with a new id', async () => {
+    const { listSentBodies } = await finishLostCommand();
+
+    await pressButton(/^Send/);
+    await screen.findByText('Running');
+
+    expect(listSentBodies()[1].id).not.toBe(listSentBodies()[0].id);
   });
 });
 
@@ -155,7 +201,7 @@ describe('Send to oven', () => {
   test('is absent without a linked oven', async () => {
     const { queryClient } = renderOven({ Screen: RecipeAction, appliances: NO_LINK });
 
-    await waitFor(() => expect(queryClient.getQueryData(['appliances'])).toEqual(NO_LINK));
+    await waitFor(() => expect(queryClient.getQueryData(queryKeys.appliances)).toEqual(NO_LINK));
 
     expect(screen.queryByRole('button', { name: 'Send to oven' })).toBeNull();
   });
