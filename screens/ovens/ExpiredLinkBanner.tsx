@@ -3,15 +3,15 @@ import { Banner } from '../../components';
 
 interface ExpiredLinkBannerProps {
   accountRef: string;
-  onLeave?: () => void;
+  onNavigate?: () => void;
   className: string;
 }
 
-export function ExpiredLinkBanner({ accountRef, onLeave, className }: ExpiredLinkBannerProps) {
+export function ExpiredLinkBanner({ accountRef, onNavigate, className }: ExpiredLinkBannerProps) {
   const navigation = useNavigation();
 
   function openLinkForm() {
-    onLeave?.();
+    onNavigate?.();
     navigation.navigate('LinkOvens', { address: accountRef });
   }
 

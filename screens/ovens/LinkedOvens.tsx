@@ -2,10 +2,19 @@ import Heater from 'lucide-react-native/icons/heater';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { Badge, Banner, RequestDialog, Row, RowGroup } from '../../components';
+import type { OvenStatus } from '../../domain';
 import { useUnlinkAppliancesMutation, type Appliance, type Appliances } from '../../hooks/useAppliances';
 import { showToast } from '../../stores/toastStore';
+import type { Tone } from '../../theme';
 import { ExpiredLinkBanner } from './ExpiredLinkBanner';
-import { STATUS_BADGES } from './ovenText';
+
+const STATUS_BADGES: Record<OvenStatus, { label: string; tone: Tone }> = {
+  offline: { label: 'Offline', tone: 'neutral' },
+  idle: { label: 'Online', tone: 'success' },
+  waiting: { label: 'Waiting', tone: 'info' },
+  running: { label: 'Running', tone: 'primary' },
+  error: { label: 'Error', tone: 'danger' },
+};
 
 interface LinkedOvensProps {
   link: NonNullable<Appliances['link']>;
@@ -17,7 +26,7 @@ function describeOven({ brand, online, isRemoteStartEnabled }: Appliance): strin
 }
 
 export function LinkedOvens({ link, ovens }: LinkedOvensProps) {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isUnlinkDialogOpen, setIsUnlinkDialogOpen] = useState(false);
   const unlinkMutation = useUnlinkAppliancesMutation();
 
   function unlinkOvens() {
@@ -59,18 +68,18 @@ export function LinkedOvens({ link, ovens }: LinkedOvensProps) {
           icon={Unlink}
           title="Unlink ovens"
           trailing={null}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setIsUnlinkDialogOpen(true)}
         />
       </RowGroup>
       <RequestDialog
-        isOpen={isConfirming}
+        isOpen={isUnlinkDialogOpen}
         isDestructive
         title="Unlink your ovens?"
         message="Sorrel deletes its copy of your token. An oven that's on stays on."
         confirmLabel="Unlink"
         mutation={unlinkMutation}
         onConfirm={unlinkOvens}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsUnlinkDialogOpen(false)}
       />
     </>
   );

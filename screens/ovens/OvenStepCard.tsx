@@ -10,11 +10,11 @@ interface OvenStepCardProps {
   recipeId: string;
   step: ApplianceStep;
   /** Called before the card opens another screen. */
-  onLeave?: () => void;
+  onNavigate?: () => void;
 }
 
 /** The oven setting of a step. Without a usable link, the cook sets the oven by hand. */
-export function OvenStepCard({ recipeId, step, onLeave }: OvenStepCardProps) {
+export function OvenStepCard({ recipeId, step, onNavigate }: OvenStepCardProps) {
   const unitSystem = useUnitSystem();
   const { data: appliances } = useAppliancesQuery();
   const link = appliances?.isEnabled ? appliances.link : null;
@@ -27,7 +27,7 @@ export function OvenStepCard({ recipeId, step, onLeave }: OvenStepCardProps) {
     <Card className="py-1.5">
       <Row icon={Heater} tone="primary" title="Oven" subtitle={describeOvenSetting(step, unitSystem)} />
       {link?.status === 'expired' && (
-        <ExpiredLinkBanner accountRef={link.accountRef} onLeave={onLeave} className="mx-3.5 mb-2" />
+        <ExpiredLinkBanner accountRef={link.accountRef} onNavigate={onNavigate} className="mx-3.5 mb-2" />
       )}
     </Card>
   );

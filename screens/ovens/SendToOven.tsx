@@ -32,7 +32,7 @@ export function SendToOven({ recipe }: { recipe: Recipe }) {
             <Text numberOfLines={3} className="mb-1.5">
               {convertStepTemperatures(recipe.steps[step.stepIndex] ?? '', unitSystem)}
             </Text>
-            <OvenStepCard recipeId={recipe.id} step={step} onLeave={closeSheet} />
+            <OvenStepCard recipeId={recipe.id} step={step} onNavigate={closeSheet} />
           </View>
         ))}
       </Sheet>

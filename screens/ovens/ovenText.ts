@@ -3,28 +3,18 @@ import {
   formatExactTemperature,
   formatTemperature,
   type OvenSetting,
-  type OvenStatus,
   type SendBlocker,
   type UnitSystem,
 } from '../../domain';
 import { getMessageForCode } from '../../services/api/errorMessages';
-import type { Tone } from '../../theme';
 import type { OvenFailure } from './useOvenStep';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export interface OvenNotice {
+interface OvenNotice {
   title: string;
   message: string;
 }
-
-export const STATUS_BADGES: Record<OvenStatus, { label: string; tone: Tone }> = {
-  offline: { label: 'Offline', tone: 'neutral' },
-  idle: { label: 'Online', tone: 'success' },
-  waiting: { label: 'Waiting', tone: 'info' },
-  running: { label: 'Running', tone: 'primary' },
-  error: { label: 'Error', tone: 'danger' },
-};
 
 export const DEVICE_OFFLINE_NOTICE: OvenNotice = {
   title: "You're offline",

@@ -24,7 +24,7 @@ export function AssistantDetails({ link, siriTokenMutation, onUnlink }: Assistan
   if (platform === 'siri' && siriTokenMutation.data) {
     return (
       <>
-        <SiriGuide token={siriTokenMutation.data} isWorking={lastUsedAt !== null} />
+        <SiriGuide token={siriTokenMutation.data} hasBeenUsed={lastUsedAt !== null} />
         {unlinkButton}
       </>
     );

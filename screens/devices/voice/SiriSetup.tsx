@@ -32,7 +32,7 @@ export function SiriKeyPrompt({ tokenMutation: { mutate, isPending, error }, has
   );
 }
 
-export function SiriGuide({ token, isWorking }: { token: string; isWorking: boolean }) {
+export function SiriGuide({ token, hasBeenUsed }: { token: string; hasBeenUsed: boolean }) {
   const { apiUrl } = useServices();
 
   return (
@@ -60,7 +60,7 @@ export function SiriGuide({ token, isWorking }: { token: string; isWorking: bool
       />
       <NumberedStep number={6} text="Add Get Dictionary Value for the key “text”, then Show Result." />
       <NumberedStep number={7} text="Try it: say “Siri, add to Sorrel”.">
-        {isWorking ? (
+        {hasBeenUsed ? (
           <Banner tone="success" message="It works. Your shortcut reached Sorrel." />
         ) : (
           <Banner message="Waiting for your shortcut…" />

@@ -22,7 +22,7 @@ export function VoiceSection() {
   const unlinkMutation = useUnlinkVoiceMutation();
   const openLink = links?.find(({ platform }) => platform === openPlatform);
 
-  function askToUnlink() {
+  function openUnlinkDialog() {
     setPlatformToUnlink(openPlatform);
     setOpenPlatform(null);
   }
@@ -67,7 +67,7 @@ export function VoiceSection() {
             key={openLink.platform}
             link={openLink}
             siriTokenMutation={siriTokenMutation}
-            onUnlink={askToUnlink}
+            onUnlink={openUnlinkDialog}
           />
         )}
       </Sheet>

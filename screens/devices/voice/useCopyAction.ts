@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useAnnouncement } from '../../../components';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 
-const CONFIRMATION_MS = 2000;
+const CONFIRMATION_DURATION_MS = 2000;
 
 /** The button itself confirms the copy, because a toast would be under the open sheet. */
 export function useCopyAction(text: string) {
@@ -14,7 +14,7 @@ export function useCopyAction(text: string) {
 
   useEffect(() => {
     if (!isCopied) return;
-    const timeoutId = setTimeout(() => setIsCopied(false), CONFIRMATION_MS);
+    const timeoutId = setTimeout(() => setIsCopied(false), CONFIRMATION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isCopied]);
 
