@@ -6,11 +6,7 @@ const USAGE =
   'Usage: npm run voice -- add|remove <items> [--platform alexa|google|siri] [--token <voice token>]';
 const API_URL = process.env.API_URL || `http://127.0.0.1:${process.env.PORT || 3000}`;
 
-async function postJson(
-  path: string,
-  body: object,
-  token?: string,
-): Promise<{ token: string; text: string }> {
+async function postJson<ResponseBody>(path: string, body: object, token?: string): Promise<ResponseBody> {
   const response = await fetch(API_URL + path, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
@@ -24,8 +20,12 @@ async function postJson(
 
 /** Returns a new voice token, which replaces the demo user's link to `platform`. */
 async function linkDemoUser(platform: string): Promise<string> {
-  const session = await postJson('/auth/login', { email: DEMO_OWNER.email, password: DEMO_OWNER.password });
-  return (await postJson('/voice-links', { platform }, session.token)).token;
+  const session = await postJson<{ token: string }>('/auth/login', {
+    email: DEMO_OWNER.email,
+    password: DEMO_OWNER.password,
+  });
+  const link = await postJson<{ token: string }>('/voice-links', { platform }, session.token);
+  return link.token;
 }
 
 try {
@@ -37,7 +37,8 @@ try {
   if ((intent !== 'add' && intent !== 'remove') || words.length === 0) throw new Error(USAGE);
 
   const token = values.token ?? (await linkDemoUser(values.platform));
-  const { text } = await postJson(`/voice/${values.platform}`, { intent, item: words.join(' ') }, token);
+  const payload = { intent, item: words.join(' ') };
+  const { text } = await postJson<{ text: string }>(`/voice/${values.platform}`, payload, token);
   console.log(text);
 } catch (error) {
   console.error((error as Error).message);

@@ -6,7 +6,7 @@ import { relative } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'output/bundles';
 const MAX_BYTECODE_BYTES = 7_000_000;
-const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|e2e|server)\//;
+const FORBIDDEN_SOURCE_PATTERN = /^(bench|dev|e2e|scripts|server|test)\//;
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
@@ -25,16 +25,11 @@ function listSources(bundlePath: string): string[] {
   return sources.map((source) => relative('.', source));
 }
 
-/** Returns the size of the bytecode. */
+/** Returns the size of the bytecode in bytes. */
 function compileBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    HERMESC_PATH,
-    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
-    {
-      stdio: 'inherit',
-    },
-  );
+  const options = ['-emit-binary', '-O', '-w', '-output-source-map'];
+  execFileSync(HERMESC_PATH, [...options, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
   return statSync(bytecodePath).size;
 }
 

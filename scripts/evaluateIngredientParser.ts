@@ -1,11 +1,11 @@
 // Scores parseIngredientLine on a JSON Lines file of { text, name, quantity, unit }.
-// Usage: npx tsx scripts/evaluateIngredientParser.ts <file> [--show-errors]
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { parseIngredientLine, type ParsedIngredient } from '../domain';
 
 type LabelledLine = Omit<ParsedIngredient, 'note'> & { text: string };
 
+const USAGE = 'Usage: npx tsx scripts/evaluateIngredientParser.ts <file.jsonl> [--show-errors]';
 const QUANTITY_TOLERANCE = 0.01;
 const FIELDS = ['quantity', 'unit', 'name'] as const;
 
@@ -36,7 +36,7 @@ const { positionals, values } = parseArgs({
 });
 const [filePath] = positionals;
 if (filePath === undefined) {
-  console.error('Usage: npx tsx scripts/evaluateIngredientParser.ts <file.jsonl> [--show-errors]');
+  console.error(USAGE);
   process.exit(1);
 }
 

@@ -17,7 +17,9 @@ export function FakeAuthorizedImage({ uri, token, onError, ...imageProps }: Auth
     const controller = new AbortController();
     fetchBlob(uri, token, controller.signal).then(
       (blob) => setBlobUrl(URL.createObjectURL(blob)),
-      () => controller.signal.aborted || reportError(),
+      () => {
+        if (!controller.signal.aborted) reportError();
+      },
     );
     return () => controller.abort();
   }, [uri, token]);

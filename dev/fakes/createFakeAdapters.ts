@@ -1,14 +1,17 @@
 import type { Adapters } from '../../adapters';
 import { FakeAuthorizedImage } from './FakeAuthorizedImage';
 import { fakeCamera } from './fakeCamera';
+import { createFakeClipboard } from './fakeClipboard';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeDeviceRecord } from './fakeDevice';
 import { createFakeFiles, fakeImagePicker } from './fakeFiles';
+import { fakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
+import { fakeShare } from './fakeShare';
 import { fakeKeychain, fakeStorage } from './fakeStorage';
-import { createFakeClipboard, createFakeShare, createFakeSystem, fakeNetwork } from './fakeSystem';
+import { createFakeSystem } from './fakeSystem';
 
-/** Creates the browser preview's adapters, which record their calls on `window.fakeDevice`. */
+/** Creates the browser preview's adapters, and exposes their record as `window.fakeDevice`. */
 export function createFakeAdapters(): Adapters {
   const record = createFakeDeviceRecord();
   window.fakeDevice = record;
@@ -19,20 +22,13 @@ export function createFakeAdapters(): Adapters {
     clipboard: createFakeClipboard(record),
     DateTimePicker: FakeDateTimePicker,
     files: createFakeFiles(record),
-    haptics: { trigger: (feedback) => record.haptics.push(feedback) },
+    haptics: { trigger() {} },
     imagePicker: fakeImagePicker,
-    keepAwake: {
-      activate() {
-        record.isKeptAwake = true;
-      },
-      deactivate() {
-        record.isKeptAwake = false;
-      },
-    },
+    keepAwake: { activate() {}, deactivate() {} },
     keychain: fakeKeychain,
     network: fakeNetwork,
     notifications: createFakeNotifications(record),
-    share: createFakeShare(record),
+    share: fakeShare,
     storage: fakeStorage,
     system: createFakeSystem(record),
   };

@@ -1,19 +1,13 @@
 import type { LocalFile } from '../../adapters/files';
-import type { HapticFeedback } from '../../adapters/haptics';
 import type { LocalNotification } from '../../adapters/notifications';
 
-/** What the app has asked of the fake adapters since the page loaded. End-to-end tests read it. */
+/** The adapter calls since the page loaded that end-to-end tests assert on. */
 export interface FakeDeviceRecord {
-  sharedTexts: string[];
-  sharedFiles: LocalFile[];
   removedFiles: LocalFile[];
   scheduledNotifications: LocalNotification[];
   deliveredNotifications: LocalNotification[];
-  haptics: HapticFeedback[];
   clipboardText: string;
   settingsOpenCount: number;
-  isKeptAwake: boolean;
-  isSplashHidden: boolean;
 }
 
 declare global {
@@ -39,15 +33,10 @@ export const UNKNOWN_BARCODE = '2000000000015';
 
 export function createFakeDeviceRecord(): FakeDeviceRecord {
   return {
-    sharedTexts: [],
-    sharedFiles: [],
     removedFiles: [],
     scheduledNotifications: [],
     deliveredNotifications: [],
-    haptics: [],
     clipboardText: '',
     settingsOpenCount: 0,
-    isKeptAwake: false,
-    isSplashHidden: false,
   };
 }

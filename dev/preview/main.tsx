@@ -13,6 +13,7 @@ const MIN_FRAMED_WINDOW_WIDTH = 760;
 const apiUrl = process.env.API_URL!;
 const root = createRoot(document.getElementById('root')!);
 const isInsideFrame = window.frameElement !== null;
+// `?insets=phone` renders the app without the frame, but with its safe-area insets.
 const hasPhoneInsets = isInsideFrame || new URLSearchParams(location.search).get('insets') === 'phone';
 
 if (!hasPhoneInsets && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
