@@ -7,6 +7,8 @@ dayjs.extend(utc);
 export type CalendarDate = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+/** The API accepts no later date. */
+export const MAX_CALENDAR_DATE: CalendarDate = '2999-12-31';
 export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 

@@ -33,6 +33,10 @@ describe('proposeExpiryDate', () => {
     expect(proposeExpiryDate('chicken thighs', 'pantry', '2027-06-09')).toBeNull();
   });
 
+  test('returns no date that the API would refuse', () => {
+    expect(proposeExpiryDate('milk', 'fridge', '2999-12-30')).toBe('2999-12-31');
+  });
+
   test('returns null for an unknown food', () => {
     expect(proposeExpiryDate('zorblax', 'fridge', '2027-06-09')).toBeNull();
   });

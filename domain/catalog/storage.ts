@@ -1,5 +1,5 @@
 import type { Category, StorageLocation } from '../categories';
-import { addDays, type CalendarDate } from '../dates';
+import { addDays, MAX_CALENDAR_DATE, type CalendarDate } from '../dates';
 import { categorizeItem } from './categorize';
 import { STORAGE_PROFILES } from './data/storageProfiles';
 import { findFood } from './parseName';
@@ -29,7 +29,9 @@ export function proposeExpiryDate(
 ): CalendarDate | null {
   const food = findFood(name);
   const dayCount = food ? getStorage(food, name).shelfLifeDays[location] : undefined;
-  return dayCount === undefined ? null : addDays(today, dayCount);
+  if (dayCount === undefined) return null;
+  const expiresOn = addDays(today, dayCount);
+  return expiresOn < MAX_CALENDAR_DATE ? expiresOn : MAX_CALENDAR_DATE;
 }
 
 /** Returns the storage of `food`, or that of prepared food if `name` says that it is perishable: "cooked pasta". */
