@@ -28,27 +28,39 @@ export function applyMutation(
   mutation: Mutation,
   context: MutationContext,
 ): MutationOutcome {
-  const draft = createDraft(kitchen, context);
-  const results = applyOperations(draft, mutation);
-  COLLECTION_NAMES.forEach((name) => assertRowCount(name, draft[name].rows.size));
-  return { kitchen: finishDraft(draft), results };
+  const { steps, finish } = prepareMutation(kitchen, mutation, context);
+  return finish(steps.map((applyStep) => applyStep()));
 }
 
-function applyOperations(draft: KitchenDraft, { collection, operations }: Mutation): OperationResult[] {
+/**
+ * Splits `applyMutation` into one step per operation, for a caller that must pause between them.
+ * Run every step in order, then pass their results to `finish`.
+ */
+export function prepareMutation(kitchen: Kitchen, mutation: Mutation, context: MutationContext) {
+  const draft = createDraft(kitchen, context);
+
+  function finish(results: OperationResult[]): MutationOutcome {
+    COLLECTION_NAMES.forEach((name) => assertRowCount(name, draft[name].rows.size));
+    return { kitchen: finishDraft(draft), results };
+  }
+  return { steps: createSteps(draft, mutation), finish };
+}
+
+function createSteps(draft: KitchenDraft, { collection, operations }: Mutation): (() => OperationResult)[] {
   switch (collection) {
     case 'pantry':
-      return operations.map((operation) => applyPantryOperation(draft, operation));
+      return operations.map((operation) => () => applyPantryOperation(draft, operation));
     case 'list':
-      return operations.map((operation) => applyListOperation(draft, operation));
+      return operations.map((operation) => () => applyListOperation(draft, operation));
     case 'plan':
-      return operations.map((operation) => applyPlanOperation(draft, operation));
+      return operations.map((operation) => () => applyPlanOperation(draft, operation, operations));
     case 'savedRecipes':
-      return operations.map((operation) => applySavedRecipeOperation(draft, operation));
+      return operations.map((operation) => () => applySavedRecipeOperation(draft, operation));
     case 'ownRecipes':
-      return operations.map((operation) => applyOwnRecipeOperation(draft, operation));
+      return operations.map((operation) => () => applyOwnRecipeOperation(draft, operation));
     case 'recipePhotos':
-      return operations.map((operation) => applyRecipePhotoOperation(draft, operation));
+      return operations.map((operation) => () => applyRecipePhotoOperation(draft, operation));
     case 'settings':
-      return operations.map((operation) => applySettingsOperation(draft, operation));
+      return operations.map((operation) => () => applySettingsOperation(draft, operation));
   }
 }

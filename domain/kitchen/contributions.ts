@@ -42,7 +42,12 @@ export function applyContribution(draft: KitchenDraft, operation: ContributeOper
     const amount = subtractCheckedItems(toOptionalAmount(needed), items, operation);
     if (amount === null) continue;
 
-    const target = findTargetItem(items, amount, operation) ?? createEmptyItem(draft, needed, operation);
+    const existing = findTargetItem(items, amount, operation);
+    if (existing && !existing.contributions.some((earlier) => isReplacedBy(operation, earlier))) {
+      // A device that did not know the item addresses this contribution by `needed.id`.
+      draft.list.merge(draft.list.requireRow(existing.id), draft.list.getUnusedId(needed.id), {});
+    }
+    const target = existing ?? createEmptyItem(draft, needed, operation);
     const { source, id: sourceId } = operation;
     const contribution = { source, sourceId, foodKey, recipeIds: needed.recipeIds, ...amount };
     additionsByItemId.set(target.id, [...(additionsByItemId.get(target.id) ?? []), contribution]);

@@ -19,7 +19,7 @@ export interface MutationContext {
 
 type RowFields<DraftRow> = Omit<DraftRow, keyof Row>;
 
-const MAX_MERGED_ID_COUNT = 20;
+export const MAX_MERGED_ID_COUNT = 20;
 
 /** One collection during a mutation. The first write copies it, so the original is never modified. */
 export class CollectionDraft<DraftRow extends Row> {
@@ -91,6 +91,11 @@ export class CollectionDraft<DraftRow extends Row> {
   merge(row: DraftRow, mergedId: string, fields: Partial<RowFields<DraftRow>>): DraftRow {
     const mergedIds = [...row.mergedIds, mergedId].slice(-MAX_MERGED_ID_COUNT);
     return this.update({ ...row, mergedIds }, fields);
+  }
+
+  /** Makes `row` stop answering to `ids`. */
+  unmerge(row: DraftRow, ids: string[]): DraftRow {
+    return this.write({ ...row, mergedIds: row.mergedIds.filter((id) => !ids.includes(id)) });
   }
 
   /** Deleting an absent row is not an error: another member deleted it first. */

@@ -1,6 +1,6 @@
 export * from './applyMutation';
 export { getFoodKey } from './contributions';
-export { omitUndefined, type MutationContext } from './draft';
+export { MAX_MERGED_ID_COUNT, omitUndefined, type MutationContext } from './draft';
 export { getItemCategory } from './itemHistory';
 export * from './kitchen';
 export * from './operations';
@@ -11,5 +11,6 @@ export { MutationRefusedError, type RefusalCode } from './refusal';
 export * from './rowEdits';
 export * from './rows';
 export { getCategoryOrder } from './settingsOperations';
+export * from './unconfirmedItems';
 export * from './undo';
 export { assertRowCount } from './validation';

@@ -96,7 +96,8 @@ it('keeps the pantry row that an undone move merged into when the item is moved 
   const before = kitchen.getState();
   moveToPantry(id);
   const after = kitchen.getState();
-  for (const { collection, operations } of createUndoMutations({ before, after, current: after })) {
+  const move = { collection: 'list', operations: [{ type: 'moveToPantry', id }] };
+  for (const { collection, operations } of createUndoMutations(move, { before, after })) {
     kitchen.mutate(collection, operations);
   }
 

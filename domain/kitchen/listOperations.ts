@@ -9,10 +9,13 @@ import type {
   MoveToPantryOperation,
   NewListFields,
   OperationResult,
-  RestoreOperation,
+  PatchOperation,
+  RetractOperation,
+  StoredFields,
   UpdateOperation,
 } from './operations';
 import { addPantryItem } from './pantryOperations';
+import { detachAdditions, findPatchedRow, patchListFields } from './patches';
 import { toNameFields } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
@@ -27,7 +30,12 @@ export function applyListOperation(draft: KitchenDraft, operation: ListOperation
     case 'delete':
       return draft.list.delete(operation.id);
     case 'restore':
-      return restoreListItem(draft, operation);
+      if (operation.onlyIfAbsent && draft.list.rows.has(operation.id)) return { id: operation.id };
+      return putListItem(draft, operation.id, operation.fields);
+    case 'patch':
+      return patchListItem(draft, findPatchedRow(draft.list, operation), operation);
+    case 'retract':
+      return patchListItem(draft, detachAdditions(draft.list, operation), operation);
     case 'moveToPantry':
       return moveToPantry(draft, operation);
     case 'contribute':
@@ -84,7 +92,7 @@ function updateListItem(draft: KitchenDraft, operation: UpdateOperation<ListFiel
   return draft.list.describeOverwrite(item, operation.baseVersion);
 }
 
-function restoreListItem(draft: KitchenDraft, { id, fields }: RestoreOperation<ListItem>): OperationResult {
+function putListItem(draft: KitchenDraft, id: string, fields: StoredFields<ListItem>): OperationResult {
   draft.list.put(id, {
     ...fields,
     ...toNameFields(fields.name),
@@ -94,13 +102,21 @@ function restoreListItem(draft: KitchenDraft, { id, fields }: RestoreOperation<L
   return { id };
 }
 
+function patchListItem(
+  draft: KitchenDraft,
+  item: ListItem | undefined,
+  operation: PatchOperation<ListItem> | RetractOperation<ListItem>,
+): OperationResult {
+  return item ? putListItem(draft, item.id, patchListFields(item, operation)) : { id: operation.id };
+}
+
 function moveToPantry(draft: KitchenDraft, { id, purchasedOn }: MoveToPantryOperation): OperationResult {
   const item = draft.list.findRow(id);
   // Another member moved, deleted or unchecked the item first.
   if (!item?.checked) return { id };
 
   draft.list.delete(item.id);
-  // After an undone move, a pantry row still answers to the item's id.
+  // After an undone move, a pantry row can still answer to the item's id.
   return addPantryItem(draft, draft.pantry.getUnusedId(item.id), {
     name: item.name,
     quantity: item.quantity ?? undefined,

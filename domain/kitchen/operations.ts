@@ -31,11 +31,36 @@ export interface DeleteOperation {
   id: string;
 }
 
-/** Undo: sets the row to exactly these fields, without merging. */
+export type StoredFields<StoredRow extends Row> = Omit<StoredRow, keyof Row | 'normalizedName'>;
+
+/** Sets the row to exactly these fields, without merging. */
 export interface RestoreOperation<RestoredRow extends Row> {
   type: 'restore';
   id: string;
-  fields: Omit<RestoredRow, keyof Row | 'normalizedName'>;
+  fields: StoredFields<RestoredRow>;
+  /** Leaves an existing row, or an occupied slot of the plan, as it is. */
+  onlyIfAbsent?: boolean;
+}
+
+/** The same fields of a row in two states. */
+export interface RowChange<ChangedRow extends Row> {
+  from: Partial<StoredFields<ChangedRow>>;
+  to: Partial<StoredFields<ChangedRow>>;
+}
+
+/** Changes the quantity by the difference, and every other field only if it still has its value of `from`. */
+export interface PatchOperation<PatchedRow extends Row> extends RowChange<PatchedRow> {
+  type: 'patch';
+  id: string;
+  /** A row with this version is left as it is: it never received the change that the patch reverts. */
+  unlessVersion?: number;
+}
+
+/** Takes back the additions `id` and `mergedIds`: deletes their row if it holds no others, or else patches it. */
+export interface RetractOperation<RetractedRow extends Row> extends RowChange<RetractedRow> {
+  type: 'retract';
+  id: string;
+  mergedIds: string[];
 }
 
 export type PantryFields = Pick<
@@ -61,6 +86,8 @@ export type PantryOperation =
   | UpdateOperation<PantryFields>
   | DeleteOperation
   | RestoreOperation<PantryItem>
+  | PatchOperation<PantryItem>
+  | RetractOperation<PantryItem>
   | DeductOperation;
 
 export type ListFields = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'category' | 'checked'>;
@@ -98,6 +125,8 @@ export type ListOperation =
   | UpdateOperation<ListFields>
   | DeleteOperation
   | RestoreOperation<ListItem>
+  | PatchOperation<ListItem>
+  | RetractOperation<ListItem>
   | MoveToPantryOperation
   | ContributeOperation;
 
@@ -113,7 +142,9 @@ export type PlanOperation =
   | CreateOperation<NewPlanFields>
   | UpdateOperation<PlanFields>
   | DeleteOperation
-  | RestoreOperation<PlanEntry>;
+  | RestoreOperation<PlanEntry>
+  | PatchOperation<PlanEntry>
+  | RetractOperation<PlanEntry>;
 
 export type SavedRecipeOperation = { type: 'create'; id: string } | DeleteOperation;
 

@@ -10,8 +10,12 @@ import type {
   OperationResult,
   PantryFields,
   PantryOperation,
+  PatchOperation,
+  RetractOperation,
+  StoredFields,
   UpdateOperation,
 } from './operations';
+import { detachAdditions, findPatchedRow, patchPantryFields } from './patches';
 import { toNameFields, toStoredQuantity } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
@@ -28,8 +32,12 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
     case 'delete':
       return draft.pantry.delete(operation.id);
     case 'restore':
-      draft.pantry.put(operation.id, { ...operation.fields, ...toNameFields(operation.fields.name) });
-      return { id: operation.id };
+      if (operation.onlyIfAbsent && draft.pantry.rows.has(operation.id)) return { id: operation.id };
+      return putPantryItem(draft, operation.id, operation.fields);
+    case 'patch':
+      return patchPantryItem(draft, findPatchedRow(draft.pantry, operation), operation);
+    case 'retract':
+      return patchPantryItem(draft, detachAdditions(draft.pantry, operation), operation);
     case 'deduct':
       return deductFromPantryItem(draft, operation);
   }
@@ -108,6 +116,19 @@ function updatePantryItem(draft: KitchenDraft, operation: UpdateOperation<Pantry
     ...(quantity !== undefined && { quantity: toStoredQuantity(quantity) }),
   });
   return draft.pantry.describeOverwrite(item, operation.baseVersion);
+}
+
+function putPantryItem(draft: KitchenDraft, id: string, fields: StoredFields<PantryItem>): OperationResult {
+  draft.pantry.put(id, { ...fields, ...toNameFields(fields.name) });
+  return { id };
+}
+
+function patchPantryItem(
+  draft: KitchenDraft,
+  item: PantryItem | undefined,
+  operation: PatchOperation<PantryItem> | RetractOperation<PantryItem>,
+): OperationResult {
+  return item ? putPantryItem(draft, item.id, patchPantryFields(item, operation)) : { id: operation.id };
 }
 
 function deductFromPantryItem(draft: KitchenDraft, operation: DeductOperation): OperationResult {

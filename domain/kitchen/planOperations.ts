@@ -4,11 +4,15 @@ import type {
   CreateOperation,
   NewPlanFields,
   OperationResult,
+  PatchOperation,
   PlanFields,
   PlanOperation,
   RestoreOperation,
+  RetractOperation,
+  StoredFields,
   UpdateOperation,
 } from './operations';
+import { findPatchedRow, patchFields } from './patches';
 import { assertRecipeExists } from './recipeOperations';
 import { MutationRefusedError } from './refusal';
 import type { KeySelector } from './rowIndex';
@@ -27,17 +31,23 @@ export function isInPastWeek(date: CalendarDate, today: CalendarDate): boolean {
   return date < getWeekStart(today);
 }
 
-export function applyPlanOperation(draft: KitchenDraft, operation: PlanOperation): OperationResult {
+/** `operations` are all those of the mutation. */
+export function applyPlanOperation(
+  draft: KitchenDraft,
+  operation: PlanOperation,
+  operations: PlanOperation[],
+): OperationResult {
   switch (operation.type) {
     case 'create':
       return addPlanEntry(draft, operation);
     case 'update':
       return updatePlanEntry(draft, operation);
-    case 'delete': {
-      const entry = draft.plan.findRow(operation.id);
-      if (entry) assertEditable(draft, entry.date);
-      return draft.plan.delete(operation.id);
-    }
+    case 'delete':
+      return deletePlanEntry(draft, operation.id);
+    case 'patch':
+      return patchPlanEntry(draft, operation, operations);
+    case 'retract':
+      return retractPlanEntry(draft, operation);
     case 'restore':
       return restorePlanEntry(draft, operation);
   }
@@ -89,13 +99,67 @@ function updatePlanEntry(draft: KitchenDraft, operation: UpdateOperation<PlanFie
   return draft.plan.describeOverwrite(entry, operation.baseVersion);
 }
 
-function restorePlanEntry(draft: KitchenDraft, { id, fields }: RestoreOperation<PlanEntry>): OperationResult {
+function deletePlanEntry(draft: KitchenDraft, id: string): OperationResult {
+  const entry = draft.plan.findRow(id);
+  if (entry) assertEditable(draft, entry.date);
+  return draft.plan.delete(id);
+}
+
+/** The meal moves only from the slot of `from`, and only to a slot that is empty or that `operations` vacate. */
+function patchPlanEntry(
+  draft: KitchenDraft,
+  operation: PatchOperation<PlanEntry>,
+  operations: PlanOperation[],
+): OperationResult {
+  const entry = findPatchedRow(draft.plan, operation);
+  if (!entry) return { id: operation.id };
+
+  const fields = patchFields(entry, operation);
+  const { date, slot } = { ...entry, ...operation.from };
+  const occupant = findOccupant(draft, { id: entry.id, ...fields });
+  const isMovable =
+    date === entry.date &&
+    slot === entry.slot &&
+    (!occupant || operations.some(({ id }) => id === occupant.id));
+  return writePlanEntry(draft, entry, isMovable ? fields : { ...fields, date: entry.date, slot: entry.slot });
+}
+
+/** A meal that has been replaced since is kept. One that replaced another gives way to the meal of `to`. */
+function retractPlanEntry(draft: KitchenDraft, operation: RetractOperation<PlanEntry>): OperationResult {
+  const { id, from, to } = operation;
+  const entry = draft.plan.findRow(id);
+  if (!entry || (from.recipeId ?? entry.recipeId) !== entry.recipeId) return { id };
+
+  const hasEarlierMeal = entry.id !== id && (from.recipeId === undefined || to.recipeId !== undefined);
+  return hasEarlierMeal
+    ? writePlanEntry(draft, entry, patchFields(entry, operation))
+    : deletePlanEntry(draft, id);
+}
+
+function writePlanEntry(
+  draft: KitchenDraft,
+  entry: PlanEntry,
+  fields: StoredFields<PlanEntry>,
+): OperationResult {
+  const checkedFields = { ...fields, createdBy: toMemberId(draft, fields.createdBy) };
+  return updatePlanEntry(draft, {
+    type: 'update',
+    id: entry.id,
+    baseVersion: entry.version,
+    fields: checkedFields,
+  });
+}
+
+function restorePlanEntry(draft: KitchenDraft, operation: RestoreOperation<PlanEntry>): OperationResult {
+  const { id, fields, onlyIfAbsent } = operation;
   const current = draft.plan.findRow(id);
+  const occupant = findOccupant(draft, { id: current?.id ?? id, ...fields });
+  if (onlyIfAbsent && (current || occupant)) return { id };
+
   if (current) assertEditable(draft, current.date);
   assertEditable(draft, fields.date);
   assertRecipeExists(draft, fields.recipeId);
 
-  const occupant = findOccupant(draft, { id: current?.id ?? id, ...fields });
   if (occupant && current) draft.plan.update(occupant, { date: current.date, slot: current.slot });
   else if (occupant) draft.plan.delete(occupant.id);
   draft.plan.put(id, { ...fields, createdBy: toMemberId(draft, fields.createdBy) });

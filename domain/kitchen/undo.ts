@@ -1,148 +1,89 @@
-import { roundQuantity } from '../quantities';
-import { serializeContributions } from './contributions';
 import type { Kitchen } from './kitchen';
-import { getQuantityIn, NO_AMOUNT, type OptionalAmount } from './listAmounts';
-import type { DeleteOperation, Mutation, RestoreOperation } from './operations';
-import type { Contribution, ListItem, PantryItem, PlanEntry, Row } from './rows';
+import type { Mutation, PatchOperation, RestoreOperation, RetractOperation, RowChange } from './operations';
+import { toStoredFields } from './patches';
+import {
+  createRetraction,
+  getListRemoval,
+  getPantryRemoval,
+  getPlanRemoval,
+  type RemovalGetter,
+} from './retractions';
+import type { Row } from './rows';
 
-/** A value before the undone mutation, directly after it, and now. */
+/** A value before the undone mutation and directly after it. */
 interface States<Value> {
   before: Value;
   after: Value;
-  current: Value;
 }
 
-interface UndoRules<UndoneRow> {
-  /** Returns what remains of `current` without the creation of `created`, or null if nothing does. */
-  revertCreation(created: UndoneRow, current: UndoneRow): UndoneRow | null;
-  revertUpdate(states: States<UndoneRow>): UndoneRow;
-}
+type UndoOperation<UndoneRow extends Row> =
+  PatchOperation<UndoneRow> | RetractOperation<UndoneRow> | RestoreOperation<UndoneRow>;
 
-const PANTRY_RULES: UndoRules<PantryItem> = {
-  revertCreation: (created, current) =>
-    isMerged(created, current)
-      ? { ...current, ...subtractChange({ before: NO_AMOUNT, after: created, current }) }
-      : null,
-  revertUpdate: (states) => ({ ...revertFields(states), ...revertAmount(states) }),
-};
-
-const LIST_RULES: UndoRules<ListItem> = {
-  revertCreation: (created, current) =>
-    isMerged(created, current)
-      ? {
-          ...current,
-          ...subtractChange({ before: NO_AMOUNT, after: created, current }),
-          contributions: excludeContributions(current.contributions, created.contributions),
-        }
-      : null,
-  revertUpdate: (states) => ({
-    ...revertFields(states),
-    ...revertAmount(states),
-    contributions: revertContributions(states),
-  }),
-};
-
-const PLAN_RULES: UndoRules<PlanEntry> = {
-  revertCreation: (created, current) => (current.recipeId === created.recipeId ? null : current),
-  revertUpdate: revertFields,
-};
+/** A value of one of these fields means nothing without the other's. */
+const PAIRED_FIELDS = new Map([
+  ['quantity', 'unit'],
+  ['unit', 'quantity'],
+  ['date', 'slot'],
+  ['slot', 'date'],
+]);
 
 /**
- * Returns the mutations that take the change from `before` to `after` out of the pantry, list and plan of
- * `current`. Whatever has been added, edited or deleted since `after` is kept.
+ * Returns the mutations that revert what `mutation` changed in the pantry, list and plan. They are relative,
+ * so they keep every other change, including those that this device has not received.
  */
-export function createUndoMutations({ before, after, current }: States<Kitchen>): Mutation[] {
-  const pantry = { before: before.pantry, after: after.pantry, current: current.pantry };
-  const list = { before: before.list, after: after.list, current: current.list };
-  const plan = { before: before.plan, after: after.plan, current: current.plan };
-
-  const laterMeals = [...plan.current.values()].filter(({ id }) => !plan.after.has(id));
-  const planOperations = createUndoOperations(plan, PLAN_RULES).filter(
-    (operation) => operation.type === 'delete' || !isSlotOccupied(laterMeals, operation),
+export function createUndoMutations(mutation: Mutation, { before, after }: States<Kitchen>): Mutation[] {
+  const subtractedIds = new Set(
+    mutation.operations.filter(({ type }) => type === 'deduct' || type === 'retract').map(({ id }) => id),
   );
+  const pantry = { before: before.pantry, after: after.pantry };
+  const list = { before: before.list, after: after.list };
+  const plan = { before: before.plan, after: after.plan };
+
   const mutations: Mutation[] = [
-    { collection: 'pantry', operations: createUndoOperations(pantry, PANTRY_RULES) },
-    { collection: 'list', operations: createUndoOperations(list, LIST_RULES) },
-    { collection: 'plan', operations: planOperations },
+    { collection: 'pantry', operations: createUndoOperations(pantry, getPantryRemoval, subtractedIds) },
+    { collection: 'list', operations: createUndoOperations(list, getListRemoval, subtractedIds) },
+    { collection: 'plan', operations: createUndoOperations(plan, getPlanRemoval, subtractedIds) },
   ];
   return mutations.filter(({ operations }) => operations.length > 0);
 }
 
 function createUndoOperations<UndoneRow extends Row>(
-  { before, after, current }: States<ReadonlyMap<string, UndoneRow>>,
-  rules: UndoRules<UndoneRow>,
-): (DeleteOperation | RestoreOperation<UndoneRow>)[] {
-  const rowsByMergedId = new Map(
-    [...current.values()].flatMap((row) => row.mergedIds.map((id) => [id, row])),
-  );
-  const operations: (DeleteOperation | RestoreOperation<UndoneRow>)[] = [];
-
-  for (const created of [...after.values()].filter(({ id }) => !before.has(id))) {
-    const currentRow = current.get(created.id) ?? rowsByMergedId.get(created.id);
-    if (!currentRow) continue;
-    const remainder = rules.revertCreation(created, currentRow);
-    operations.push(remainder ? toRestoreOperation(remainder) : { type: 'delete', id: currentRow.id });
+  { before, after }: States<ReadonlyMap<string, UndoneRow>>,
+  getRemoval: RemovalGetter<UndoneRow>,
+  subtractedIds: ReadonlySet<string>,
+): UndoOperation<UndoneRow>[] {
+  const operations: UndoOperation<UndoneRow>[] = [];
+  for (const afterRow of after.values()) {
+    const beforeRow = before.get(afterRow.id);
+    if (!beforeRow) operations.push(createRetraction(afterRow, getRemoval));
+    else if (beforeRow !== afterRow) operations.push(revertUpdate({ before: beforeRow, after: afterRow }));
   }
 
-  for (const beforeRow of [...before.values()].filter((row) => after.get(row.id) !== row)) {
-    const afterRow = after.get(beforeRow.id);
-    const currentRow = current.get(beforeRow.id);
-    if (!afterRow && !currentRow) operations.push(toRestoreOperation(beforeRow));
-    // An unchanged version means that the server refused or skipped the write.
-    if (afterRow && currentRow && currentRow.version !== beforeRow.version) {
-      const reverted = rules.revertUpdate({ before: beforeRow, after: afterRow, current: currentRow });
-      operations.push(toRestoreOperation(reverted));
+  for (const deleted of [...before.values()].filter(({ id }) => !after.has(id))) {
+    const { id, version } = deleted;
+    // After a subtraction the server still has the row if another member added to it.
+    if (subtractedIds.has(id)) {
+      const { from, to } = getRemoval(deleted);
+      operations.push({ type: 'patch', id, from: to, to: from, unlessVersion: version });
     }
+    operations.push({ type: 'restore', id, fields: toStoredFields(deleted), onlyIfAbsent: true });
   }
   return operations;
 }
 
-/** True if `created` has merged into another row, or another row into it. */
-function isMerged(created: Row, current: Row): boolean {
-  return current.id !== created.id || current.mergedIds.length > created.mergedIds.length;
+function revertUpdate<UndoneRow extends Row>({ before, after }: States<UndoneRow>): UndoOperation<UndoneRow> {
+  const change = diffRows(after, before);
+  const [id, ...mergedIds] = after.mergedIds.filter((mergedId) => !before.mergedIds.includes(mergedId));
+  // An addition is addressed by its own id, because the server may have merged it into another row or none.
+  if (id !== undefined) return { type: 'retract', id, mergedIds, ...change };
+  return { type: 'patch', id: before.id, ...change, unlessVersion: before.version };
 }
 
-function isSlotOccupied(meals: PlanEntry[], { fields }: RestoreOperation<PlanEntry>): boolean {
-  return meals.some(({ date, slot }) => date === fields.date && slot === fields.slot);
-}
-
-/** Reverts each field that still has its value of `after`. */
-function revertFields<UndoneRow extends Row>({ before, after, current }: States<UndoneRow>): UndoneRow {
-  const reverted = { ...current };
-  for (const name of Object.keys(before) as (keyof UndoneRow)[]) {
-    if (current[name] === after[name]) reverted[name] = before[name];
-  }
-  return reverted;
-}
-
-function revertAmount<Item extends OptionalAmount>(states: States<Item>): Pick<Item, 'quantity' | 'unit'> {
-  const { before, after, current } = states;
-  if (current.quantity === after.quantity && current.unit === after.unit) {
-    return { quantity: before.quantity, unit: before.unit };
-  }
-  return { quantity: current.quantity, unit: current.unit, ...subtractChange(states) };
-}
-
-/** Returns the quantity of `current` without the change from `before` to `after`, or null unless it is positive. */
-function subtractChange({ before, after, current }: States<OptionalAmount>): { quantity: number } | null {
-  if (current.quantity === null || current.unit === null) return null;
-  const change = getQuantityIn(current.unit, after) - getQuantityIn(current.unit, before);
-  const quantity = roundQuantity(current.quantity - change);
-  return quantity > 0 ? { quantity } : null;
-}
-
-function revertContributions({ before, after, current }: States<ListItem>): Contribution[] {
-  const additions = excludeContributions(after.contributions, before.contributions);
-  const removals = excludeContributions(before.contributions, after.contributions);
-  return [...excludeContributions(current.contributions, [...additions, ...removals]), ...removals];
-}
-
-function excludeContributions(contributions: Contribution[], excluded: Contribution[]): Contribution[] {
-  const excludedKeys = new Set(excluded.map((contribution) => serializeContributions([contribution])));
-  return contributions.filter((contribution) => !excludedKeys.has(serializeContributions([contribution])));
-}
-
-function toRestoreOperation<UndoneRow extends Row>(row: UndoneRow & { normalizedName?: string }) {
-  const { id, version, updatedAt, updatedBy, mergedIds, normalizedName, ...fields } = row;
-  return { type: 'restore', id, fields } as RestoreOperation<UndoneRow>;
+function diffRows<ChangedRow extends Row>(from: ChangedRow, to: ChangedRow): RowChange<ChangedRow> {
+  const isChanged = (name?: string) => from[name as keyof ChangedRow] !== to[name as keyof ChangedRow];
+  const pickChanged = (row: ChangedRow) =>
+    Object.fromEntries(
+      Object.entries(toStoredFields(row)).filter(([name]) => [name, PAIRED_FIELDS.get(name)].some(isChanged)),
+    );
+  return { from: pickChanged(from), to: pickChanged(to) } as RowChange<ChangedRow>;
 }

@@ -42,7 +42,7 @@ describe('undo', () => {
     const addition = enqueue('list', createItem('milk'));
     enqueue('list', updateItem('milk', { category: 'other' }));
     addition.undo();
-    expect(listQueuedOperations().map(({ type }) => type)).toEqual(['create', 'update', 'delete']);
+    expect(listQueuedOperations().map(({ type }) => type)).toEqual(['create', 'update', 'retract']);
   });
 
   it('acts once when it is called twice', () => {

@@ -6,6 +6,7 @@ import {
   createKitchen,
   createUndoMutations,
   diffKitchens,
+  guardUnconfirmedItems,
   type Kitchen,
   type Mutation,
   type OperationResult,
@@ -68,13 +69,14 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
       isOnline: true,
       isStorageFailing: false,
 
-      enqueue(mutation) {
+      enqueue(requestedMutation) {
         const { snapshot, queue, kitchen: before } = get();
+        const mutation = guardUnconfirmedItems(requestedMutation, before, snapshot?.kitchen);
         const createdAt = Date.now();
         const context = createMutationContext(snapshot, userId, createdAt);
         const { kitchen: after, results } = applyMutation(before, mutation, context);
 
-        const foldedQueue = foldIntoUnsentCreate(queue, mutation, before);
+        const foldedQueue = foldIntoUnsentCreate(queue, requestedMutation, before);
         const entries = foldedQueue ? [] : createQueueEntries(mutation, before, createdAt);
         set(
           foldedQueue
@@ -88,7 +90,7 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
           isUndone = true;
           const remainingQueue = withdrawUnsentEntries(get().queue, entries, diffKitchens(before, after));
           if (remainingQueue) set(withOverlay(get().snapshot, remainingQueue));
-          else createUndoMutations({ before, after, current: get().kitchen }).forEach(get().enqueue);
+          else createUndoMutations(mutation, { before, after }).forEach(get().enqueue);
         }
         return { before, after, results, undo };
       },

@@ -1,11 +1,11 @@
 import { In, type EntityManager } from 'typeorm';
 import {
-  applyMutation,
   assertRowCount,
   diffKitchens,
   getCalendarDate,
   hasValidStepIndexes,
   MutationRefusedError,
+  prepareMutation,
   type Kitchen,
   type Mutation,
   type MutationContext,
@@ -14,6 +14,7 @@ import { createHouseholdRequiredError, type Member } from '../households/access'
 import { readHousehold } from '../households/readHousehold';
 import { advanceRevision, lockHousehold } from '../households/revisions';
 import { ApiError } from '../http/errors';
+import { runInTimeSlices } from '../http/timeSlices';
 import { recordHouseholdProducts } from '../products/householdProducts';
 import { LibraryRecipeEntity } from '../recipes/entities';
 import { COLLECTION_ENTITIES } from './entities';
@@ -68,13 +69,14 @@ async function storeMutation(
   context: MutationContext,
 ): Promise<MutationResponse> {
   const before = await readKitchen(transaction, householdId, selectMutationRows(mutation));
-  const { kitchen: after, results } = applyMutation(before, mutation, context);
+  const { steps, finish } = prepareMutation(before, mutation, context);
+  const { kitchen: after, results } = finish(await runInTimeSlices(steps));
   if (mutation.collection === 'ownRecipes') assertValidStepIndexes(after);
   const revision = await advanceRevision(transaction, householdId);
   await writeKitchenChanges(transaction, { householdId, revision }, diffKitchens(before, after));
   await recordHouseholdProducts(transaction, householdId, mutation);
 
-  // Own recipes are too large to read in full, so applyMutation cannot count them.
+  // Own recipes are too large to read in full, so the domain cannot count them.
   if (after.ownRecipes.size > before.ownRecipes.size) {
     assertRowCount('ownRecipes', await transaction.countBy(COLLECTION_ENTITIES.ownRecipes, { householdId }));
   }

@@ -5,9 +5,10 @@ import type { RowSelection } from './rowQueries';
 export function listRecipeIds({ collection, operations }: Mutation): string[] {
   if (collection === 'savedRecipes' || collection === 'recipePhotos') return operations.map(({ id }) => id);
   if (collection !== 'plan') return [];
-  return operations.flatMap((operation) =>
-    operation.type === 'delete' ? [] : (operation.fields.recipeId ?? []),
-  );
+  return operations.flatMap((operation) => {
+    if (operation.type === 'delete') return [];
+    return ('to' in operation ? operation.to : operation.fields).recipeId ?? [];
+  });
 }
 
 /** Returns the rows that `applyMutation` reads for `mutation`. */

@@ -1,5 +1,5 @@
 import { Type, type Static, type TProperties, type TSchema } from 'typebox';
-import { CONTRIBUTION_SOURCES, LIMITS, SETTINGS_ID } from '../../../domain';
+import { CONTRIBUTION_SOURCES, LIMITS, MAX_MERGED_ID_COUNT, SETTINGS_ID } from '../../../domain';
 import {
   CalendarDateSchema,
   ClosedObject,
@@ -42,7 +42,26 @@ function Update<Properties extends TProperties>(fields: Properties, id: typeof U
 }
 
 function Restore<Properties extends TProperties>(fields: Properties) {
-  return Operation('restore', { id: UuidSchema, fields: ClosedObject(fields) });
+  return Operation('restore', {
+    id: UuidSchema,
+    fields: ClosedObject(fields),
+    onlyIfAbsent: Type.Optional(Type.Boolean()),
+  });
+}
+
+function toRowChange<Properties extends TProperties>(fields: Properties) {
+  const state = ClosedObject(toOptional(fields));
+  return { id: UuidSchema, from: state, to: state };
+}
+
+function Patch<Properties extends TProperties>(fields: Properties) {
+  const unlessVersion = Type.Optional(Type.Integer({ minimum: 0 }));
+  return Operation('patch', { ...toRowChange(fields), unlessVersion });
+}
+
+function Retract<Properties extends TProperties>(fields: Properties) {
+  const mergedIds = Type.Array(UuidSchema, { maxItems: MAX_MERGED_ID_COUNT });
+  return Operation('retract', { ...toRowChange(fields), mergedIds });
 }
 
 const DeleteSchema = Operation('delete', { id: UuidSchema });
@@ -74,6 +93,8 @@ export const PantryMutationSchema = MutationBody(
   Update(toOptional(PANTRY_FIELDS)),
   DeleteSchema,
   Restore(STORED_PANTRY_FIELDS),
+  Patch(STORED_PANTRY_FIELDS),
+  Retract(STORED_PANTRY_FIELDS),
   Operation('deduct', {
     id: UuidSchema,
     quantity: QuantitySchema,
@@ -87,6 +108,8 @@ export const ListMutationSchema = MutationBody(
   Update(toOptional(LIST_FIELDS)),
   DeleteSchema,
   Restore(STORED_LIST_FIELDS),
+  Patch(STORED_LIST_FIELDS),
+  Retract(STORED_LIST_FIELDS),
   Operation('moveToPantry', { id: UuidSchema, purchasedOn: CalendarDateSchema }),
   Operation('contribute', {
     source: StringEnum(CONTRIBUTION_SOURCES),
@@ -112,6 +135,8 @@ export const PlanMutationSchema = MutationBody(
   Update(toOptional(PLAN_FIELDS)),
   DeleteSchema,
   Restore(STORED_PLAN_FIELDS),
+  Patch(STORED_PLAN_FIELDS),
+  Retract(STORED_PLAN_FIELDS),
 );
 
 export const SavedRecipeMutationSchema = MutationBody(

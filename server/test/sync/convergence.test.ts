@@ -51,6 +51,11 @@ const ALL_ACTIONS = {
   deleteAndUndo: withRow('pantry', (device, { id }) =>
     device.enqueue('pantry', { type: 'delete', id }).undo(),
   ),
+  addAndUndo: (device, { name, quantity }) => {
+    const addition = device.create('list', { name, quantity });
+    device.getState().queue.forEach(({ mutationId }) => device.getState().markSent(mutationId));
+    addition.undo();
+  },
   deduct: withRow('pantry', (device, { id }, { quantity }) =>
     device.enqueue('pantry', { type: 'deduct', id, quantity, unit: 'pcs', deleteIfEmpty: true }),
   ),
