@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { Type } from 'typebox';
 import { LIMITS } from '../../../domain';
 import { ApiError } from './errors';
+import { createUploadLimit } from './uploadLimit';
 
 const IMAGE_FIELD = 'image';
 const IMAGE_FORMATS = new Set(['jpeg', 'png', 'webp']);
@@ -13,6 +14,8 @@ export const IMAGE_UPLOAD_ROUTE = {
     consumes: ['multipart/form-data'],
     body: Type.Object({ [IMAGE_FIELD]: Type.String({ format: 'binary' }) }),
   },
+  // Per API process, across these routes: each upload holds its image in memory.
+  preHandler: createUploadLimit({ code: 'upload_busy', maxCount: 24, maxCountPerUser: 12 }),
   // The body is a stream: its schema only documents it, and `readImageUpload` validates it.
   validatorCompiler: () => () => true,
 };

@@ -8,6 +8,7 @@ import { requireMember } from '../../households/access';
 import { createTaskStarter } from '../../http/backgroundTasks';
 import { ApiError } from '../../http/errors';
 import { createRateLimiter } from '../../http/rateLimits';
+import { createUploadLimit } from '../../http/uploadLimit';
 import { createId } from '../../ids';
 import { ImportReader } from './importReader';
 import { createImport, findLatestImport, pruneImports } from './importRecords';
@@ -17,6 +18,8 @@ import { LatestImportSchema, RecipeImportSchema } from './schemas';
 
 /** Per API process. With the reader's heap limit, this bounds the memory that imports use. */
 const MAX_OPEN_READERS = 3;
+/** Per API process. This bounds the temporary files, which can be in memory too. */
+const UPLOAD_LIMIT = { code: 'import_busy', maxCount: 6, maxCountPerUser: 2 };
 
 export const importRoutes: RoutePlugin = async (app, context) => {
   const { manager } = context.dataSource;
@@ -63,6 +66,7 @@ export const importRoutes: RoutePlugin = async (app, context) => {
         body: UploadSchema,
         response: { 200: RecipeImportSchema },
       },
+      preHandler: createUploadLimit(UPLOAD_LIMIT),
       // The body is a stream: its schema only documents it, and `receiveUpload` validates it.
       validatorCompiler: () => () => true,
     },
