@@ -26,7 +26,7 @@ export type RootStackParamList = {
   ResetPassword: { email: string; resendAfterSeconds: number };
   PhoneSignIn: undefined;
   /** `phone` is in E.164 format. */
-  PhoneCode: { phone: string; resendAfterSeconds: number };
+  PhoneCode: { phone: string; formattedPhone?: string; resendAfterSeconds: number };
   PhoneName: { phone: string; code: string };
   // Signed in without a household
   HouseholdSetup: undefined;

@@ -11,7 +11,8 @@ import { useCodeCompletion } from './useCodeCompletion';
 import { validateCode } from './validators';
 
 export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCode'>) {
-  const { phone, resendAfterSeconds } = route.params;
+  const { phone, formattedPhone = phone, resendAfterSeconds } = route.params;
+  const nonBreakingPhone = formattedPhone.replace(/ /g, '\u00a0');
   const requestCode = useRequestPhoneCodeMutation();
   const verifyPhone = useVerifyPhoneMutation();
   const form = useRequestForm({
@@ -34,7 +35,7 @@ export function PhoneCodeScreen({ navigation, route }: RootScreenProps<'PhoneCod
       form={form}
       icon={MessageSquareText}
       title="Enter your code"
-      message={`We texted it to ${phone}. It works for ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`}
+      message={`We texted it to ${nonBreakingPhone}. It works for ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`}
       submitLabel="Continue"
     >
       <CodeField />

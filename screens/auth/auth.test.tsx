@@ -115,9 +115,18 @@ describe('email', () => {
 });
 
 describe('phone', () => {
+  const respondWithCodeSent = () => ({
+    phone: PHONE,
+    formattedPhone: '+1 202 555 0123',
+    resendAfterSeconds: 30,
+  });
   const renderCodeScreen = (api) =>
-    renderSignedOut(PhoneCodeScreen, api, { params: { phone: PHONE, resendAfterSeconds: 0 } });
-  const respondWithCodeSent = () => ({ phone: PHONE, resendAfterSeconds: 30 });
+    renderSignedOut(PhoneCodeScreen, api, { params: { ...respondWithCodeSent(), resendAfterSeconds: 0 } });
+
+  test('shows the formatted number', async () => {
+    renderCodeScreen({});
+    expect(await screen.findByText(/We texted it to \+1\s202\s555\s0123\./)).toBeOnTheScreen();
+  });
 
   test("sends the device's region with the number", async () => {
     const { requests } = renderSignedOut(PhoneSignInScreen, {

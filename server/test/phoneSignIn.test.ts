@@ -33,6 +33,10 @@ test('the first sign-in creates the account', async () => {
   expect(user).toMatchObject({ displayName: 'Ana', phone: PHONE, email: null });
 });
 
+test('a code request returns the number formatted for display', async () => {
+  expect(readBody(await postRequest()).formattedPhone).toBe('+1 202 555 0100');
+});
+
 test('a later sign-in needs no name and returns the same account', async () => {
   const { user } = readBody(await postVerify(await requestCode()));
 

@@ -6,7 +6,7 @@ import { getAddressKey } from '../http/rateLimits';
 import { parseEmail } from './emailAccounts';
 import { createAuthLimiters } from './limiters';
 import { confirmPasswordReset, startPasswordReset } from './passwordReset';
-import { logInByPhone, parsePhone, sendSignInCode } from './phoneAccounts';
+import { formatPhone, logInByPhone, parsePhone, sendSignInCode } from './phoneAccounts';
 import {
   CodeSentSchema,
   PasswordResetRequestSchema,
@@ -48,7 +48,7 @@ export const codeRoutes: RoutePlugin = async (app, context) => {
       const phone = parsePhone(request.body);
       await limitCodeRequest(request, phone);
       await sendSignInCode(context, sms, phone);
-      return { phone, resendAfterSeconds: RESEND_DELAY_SECONDS };
+      return { phone, formattedPhone: formatPhone(phone), resendAfterSeconds: RESEND_DELAY_SECONDS };
     },
   );
 

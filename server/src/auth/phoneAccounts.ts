@@ -19,6 +19,11 @@ export function parsePhone({ phone, region = '' }: PhoneNumberInput): string {
   return phoneNumber.number;
 }
 
+/** Groups the digits of an E.164 number: "+1 202 555 0100". */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
 export async function sendSignInCode(context: AppContext, sms: SmsGateway, phone: string): Promise<void> {
   const { code, ...storedCode } = await issueCode(context, phone);
   const text = `${code} is your Sorrel code. It expires in ${VERIFICATION_CODE_LIFETIME_MINUTES} minutes.`;

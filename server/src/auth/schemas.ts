@@ -54,4 +54,5 @@ export const CodeSentSchema = Type.Object({ resendAfterSeconds: Type.Integer() }
 export const PhoneCodeSentSchema = Type.Object({
   ...CodeSentSchema.properties,
   phone: Type.String({ description: 'The number in E.164 format.' }),
+  formattedPhone: Type.String({ description: 'The number in international format, for display.' }),
 });

@@ -8,7 +8,7 @@ import {
   type ParsedItem,
 } from '../../../domain';
 import { findListItems } from './findListItems';
-import { describeItem, joinWithAnd, joinWithOr } from './speech';
+import { describeItemAmount, joinWithAnd, joinWithOr } from './speech';
 
 const ABSENT_ITEM_TEXT = "That isn't on your list";
 const MAX_SPOKEN_CHOICES = 4;
@@ -72,7 +72,7 @@ export function planRemoval(
         removedNames.add(name);
       } else {
         operations.push({ type: 'update', id, baseVersion: version, fields: { quantity } });
-        remarks.push(`That leaves ${describeItem({ ...item, quantity })} on your list.`);
+        remarks.push(`That leaves ${describeItemAmount({ ...item, quantity })} on your list.`);
       }
     }
   }

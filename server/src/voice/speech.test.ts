@@ -16,6 +16,7 @@ test.each([
 test.each([
   [1, 'l', '1 liter of milk'],
   [3.785, 'l', '3.79 liters of milk'],
+  [1, 'pack', 'milk'],
   [2, 'pack', '2 packs of milk'],
   [null, null, 'milk'],
 ])('describes %s %s of an item', (quantity, unit, expected) => {

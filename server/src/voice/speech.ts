@@ -64,8 +64,15 @@ export function spellOutAmounts(text: string): string {
     );
 }
 
+type SpokenItem = Pick<ListItem, 'name' | 'quantity' | 'unit'>;
+
+/** Like `describeItemAmount`, but one pack is just the name: it can be a bottle, a jar or a can. */
+export function describeItem(item: SpokenItem): string {
+  return item.quantity === 1 && item.unit === 'pack' ? item.name : describeItemAmount(item);
+}
+
 /** Returns "milk", "6 eggs" or "2 liters of milk". */
-export function describeItem({ name, quantity, unit }: Pick<ListItem, 'name' | 'quantity' | 'unit'>): string {
+export function describeItemAmount({ name, quantity, unit }: SpokenItem): string {
   if (quantity === null) return name;
   if (unit === 'pcs') return `${quantity} ${name}`;
   if (unit === 'pack') return `${quantity} ${quantity === 1 ? 'pack' : 'packs'} of ${name}`;
