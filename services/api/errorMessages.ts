@@ -1,10 +1,11 @@
 import { LIMITS } from '../../domain';
-import { getErrorCode, UNREACHABLE_CODE } from './errors';
+import { getErrorCode, STORAGE_CORRUPT_CODE, UNREACHABLE_CODE } from './errors';
 
 const FALLBACK_MESSAGE = 'Something went wrong, try again';
 
 const MESSAGES_BY_CODE = new Map<string, string>([
   [UNREACHABLE_CODE, "Can't reach the server, try again"],
+  [STORAGE_CORRUPT_CODE, 'Data on this phone was damaged. Check your latest changes'],
   ['rate_limited', 'Too many tries. Wait a few minutes and try again'],
   ['payload_too_large', "That's too large to send"],
 
@@ -32,6 +33,7 @@ const MESSAGES_BY_CODE = new Map<string, string>([
   ['invalid_recipe', 'Someone else changed the steps. Edit the recipe again'],
   ['invalid_image', 'Choose a JPEG, PNG or WebP photo'],
   ['image_too_large', 'That photo is too large'],
+  ['upload_busy', "We're busy with other photos. Try again in a minute"],
   ['item_limit_reached', "There's no room for more. Remove some first"],
   ['item_not_found', 'Someone else removed it'],
   ['past_week_read_only', "Past weeks can't be changed"],

@@ -1,6 +1,9 @@
 /** The code of a request that got no answer from the API: a network failure, a timeout or a proxy's page. */
 export const UNREACHABLE_CODE = 'unreachable';
 
+/** The code under which a queued mutation is reported that could not be read back from the device's storage. */
+export const STORAGE_CORRUPT_CODE = 'storage_corrupt';
+
 export class ApiError extends Error {
   /** The HTTP status; 0 if there was no response. */
   readonly status: number;

@@ -2,7 +2,6 @@ import {
   applyMutation,
   createKitchen,
   getCalendarDate,
-  MutationRefusedError,
   type Kitchen,
   type MutationContext,
 } from '../../domain';
@@ -30,10 +29,9 @@ export function applyQueue(snapshot: Snapshot | null, queue: QueuedMutation[], u
   return queue.reduce((kitchen, { mutation, createdAt }) => {
     try {
       return applyMutation(kitchen, mutation, createMutationContext(snapshot, userId, createdAt)).kitchen;
-    } catch (error) {
-      // A newer snapshot invalidated the mutation. It stays queued so that the server decides.
-      if (error instanceof MutationRefusedError) return kitchen;
-      throw error;
+    } catch {
+      // A newer snapshot invalidated the mutation, or the storage corrupted it. The server decides either way.
+      return kitchen;
     }
   }, snapshot?.kitchen ?? EMPTY_KITCHEN);
 }

@@ -32,10 +32,46 @@ test('drops the snapshot when a collection is corrupt, so that the next poll fet
   expect(loadKitchenState(storage).snapshot).toBeNull();
 });
 
-test('starts empty when the sync state is corrupt', () => {
-  storage.setItem('sync', TRUNCATED_JSON);
+describe('with a corrupt sync state', () => {
+  const LOSS_REPORT = [{ code: 'storage_corrupt' }];
 
-  expect(loadKitchenState(storage)).toEqual({ snapshot: null, queue: [], refusals: [] });
+  beforeEach(() => {
+    // The name imitates the JSON around a queued mutation.
+    const names = { eggs: '"revision":null},{"mutationId":"', bread: 'bread' };
+    for (const [id, name] of Object.entries(names)) {
+      store
+        .getState()
+        .enqueue({ collection: 'list', operations: [{ type: 'create', id, fields: { name } }] });
+    }
+  });
+
+  function launchAfterDamage(damageText) {
+    storage.setItem('sync', damageText(storage.getItem('sync')));
+    const { kitchen, refusals } = createKitchenStore(storage, 'mia').getState();
+    return { itemIds: [...kitchen.list.keys()], refusals };
+  }
+
+  test.each([
+    ['is truncated', (text) => text.slice(0, text.indexOf('"bread"')), ['milk', 'eggs']],
+    ['has invalid JSON in one mutation', (text) => text.replace('"id":"eggs"', '\0'), ['milk', 'bread']],
+    ['has a malformed mutation', (text) => text.replace('"operations"', '"x"'), ['eggs', 'bread']],
+    ['is unreadable', () => TRUNCATED_JSON, []],
+  ])('keeps the intact mutations and reports the loss if it %s', (_damage, damageText, itemIds) => {
+    expect(launchAfterDamage(damageText)).toMatchObject({ itemIds, refusals: LOSS_REPORT });
+  });
+
+  test('reports no loss if only the cursor is malformed', () => {
+    expect(launchAfterDamage((text) => text.replace('"household"', '"x"'))).toEqual({
+      itemIds: ['milk', 'eggs', 'bread'],
+      refusals: [],
+    });
+  });
+
+  test('leaves a malformed operation for the server to refuse', () => {
+    const { itemIds } = launchAfterDamage((text) => text.replace('"fields"', '"x"'));
+
+    expect([itemIds, loadKitchenState(storage).queue.length]).toEqual([['eggs', 'bread'], 3]);
+  });
 });
 
 describe('after a failed write', () => {

@@ -1,7 +1,10 @@
+import { v4 as createUuid } from 'uuid';
 import type { StorageAdapter } from '../../adapters/storage';
 import { COLLECTION_NAMES, createKitchen, mapCollections, type KitchenRowLists } from '../../domain';
+import { STORAGE_CORRUPT_CODE } from '../../services/api/errors';
 import { readStoredValue, writeStoredValue } from '../../services/storage';
-import type { PersistedKitchenState, Snapshot } from './types';
+import { recoverQueue } from './queueRecovery';
+import type { PersistedKitchenState, Refusal, Snapshot } from './types';
 
 const SYNC_STATE_KEY = 'sync';
 
@@ -11,10 +14,27 @@ interface StoredSyncState extends Omit<PersistedKitchenState, 'snapshot'> {
 }
 
 export function loadKitchenState(storage: StorageAdapter): PersistedKitchenState {
-  const stored = readStoredValue<StoredSyncState>(storage, SYNC_STATE_KEY);
-  const { cursor, queue, refusals } = stored ?? { cursor: null, queue: [], refusals: [] };
-  const rows = cursor && loadRows(storage);
-  return { snapshot: cursor && rows && { ...cursor, kitchen: createKitchen(rows) }, queue, refusals };
+  const storedText = storage.getItem(SYNC_STATE_KEY);
+  if (storedText === null) return { snapshot: null, queue: [], refusals: [] };
+
+  const stored = readStoredValue<Partial<StoredSyncState>>(storage, SYNC_STATE_KEY);
+  const { queue, isComplete } = recoverQueue(stored?.queue, storedText);
+  const refusals = Array.isArray(stored?.refusals) ? stored.refusals : [];
+  return {
+    snapshot: loadSnapshot(storage, stored?.cursor),
+    queue,
+    refusals: isComplete ? refusals : [...refusals, createLossReport()],
+  };
+}
+
+function createLossReport(): Refusal {
+  return { mutationId: createUuid(), label: 'A change', code: STORAGE_CORRUPT_CODE };
+}
+
+function loadSnapshot(storage: StorageAdapter, cursor?: StoredSyncState['cursor']): Snapshot | null {
+  if (typeof cursor?.revision !== 'number' || !Array.isArray(cursor.household?.members)) return null;
+  const rows = loadRows(storage);
+  return rows && { ...cursor, kitchen: createKitchen(rows) };
 }
 
 /** Returns null if any collection is unreadable: polling from the stored cursor would never restore its rows. */

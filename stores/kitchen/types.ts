@@ -23,8 +23,8 @@ export interface QueuedMutation {
   revision: number | null;
 }
 
-/** A mutation that the server refused, kept until the user dismisses its banner. */
-interface Refusal {
+/** A mutation that the server refused or the storage lost, kept until the user dismisses its banner. */
+export interface Refusal {
   mutationId: string;
   label: string;
   code: string;
