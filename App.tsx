@@ -6,6 +6,7 @@ import { UiProvider } from './components';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useRevocationRetry } from './hooks/useRevocationRetry';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createAppServices } from './services/appServices';
 
@@ -19,6 +20,7 @@ export function App({ adapters, apiUrl }: AppProps) {
   const appearance = useStore(services.appearanceStore, (state) => state.appearance);
   const isRestoring = useStore(services.sessionStore, (session) => session.isRestoring);
   useAppLifecycle(services);
+  useRevocationRetry(services, adapters.network);
 
   // Outside the error boundary, so that the splash cannot cover its fallback.
   useEffect(() => {

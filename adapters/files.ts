@@ -21,6 +21,6 @@ export interface FilesAdapter {
   createUploadBody(fieldName: string, file: LocalFile): Promise<FormData>;
   /** Downloads `url` into the cache directory. Rejects on a status other than 200. */
   download(request: DownloadRequest): Promise<LocalFile>;
-  /** Deletes a file that the app created. Resolves if it is already absent. */
+  /** Deletes a file that the app created. Never rejects: the system purges what is left in the cache directory. */
   remove(file: LocalFile): Promise<void>;
 }

@@ -72,6 +72,16 @@ test('sign-out ends the session on the server', async ({ page, owner, openApp })
   await expect(() => expect(owner.api.get('/me')).rejects.toThrow('401')).toPass();
 });
 
+test('signing out offline ends the session on reconnect', async ({ page, context, owner, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Sign out');
+  await context.setOffline(true);
+  await confirmDialog(page, 'Sign out');
+  await expect(page.getByText('One pantry, one list and one plan')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(() => expect(owner.api.get('/me')).rejects.toThrow('401')).toPass({ timeout: 15_000 });
+});
+
 test('units chosen offline reach the server on reconnect', async ({ page, context, owner, openApp }) => {
   await openMoreRow(await openApp(owner), 'Units');
   await context.setOffline(true);

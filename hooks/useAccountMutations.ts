@@ -12,13 +12,13 @@ export function useRenameUserMutation() {
   });
 }
 
-/** Returns a function that signs out at once, offline too, and ends the server's session if it is reachable. */
+/** Returns a function that signs out at once, offline too, and ends the server's session once it is reachable. */
 export function useSignOut(): () => void {
-  const { api, sessionStore } = useServices();
+  const { sessionRevoker, sessionStore } = useServices();
   return () => {
     const { token, signOut } = sessionStore.getState();
     void signOut();
-    api.POST('/auth/logout', { headers: { Authorization: `Bearer ${token}` } }).catch(() => {});
+    if (token) void sessionRevoker.revoke(token);
   };
 }
 

@@ -10,7 +10,8 @@ export function useNotificationPermission() {
 
   const { data: permission } = useQuery({ queryKey, queryFn: () => notifications.getPermission() });
   const { mutateAsync: requestPermission } = useMutation({
-    mutationFn: () => notifications.requestPermission(),
+    // A prompt that fails to open leaves the permission undecided.
+    mutationFn: () => notifications.requestPermission().catch(() => 'undetermined' as const),
     onSettled: () => queryClient.invalidateQueries({ queryKey }),
   });
   return { permission, requestPermission };

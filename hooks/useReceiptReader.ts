@@ -42,8 +42,7 @@ export function useReceiptReader(onRead: (lines: ReceiptLine[]) => void) {
       try {
         return await uploadPhoto(file, signal);
       } finally {
-        // A failed deletion must not discard the lines. The system purges the cache directory.
-        await files.remove(file).catch(() => {});
+        await files.remove(file);
       }
     },
   });

@@ -2,8 +2,10 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../adapters';
 import { createAppearanceStore } from '../stores/appearanceStore';
 import { createSessionStore } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
 import { createApiClient, readData } from './api/client';
 import { isTransientError } from './api/errors';
+import { createSessionRevoker } from './sessionRevoker';
 
 export type AppServices = ReturnType<typeof createAppServices>;
 
@@ -33,8 +35,10 @@ export function createAppServices(adapters: Adapters, apiUrl: string) {
     queryClient.removeQueries();
     // Scheduled notifications name the household's food and recipes. No hook cancels them on unmount, which
     // also happens when Android closes the app's activity.
-    void adapters.notifications.cancelChannel('timers');
-    void adapters.notifications.cancelChannel('reminders');
+    Promise.all([
+      adapters.notifications.cancelChannel('timers'),
+      adapters.notifications.cancelChannel('reminders'),
+    ]).catch(() => showToast({ message: "Couldn't cancel your reminders and timer alerts" }));
   });
 
   return {
@@ -42,6 +46,7 @@ export function createAppServices(adapters: Adapters, apiUrl: string) {
     apiUrl,
     queryClient,
     sessionStore,
+    sessionRevoker: createSessionRevoker(adapters.keychain, api),
     appearanceStore: createAppearanceStore(adapters.storage),
     fetchUser: () => readData(api.GET('/me')),
   };

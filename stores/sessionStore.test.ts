@@ -50,3 +50,34 @@ it('keeps a change that was made while the user was being refreshed', async () =
 
   expect(store.getState().user).toEqual(USER);
 });
+
+describe('after a sign-out that could not clear the keychain', () => {
+  beforeEach(async () => {
+    adapters.keychain.clearToken.mockRejectedValueOnce(new Error('The keychain is locked'));
+    await session.signOut();
+  });
+
+  async function restoreToken() {
+    const store = createSessionStore(adapters);
+    await store.getState().restore(async () => USER);
+    return store.getState().token;
+  }
+
+  it('stays signed out', async () => {
+    expect(await restoreToken()).toBeNull();
+  });
+
+  it('restores the next session', async () => {
+    await session.signIn({ token: 'next-token', user: USER });
+    expect(await restoreToken()).toBe('next-token');
+  });
+});
+
+it('restores the session while the storage is full', async () => {
+  jest.spyOn(adapters.storage, 'setItem').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  const store = createSessionStore(adapters);
+  await store.getState().restore(async () => ({ ...USER, displayName: 'Mia B' }));
+  expect(store.getState().user.displayName).toBe('Mia B');
+});

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Adapters } from '../adapters';
 import type { User } from '../services/api/types';
 import {
+  catchWriteErrors,
   getHouseholdKeyPrefix,
   getUserKeyPrefix,
   readStoredValue,
@@ -9,6 +10,8 @@ import {
 } from '../services/storage';
 
 const USER_KEY = 'session/user';
+/** Present while the keychain holds the token of an ended session, because deleting it failed. */
+const STALE_TOKEN_KEY = 'session/hasStaleToken';
 
 export interface SessionState {
   isRestoring: boolean;
@@ -38,8 +41,11 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore({
   keychain,
-  storage,
+  storage: deviceStorage,
 }: Pick<Adapters, 'keychain' | 'storage'>): SessionStore {
+  // A full disk must not interrupt the session. Every launch and resume stores the user again.
+  const storage = catchWriteErrors(deviceStorage, () => {});
+
   function removeUserData(userId: string, retainedHouseholdId: string | null) {
     const isRetained = (key: string) =>
       retainedHouseholdId !== null && key.startsWith(getHouseholdKeyPrefix(userId, retainedHouseholdId));
@@ -59,7 +65,7 @@ export function createSessionStore({
     async restore(fetchUser) {
       let token: string | null;
       try {
-        token = await keychain.getToken();
+        token = readStoredValue<boolean>(storage, STALE_TOKEN_KEY) ? null : await keychain.getToken();
       } catch {
         return set({ isRestoring: false, isKeychainLocked: true });
       }
@@ -78,6 +84,7 @@ export function createSessionStore({
 
     async signIn({ token, user }) {
       await keychain.setToken(token);
+      storage.removeItem(STALE_TOKEN_KEY);
       set({ token, isExpired: false, isKeychainLocked: false });
       get().setUser(user);
     },
@@ -97,7 +104,7 @@ export function createSessionStore({
     async expire() {
       set({ token: null, user: null, isExpired: true });
       storage.removeItem(USER_KEY);
-      await keychain.clearToken();
+      await keychain.clearToken().catch(() => writeStoredValue(storage, STALE_TOKEN_KEY, true));
     },
 
     async signOut() {

@@ -59,6 +59,7 @@ function createStorage() {
 
 function createKeychain(initialToken: string | null) {
   let storedToken = initialToken;
+  let tokensToRevoke: string[] = [];
   return {
     getToken: jest.fn(async () => storedToken),
     setToken: jest.fn(async (token: string) => {
@@ -66,6 +67,10 @@ function createKeychain(initialToken: string | null) {
     }),
     clearToken: jest.fn(async () => {
       storedToken = null;
+    }),
+    getTokensToRevoke: jest.fn(async () => tokensToRevoke),
+    setTokensToRevoke: jest.fn(async (tokens: string[]) => {
+      tokensToRevoke = tokens;
     }),
   };
 }

@@ -17,7 +17,7 @@ export function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: Date
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelPicker(),
     });
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
   }, [mode, value]);
 
   return null;

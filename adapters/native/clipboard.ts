@@ -3,5 +3,5 @@ import type { ClipboardAdapter } from '../clipboard';
 
 export const nativeClipboard: ClipboardAdapter = {
   setText: (text) => Clipboard.setString(text),
-  getText: () => Clipboard.getString(),
+  getText: () => Clipboard.getString().catch(() => ''),
 };

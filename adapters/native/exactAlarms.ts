@@ -1,5 +1,6 @@
 import { Alert, Platform } from 'react-native';
 import notifee, { AndroidNotificationSetting } from 'react-native-notify-kit';
+import { showSettingsFailure } from './settingsAlert';
 
 /**
  * Android 14 and later deny exact alarms by default, and an inexact timer can ring minutes late.
@@ -19,7 +20,10 @@ export function createExactAlarmPrompt(): () => Promise<void> {
       'Allow “Alarms & reminders” so that a timer rings to the second while your screen is off.',
       [
         { text: 'Not now', style: 'cancel' },
-        { text: 'Open settings', onPress: () => notifee.openAlarmPermissionSettings() },
+        {
+          text: 'Open settings',
+          onPress: () => notifee.openAlarmPermissionSettings().catch(showSettingsFailure),
+        },
       ],
     );
   };

@@ -56,3 +56,9 @@ test('remove skips an absent file', async () => {
 
   expect(FileSystem.unlink).not.toHaveBeenCalled();
 });
+
+test('remove resolves when the deletion fails', async () => {
+  FileSystem.unlink.mockRejectedValueOnce(new Error('Permission denied'));
+
+  await expect(nativeFiles.remove({ uri: 'file:///cache/a.jpg' })).resolves.toBeUndefined();
+});

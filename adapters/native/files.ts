@@ -55,5 +55,5 @@ export const nativeFiles: FilesAdapter = {
     return { uri: toFileUri(path), name: fileName, mimeType, byteCount: size };
   },
 
-  remove: (file) => removePath(toFilePath(file.uri)),
+  remove: (file) => removePath(toFilePath(file.uri)).catch(() => {}),
 };

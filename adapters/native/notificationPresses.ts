@@ -19,7 +19,7 @@ export function registerPressHandlers(): NotificationsAdapter['subscribeToPresse
       return;
     lastPress = { id, pressedAt };
 
-    const appData: NotificationData = JSON.parse(String(data?.appData));
+    const appData: NotificationData = JSON.parse(String(data?.appData ?? '{}'));
     if (listeners.size === 0) pendingData = appData;
     listeners.forEach((listener) => listener(appData));
   }
@@ -36,7 +36,11 @@ export function registerPressHandlers(): NotificationsAdapter['subscribeToPresse
     if (pendingData) listener(pendingData);
     void Promise.resolve().then(() => (pendingData = null));
 
-    void notifee.getInitialNotification().then((initial) => initial && reportPress(initial.notification));
+    // If this fails, the app opens on its first screen.
+    notifee
+      .getInitialNotification()
+      .then((initial) => initial && reportPress(initial.notification))
+      .catch(() => {});
     return () => listeners.delete(listener);
   };
 }

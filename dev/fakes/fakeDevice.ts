@@ -19,6 +19,7 @@ declare global {
 /** The localStorage keys that hold the fake device's state. End-to-end tests seed them. */
 export const FAKE_DEVICE_KEYS = {
   token: 'fake-device:token',
+  tokensToRevoke: 'fake-device:tokens-to-revoke',
   cameraPermission: 'fake-device:camera-permission',
   notificationPermission: 'fake-device:notification-permission',
   scheduledNotifications: 'fake-device:scheduled-notifications',

@@ -2,7 +2,7 @@ import type { KeychainAdapter } from '../../adapters/keychain';
 import type { StorageAdapter } from '../../adapters/storage';
 import { FAKE_DEVICE_KEYS } from './fakeDevice';
 
-const { storagePrefix, token: tokenKey } = FAKE_DEVICE_KEYS;
+const { storagePrefix, token: tokenKey, tokensToRevoke: revocationKey } = FAKE_DEVICE_KEYS;
 
 export const fakeStorage: StorageAdapter = {
   getItem: (key) => localStorage.getItem(storagePrefix + key),
@@ -18,4 +18,6 @@ export const fakeKeychain: KeychainAdapter = {
   getToken: async () => localStorage.getItem(tokenKey),
   setToken: async (token) => localStorage.setItem(tokenKey, token),
   clearToken: async () => localStorage.removeItem(tokenKey),
+  getTokensToRevoke: async () => JSON.parse(localStorage.getItem(revocationKey) ?? '[]'),
+  setTokensToRevoke: async (tokens) => localStorage.setItem(revocationKey, JSON.stringify(tokens)),
 };

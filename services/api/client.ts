@@ -18,7 +18,8 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
   client.use({
     onRequest({ request }) {
       const token = getToken();
-      if (token) request.headers.set('Authorization', `Bearer ${token}`);
+      if (token && !request.headers.has('Authorization'))
+        request.headers.set('Authorization', `Bearer ${token}`);
     },
     async onResponse({ request, response }) {
       if (response.status < 400) return;
