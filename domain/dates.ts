@@ -47,10 +47,14 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
   return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
 }
 
+/** Returns 0 for a Monday and 6 for a Sunday. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
-  const daysSinceMonday = (dayjs.utc(date).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  return addDays(date, -daysSinceMonday);
+  return addDays(date, -getWeekdayIndex(date));
 }
 
 export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {

@@ -25,6 +25,9 @@ const SINGULARS = new Map([
   ['veggies', 'veggie'],
 ]);
 
+/** Lowercase ASCII words with single spaces. Most names are of this form, which needs no cleaning. */
+export const PLAIN_NAME = /^[a-z]+(?: [a-z]+)*$/;
+
 /** A symbol or emoji, a skin tone, a joiner or a variation selector. */
 const SYMBOL = /\p{So}|[\u{1f3fb}-\u{1f3ff}]|\u200d|\ufe0f/gu;
 
@@ -49,7 +52,8 @@ export function removeSymbols(name: string): string {
 
 /** Returns the comparison key of a name: lowercase, without accents or emoji, each word singular. */
 export function normalizeName(name: string): string {
-  return removeAccents(removeSymbols(name).toLowerCase()).split(' ').map(singularizeWord).join(' ');
+  const plainName = PLAIN_NAME.test(name) ? name : removeAccents(removeSymbols(name).toLowerCase());
+  return plainName.split(' ').map(singularizeWord).join(' ');
 }
 
 export function capitalizeName(name: string): string {

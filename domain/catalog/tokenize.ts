@@ -1,4 +1,4 @@
-import { normalizeName, removeSymbols } from '../names';
+import { normalizeName, PLAIN_NAME, removeSymbols } from '../names';
 import { memoize } from './memoize';
 import { createWordSet, isKeyword } from './vocabulary';
 
@@ -42,6 +42,7 @@ const normalizeWord = memoize((word) => {
 
 /** Splits `text` into lowercase words without punctuation or emoji. */
 export function splitWords(text: string): string[] {
+  if (PLAIN_NAME.test(text)) return text.split(' ');
   return removeSymbols(text).toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
 }
 

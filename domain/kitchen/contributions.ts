@@ -1,4 +1,5 @@
 import { findExactFood } from '../catalog';
+import { memoize } from '../catalog/memoize';
 import { LIMITS } from '../limits';
 import { normalizeName } from '../names';
 import { areUnitsCompatible, roundQuantity } from '../quantities';
@@ -17,10 +18,13 @@ import { toNameFields } from './validation';
 import type { KeySelector } from './rowIndex';
 import type { Contribution, ListItem } from './rows';
 
+const FOOD_KEY_CACHE_SIZE = 10_000;
+
 /** Returns a key that is equal for synonyms, such as "courgettes" and "zucchini". */
-export function getFoodKey(name: string): string {
-  return findExactFood(name)?.name ?? normalizeName(name);
-}
+export const getFoodKey = memoize(
+  (name) => findExactFood(name)?.name ?? normalizeName(name),
+  FOOD_KEY_CACHE_SIZE,
+);
 
 const selectFoodKeys: KeySelector<ListItem> = (item) => [
   getFoodKey(item.name),

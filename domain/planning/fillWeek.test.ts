@@ -126,6 +126,16 @@ describe('preferences', () => {
     expect(listOutcomes({ recipes: [rice, spinachPie], pantryItems })).toEqual(['spinach-pie']);
   });
 
+  it('does not buy more to use food that can wait for the next week', () => {
+    const recipes = [
+      createRecipe('pie', ['spinach', 'feta', 'filo pastry']),
+      createRecipe('rice', ['rice', 'peas']),
+    ];
+    const pantryItems = [createItem('spinach', 500, addDays(SUNDAY, 3)), createItem('rice')];
+    const meals = [0, 1, 2, 3, 4, 5].map((dayIndex) => createMeal(addDays(MONDAY, dayIndex), 'unknown'));
+    expect(listOutcomes({ recipes, pantryItems, meals, today: MONDAY })).toEqual([recipes[1].id]);
+  });
+
   it('does not count on food that has expired by the day of the meal', () => {
     const pantryItems = [createItem('rice'), createItem('spinach', 200, SATURDAY)];
     expect(listOutcomes({ recipes: [rice, spinachPie], pantryItems })).toEqual(['rice']);

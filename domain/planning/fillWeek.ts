@@ -41,6 +41,7 @@ export function fillWeek(request: PlanningRequest, seed: number): WeekFill {
   const mealsByTarget = new Map<PlanSlot, ContextMeal>();
 
   for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
+    const earlierMeals = new Map(mealsByTarget);
     for (const target of targets) {
       mealsByTarget.delete(target);
       const otherMeals = [...context.plannedMeals, ...mealsByTarget.values()];
@@ -49,6 +50,9 @@ export function fillWeek(request: PlanningRequest, seed: number): WeekFill {
       const profile = context.getRecipeProfile(recipe);
       mealsByTarget.set(target, { ...target, profile, servings: request.servings, isUpcoming: true });
     }
+    // Another pass would pick the same recipes again.
+    if (targets.every((target) => mealsByTarget.get(target)?.profile === earlierMeals.get(target)?.profile))
+      break;
   }
 
   return {

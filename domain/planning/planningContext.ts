@@ -54,9 +54,15 @@ export function createPlanningContext(request: PlanningRequest) {
     return items;
   }
 
+  const lastDate = addDays(weekStart, 6);
+
+  /** True if `item` outlasts the week and is not expiring soon as of today. */
+  function isDeferrable(item: StockItem): boolean {
+    return (item.expiresOn === null || item.expiresOn > lastDate) && !getItemsExpiringFrom(today).has(item);
+  }
+
   // Meals between today and a later week use up stock before that week begins.
   const firstDate = today < weekStart ? today : weekStart;
-  const lastDate = addDays(weekStart, 6);
   const plannedMeals = request.meals.flatMap(({ date, slot, recipeId, servings, cooked }): ContextMeal[] => {
     const recipe = date >= firstDate && date <= lastDate && recipesById.get(recipeId);
     if (!recipe) return [];
@@ -74,5 +80,6 @@ export function createPlanningContext(request: PlanningRequest) {
     previousWeekRecipeIds,
     getRecipeProfile,
     getItemsExpiringFrom,
+    isDeferrable,
   };
 }

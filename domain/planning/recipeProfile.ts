@@ -34,8 +34,13 @@ export interface RecipeProfile {
   mainFoods: string[];
 }
 
+// Main foods do not depend on the pantry, so they outlive a planning request.
+const mainFoodsByRecipe = new WeakMap<Recipe, string[]>();
+
 export function profileRecipe(recipe: Recipe, pantryIndex: PantryIndex<StockItem>): RecipeProfile {
   const ingredients = recipe.ingredients.filter(({ name }) => !isStaple(name));
+  const mainFoods = mainFoodsByRecipe.get(recipe) ?? listMainFoods(ingredients);
+  mainFoodsByRecipe.set(recipe, mainFoods);
 
   function listSources(ingredient: RecipeIngredient): StockSource[] {
     return [...pantryIndex.findMatches(ingredient.name)].sort(compareByExpiry).map((item) => {
@@ -51,7 +56,7 @@ export function profileRecipe(recipe: Recipe, pantryIndex: PantryIndex<StockItem
       foodKey: getFoodKey(ingredient.name),
       sources: listSources(ingredient),
     })),
-    mainFoods: listMainFoods(ingredients),
+    mainFoods,
   };
 }
 

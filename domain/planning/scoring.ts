@@ -10,6 +10,8 @@ const WEIGHTS = {
   sharedPurchase: -0.05,
   /** For a soon-expiring item that no other meal uses. */
   expiringItem: 2,
+  /** In place of `expiringItem`, if a meal of the next week can still use the item. */
+  deferrableItem: 0.5,
   /** Multiplied by the share of the ingredients that is in stock. */
   match: 1,
   saved: 1.5,
@@ -44,7 +46,8 @@ export function createScorer(
       score += usage.purchasedFoodKeys.has(foodKey) ? WEIGHTS.sharedPurchase : WEIGHTS.newPurchase;
     }
     for (const { item } of draws) {
-      if (expiringItems.has(item) && !usage.sharesByItem.has(item)) score += WEIGHTS.expiringItem;
+      if (!expiringItems.has(item) || usage.sharesByItem.has(item)) continue;
+      score += context.isDeferrable(item) ? WEIGHTS.deferrableItem : WEIGHTS.expiringItem;
     }
     if (savedRecipeIds.has(recipe.id)) score += WEIGHTS.saved;
     if (previousWeekRecipeIds.has(recipe.id)) score += WEIGHTS.plannedLastWeek;

@@ -2,8 +2,8 @@ import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
-  getWeekStart,
   listWeekDates,
+  getWeekdayIndex,
   type CalendarDate,
 } from '../dates';
 import { MEAL_SLOTS, type MealSlot, type PlanEntry } from '../kitchen';
@@ -27,7 +27,7 @@ export function countWeeksBetween(start: CalendarDate, end: CalendarDate): numbe
 }
 
 export function isWeekend(date: CalendarDate): boolean {
-  return countDaysBetween(getWeekStart(date), date) >= WEEKDAY_COUNT;
+  return getWeekdayIndex(date) >= WEEKDAY_COUNT;
 }
 
 export function isSameSlot(first: PlanSlot, second: PlanSlot): boolean {
