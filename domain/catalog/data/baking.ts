@@ -78,8 +78,14 @@ export const BAKING = [
     ['sprinkles', { density: 0.8, contains: ['animal', 'gluten'] }],
     ['frosting, icing', { contains: ['dairy', 'animal', 'gluten'] }],
     ['marzipan, almond paste', { contains: ['egg'] }],
-    ['cake mix, brownie mix, muffin mix', { contains: ['gluten', 'dairy', 'egg'] }],
-    ['pancake mix, baking mix', { icon: '🥞', density: 0.55, contains: ['gluten', 'dairy', 'egg'] }],
+    [
+      'cake mix, brownie mix, muffin mix, cookie mix, cornbread mix',
+      { contains: ['gluten', 'dairy', 'egg'] },
+    ],
+    [
+      'pancake mix, baking mix, waffle mix, pancake and waffle mix, biscuit mix',
+      { icon: '🥞', density: 0.55, contains: ['gluten', 'dairy', 'egg'] },
+    ],
     ['custard powder', { icon: '🍮', density: 0.55, contains: ['dairy'] }],
     ['jello, jell-o, jelly cubes, pudding mix', { icon: '🍮', contains: ['animal', 'dairy'] }],
     ['shortening, vegetable shortening', { icon: '🧈', unit: 'g', density: 0.82 }],

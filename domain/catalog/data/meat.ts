@@ -19,7 +19,7 @@ export const MEAT = [
       ['whole chicken', { unit: 'pcs', piece: 1600 }],
       ['chicken breasts, chicken breast fillets', { piece: 200 }],
       [
-        'chicken tenders, chicken tenderloins, chicken mini fillets',
+        'chicken tenders, chicken tenderloins, chicken mini fillets, chicken strips',
         { piece: 50, parent: 'chicken breasts' },
       ],
       [
@@ -28,7 +28,7 @@ export const MEAT = [
       ],
       ['chicken drumsticks, drumsticks', { piece: 110 }],
       ['chicken legs, chicken leg quarters', { piece: 280 }],
-      ['chicken wings, wings', { piece: 85 }],
+      ['chicken wings, wings, drumettes, wingettes', { piece: 85 }],
       ['cooked chicken, rotisserie chicken, roast chicken', { storage: 'preparedFood', piece: 900 }],
       ['turkey breast, turkey crown', { parent: 'turkey' }],
       ['duck breasts', { piece: 200, parent: 'duck' }],
@@ -40,7 +40,7 @@ export const MEAT = [
     [
       'ground meat, mince, minced meat',
       [
-        'ground beef, beef mince, minced beef, hamburger meat, ground chuck, steak mince',
+        'ground beef, beef mince, minced beef, hamburger meat, ground chuck, steak mince, ground round, ground sirloin',
         { parent: 'ground meat' },
       ],
       ['ground pork, pork mince, minced pork', { parent: 'ground meat' }],
@@ -54,6 +54,10 @@ export const MEAT = [
       ['meatballs', { icon: '🧆', piece: 30, contains: ['meat', 'gluten', 'egg', 'dairy'] }],
       'liver',
       ['chicken livers', { piece: 30, parent: 'liver' }],
+      [
+        'turkey burgers, turkey patties',
+        { icon: '🍔', unit: 'pcs', piece: 113, contains: ['meat', 'gluten', 'egg'] },
+      ],
       'kidneys',
     ],
   ),
@@ -82,15 +86,19 @@ export const MEAT = [
     },
     [
       ['steak, beef steak', { piece: 250, interchangeable: true }],
-      ['sirloin steak, sirloin, strip steak', { piece: 250, parent: 'steak' }],
-      ['ribeye steak, ribeye, rib-eye steak', { piece: 300, parent: 'steak' }],
+      ['sirloin steak, sirloin, strip steak, new york strip, striploin', { piece: 250, parent: 'steak' }],
+      ['ribeye steak, ribeye, rib-eye steak, scotch fillet', { piece: 300, parent: 'steak' }],
       ['rump steak', { piece: 250, parent: 'steak' }],
       ['beef tenderloin, fillet steak, filet mignon, beef fillet', { piece: 200, parent: 'steak' }],
-      ['round steak, eye of round steak, top round steak', { piece: 250, parent: 'steak' }],
+      [
+        'round steak, eye of round steak, top round steak, london broil, cube steak',
+        { piece: 250, parent: 'steak' },
+      ],
+      ['t-bone steak, t-bone, porterhouse, porterhouse steak', { piece: 450, parent: 'steak' }],
       ['flank steak', { piece: 600, parent: 'steak' }],
       ['skirt steak, bavette', { piece: 500, parent: 'steak' }],
       'stewing beef, beef chuck, chuck roast, braising steak, stewing steak, beef stew meat, stew meat, chuck steak',
-      'beef roast, beef joint, topside, silverside',
+      'beef roast, beef joint, topside, silverside, pot roast, rump roast, round roast, tri-tip',
       'brisket, beef brisket',
       ['short ribs, beef short ribs', { icon: '🍖', piece: 200 }],
       ['oxtail', { icon: '🍖' }],
@@ -112,8 +120,8 @@ export const MEAT = [
       'pork loin, pork roast',
       'pork shoulder, pork butt',
       ['pork belly', { icon: '🥓' }],
-      ['pork ribs, ribs, spare ribs, baby back ribs', { icon: '🍖', piece: 900 }],
-      ['pulled pork', { storage: 'preparedFood', contains: ['meat', 'gluten'] }],
+      ['pork ribs, ribs, spare ribs, baby back ribs, spareribs', { icon: '🍖', piece: 900 }],
+      ['pulled pork, carnitas', { storage: 'preparedFood', contains: ['meat', 'gluten'] }],
     ],
   ),
   ...defineFoods(
@@ -170,9 +178,10 @@ export const MEAT = [
       'guanciale',
       ['gammon, gammon steaks', { icon: '🍖' }],
       ['ham hock', { icon: '🍖', piece: 700 }],
+      ['haggis', { icon: '🌭', contains: ['meat', 'gluten'] }],
       ['black pudding', { icon: '🌭', contains: ['meat', 'gluten'] }],
       [
-        'smoked sausage, kielbasa, andouille sausage',
+        'smoked sausage, kielbasa, andouille sausage, polish sausage, summer sausage, andouille',
         { icon: '🌭', piece: 350, contains: ['meat', 'gluten', 'dairy'] },
       ],
       ['pâté', { icon: '🥫', contains: ['meat', 'gluten', 'dairy', 'egg'] }],
@@ -188,12 +197,15 @@ export const MEAT = [
       'pastrami',
       'corned beef',
       ['bologna, mortadella', { contains: ['meat', 'dairy'] }],
-      ['deli meat, lunch meat, cold cuts', { contains: ['meat', 'gluten', 'dairy'] }],
+      ['deli meat, lunch meat, cold cuts, lunchmeat, charcuterie', { contains: ['meat', 'gluten', 'dairy'] }],
       [
-        'hot dogs, frankfurters, franks, wieners',
+        'hot dogs, frankfurters, franks, wieners, hotdogs',
         { icon: '🌭', unit: 'pack', piece: 50, contains: ['meat', 'gluten', 'dairy'] },
       ],
-      ['salami', { storage: 'drySausage', piece: 8, contains: ['meat', 'dairy'] }],
+      [
+        'salami, salame, soppressata, sopressata',
+        { storage: 'drySausage', piece: 8, contains: ['meat', 'dairy'] },
+      ],
       ['pepperoni', { storage: 'drySausage', piece: 2, contains: ['meat', 'dairy'] }],
       [
         'chorizo, chorizo sausage',
@@ -205,7 +217,7 @@ export const MEAT = [
         { icon: 'condimentJar', storage: 'margarine', density: 0.87 },
       ],
       [
-        'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn',
+        'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn, plant-based meat, plant-based ground beef, meat substitute',
         { icon: '🌱', contains: ['gluten', 'egg'] },
       ],
     ],
