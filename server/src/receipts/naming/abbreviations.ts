@@ -5,71 +5,109 @@ import { parseTable } from './parseTable';
  * in Australia and the euro area. The first meaning is the most likely; a meaning may be several words.
  */
 export const ABBREVIATIONS = parseTable(`
-  alf alfd alfr: alfredo; ap: all purpose; alm almd: almond; amer amr: american; apl app appl: apple
-  acv: apple cider vinegar; aj: apple juice; apfel appels pommes: apples; aplsc applsce: applesauce
-  apr: apricot; artich: artichoke; asia: asiago; asp: asparagus; avcd avo avoc avos: avocado; bby: baby
-  bac bacn bc bcn: bacon; bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans; bkg: baking
-  bals: balsamic; ban bana bnn bnna nana: banana; bananen bananes platanos: bananas; basm bsmti: basmati
-  bn bns: beans, bun; bf: beef; brry bry: berry; bev: beverage; bisc bsct: biscuit; blk: black
-  blkbry: blackberry; blnd: blend; blu: blue; blbry blubry bluebry blues: blueberry; bolo: bologna
-  bouil: bouillon; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast; br brs brst: breast
-  broc: broccoli; brth: broth; brn brwn: brown; brsl brus brussel: brussels; brgr burg: burger
-  beurre boter btr bttr but buttr: butter; bmilk btrmlk: buttermilk; bnut: butternut; cab cabb cbg: cabbage
-  cdbry: cadbury; ck cke: cake; cndy: candy; cnd: canned; cnla: canola; cant lope rockmelon: cantaloupe
-  car carr crrt crt: carrot; cshw: cashew; cauli: cauliflower; cel clry: celery; cer cerl crl: cereal
-  chard: chard, chardonnay; chd chddr chdr ched chedd tasty: cheddar
+  alb albcr: albacore; alf alfd alfr: alfredo; ap: all purpose; alm almd almds almnd alms: almond
+  amer amr: american; anch: anchovy; apl app appl: apple; acv: apple cider vinegar; aj: apple juice
+  apfel appels pommes: apples; aplsc applsce: applesauce; apr: apricot; artich: artichoke; arug: arugula
+  asia: asiago; asp: asparagus; aub: aubergine; aguacate avcd avo avoc avos: avocado; bby: baby; bck: back
+  bk: back, black; bac bacn bc bcn: bacon; bagl bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans
+  bkg: baking; bals: balsamic; ban bana bnana bnn bnna nana: banana; bananen bananes platanos: bananas
+  bsl: basil; basm bsmti: basmati; frijoles: beans; bn bns: beans, bun; bef bf boeuf: beef; bt: beet, butter
+  brry bry: berry; bev: beverage; bics bisc bisk bisks bsct: biscuit; bisq: bisque; blk: black
+  bl: black, bell, blue, boneless; blackb blkb blkbry: blackberry; blkcrnt: blackcurrant; blnc: blanc
+  blnd: blend; blu: blue; blbry bluberry blubry blueb bluebry blues: blueberry; bolo: bologna
+  bnl bnls bnlss: boneless; bnlsknls bs bsls: boneless skinless; bttl: bottle; bouil: bouillon
+  brat: bratwurst; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast
+  br brest brs brst bst: breast; bri: brie, brioche; brcli broc brocc: broccoli; bro: broccoli, broth, brown
+  brth: broth; brn brwn: brown; brwni brwnie: brownie; brsl brus brussel: brussels; brgr burg: burger
+  burr: burrito; bur: burrito, burger; beurre boter btr bttr but buttr: butter; bmilk btrmlk: buttermilk
+  bnut btrnt: butternut; cabb cbg: cabbage; cab: cabbage, cabernet; cdbry: cadbury
+  caes ceasar cesar csr: caesar; ck cke: cake; cndy: candy; cnd: canned; cann: cannellini, canned
+  cnla: canola; cant lope rockmelon: cantaloupe; caps: capsicum; carm crml: caramel; car carr crrt crt: carrot
+  carottes: carrots; cshw: cashew; cass cssrl: casserole; cauli: cauliflower; cel clry: celery
+  cer cerl crl: cereal; cham: chamomile; chard: chard, chardonnay; chd chddr chdr ched chedd tasty: cheddar
   chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese; chry: cherry
-  chck chckn chic chick chik chikn chix chk chkin chkn chn chx ckn: chicken; chp chps: chips, chop, chopped
-  chc chclt cho choclt choco: chocolate; chuk: chuck; cil cilan clntro: cilantro; cin cinn: cinnamon
+  chck chckn chic chick chik chikn chix chk chkin chkn chn chx ckn pollo poulet: chicken
+  chkpea chpea: chickpea; chl: chili; chpt: chipotle; chp chps: chips, chop, chopped
+  cdm chc chclt cho choclt choco: chocolate; chpd: chopped; chwdr: chowder; chuk: chuck; chnk: chunk
+  chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro; cin cinn: cinnamon
   clem clems: clementine; cacao: cocoa, chocolate; ccnt cocnt coco: coconut, cocoa
-  cfe cff cof coff coffe: coffee; conf: confectioners; ckie ckies cks cky coo cook: cookie; crn: corn
-  cot cott ctg cttg: cottage; crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream
-  crmr: creamer; crimini: cremini; crois crsnt: croissant; crmb crmbs: crumb; crsh crshd: crushed
-  cuc cucu cucum cuke gurke: cucumber; dk drk: dark; dnt dnts: donut; dbl: double
-  dres dress drs drsg drsng: dressing; drnk: drink; drmstk drum drums: drumstick; eg egs: egg
-  eggplnt: eggplant; eier eieren huevos oeufs: eggs; enrgy: energy; eng: english; esp: espresso
-  xv xvoo: extra virgin; evoo: extra virgin olive oil; ext xtrct: extract; farflle: farfalle
-  fett: fettuccine; fil flt: fillet; fsh: fish; flk flks: flake; farine flr harina mehl: flour
-  frstd: frosted; fro froz frz frzn fz fzn: frozen; frt: fruit; garb garbz: garbanzo
-  gar garl grl grlc: garlic; gngr: ginger; gld: gold; grm grms: graham crackers
-  gran grnla: granola, granulated; grp grps: grape; grpfrt: grapefruit; grk: greek
-  grn: green, ground, grain; gr grd grnd: ground; guac: guacamole; hf hlf: half; hm: ham
-  hamb hmbrgr: hamburger; hvy thickened: heavy; hny hon: honey; frank franks frnk hd: hot dog
-  hmms humm: hummus; ic icecrm icrm: ice cream; icd: iced; ital: italian; jck jk: jack; jal: jalapeno
-  jas jasm: jasmine; jly: jelly; jc jce jui juic: juice; ketch ktch ktchp: ketchup; kdny kid: kidney
-  komb: kombucha; lmb: lamb; las lasag: lasagna; lem lmn: lemon; lemnade lmnd: lemonade; lntl: lentil
-  let lett ltc ltce lttc: lettuce; lm: lime, lemon; ling: linguine; mac: macaroni; mand mndrn: mandarin
-  mng mngo: mango; mpl: maple; marg: margarine; mrnra: marinara; marsh mrsh: marshmallow
-  mayo mayonn: mayonnaise; mtball mtbl: meatball; mex: mexican; lait leche melk mik milch mk mlk: milk
-  mnc: mince; mx mxd: mixed; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl: mozzarella
-  mfn muf muff: muffin; msh mshrm mush mushr mushrm shroom: mushroom; mstrd must: mustard; nect: nectarine
-  ndl ndls nood: noodle; nug nugg: nugget; oatml otml: oatmeal; ol: oil, olive; olv: olive
-  oni onin onn ons: onion; cebollas oignons uien zwiebeln: onions; orn orng ornge: orange; oj: orange juice
-  oreg: oregano; pnck pncke: pancake; papr: paprika; parm: parmesan; pars prsly: parsley
-  pst psta: pasta, paste; ptty pty: patty; pch: peach; pean pnt pnut: peanut; pb: peanut butter; pcn: pecan
-  pepp pepr peps ppr pprs: pepper; pep: pepper, pepperoni; pepprni pepproni peproni pproni: pepperoni
-  pckl pkl pkls: pickle; pine pineap pnapl: pineapple; pist: pistachio; piz pizz pza pzza: pizza
-  pom pomg: pomegranate; pcorn ppcrn: popcorn; prk: pork; portabl: portobello
-  pot pota pots ptto tater: potato; aardappelen kartoffeln patatas: potatoes; pdr powd pwd pwdr: powder
-  pres prsv: preserves; pretz prtzl: pretzel; pros prosc: prosciutto; prov: provolone; rad: radish
-  rais rsn: raisin; rnch: ranch; rasp raspb rasps rspbry: raspberry; rd: red; refr rfrd: refried
-  rbeye: ribeye; rc: rice; rica ricot: ricotta; rig: rigatoni; rst: roast; rl rls: roll; rom: romaine
-  rotis rtsr: rotisserie; rnd: round; sld: salad; sal: salad, salami, salmon; salm slmn: salmon; slsa: salsa
-  slt: salt; sltd: salted; sand sandw sndw sndwch: sandwich; sc sce: sauce; sau sauc: sauce, sausage
+  cfe cff cof coff coffe: coffee; clby: colby; cond: conditioner, condensed; conf: confectioners; ckd: cooked
+  ckie cks cky coo cook: cookie; cori corr: coriander; crn: corn; cot cott ctg cttg: cottage; courg: courgette
+  cous: couscous; crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream
+  crem: cream, cremini; crmr: creamer; crimini: cremini; cresc crescnt crscnt: crescent
+  crois crsnt: croissant; crout crtn: crouton; crmb crmbs: crumb; crsh crshd: crushed; crst: crust
+  cuc cucu cucum cuke gurke: cucumber; cumb: cucumber, cumberland; cstrd: custard; dk drk: dark; dcd: diced
+  dij djn: dijon; din dinn dnr: dinner; dp: dip; dnt dnts: donut; dbl dble: double; dgh: dough
+  dres dress drs drsg drsng: dressing; drd: dried; drnk: drink; drmstk drum drums: drumstick
+  dmplng dump: dumpling; eg egs: egg; eggplnt: eggplant; eier eieren huevos oeufs: eggs; ench: enchilada
+  enrgy: energy; eng: english; esp: espresso; evap: evaporated; xtra: extra; xv xvoo: extra virgin
+  evoo: extra virgin olive oil; ext xtrct: extract; faj: fajita; farflle: farfalle; ff: fat free
+  fett: fettuccine; fil flt flts: fillet; fngr fngrs: finger; fsh: fish; flk flks: flake
+  farine harina mehl: flour; flr: flour, floret; flwr: flower; frch fren frn: french; frstd: frosted
+  frstng: frosting; fro froz frz frzn fz fzn: frozen; frt frut: fruit; fus: fusilli; gam: gammon
+  garb garbz: garbanzo; gar garl grl grlc: garlic; gngr: ginger; gnoc: gnocchi; gld: gold; gorg: gorgonzola
+  grah grhm grm grms: graham; gran grnla: granola, granulated; grp grpe grps: grape; grpfrt: grapefruit
+  grvy: gravy; grk: greek; grn: green, ground, grain; grig: grigio; grndr: grinder; gr grd grnd: ground
+  guac: guacamole; gmmy: gummy; had hadd: haddock; hf hlf: half; hm jambon jamon: ham; hamb hmbrgr: hamburger
+  hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut; hvy thickened: heavy; hrb: herb; homo: homogenized
+  hny hon: honey; hnycrsp: honeycrisp; frank franks frnk hd: hot dog; hmms humm: hummus
+  ic icecrm icrm: ice cream; iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack
+  jal jalap jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky; jc jce jugo jui juic jus: juice
+  kal: kalamata; ketch ktch ktchp: ketchup; kdny kid: kidney; kiel: kielbasa; komb: kombucha; lmb: lamb
+  lg lge lrg: large; las lasag: lasagna; ln: lean, loin; lk lks: leek, link; leic: leicester; lem lmn: lemon
+  lemnade lmnade lmnd: lemonade; lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lm: lime, lemon
+  lincs: lincolnshire; ling: linguine; lnk lnks: link; mac: macaroni; mand mndrn: mandarin; mng mngo: mango
+  mpl: maple; mrbl: marble; marg: margarine; mari marin mrnra: marinara; marm: marmalade
+  marsh mrsh: marshmallow; masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
+  mtball mtbl: meatball; med: medium; mel mln: melon; mex: mexican; lait leche melk mik milch mk mlk: milk
+  mlkshk: milkshake; mnc mnce: mince; mx mxd: mixed; mxbry: mixed berry; mntry mont: monterey
+  moz mozz mozza mzrl: mozzarella; muen: muenster; mfn muf muff: muffin
+  msh mshrm mush mushr mushrm shroom: mushroom; mstrd must: mustard; mus: mustard, mushroom; nect: nectarine
+  nf: nonfat; ndl ndls nood: noodle; nug nugg: nugget; nt nts: nut; ot ots: oat; oatm oatml otml: oatmeal
+  ol: oil, olive; olv: olive; oni onin onn ons: onion; cebollas oignons uien zwiebeln: onions
+  oran orn orng ornge: orange; oj: orange juice; oreg: oregano; ovenchip: oven chips; panc pnck pncke: pancake
+  papr: paprika; parm: parmesan; pars prsly: parsley; parsnp: parsnip; pas past pst psta: pasta, paste
+  patt ptty pty: patty; pch: peach; pean pnt pnut: peanut; pb pbtr pnutbtr: peanut butter; pcn: pecan
+  pen: penne; pepp pepr ppr: pepper; pepjack pprjck: pepper jack; pep: pepper, pepperoni
+  pepprni pepproni peproni pproni: pepperoni; pepprs peps pprs: peppers; pckl pic pick pkl pkls: pickle
+  pine pineap pnapl pnapple: pineapple; pnto: pinto; pist: pistachio; piz pizz pza pzza: pizza; pob: poblano
+  pom pomg: pomegranate; pcorn ppcrn: popcorn; porc prk: pork
+  portabella portabello portabl portobella: portobello; pot pota potat pots ptto tater: potato
+  aardappelen kartoffeln patatas: potatoes; pdr powd pwd pwdr: powder; prwn: prawn; pres prsv: preserves
+  pretz prtzl: pretzel; pros prosc: prosciutto; prot prtn: protein; prov: provolone; pud pudd puds: pudding
+  pmpkn pump: pumpkin; pnch: punch; quin: quinoa; rad: radish; rais rsn: raisin; rnch: ranch
+  rasp raspb rasps razz rsp rspb rspbry: raspberry; rav: ravioli; rdy: ready; rd: red; refr rfrd: refried
+  regg: reggiano; rel rlsh: relish; rbeye: ribeye; arroz rc riz: rice; ric: rice, ricotta; rica ricot: ricotta
+  rig: rigatoni; rst: roast; rstd: roasted; rl rls: roll; rom: romaine; rmn: romaine, ramen
+  rotis rtsr: rotisserie; rot: rotisserie, rotini; rnd: round; rsst russ: russet; sld: salad
+  sal: salad, salami, salmon; salm slmn: salmon; slsa: salsa; slt: salt; sltd: salted
+  sand sandw sndw sndwch: sandwich; sard: sardine; sc sce: sauce; sau sauc: sauce, sausage
   saug sausg sge snags ssge: sausage; saus ssg: sausage, sauce; sauv: sauvignon; scal: scallion
-  seas ssnng: seasoning; seltz sltzr: seltzer; sskim: semi skimmed; shl shll shls: shell; shmp shrmp: shrimp
-  sirl srln: sirloin; skim skm skmd: skim, skimmed; smk smkd: smoked; sp: soup; sr: sour, self raising
-  sdough sourdo srdgh: sourdough; spag: spaghetti; spk spkl spklg sprk: sparkling; spin spn spnch: spinach
-  spr sprg: spring; sprt sprts: sprout; sq sqsh: squash; stk: steak, stock, stick; stck: stock, stick
-  stbry straw strawb strawbs strb strw strwb strwbry: strawberry; sgar sgr sucre sug zucker: sugar
-  swt: sweet; swis sws: swiss; silverbeet: swiss chard; syr syrp: syrup; tloin tndrln: tenderloin
-  tndr tndrs: tenders; teri: teriyaki; thg thgh thghs thi: thigh; tlpa: tilapia
-  tmt tmto tmts tom toma toms: tomato; tomaten tomates: tomatoes; tort tortl trt trtla: tortilla
-  tky trk trkey trky tur turk: turkey; unsltd: unsalted; van: vanilla; veggies vegs vg: vegetable
-  vin vineg vngr: vinegar; wffl wfl: waffle; wlnt: walnut; wat watr wtr: water; wmelon wtrmln: watermelon
-  whip whp whpg: whipping, whipped; wht: white, wheat; homo wh whl: whole; vollmilch: whole milk
-  ww: whole wheat; wmeal: wholemeal; wng wngs: wing; worc worcs: worcestershire; yst: yeast; yel ylw: yellow
-  joghurt yaourt yght ygr ygrt ygt yo yog yogh yogrt yogur: yogurt; zuc zucc: zucchini
+  seas seasng ssn ssng ssnng: seasoning; sd sds: seed, soda; sdls sdlss: seedless; seltz sltzr: seltzer
+  sskim: semi skimmed; shk: shake; shal: shallot; shrp: sharp; shl shll shls: shell; shz: shiraz
+  shd shr shrd shrdd shred: shredded; shmp shri shrim shrmp: shrimp; sgl: single; sirl srln: sirloin
+  skim skm skmd: skim, skimmed; sknls sknlss: skinless; slcd sli: sliced; smk smkd: smoked
+  smthie smthy: smoothie; sda: soda; sp: soup; sou: soup, sour; sr: sour, self raising
+  sdough sourdo srdgh: sourdough; spag spgh spghti spgt: spaghetti
+  spk spkg spkl spklg sprk sprklng: sparkling; spin spn spnch: spinach; spry: spray; sprd: spread
+  spr sprg: spring; sprt sprts: sprout; sq sqsh squ: squash; sri srir: sriracha; stea: steak
+  stk: steak, stock, stick; stix stks: stick, steak; stkr stkrs: sticker; stck: stock, stick
+  fraises fresas: strawberries; stbry straw strawb strawbry strawbs strb strw strwb strwbr strwbry: strawberry
+  str: string, strawberry, strip; stff stuf: stuffing; sgar sgr sucre sug zucker: sugar
+  snflwr sunfl: sunflower; swt: sweet; swtcrn: sweetcorn; swtnd: sweetened; swis sws: swiss
+  silverbeet: swiss chard; syr syrp: syrup; tahin: tahini; tang: tangerine; tloin tndrln: tenderloin
+  tndr tndrs: tenders; tend: tenders, tenderloin; teri: teriyaki; tx: texas; thg thgh thghs thi: thigh
+  til tlpa: tilapia; tst: toast; tmt tmto tmts tom toma toms: tomato; tomaten tomates: tomatoes
+  tor tort tortil tortl tortla torts trt trtla: tortilla; trl: trail; tna: tuna
+  tky trk trkey trky tur turk: turkey; tzat: tzatziki; unsltd: unsalted; unsmk: unsmoked
+  van vnl vnla: vanilla; veggies vegs vg: vegetable; vinaig vngrt: vinaigrette; vin vineg vngr: vinegar
+  vit: vitamin; wfr: wafer; waf waff wffl wfl: waffle; wal wlnt: walnut; agua eau wat watr wtr: water
+  waterm wmelon wtrmln wtrmlon: watermelon; whip whp whpg: whipping, whipped; whte: white
+  wht wt: white, wheat; whl: whole; vollmilch: whole milk; whlwht ww: whole wheat; wh: whole, white, wheat
+  wg: wholegrain; wholeml wmeal wml: wholemeal; wein weiner: wiener; wn: wine; wng wngs: wing
+  worc worcs: worcestershire; wrp wrps: wrap; yst: yeast; yel yelw yllw ylw: yellow
+  joghurt yaourt yg yght ygr ygrt ygt yo yog yogh yogourt yogrt yogur: yogurt; yrk: yorkshire
+  zuc zucc zucch zuch: zucchini
 `);
 
 /** Abbreviations with a slash or an ampersand that stand for more than one word. */
@@ -80,29 +118,38 @@ export const PUNCTUATED_ABBREVIATIONS = parseTable(`
   c/mush c/mushr: mushrooms; o/j: orange juice; p/butter: peanut butter; p&d: peeled; r/f r/fat: reduced fat
   s&v: salt and vinegar flavor; s/r s/raising: self raising; s/skim s/skimmed s/skm s/skmd: semi skimmed
   s/cream: sour cream; s/onion s/onions: spring onions; s/dried: sun dried; w/w: whole wheat
-  w/g w/grain: wholegrain
+  w/g w/grain: wholegrain; b&j: ben jerry; g&g: good gather; m&m m&ms: chocolate; m&s: mands; pb&j: pbj flavor
+  b/l: boneless; b/fast: breakfast; b/beans: baked beans; c/cheese: cream cheese; c/flakes: cornflakes
+  c/flower: cauliflower; e/mature: extra mature; f/cream: full cream; g/beans: green beans; l/d: little debbie
+  o/m: oscar mayer; p/corn: popcorn; r/berries r/berry: raspberries; s/berries s/berry: strawberries
+  s/corn: sweetcorn; s/dough: sourdough; s/less: seedless; s/potato s/potatoes: sweet potatoes; s/wich: sandwich
+  k/mill: kingsmill; w/wheat: whole wheat; t/tissue t/roll: toilet tissue; w/up: washing up; m/wave: microwave
+  t/bags: tea bags; w/melon: watermelon; c&o: cheese and onion flavor; sc&o: sour cream and onion flavor
 `);
 
 /** Sizes, grades, cuts and packaging. Like the catalog's descriptors, they name no food. */
 export const SHOP_DESCRIPTORS = `
-  aa abf alaskan ambrosia angus anjou applewood artisan assorted asst asstd astd ataulfo atl atlantic
-  australian authentic bagged bakery bartlett bg bi bio bnch bnl bnls bnlss bone bosc braeburn brit british
-  brown brushed bs btl btls bulk bx cage calif california campari cara carved cavendish center cf chnk chnky
-  chpd chunky ckd closed cn conference continental conv conventional cooked cornish country creamy crmbl
-  crmy crnchy crowns crunchy crwn ctn cubed cumberland cured curly cut cv danjou dcd deli delicious deluxe
-  diet dlx domestic doz dutch dz ea each empire enr enriched envy fairtrade fam family fancy farm farmers
-  farmhouse farms fashioned fat ff fine flat flavor florida flrt flvr fncy forest fp fr frsh fuji gala
-  garnet gf giant gold gourmet grade grassfed green grilled grld grtd hardwood hass hearty heirloom hereford
-  hg hickory hnycrsp homestyle homogenized honeycrisp hot hothouse hrt hrts idaho imperfect import imported
-  inst iqf irish jazz jersey jewel jmb jr jum kent king lacinato lar lebanese lf lg lge lincolnshire lite ln
-  loose lowfat lrg ls lse lt marinated mcintosh md mdm med mega mesquite mexico meyer mld multi nat natl
-  navel nf nonfat norwegian nsa og old opal org orga orgnc orgnic orig oven ovengold pacific pack packham
-  party pasture pc pck per perfectly perkg perlb persian petite piccolo pkg pkt plain pld pln pointed ppk
-  prem prepack prev produce ps pulp qtr qtrs quarters quick raised rdc rdcd rdy ready red reg rf ripen
-  roasted royal rspca rstd rtc rte rustic sav saver savers scot scottish sdls sdlss seasnd seasng seasoned
-  seasoning shaved shd shr shrd shrdd shred shreds shrp signature single sknls sknlss slc slcd slcs sli sltd
-  sm sml smoked smooth smth snack sngl snk sockeye special spicy split ssng star stew stlk style sweetheart
-  swtnd thck thick thk thn tiger trad traditional truss tuscan twin uht ultimate unbl unblchd uncured unsltd
+  aa abf alaskan alcohol ambrosia american angus anjou applewood artisan asian assorted asst asstd astd
+  ataulfo atl atlantic australian authentic bagged bakery bartlett bc bg bi bio blonde bnch bone bonus bosc
+  braeburn brand breakfast brit british brown brushed bs btl btls bulk bx cage calif california campari can
+  cara carved case caught cavendish cello center cf chilean chnky chunky clamshell closed club cluster cn
+  colossal conference continental conv conventional cooked cornish country creamy crinkle crisp crispy crmbl
+  crmy crnchy crowns crunchy crwn ctn cubed cumberland cup cured curly cut cv danjou dark deep deli delicious
+  deluxe diet dlx domestic double doz dry dutch dz ea each easy empire english enr enriched envy everyday
+  fairtrade fam family fancy farm farmers farmhouse farms fashioned fat ff fine flat flavor florida flrt flvr
+  fncy forest fp fr french frsh fuji gala garden garnet gf giant gluten gold golden gourmet grade grain
+  grassfed green greenhouse grilled grld grown grtd halal half hardwood hass hearty heat heavy heirloom
+  hereford hg hickory hint hmrj home homemade homestyle homogenized honeycrisp hot hothouse hrt hrts idaho
+  imperfect import imported inst iqf irish italian jazz jersey jewel jmb jr jum jumbo kent king korean kosher
+  lacinato lar lb lebanese lf lincolnshire line lite loose lowfat lrw ls lse lt marinated maxi mcintosh md mdm
+  mega mesquite mexican mexico meyer mixed mld mrj multi nat natl navel new nonfat nongmo norwegian nsa og old
+  opal org orga orgnc orgnic orig oven ovengold pacific pack packham pasture pc pck per perfectly perkg perlb
+  persian petite piccolo pink pkg pkt plain pld pln plump pointed pouch ppk prem prepack prev prime pro
+  produce ps pulp purple qtr qtrs quarters quick raised rdc rdcd rdy ready real red refill reg rf rich ripe
+  ripen roasted royal rspca rtc rte rustic sav saver savers scot scottish seasnd seasoned seeded semi shaved
+  shreds signature simply single skin slc slcs sltd sm sml smoked smokehouse smooth smth snack sngl snk
+  sockeye southern spanish special spicy split stlk style sweet sweetened sweetheart tender thai thck thick
+  thk thn tiger trad traditional triple truss tuscan twin uht ultimate ultra unbl unblchd uncured unsltd
   unsmkd unsw unsweet unswt unswtd unswtnd unwashed usda val valencia value var variety vidalia vine vintage
-  vit vitd vp walla washed wdg white wide wm wonky wt xl xlg xsharp xtra yellow zero
+  vit vitd vp walla washed wdg whipped white wholesome wide wm wonky wt xl xlg xsharp yellow young zero
 `;

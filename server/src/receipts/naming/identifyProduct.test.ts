@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { identifyProduct } from './identifyProduct';
 
 const identify = (description: string, details = {}) =>
-  identifyProduct({ description, department: null, taxFlags: '', ...details });
+  identifyProduct({ description, department: null, taxFlags: '', isWeighed: false, ...details });
 
 test.each([
   ['CHKN BRST BNLSS', 'Chicken breasts'],
@@ -47,6 +47,48 @@ test.each([
   ['HOT DOG BUNS', 'Hot dog buns'],
 ])('expands "%s" to "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, isFood: true });
+});
+
+describe.each([
+  [
+    'a misread letter',
+    { 'SOY HILK': 'Soy milk', LUEBERRIES: 'Blueberries', 'ACME EV00': 'Extra-virgin olive oil' },
+  ],
+  [
+    'lost spaces',
+    {
+      KROSRCRM: 'Sour cream',
+      PORKLNCHPBNLS: 'Pork loin chops',
+      FBANANAS: 'Bananas',
+      CUCUMBERXQZ: 'Cucumber',
+    },
+  ],
+  ['a brand with a food word', { 'B CRCKR BRWN MIX': 'Brownie mix', 'CRACKER BARREL SHARP': 'Cheddar' }],
+  ['a brand that implies the food', { 'RED BARON PEPPERONI': 'Pepperoni pizza', 'CADBURY BAR': 'Chocolate' }],
+  ['a variety that implies the food', { 'KS CAGE FREE': 'Eggs', 'COSMIC CRISP': 'Apples' }],
+  ["a shop's own name", { 'FIESTA BLEND': 'Mexican cheese blend', 'BS BRST': 'Chicken breasts' }],
+  ['a brand name in a variety', { 'GRANNY SMITH': 'Granny smith' }],
+  ['a cut-off word', { GORGO: 'Gorgonzola', 'ORG VEG RAV': 'Vegetable ravioli' }],
+  ['a food word in a brand', { 'ACME BRD CHIX BR': 'Chicken breasts', 'EASY CK RICE': 'Rice' }],
+  ['a seasoning after the food', { 'HAM HONEY': 'Ham', 'ALMONDS SEA SALT': 'Almonds' }],
+  ['the liquid in a can', { 'KIDNEY BEANS SPRING WATER': 'Kidney beans' }],
+  ['unknown words beside the food', { 'SALAMI ZRBLO XQ ACMES': 'Salami' }],
+  [
+    'a product outside the catalog',
+    { 'GRLC SCE': 'Garlic sauce', 'SSG CASSEROLE MIX': 'Sausage casserole mix' },
+  ],
+])('with %s', (_, namesByDescription) => {
+  test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
+    expect(identify(description)).toMatchObject({ name, isFood: true });
+  });
+});
+
+test('takes a flavor word for the food when the product is weighed', () => {
+  expect(identify('MANGO ZRBLO', { isWeighed: true }).name).toBe('Mangoes');
+});
+
+test('takes pepper for the vegetable under Produce', () => {
+  expect(identify('PEPPER', { department: 'produce' }).name).toBe('Bell peppers');
 });
 
 test.each([

@@ -13,6 +13,7 @@ interface PrintedProduct {
   description: string;
   department: Category | null;
   taxFlags: string;
+  isWeighed: boolean;
   correctedName?: string;
 }
 
@@ -37,11 +38,12 @@ export function identifyProduct({
   description,
   department,
   taxFlags,
+  isWeighed,
   correctedName,
 }: PrintedProduct): Product {
   if (correctedName !== undefined) return createProduct(correctedName, department ?? 'other');
 
-  const matchedName = matchFood(description);
+  const matchedName = matchFood(description, isWeighed || department === 'produce');
   const isNonFood = hasNonFoodWord(description);
   if (matchedName !== null) {
     const product = createProduct(capitalizeName(matchedName.slice(0, LIMITS.nameLength)), 'other');

@@ -1,18 +1,38 @@
 import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../../../domain';
 import { SHOP_DESCRIPTORS } from './abbreviations';
-import { BRAND_FOODS, GENERAL_BRANDS, IMPLIED_FOODS } from './brands';
-import { createTokenSet, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
+import { BRAND_FOODS, MAKER_BRANDS, STORE_BRANDS } from './brands';
+import { IMPLIED_FOODS, SHOP_NAMES } from './shopNames';
+import { createTokenSet, GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 
-/** A name or synonym of a food. */
+/** A phrase that denotes a food. */
 export interface Term {
+  /** The name to show for the phrase. */
   name: string;
-  /** The name of the catalog food, which the term's synonyms share. */
+  /** The name that the phrases for one food share. */
   foodName: string;
   words: string[];
 }
 
+export type TermIndex = ReadonlyMap<string, readonly Term[]>;
+
 /** Words that a receipt omits from a food's name: "MAC CHEESE", "EYE RND STK". */
 export const CONNECTIVES = createTokenSet('and of for the au');
+
+export const singularize = (printed: string): string => tokenize(printed).at(-1) ?? printed;
+
+/** A brand is one word without spaces, since tills drop and move them: "CHEEZIT", "CHEEZ IT". */
+const createBrandKey = (brand: string): string => singularize(brand.replaceAll(' ', ''));
+
+const GENERAL_BRAND_KEYS = `${STORE_BRANDS}${MAKER_BRANDS}`
+  .trim()
+  .split(/\s*[,\n]\s*/)
+  .map(createBrandKey);
+
+export const FOODS_BY_BRAND_KEY: ReadonlyMap<string, string> = new Map(
+  [...BRAND_FOODS].map(([brand, food]) => [createBrandKey(brand), food]),
+);
+
+export const BRAND_KEYS: ReadonlySet<string> = new Set([...GENERAL_BRAND_KEYS, ...FOODS_BY_BRAND_KEY.keys()]);
 
 /** Words that do not change which food a description names. */
 export const FILLER_WORDS: ReadonlySet<string> = new Set([
@@ -21,7 +41,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...PORTION_WORDS,
   ...CONNECTIVES,
   ...tokenize(SHOP_DESCRIPTORS),
-  ...tokenize(GENERAL_BRANDS),
+  ...GENERAL_BRAND_KEYS,
 ]);
 
 function groupBy<Value>(values: Iterable<Value>, getKey: (value: Value) => string): Map<string, Value[]> {
@@ -34,39 +54,60 @@ function groupBy<Value>(values: Iterable<Value>, getKey: (value: Value) => strin
   return groups;
 }
 
-const TERMS: Term[] = FOODS.flatMap((food) =>
-  [food.name, ...food.synonyms].map((name) => ({
-    name,
-    foodName: food.name,
-    words: tokenize(name).filter((word) => !CONNECTIVES.has(word)),
-  })),
-);
+const createTerm = (phrase: string, name: string, foodName: string): Term => ({
+  name,
+  foodName,
+  words: tokenize(phrase).filter((word) => !CONNECTIVES.has(word)),
+});
 
-export const TERMS_BY_FIRST_WORD = groupBy(TERMS, ({ words }) => words[0] ?? '');
+const listTerms = (foodsByPhrase: ReadonlyMap<string, string>): Term[] =>
+  [...foodsByPhrase].map(([phrase, food]) => createTerm(phrase, food, food));
+
+const indexByFirstWord = (terms: readonly Term[]): TermIndex => groupBy(terms, ({ words }) => words[0] ?? '');
+
+const NAME_TERMS = [
+  ...FOODS.flatMap((food) => [food.name, ...food.synonyms].map((name) => createTerm(name, name, food.name))),
+  ...listTerms(SHOP_NAMES),
+];
+const IMPLYING_TERMS = listTerms(IMPLIED_FOODS);
+
+export const NAME_INDEX = indexByFirstWord(NAME_TERMS);
+export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);
+
+/** Words that name a product on their own. */
+export const FOOD_WORDS: ReadonlySet<string> = new Set([
+  ...NAME_TERMS.flatMap(({ words }) => (words.length === 1 ? words : [])),
+  ...PRODUCT_FORMS,
+]);
 
 const EXPANDABLE_WORDS = new Set([
-  ...TERMS.flatMap(({ words }) => words),
+  ...[...NAME_TERMS, ...IMPLYING_TERMS].flatMap(({ words }) => words),
   ...DESCRIPTORS,
   ...PART_WORDS,
   ...PORTION_WORDS,
   ...tokenize(SHOP_DESCRIPTORS),
   ...PRODUCT_FORMS,
+  ...GENERIC_NOUNS,
   ...NON_FOOD_WORDS,
-  ...BRAND_FOODS.keys(),
-  ...IMPLIED_FOODS.keys(),
 ]);
 
-const WORDS_BY_INITIAL = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(0));
-const WORDS_BY_SECOND_LETTER = groupBy(EXPANDABLE_WORDS, (word) => word.charAt(1));
-
-/** Returns the words that `printed` may abbreviate or misspell. Its first letter may be the misread one. */
-export function listCandidateWords(printed: string): string[] {
-  const sameLengthWords = WORDS_BY_SECOND_LETTER.get(printed.charAt(1))?.filter(
-    ({ length }) => length === printed.length,
-  );
-  return [...(WORDS_BY_INITIAL.get(printed.charAt(0)) ?? []), ...(sameLengthWords ?? [])];
+/** Returns a function that lists the `words` that a printed word may abbreviate or misspell. */
+function createCandidateLister(words: ReadonlySet<string>): (printed: string) => string[] {
+  const wordsByInitial = groupBy(words, (word) => word.charAt(0));
+  const wordsBySecondLetter = groupBy(words, (word) => word.charAt(1));
+  const listBySecondLetter = (letter: string, length: number) =>
+    (wordsBySecondLetter.get(letter) ?? []).filter((word) => word.length === length);
+  // The first letter may be misread or lost.
+  return (printed) => [
+    ...(wordsByInitial.get(printed.charAt(0)) ?? []),
+    ...listBySecondLetter(printed.charAt(1), printed.length),
+    ...listBySecondLetter(printed.charAt(0), printed.length + 1),
+  ];
 }
 
+export const listCandidateWords = createCandidateLister(EXPANDABLE_WORDS);
+export const listCandidateBrands = createCandidateLister(BRAND_KEYS);
+
 export function isKnownWord(word: string): boolean {
-  return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word);
+  return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word) || BRAND_KEYS.has(word);
 }

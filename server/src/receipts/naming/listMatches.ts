@@ -1,6 +1,7 @@
-import { TERMS_BY_FIRST_WORD, type Term } from './lexicon';
+import type { Term, TermIndex } from './lexicon';
 import { SCORES } from './scoreReading';
 import { isFoodWord, type Token } from './tokens';
+import { PRODUCT_FORMS } from './wordClasses';
 
 export interface Match {
   term: Term;
@@ -10,6 +11,10 @@ export interface Match {
 
 /** Settles a tie in favor of a name in its usual word order: "MILK CHOCOLATE", "CHOCOLATE MILK". */
 const WORD_ORDER_BONUS = 0.01;
+/** Settles a tie in favor of a name with more product forms: "CHIPS CORN TORTILLA" are tortilla chips. */
+const PRODUCT_FORM_BONUS = 0.02;
+/** Settles a tie in favor of a name whose words are adjacent. */
+const GAP_COST = 0.001;
 
 /** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
 function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
@@ -25,6 +30,8 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
     const isFragment = token.printed.length <= 2 && getScore(token) === SCORES.weak;
     const followsMatch = tokens[tokens.indexOf(token) - 1] === matchedTokens.at(-1);
     if (isFragment && !(token === tokens.at(-1) && followsMatch)) return null;
+    // One letter after a food is more often a tax flag: "BISCUITS D" is not biscuit dough.
+    if (token.printed.length === 1 && isFragment && matchedTokens.every(isFoodWord)) return null;
     matchedTokens.push(token);
     scores.push(getScore(token));
   }
@@ -37,15 +44,21 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   if (innerTokens.some((token) => !matchedTokens.includes(token) && isFoodWord(token))) return null;
 
   const isInOrder = indexes.every((index, position) => index > (indexes[position - 1] ?? -1));
-  const score = scores.reduce((sum, value) => sum + value, isInOrder ? WORD_ORDER_BONUS : 0);
+  // Two letters are too little for a noun that stands out of order: "CK RICE" is not rice cakes.
+  if (!isInOrder && (matchedTokens.at(-1)?.printed.length ?? 0) <= 2) return null;
+  const bonus =
+    (isInOrder ? WORD_ORDER_BONUS : 0) +
+    term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -
+    (innerTokens.length + 1 - matchedTokens.length) * GAP_COST;
+  const score = scores.reduce((sum, value) => sum + value, bonus);
   return { term, tokens: matchedTokens, score };
 }
 
-/** Returns every catalog name that `tokens` spell, the best first. */
-export function listMatches(tokens: readonly Token[]): Match[] {
+/** Returns every term of `index` that `tokens` spell, the best first. */
+export function listMatches(tokens: readonly Token[], index: TermIndex): Match[] {
   const words = new Set(tokens.flatMap(({ readings }) => [...readings.keys()]));
   return [...words]
-    .flatMap((word) => TERMS_BY_FIRST_WORD.get(word) ?? [])
+    .flatMap((word) => index.get(word) ?? [])
     .flatMap((term) => matchTerm(term, tokens) ?? [])
     .sort((first, second) => second.score - first.score);
 }

@@ -19,7 +19,8 @@ const MIN_STRONG_COVERAGE = 0.6;
 function alignLetters(printed: string, word: string): { coverage: number; skippedConsonants: number } | null {
   let printedIndex = 0;
   let skippedConsonants = 0;
-  for (const [wordIndex, letter] of [...word].entries()) {
+  for (let wordIndex = 0; wordIndex < word.length; wordIndex++) {
+    const letter = word.charAt(wordIndex);
     if (letter === printed[printedIndex]) printedIndex++;
     else if (!'aeiouy'.includes(letter) && letter !== word[wordIndex - 1]) skippedConsonants++;
     if (printedIndex === printed.length)
@@ -30,10 +31,16 @@ function alignLetters(printed: string, word: string): { coverage: number; skippe
 
 /** Returns whether one substituted or inserted letter turns `word` into `printed`. */
 function isMisread(printed: string, word: string): boolean {
+  if (word.length > printed.length) return false;
   const index = [...printed].findIndex((letter, letterIndex) => letter !== word[letterIndex]);
   const rest = printed.slice(index + 1);
   return rest === word.slice(index + 1) || rest === word.slice(index);
 }
+
+/** The edge of a photo or a fold often costs a word its first letter. */
+const hasMisreadInitial = (printed: string, word: string): boolean =>
+  word.length >= MIN_MISREAD_LENGTH &&
+  (printed === word.slice(1) || (word.length > MIN_MISREAD_LENGTH && printed.slice(1) === word.slice(1)));
 
 /** Groups of capitals that the engine confuses on faded print. */
 const SIMILAR_LETTERS = ['ocqg', 'odu', 'fpe', 'ilt', 'lu', 'uv', 'hmn', 'rf', 'br'];
@@ -55,12 +62,14 @@ function hasSimilarShape(printed: string, word: string): boolean {
 /** Scores `printed` as a truncation, consonant skeleton or misreading of `word`. Both are lowercase. */
 export function scoreReading(printed: string, word: string): number {
   if (printed === word) return SCORES.exact;
+  if (printed.length > word.length + 1) return SCORES.none;
   if (hasSimilarShape(printed, word)) return SCORES.strong;
-  if (printed[0] !== word[0]) return SCORES.none;
+  if (printed[0] !== word[0]) return hasMisreadInitial(printed, word) ? SCORES.strong : SCORES.none;
 
   const alignment = alignLetters(printed, word);
   if (!alignment) {
-    return printed.length >= MIN_MISREAD_LENGTH && isMisread(printed, word) ? SCORES.strong : SCORES.none;
+    if (printed.length < MIN_STRONG_LENGTH || !isMisread(printed, word)) return SCORES.none;
+    return printed.length >= MIN_MISREAD_LENGTH ? SCORES.strong : SCORES.weak;
   }
   // A long abbreviation is distinctive even without one of the word's consonants.
   const allowedSkips = printed.length >= MIN_MISREAD_LENGTH ? 1 : 0;

@@ -6,23 +6,39 @@ export const createTokenSet = (words: string): ReadonlySet<string> => new Set(to
 export const PRODUCT_FORMS = createTokenSet(`
   yogurt juice soup broth stock chips crisps cereal sauce dip dressing jam jelly cookies biscuits crackers
   cake pie pizza muffins bagels bread tea coffee soda candy bar syrup vinegar oil flour milk salsa hummus
-  granola smoothie sausage salad powder paste kombucha seltzer ramen popcorn spam
+  granola smoothie sausage salad powder paste kombucha seltzer ramen popcorn spam creamer ravioli tortellini
+  tortillas pickles pretzels waffles donuts croissants scones dumplings burritos lasagna quiche pudding jerky
+  kefir lemonade vinaigrette seasoning pesto sorbet gelato oatmeal tofu gum wine gnocchi fries
+`);
+
+/** Nouns that name no food alone, but a product with the food before them: "GARLIC SAUCE" is not garlic. */
+export const GENERIC_NOUNS = createTokenSet(`
+  sauce paste powder seasoning rub mix spread drink beverage syrup extract bites kit bowl dessert puffs
+  filling glaze shake snacks treats bake curry stew casserole
 `);
 
 /** Words that make a product non-food even beside a food word: "LEMON DISH SOAP", "CAT FOOD TUNA". */
 export const NON_FOOD_WORDS = createTokenSet(`
   soap shampoo conditioner lotion deodorant toothpaste toothbrush floss mouthwash razor shave sunscreen
-  detergent bleach cleaner cleanser disinfectant softener laundry dishwasher dishwashing freshener
-  wipes tissue towel napkin toilet diaper nappy tampon foil trash bin liner candle battery bulbs charger
-  cable earbuds headphones greeting magazine newspaper shirt socks toy cat dog kitten puppy litter pet
-  vitamin ibuprofen paracetamol aspirin bandage mascara lipstick polish balm scented filter charcoal
-  colgate tide persil clorox lysol charmin kleenex andrex pampers huggies ziploc duracell febreze
-  purina whiskas pedigree friskies tylenol advil pantene nivea gillette
+  detergent bleach cleaner cleanser disinfectant softener laundry dishwasher dishwashing freshener wipes
+  tissue towel napkin toilet diaper nappy tampon foil trash bin liner candle battery bulbs charger cable
+  earbuds headphones greeting magazine newspaper shirt socks toy cat dog kitten puppy litter pet vitamin
+  ibuprofen paracetamol aspirin bandage mascara lipstick polish balm filter charcoal colgate tide persil
+  clorox lysol charmin kleenex andrex pampers huggies ziploc duracell febreze purina whiskas pedigree friskies
+  tylenol advil pantene nivea gillette aluminum facial sponge bodywash handwash glade palmolive reynolds
+  swiffer windex listerine dettol lenor suave catnip temptations dreamies felix sheba iams kibble carrier
+  forks dishwash vitapet plate
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
 export const FLAVOR_WORDS = createTokenSet(`
   strawberry raspberry blueberry blackberry cranberry berry cherry grape lemon lime orange grapefruit peach
-  mango pineapple coconut watermelon vanilla chocolate caramel honey cinnamon mint ginger garlic pepper
-  chili salt butter cream fruit chicken beef
+  mango pineapple coconut watermelon vanilla chocolate caramel honey cinnamon mint ginger garlic pepper chili
+  salt butter cream fruit chicken beef cheese pepperoni vegetable herb ranch pomegranate
+`);
+
+/** Foods that only season the food before them: "HAM HONEY", "ALMONDS SEA SALT". */
+export const SEASONING_WORDS = createTokenSet(`
+  salt pepper garlic herb basil rosemary dill chive chili jalapeno chipotle honey lemon lime vanilla
+  cinnamon ranch sugar water
 `);

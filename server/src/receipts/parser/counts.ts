@@ -1,4 +1,5 @@
-import { createDescriptionKey, getCount, type Purchase } from './purchases';
+import { createCount } from './measures';
+import { createDescriptionKey, getCount, getKilograms, type Purchase } from './purchases';
 
 // From 4 upwards, a trailing "X12" is the size of one package.
 const MARKED_COUNT = /^([1-9]\d?) ?(?:[x×@]|qty) (?=\D)| [x×] ?([1-3])$/i;
@@ -6,10 +7,18 @@ const BARE_COUNT = /^([1-9]\d?)(?: |(?=[A-Z][a-z]{2}))(?!%)/;
 /** The share of products that must start with a number for it to be a quantity column. */
 const MIN_COUNT_COLUMN_SHARE = 0.6;
 
+/** Returns whether the numbers that start `purchases` mostly rise by one, and so number the lines. */
+function isAscending(purchases: readonly Purchase[]): boolean {
+  const numbers = purchases.map(({ description }) => Number(BARE_COUNT.exec(description)?.[1]));
+  const stepCount = numbers.filter((number, index) => number - 1 === numbers[index - 1]).length;
+  return stepCount > 1 && stepCount > numbers.length / 2;
+}
+
 /** Moves a count out of each description: "2 x MILK", or "2 MILK" on a receipt with a quantity column. */
 export function extractCounts(purchases: readonly Purchase[]): Purchase[] {
   const numberedCount = purchases.filter(({ description }) => BARE_COUNT.test(description)).length;
   const hasCountColumn = numberedCount > 1 && numberedCount >= purchases.length * MIN_COUNT_COLUMN_SHARE;
+  const hasLineNumbers = hasCountColumn && isAscending(purchases);
 
   return purchases.map((purchase) => {
     const { description, measure } = purchase;
@@ -18,7 +27,7 @@ export function extractCounts(purchases: readonly Purchase[]): Purchase[] {
     return {
       ...purchase,
       description: description.replace(match[0], '').trim(),
-      measure: measure ?? { count: Number(match[1] ?? match[2]), kilograms: null, totals: [] },
+      measure: measure ?? createCount(hasLineNumbers ? 1 : Number(match[1] ?? match[2])),
     };
   });
 }
@@ -27,7 +36,7 @@ export function extractCounts(purchases: readonly Purchase[]): Purchase[] {
 export function mergeRepeats(purchases: readonly Purchase[]): Purchase[] {
   const purchaseByKey = new Map<string, Purchase>();
   for (const purchase of purchases) {
-    const kilograms = purchase.measure?.kilograms ?? null;
+    const kilograms = getKilograms(purchase);
     const key = `${createDescriptionKey(purchase.description)}:${kilograms === null ? 'counted' : 'weighed'}`;
     const first = purchaseByKey.get(key);
     if (!first) {
@@ -36,7 +45,7 @@ export function mergeRepeats(purchases: readonly Purchase[]): Purchase[] {
     }
     const measure = {
       count: getCount(first) + getCount(purchase),
-      kilograms: kilograms === null ? null : kilograms + (first.measure?.kilograms ?? 0),
+      kilograms: kilograms === null ? null : kilograms + (getKilograms(first) ?? 0),
       totals: [],
     };
     purchaseByKey.set(key, { ...first, measure });

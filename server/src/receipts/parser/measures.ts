@@ -14,13 +14,16 @@ const WEIGHT =
   /(?<![\d.,])(?<weight>\d{0,3}[.,]\d{1,3}?)(?: \d )? ?(?<unit>[l1I]bs?|kg)(?![a-z]{4})(?<rest>.*)$/i;
 const PRICE_PER_WEIGHT = /@|\/ ?(?:[l1I]b|kg)|\bx\b|\bat\b/i;
 const COUNT = new RegExp(
-  String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at |\$[\d.]+ ?ea)))` +
-    String.raw`(?<count>\d{1,3}) ?(?:ea|stk|pcs)? ?(?:[@x×*]|qty|at)? ?` +
+  String.raw`(?<![\w.,/])(?:(?:qty|quantity):? ?(?=\d{1,3}[ @x])|(?=\d{1,3} ?(?:ea\.?|stk|pcs)? ?(?:[@x×*]|qty|at |\$[\d.]+ ?ea)))` +
+    String.raw`(?<count>\d{1,3}) ?(?:ea\.?|stk|pcs)? ?(?:qty ?@?|[@x×*]|at)? ?` +
     String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?|for ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
 /** Words that may stand beside a measure without being a product's name. */
-const MEASURE_WORDS = /\b(?:ea|each|eur|net|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|qty)\b|[^a-z]/gi;
+const MEASURE_WORDS =
+  /\b(?:ea|each|eur|net|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|qty|gross|fw|lmt|limit)\b|[^a-z]/gi;
+
+export const createCount = (count: number): Measure => ({ count, kilograms: null, totals: [] });
 
 const listAmounts = (text: string): number[] => (text.match(new RegExp(MONEY, 'g')) ?? []).map(parseDecimal);
 

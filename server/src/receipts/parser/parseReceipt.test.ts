@@ -26,17 +26,33 @@ describe('lines that are no product', () => {
     'Tare Weight 0.01 lb',
     'Total for 23 items: $76.62',
     'FROZEN',
+    'SUBTUTAL 14.11',
+    'ECO FEE 0.03',
+    'AUTH # 004512 14.11',
+    'MEAT DEPT',
+    '27-PRO JUCE',
+    '3.4aDr2/s 6.00',
     '12.03.27 17:42',
   ])('drops "%s"', (line) => {
     expect(listRawTexts(['MILK 3.89', line])).toEqual(['MILK']);
   });
 
-  test.each(['CASHEWS', 'CARDAMOM', 'COLGATE TOTAL', 'BALSAMIC', 'BAGELS', 'CHICKEN TENDERS', 'SPECIAL K'])(
-    'keeps "%s", which only resembles a bookkeeping word',
-    (description) => {
-      expect(listRawTexts(['MILK 3.89', `${description} 2.00`])).toEqual(['MILK', description]);
-    },
-  );
+  test.each([
+    'CASHEWS',
+    'CARDAMOM',
+    'COLGATE TOTAL',
+    'BALSAMIC',
+    'BAGELS',
+    'CHICKEN TENDERS',
+    'CHKN TEND',
+    'REF BEANS',
+    'OPEN NATURE HAM',
+    'CRISP RICE',
+    'CARRIER BAG',
+    'SPECIAL K',
+  ])('keeps "%s", which only resembles a bookkeeping word', (description) => {
+    expect(listRawTexts(['MILK 3.89', `${description} 2.00`])).toEqual(['MILK', description]);
+  });
 
   test('keeps every food of the catalog', () => {
     const names = FOODS.flatMap(({ name, synonyms }) => [name, ...synonyms]);
@@ -49,6 +65,26 @@ describe('lines that are no product', () => {
 
   test('reads nothing after the total', () => {
     expect(listRawTexts(['MILK 3.89', 'TOTAL 3.89', 'TRY OUR PIZZA 5.00'])).toEqual(['MILK']);
+  });
+
+  test('drops an address whose telephone number resembles an item code', () => {
+    expect(listRawTexts(['MILL ROAD 0123 4567890', 'MILK 3.89'])).toEqual(['MILK']);
+  });
+
+  test('takes an unreadable line that is the sum of the prices for the total', () => {
+    const lines = ['MILK 1.00', 'EGGS 2.00', 'RICE 4.00', 'XQZL 7.00', 'ZRBL 10.00'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE']);
+  });
+
+  test('drops an offer after the subtotal, although it names a food', () => {
+    expect(listRawTexts(['MILK 3.89', 'SUBTOTAL 3.89', 'YOGURT 6 FOR 3 0.30'])).toEqual(['MILK']);
+  });
+
+  test('keeps the products after a subtotal that another follows', () => {
+    expect(listRawTexts(['MILK 3.89', 'SUBTOTAL 3.89', 'EGGS 2.00', 'SUBTOTAL 5.89'])).toEqual([
+      'MILK',
+      'EGGS',
+    ]);
   });
 
   test('returns nothing for text that is no receipt', () => {
@@ -66,6 +102,13 @@ describe('descriptions', () => {
     'BAGELS €4,56',
     'BAGELS fl.45',
     'BAGELS 4011 .88FS',
+    'BAGELS 4.56 F3',
+    'BAGELS 4.561208',
+    'BAGELS 4. 56 F',
+    'BAGELS -$ 4.56 B',
+    'EEE 1234567B BAGELS 4.56',
+    'E 123 456 BAGELS 4.56',
+    '(2)06000000001 BAGELS HMRJ 4.56',
   ])('strips codes, flags and the price from "%s"', (line) => {
     expect(listRawTexts([line])).toEqual(['BAGELS']);
   });
@@ -73,9 +116,40 @@ describe('descriptions', () => {
   test('keeps a food whose price is unreadable', () => {
     expect(listRawTexts(['MILK 3.89', 'CARROTS', 'EGGS 2.00'])).toEqual(['MILK', 'CARROTS', 'EGGS']);
   });
+
+  test('keeps a first food whose price is unreadable', () => {
+    expect(listRawTexts(['CARROTS', 'MILK 3.89'])).toEqual(['CARROTS', 'MILK']);
+  });
+
+  test('keeps a run of foods when the photo misses the price column', () => {
+    expect(listRawTexts(['ACME', 'MILK', 'EGGS', 'RICE'])).toEqual(['MILK', 'EGGS', 'RICE']);
+  });
+
+  test.each(['ZRBL 98F', 'ZRBL 3. F', 'ZRBL 4053 99F', '1234567 ZRBL'])(
+    'keeps the unknown product "%s" for its code or the remains of its price',
+    (line) => {
+      expect(listRawTexts(['MILK 3.89', line])).toEqual(['MILK', 'ZRBL']);
+    },
+  );
+
+  test('keeps an unknown product whose price slipped to the row above', () => {
+    expect(listRawTexts(['MILK 3.89', '2.50 F', 'ZRBL'])).toEqual(['MILK', 'ZRBL']);
+  });
 });
 
 describe('quantities', () => {
+  test('reads a count in brackets', () => {
+    expect(listAmounts(['(3)4048 LIMES MRJ 1.47'])).toEqual(['3 pcs']);
+  });
+
+  test('does not take line numbers for counts', () => {
+    expect(listAmounts(['1 LIMES 0.49', '2 LEMONS 0.79', '3 KIWI 0.50'])).toEqual([
+      '1 pcs',
+      '1 pcs',
+      '1 pcs',
+    ]);
+  });
+
   test('gives a count to the product above when that price matches', () => {
     expect(listAmounts(['LIMES 0.98', '2 @ 0.49', 'LEMONS 0.79'])).toEqual(['2 pcs', '1 pcs']);
   });
@@ -138,6 +212,7 @@ describe('quantities', () => {
     ['QUINOA 12Z', '340 g'],
     ['QUINOA 10Z', '283 g'],
     ['QUINOA 160Z', '454 g'],
+    ['QUINOA 5O0G', '500 g'],
     ['POTATOES 5LB', '2.268 kg'],
     ['POTATOES 2.5KG', '2.5 kg'],
     ['COLA 1.25L', '1.25 l'],

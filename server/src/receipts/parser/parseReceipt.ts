@@ -4,13 +4,13 @@ import type { ReceiptItem } from '../schemas';
 import { attachMeasures } from './attachMeasures';
 import { classifyLine } from './classifyLine';
 import { extractCounts, mergeRepeats } from './counts';
-import { collectPurchases, createDescriptionKey, getCount, type Purchase } from './purchases';
+import { collectPurchases, createDescriptionKey, getCount, getKilograms, type Purchase } from './purchases';
 import { parseSize, removeSizes } from './sizes';
 
 const BRITISH_RECEIPT = /£|\bVAT\b|\bGBP\b|\.co\.uk/i;
 
 function getAmount(purchase: Purchase, food: Food | null, isBritish: boolean): Amount {
-  const kilograms = purchase.measure?.kilograms ?? null;
+  const kilograms = getKilograms(purchase);
   if (kilograms !== null) return { quantity: kilograms * 1000, unit: 'g' };
 
   const count = getCount(purchase);
@@ -41,6 +41,7 @@ export function parseReceipt(
     const { name, food, category, isFood } = identifyProduct({
       ...purchase,
       description: removeSizes(raw) || raw,
+      isWeighed: getKilograms(purchase) !== null,
       correctedName: correctedNames.get(createDescriptionKey(raw)),
     });
     const amount = roundToWholeAmount(getAmount(purchase, food, isBritish));

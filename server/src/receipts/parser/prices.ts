@@ -3,17 +3,26 @@ export const MONEY = String.raw`\d{0,4}[.,]\d{2}`;
 
 // The engine's alphabet has no £ or €; it drops them or returns a similar character.
 export const CURRENCY = String.raw`(?:[$£€∈] ?|(?<![A-Za-z])[fELCtS])`;
-// The flag O is often read as 0. L is no flag: "1.25L" is a size.
-const TAX_FLAGS = String.raw`(?:0| \d| ?[A-KM-Za-fxt*€$]{1,3}){0,2}`;
+/** What follows a size or a rate, and so never a price: "1.25L", "7.000%". */
+const SIZE_ENDING = String.raw`\d? ?(?:%|(?:[kK][gG]|[lL][bB]?[sS]?|L[TI]R?|LITRES?|[oO][zZ]|Z|ML)(?![A-Za-z]))`;
+// Each shop has its own tax flags, and the engine misreads them, so any few characters may follow a price.
 const TRAILING_PRICE = new RegExp(
-  String.raw`(?<minus>(?<!\w)-)?${CURRENCY}?(?<![\d.,/])(?<amount>${MONEY})(?<trailingMinus> ?-)?(?<flags>${TAX_FLAGS})(?<lastMinus>-)?$`,
+  String.raw`(?<minus>(?<!\w)-(?!\S? ))?${CURRENCY}?(?<![\d.,/])(?<amount>${MONEY})(?!${SIZE_ENDING})` +
+    String.raw`(?<trailingMinus> ?-)?(?<flags>[^\s.,/-]{0,4}(?: [^\s.,/-]{1,4}){0,2})(?<lastMinus>-)?[.,]?$`,
 );
+/** A price that lost its decimal mark or its last digits: "98F", "3. F", "87-52". */
+export const GARBLED_PRICE =
+  / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-:]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
 
-/** Replaces the letters that the engine reads for 0 and 1 before a decimal mark: "l.45", "O.99". */
+const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d))/g;
+
+/** Repairs the amounts that the engine misreads: "l.45", "O.99", "3. 99". */
 export function repairDigits(line: string): string {
-  return line.replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
-    digits.replace(/[lI]/g, '1').replaceAll('O', '0'),
-  );
+  return line
+    .replace(SPACED_DECIMAL_MARK, '.')
+    .replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
+      digits.replace(/[lI]/g, '1').replaceAll('O', '0'),
+    );
 }
 
 export function parseDecimal(text: string): number {

@@ -2,6 +2,7 @@ import type { Category } from '../../../../domain';
 import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine, TextLine } from './classifyLine';
 import type { Measure } from './measures';
+import { findProductRange, getDetachedPrice } from './productRange';
 
 export interface Purchase extends Omit<TextLine, 'type'> {
   /** The index of the purchase's last line among the receipt's lines. */
@@ -11,6 +12,8 @@ export interface Purchase extends Omit<TextLine, 'type'> {
 
 /** A description of this many characters may have been wrapped onto the next line. */
 const MIN_WRAPPED_LENGTH = 24;
+/** Fewer prices than this can add up to the next by chance. */
+const MIN_SUMMED_COUNT = 3;
 
 /** Returns the key under which two printings of one description are equal, despite misread spaces and Os. */
 export function createDescriptionKey(description: string): string {
@@ -37,12 +40,6 @@ function isRefund(line: TextLine, purchases: readonly Purchase[]): boolean {
   return purchases.some(({ price }) => price !== null && -price === line.price);
 }
 
-/** Returns the price of a product that is printed on the line after its name. */
-function getDeferredPrice(nextLine: ReceiptLine | undefined): number | null {
-  const price = nextLine?.type === 'measure' || nextLine?.type === 'number' ? nextLine.price : null;
-  return price !== null && price > 0 ? price : null;
-}
-
 function isContinuation(line: TextLine, lineIndex: number, previous: Purchase): boolean {
   return (
     previous.lineIndex === lineIndex - 1 &&
@@ -52,19 +49,40 @@ function isContinuation(line: TextLine, lineIndex: number, previous: Purchase): 
   );
 }
 
+/** Returns whether the price or the quantity of the unpriced line at `index` slipped to a neighboring row. */
+function hasDetachedAmount(lines: readonly ReceiptLine[], index: number): boolean {
+  const [secondPrevious, previous] = [lines[index - 2], lines[index - 1]];
+  const isPreviousClaimed = secondPrevious?.type === 'text' && secondPrevious.price === null;
+  const followsPrice =
+    previous?.type === 'number' && getDetachedPrice(previous) !== null && !isPreviousClaimed;
+  return followsPrice || lines[index + 1]?.type === 'measure';
+}
+
+/** Returns whether `line` is a total whose word is unreadable, because it is the sum of `purchases`. */
+function isSumOf(line: TextLine, purchases: readonly Purchase[]): boolean {
+  const sum = purchases.reduce((total, { price }) => total + (price ?? 0), 0);
+  const isSum = line.price !== null && Math.abs(sum - line.price) < 0.005;
+  return (
+    purchases.length >= MIN_SUMMED_COUNT && isSum && !line.hasItemCode && matchFood(line.description) === null
+  );
+}
+
 /** Returns the products among `lines`, without the voided ones. Nothing after the total is read. */
 export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
+  const { startIndex, subtotalIndex, totalIndex } = findProductRange(lines);
   const purchases: Purchase[] = [];
   let department: Category | null = null;
-  let isAfterSubtotal = false;
   let isVoidPending = false;
 
-  for (const [lineIndex, line] of lines.entries()) {
-    if (line.type === 'total' && purchases.length > 0) break;
-    if (line.type === 'subtotal') isAfterSubtotal = true;
+  for (const [lineIndex, line] of lines.slice(0, totalIndex).entries()) {
     if (line.type === 'department') department = line.category;
     if (line.type === 'void') isVoidPending = !removeVoided(purchases, line.description, line.price);
-    if (line.type !== 'text') continue;
+    if (line.type !== 'text' || lineIndex < startIndex) continue;
+    if (lineIndex > subtotalIndex && !(line.hasItemCode && line.price !== null)) continue;
+    if (isSumOf(line, purchases)) {
+      if (subtotalIndex === lines.length) break;
+      continue;
+    }
 
     const isNegative = line.price !== null && line.price < 0;
     const isVoid = isVoidPending || (isNegative && isRefund(line, purchases));
@@ -72,23 +90,24 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
     if ((isVoid && removeVoided(purchases, line.description, line.price)) || isNegative) continue;
 
     const previous = purchases.at(-1);
-    const price = line.price ?? getDeferredPrice(lines[lineIndex + 1]);
+    const price = line.price ?? getDetachedPrice(lines[lineIndex + 1]);
     if (price === null && previous && isContinuation(line, lineIndex, previous)) {
       previous.description += ` ${line.description}`;
       previous.lineIndex = lineIndex;
       continue;
     }
 
-    // A line whose price is unreadable is still a product if it names a food among the products.
-    const isAmongProducts = previous !== undefined && !isAfterSubtotal;
-    const isFood = () => matchFood(line.description) !== null;
     const isProduct =
-      price === null
-        ? (line.hasItemCode && !isAfterSubtotal) || (isAmongProducts && isFood())
-        : !isAfterSubtotal || line.hasItemCode || isFood();
+      price !== null ||
+      line.hasItemCode ||
+      line.hasGarbledPrice ||
+      hasDetachedAmount(lines, lineIndex) ||
+      matchFood(line.description) !== null;
     if (isProduct) purchases.push({ ...line, price, lineIndex, department });
   }
   return purchases;
 }
 
 export const getCount = (purchase: { measure: Measure | null }): number => purchase.measure?.count ?? 1;
+
+export const getKilograms = ({ measure }: Purchase): number | null => measure?.kilograms ?? null;
