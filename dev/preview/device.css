@@ -42,10 +42,16 @@ svg {
 }
 
 /*
- * A covered screen keeps its layout on a phone. With React Navigation's display: none, a FlashList would
- * measure every row as 0 high, render all of them and lose its scroll position.
+ * On a phone, a covered screen keeps its layout and costs no drawing. With the stack's display: none, a
+ * FlashList would measure every row as 0 high, render all of them and lose its scroll position.
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* The same for a tab behind the focused one. Its inherited pointer-events would restyle every descendant. */
+#root [style*='z-index: -1;'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+  pointer-events: auto !important;
 }
