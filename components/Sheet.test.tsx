@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderWithUi } from '../test/renderWithUi';
 import { OVERLAY_TRANSITION_MS } from './Backdrop';
 import { Sheet } from './Sheet';
@@ -51,4 +52,20 @@ test('closes on the Android back button', () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalled();
+});
+
+test.each([
+  { gesture: 'a long drag', translationY: 200, velocityY: 0, closeCount: 1 },
+  { gesture: 'a fling', translationY: 30, velocityY: 1500, closeCount: 1 },
+  { gesture: 'a short, slow drag', translationY: 30, velocityY: 0, closeCount: 0 },
+])('$gesture calls onClose $closeCount times', async ({ translationY, velocityY, closeCount }) => {
+  const onClose = jest.fn();
+  renderWithUi(<ItemSheet itemName="Milk" onClose={onClose} />);
+
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY, velocityY }]);
+    await jest.runOnlyPendingTimersAsync();
+  });
+
+  expect(onClose).toHaveBeenCalledTimes(closeCount);
 });

@@ -1,17 +1,13 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PINNED_FONT_SCALE, SPRING } from '../theme';
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Backdrop, OVERLAY_TRANSITION_MS } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
-
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const TOP_GAP = 16;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -23,49 +19,49 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View style={style} className="rounded-t-[28px] border-t border-border bg-background" />;
+function SheetHeader({ title, subtitle, onClose }: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-3">
+      <View className="flex-1">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
+    </View>
+  );
 }
 
-function SheetHandle() {
-  return <View className="my-2 h-1 w-10 self-center rounded-full bg-outline/40" />;
+function FittedBody({ children }: { children: ReactNode }) {
+  const bottomInset = useBottomInset();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View className="gap-4 px-5 pt-1" style={{ paddingBottom: bottomInset + 8 }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 const SheetContent = memo(
-  function SheetContent({ title, subtitle, height, onClose, children }: SheetProps) {
-    const bottomInset = useBottomInset();
-    const header = (
-      <View className="flex-row items-center gap-3 px-5 pb-3">
-        <View className="flex-1">
-          <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-        <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
-      </View>
-    );
-
-    if (height === 'full') {
-      return (
-        <View className="flex-1">
-          {header}
-          {children}
-        </View>
-      );
-    }
-
+  function SheetContent({
+    title,
+    subtitle,
+    height,
+    onClose,
+    children,
+    hasBody,
+  }: SheetProps & { hasBody: boolean }) {
     return (
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        {header}
-        <View className="gap-4 px-5 pt-1" style={{ paddingBottom: bottomInset + 8 }}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <>
+        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        {hasBody && (height === 'full' ? children : <FittedBody>{children}</FittedBody>)}
+      </>
     );
   },
   // A closing sheet keeps its last content, although the caller has usually cleared the data behind it.
@@ -74,25 +70,12 @@ const SheetContent = memo(
 
 function MountedSheet(props: SheetProps) {
   const { isOpen, onClose, title, height } = props;
-  const { top } = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [swipeCloseCount, setSwipeCloseCount] = useState(0);
-  // The tap that opens the sheet paints only the backdrop; the content renders in the background.
-  const isSheetRendered = useDeferredValue(true, false);
-
-  // Also runs after a swipe, to reopen the sheet when the caller declined to close it.
-  useEffect(() => {
-    if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.close({ duration: OVERLAY_TRANSITION_MS });
-  }, [isOpen, swipeCloseCount]);
+  // The tap paints the header at the window's edge. The body renders in the background, and then the sheet rises.
+  const hasBody = useDeferredValue(true, false);
+  const openState = hasBody ? 'open' : 'peeking';
 
   function requestClose() {
     if (isOpen) onClose();
-  }
-
-  function handleSwipeClose() {
-    requestClose();
-    setSwipeCloseCount((count) => count + 1);
   }
 
   return (
@@ -101,26 +84,13 @@ function MountedSheet(props: SheetProps) {
       onRequestClose={requestClose}
       backdrop={<Backdrop isVisible={isOpen} onPress={requestClose} />}
     >
-      {isSheetRendered && (
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          topInset={top + TOP_GAP}
-          snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
-          enableDynamicSizing={height !== 'full'}
-          enablePanDownToClose
-          animationConfigs={SPRING}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onClose={handleSwipeClose}
-        >
-          <View className="flex-1" style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
-            <SheetContent {...props} />
-          </View>
-        </BottomSheet>
-      )}
+      <SheetPanel
+        state={isOpen ? openState : 'closed'}
+        isFullHeight={height === 'full'}
+        onDismiss={requestClose}
+      >
+        <SheetContent {...props} hasBody={hasBody} />
+      </SheetPanel>
     </Overlay>
   );
 }

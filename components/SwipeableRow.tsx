@@ -1,12 +1,17 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View, type AccessibilityActionEvent, type PressableProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { projectOffset, SPRING } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 76;
+const SWIPE_SLOP = 10;
+const SETTLE_SPRING = { ...SPRING, overshootClamping: true };
 
 export interface SwipeAction {
   label: string;
@@ -37,38 +42,63 @@ function SwipeActionButton({ label, icon, onPress, isDestructive }: SwipeAction)
 
 interface SwipeableRowProps extends Omit<PressableProps, 'children' | 'onPress'> {
   /** Identifies the row's item. A list can recycle the row for another item, which closes it. */
-  itemId?: string;
-  /** The accessible name. Defaults to the row's text. */
-  label?: string;
+  itemId: string;
   actions: readonly SwipeAction[];
   onPress: () => void;
-  /** The colour under the row, which hides the actions while it is closed. */
-  background?: 'background' | 'surface';
   children: ReactNode;
 }
 
 /** A pressable row that reveals `actions` on a left swipe, and offers them to screen readers as actions. */
 export function SwipeableRow({
-  itemId = '',
-  label,
+  itemId,
   actions,
   onPress,
-  background = 'background',
   className,
   children,
   ...pressableProps
 }: SwipeableRowProps) {
-  const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons mount only during a swipe, which keeps long lists cheap.
   const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
   const isRevealed = revealedItemId === itemId;
+  const actionsWidth = actions.length * ACTION_WIDTH;
+  const offsetX = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
+  // A row that is recycled while open closes at once.
+  if (revealedItemId !== null && !isRevealed) setRevealedItemId(null);
   useEffect(() => {
-    if (revealedItemId !== null && revealedItemId !== itemId) swipeableRef.current?.close();
-  }, [revealedItemId, itemId]);
+    if (isRevealed) return () => offsetX.set(0);
+  }, [isRevealed, offsetX]);
+
+  function closeRow() {
+    offsetX.set(
+      withSpring(0, SETTLE_SPRING, (isFinished) => {
+        'worklet';
+        if (isFinished) scheduleOnRN(setRevealedItemId, null);
+      }),
+    );
+  }
+
+  const swipe = Gesture.Pan()
+    .withTestId('row-swipe')
+    .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setRevealedItemId, itemId);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      offsetX.set(clamp(offsetX.get() + changeX, -actionsWidth, 0));
+    })
+    .onEnd(({ translationX, velocityX }) => {
+      'worklet';
+      const isOpening = projectOffset(translationX, velocityX) < -ACTION_WIDTH / 2;
+      if (isOpening) offsetX.set(withSpring(-actionsWidth, SETTLE_SPRING));
+      else scheduleOnRN(closeRow);
+    });
 
   function runAction(action: SwipeAction) {
-    swipeableRef.current?.close();
+    closeRow();
     action.onPress();
   }
 
@@ -76,39 +106,29 @@ export function SwipeableRow({
     actions.find((action) => action.label === nativeEvent.actionName)?.onPress();
   }
 
-  const renderActions = () => (
-    <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
-      {isRevealed &&
-        actions.map((action) => (
-          <SwipeActionButton key={action.label} {...action} onPress={() => runAction(action)} />
-        ))}
-    </View>
-  );
-
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setRevealedItemId(itemId)}
-      onSwipeableClose={() => setRevealedItemId(null)}
-    >
-      <Pressable
-        role="button"
-        aria-label={label}
-        {...pressableProps}
-        accessibilityActions={actions.map((action) => ({ name: action.label, label: action.label }))}
-        onAccessibilityAction={handleAccessibilityAction}
-        onPress={isRevealed ? undefined : () => onPress()}
-        className={clsx(
-          'active:bg-surface-muted',
-          background === 'surface' ? 'bg-surface' : 'bg-background',
-          className,
-        )}
-      >
-        {children}
-      </Pressable>
-    </Swipeable>
+    <View>
+      {isRevealed && (
+        <View className="absolute bottom-0 right-0 top-0 flex-row" style={{ width: actionsWidth }}>
+          {actions.map((action) => (
+            <SwipeActionButton key={action.label} {...action} onPress={() => runAction(action)} />
+          ))}
+        </View>
+      )}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={animatedStyle}>
+          <Pressable
+            role="button"
+            {...pressableProps}
+            accessibilityActions={actions.map((action) => ({ name: action.label, label: action.label }))}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={() => (isRevealed ? closeRow() : onPress())}
+            className={clsx('bg-background active:bg-surface-muted', className)}
+          >
+            {children}
+          </Pressable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

@@ -1,7 +1,6 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useBottomInset, useIsLargeText } from '../../components';
 
 /** The body of a full-height sheet: scrolling `children` above a row of `actions` that stays in reach. */
@@ -10,9 +9,9 @@ export function SheetList({ actions, children }: { actions: ReactNode; children:
   const isLargeText = useIsLargeText();
   return (
     <>
-      <BottomSheetScrollView focusable>
+      <ScrollView focusable>
         <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
-      </BottomSheetScrollView>
+      </ScrollView>
       <View
         className={clsx('gap-2.5 border-t border-border px-5 pt-3', !isLargeText && 'flex-row flex-wrap')}
         style={{ paddingBottom: bottomInset }}
