@@ -39,7 +39,7 @@ test('keeps the ranking when only a quantity changes', () => {
   expect(rankings.size).toBe(1);
 });
 
-test('keeps the ranking while the screen is not focused', () => {
+test('keeps the ranking of a blurred screen until idle time', () => {
   const { rankings, addToPantry, blurScreen } = renderRanking();
   blurScreen();
 

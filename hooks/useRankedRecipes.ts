@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import memoizeOne from 'memoize-one';
-import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { rankRecipes, type PantryItem, type RankedRecipe, type Recipe } from '../domain';
 import { useKitchenRows } from './useKitchenRows';
@@ -22,18 +20,9 @@ const rankByStockedNames = memoizeOne(
     recipes === lastRecipes && shallow(stockedNames, lastStockedNames),
 );
 
-/**
- * Returns `useRecipes()` plus every recipe with its match, best first. All callers share one ranking.
- * A screen that is not focused keeps its last ranking.
- */
+/** Returns `useRecipes()` plus every recipe with its match, best first. All callers share one ranking. */
 export function useRankedRecipes() {
   const library = useRecipes();
   const pantryItems = useKitchenRows('pantry');
-  const isFocused = useIsFocused();
-  const getRanking = () => rankByStockedNames(library.recipes, listStockedNames(pantryItems));
-
-  const [lastRanking, setLastRanking] = useState(getRanking);
-  const rankedRecipes = isFocused ? getRanking() : lastRanking;
-  if (rankedRecipes !== lastRanking) setLastRanking(rankedRecipes);
-  return { ...library, rankedRecipes };
+  return { ...library, rankedRecipes: rankByStockedNames(library.recipes, listStockedNames(pantryItems)) };
 }
