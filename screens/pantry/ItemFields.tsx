@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 import {
   AmountFields,
   CategoryField,
+  Deferred,
   Field,
   FoodIcon,
   FormTextField,
@@ -78,21 +79,23 @@ export function ItemFields({ values, mergeTarget, today }: ItemFieldsProps) {
           mergeTarget && `Adds to the ${formatAmount(mergeTarget)} already in the ${mergeTarget.location}`
         }
       />
-      <Field label="Location">
-        <SegmentedControl
-          label="Location"
-          options={LOCATION_OPTIONS}
-          value={values.location}
-          onChange={(location) => chooseValues({ location })}
+      <Deferred>
+        <Field label="Location">
+          <SegmentedControl
+            label="Location"
+            options={LOCATION_OPTIONS}
+            value={values.location}
+            onChange={(location) => chooseValues({ location })}
+          />
+        </Field>
+        <ExpiryField
+          value={values.expiresOn}
+          typicalDate={proposeExpiryDate(values.name, values.location, today)}
+          today={today}
+          onChange={(expiresOn) => chooseValues({ expiresOn })}
         />
-      </Field>
-      <ExpiryField
-        value={values.expiresOn}
-        typicalDate={proposeExpiryDate(values.name, values.location, today)}
-        today={today}
-        onChange={(expiresOn) => chooseValues({ expiresOn })}
-      />
-      <CategoryField value={values.category} onChange={(category) => chooseValues({ category })} />
+        <CategoryField value={values.category} onChange={(category) => chooseValues({ category })} />
+      </Deferred>
     </>
   );
 }

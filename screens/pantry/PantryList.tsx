@@ -1,10 +1,16 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { ChipGroup, DeferredSearchField, EmptyState, SectionHeader, useTabBarInset } from '../../components';
+import {
+  ChipGroup,
+  DeferredSearchField,
+  EmptyState,
+  ResultList,
+  SectionHeader,
+  useTabBarInset,
+} from '../../components';
 import {
   STORAGE_LOCATION_LABELS,
   type CalendarDate,
@@ -40,8 +46,6 @@ interface PantryListProps {
 export const PantryList = memo(function PantryList({ items, today, hasItemsToUseSoon }: PantryListProps) {
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
-  const listRef = useRef<FlashListRef<PantryListEntry>>(null);
-  useScrollToTop(listRef);
   const [query, setQuery] = useState('');
   const [location, setLocation] = useState<StorageLocation | null>(null);
   const isFiltered = query !== '' || location !== null;
@@ -80,17 +84,14 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
   );
 
   return (
-    <FlashList
-      ref={listRef}
+    <ResultList
+      resultsKey={JSON.stringify([query, location])}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoResults query={query} location={location} onShowAll={() => setLocation(null)} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: tabBarInset }}
     />
   );

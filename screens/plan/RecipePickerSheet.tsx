@@ -1,7 +1,6 @@
-import { BottomSheetSectionList } from '@gorhom/bottom-sheet';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, useState } from 'react';
-import { Keyboard, Pressable, View, type SectionListData } from 'react-native';
+import { memo, useState } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import {
   Badge,
   DeferredSearchField,
@@ -11,6 +10,7 @@ import {
   ErrorState,
   getMatchTone,
   RecipePicture,
+  ResultList,
   SectionHeader,
   Sheet,
   SkeletonRows,
@@ -25,10 +25,11 @@ import { useRecipeSearch } from '../../hooks/useRecipeSearch';
 
 const SCREEN_PADDING = 20;
 
-/** The list's default of 21 mounts every result after each keystroke. */
-const RENDERED_SCREEN_COUNT = 5;
+/** A section's title, or a recipe. */
+type PickerRow = string | RankedRecipe;
 
-type PickerSection = SectionListData<RankedRecipe, { title: string }>;
+const listSectionRows = (title: string, recipes: readonly RankedRecipe[]): PickerRow[] =>
+  recipes.length > 0 ? [title, ...recipes] : [];
 
 interface RecipePickerProps {
   slot: MealSlot;
@@ -74,19 +75,25 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   const [query, setQuery] = useState('');
   const results = useRecipeSearch(rankedRecipes, query);
 
-  const sections = useMemo((): PickerSection[] => {
-    if (query !== '') return [{ title: 'Results', data: results }];
-    const isSaved = ({ recipe }: RankedRecipe) => savedRecipes.has(recipe.id);
-    const suitsSlot = ({ recipe }: RankedRecipe) =>
-      recipe.mealTypes.length === 0 || recipe.mealTypes.includes(slot);
-    return [
-      { title: 'Saved', data: results.filter(isSaved) },
-      {
-        title: `Best matches for ${slot}`,
-        data: results.filter((ranked) => !isSaved(ranked) && suitsSlot(ranked)),
-      },
-    ];
-  }, [query, results, savedRecipes, slot]);
+  const isSaved = ({ recipe }: RankedRecipe) => savedRecipes.has(recipe.id);
+  const suitsSlot = ({ recipe }: RankedRecipe) =>
+    recipe.mealTypes.length === 0 || recipe.mealTypes.includes(slot);
+  const rows =
+    query === ''
+      ? [
+          ...listSectionRows('Saved', results.filter(isSaved)),
+          ...listSectionRows(
+            `Best matches for ${slot}`,
+            results.filter((ranked) => !isSaved(ranked) && suitsSlot(ranked)),
+          ),
+        ]
+      : listSectionRows('Results', results);
+
+  function renderRow({ item: row }: { item: PickerRow }) {
+    if (typeof row === 'string')
+      return <SectionHeader variant="overline" title={row} className="pb-1 pt-4" />;
+    return <RecipeOption {...row} onPick={onPick} />;
+  }
 
   function renderEmptyState() {
     if (status === 'loading') return <SkeletonRows label="Loading recipes" className="pt-3" />;
@@ -105,18 +112,13 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
       <View className="px-5 pb-1">
         <DeferredSearchField placeholder="Search recipes" onChangeQuery={setQuery} />
       </View>
-      <BottomSheetSectionList
-        sections={sections.filter(({ data }) => data.length > 0)}
-        keyExtractor={({ recipe }: RankedRecipe) => recipe.id}
-        renderItem={({ item }: { item: RankedRecipe }) => <RecipeOption {...item} onPick={onPick} />}
-        renderSectionHeader={({ section }: { section: PickerSection }) => (
-          <SectionHeader variant="overline" title={section.title} className="pb-1 pt-4" />
-        )}
+      <ResultList
+        resultsKey={query}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.recipe.id)}
+        getItemType={(row) => typeof row}
         ListEmptyComponent={renderEmptyState()}
-        windowSize={RENDERED_SCREEN_COUNT}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
       />
     </>

@@ -4,7 +4,16 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import pluralize from 'pluralize';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Icon, IngredientAmountRow, RowGroup, Stepper, Text } from '../../components';
+import {
+  Badge,
+  Button,
+  Deferred,
+  Icon,
+  IngredientAmountRow,
+  RowGroup,
+  Stepper,
+  Text,
+} from '../../components';
 import { getFoodKey, LIMITS, type IngredientStatus, type Recipe } from '../../domain';
 import { useAddMissingToList } from '../../hooks/useAddMissingToList';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
@@ -69,30 +78,32 @@ export function IngredientAvailability({
           formatValue={(value) => pluralize('serving', value, true)}
         />
       </View>
-      <RowGroup>
-        {sortedStatuses.map((status, index) => (
-          <IngredientAmountRow
-            key={index}
-            ingredient={status.ingredient}
-            shortfall={status.shortfall}
-            trailing={
-              <AvailabilityMark
-                status={status}
-                isOnList={listedFoodKeys.has(getFoodKey(status.ingredient.name))}
-              />
-            }
+      <Deferred>
+        <RowGroup>
+          {sortedStatuses.map((status, index) => (
+            <IngredientAmountRow
+              key={index}
+              ingredient={status.ingredient}
+              shortfall={status.shortfall}
+              trailing={
+                <AvailabilityMark
+                  status={status}
+                  isOnList={listedFoodKeys.has(getFoodKey(status.ingredient.name))}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+        {statuses.some(isNeeded) && (
+          <Button
+            variant="secondary"
+            size="medium"
+            icon={ListPlus}
+            label="Add missing to list"
+            onPress={() => addMissingToList({ recipe, servings })}
           />
-        ))}
-      </RowGroup>
-      {statuses.some(isNeeded) && (
-        <Button
-          variant="secondary"
-          size="medium"
-          icon={ListPlus}
-          label="Add missing to list"
-          onPress={() => addMissingToList({ recipe, servings })}
-        />
-      )}
+        )}
+      </Deferred>
     </View>
   );
 }

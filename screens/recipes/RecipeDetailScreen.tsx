@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { RecipeUnavailable, Text } from '../../components';
+import { Deferred, RecipeUnavailable, Text } from '../../components';
 import { createPantryIndex, getIngredientStatuses, matchRecipe, type Recipe } from '../../domain';
 import { useCookingStore } from '../../hooks/useCookingStore';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
@@ -48,8 +48,10 @@ function RecipeDetail({ recipe, initialServings, planEntryId }: RecipeDetailProp
         servings={servings}
         onChangeServings={setChosenServings}
       />
-      <StepsSection recipe={recipe} />
-      {recipe.source ? <Text variant="caption">Source: {recipe.source}</Text> : null}
+      <Deferred>
+        <StepsSection recipe={recipe} />
+        {recipe.source ? <Text variant="caption">Source: {recipe.source}</Text> : null}
+      </Deferred>
     </RecipeHeroLayout>
   );
 }

@@ -1,8 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import pluralize from 'pluralize';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { RecipeCard, SectionHeader, Skeleton, SkeletonGroup, useIsLargeText } from '../../components';
+import {
+  RecipeCard,
+  ResultList,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+  useIsLargeText,
+} from '../../components';
 import type { RankedRecipe } from '../../domain';
 
 export interface RecipeSection {
@@ -52,37 +58,29 @@ interface RecipeGridProps {
   header?: ReactElement;
   bottomInset: number;
   /** The list returns to the top whenever this value changes. */
-  scrollResetKey?: string;
+  resultsKey?: string;
 }
 
 export const RecipeGrid = memo(function RecipeGrid({
   sections,
   header,
   bottomInset,
-  scrollResetKey,
+  resultsKey = '',
 }: RecipeGridProps) {
-  const listRef = useRef<FlashListRef<GridRow>>(null);
   const hasColumns = !useIsLargeText();
   const rows = useMemo(
     () => sections.flatMap((section) => createSectionRows(section, hasColumns)),
     [sections, hasColumns],
   );
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   return (
-    <FlashList
-      ref={listRef}
+    <ResultList
+      resultsKey={resultsKey}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset }}
     />
   );

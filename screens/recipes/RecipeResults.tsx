@@ -75,7 +75,7 @@ export const RecipeResults = memo(function RecipeResults(props: RecipeResultsPro
       sections={sections}
       header={query.trim() === '' ? header : undefined}
       bottomInset={bottomInset}
-      scrollResetKey={JSON.stringify([query, filters])}
+      resultsKey={JSON.stringify([query, filters])}
     />
   );
 });

@@ -14,6 +14,8 @@ import { RecipeFilterBar } from './RecipeFilterBar';
 import { RecipeResults } from './RecipeResults';
 import { NO_FILTERS, type BrowseFilters } from './useRecipeSections';
 
+const USE_IT_UP_FILTERS: BrowseFilters = { ...NO_FILTERS, isUseItUp: true };
+
 export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Recipes'>) {
   const rootNavigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -37,12 +39,13 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
   );
 
   const isUseItUpRequested = route.params?.useItUp;
-  useEffect(() => {
-    if (!isUseItUpRequested) return;
+  if (isUseItUpRequested && (filters !== USE_IT_UP_FILTERS || query !== '')) {
     setQuery('');
-    setFilters({ ...NO_FILTERS, isUseItUp: true });
-    // Clearing the parameter lets the next reminder apply the filter again.
-    navigation.setParams({ useItUp: undefined });
+    setFilters(USE_IT_UP_FILTERS);
+  }
+  // Clearing the parameter lets the next reminder apply the filter again.
+  useEffect(() => {
+    if (isUseItUpRequested) navigation.setParams({ useItUp: undefined });
   }, [isUseItUpRequested, navigation]);
 
   return (

@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+
+/** Longer than the interval between keystrokes, so that typing renders no row outside the window. */
+const SETTLE_DELAY_MS = 400;
+const SETTLED_DRAW_DISTANCE = 250;
+/** Spare rows also render again with each change of the results. */
+const MAX_SPARE_ROW_COUNT = 2;
+
+interface ResultListProps<Row> extends FlashListProps<Row> {
+  /** Identifies the query and filters. When it changes, the list returns to the top. */
+  resultsKey: string;
+}
+
+/** A recycling list of search results. New results render the rows in view first, and the scroll buffer later. */
+export function ResultList<Row>({ resultsKey, ...listProps }: ResultListProps<Row>) {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [settledKey, setSettledKey] = useState(resultsKey);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    const timeoutId = setTimeout(() => setSettledKey(resultsKey), SETTLE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [resultsKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      drawDistance={settledKey === resultsKey ? SETTLED_DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
