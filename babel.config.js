@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  plugins: ['./scripts/inlineApiUrl.js'],
+  plugins: ['babel-plugin-react-compiler', './scripts/inlineApiUrl.js'],
 };

@@ -80,7 +80,7 @@ export default typescript.config(
     files: ['**/*.{ts,tsx}'],
     ignores: ['server/**', 'e2e/**', 'bench/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: { ...reactHooks.configs.flat.recommended.rules, 'react-hooks/exhaustive-deps': 'error' },
   },
   {
     files: ['**/*.js', '**/*.cjs', ...TEST_FILES],

@@ -25,7 +25,7 @@ module.exports = {
       // The preset does not transform .mjs, the extension of lucide-react-native's modules.
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@lobehub|@sayem314|@shopify|nativewind|lucide-react-native|react-error-boundary|standard-navigation|uuid))',
+        'node_modules/(?!(react-native|@react-native|@react-navigation|@lobehub|@sayem314|@shopify|nativewind|lucide-react-native|react-error-boundary|standard-navigation|uuid))',
       ],
     },
   ],

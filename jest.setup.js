@@ -8,7 +8,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 // React Native's Jest preset lacks these globals. Idle work runs only when a test calls the recorded callbacks.
 globalThis.requestIdleCallback = jest.fn();

@@ -30,15 +30,15 @@ export function Chip({
   icon,
   leading,
   trailingIcon,
-  role = isSelected === undefined ? 'button' : 'checkbox',
-  'aria-label': accessibleName = label,
+  ...accessibilityProps
 }: ChipProps) {
+  const role = accessibilityProps.role ?? (isSelected === undefined ? 'button' : 'checkbox');
   const color = isSelected ? 'background' : 'foreground';
 
   return (
     <Pressable
       role={role}
-      aria-label={accessibleName}
+      aria-label={accessibilityProps['aria-label'] ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       className="max-w-full py-1 active:opacity-70"

@@ -37,13 +37,14 @@ export function Row({
   leading,
   badge,
   onPress,
-  trailing = onPress && !badge && <Icon icon={ChevronRight} color="foreground-muted" size={18} />,
+  trailing,
   isDestructive = false,
   isDisabled = false,
   ...accessibilityProps
 }: RowProps) {
   const isLargeText = useIsLargeText();
   const rowClassName = clsx('min-h-14 flex-row items-center gap-3 px-3.5 py-2.5', isDisabled && 'opacity-40');
+  const chevron = onPress && !badge && <Icon icon={ChevronRight} color="foreground-muted" size={18} />;
   const content = (
     <>
       {leading}
@@ -61,7 +62,7 @@ export function Row({
         </Text>
       ) : null}
       {!isLargeText && badge}
-      {trailing}
+      {trailing === undefined ? chevron : trailing}
     </>
   );
 

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 
 /** Re-renders when `getDelayMs(now)` has elapsed and when the app resumes. A null delay sets no timeout. */
 export function useNow(getDelayMs: (now: number) => number | null): number {
+  'use no memo';
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  // eslint-disable-next-line react-hooks/purity -- The directive above makes every render read the clock.
   const now = Date.now();
   const delayMs = getDelayMs(now);
 

@@ -116,7 +116,7 @@ function FillResultList({
     // Once every fitting recipe has been rejected, the earlier ones are offered again.
     const recipe =
       pickReplacement(request, entry, rejectedIds, result.seed) ??
-      pickReplacement(request, entry, [entry.recipeId], Date.now());
+      pickReplacement(request, entry, [entry.recipeId], result.seed + rejectedIds.length);
     if (!recipe) return setUnswappableEntryIds([...unswappableEntryIds, entry.id]);
     setRejectedRecipeIds(rejectedIds);
     updateMeal(entry, { recipeId: recipe.id });

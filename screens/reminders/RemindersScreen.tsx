@@ -14,11 +14,13 @@ import {
 } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNow } from '../../hooks/useNow';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { getReminderTiming } from '../../services/reminderSchedule';
 import { formatTime } from './formatTime';
 import { NotificationPreview } from './NotificationPreview';
 
+const CLOCK_INTERVAL_MS = 60_000;
 const EXAMPLE_MESSAGE = composeReminderMessage([['Spinach'], [], ['Milk']]);
 
 export function RemindersScreen() {
@@ -31,7 +33,8 @@ export function RemindersScreen() {
   const isEnabled = settings.isEnabled === true;
   const isPermissionMissing = isEnabled && permission !== undefined && permission !== 'granted';
   const timeLabel = formatTime(settings.reminderTime);
-  const timing = getReminderTiming(settings, Date.now());
+  const now = useNow(() => CLOCK_INTERVAL_MS);
+  const timing = getReminderTiming(settings, now);
   const [nextReminder] = planReminders(items, timing);
   const { title, body } = nextReminder ?? EXAMPLE_MESSAGE;
 
