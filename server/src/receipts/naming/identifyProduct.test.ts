@@ -68,6 +68,8 @@ describe.each([
   ['a variety that implies the food', { 'KS CAGE FREE': 'Eggs', 'COSMIC CRISP': 'Apples' }],
   ["a shop's own name", { 'FIESTA BLEND': 'Mexican cheese blend', 'BS BRST': 'Chicken breasts' }],
   ['a brand name in a variety', { 'GRANNY SMITH': 'Granny smith' }],
+  ['a brand without its vowels', { 'TSTTS SCOOPS': 'Tortilla chips' }],
+  ['milk as an ingredient', { 'WHOLE MILK RICOTTA': 'Ricotta' }],
   ['a cut-off word', { GORGO: 'Gorgonzola', 'ORG VEG RAV': 'Vegetable ravioli' }],
   ['a food word in a brand', { 'ACME BRD CHIX BR': 'Chicken breasts', 'EASY CK RICE': 'Rice' }],
   ['a seasoning after the food', { 'HAM HONEY': 'Ham', 'ALMONDS SEA SALT': 'Almonds' }],

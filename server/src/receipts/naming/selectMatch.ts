@@ -60,12 +60,19 @@ function isUnknownPreparation(tokens: readonly Token[], matches: readonly Match[
   );
 }
 
-/** An abbreviated product form before another food's name is more likely part of a brand. */
+/**
+ * Returns the last product form, unless it describes a later food: an abbreviation may be part of a
+ * brand, and milk an ingredient ("WHOLE MILK RICOTTA").
+ */
 function findProductForm(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
   const index = tokens.findLastIndex((token) => isInClass(token, PRODUCT_FORMS));
   const form = tokens[index];
-  if (!form || index === 0 || form.readings.has(form.printed)) return form;
-  if (form.printed.length <= 2 && tokens.slice(index + 1).some(isFoodWord)) return undefined;
+  if (!form || index === 0) return form;
+  const hasLaterFood = tokens
+    .slice(index + 1)
+    .some((token) => isFoodWord(token) && !isInClass(token, FLAVOR_WORDS));
+  if (hasLaterFood && (form.printed.length <= 2 || listLikelyWords(form).includes('milk'))) return undefined;
+  if (form.readings.has(form.printed)) return form;
   const hasLaterName = matches.some(
     (match) =>
       match.tokens.length > 1 &&

@@ -3,10 +3,12 @@ import { parseFoodTable } from './parseTable';
 /** Names that only shops use for a food. They match like the catalog's names, in any order. */
 export const SHOP_NAMES = parseFoodTable(`
   2% milk: partly skimmed milk; almond milk: almond beverage
-  american cheese: american singles, cheese singles; arugula: arugula salad, rocket salad
-  bacon: bacon rashers; baking soda: bicarb soda; bay leaves: bay
-  bell peppers: mini peppers, tri color peppers; berries: berry blend, berry medley
-  black beans: frijoles negros; black pepper: pepper grinder, pepper mill; black tea: ceylon
+  american cheese: american singles, cheese singles, white american, yellow american
+  arugula: arugula salad, rocket salad; bacon: bacon rashers; baking soda: bicarb soda; bay leaves: bay
+  beef roast: bottom round roast, eye round roast, sirloin tip roast
+  bell peppers: mini peppers, salad peppers, tri color peppers; berries: berry blend, berry medley
+  biscuit dough: flaky biscuits, grands biscuits; black beans: frijoles negros
+  black pepper: pepper grinder, pepper mill; black tea: ceylon; blue cheese: blue crumbles, crumbled blue
   bottled water: distilled water, drinking water, purified water
   bread: bread loaf, farmhouse white, medium sliced, medium white, thick sliced, thick white
   bread rolls: barms, finger rolls, hawaiian rolls, kaiser, petit pain, sandwich thins, slider buns
@@ -15,60 +17,72 @@ export const SHOP_NAMES = parseFoodTable(`
   cake mix: super moist; candy: lollies, sour worms; canned chicken: chunk chicken
   canned chili: chili no beans, chili with beans; canned tuna: albacore, chunk light, solid white albacore
   canned whole tomatoes: peeled tomatoes; canola oil: canola; carrots: chantenay
-  cheddar: cheddar bar, cheddar jack, cheese tasty
-  cheese: cheese bar, cheese blend, italian blend cheese, pizza cheese
-  cherry tomatoes: cherubs, snacking tomatoes; chicken breasts: boneless skinless breast, split breast
+  cereal: crunch berries, fruit fibre, honey oat clusters, hoops, malted wheats, multigrain hoops
+  cereal: toasted oats
+  cheddar: cheddar bar, cheddar jack, cheese tasty, mature cheese, mild cheese, old cheese, sharp cheese
+  cheddar: vintage cheese; cheese: cheese bar, cheese blend, italian blend cheese, pizza cheese
+  cherry tomatoes: cherubs, snacking tomatoes
+  chicken breasts: boneless skinless breast, chicken cutlets, split breast
   chicken legs: chicken maryland, leg quarters; chicken noodle soup: chicken noodle
-  chicken sausages: chicken apple; chickpeas: garbanzo; chili flakes: pepper crushed, pepper flakes
-  chilies: anaheim peppers, pasilla peppers; chocolate: chocolate block, chocolate coins, chocolate slab
-  chocolate chips: morsels; chopped tomatoes: tomatoes chopped puree
-  coffee: breakfast blend, dark roast, french roast, gold blend, house blend, light roast, medium roast
-  coffee pods: kcup; colby jack: cojack, marble cheese, marble jack; coleslaw: slaw
-  cooked chicken: barbecue chicken; cookies: bourbon creams, malted milk, shortcake biscuits
-  cooking spray: canola spray, nonstick spray; cordial: apple blackcurrant squash, double strength squash
-  cornflakes: corn flake cereal; crackers: arnotts shapes; cream of chicken soup: cream chicken
-  cream of mushroom soup: cream mushroom; cremini mushrooms: baby bella, baby portobello, cremini
-  crusty bread: tiger bread, tiger loaf; curry sauce: cooking sauce; dark chocolate: dark chocolate bar
+  chicken sausages: chicken apple; chicken tenders: mini fillets; chickpeas: garbanzo
+  chili flakes: pepper crushed, pepper flakes; chilies: anaheim peppers, pasilla peppers
+  chocolate: chocolate block, chocolate coins, chocolate slab; chocolate chips: morsels
+  chopped tomatoes: tomatoes chopped puree; clementines: soft citrus
+  coffee: breakfast blend, classic roast, dark roast, french roast, gold blend, ground roast, house blend
+  coffee: light roast, medium roast, pike place; coffee pods: kcup
+  colby jack: cojack, marble cheese, marble jack; coleslaw: slaw; cooked chicken: barbecue chicken
+  cookies: bourbon creams, malted milk, shortcake biscuits; cooking spray: canola spray, nonstick spray
+  cordial: apple blackcurrant squash, double strength squash, nas squash; cornflakes: corn flake cereal
+  crackers: arnotts shapes; cream of chicken soup: cream chicken; cream of mushroom soup: cream mushroom
+  cremini mushrooms: baby bella, baby portobello, cremini; crusty bread: tiger bread, tiger loaf
+  cucumber: salad cucumber; curry sauce: cooking sauce; dark chocolate: dark chocolate bar
   deli meat: cooked meat
   deli turkey: bh turkey, boarshead turkey, buddig turkey, hillshire turkey, honey turkey, om turkey
   deli turkey: oscarmayer turkey, oven roasted turkey, ovengold turkey, shaved turkey
-  diced tomatoes: petite diced; dip: onion dip; dumplings: mandu, shumai; eggs: large white eggs, white eggs
+  diced tomatoes: petite diced; digestive biscuits: chocolate digestives, milk chocolate digestives
+  dip: onion dip; dumplings: mandu, shumai; eggs: large white eggs, white eggs
   english muffins: breakfast muffins; everything bagel seasoning: everything seasoning
   fish sticks: breaded fish sticks
   french fries: crinkle cut, shoestring, steak fries, straight cut chips, waffle fries
-  fruit salad: fruit bowl, fruit tray, mixed fruit; garlic bread: texas garlic, texas toast
-  goat cheese: goat log; graham crackers: grahams; granola: granola cereal; grapes: cotton candy grapes
-  green apples: granny; green beans: round beans; green bell peppers: green sweet peppers
-  ground beef: ground angus, lean ground; gummies: gummy; half-and-half: half half creamer
-  ham: black forest ham, wafer thin ham; ice cream: neapolitan; iced coffee: cappuccino; iced tea: ice tea
-  instant mashed potatoes: potato flakes; juice: multivitamin drink, orange drink, tropical drink
-  kalamata olives: kalamata; lettuce: green leaf, red leaf; light cream: coffee cream, table cream
+  fruit salad: fruit bowl, fruit tray, mixed fruit; garlic bread: garlic flatbread, texas garlic, texas toast
+  goat cheese: goat log; graham crackers: grahams; granola: granola cereal; granola bars: chewy granola
+  grapes: cotton candy grapes; green apples: granny; green beans: round beans
+  green bell peppers: green sweet peppers; ground beef: ground angus, lean ground; gummies: gummy
+  half-and-half: half half creamer; ham: black forest ham, wafer thin ham; hot cross buns: hot x buns
+  hot dog buns: hotdog buns, hotdog rolls; ice cream: frozen dairy dessert, neapolitan
+  iced coffee: cappuccino; iced tea: ice tea; instant mashed potatoes: potato flakes
+  juice: multivitamin drink, orange drink, tropical drink; kalamata olives: kalamata; kidney beans: red kidney
+  lettuce: green leaf, red leaf; light cream: coffee cream, table cream
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
-  mangoes: champagne mangoes, honey mangoes; mashed potatoes: mash potatoes
+  mangoes: champagne mangoes, honey mangoes; margarine: butter substitute, olive spread, sunflower spread
+  mashed potatoes: mash potatoes
   mexican cheese blend: fiesta blend, mexican blend, mexican shredded, taco blend
-  milk chocolate: milk chocolate bar; mozzarella: pizza mozzarella
+  milk chocolate: milk chocolate bar; mints: mint imperials; mozzarella: pizza mozzarella
   multigrain bread: 12 grain, 21 grain, 7 grain, 9 grain, seeded batch; napa cabbage: napa, wombok
-  navy beans: great northern; oat milk: oat beverage; oats: instant oatmeal; olive oil: olive extra virgin
-  olives: castelvetrano, manzanilla; oranges: juice oranges; pain au chocolat: pain au chocolate
-  parmesan: parmesan reggiano; pasta sauce: arrabbiata, tomato basil sauce, vodka sauce
-  pasta side dish: pasta sides; pickles: dill chips, dill spears, dills, kosher dill; pinto beans: pinto
-  pizza: rising crust pizza, stuffed crust pizza, thin crust pizza; pork chops: loin chops
-  pork ribs: back ribs, st louis ribs; pork shoulder: boston butt, pork picnic; potato chips: kettle chips
-  potatoes: dutch cream, spuds; pumpkin: pie pumpkin; red bell peppers: red sweet peppers
+  navy beans: great northern; oat milk: oat barista, oat beverage; oats: instant oatmeal
+  olive oil: olive extra virgin; olives: castelvetrano, manzanilla; oranges: juice oranges
+  pain au chocolat: pain au chocolate; parmesan: parmesan reggiano
+  pasta sauce: arrabbiata, tomato basil sauce, vodka sauce; pasta side dish: pasta sides
+  pickles: dill chips, dill spears, dills, kosher dill; pinto beans: pinto
+  pizza: deep dish, deep pan, margherita, rising crust pizza, stuffed crust pizza, thin crust pizza
+  pork chops: loin chops, pork cutlets; pork ribs: back ribs, st louis ribs
+  pork shoulder: boston butt, pork picnic; potato chips: kettle chips, ready salted, salt vinegar
+  potatoes: dutch cream, spuds; pumpkin: pie pumpkin; red bell peppers: red sweet peppers; rice: pilau rice
   rice mix: rice sides, spanish rice, yellow rice
   roasted red peppers: roasted bell peppers, roasted red bell peppers
   round steak: bottom round, eye round, top round; salad dressing: thousand island
-  salad greens: baby leaf, garden salad, lettuce blend, power greens, super greens
-  salad kit: caesar kit, caesar salad, chopped kit, chopped salad; salt: salt grinder; sandwich: chicken wrap
-  sausages: beef sausages, sausage patties; sirloin steak: ny strip, strip loin; skim milk: nonfat milk
-  smoked sausage: little smokies; snack bars: bar, chewy bar
-  snack cakes: creme pies, honey buns, nutty bars, oatmeal cream, oatmeal creme; soup: bisque, cup soup
-  soy milk: soy beverage; soy sauce: liquid aminos; sparkling water: sparkling mineral water
-  sparkling wine: brut; spinach: spinach salad; steak: flat iron
-  stewing beef: beef stew, diced beef, stir fry beef; stewing lamb: lamb stew; stir-fry vegetables: stir fry
-  string cheese: string mozzarella; sweet potatoes: kumara; tater tots: tots
-  tea: english breakfast, orange pekoe; toaster pastries: toaster tarts; tomato soup: cream tomato
-  tomatoes: salad tomatoes, slicing tomatoes
+  salad greens: baby greens, baby leaf, bistro salad, field greens, garden salad, italian salad, leafy mix
+  salad greens: lettuce blend, mixed salad, power greens, super greens
+  salad kit: caesar kit, caesar salad, chopped kit, chopped salad; salt: salt grinder
+  sandwich: blt, chicken wrap, panini; sausages: beef sausages, sausage patties
+  sirloin steak: ny strip, strip loin; skim milk: nonfat milk; smoked sausage: little smokies
+  snack bars: bar, chewy bar; snack cakes: creme pies, honey buns, nutty bars, oatmeal cream, oatmeal creme
+  soup: bisque, cup soup; soy milk: soy beverage, soya sweetened, soya unsweetened; soy sauce: liquid aminos
+  sparkling water: carbonated water, sparkling mineral water; sparkling wine: brut; spinach: spinach salad
+  steak: flat iron, minute steak, sizzle steak; stewing beef: beef stew, diced beef, stir fry beef
+  stewing lamb: lamb stew; stir-fry vegetables: stir fry; string cheese: string mozzarella
+  sweet potatoes: kumara; tater tots: tots; tea: english breakfast, orange pekoe
+  toaster pastries: toaster tarts; tomato soup: cream tomato; tomatoes: salad tomatoes, slicing tomatoes
   tortilla chips: corn tortilla chips, restaurant tortilla, tortilla rounds, tortilla strips
   tortillas: burrito tortillas, carb balance, flour burrito, soft taco; tuna: tuna oil
   vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free
@@ -76,9 +90,10 @@ export const SHOP_NAMES = parseFoodTable(`
   veggie burgers: beyond burger, impossible burger; vinaigrette: balsamic dressing
   vine tomatoes: cluster tomatoes, tov, truss tomatoes; watermelon: seedless melon, water melon
   waxy potatoes: gold potatoes, yellow potatoes; wheat biscuits: wheat bisks
-  white bread: sandwich white, toastie white; whole chicken: chicken fryer
+  white bread: sandwich white, toastie white; whole chicken: chicken fryer, whole fryer
   whole milk: full cream, homogenized milk, milk vitamin d
-  whole wheat bread: honey wheat, sandwich wheat, wheat bread; zucchini: green squash, italian squash
+  whole wheat bread: honey wheat, sandwich wheat, wheat bread; whole wheat pasta: wholemeal pasta
+  zucchini: green squash, italian squash
 `);
 
 /** Varieties, cuts and brands that imply a food only if the description names no other. */
@@ -94,25 +109,27 @@ export const IMPLIED_FOODS = parseFoodTable(`
   cheddar: extra mature, extra sharp, sharp
   cheese: armstrong, cabot, coon, mainland, shreds, tillamook, velveeta; chicken breasts: breast
   chicken nuggets: dippers, goujons; chicken tenders: tenders; chicken thighs: thigh
-  clementines: cuties, halos; coffee: starbucks; cooked chicken: rotisserie; cookies: arnotts
-  cooking spray: pam; cottage cheese: cottage, small curd; cremini mushrooms: bellas; crescent rolls: crescent
-  deli meat: buddig, land o frost
+  clementines: cuties, halos; coffee: arabica, colombian, starbucks, sumatra; cooked chicken: rotisserie
+  cookies: arnotts; cooking spray: pam; cottage cheese: cottage, small curd; cremini mushrooms: bellas
+  crescent rolls: crescent; deli meat: buddig, land o frost
   eggs: cage free, egglands, free range, free run, large brown, large grade, pasture raised, vital farms
-  farfalle: bow tie; french fries: mccain, ore ida; grapes: crimson, green seedless, red seedless, thompson
-  greek yogurt: greek; ham: black forest; heavy cream: heavy whipping; honey: capilano, manuka
-  hot dogs: ball park, hebrew national, nathans; ice cream: rocky road; jam: bonne maman, hartleys, smuckers
-  jasmine rice: jasmine; juice: berri, motts, oasis, welchs; long-grain rice: long grain; macaroni: elbows
+  farfalle: bow tie; french fries: mccain, ore ida; granola bars: chewy
+  grapes: crimson, green seedless, red seedless, thompson; greek yogurt: greek; ham: black forest
+  heavy cream: heavy whipping; honey: capilano, manuka; hot dogs: ball park, hebrew national, nathans
+  ice cream: rocky road; jam: bonne maman, hartleys, smuckers; jasmine rice: jasmine
+  juice: berri, motts, oasis, welchs; long-grain rice: long grain; macaroni: elbows
   milk: beatrice, cravendale, dairy farmers, dairyland, fairlife, hood, lactaid, lactantia, natrel, neilson
   milk: pauls, sealtest; monterey jack: monterey; nuts: planters; oats: old fashioned, steel cut
   oranges: cara cara, jaffa, navel, valencia; pasta: spirals; pasta shells: shells
-  pears: anjou, bartlett, bosc, conference, danjou, packham; pecorino: romano; plum tomatoes: roma
-  pork chops: chops; potato chips: kettle
+  pears: anjou, bartlett, bosc, conference, danjou, packham; pecorino: romano; pizza: stonebaked
+  plum tomatoes: roma; pork chops: chops; potato chips: kettle
   potatoes: charlotte, desiree, fingerling, idaho, jersey royals, king edward, maris, maris piper, rooster
   potatoes: sebago, yukon; raisins: sun maid; ranch dressing: hvr; russet potatoes: russet; rye bread: rye
   salad greens: greens; salami: genoa; salmon: coho, sockeye; salsa: pace
   sausages: aidells, cumberland, jimmy dean, johnsonville, lincolnshire, links, richmond; shortening: crisco
   skim milk: skimmed; smoothie: innocent; soda: kirks, schweppes, seagrams; soup: campbells, progresso
-  sour cream: daisy; soy sauce: kikkoman; stewing beef: chuck; stock: swanson; sweet onions: vidalia
-  swiss cheese: swiss; tomatoes: beefsteak, campari, kumato; tortillas: guerrero, la banderita, mission
-  tuna: bumble bee, clover leaf, sirena, starkist, yellowfin; turkey: butterball; whole milk: homogenized
+  sour cream: daisy; soy milk: soya; soy sauce: kikkoman; stewing beef: chuck; stock: swanson
+  sweet onions: vidalia; swiss cheese: swiss; tomatoes: beefsteak, campari, kumato
+  tortillas: guerrero, la banderita, mission; tuna: bumble bee, clover leaf, sirena, starkist, yellowfin
+  turkey: butterball; white bread: sliced white; whole milk: homogenized
 `);

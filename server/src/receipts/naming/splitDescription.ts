@@ -72,7 +72,8 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
     return true;
   if (parts.every(({ score }) => score > SCORES.none)) {
     const isAbbreviated = certainWords.length > 1 && longWords.length > 0 && !certainWords.every(isWholeWord);
-    return longWords.some((word) => word.length > 3) || isAbbreviated;
+    const isPair = longWords.length === 2 && longWords.every((word) => FOOD_WORDS.has(singularize(word)));
+    return longWords.some((word) => word.length > 3) || isAbbreviated || isPair;
   }
   return longWords.length > 1 && longWords.join('').length >= length * MIN_CERTAIN_SHARE;
 }

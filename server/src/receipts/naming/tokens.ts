@@ -16,9 +16,14 @@ export interface Token {
 }
 
 const MIN_UNIQUE_PREFIX_LENGTH = 4;
-/** A shorter start of a brand is often a word of its own: "TWIST" is not Twisties. */
 const MIN_BRAND_PREFIX_LENGTH = 7;
 const MIN_BRAND_ABBREVIATION_LENGTH = 5;
+
+/** A short word with vowels is often a word of its own: "TWIST" is not Twisties, but "KLLG" is Kellogg's. */
+function mayAbbreviateBrand(printed: string, brand: string): boolean {
+  if (brand.startsWith(printed)) return printed.length >= MIN_BRAND_PREFIX_LENGTH;
+  return printed.length >= MIN_BRAND_ABBREVIATION_LENGTH || !/[aeiou]/.test(printed);
+}
 
 export const isWholeWord = (printed: string): boolean => isKnownWord(singularize(printed));
 
@@ -51,12 +56,7 @@ function scoreUnknownWord(printed: string): Map<string, number> {
   const readings = scoreCandidates(printed, listCandidateWords(singularize(printed)));
   if ([...readings.values()].includes(SCORES.strong)) return readings;
 
-  const brands =
-    printed.length < MIN_BRAND_ABBREVIATION_LENGTH
-      ? []
-      : listCandidateBrands(printed).filter(
-          (brand) => printed.length >= MIN_BRAND_PREFIX_LENGTH || !brand.startsWith(printed),
-        );
+  const brands = listCandidateBrands(printed).filter((brand) => mayAbbreviateBrand(printed, brand));
   const strongBrands = [...scoreCandidates(printed, brands)].filter(([, score]) => score >= SCORES.strong);
   if (strongBrands.length > 0) return new Map([...readings, ...strongBrands]);
 

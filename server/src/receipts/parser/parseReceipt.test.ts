@@ -67,6 +67,10 @@ describe('lines that are no product', () => {
     expect(listRawTexts(['MILK 3.89', 'TOTAL 3.89', 'TRY OUR PIZZA 5.00'])).toEqual(['MILK']);
   });
 
+  test("drops a shop's name above the first department", () => {
+    expect(listRawTexts(['SPROUTS', 'DAIRY', 'MILK 3.89'])).toEqual(['MILK']);
+  });
+
   test('drops an address whose telephone number resembles an item code', () => {
     expect(listRawTexts(['MILL ROAD 0123 4567890', 'MILK 3.89'])).toEqual(['MILK']);
   });
@@ -115,6 +119,11 @@ describe('descriptions', () => {
 
   test('keeps a food whose price is unreadable', () => {
     expect(listRawTexts(['MILK 3.89', 'CARROTS', 'EGGS 2.00'])).toEqual(['MILK', 'CARROTS', 'EGGS']);
+  });
+
+  test('joins a name that wraps beside a quantity column', () => {
+    const lines = ['1 Tesco Pure Orange 1.20', 'Juice 1 Litre', '2 Limes 0.60'];
+    expect(listRawTexts(lines)).toEqual(['Tesco Pure Orange Juice 1 Litre', 'Limes']);
   });
 
   test('keeps a first food whose price is unreadable', () => {

@@ -36,7 +36,8 @@ function endsHeader(line: ReceiptLine, index: number, lines: readonly ReceiptLin
 export function findProductRange(lines: readonly ReceiptLine[]): ProductRange {
   let startIndex = lines.findIndex(endsHeader);
   if (startIndex < 0) return { startIndex: 0, subtotalIndex: 0, totalIndex: 0 };
-  while (isProductByText(lines[startIndex - 1])) startIndex--;
+  const startsWithHeading = lines[startIndex]?.type === 'department';
+  while (!startsWithHeading && isProductByText(lines[startIndex - 1])) startIndex--;
 
   const firstTotalIndex = lines.findIndex(({ type }, index) => type === 'total' && index >= startIndex);
   const totalIndex = firstTotalIndex < 0 ? lines.length : firstTotalIndex;

@@ -41,11 +41,14 @@ function isRefund(line: TextLine, purchases: readonly Purchase[]): boolean {
 }
 
 function isContinuation(line: TextLine, lineIndex: number, previous: Purchase): boolean {
+  // Beside a quantity column the text wraps between words, so the next word may be what did not fit.
+  const [nextWord = ''] = /^\d/.test(previous.description) ? line.description.split(' ') : [];
   return (
     previous.lineIndex === lineIndex - 1 &&
-    previous.description.length >= MIN_WRAPPED_LENGTH &&
+    previous.description.length + nextWord.length >= MIN_WRAPPED_LENGTH &&
     /[a-z]{3}/.test(previous.description) &&
-    !line.hasItemCode
+    !line.hasItemCode &&
+    !line.hasGarbledPrice
   );
 }
 
