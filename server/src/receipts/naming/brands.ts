@@ -133,7 +133,7 @@ export const BRAND_FOODS = parseFoodTable(`
   sparkling water: sparkling ice, spindrift, topo chico, waterloo
   sports drink: bodyarmor, gatorade, powerade, propel, vitamin water; stuffing: paxo, stove top
   sweetener: canderel, splenda, truvia
-  tea: bigelow, celestial, dilmah, lipton, pg tips, pukka, tazo, tetley, twinings, typhoo, yogi
+  tea: bigelow, celestial, dilmah, pg tips, pukka, tazo, tetley, twinings, typhoo, yogi
   toaster pastries: pop tart, toaster strudel; tortilla chips: doritos, late july, santitas, takis, tostitos
   vegan cheese: chao, daiya, violife; vodka: absolut, smirnoff, titos; waffles: eggo
   whipped cream: cool whip, reddi wip; whiskey: jack daniels, jameson, jim beam

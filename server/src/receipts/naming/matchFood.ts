@@ -98,7 +98,11 @@ export function matchFood(description: string, isFresh = false): string | null {
   // A word of a longer name is no brand: "GRANNY SMITH".
   const nameTokens = best && best.tokens.length > 1 ? best.tokens : [];
   const [brandFood] =
-    isFresh && best ? [] : tokens.filter((token) => !nameTokens.includes(token)).flatMap(listBrandFoods);
+    isFresh && best
+      ? []
+      : tokens
+          .filter((token) => !nameTokens.includes(token) && !(best && isVague(token)))
+          .flatMap(listBrandFoods);
 
   if (brandFood && (!best || isFlavorOfBrand(best, brandFood) || isVaguerThanBrand(best, brandFood))) {
     const flavorTokens = tokens.filter((token) => listBrandFoods(token).length === 0);

@@ -129,7 +129,7 @@ export const IMPLIED_FOODS = parseFoodTable(`
   sausages: aidells, cumberland, jimmy dean, johnsonville, lincolnshire, links, richmond; shortening: crisco
   skim milk: skimmed; smoothie: innocent; soda: kirks, schweppes, seagrams; soup: campbells, progresso
   sour cream: daisy; soy milk: soya; soy sauce: kikkoman; stewing beef: chuck; stock: swanson
-  sweet onions: vidalia; swiss cheese: swiss; tomatoes: beefsteak, campari, kumato
+  sweet onions: vidalia; swiss cheese: swiss; tea: lipton; tomatoes: beefsteak, campari, kumato
   tortillas: guerrero, la banderita, mission; tuna: bumble bee, clover leaf, sirena, starkist, yellowfin
   turkey: butterball; white bread: sliced white; whole milk: homogenized
 `);

@@ -42,7 +42,7 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
 
 /** Dates, times, telephone numbers, web addresses and registration numbers. */
 export const STORE_DETAILS =
-  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|\b(?:TEL|PHONE|FAX|ABN|VAT|CASHIER|MEMBER(?!'?S)|MANAGER|OPEN(?! NAT)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
+  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|\b(?:TEL|PHONE|FAX|ABN|VAT|CASHIER|[MHN]E[MHN]BER(?!'?S)|MANAGER|OPEN(?! NAT)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
 
 /** Marks a street address, which may name a food or end in a number that resembles an item code. */
 export const STREET =

@@ -111,6 +111,9 @@ describe('descriptions', () => {
     'BAGELS 4. 56 F',
     'BAGELS -$ 4.56 B',
     'EEE 1234567B BAGELS 4.56',
+    'Laa 1234567BAGELS 4.56',
+    'xBAGELS 4.56',
+    'BAGELS 60580E17521 4.56',
     'E 123 456 BAGELS 4.56',
     '(2)06000000001 BAGELS HMRJ 4.56',
   ])('strips codes, flags and the price from "%s"', (line) => {

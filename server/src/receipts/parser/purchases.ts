@@ -102,7 +102,7 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
 
     const isProduct =
       price !== null ||
-      line.hasItemCode ||
+      (line.hasItemCode && line.description.length > 2) ||
       line.hasGarbledPrice ||
       hasDetachedAmount(lines, lineIndex) ||
       matchFood(line.description) !== null;
