@@ -55,7 +55,7 @@ export const ABBREVIATIONS = parseTable(`
   hvy thickened: heavy; hrb: herb; homo: homogenized; hny hon: honey; hnycrsp: honeycrisp; hnydw: honeydew
   frank franks frnk hd: hot dog; hmms humm hums: hummus; ic icecrm icrm: ice cream; iceb icebrg: iceberg
   icd: iced; inst: instant; ital: italian; jck jk: jack; jal jalap jlpno: jalapeno; jas jasm: jasmine
-  jly: jelly; jrky: jerky; jc jce jugo jui juic jus: juice; kal: kalamata; ketch ktch ktchp: ketchup
+  jly: jelly; jrky: jerky; jc jce jugo jui juic: juice; kal: kalamata; ketch ktch ktchp: ketchup
   kdny kid: kidney; kiel: kielbasa; komb: kombucha; lmb: lamb; lg lge lrg: large; las lasag: lasagna
   ln: lean, loin; lk lks: leek, link; leic: leicester; lem lmn: lemon; lemnade lmnade lmnd: lemonade
   lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lt: light; lm: lime, lemon
@@ -132,27 +132,30 @@ export const PUNCTUATED_ABBREVIATIONS = parseTable(`
 
 /** Sizes, grades, cuts and packaging. Like the catalog's descriptors, they name no food. */
 export const SHOP_DESCRIPTORS = `
-  aa abf alaskan alcohol ambrosia american angus anjou applewood artisan asian assorted asst asstd astd
-  ataulfo atl atlantic australian authentic bagged bakery bartlett bc bg bi bio blonde bnch bone bonus bosc
-  braeburn brand breakfast brit british brown brushed bs btl btls bulk bx cage calif california campari can
-  cara carved case caught cavendish cello center cf chilean chnky chunky clamshell closed club cluster cn
-  colossal conference continental conv conventional cooked cornish country creamy crinkle crisp crispy crmbl
-  crmy crnchy crowns crunchy crwn ctn cubed cumberland cup cured curly cut cv danjou dark deep deli delicious
+  aa abf alaskan alcohol alcoholic ambrosia american angus anjou applewood artisan asian assorted asst asstd
+  astd ataulfo atl atlantic australian authentic bagged bakery barrel bartlett bc bg bi bio blonde bnch boil
+  bone bonus bosc braeburn brand breakfast brit british brown brushed bs btl btls bulk bundt bunnies bursts
+  butterscotch bx cage calif california campari can cara carved case caught cavendish cello center cf chef
+  chilean chnky chocolatey chunky clamshell closed club cluster cn colossal complete conference confetti
+  continental conv conventional cooked cooler cornish country creamery creamy crinkle crisp crispy crmbl crmy
+  crnchy crowns crunchy crwn ctn cubed cumberland cup cured curly cut cv danjou dark deep deli delicious
   deluxe diet dlx domestic double doz dry dutch dz ea each easy empire english enr enriched envy everyday
   fairtrade fam family fancy farm farmers farmhouse farms fashioned fat ff fine flat flavor florida flrt flvr
-  fncy forest fp fr french frsh fuji gala garden garnet gf giant gluten gold golden gourmet grade grain
-  grassfed green greenhouse grilled grld grown grtd halal half hardwood hass hearty heat heavy heirloom
-  hereford hg hickory hint hmrj home homemade homestyle homogenized honeycrisp hot hothouse hrt hrts idaho
-  imperfect import imported inst iqf irish italian jazz jersey jewel jmb jr jum jumbo kent king korean kosher
-  lacinato lar lb lebanese lf lincolnshire line lite loose lowfat lrw ls lse lt marinated maxi mcintosh md mdm
-  mega mesquite mexican mexico meyer mixed mld mrj multi nat natl navel new nonfat nongmo norwegian nsa og old
-  opal org orga orgnc orgnic orig oven ovengold pacific pack packham pasture pc pck per perfectly perkg perlb
+  fncy forest fp fr french frsh fruity fuji gala garden garnet gf giant ginseng gluten gold golden gourmet
+  grade grain grassfed green greenhouse grilled grld grown grtd halal half happy hardwood hass hearty heat
+  heavy heirloom hereford hg hickory hint hmrj home homemade homestyle homogenized honeycrisp hot hothouse hrt
+  hrts icelandic idaho imperfect import imported inst international iqf irish italian jazz jersey jewel jmb jr
+  jum jumbo kent kids king korean kosher lacinato lar lb lebanese lf lincolnshire line lite loose lower lowfat
+  lrw ls lse lt marinated maxi mcintosh md mdm mega mesquite mexican mexico meyer minis mixed mld morning
+  mountain mrj multi nat natl naturally navel new nonfat nongmo norwegian nsa og old opal org orga orgnc
+  orgnic orig oven ovengold pacific pack packham pantry part pasture pc pck peachy per perfectly perkg perlb
   persian petite piccolo pink pkg pkt plain pld pln plump pointed pouch ppk prem prepack prev prime pro
-  produce ps pulp purple qtr qtrs quarters quick raised rdc rdcd rdy ready real red refill reg rf rich ripe
-  ripen roasted royal rspca rtc rte rustic sav saver savers scot scottish seasnd seasoned seeded semi shaved
-  shreds signature simply single skin slc slcs sltd sm sml smoked smokehouse smooth smth snack sngl snk
-  sockeye southern spanish special spicy split stlk style sweet sweetened sweetheart tender thai thck thick
-  thk thn tiger trad traditional triple truss tuscan twin uht ultimate ultra unbl unblchd uncured unsltd
-  unsmkd unsw unsweet unswt unswtd unswtnd unwashed usda val valencia value var variety vidalia vine vintage
-  vit vitd vp walla washed wdg whipped white wholesome wide wm wonky wt xl xlg xsharp yellow young zero
+  probiotic produce provisions ps pulp purple qtr qtrs quarters quick raised rdc rdcd rdy ready real red
+  refill reg reserve rf rich ripe ripen roasted royal rspca rtc rte rustic sales sav saver savers scalloped
+  scot scottish seasnd seasoned seeded semi serve shaved shreds signature simply single skin slc slcs sltd sm
+  sml smoked smokehouse smooth smth snack sngl snk sockeye southern spanish special spicy split steakhouse
+  stlk style sunrise sweet sweetened sweetheart taste tender thai thck thick thirst thk thn tiger trad
+  traditional triple truss tuscan twin uht ultimate ultra unbl unblchd uncured unsltd unsmkd unsw unsweet
+  unswt unswtd unswtnd unwashed usda val valencia value var variety velvet vidalia vine vintage vit vitd vp
+  walking walla washed wdg whipped white wholesome wide wm wonky wt xl xlg xsharp yellow young zero
 `;

@@ -6,35 +6,37 @@ export const STORE_BRANDS = `
   berryhill, best choice, birchwood, blue menu, boswell, bowl basket, bramwells, bremer, brookdale, budgens
   burmans, by sainsburys, carlini, casa mamita, central market, chefs cupboard, clancys, clover valley, cm
   coles, community co, comp, compliments, coop, countryside, cowbelle, creamfields, cucina, dakota, dchy
-  deluxe, duchy, dulano, earth grown, eastmans, ee, emporium, equate, es, ess, essential everyday, essentials
-  estnl, everyday, extra special, farmdale, farmers market, favorite day, fd, fg, first street, fl, food club
-  food lion, freshness guaranteed, friendly farms, full circle, fyfga, gg, giant, goldhen, good gather
-  great value, greenwise, growers harvest, gv, gw, hannaford, happy farms, harris teeter, hcf, hearty food
-  heb, heritage farm, hill country, hnfd, homebrand, ht, htgf, hubbards, hv, hyvee, iceland, irresistibles, js
-  just essentials, kirkland, kirkwood, kr, krgr, kro, kroger, ks, lidl, livegfree, loven fresh, luc, lucerne
-  macro, mands, market basket, market pantry, marketside, meijer, members mark, milbona, millville, mjr, mks
-  mm, morr, morrisons, mp, ms, nature promise, natures pick, natures promise, nightingale, nisa, nn, no name
-  np, ntrs, oaklands, ocado, odd bunch, oorg, open nature, opn, our finest, pams, park street, pbx, pc, pcbm
-  pco, presidents choice, priano, primo taglio, private selection, prsl, prvt, psst, pub, publix, pueblo lindo
-  redmere, refreshe, reggano, rndy, rosedene, roundys, safeway, sainsburys, sams, savoritz, sb, sel, selection
-  sfy, sgn, shoprite, sig, signature, simple truth, simply nature, smart price, smart way, smtr
-  southern grove, spar, specially selected, srbb, ssc, sstc, stamford, sto, stonemill, suntrail, sweet harvest
-  taste difference, tesco, tj, tjs, trader joes, ttd, tuscan garden, waitrose, waterfront, wb, weg, wegmans
-  wellsley, western family, wf, wfm, wild harvest, willow farm, winco, woodside, woolworths, wp, wr
+  deluxe, dillons, duchy, dulano, earth grown, eastmans, ee, emporium, equate, es, ess, essential everyday
+  essentials, estnl, everyday, extra special, farmdale, farmers market, favorite day, fd, fg, first street, fl
+  food club, food lion, freshness guaranteed, friendly farms, full circle, fyfga, gg, giant, goldhen
+  good gather, great value, greenwise, growers harvest, gv, gw, hannaford, happy farms, harris teeter, hcf
+  hearty food, heb, heritage farm, hill country, hnfd, homebrand, ht, htgf, hubbards, hv, hyvee, iceland
+  ingles, irresistibles, js, just essentials, kirkland, kirkwood, kr, krgr, kro, kroger, ks, lidl, livegfree
+  loven fresh, luc, lucerne, macro, mands, market basket, market pantry, marketside, meijer, members mark
+  milbona, millville, mjr, mks, mm, morr, morrisons, mp, ms, nature promise, natures pick, natures promise
+  nightingale, nisa, nn, no name, np, ntrs, oaklands, ocado, odd bunch, oorg, open nature, opn, our finest
+  pams, park street, pbx, pc, pcbm, pco, presidents choice, priano, primo taglio, private selection, prsl
+  prvt, psst, pub, publix, pueblo lindo, redmere, refreshe, reggano, rndy, rosedene, roundys, safeway
+  sainsburys, sams, savoritz, sb, sel, selection, sfy, sgn, shoprite, sig, signature, simple truth
+  simply nature, smart price, smart way, smtr, southern grove, spar, specially selected, srbb, ssc, sstc
+  stamford, sto, stonemill, suntrail, sweet harvest, taste difference, tesco, tj, tjs, trader joes, ttd
+  tuscan garden, waitrose, waterfront, wb, weg, wegmans, wellsley, western family, wf, wfm, wild harvest
+  willow farm, winco, woodside, woolworths, wp, wr
 `;
 
 /** Makers of many foods, and makers whose name has a food word that is not the product. */
 export const MAKER_BRANDS = `
   amys, annies, apple eve, applegate, arm hammer, aunt bessies, aylmer, badia, bar s, batchelors, bb, bc
-  betty crocker, bh, birds eye, black diamond, boars head, bob evans, bobs red mill, bolthouse, butterball
-  califia, camp, cascadian farm, cento, club house, cmpbl, contadina, continental, cracker barrel, del monte
-  dlmt, dm, dole, domino, dr oetker, driscolls, earthbound, edgell, foster farms, fresh express, garden fresh
-  general mills, gm, gold medal, golden circle, goya, green giant, heinz, hillshire, hnts, hnz, hormel, hrml
-  hunts, hz, jd, jennie o, john west, kell, kelloggs, kft, king arthur, klg, knorr, kraft, krft, land o lakes
-  lawrys, libbys, lol, maple leaf, masterfoods, mcc, mccormick, mck, mcrmck, morton, mssn, muir glen, mutti
-  nab, nabisco, napolina, nestle, newmans own, oep, old el paso, om, organic valley, ortega, oscar mayer, pac
-  pepperidge farm, perdue, pf, pills, pillsbury, plsby, prdu, primo, princes, prog, qkr, quaker, sanitarium
-  sara lee, schneiders, schwartz, smithfield, spc, taylor farms, tg, tyson, uncle tobys, unico, watties
+  betty crocker, bh, birds eye, black diamond, boars head, bob evans, bobs red mill, bolthouse, bryan
+  butterball, califia, camp, cascadian farm, cento, club house, cmpbl, coleman, contadina, continental
+  cracker barrel, del monte, dlmt, dm, dole, domino, dr oetker, driscolls, earthbound, edgell, foster farms
+  fresh express, garden fresh, general mills, gm, gold medal, golden circle, goya, green giant, heinz
+  hillshire, hnts, hnz, hormel, hrml, hunts, hz, jd, jennie o, john west, justins, kell, kelloggs, kft
+  king arthur, klg, knorr, kraft, krft, land o lakes, lawrys, libbys, lol, maggi, maple leaf, masterfoods, mcc
+  mccormick, mck, mcrmck, morton, mssn, muir glen, mutti, nab, nabisco, napolina, nestle, newmans own, oep
+  old el paso, om, organic valley, ortega, oscar mayer, pac, pepperidge farm, perdue, pf, pills, pillsbury
+  plsby, prdu, primo, princes, prog, qkr, quaker, sanitarium, sara lee, schneiders, schwartz, smithfield, spc
+  taylor farms, tg, tyson, uncle tobys, unico, watties
 `;
 
 /** Brands that shops print in place of the food, often with only a flavor. */
@@ -42,7 +44,7 @@ export const BRAND_FOODS = parseFoodTable(`
   almond milk: alm breeze, almond breeze; applesauce: gogo squeez; baby food: beech nut, ellas kitchen, gerber
   baby formula: aptamil, enfamil, similac; baking mix: bisquick
   barbecue sauce: bulls eye, kc masterpiece, stubbs, sweet baby rays
-  beer: amstel, asahi, becks, birra moretti, blue moon, brewdog, bud light, bud lt, budweiser, busch, carling
+  beer: amstel, asahi, birra moretti, blue moon, brewdog, bud light, bud lt, budweiser, busch, carling
   beer: carlsberg, coopers, coors, corona, dos equis, estrella, fosters, heineken, keystone, kronenbourg
   beer: labatt, lagunitas, madri, michelob, miller lite, modelo, molson, moretti, natural light, pabst
   beer: pacifico, peroni, sam adams, san miguel, sierra nevada, stella, stella artois, tooheys, yuengling
@@ -64,26 +66,26 @@ export const BRAND_FOODS = parseFoodTable(`
   cereal: sultana bran, toast crunch, trix, weetos, wheaties
   cheese: babybel, bega, belgioioso, boursin, cathedral city, dairylea, laughing cow, leerdammer
   cheese: pilgrims choice, sargento; cheese crackers: cheez it, cheeze it, goldfish, mini cheddars
-  cheese puffs: cheezels, frazzles, hippeas, monster munch, nik naks, pirates booty, quavers, skips, twisties
+  cheese puffs: cheezels, frazzles, hippeas, monster munch, nik naks, pirates booty, quavers, twisties
   cheese puffs: wotsits; chewing gum: dentyne, hubba bubba, juicy fruit, orbit, trident, wrigleys
   chocolate: aero, after eight, almond joy, baby ruth, butterfinger, cadbury, caramilk, celebrations
   chocolate: cherry ripe, coffee crisp, crunchie, dairy milk, darrell lea, ferrero, freddo, galaxy
   chocolate: ghirardelli, godiva, hersheys, kinder, kit kat, lindor, lindt, maltesers, mars bar, milka
   chocolate: milky bar, milky way, minstrels, quality street, reeses, revels, ritter sport, rolo, snickers
-  chocolate: thorntons, toblerone, tonys, twirl, twix, whittakers, whoppers, wispa, wunderbar, yorkie
+  chocolate: thorntons, toblerone, twirl, twix, whittakers, whoppers, wispa, wunderbar, yorkie
   coffee: azera, bustelo, douwe egberts, dunkin, dwe eg, folgers, green mountain, illy, kenco, lavazza
   coffee: maxwell, maxwell house, mccafe, moccona, nabob, nescafe, peets, tim hortons, vittoria
   coffee creamer: coffee mate, int delight, international delight, intl delight, natural bliss, nutpods
   coffee pods: dolce gusto, keurig, nespresso, tassimo
   cola: coca cola, coke, coke zero, diet coke, pepsi, pepsi max; cold brew: stok
-  cookies: biscoff, chips ahoy, famous amos, foxs, griffins, hobnobs, jammie dodgers, lorna doone, maryland
+  cookies: biscoff, chips ahoy, famous amos, griffins, hobnobs, jammie dodgers, lorna doone, maryland
   cookies: mcvities, milano, newtons, nilla, nutter butter, oreo, rich tea, scotch finger, tates
   cookies: teddy grahams, tim tam, tunnocks, wagon wheels; cooking spray: frylight
   cordial: cottees, ribena, robinsons, vimto; corn chips: fritos; cornbread mix: jiffy
   crackers: breton, carrs, jacobs, jatz, keebler, premium plus, ritz, ryvita, saladas, town house, triscuit
   crackers: tuc, vita weat, wheat thins; cream cheese: philly; curry sauce: pataks, sharwoods
   drink mix: country time, crystal light, kool aid, liquid iv, milo, mio, nesquik, ovaltine
-  energy drink: alani, celsius, lucozade, monster, red bull, rockstar; fish: gortons, high liner, youngs
+  energy drink: alani, celsius, lucozade, monster, red bull, rockstar; fish: gortons, high liner
   frozen meal: banquet, healthy choice, hot pocket, hungry man, lean cuisine, marie callenders, michelinas
   frozen meal: smart ones, stouffers; frozen vegetables: picsweet, pictsweet, steamfresh
   fruit snacks: fruit by the foot, fruit roll ups, gushers; gin: bombay sapphire, gordons, tanqueray

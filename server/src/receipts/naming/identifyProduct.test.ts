@@ -100,6 +100,9 @@ test.each([
   ['GALA ZINGERS', 'Gala zingers'],
   ['SHASTA LIME', 'Shasta lime'],
   ['CHKN ZRBLO', 'Chkn zrblo'],
+  ['MADE TO CREATE', 'Made to create'],
+  ['MORNING MOUNTAIN', 'Morning mountain'],
+  ['PASSPORT', 'Passport'],
   ['PICNIC HAMPER', 'Picnic hamper'],
 ])('keeps the printed text of "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, food: null });

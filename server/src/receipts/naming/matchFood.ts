@@ -9,7 +9,7 @@ import {
 import { FILLER_WORDS, FOODS_BY_BRAND_KEY, IMPLIED_FOOD_INDEX, NAME_INDEX } from './lexicon';
 import { listMatches, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
-import { isFlavor, isSignificant, selectMatch } from './selectMatch';
+import { isFlavor, isPlural, isSignificant, selectMatch } from './selectMatch';
 import { splitDescription } from './splitDescription';
 import { getBestScore, isFoodWord, isInClass, listLikelyWords, type Token } from './tokens';
 import { GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
@@ -51,6 +51,18 @@ function addModifiers(name: string, otherTokens: readonly Token[]): string {
 const listBrandFoods = (token: Token): string[] =>
   listCertainWord(token).flatMap((word) => FOODS_BY_BRAND_KEY.get(word) ?? []);
 
+/**
+ * Returns the food of the first brand. Beside a food's name, a brand must be no word of that name
+ * ("GRANNY SMITH"), and may be abbreviated only at the start.
+ */
+function findBrandFood(tokens: readonly Token[], match: Match | null): string | undefined {
+  const isTrusted = (token: Token, index: number) =>
+    !match ||
+    (!(match.tokens.length > 1 && match.tokens.includes(token)) &&
+      (getBestScore(token) === SCORES.exact || (index === 0 && !isVague(token))));
+  return tokens.filter(isTrusted).flatMap(listBrandFoods)[0];
+}
+
 /** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
 const isFlavorOfBrand = ({ term }: Match, brandFood: string): boolean =>
   !term.words.some((word) => PRODUCT_FORMS.has(word)) &&
@@ -78,12 +90,13 @@ function composeName(tokens: readonly Token[]): string | null {
     .filter((token) => token !== noun && (isFoodWord(token) || isInClass(token, GENERIC_NOUNS)))
     .flatMap(listCertainWord);
   const nounWord = noun && listLikelyWords(noun).find((word) => GENERIC_NOUNS.has(word));
-  return nounWord && foodWords.length > 0 ? [...foodWords, nounWord].join(' ') : null;
+  if (!nounWord || foodWords.length === 0) return null;
+  return [...foodWords, isPlural(noun) ? noun.printed : nounWord].join(' ');
 }
 
 /** Returns whether `match` is a flavor and a brand or noun puts `description` in another category: "SHASTA LIME". */
 function isFlavorOfOtherProduct(match: Match, description: string): boolean {
-  if (!isFlavor(match)) return false;
+  if (!isFlavor(match) || match.tokens.some(isPlural)) return false;
   const category = categorizeItem(description);
   return FLAVORED_CATEGORIES.has(category) && category !== categorizeItem(match.term.name);
 }
@@ -95,14 +108,7 @@ function isFlavorOfOtherProduct(match: Match, description: string): boolean {
 export function matchFood(description: string, isFresh = false): string | null {
   const tokens = splitDescription(description);
   const best = selectMatch(tokens, isFresh);
-  // A word of a longer name is no brand: "GRANNY SMITH".
-  const nameTokens = best && best.tokens.length > 1 ? best.tokens : [];
-  const [brandFood] =
-    isFresh && best
-      ? []
-      : tokens
-          .filter((token) => !nameTokens.includes(token) && !(best && isVague(token)))
-          .flatMap(listBrandFoods);
+  const brandFood = isFresh && best ? undefined : findBrandFood(tokens, best);
 
   if (brandFood && (!best || isFlavorOfBrand(best, brandFood) || isVaguerThanBrand(best, brandFood))) {
     const flavorTokens = tokens.filter((token) => listBrandFoods(token).length === 0);

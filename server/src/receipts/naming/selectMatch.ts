@@ -11,7 +11,7 @@ const SPICE_NOUNS = createTokenSet('seasoning powder');
 const PREPARATION_NOUNS = createTokenSet('mix kit');
 const PACKING_LIQUIDS = createTokenSet('water oil brine juice syrup puree');
 
-const isPlural = ({ printed, readings }: Token): boolean =>
+export const isPlural = ({ printed, readings }: Token): boolean =>
   printed.endsWith('s') && !readings.has(printed) && [...readings.values()].includes(SCORES.exact);
 
 const isUnknown = (token: Token): boolean => listLikelyWords(token).length === 0;

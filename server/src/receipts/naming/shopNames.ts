@@ -11,12 +11,13 @@ export const SHOP_NAMES = parseFoodTable(`
   black pepper: pepper grinder, pepper mill; black tea: ceylon; blue cheese: blue crumbles, crumbled blue
   bottled water: distilled water, drinking water, purified water
   bread: bread loaf, farmhouse white, medium sliced, medium white, thick sliced, thick white
-  bread rolls: barms, finger rolls, hawaiian rolls, kaiser, petit pain, sandwich thins, slider buns
-  broccoli: broccoli florets; brussels sprouts: brussels; burgers: angus patties, quarter pounders
-  butter: butter spread, sweet cream butter; butter lettuce: bibb, boston lettuce; cake: bakewell
-  cake mix: super moist; candy: lollies, sour worms; canned chicken: chunk chicken
-  canned chili: chili no beans, chili with beans; canned tuna: albacore, chunk light, solid white albacore
-  canned whole tomatoes: peeled tomatoes; canola oil: canola; carrots: chantenay
+  bread rolls: barms, finger rolls, hawaiian rolls, kaiser, petit pain, pretzel buns, pretzel rolls
+  bread rolls: sandwich thins, slider buns; broccoli: broccoli florets; brussels sprouts: brussels
+  burgers: angus patties, cheeseburger, quarter pounders; butter: sweet cream butter
+  butter lettuce: bibb, boston lettuce; cake: bakewell; cake mix: super moist; candy: lollies, sour worms
+  canned chicken: chunk chicken; canned chili: chili no beans, chili with beans
+  canned tuna: albacore, chunk light, solid white albacore; canned whole tomatoes: peeled tomatoes
+  canola oil: canola; carrots: chantenay
   cereal: crunch berries, fruit fibre, honey oat clusters, hoops, malted wheats, multigrain hoops
   cereal: toasted oats
   cheddar: cheddar bar, cheddar jack, cheese tasty, mature cheese, mild cheese, old cheese, sharp cheese
@@ -31,7 +32,8 @@ export const SHOP_NAMES = parseFoodTable(`
   coffee: breakfast blend, classic roast, dark roast, french roast, gold blend, ground roast, house blend
   coffee: light roast, medium roast, pike place; coffee pods: kcup
   colby jack: cojack, marble cheese, marble jack; coleslaw: slaw; cooked chicken: barbecue chicken
-  cookies: bourbon creams, malted milk, shortcake biscuits; cooking spray: canola spray, nonstick spray
+  cookies: bourbon creams, gingerbread, malted milk, shortcake biscuits
+  cooking spray: canola spray, nonstick spray
   cordial: apple blackcurrant squash, double strength squash, nas squash; cornflakes: corn flake cereal
   crackers: arnotts shapes; cream of chicken soup: cream chicken; cream of mushroom soup: cream mushroom
   cremini mushrooms: baby bella, baby portobello, cremini; crusty bread: tiger bread, tiger loaf
@@ -40,19 +42,21 @@ export const SHOP_NAMES = parseFoodTable(`
   deli turkey: bh turkey, boarshead turkey, buddig turkey, hillshire turkey, honey turkey, om turkey
   deli turkey: oscarmayer turkey, oven roasted turkey, ovengold turkey, shaved turkey
   diced tomatoes: petite diced; digestive biscuits: chocolate digestives, milk chocolate digestives
-  dip: onion dip; dumplings: mandu, shumai; eggs: large white eggs, white eggs
-  english muffins: breakfast muffins; everything bagel seasoning: everything seasoning
-  fish sticks: breaded fish sticks
+  dip: onion dip; drink mix: lemonade drink mix, lemonade mix; dumplings: mandu, shumai
+  eggs: large white eggs, white eggs; english muffins: breakfast muffins
+  everything bagel seasoning: everything seasoning; fish sticks: breaded fish sticks
   french fries: crinkle cut, shoestring, steak fries, straight cut chips, waffle fries
   fruit salad: fruit bowl, fruit tray, mixed fruit; garlic bread: garlic flatbread, texas garlic, texas toast
   goat cheese: goat log; graham crackers: grahams; granola: granola cereal; granola bars: chewy granola
   grapes: cotton candy grapes; green apples: granny; green beans: round beans
   green bell peppers: green sweet peppers; ground beef: ground angus, lean ground; gummies: gummy
   half-and-half: half half creamer; ham: black forest ham, wafer thin ham; hot cross buns: hot x buns
-  hot dog buns: hotdog buns, hotdog rolls; ice cream: frozen dairy dessert, neapolitan
-  iced coffee: cappuccino; iced tea: ice tea; instant mashed potatoes: potato flakes
-  juice: multivitamin drink, orange drink, tropical drink; kalamata olives: kalamata; kidney beans: red kidney
-  lettuce: green leaf, red leaf; light cream: coffee cream, table cream
+  hot dog buns: hotdog buns, hotdog rolls; hot dogs: bun length hot dogs, bun size hot dogs
+  ice cream: frozen dairy dessert, neapolitan; iced coffee: cappuccino; iced tea: ice tea
+  instant mashed potatoes: potato flakes; instant noodles: maggi noodles
+  juice: fruit nectar, mango nectar, multivitamin drink, orange drink, peach nectar, tropical drink
+  kalamata olives: kalamata; kidney beans: red kidney; lettuce: green leaf, red leaf
+  light cream: coffee cream, table cream
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
   mangoes: champagne mangoes, honey mangoes; margarine: butter substitute, olive spread, sunflower spread
   mashed potatoes: mash potatoes
@@ -61,14 +65,15 @@ export const SHOP_NAMES = parseFoodTable(`
   multigrain bread: 12 grain, 21 grain, 7 grain, 9 grain, seeded batch; napa cabbage: napa, wombok
   navy beans: great northern; oat milk: oat barista, oat beverage; oats: instant oatmeal
   olive oil: olive extra virgin; olives: castelvetrano, manzanilla; oranges: juice oranges
-  pain au chocolat: pain au chocolate; parmesan: parmesan reggiano
-  pasta sauce: arrabbiata, tomato basil sauce, vodka sauce; pasta side dish: pasta sides
+  pain au chocolat: pain au chocolate; pancake syrup: lite syrup, original syrup, table syrup
+  parmesan: parmesan reggiano; pasta sauce: arrabbiata, tomato basil sauce, vodka sauce
+  pasta side dish: pasta sides; peanut butter: peanut butter spread
   pickles: dill chips, dill spears, dills, kosher dill; pinto beans: pinto
-  pizza: deep dish, deep pan, margherita, rising crust pizza, stuffed crust pizza, thin crust pizza
-  pork chops: loin chops, pork cutlets; pork ribs: back ribs, st louis ribs
+  pizza: classic crust pizza, deep dish, deep pan, margherita, rising crust pizza, stuffed crust pizza
+  pizza: thin crust pizza; pork chops: loin chops, pork cutlets; pork ribs: back ribs, st louis ribs
   pork shoulder: boston butt, pork picnic; potato chips: kettle chips, ready salted, salt vinegar
   potatoes: dutch cream, spuds; pumpkin: pie pumpkin; red bell peppers: red sweet peppers; rice: pilau rice
-  rice mix: rice sides, spanish rice, yellow rice
+  rice mix: rice sides, risotto, spanish rice, yellow rice
   roasted red peppers: roasted bell peppers, roasted red bell peppers
   round steak: bottom round, eye round, top round; salad dressing: thousand island
   salad greens: baby greens, baby leaf, bistro salad, field greens, garden salad, italian salad, leafy mix
@@ -78,11 +83,12 @@ export const SHOP_NAMES = parseFoodTable(`
   sirloin steak: ny strip, strip loin; skim milk: nonfat milk; smoked sausage: little smokies
   snack bars: bar, chewy bar; snack cakes: creme pies, honey buns, nutty bars, oatmeal cream, oatmeal creme
   soup: bisque, cup soup; soy milk: soy beverage, soya sweetened, soya unsweetened; soy sauce: liquid aminos
-  sparkling water: carbonated water, sparkling mineral water; sparkling wine: brut; spinach: spinach salad
-  steak: flat iron, minute steak, sizzle steak; stewing beef: beef stew, diced beef, stir fry beef
-  stewing lamb: lamb stew; stir-fry vegetables: stir fry; string cheese: string mozzarella
-  sweet potatoes: kumara; tater tots: tots; tea: english breakfast, orange pekoe
-  toaster pastries: toaster tarts; tomato soup: cream tomato; tomatoes: salad tomatoes, slicing tomatoes
+  sparkling water: carbonated water, sparkling beverage, sparkling mineral water; sparkling wine: brut
+  spinach: spinach salad; steak: flat iron, minute steak, sizzle steak
+  stewing beef: beef stew, diced beef, stir fry beef; stewing lamb: lamb stew; stir-fry vegetables: stir fry
+  string cheese: string mozzarella; sweet potatoes: kumara; tater tots: tots
+  tea: english breakfast, orange pekoe; toaster pastries: toaster tarts; tomato soup: cream tomato
+  tomatoes: salad tomatoes, slicing tomatoes
   tortilla chips: corn tortilla chips, restaurant tortilla, tortilla rounds, tortilla strips
   tortillas: burrito tortillas, carb balance, flour burrito, soft taco; tuna: tuna oil
   vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free

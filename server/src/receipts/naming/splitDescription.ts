@@ -5,6 +5,7 @@ import { normalizeDescription } from './normalizeDescription';
 import { parseTable } from './parseTable';
 import { SCORES } from './scoreReading';
 import { createToken, getBestScore, isInClass, isWholeWord, type Token } from './tokens';
+import { createTokenSet } from './wordClasses';
 
 const MIN_JOINED_LENGTH = 5;
 const MAX_JOINED_LENGTH = 30;
@@ -25,6 +26,11 @@ const MISREAD_LETTERS = parseTable(
   'h: m; n: m, h; u: v, w, o; i: t, l; t: i; l: i; o: d, c; d: o; f: p, e; c q: o, g',
 );
 
+/** Short foods that, unlike "port" or "sage", rarely end another word. */
+const SHORT_FOOD_WORDS = createTokenSet(
+  'beef beer cake corn eggs fish kale milk pork rice soup tofu tuna wine',
+);
+
 interface Part {
   word: string;
   score: number;
@@ -35,7 +41,7 @@ const getWordScore = (printed: string): number => getBestScore(createToken(print
 /** Short words occur inside longer ones by chance, so they must be exact or listed, or have no vowel. */
 function getPartScore(part: string): number {
   if (part.length > 2 ? isWholeWord(part) : FILLER_WORDS.has(part) || part === 'on') return SCORES.exact;
-  if (ABBREVIATIONS.has(part)) return SCORES.listed;
+  if (ABBREVIATIONS.has(part) && (part.length > 2 || !/[aeiou]/.test(part))) return SCORES.listed;
   const isDistinctive = (part.length > 4 && part.length <= MAX_PART_LENGTH) || /^[^aeiou]{4}$/.test(part);
   return isDistinctive && getWordScore(part) >= SCORES.strong ? SCORES.strong : SCORES.none;
 }
@@ -68,8 +74,8 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   if (longWords.some(isLongName)) return true;
   // An unknown brand may precede a food: "ACMETUNA".
   const lastWord = parts.at(-1)?.word ?? '';
-  if (lastWord.length > 3 && length - lastWord.length > 2 && FOOD_WORDS.has(singularize(lastWord)))
-    return true;
+  const isDistinctive = lastWord.length > 4 || SHORT_FOOD_WORDS.has(singularize(lastWord));
+  if (isDistinctive && length - lastWord.length > 2 && FOOD_WORDS.has(singularize(lastWord))) return true;
   if (parts.every(({ score }) => score > SCORES.none)) {
     const isAbbreviated = certainWords.length > 1 && longWords.length > 0 && !certainWords.every(isWholeWord);
     const isPair = longWords.length === 2 && longWords.every((word) => FOOD_WORDS.has(singularize(word)));

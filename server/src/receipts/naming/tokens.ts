@@ -15,14 +15,14 @@ export interface Token {
   readings: ReadonlyMap<string, number>;
 }
 
-const MIN_UNIQUE_PREFIX_LENGTH = 4;
-const MIN_BRAND_PREFIX_LENGTH = 7;
-const MIN_BRAND_ABBREVIATION_LENGTH = 5;
+const MIN_UNIQUE_PREFIX_LENGTH = 5;
+const MIN_MISSPELLED_BRAND_LENGTH = 6;
 
-/** A short word with vowels is often a word of its own: "TWIST" is not Twisties, but "KLLG" is Kellogg's. */
+/** A word with vowels is often a word of its own: "CREATE" is not Creamette, but "KLLG" is Kellogg's. */
 function mayAbbreviateBrand(printed: string, brand: string): boolean {
-  if (brand.startsWith(printed)) return printed.length >= MIN_BRAND_PREFIX_LENGTH;
-  return printed.length >= MIN_BRAND_ABBREVIATION_LENGTH || !/[aeiou]/.test(printed);
+  const vowelCount = printed.slice(1).match(/[aeiou]/g)?.length ?? 0;
+  const isSkeleton = vowelCount <= (printed.length > 4 ? 1 : 0) && !brand.startsWith(singularize(printed));
+  return isSkeleton || (printed.length >= MIN_MISSPELLED_BRAND_LENGTH && brand.length - printed.length <= 1);
 }
 
 export const isWholeWord = (printed: string): boolean => isKnownWord(singularize(printed));

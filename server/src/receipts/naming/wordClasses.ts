@@ -8,7 +8,7 @@ export const PRODUCT_FORMS = createTokenSet(`
   cake pie pizza muffins bagels bread tea coffee soda candy bar syrup vinegar oil flour milk salsa hummus
   granola smoothie sausage salad powder paste kombucha seltzer ramen popcorn spam creamer ravioli tortellini
   tortillas pickles pretzels waffles donuts croissants scones dumplings burritos lasagna quiche pudding jerky
-  kefir lemonade vinaigrette seasoning pesto sorbet gelato oatmeal tofu gum wine gnocchi fries
+  kefir lemonade vinaigrette seasoning pesto sorbet gelato oatmeal tofu gum wine gnocchi fries pastry risotto
 `);
 
 /** Nouns that name no food alone, but a product with the food before them: "GARLIC SAUCE" is not garlic. */
