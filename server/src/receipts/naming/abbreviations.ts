@@ -70,7 +70,7 @@ export const ABBREVIATIONS = parseTable(`
   ot ots: oat; oatm oatml otml: oatmeal; ol: oil, olive; olv: olive; oni onin onn ons: onion
   cebollas oignons uien zwiebeln: onions; oran orn orng ornge: orange; oj: orange juice; oreg: oregano
   panc pnck pncke: pancake; ppya: papaya; papr: paprika; parm: parmesan; pars prsly: parsley; parsnp: parsnip
-  pas past pst psta: pasta, paste; pastr: pastrami, pastry; patt ptts ptty pty: patty; pch: peach
+  past pst psta: pasta, paste; pastr: pastrami, pastry; patt ptts ptty pty: patty; pch: peach
   pean pnt pnut: peanut; pb pbtr pnutbtr: peanut butter; pcn: pecan; pen: penne; pepp pepr ppr: pepper
   pepjack pprjck: pepper jack; pep: pepper, pepperoni; pepprni pepproni peproni pproni: pepperoni
   pepprs peps pprs: peppers; pckl pic pick pkl pkls: pickle; pine pineap pnapl pnapple: pineapple; pnto: pinto
