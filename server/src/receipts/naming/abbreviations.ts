@@ -52,15 +52,15 @@ export const ABBREVIATIONS = parseTable(`
   grtd: grated; grvy: gravy; grk: greek; grn: green, ground, grain; grig: grigio; grndr: grinder
   gr grd grnd: ground; guac: guacamole; gmmy: gummy; had hadd: haddock; hf hlf: half; hm jambon jamon: ham
   hamb hmbrgr: hamburger; hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut; hrt hrts: heart
-  hvy thickened: heavy; hrb: herb; homo: homogenized; hny hon: honey; hnycrsp: honeycrisp; hnydw: honeydew
-  frank franks frnk hd: hot dog; hmms humm hums: hummus; ic icecrm icrm: ice cream; iceb icebrg: iceberg
-  icd: iced; inst: instant; ital: italian; jck jk: jack; jal jalap jlpno: jalapeno; jas jasm: jasmine
-  jly: jelly; jrky: jerky; jc jce jugo jui juic: juice; kal: kalamata; ketch ktch ktchp: ketchup
-  kdny kid: kidney; kiel: kielbasa; komb: kombucha; lmb: lamb; lg lge lrg: large; las lasag: lasagna
-  ln: lean, loin; lk lks: leek, link; leic: leicester; lem lmn: lemon; lemnade lmnade lmnd: lemonade
-  lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lt: light; lm: lime, lemon
-  lincs: lincolnshire; ling: linguine; lnk lnks: link; mac: macaroni; mand mndrn: mandarin; mng mngo: mango
-  mpl: maple; mrbl: marble; marg: margarine; mari marin mrnra: marinara; marm: marmalade
+  hvy thickened: heavy; hlpr: helper; hrb: herb; homo: homogenized; hny hon: honey; hnycrsp: honeycrisp
+  hnydw: honeydew; frank franks frnk hd: hot dog; hmms humm hums: hummus; ic icecrm icrm: ice cream
+  iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack; jal jalap jlpno: jalapeno
+  jas jasm: jasmine; jly: jelly; jrky: jerky; jc jce jugo jui juic: juice; kal: kalamata
+  ketch ktch ktchp: ketchup; kdny kid: kidney; kiel: kielbasa; komb: kombucha; lmb: lamb; lg lge lrg: large
+  las lasag: lasagna; ln: lean, loin; lk lks: leek, link; leic: leicester; lem lmn: lemon
+  lemnade lmnade lmnd: lemonade; lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lt: light
+  lm: lime, lemon; lincs: lincolnshire; ling: linguine; lnk lnks: link; mac: macaroni; mand mndrn: mandarin
+  mng mngo: mango; mpl: maple; mrbl: marble; marg: margarine; mari marin mrnra: marinara; marm: marmalade
   marsh mrsh: marshmallow; masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
   mtball mtbl mtbls: meatball; med: medium; mel mln: melon; mex: mexican; micro: microwave
   lait leche melk mik milch mk mlk: milk; mlkshk: milkshake; mnc mnce: mince; mx mxd: mixed

@@ -120,10 +120,9 @@ function isGuess(match: Match, tokens: readonly Token[]): boolean {
   const [token, ...otherTokens] = match.tokens;
   if (!token || otherTokens.length > 0 || token.printed.length > 4 || match.score >= SCORES.exact)
     return false;
-  if (token.printed.length <= 2)
+  if (token.printed.length <= 2 || isAmbiguous(token))
     return tokens.some((other) => other !== token && !isInClass(other, FILLER_WORDS));
   const unknownCount = tokens.filter(isUnknown).length;
-  if (isAmbiguous(token)) return unknownCount > 0;
   // One unknown word before a flavor is taken for a brand.
   return isFlavor(match) && unknownCount > (token === tokens.at(-1) ? 1 : 0);
 }
