@@ -16,6 +16,8 @@ export interface SheetProps {
   subtitle?: string;
   /** `content` fits and scrolls the children. `full` fills the window, and the children bring their own list. */
   height?: 'content' | 'full';
+  /** In a sheet with several pages, a change replaces the panel, which rises again over the same backdrop. */
+  pageKey?: string;
   children: ReactNode;
 }
 
@@ -68,11 +70,21 @@ const SheetContent = memo(
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
-function MountedSheet(props: SheetProps) {
-  const { isOpen, onClose, title, height } = props;
-  // The tap paints the header at the window's edge. The body renders in the background, and then the sheet rises.
+function SheetPage(props: SheetProps) {
+  const { isOpen, onClose, height } = props;
+  // The tap paints the header at the window's edge. The body renders in the background, and then the panel rises.
   const hasBody = useDeferredValue(true, false);
   const openState = hasBody ? 'open' : 'peeking';
+
+  return (
+    <SheetPanel state={isOpen ? openState : 'closed'} isFullHeight={height === 'full'} onDismiss={onClose}>
+      <SheetContent {...props} hasBody={hasBody} />
+    </SheetPanel>
+  );
+}
+
+function MountedSheet(props: SheetProps) {
+  const { isOpen, onClose, title, pageKey } = props;
 
   function requestClose() {
     if (isOpen) onClose();
@@ -84,13 +96,7 @@ function MountedSheet(props: SheetProps) {
       onRequestClose={requestClose}
       backdrop={<Backdrop isVisible={isOpen} onPress={requestClose} />}
     >
-      <SheetPanel
-        state={isOpen ? openState : 'closed'}
-        isFullHeight={height === 'full'}
-        onDismiss={requestClose}
-      >
-        <SheetContent {...props} hasBody={hasBody} />
-      </SheetPanel>
+      <SheetPage key={pageKey} {...props} onClose={requestClose} />
     </Overlay>
   );
 }

@@ -3,7 +3,6 @@ import { memo, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import {
   Badge,
-  DeferredSearchField,
   describeRankedRecipe,
   describeSlot,
   EmptyState,
@@ -11,6 +10,7 @@ import {
   getMatchTone,
   RecipePicture,
   ResultList,
+  SearchField,
   SectionHeader,
   Sheet,
   SkeletonRows,
@@ -19,6 +19,7 @@ import {
   useIsLargeText,
 } from '../../components';
 import type { MealSlot, PlanSlot, RankedRecipe, Recipe } from '../../domain';
+import { cleanName } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRankedRecipes } from '../../hooks/useRankedRecipes';
 import { useRecipeSearch } from '../../hooks/useRecipeSearch';
@@ -72,7 +73,8 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   const { rankedRecipes, status, retry } = useRankedRecipes();
   const savedRecipes = useKitchenStore((state) => state.kitchen.savedRecipes);
   const bottomInset = useBottomInset();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const query = cleanName(searchText);
   const results = useRecipeSearch(rankedRecipes, query);
 
   const isSaved = ({ recipe }: RankedRecipe) => savedRecipes.has(recipe.id);
@@ -110,7 +112,7 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   return (
     <>
       <View className="px-5 pb-1">
-        <DeferredSearchField placeholder="Search recipes" onChangeQuery={setQuery} />
+        <SearchField placeholder="Search recipes" value={searchText} onChangeText={setSearchText} />
       </View>
       <ResultList
         resultsKey={query}

@@ -2,19 +2,39 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Sheet, useAnnouncement, type SheetProps } from '../../components';
 import { isNeededForWeek, type CalendarDate, type PlanEntry } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useShopForWeek, type ShoppingOutcome } from '../../hooks/useShopForWeek';
-import { FillChoicesSheet, type FillResult } from './FillChoicesSheet';
-import { FillResultSheet } from './FillResultSheet';
-import { ShoppingSummarySheet } from './ShoppingSummarySheet';
+import { FillChoicesForm, type FillResult } from './FillChoicesForm';
+import { FillResultList } from './FillResultList';
+import { formatMealCount, formatWeekRange } from './labels';
+import { getShoppingSheetProps, ShoppingSummary } from './ShoppingSummary';
 import { WeekButton } from './WeekButton';
 
-type OpenSheet =
+type SheetPage =
   | { name: 'choices' }
   | { name: 'result'; result: FillResult }
   | { name: 'summary'; outcome: ShoppingOutcome };
+
+function getPageProps(
+  page: SheetPage,
+  weekStart: CalendarDate,
+): Pick<SheetProps, 'title' | 'subtitle' | 'height'> {
+  switch (page.name) {
+    case 'choices':
+      return { title: 'Fill my week', subtitle: formatWeekRange(weekStart) };
+    case 'result':
+      return {
+        title: `${formatMealCount(page.result.entryIds.length)} planned`,
+        subtitle: 'Swap any meal with one tap',
+        height: 'full',
+      };
+    case 'summary':
+      return getShoppingSheetProps(page.outcome);
+  }
+}
 
 interface WeekActionsProps {
   weekStart: CalendarDate;
@@ -24,21 +44,30 @@ interface WeekActionsProps {
   children: ReactNode;
 }
 
-/** "Fill my week" and "Shop for this week", with their sheets. */
+/** "Fill my week" and "Shop for this week", which share one sheet. */
 export function WeekActions({ weekStart, weekMeals, onShowNextWeek, children }: WeekActionsProps) {
   const { status } = useRecipes();
   const shopForWeek = useShopForWeek();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [page, setPage] = useState<SheetPage>({ name: 'choices' });
+  const pageProps = getPageProps(page, weekStart);
+  useAnnouncement(isSheetOpen && page.name !== 'choices' ? pageProps.title : undefined);
+  const closeSheet = () => setIsSheetOpen(false);
   // After the last meal is removed, shopping again takes the week's items off the list.
   const hasListItems = useKitchenStore(({ kitchen }) =>
     [...kitchen.list.values()].some((item) => isNeededForWeek(item, weekStart)),
   );
   const canShop = hasListItems || weekMeals.some(({ cooked }) => !cooked);
 
+  function showPage(nextPage: SheetPage) {
+    setPage(nextPage);
+    setIsSheetOpen(true);
+  }
+
   function showShoppingSummary() {
     const outcome = shopForWeek(weekStart);
-    setSheet(outcome && { name: 'summary', outcome });
+    if (outcome) showPage({ name: 'summary', outcome });
+    else closeSheet();
   }
 
   return (
@@ -48,26 +77,30 @@ export function WeekActions({ weekStart, weekMeals, onShowNextWeek, children }: 
         icon={Sparkles}
         label="Fill my week"
         isDisabled={status !== 'ready'}
-        onPress={() => setSheet({ name: 'choices' })}
+        onPress={() => showPage({ name: 'choices' })}
       />
       {canShop && (
         <WeekButton icon={ShoppingBasket} label="Shop for this week" onPress={showShoppingSummary} />
       )}
       {children}
-      <FillChoicesSheet
-        isOpen={sheet?.name === 'choices'}
-        weekStart={weekStart}
-        onClose={closeSheet}
-        onShowNextWeek={onShowNextWeek}
-        onFilled={(result) => setSheet({ name: 'result', result })}
-      />
-      <FillResultSheet
-        result={sheet?.name === 'result' ? sheet.result : null}
-        weekStart={weekStart}
-        onClose={closeSheet}
-        onShop={showShoppingSummary}
-      />
-      <ShoppingSummarySheet outcome={sheet?.name === 'summary' ? sheet.outcome : null} onClose={closeSheet} />
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} pageKey={page.name} {...pageProps}>
+        {page.name === 'choices' && (
+          <FillChoicesForm
+            weekStart={weekStart}
+            onShowNextWeek={onShowNextWeek}
+            onFilled={(result) => showPage({ name: 'result', result })}
+          />
+        )}
+        {page.name === 'result' && (
+          <FillResultList
+            result={page.result}
+            weekStart={weekStart}
+            onClose={closeSheet}
+            onShop={showShoppingSummary}
+          />
+        )}
+        {page.name === 'summary' && <ShoppingSummary outcome={page.outcome} onClose={closeSheet} />}
+      </Sheet>
     </View>
   );
 }

@@ -16,7 +16,6 @@ import {
   IconButton,
   RecipePicture,
   RowGroup,
-  Sheet,
   Text,
 } from '../../components';
 import {
@@ -35,7 +34,7 @@ import { usePlanningRequest } from '../../hooks/usePlanningRequest';
 import { useRecipes } from '../../hooks/useRecipes';
 import { showToast } from '../../stores/toastStore';
 import type { ColorToken } from '../../theme';
-import type { FillResult } from './FillChoicesSheet';
+import type { FillResult } from './FillChoicesForm';
 import { describeReason, formatMealCount } from './labels';
 import { SheetList } from './SheetList';
 
@@ -88,20 +87,14 @@ function PickRow({ entry, recipe, reason, hasAlternative, onSwap }: PickRowProps
   );
 }
 
-interface FillResultSheetProps {
-  /** null closes the sheet. */
-  result: FillResult | null;
+interface FillResultListProps {
+  result: FillResult;
   weekStart: CalendarDate;
   onClose: () => void;
   onShop: () => void;
 }
 
-function FillResultList({
-  result,
-  weekStart,
-  onClose,
-  onShop,
-}: FillResultSheetProps & { result: FillResult }) {
+export function FillResultList({ result, weekStart, onClose, onShop }: FillResultListProps) {
   const request = usePlanningRequest(weekStart);
   const planEntries = useKitchenRows('plan');
   const { recipesById } = useRecipes();
@@ -162,19 +155,5 @@ function FillResultList({
         })}
       </RowGroup>
     </SheetList>
-  );
-}
-
-export function FillResultSheet({ result, ...props }: FillResultSheetProps) {
-  return (
-    <Sheet
-      isOpen={result !== null}
-      onClose={props.onClose}
-      title={`${formatMealCount(result?.entryIds.length ?? 0)} planned`}
-      subtitle="Swap any meal with one tap"
-      height="full"
-    >
-      {result && <FillResultList result={result} {...props} />}
-    </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Button, EmptyState, FoodIcon, RowGroup, Sheet, Text } from '../../components';
+import { Button, EmptyState, FoodIcon, RowGroup, Text } from '../../components';
 import { CATEGORIES, formatListAmount, groupListItems, type ListItem } from '../../domain';
 import type { ShoppingOutcome } from '../../hooks/useShopForWeek';
 import { showToast } from '../../stores/toastStore';
@@ -23,22 +23,28 @@ function ItemRow({ item }: { item: ListItem }) {
   );
 }
 
-interface ShoppingSummarySheetProps {
-  /** null closes the sheet. */
-  outcome: ShoppingOutcome | null;
-  onClose: () => void;
+const isLongSummary = ({ items }: ShoppingOutcome) => items.length > MAX_FITTED_ITEM_COUNT;
+
+/** Returns the props of the sheet that holds a `ShoppingSummary`. */
+export function getShoppingSheetProps(outcome: ShoppingOutcome) {
+  const itemCount = outcome.items.length;
+  return {
+    title: itemCount > 0 ? `${pluralize('item', itemCount, true)} to buy` : 'All set',
+    subtitle: describeListChanges(outcome) ?? 'Your list was already up to date',
+    height: isLongSummary(outcome) ? 'full' : 'content',
+  } as const;
 }
 
-export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetProps) {
+export function ShoppingSummary({ outcome, onClose }: { outcome: ShoppingOutcome; onClose: () => void }) {
   const navigation = useNavigation();
-  const items = groupListItems(outcome?.items ?? [], CATEGORIES).flatMap((section) => section.items);
-  const changes = outcome && describeListChanges(outcome);
+  const items = groupListItems(outcome.items, CATEGORIES).flatMap((section) => section.items);
+  const hasChanges = describeListChanges(outcome) !== null;
 
   function undoChanges() {
     onClose();
     showToast({ message: 'Your list is back as it was' });
     // A refusal replaces that toast with its reason.
-    outcome?.undo();
+    outcome.undo();
   }
 
   function openList() {
@@ -46,11 +52,6 @@ export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetP
     navigation.navigate('Tabs', { screen: 'List' });
   }
 
-  const sheetProps = {
-    onClose,
-    title: items.length > 0 ? `${pluralize('item', items.length, true)} to buy` : 'All set',
-    subtitle: changes ?? 'Your list was already up to date',
-  };
   const content =
     items.length > 0 ? (
       <RowGroup footnote="What your pantry covers is left out, and so are salt, pepper, water and oil.">
@@ -67,22 +68,16 @@ export function ShoppingSummarySheet({ outcome, onClose }: ShoppingSummarySheetP
     );
   const actions = (
     <>
-      {changes !== null && <Button variant="secondary" label="Undo" onPress={undoChanges} />}
+      {hasChanges && <Button variant="secondary" label="Undo" onPress={undoChanges} />}
       <Button label="View list" className="grow" onPress={openList} />
     </>
   );
-  const isLong = items.length > MAX_FITTED_ITEM_COUNT;
 
-  // Two sheets, because one that changed its height while closing would jump.
+  if (isLongSummary(outcome)) return <SheetList actions={actions}>{content}</SheetList>;
   return (
     <>
-      <Sheet {...sheetProps} isOpen={outcome !== null && !isLong}>
-        {content}
-        <View className="flex-row flex-wrap gap-2">{actions}</View>
-      </Sheet>
-      <Sheet {...sheetProps} isOpen={isLong} height="full">
-        <SheetList actions={actions}>{content}</SheetList>
-      </Sheet>
+      {content}
+      <View className="flex-row flex-wrap gap-2">{actions}</View>
     </>
   );
 }

@@ -1,16 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import memoizeOne from 'memoize-one';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  Chip,
-  ChipGroup,
-  Field,
-  MEAL_TYPE_LABELS,
-  Sheet,
-  type Option,
-} from '../../components';
+import { Banner, Button, Chip, ChipGroup, Field, MEAL_TYPE_LABELS, type Option } from '../../components';
 import {
   addWeeks,
   capitalizeName,
@@ -28,7 +20,8 @@ import {
 import { useFillChoices } from '../../hooks/useFillChoices';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { usePlanningRequest } from '../../hooks/usePlanningRequest';
-import { formatMealCount, formatWeekRange } from './labels';
+import { runWhenIdle } from '../../services/runWhenIdle';
+import { formatMealCount } from './labels';
 
 const DIET_OPTIONS: Option<Diet | null>[] = [
   { value: null, label: 'Anything' },
@@ -39,16 +32,16 @@ const TIME_OPTIONS: Option<number | null>[] = [
   { value: null, label: 'Any' },
 ];
 
+const proposeWeek = memoizeOne(fillWeek);
+
 export interface FillResult {
   entryIds: string[];
   unfilledCount: number;
   seed: number;
 }
 
-interface FillChoicesSheetProps {
-  isOpen: boolean;
+interface FillChoicesFormProps {
   weekStart: CalendarDate;
-  onClose: () => void;
   onShowNextWeek: () => void;
   onFilled: (result: FillResult) => void;
 }
@@ -60,13 +53,17 @@ function findNextWeekHint({ choices, today, weekStart }: PlanningRequest, slotCo
   return countDaysBetween(today, addWeeks(weekStart, 1)) === 1 ? 'Only today is left of this week.' : null;
 }
 
-function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesSheetProps) {
+export function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesFormProps) {
   const { choices, changeChoices } = useFillChoices();
   const request = usePlanningRequest(weekStart);
   const { addMeals } = usePlanMutations();
   const [unfillableRequest, setUnfillableRequest] = useState<PlanningRequest | null>(null);
+  const [seed] = useState(Date.now);
   const slotCount = listSlotsToFill(request).length;
   const nextWeekHint = findNextWeekHint(request, slotCount);
+
+  // Planning while the user reads the choices leaves the tap only the write.
+  useEffect(() => runWhenIdle([() => proposeWeek(request, seed)]), [request, seed]);
 
   function toggleSlot(slot: MealSlot) {
     const { slots } = choices;
@@ -76,8 +73,7 @@ function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesShe
   }
 
   function fillSlots() {
-    const seed = Date.now();
-    const { picks, unfilledSlots } = fillWeek(request, seed);
+    const { picks, unfilledSlots } = proposeWeek(request, seed);
     if (picks.length === 0) return setUnfillableRequest(request);
 
     const outcome = addMeals(
@@ -139,18 +135,5 @@ function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillChoicesShe
         onPress={fillSlots}
       />
     </>
-  );
-}
-
-export function FillChoicesSheet(props: FillChoicesSheetProps) {
-  return (
-    <Sheet
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title="Fill my week"
-      subtitle={formatWeekRange(props.weekStart)}
-    >
-      <FillChoicesForm {...props} />
-    </Sheet>
   );
 }
