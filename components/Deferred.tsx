@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
 /**
- * Mounts `children` in a background render, so that the tap that opens a screen paints its upper part first.
- * Wrap only content with nothing below it, which would otherwise move.
+ * Mounts `children` in a background render, so that the rest of a screen or row paints first. Wrap only content
+ * whose arrival moves nothing: the end of a screen, or a picture in a frame of fixed size.
  */
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) ? children : null;

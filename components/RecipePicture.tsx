@@ -9,7 +9,7 @@ import { RecipeImage } from './RecipeImage';
 
 type PictureSize = 'full' | 'thumbnail';
 
-interface RecipePictureProps extends Omit<ComponentProps<typeof RecipeImage>, 'uri' | 'seed'> {
+interface RecipePictureProps extends Omit<ComponentProps<typeof RecipeImage>, 'uri' | 'seed' | 'isOnline'> {
   recipe: Pick<Recipe, 'id' | 'imageUrl' | 'thumbnailUrl'>;
   size: PictureSize;
 }
@@ -18,21 +18,23 @@ interface RecipePictureProps extends Omit<ComponentProps<typeof RecipeImage>, 'u
 export function RecipePicture({ recipe, size, children, ...imageProps }: RecipePictureProps) {
   const { apiUrl } = useServices();
   const photoId = useKitchenStore(({ kitchen }) => kitchen.recipePhotos.get(recipe.id)?.photoId);
+  const isOnline = useKitchenStore((state) => state.isOnline);
   const path = size === 'full' ? recipe.imageUrl : recipe.thumbnailUrl;
 
   // The photo covers the illustration or cover, which therefore shows while it loads and if it fails.
   return (
-    <RecipeImage uri={path && apiUrl + path} seed={recipe.id} {...imageProps}>
-      {photoId && <HouseholdPhoto key={photoId} uri={`${apiUrl}/photos/${photoId}/${size}`} />}
+    <RecipeImage uri={path && apiUrl + path} seed={recipe.id} isOnline={isOnline} {...imageProps}>
+      {photoId && (
+        <HouseholdPhoto key={photoId} uri={`${apiUrl}/photos/${photoId}/${size}`} isOnline={isOnline} />
+      )}
       {children}
     </RecipeImage>
   );
 }
 
-function HouseholdPhoto({ uri }: { uri: string }) {
+function HouseholdPhoto({ uri, isOnline }: { uri: string; isOnline: boolean }) {
   const { AuthorizedImage } = useAdapters();
   const token = useSession((session) => session.token);
-  const isOnline = useKitchenStore((state) => state.isOnline);
   const [hasFailed, setHasFailed] = useState(false);
 
   // A photo that failed is mounted again, and so requested again, when the connection returns.
@@ -46,6 +48,7 @@ function HouseholdPhoto({ uri }: { uri: string }) {
         token={token}
         resizeMode="cover"
         onError={() => setHasFailed(true)}
+        onLoad={() => setHasFailed(false)}
         style={StyleSheet.absoluteFill}
       />
     )

@@ -2,9 +2,11 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
+/** How far beyond the window a list renders, in points. This is FlashList's default on a phone. */
+export const LIST_DRAW_DISTANCE = 250;
+
 /** Longer than the interval between keystrokes, so that typing renders no row outside the window. */
 const SETTLE_DELAY_MS = 400;
-const SETTLED_DRAW_DISTANCE = 250;
 /** Spare rows also render again with each change of the results. */
 const MAX_SPARE_ROW_COUNT = 2;
 
@@ -16,19 +18,21 @@ interface ResultListProps<Row> extends FlashListProps<Row> {
 /** A recycling list of search results. New results render the rows in view first, and the scroll buffer later. */
 export function ResultList<Row>({ resultsKey, ...listProps }: ResultListProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [settledKey, setSettledKey] = useState(resultsKey);
+  const [results, setResults] = useState({ key: resultsKey, isSettled: true });
+  if (results.key !== resultsKey) setResults({ key: resultsKey, isSettled: false });
   useScrollToTop(listRef);
 
   useEffect(() => {
+    if (results.isSettled) return;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    const timeoutId = setTimeout(() => setSettledKey(resultsKey), SETTLE_DELAY_MS);
+    const timeoutId = setTimeout(() => setResults({ ...results, isSettled: true }), SETTLE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [resultsKey]);
+  }, [results]);
 
   return (
     <FlashList
       ref={listRef}
-      drawDistance={settledKey === resultsKey ? SETTLED_DRAW_DISTANCE : 0}
+      drawDistance={results.isSettled ? LIST_DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

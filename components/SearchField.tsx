@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { LIMITS } from '../domain';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -24,6 +25,7 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxLength={LIMITS.nameLength}
       trailing={props.value === '' ? null : clearButton}
       {...props}
     />

@@ -1,6 +1,11 @@
 import { clsx } from 'clsx';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors, type ColorToken } from '../theme';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { PALETTES, useScheme, type ColorToken, type Palette } from '../theme';
 
 interface VariantStyle {
   className: string;
@@ -27,6 +32,13 @@ const VARIANTS = {
   tab: { className: 'font-sans-semibold text-tab' },
 } satisfies Record<string, VariantStyle>;
 
+function createColorStyles(palette: Palette) {
+  const entries = Object.entries(palette).map(([token, color]) => [token, { color }]);
+  return StyleSheet.create<Record<ColorToken, TextStyle>>(Object.fromEntries(entries));
+}
+
+const COLOR_STYLES = { light: createColorStyles(PALETTES.light), dark: createColorStyles(PALETTES.dark) };
+
 export type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {
@@ -35,9 +47,9 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, className, style, ...textProps }: TextProps) {
-  const colors = useColors();
+  const colorStyles = COLOR_STYLES[useScheme()];
   const variantStyle: VariantStyle = VARIANTS[variant];
-  const colorStyle = { color: colors[color ?? variantStyle.color ?? 'foreground'] };
+  const colorStyle = colorStyles[color ?? variantStyle.color ?? 'foreground'];
 
   return (
     <NativeText

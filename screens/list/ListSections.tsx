@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { EmptyState, SectionHeader, useTabBarInset } from '../../components';
+import { EmptyState, LIST_DRAW_DISTANCE, SectionHeader, useTabBarInset } from '../../components';
 import { CATEGORY_LABELS, type ListItem } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { BuyAgain } from './BuyAgain';
@@ -55,6 +55,7 @@ export const ListSections = memo(function ListSections() {
     <>
       <FlashList
         data={entries}
+        drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry}
         getItemType={(entry) => (isItemEntry(entry) ? 'item' : 'header')}

@@ -4,10 +4,11 @@ import { memo, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Chip, ChipRow, FoodIcon, IconButton, TextField, useIsLargeText } from '../../components';
 import {
+  capitalizeName,
   findItemProblem,
   LIMITS,
-  parseTypedItems,
   parseItemText,
+  parseTypedItems,
   suggestItemNames,
   toNewListFields,
   type ItemProblem,
@@ -95,7 +96,7 @@ export const QuickAdd = memo(function QuickAdd() {
           {suggestions.map((name) => (
             <Chip
               key={name}
-              label={name}
+              label={capitalizeName(name)}
               aria-label={`Add ${name}`}
               leading={<FoodIcon name={name} size={18} />}
               onPress={() => submitSuggestion(name)}

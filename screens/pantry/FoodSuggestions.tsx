@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Chip, ChipRow, FoodIcon } from '../../components';
+import { Chip, ChipRow, Deferred, FoodIcon } from '../../components';
 import { capitalizeName, cleanName, suggestFoods } from '../../domain';
 
 const SUGGESTION_COUNT = 6;
@@ -19,16 +19,18 @@ export function FoodSuggestions({ typedName, onSelect }: FoodSuggestionsProps) {
 
   return (
     <View role="group" aria-label="Suggestions" className="-mx-5 min-h-11">
-      <ChipRow>
-        {names.map(capitalizeName).map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            leading={<FoodIcon name={name} size={18} />}
-            onPress={() => onSelect(name)}
-          />
-        ))}
-      </ChipRow>
+      <Deferred>
+        <ChipRow>
+          {names.map(capitalizeName).map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              leading={<FoodIcon name={name} size={18} />}
+              onPress={() => onSelect(name)}
+            />
+          ))}
+        </ChipRow>
+      </Deferred>
     </View>
   );
 }

@@ -35,7 +35,7 @@ export const PantryItemRow = memo(function PantryItemRow({ item, today, onEdit }
   const expiry = item.quantity > 0 && item.expiresOn ? assessExpiry(item.expiresOn, today) : null;
 
   return (
-    <View>
+    <>
       <SwipeableRow
         itemId={item.id}
         accessibilityHint={expiry ? describeDaysLeft(expiry.daysLeft) : undefined}
@@ -62,6 +62,6 @@ export const PantryItemRow = memo(function PantryItemRow({ item, today, onEdit }
         {expiry && !isLargeText && <ExpiryBadge {...expiry} />}
       </SwipeableRow>
       <Divider className="mx-5" />
-    </View>
+    </>
   );
 });

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   ChipGroup,
-  DeferredSearchField,
   EmptyState,
   ResultList,
+  SearchField,
   SectionHeader,
   useTabBarInset,
 } from '../../components';
 import {
+  cleanName,
   STORAGE_LOCATION_LABELS,
   type CalendarDate,
   type PantryItem,
@@ -46,7 +48,8 @@ interface PantryListProps {
 export const PantryList = memo(function PantryList({ items, today, hasItemsToUseSoon }: PantryListProps) {
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const query = cleanName(searchText);
   const [location, setLocation] = useState<StorageLocation | null>(null);
   const isFiltered = query !== '' || location !== null;
 
@@ -75,12 +78,28 @@ export const PantryList = memo(function PantryList({ items, today, hasItemsToUse
   );
 
   const header = (
-    <View className="gap-2.5">
-      <DeferredSearchField placeholder="Search your pantry" onChangeQuery={setQuery} className="mx-5" />
-      <ChipGroup label="Show" options={FILTER_OPTIONS} value={location} onChange={setLocation} isScrollable />
-      {!isFiltered && hasItemsToUseSoon && <UseItUpCard items={items} today={today} />}
-      {!isFiltered && <ReminderOffer />}
-    </View>
+    <>
+      <View className="gap-2.5">
+        <SearchField
+          placeholder="Search your pantry"
+          value={searchText}
+          onChangeText={setSearchText}
+          className="mx-5"
+        />
+        <ChipGroup
+          label="Show"
+          options={FILTER_OPTIONS}
+          value={location}
+          onChange={setLocation}
+          isScrollable
+        />
+      </View>
+      {/* Hidden instead of unmounted, so that clearing a search does not look for a recipe again. */}
+      <View className={clsx(isFiltered && 'hidden')}>
+        {hasItemsToUseSoon && <UseItUpCard items={items} today={today} />}
+        <ReminderOffer />
+      </View>
+    </>
   );
 
   return (

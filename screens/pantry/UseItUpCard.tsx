@@ -33,7 +33,7 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
     <Card
       tone="primary"
       onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
-      className="mx-5 flex-row items-center gap-3 p-2.5 pr-3.5"
+      className="mx-5 mt-2.5 flex-row items-center gap-3 p-2.5 pr-3.5"
     >
       <RecipePicture recipe={recipe} size="thumbnail" className="h-14 w-14 rounded-input" />
       <View className="flex-1">
@@ -49,7 +49,7 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
 
 function SuggestionSkeleton() {
   return (
-    <SkeletonGroup label="Finding a recipe" className="px-5">
+    <SkeletonGroup label="Finding a recipe" className="mt-2.5 px-5">
       <Skeleton className="h-[76px] rounded-card" />
     </SkeletonGroup>
   );

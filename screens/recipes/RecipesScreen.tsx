@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Heart from 'lucide-react-native/icons/heart';
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton, SearchField, SyncBanner, TabScreen } from '../../components';
-import { LIMITS, listExpiringItems } from '../../domain';
+import { listExpiringItems } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useToday } from '../../hooks/useToday';
@@ -20,9 +20,6 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const rootNavigation = useNavigation();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  // A keystroke or a chip paints at once; the results follow in the background.
-  const deferredQuery = useDeferredValue(query);
-  const deferredFilters = useDeferredValue(filters);
   const clearQuery = useCallback(() => setQuery(''), []);
   const changeFilters = useCallback(
     (changes: Partial<BrowseFilters>) => setFilters((current) => ({ ...current, ...changes })),
@@ -69,7 +66,6 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
           value={query}
           onChangeText={setQuery}
           placeholder="Search recipes or ingredients"
-          maxLength={LIMITS.nameLength}
           className="mx-5"
         />
         <RecipeFilterBar
@@ -80,8 +76,8 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
         />
       </View>
       <RecipeResults
-        query={deferredQuery}
-        filters={deferredFilters}
+        query={query}
+        filters={filters}
         onClearQuery={clearQuery}
         onClearFilters={clearFilters}
       />

@@ -28,7 +28,7 @@ export function ReminderOffer() {
       message="Get a reminder before food expires"
       action={{ label: 'Turn on', onPress: acceptOffer }}
       onDismiss={disableReminders}
-      className="mx-5"
+      className="mx-5 mt-2.5"
     />
   );
 }
