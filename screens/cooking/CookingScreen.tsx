@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Footer, IconButton, ProgressBar, RecipeUnavailable, Screen, Text } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -34,7 +34,12 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
   const { recipeId, servings, planEntryId, stepIndex } = session;
   const stopCooking = useStopCooking();
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   useKeepAwakeWhileFocused();
+
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
 
   return (
     <Screen>
@@ -58,7 +63,7 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
         isSegmented={recipe.steps.length <= MAX_PROGRESS_SEGMENTS}
         className="mx-5 pb-1"
       />
-      <ScrollView key={stepIndex} contentContainerClassName="grow">
+      <ScrollView ref={scrollViewRef} contentContainerClassName="grow">
         <StepSwipeArea onSwipe={(stepOffset) => goToStep(stepIndex + stepOffset)}>
           <StepContent recipe={recipe} session={session} onStartTimer={startStepTimer} />
         </StepSwipeArea>

@@ -1,5 +1,13 @@
+import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { IngredientAmountRow, RowGroup, Text, useAnnouncement, type TextVariant } from '../../components';
+import {
+  Deferred,
+  IngredientAmountRow,
+  RowGroup,
+  Text,
+  useAnnouncement,
+  type TextVariant,
+} from '../../components';
 import { convertStepTemperatures, scaleIngredient, type Recipe, type TimerDefinition } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
@@ -41,23 +49,28 @@ export function StepContent({ recipe, session, onStartTimer }: StepContentProps)
         </Text>
         <Text variant={chooseStepVariant(text.length, (width * height) / fontScale ** 2)}>{text}</Text>
       </View>
-      <StepTimers recipe={recipe} session={session} onStart={onStartTimer} />
-      {ovenStep && <OvenStepCard recipeId={recipe.id} step={ovenStep} />}
-      {ingredients.length > 0 && (
-        <RowGroup
-          title="For this step"
-          footnote={isAnyShared ? 'Amounts are for the whole recipe.' : undefined}
-          className="pt-2"
-        >
-          {ingredients.map((ingredient, index) => (
-            <IngredientAmountRow
-              key={index}
-              ingredient={scaleIngredient(ingredient, recipe.servings, servings)}
-            />
-          ))}
-        </RowGroup>
-      )}
-      <AddTimerButton stepIndex={stepIndex} onStart={onStartTimer} />
+      <Deferred>
+        {/* The key resets the controls' state with each step. */}
+        <Fragment key={stepIndex}>
+          <StepTimers recipe={recipe} session={session} onStart={onStartTimer} />
+          {ovenStep && <OvenStepCard recipeId={recipe.id} step={ovenStep} />}
+          {ingredients.length > 0 && (
+            <RowGroup
+              title="For this step"
+              footnote={isAnyShared ? 'Amounts are for the whole recipe.' : undefined}
+              className="pt-2"
+            >
+              {ingredients.map((ingredient, index) => (
+                <IngredientAmountRow
+                  key={index}
+                  ingredient={scaleIngredient(ingredient, recipe.servings, servings)}
+                />
+              ))}
+            </RowGroup>
+          )}
+          <AddTimerButton stepIndex={stepIndex} onStart={onStartTimer} />
+        </Fragment>
+      </Deferred>
     </View>
   );
 }

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { SPRING } from '../../theme';
+import { projectOffset, SPRING } from '../../theme';
 
 const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 64;
-/** Adds the distance that the finger would travel in this time, so that a short flick counts as a swipe. */
-const PROJECTION_SECONDS = 0.1;
 const DRAG_RATIO = 0.4;
 
 interface StepSwipeAreaProps {
@@ -26,7 +24,7 @@ export function StepSwipeArea({ onSwipe, children }: StepSwipeAreaProps) {
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(translationX * DRAG_RATIO))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = translationX + velocityX * PROJECTION_SECONDS;
+      const distance = projectOffset(translationX, velocityX);
       if (isCompleted && Math.abs(distance) >= SWIPE_DISTANCE) scheduleOnRN(onSwipe, distance < 0 ? 1 : -1);
     })
     .onFinalize(() => offsetX.set(withSpring(0, SPRING)));
