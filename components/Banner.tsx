@@ -44,7 +44,8 @@ export function Banner({
   className,
 }: BannerProps) {
   const { color } = TONES[tone];
-  useAnnouncement(tone === 'danger' ? message : undefined);
+  const isUrgent = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isUrgent ? [title, message].filter(Boolean).join('. ') : undefined);
   const isLargeText = useIsLargeText();
 
   const actionButton = action && (
