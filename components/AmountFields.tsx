@@ -26,7 +26,6 @@ export function validateQuantityText(
 }
 
 interface AmountFieldsProps {
-  label?: string;
   placeholder?: string;
   quantityText: string;
   unit: Unit;
@@ -38,7 +37,6 @@ interface AmountFieldsProps {
 }
 
 export function AmountFields({
-  label = 'Quantity',
   quantityText,
   unit,
   onChangeQuantityText,
@@ -52,7 +50,7 @@ export function AmountFields({
     <Field hint={error ? undefined : hint}>
       <TextField
         ref={inputRef}
-        label={label}
+        label="Quantity"
         placeholder={placeholder}
         error={error}
         accessibilityHint={error ?? hint}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { CATEGORIES, CATEGORY_LABELS, type Category } from '../domain';
 import { FoodIcon } from './FoodIcon';
 import { OptionSheet } from './OptionSheet';
@@ -20,11 +19,6 @@ interface CategoryFieldProps {
 export function CategoryField({ value, onChange, hint }: CategoryFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <SelectField
@@ -32,7 +26,7 @@ export function CategoryField({ value, onChange, hint }: CategoryFieldProps) {
         valueLabel={CATEGORY_LABELS[value]}
         leading={<FoodIcon name="" category={value} />}
         hint={hint}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         isOpen={isOpen}

@@ -4,27 +4,17 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   title?: string;
-  message?: string;
   onRetry: () => void;
-  isRetrying?: boolean;
-  className?: string;
 }
 
-export function ErrorState({
-  title = "Couldn't load this",
-  message = 'Check your connection and try again.',
-  onRetry,
-  isRetrying,
-  className,
-}: ErrorStateProps) {
+export function ErrorState({ title = "Couldn't load this", onRetry }: ErrorStateProps) {
   return (
     <EmptyState
       icon={CloudAlert}
       tone="danger"
       title={title}
-      message={message}
-      action={{ label: 'Try again', icon: RotateCw, onPress: onRetry, isLoading: isRetrying }}
-      className={className}
+      message="Check your connection and try again."
+      action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { useColors, type ColorToken } from '../theme';
 
 interface ProgressBarProps {
   /** The accessible name. */
@@ -9,19 +8,10 @@ interface ProgressBarProps {
   max: number;
   /** Draws `max` separate segments instead of one bar. */
   isSegmented?: boolean;
-  color?: ColorToken;
   className?: string;
 }
 
-export function ProgressBar({
-  label,
-  value,
-  max,
-  isSegmented = false,
-  color = 'primary',
-  className,
-}: ProgressBarProps) {
-  const backgroundColor = useColors()[color];
+export function ProgressBar({ label, value, max, isSegmented = false, className }: ProgressBarProps) {
   const fillRatios = isSegmented
     ? Array.from({ length: max }, (_, index) => (index < value ? 1 : 0))
     : [max > 0 ? Math.min(value / max, 1) : 0];
@@ -38,7 +28,7 @@ export function ProgressBar({
     >
       {fillRatios.map((fillRatio, index) => (
         <View key={index} className="h-[5px] flex-1 overflow-hidden rounded-full bg-border">
-          <View className="h-full rounded-full" style={{ width: `${fillRatio * 100}%`, backgroundColor }} />
+          <View className="h-full rounded-full bg-primary" style={{ width: `${fillRatio * 100}%` }} />
         </View>
       ))}
     </View>

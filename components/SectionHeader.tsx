@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
@@ -7,17 +6,10 @@ interface SectionHeaderProps {
   title: string;
   variant?: 'section' | 'overline';
   detail?: string;
-  trailing?: ReactNode;
   className?: string;
 }
 
-export function SectionHeader({
-  title,
-  variant = 'section',
-  detail,
-  trailing,
-  className,
-}: SectionHeaderProps) {
+export function SectionHeader({ title, variant = 'section', detail, className }: SectionHeaderProps) {
   return (
     <View className={clsx('flex-row items-center gap-3', className)}>
       <Text
@@ -29,7 +21,6 @@ export function SectionHeader({
         {title}
       </Text>
       {detail ? <Text variant="caption">{detail}</Text> : null}
-      {trailing}
     </View>
   );
 }

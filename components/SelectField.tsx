@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
@@ -14,9 +13,7 @@ interface SelectFieldProps {
   onPress: () => void;
   icon?: LucideIcon;
   leading?: ReactNode;
-  error?: string;
   hint?: string;
-  className?: string;
 }
 
 /** A field whose value is chosen in a picker that `onPress` opens. */
@@ -34,10 +31,7 @@ export function SelectField({
         role="button"
         aria-label={`${fieldProps.label}: ${valueLabel ?? placeholder}`}
         onPress={() => onPress()}
-        className={clsx(
-          'min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-3.5 py-2 active:opacity-70',
-          fieldProps.error ? 'border-danger' : 'border-border',
-        )}
+        className="min-h-12 flex-row items-center gap-2.5 rounded-input border border-border bg-surface px-3.5 py-2 active:opacity-70"
       >
         {leading}
         {icon && <Icon icon={icon} color="foreground-muted" size={18} />}

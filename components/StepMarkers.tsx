@@ -8,7 +8,9 @@ import { describeOvenSetting } from './describeOvenSetting';
 import { Text } from './Text';
 
 function formatDuration(seconds: number): string {
-  return seconds % 60 === 0 ? formatMinutes(seconds / 60) : `${seconds} sec`;
+  const minutes = Math.floor(seconds / 60);
+  const parts = [minutes > 0 && formatMinutes(minutes), seconds % 60 > 0 && `${seconds % 60} sec`];
+  return parts.filter(Boolean).join(' ');
 }
 
 export function StepNumber({ stepIndex }: { stepIndex: number }) {

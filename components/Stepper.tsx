@@ -11,11 +11,10 @@ interface StepperProps {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
   formatValue?: (value: number) => string;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, formatValue = String }: StepperProps) {
+export function Stepper({ label, value, onChange, min, max, formatValue = String }: StepperProps) {
   return (
     <View className="flex-row items-center rounded-full border border-border bg-surface">
       <IconButton
@@ -24,7 +23,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(value - step, min))}
+        onPress={() => onChange(Math.max(value - 1, min))}
       />
       <Text aria-live="polite" variant="captionStrong" className="min-w-5 shrink grow text-center">
         {formatValue(value)}
@@ -35,7 +34,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
         icon={Plus}
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(value + step, max))}
+        onPress={() => onChange(Math.min(value + 1, max))}
       />
     </View>
   );

@@ -1,8 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { EmptyState } from '../../components';
-import { ScannedPhoto } from '../../components/ScannedPhoto';
+import { EmptyState, ScannedPhoto } from '../../components';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { PageScan } from './usePageScan';
 

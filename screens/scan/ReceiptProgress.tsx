@@ -1,6 +1,5 @@
 import type { LocalFile } from '../../adapters/files';
-import { Button } from '../../components';
-import { ScannedPhoto } from '../../components/ScannedPhoto';
+import { Button, ScannedPhoto } from '../../components';
 import { MessageLayout } from './MessageLayout';
 
 interface ReceiptProgressProps {
