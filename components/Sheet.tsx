@@ -72,12 +72,14 @@ const SheetContent = memo(
 
 function SheetPage(props: SheetProps) {
   const { isOpen, onClose, height } = props;
-  // The tap paints the header at the window's edge. The body renders in the background, and then the panel rises.
+  const isFullHeight = height === 'full';
+  // The tap paints the header at the window's edge, and the body renders in the background.
   const hasBody = useDeferredValue(true, false);
-  const openState = hasBody ? 'open' : 'peeking';
+  // A fitted panel rises only once its body has set its height.
+  const openState = hasBody || isFullHeight ? 'open' : 'peeking';
 
   return (
-    <SheetPanel state={isOpen ? openState : 'closed'} isFullHeight={height === 'full'} onDismiss={onClose}>
+    <SheetPanel state={isOpen ? openState : 'closed'} isFullHeight={isFullHeight} onDismiss={onClose}>
       <SheetContent {...props} hasBody={hasBody} />
     </SheetPanel>
   );
