@@ -77,7 +77,6 @@ import hotDog from '@lobehub/fluent-emoji-3d/assets/1f32d.webp';
 import hotPepper from '@lobehub/fluent-emoji-3d/assets/1f336-fe0f.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f368.webp';
 import iceCube from '@lobehub/fluent-emoji-3d/assets/1f9ca.webp';
-import jackOLantern from '@lobehub/fluent-emoji-3d/assets/1f383.webp';
 import kiwifruit from '@lobehub/fluent-emoji-3d/assets/1f95d.webp';
 import leafyGreen from '@lobehub/fluent-emoji-3d/assets/1f96c.webp';
 import lemon from '@lobehub/fluent-emoji-3d/assets/1f34b.webp';
@@ -85,7 +84,6 @@ import lobster from '@lobehub/fluent-emoji-3d/assets/1f99e.webp';
 import lollipop from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
 import lotionBottle from '@lobehub/fluent-emoji-3d/assets/1f9f4.webp';
 import mango from '@lobehub/fluent-emoji-3d/assets/1f96d.webp';
-import mapleLeaf from '@lobehub/fluent-emoji-3d/assets/1f341.webp';
 import meatOnBone from '@lobehub/fluent-emoji-3d/assets/1f356.webp';
 import melon from '@lobehub/fluent-emoji-3d/assets/1f348.webp';
 import octopus from '@lobehub/fluent-emoji-3d/assets/1f419.webp';
@@ -221,7 +219,6 @@ export const EMOJI_IMAGES = {
   '🌶️': hotPepper,
   '🍨': iceCream,
   '🧊': iceCube,
-  '🎃': jackOLantern,
   '🥝': kiwifruit,
   '🥬': leafyGreen,
   '🍋': lemon,
@@ -229,7 +226,6 @@ export const EMOJI_IMAGES = {
   '🍭': lollipop,
   '🧴': lotionBottle,
   '🥭': mango,
-  '🍁': mapleLeaf,
   '🍖': meatOnBone,
   '🍈': melon,
   '🐙': octopus,

@@ -127,10 +127,10 @@ export const BAKING = [
     'pine nuts',
     ['chestnuts', { piece: 10 }],
   ]),
-  ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'g', icon: '🌻', density: 0.58 }, [
+  ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'g', icon: 'seeds', density: 0.58 }, [
     'mixed seeds',
     'sunflower seeds',
-    ['pumpkin seeds, pepitas', { icon: '🎃', storage: 'nuts', density: 0.55 }],
+    ['pumpkin seeds, pepitas', { storage: 'nuts', density: 0.55 }],
     ['chia seeds, chia', { density: 0.7 }],
     ['flaxseed, flax seeds, linseed, ground flaxseed', { density: 0.5 }],
     ['hemp seeds, hemp hearts', { density: 0.65 }],

@@ -69,7 +69,7 @@ export const CANNED = [
       ['mushy peas', { icon: '🫛', piece: 300 }],
       ['canned green beans', { icon: '🫛', parent: 'green beans' }],
       ['canned mushrooms', { icon: 'mushroom', parent: 'mushrooms' }],
-      ['pumpkin purée, canned pumpkin', { icon: '🎃', density: 1.03, piece: 425 }],
+      ['pumpkin purée, canned pumpkin', { icon: 'pumpkin', density: 1.03, piece: 425 }],
       ['hominy', { icon: '🌽' }],
       ['water chestnuts', { piece: 225 }],
       ['bamboo shoots', { piece: 225 }],

@@ -12,7 +12,7 @@ export const FROZEN = [
     ['frozen berries, frozen mixed berries', { icon: '🫐', parent: 'berries' }],
     ['frozen blueberries', { icon: '🫐', parent: 'blueberries' }],
     ['frozen strawberries', { icon: '🍓', parent: 'strawberries' }],
-    ['frozen raspberries', { icon: '🍓', parent: 'raspberries' }],
+    ['frozen raspberries', { icon: 'raspberry', parent: 'raspberries' }],
     ['frozen mango', { icon: '🥭', parent: 'mangoes' }],
     ['frozen fruit', { icon: '🍓' }],
     ['ice, ice cubes', { unit: 'pack', storage: 'iceCream', density: 0.55, piece: 25, parent: 'water' }],
