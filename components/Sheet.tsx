@@ -50,28 +50,15 @@ function FittedBody({ children }: { children: ReactNode }) {
   );
 }
 
-const SheetContent = memo(
-  function SheetContent({
-    title,
-    subtitle,
-    height,
-    onClose,
-    children,
-    hasBody,
-  }: SheetProps & { hasBody: boolean }) {
-    return (
-      <>
-        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-        {hasBody && (height === 'full' ? children : <FittedBody>{children}</FittedBody>)}
-      </>
-    );
+/** A closing sheet keeps its last content, although the caller has usually cleared the data behind it. */
+const FrozenWhileClosing = memo(
+  function FrozenWhileClosing({ children }: { isOpen: boolean; children: ReactNode }) {
+    return children;
   },
-  // A closing sheet keeps its last content, although the caller has usually cleared the data behind it.
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
-function SheetPage(props: SheetProps) {
-  const { isOpen, onClose, height } = props;
+function SheetPage({ isOpen, onClose, title, subtitle, height, children }: SheetProps) {
   const isFullHeight = height === 'full';
   // The tap paints the header at the window's edge, and the body renders in the background.
   const hasBody = useDeferredValue(true, false);
@@ -79,8 +66,19 @@ function SheetPage(props: SheetProps) {
   const openState = hasBody || isFullHeight ? 'open' : 'peeking';
 
   return (
-    <SheetPanel state={isOpen ? openState : 'closed'} isFullHeight={isFullHeight} onDismiss={onClose}>
-      <SheetContent {...props} hasBody={hasBody} />
+    <SheetPanel
+      state={isOpen ? openState : 'closed'}
+      isFullHeight={isFullHeight}
+      onDismiss={onClose}
+      header={
+        <FrozenWhileClosing isOpen={isOpen}>
+          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        </FrozenWhileClosing>
+      }
+    >
+      <FrozenWhileClosing isOpen={isOpen}>
+        {hasBody && (isFullHeight ? children : <FittedBody>{children}</FittedBody>)}
+      </FrozenWhileClosing>
     </SheetPanel>
   );
 }

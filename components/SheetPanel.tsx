@@ -11,8 +11,7 @@ import { OVERLAY_TRANSITION_MS } from './Backdrop';
 const TOP_GAP = 16;
 /** The height that shows before the panel rises: its handle and title. */
 const PEEK_HEIGHT = 72;
-/** Above the slop of a scroll view, so that content which can scroll takes the gesture first. */
-const DRAG_SLOP = 16;
+const DRAG_SLOP = 8;
 const DISMISS_DISTANCE = 120;
 const RISE_SPRING = { ...SPRING, overshootClamping: true };
 const CLOSE_TIMING = { duration: OVERLAY_TRANSITION_MS };
@@ -21,11 +20,13 @@ interface SheetPanelProps {
   state: 'peeking' | 'open' | 'closed';
   isFullHeight: boolean;
   onDismiss: () => void;
+  /** Only the header drags. On Android, a pan around the body would take fast flicks from its scroll view. */
+  header: ReactNode;
   children: ReactNode;
 }
 
 /** The sliding surface of a sheet. It moves by a share of its own height, so it never waits for a measurement. */
-export function SheetPanel({ state, isFullHeight, onDismiss, children }: SheetPanelProps) {
+export function SheetPanel({ state, isFullHeight, onDismiss, header, children }: SheetPanelProps) {
   const { top } = useSafeAreaInsets();
   const [dismissCount, setDismissCount] = useState(0);
   const hiddenShare = useSharedValue(1);
@@ -53,7 +54,6 @@ export function SheetPanel({ state, isFullHeight, onDismiss, children }: SheetPa
   const drag = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(DRAG_SLOP)
-    .failOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .onUpdate(({ translationY }) => {
       'worklet';
       offsetY.set(Math.max(0, translationY));
@@ -67,21 +67,24 @@ export function SheetPanel({ state, isFullHeight, onDismiss, children }: SheetPa
 
   return (
     <View style={[styles.container, { paddingTop: top + TOP_GAP }]}>
-      <GestureDetector gesture={drag}>
-        <Animated.View style={[isFullHeight ? styles.full : styles.fitted, animatedStyle]}>
-          <View
-            className={clsx(
-              'rounded-t-[28px] border-t border-border bg-background',
-              isFullHeight ? 'flex-1' : 'shrink',
-            )}
-          >
-            <View className="my-2 h-1 w-10 self-center rounded-full bg-outline/40" />
-            {children}
-            {/* Takes the second tap of a double tap, which would repeat the action that closed the sheet. */}
-            {state === 'closed' && <View style={StyleSheet.absoluteFill} />}
-          </View>
-        </Animated.View>
-      </GestureDetector>
+      <Animated.View style={[isFullHeight ? styles.full : styles.fitted, animatedStyle]}>
+        <View
+          className={clsx(
+            'rounded-t-[28px] border-t border-border bg-background',
+            isFullHeight ? 'flex-1' : 'shrink',
+          )}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View className="my-2 h-1 w-10 self-center rounded-full bg-outline/40" />
+              {header}
+            </View>
+          </GestureDetector>
+          {children}
+          {/* Takes the second tap of a double tap, which would repeat the action that closed the sheet. */}
+          {state === 'closed' && <View style={StyleSheet.absoluteFill} />}
+        </View>
+      </Animated.View>
     </View>
   );
 }
