@@ -1,9 +1,12 @@
 import type { ImageSourcePropType } from 'react-native';
+import almonds from './drawings/almonds.webp';
 import asparagus from './drawings/asparagus.webp';
 import bakingTin from './drawings/baking-tin.webp';
 import beet from './drawings/beet.webp';
 import cauliflower from './drawings/cauliflower.webp';
+import cereal from './drawings/cereal.webp';
 import condimentJar from './drawings/condiment-jar.webp';
+import dip from './drawings/dip.webp';
 import flour from './drawings/flour.webp';
 import greenOnion from './drawings/green-onion.webp';
 import jamJar from './drawings/jam-jar.webp';
@@ -25,11 +28,14 @@ import yogurt from './drawings/yogurt.webp';
 
 /** Icons for foods that no emoji depicts. `npm run icons:food` renders them from their SVG files. */
 export const DRAWING_IMAGES = {
+  almonds,
   asparagus,
   bakingTin,
   beet,
   cauliflower,
+  cereal,
   condimentJar,
+  dip,
   flour,
   greenOnion,
   jamJar,

@@ -20,7 +20,6 @@ import blossom from '@lobehub/fluent-emoji-3d/assets/1f33c.webp';
 import blueberries from '@lobehub/fluent-emoji-3d/assets/1fad0.webp';
 import bottleWithPoppingCork from '@lobehub/fluent-emoji-3d/assets/1f37e.webp';
 import bouquet from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
-import bowlWithSpoon from '@lobehub/fluent-emoji-3d/assets/1f963.webp';
 import bread from '@lobehub/fluent-emoji-3d/assets/1f35e.webp';
 import broccoli from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
 import burrito from '@lobehub/fluent-emoji-3d/assets/1f32f.webp';
@@ -162,7 +161,6 @@ export const EMOJI_IMAGES = {
   '🫐': blueberries,
   '🍾': bottleWithPoppingCork,
   '💐': bouquet,
-  '🥣': bowlWithSpoon,
   '🍞': bread,
   '🥦': broccoli,
   '🌯': burrito,

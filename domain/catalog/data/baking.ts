@@ -25,7 +25,7 @@ export const BAKING = [
   ),
   ...defineFoods({ category: 'dry_goods', storage: 'flour', unit: 'g', icon: 'flour', density: 0.53 }, [
     'gluten-free flour',
-    ['almond flour, ground almonds, almond meal', { icon: '🌰', density: 0.41 }],
+    ['almond flour, ground almonds, almond meal', { icon: 'almonds', density: 0.41 }],
     ['coconut flour', { icon: '🥥', density: 0.47 }],
     ['rice flour', { density: 0.65 }],
     ['chickpea flour, gram flour, besan', { density: 0.4 }],
@@ -70,7 +70,7 @@ export const BAKING = [
       'vanilla extract, vanilla, vanilla essence, vanilla bean paste, vanilla paste',
       { icon: '🌼', unit: 'ml', storage: 'syrup', density: 0.88 },
     ],
-    ['almond extract', { icon: '🌰', unit: 'ml', storage: 'syrup', density: 0.88 }],
+    ['almond extract', { icon: 'almonds', unit: 'ml', storage: 'syrup', density: 0.88 }],
     ['peppermint extract', { icon: '🌿', unit: 'ml', storage: 'syrup', density: 0.88 }],
     ['rose water, rosewater', { icon: '🌼', unit: 'ml', density: 1 }],
     ['orange blossom water', { icon: '🌼', unit: 'ml', density: 1 }],
@@ -112,7 +112,7 @@ export const BAKING = [
       ],
     ],
   ),
-  ...defineFoods({ category: 'dry_goods', storage: 'nuts', unit: 'g', icon: '🌰', density: 0.58 }, [
+  ...defineFoods({ category: 'dry_goods', storage: 'nuts', unit: 'g', icon: 'almonds', density: 0.58 }, [
     ['nuts, mixed nuts', { category: 'snacks', icon: '🥜' }],
     ['peanuts, roasted peanuts', { category: 'snacks', icon: '🥜', parent: 'nuts' }],
     ['almonds', { parent: 'nuts' }],
@@ -125,7 +125,7 @@ export const BAKING = [
     ['macadamias, macadamia nuts', { category: 'snacks', parent: 'nuts' }],
     ['brazil nuts', { category: 'snacks', parent: 'nuts' }],
     'pine nuts',
-    ['chestnuts', { piece: 10 }],
+    ['chestnuts', { icon: '🌰', piece: 10 }],
   ]),
   ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'g', icon: 'seeds', density: 0.58 }, [
     'mixed seeds',

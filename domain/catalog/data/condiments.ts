@@ -17,7 +17,7 @@ export const CONDIMENTS = [
     'sesame oil, toasted sesame oil',
     ['chili oil, chili crisp', { icon: '🌶️', contains: ['gluten', 'fish'] }],
     'truffle oil',
-    ['walnut oil', { icon: '🌰' }],
+    'walnut oil',
   ]),
   ...defineFoods(
     { category: 'condiments', storage: 'vinegar', unit: 'ml', icon: 'sauceBottle', density: 1.01 },
@@ -207,7 +207,7 @@ export const CONDIMENTS = [
       ['thousand island dressing', { parent: 'salad dressing' }],
     ],
   ),
-  ...defineFoods({ category: 'condiments', storage: 'chilledDip', unit: 'g', icon: '🥣', density: 1 }, [
+  ...defineFoods({ category: 'condiments', storage: 'chilledDip', unit: 'g', icon: 'dip', density: 1 }, [
     'hummus, houmous, hommus',
     ['guacamole', { icon: '🥑', storage: 'preparedFood', contains: ['dairy'] }],
     ['baba ganoush', { icon: '🍆', contains: ['dairy', 'egg'] }],
@@ -230,9 +230,9 @@ export const CONDIMENTS = [
       ['apple butter', { icon: '🍎', density: 1.15 }],
       ['nut butter', { icon: '🥜', density: 1.08 }],
       ['peanut butter', { icon: '🥜', density: 1.08, parent: 'nut butter' }],
-      ['almond butter', { icon: '🌰', density: 1.05, parent: 'nut butter' }],
+      ['almond butter', { icon: 'almonds', density: 1.05, parent: 'nut butter' }],
       ['sunflower butter, sunflower seed butter', { icon: '🌻', density: 1.05 }],
-      ['cashew butter', { icon: '🌰', density: 1.05, parent: 'nut butter' }],
+      ['cashew butter', { icon: 'almonds', density: 1.05, parent: 'nut butter' }],
       [
         'chocolate spread, nutella, hazelnut spread, chocolate hazelnut spread',
         { icon: '🍫', density: 1.25, contains: ['dairy'] },

@@ -134,7 +134,7 @@ export const GRAINS = [
       category: 'dry_goods',
       storage: 'cereal',
       unit: 'pack',
-      icon: '🥣',
+      icon: 'cereal',
       density: 0.15,
       contains: ['gluten', 'dairy', 'honey', 'animal'],
     },
