@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Backdrop, OVERLAY_TRANSITION_MS } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
-import { useBottomInset } from './useBottomInset';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -16,6 +16,8 @@ export interface SheetProps {
   subtitle?: string;
   /** `content` fits and scrolls the children. `full` fills the window, and the children bring their own list. */
   height?: 'content' | 'full';
+  /** The children render their own `SheetBody`, to give it actions. `full` implies this. */
+  hasOwnBody?: boolean;
   /** In a sheet with several pages, a change replaces the panel, which rises again over the same backdrop. */
   pageKey?: string;
   children: ReactNode;
@@ -23,30 +25,24 @@ export interface SheetProps {
 
 function SheetHeader({ title, subtitle, onClose }: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
   return (
-    <View className="flex-row items-center gap-3 px-5 pb-3">
-      <View className="flex-1">
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+    <View className="flex-row items-start gap-3 px-5 pb-3">
+      <View className="flex-1 self-center">
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       <IconButton variant="muted" icon={X} label="Close" onPress={onClose} />
     </View>
-  );
-}
-
-function FittedBody({ children }: { children: ReactNode }) {
-  const bottomInset = useBottomInset();
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-      <View className="gap-4 px-5 pt-1" style={{ paddingBottom: bottomInset + 8 }}>
-        {children}
-      </View>
-    </ScrollView>
   );
 }
 
@@ -58,7 +54,7 @@ const FrozenWhileClosing = memo(
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
-function SheetPage({ isOpen, onClose, title, subtitle, height, children }: SheetProps) {
+function SheetPage({ isOpen, onClose, title, subtitle, height, hasOwnBody, children }: SheetProps) {
   const isFullHeight = height === 'full';
   // The tap paints the header at the window's edge, and the body renders in the background.
   const hasBody = useDeferredValue(true, false);
@@ -77,7 +73,7 @@ function SheetPage({ isOpen, onClose, title, subtitle, height, children }: Sheet
       }
     >
       <FrozenWhileClosing isOpen={isOpen}>
-        {hasBody && (isFullHeight ? children : <FittedBody>{children}</FittedBody>)}
+        {hasBody && (isFullHeight || hasOwnBody ? children : <SheetBody>{children}</SheetBody>)}
       </FrozenWhileClosing>
     </SheetPanel>
   );

@@ -45,6 +45,7 @@ export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
+export * from './SheetBody';
 export * from './Skeleton';
 export * from './SlidingIndicator';
 export * from './SorrelLeaf';

@@ -1,12 +1,12 @@
 import { FormikProvider, useFormik, type FormikErrors } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import { View } from 'react-native';
 import {
   AmountFields,
   Button,
   CategoryField,
   FormTextField,
   Sheet,
+  SheetBody,
   validateNameText,
   validateQuantityText,
 } from '../../components';
@@ -53,7 +53,7 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
   const subtitle = item && authorName ? `${authorName} added this${SOURCE_SUFFIXES[item.source]}` : undefined;
 
   return (
-    <Sheet isOpen={item !== null} onClose={onClose} title="Edit item" subtitle={subtitle}>
+    <Sheet isOpen={item !== null} onClose={onClose} title="Edit item" subtitle={subtitle} hasOwnBody>
       {item && <ItemForm key={item.id} item={item} onClose={onClose} />}
     </Sheet>
   );
@@ -92,30 +92,35 @@ function ItemForm({ item, onClose }: { item: ListItem; onClose: () => void }) {
 
   return (
     <FormikProvider value={form}>
-      <FormTextField
-        name="name"
-        label="Name"
-        returnKeyType="done"
-        onSubmitEditing={() => form.handleSubmit()}
-      />
-      <AmountFields
-        placeholder="Optional"
-        quantityText={form.values.quantityText}
-        unit={form.values.unit}
-        error={form.submitCount > 0 ? form.errors.quantityText : undefined}
-        onChangeQuantityText={(text) => form.setFieldValue('quantityText', text)}
-        onChangeUnit={(unit) => form.setFieldValue('unit', unit)}
-      />
-      <CategoryField
-        value={form.values.category}
-        hint={form.values.category === item.category ? undefined : 'Remembered for next time'}
-        onChange={(category) => form.setFieldValue('category', category)}
-      />
-      <NeededFor item={item} onNavigate={onClose} />
-      <View className="flex-row gap-2.5">
-        <Button variant="dangerGhost" icon={Trash} label="Delete" onPress={removeItem} />
-        <Button label="Save" className="flex-1" onPress={() => form.handleSubmit()} />
-      </View>
+      <SheetBody
+        actions={
+          <>
+            <Button variant="dangerGhost" icon={Trash} label="Delete" onPress={removeItem} />
+            <Button label="Save" className="grow" onPress={() => form.handleSubmit()} />
+          </>
+        }
+      >
+        <FormTextField
+          name="name"
+          label="Name"
+          returnKeyType="done"
+          onSubmitEditing={() => form.handleSubmit()}
+        />
+        <AmountFields
+          placeholder="Optional"
+          quantityText={form.values.quantityText}
+          unit={form.values.unit}
+          error={form.submitCount > 0 ? form.errors.quantityText : undefined}
+          onChangeQuantityText={(text) => form.setFieldValue('quantityText', text)}
+          onChangeUnit={(unit) => form.setFieldValue('unit', unit)}
+        />
+        <CategoryField
+          value={form.values.category}
+          hint={form.values.category === item.category ? undefined : 'Remembered for next time'}
+          onChange={(category) => form.setFieldValue('category', category)}
+        />
+        <NeededFor item={item} onNavigate={onClose} />
+      </SheetBody>
     </FormikProvider>
   );
 }

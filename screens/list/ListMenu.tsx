@@ -23,7 +23,7 @@ export function ListMenu({ isOpen, hasCheckedItems, onClose }: ListMenuProps) {
   };
   const clearAction = {
     label: 'Clear checked',
-    description: 'Remove them without adding them to the pantry',
+    description: "They won't be added to your pantry",
     icon: ListX,
     isDestructive: true,
     onPress: clearCheckedItems,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, describeSlot, Sheet } from '../../components';
+import { Button, describeSlot, Sheet, SheetBody } from '../../components';
 import {
   addWeeks,
   findMealInSlot,
@@ -53,7 +53,15 @@ function AddToPlanForm({ recipe, servings: initialServings, onClose }: Omit<AddT
   }
 
   return (
-    <>
+    <SheetBody
+      actions={
+        <Button
+          label={`${findMealInSlot(entries, target) ? 'Replace' : 'Add to'} ${describeSlot(target)}`}
+          onPress={addMeal}
+          className="flex-1"
+        />
+      }
+    >
       <SlotPicker
         firstWeekStart={getWeekStart(today)}
         value={target}
@@ -63,17 +71,19 @@ function AddToPlanForm({ recipe, servings: initialServings, onClose }: Omit<AddT
         }
       />
       <ServingsRow value={servings} onChange={setServings} />
-      <Button
-        label={`${findMealInSlot(entries, target) ? 'Replace' : 'Add to'} ${describeSlot(target)}`}
-        onPress={addMeal}
-      />
-    </>
+    </SheetBody>
   );
 }
 
 export function AddToPlanSheet({ isOpen, ...formProps }: AddToPlanSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} title="Add to plan" subtitle={formProps.recipe.title}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      title="Add to plan"
+      subtitle={formProps.recipe.title}
+      hasOwnBody
+    >
       <AddToPlanForm {...formProps} />
     </Sheet>
   );

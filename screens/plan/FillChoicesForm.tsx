@@ -2,7 +2,16 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import memoizeOne from 'memoize-one';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Chip, ChipGroup, Field, MEAL_TYPE_LABELS, type Option } from '../../components';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  MEAL_TYPE_LABELS,
+  SheetBody,
+  type Option,
+} from '../../components';
 import {
   addWeeks,
   capitalizeName,
@@ -90,7 +99,26 @@ export function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillCho
   }
 
   return (
-    <>
+    <SheetBody
+      actions={
+        <Button
+          icon={Sparkles}
+          label={slotCount > 0 ? `Fill ${formatMealCount(slotCount)}` : 'Nothing to fill'}
+          isDisabled={slotCount === 0}
+          onPress={fillSlots}
+          className="flex-1"
+        />
+      }
+    >
+      {nextWeekHint && (
+        <Banner message={nextWeekHint} action={{ label: 'Go to next week', onPress: onShowNextWeek }} />
+      )}
+      {unfillableRequest === request && (
+        <Banner
+          tone="warning"
+          message="No recipe fits these choices. Allow more time or choose another diet."
+        />
+      )}
       <Field label="Meals" error={choices.slots.length === 0 ? 'Choose at least one meal.' : undefined}>
         <View className="flex-row flex-wrap gap-x-2">
           {MEAL_SLOTS.map((slot) => (
@@ -119,21 +147,6 @@ export function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillCho
           onChange={(maxWeekdayMinutes) => changeChoices({ maxWeekdayMinutes })}
         />
       </Field>
-      {nextWeekHint && (
-        <Banner message={nextWeekHint} action={{ label: 'Go to next week', onPress: onShowNextWeek }} />
-      )}
-      {unfillableRequest === request && (
-        <Banner
-          tone="warning"
-          message="No recipe fits these choices. Allow more time or choose another diet."
-        />
-      )}
-      <Button
-        icon={Sparkles}
-        label={slotCount > 0 ? `Fill ${formatMealCount(slotCount)}` : 'Nothing to fill'}
-        isDisabled={slotCount === 0}
-        onPress={fillSlots}
-      />
-    </>
+    </SheetBody>
   );
 }

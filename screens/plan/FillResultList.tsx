@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,7 +17,9 @@ import {
   IconButton,
   RecipePicture,
   RowGroup,
+  SheetBody,
   Text,
+  useIsLargeText,
 } from '../../components';
 import {
   explainMeals,
@@ -36,7 +39,7 @@ import { showToast } from '../../stores/toastStore';
 import type { ColorToken } from '../../theme';
 import type { FillResult } from './FillChoicesForm';
 import { describeReason, formatMealCount } from './labels';
-import { SheetList } from './SheetList';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const REASON_STYLES: Record<PickReason['kind'], { icon: LucideIcon; color: ColorToken }> = {
   expiring: { icon: Hourglass, color: 'primary' },
@@ -56,9 +59,14 @@ interface PickRowProps {
 }
 
 function PickRow({ entry, recipe, reason, hasAlternative, onSwap }: PickRowProps) {
+  const isLargeText = useIsLargeText();
+  const pictureSize = useIsNarrowWindow() ? 'h-12 w-12' : 'h-16 w-16';
+
   return (
-    <View className="flex-row items-center gap-3 py-2.5 pl-2.5 pr-1">
-      <RecipePicture recipe={recipe} size="thumbnail" className="h-16 w-16 rounded-input" />
+    <View className={clsx('flex-row items-center py-2.5 pr-1', isLargeText ? 'pl-3.5' : 'pl-2.5')}>
+      {!isLargeText && (
+        <RecipePicture recipe={recipe} size="thumbnail" className={clsx('mr-3 rounded-input', pictureSize)} />
+      )}
       <View aria-live="polite" className="flex-1">
         <Text variant="tab" color="foreground-muted">
           {describeSlot(entry)}
@@ -66,7 +74,7 @@ function PickRow({ entry, recipe, reason, hasAlternative, onSwap }: PickRowProps
         <Text variant="card">{recipe.title}</Text>
         {reason && (
           <View className="flex-row gap-1">
-            <View className="pt-[3px]">
+            <View className={isLargeText ? 'pt-3' : 'pt-[3px]'}>
               <Icon {...REASON_STYLES[reason.kind]} size={13} />
             </View>
             <Text variant="caption" color={REASON_STYLES[reason.kind].color} className="flex-1">
@@ -122,11 +130,11 @@ export function FillResultList({ result, weekStart, onClose, onShop }: FillResul
   }
 
   return (
-    <SheetList
+    <SheetBody
       actions={
         <>
-          <Button variant="secondary" label="Undo" onPress={undoFill} />
-          <Button label="Shop for this week" className="grow" onPress={onShop} />
+          <Button variant="secondary" label="Undo" className="grow" onPress={undoFill} />
+          <Button label="Shop for this week" className="shrink grow-[6]" onPress={onShop} />
         </>
       }
     >
@@ -134,7 +142,7 @@ export function FillResultList({ result, weekStart, onClose, onShop }: FillResul
         <Banner
           tone="warning"
           title={`${formatMealCount(result.unfilledCount)} left empty`}
-          message="Too few recipes fit your choices without repeating one. Allow more time or choose another diet."
+          message="Too few recipes fit. Allow more time or choose another diet."
         />
       )}
       <RowGroup>
@@ -154,6 +162,6 @@ export function FillResultList({ result, weekStart, onClose, onShop }: FillResul
           );
         })}
       </RowGroup>
-    </SheetList>
+    </SheetBody>
   );
 }

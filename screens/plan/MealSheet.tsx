@@ -60,7 +60,7 @@ function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProp
         recipe={recipe}
         size="full"
         className={clsx('rounded-card', !isLargeText && 'w-[44%]')}
-        style={{ aspectRatio: 4 / 3 }}
+        style={{ aspectRatio: isLargeText ? 5 / 2 : 4 / 3 }}
       >
         {entry.cooked && (
           <Badge label="Cooked" tone="success" icon={CircleCheck} className="absolute left-2 top-2" />
@@ -81,9 +81,11 @@ function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProp
   );
 }
 
-function describeMeal(entry: PlanEntry, recipe: Recipe | undefined): string {
+function describeMeal(entry: PlanEntry, recipe: Recipe | undefined, isReadOnly: boolean): string {
   const time = recipe?.totalMinutes ? [formatMinutes(recipe.totalMinutes)] : [];
-  return [describeSlot(entry), ...time, pluralize('serving', entry.servings, true)].join(' · ');
+  // An editable meal shows its servings in the stepper.
+  const servings = isReadOnly ? [pluralize('serving', entry.servings, true)] : [];
+  return [describeSlot(entry), ...time, ...servings].join(' · ');
 }
 
 export function MealSheet({ entry, isReadOnly, onClose, onSwap, onMove, onRemove }: MealSheetProps) {
@@ -101,7 +103,7 @@ export function MealSheet({ entry, isReadOnly, onClose, onSwap, onMove, onRemove
       isOpen={entry !== null}
       onClose={onClose}
       title={getMealTitle(recipe)}
-      subtitle={entry ? describeMeal(entry, recipe) : undefined}
+      subtitle={entry ? describeMeal(entry, recipe, isReadOnly) : undefined}
     >
       {entry && recipe && (
         <RecipeActions entry={entry} recipe={recipe} isReadOnly={isReadOnly} onClose={onClose} />

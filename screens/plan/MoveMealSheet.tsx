@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, describeSlot, Sheet } from '../../components';
+import { Button, describeSlot, Sheet, SheetBody } from '../../components';
 import { addWeeks, getWeekStart, isSameSlot, type PlanEntry, type PlanSlot } from '../../domain';
 import { usePlanMutations } from '../../hooks/usePlanMutations';
 import { useRecipes } from '../../hooks/useRecipes';
@@ -27,19 +27,23 @@ function MoveMealForm({ entry, onClose }: { entry: PlanEntry; onClose: () => voi
   }
 
   return (
-    <>
+    <SheetBody
+      actions={
+        <Button
+          label={isUnchanged ? 'Choose a day or meal' : `Move to ${describeSlot(target)}`}
+          isDisabled={isUnchanged}
+          onPress={moveMeal}
+          className="flex-1"
+        />
+      }
+    >
       <SlotPicker
         firstWeekStart={isNextWeek ? getWeekStart(today) : entryWeekStart}
         value={target}
         onChange={setTarget}
         describeOccupant={describeOccupant}
       />
-      <Button
-        label={isUnchanged ? 'Choose a day or meal' : `Move to ${describeSlot(target)}`}
-        isDisabled={isUnchanged}
-        onPress={moveMeal}
-      />
-    </>
+    </SheetBody>
   );
 }
 
@@ -54,7 +58,7 @@ export function MoveMealSheet({ entry, onClose }: MoveMealSheetProps) {
   const subtitle = entry ? getMealTitle(recipesById.get(entry.recipeId)) : undefined;
 
   return (
-    <Sheet isOpen={entry !== null} onClose={onClose} title="Move meal" subtitle={subtitle}>
+    <Sheet isOpen={entry !== null} onClose={onClose} title="Move meal" subtitle={subtitle} hasOwnBody>
       {entry && <MoveMealForm entry={entry} onClose={onClose} />}
     </Sheet>
   );

@@ -100,13 +100,7 @@ function RecipePicker({ slot, onPick }: RecipePickerProps) {
   function renderEmptyState() {
     if (status === 'loading') return <SkeletonRows label="Loading recipes" className="pt-3" />;
     if (status === 'error') return <ErrorState title="Couldn't load recipes" onRetry={retry} />;
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No recipes found"
-        message="Try a dish or an ingredient, like “soup” or “eggs”."
-      />
-    );
+    return <EmptyState icon={SearchX} title="No recipes found" message="Try a dish or an ingredient." />;
   }
 
   return (

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Button, EmptyState, FoodIcon, RowGroup, Text } from '../../components';
+import { Button, EmptyState, FoodIcon, RowGroup, SheetBody, Text } from '../../components';
 import { CATEGORIES, formatListAmount, groupListItems, type ListItem } from '../../domain';
 import type { ShoppingOutcome } from '../../hooks/useShopForWeek';
 import { showToast } from '../../stores/toastStore';
 import { describeListChanges } from './labels';
-import { SheetList } from './SheetList';
 
-/** A longer summary fills the window and scrolls under its buttons. */
+/** A longer summary fills the window, so its sheet rises without waiting for the rows. */
 const MAX_FITTED_ITEM_COUNT = 5;
 
 function ItemRow({ item }: { item: ListItem }) {
@@ -23,15 +22,13 @@ function ItemRow({ item }: { item: ListItem }) {
   );
 }
 
-const isLongSummary = ({ items }: ShoppingOutcome) => items.length > MAX_FITTED_ITEM_COUNT;
-
 /** Returns the props of the sheet that holds a `ShoppingSummary`. */
 export function getShoppingSheetProps(outcome: ShoppingOutcome) {
   const itemCount = outcome.items.length;
   return {
     title: itemCount > 0 ? `${pluralize('item', itemCount, true)} to buy` : 'All set',
     subtitle: describeListChanges(outcome) ?? 'Your list was already up to date',
-    height: isLongSummary(outcome) ? 'full' : 'content',
+    height: itemCount > MAX_FITTED_ITEM_COUNT ? 'full' : 'content',
   } as const;
 }
 
@@ -63,21 +60,15 @@ export function ShoppingSummary({ outcome, onClose }: { outcome: ShoppingOutcome
       <EmptyState
         foods={['carrot', 'eggs', 'bread']}
         title="Nothing more to buy"
-        message="Your pantry and basket cover the week."
+        message="You have what you need."
       />
     );
   const actions = (
     <>
-      {hasChanges && <Button variant="secondary" label="Undo" onPress={undoChanges} />}
-      <Button label="View list" className="grow" onPress={openList} />
+      {hasChanges && <Button variant="secondary" label="Undo" className="grow" onPress={undoChanges} />}
+      <Button label="View list" className="grow-[6]" onPress={openList} />
     </>
   );
 
-  if (isLongSummary(outcome)) return <SheetList actions={actions}>{content}</SheetList>;
-  return (
-    <>
-      {content}
-      <View className="flex-row flex-wrap gap-2">{actions}</View>
-    </>
-  );
+  return <SheetBody actions={actions}>{content}</SheetBody>;
 }

@@ -2,13 +2,25 @@ import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { describeSlot, Icon, MEAL_TYPE_LABELS, RecipePicture, Text } from '../../components';
-import type { PlanEntry, PlanSlot, Recipe } from '../../domain';
+import { MEAL_SLOTS, type PlanEntry, type PlanSlot, type Recipe } from '../../domain';
 import { SHADOWS } from '../../theme';
 import { getMealTitle } from './labels';
 
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove' }];
+
+/** The part of the window's width that holds no title: margins, the day column, gaps and cell padding. */
+const GRID_SPACING_WIDTH = 134;
+const AVERAGE_CHARACTER_WIDTH = 6.1;
+
+/** Returns 1 if the title's first word is wider than a grid cell, so it is truncated instead of split. */
+function useGridTitleLineCount(title: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const [firstWord = ''] = title.split(/[\s-]/);
+  const lineWidth = (width - GRID_SPACING_WIDTH) / MEAL_SLOTS.length;
+  return firstWord.length * AVERAGE_CHARACTER_WIDTH * fontScale > lineWidth ? 1 : 2;
+}
 
 interface CellProps {
   /** A wide cell spans the screen and names its meal, in place of a column heading. */
@@ -56,6 +68,7 @@ interface MealCellProps extends CellProps {
 export const MealCell = memo(function MealCell(props: MealCellProps) {
   const { entry, recipe, isWide, isReadOnly, onPress, onRemove } = props;
   const title = getMealTitle(recipe);
+  const gridTitleLineCount = useGridTitleLineCount(title);
   const removalProps = !isReadOnly && {
     onLongPress: () => onRemove(entry),
     accessibilityActions: REMOVE_ACTIONS,
@@ -92,7 +105,7 @@ export const MealCell = memo(function MealCell(props: MealCellProps) {
         <Text
           variant={isWide ? 'bodyStrong' : 'tab'}
           color={entry.cooked ? 'foreground-muted' : 'foreground'}
-          numberOfLines={isWide ? 3 : 2}
+          numberOfLines={isWide ? 3 : gridTitleLineCount}
         >
           {title}
         </Text>

@@ -83,7 +83,7 @@ export function WeekActions({ weekStart, weekMeals, onShowNextWeek, children }: 
         <WeekButton icon={ShoppingBasket} label="Shop for this week" onPress={showShoppingSummary} />
       )}
       {children}
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} pageKey={page.name} {...pageProps}>
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} pageKey={page.name} hasOwnBody {...pageProps}>
         {page.name === 'choices' && (
           <FillChoicesForm
             weekStart={weekStart}

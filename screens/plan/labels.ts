@@ -61,17 +61,19 @@ export function describeReason(reason: PickReason, mealDate: CalendarDate): stri
   }
 }
 
-/** Returns "Your list: 3 added, 1 removed", or null if the list did not change. */
+/** Returns "3 added to your list" or "Your list: 3 added, 1 removed", or null if the list did not change. */
 export function describeListChanges({
   addedCount,
   updatedCount,
   removedCount,
 }: ShoppingSummary): string | null {
   const changes = [
-    { count: addedCount, verb: 'added' },
-    { count: updatedCount, verb: 'updated' },
-    { count: removedCount, verb: 'removed' },
+    { count: addedCount, verb: 'added', preposition: 'to' },
+    { count: updatedCount, verb: 'updated', preposition: 'on' },
+    { count: removedCount, verb: 'removed', preposition: 'from' },
   ].filter(({ count }) => count > 0);
-  if (changes.length === 0) return null;
+  const [change] = changes;
+  if (!change) return null;
+  if (changes.length === 1) return `${change.count} ${change.verb} ${change.preposition} your list`;
   return `Your list: ${changes.map(({ count, verb }) => `${count} ${verb}`).join(', ')}`;
 }
