@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View, type AccessibilityActionEvent, type PressableProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -12,6 +12,9 @@ import { Text } from './Text';
 const ACTION_WIDTH = 76;
 const SWIPE_SLOP = 10;
 const SETTLE_SPRING = { ...SPRING, overshootClamping: true };
+
+/** The close function of each open row, so that opening a row closes the others. */
+const openRowClosers = new Set<() => void>();
 
 export interface SwipeAction {
   label: string;
@@ -64,20 +67,26 @@ export function SwipeableRow({
   const offsetX = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-  // A row that is recycled while open closes at once.
-  if (revealedItemId !== null && !isRevealed) setRevealedItemId(null);
-  useEffect(() => {
-    if (isRevealed) return () => offsetX.set(0);
-  }, [isRevealed, offsetX]);
-
-  function closeRow() {
+  const closeRow = useCallback(() => {
     offsetX.set(
       withSpring(0, SETTLE_SPRING, (isFinished) => {
         'worklet';
         if (isFinished) scheduleOnRN(setRevealedItemId, null);
       }),
     );
-  }
+  }, [offsetX]);
+
+  // A row that is recycled while open closes at once.
+  if (revealedItemId !== null && !isRevealed) setRevealedItemId(null);
+  useEffect(() => {
+    if (!isRevealed) return;
+    openRowClosers.forEach((closeOtherRow) => closeOtherRow());
+    openRowClosers.add(closeRow);
+    return () => {
+      openRowClosers.delete(closeRow);
+      offsetX.set(0);
+    };
+  }, [isRevealed, offsetX, closeRow]);
 
   const swipe = Gesture.Pan()
     .withTestId('row-swipe')
