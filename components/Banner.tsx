@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { TONES, type Tone } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,6 +21,9 @@ const TONE_ICONS: Record<Tone, LucideIcon> = {
   warning: TriangleAlert,
   danger: CircleAlert,
 };
+
+/** In a narrower window, an action beside a title leaves the text a few words a line. */
+const MIN_SIDE_ACTION_WIDTH = 360;
 
 interface BannerProps {
   message: string;
@@ -46,7 +49,8 @@ export function Banner({
   const { color } = TONES[tone];
   const isUrgent = tone === 'danger' || tone === 'warning';
   useAnnouncement(isUrgent ? [title, message].filter(Boolean).join('. ') : undefined);
-  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isActionBelow = useIsLargeText() || (Boolean(title) && width < MIN_SIDE_ACTION_WIDTH);
 
   const actionButton = action && (
     <Pressable
@@ -54,7 +58,7 @@ export function Banner({
       onPress={() => action.onPress()}
       className={clsx(
         'min-h-11 min-w-11 justify-center active:opacity-70',
-        !isLargeText && 'max-w-[40%] pr-3.5',
+        !isActionBelow && 'max-w-[40%] pr-3.5',
       )}
     >
       <Text variant="captionStrong" color={tone === 'neutral' ? 'foreground' : color}>
@@ -78,9 +82,9 @@ export function Banner({
         <Text variant="caption" color="foreground" maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </Text>
-        {isLargeText && actionButton}
+        {isActionBelow && actionButton}
       </View>
-      {!isLargeText && actionButton}
+      {!isActionBelow && actionButton}
       {onDismiss && <IconButton variant="ghost" icon={X} label="Dismiss" onPress={onDismiss} />}
     </View>
   );

@@ -3,9 +3,11 @@ import { FOODS } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
 import {
   captureScreen,
+  clickButton,
   createRows,
   expect,
   failRequests,
+  fillField,
   logIn,
   openTab,
   stallRequests,
@@ -41,6 +43,11 @@ test('list item from recipes', async ({ page, owner, openApp }) => {
   await openTab(await openApp(owner), 'List');
   await page.getByRole('button', { name: 'Edit Canned tomatoes' }).click();
   await captureScreen(page, 'list-edit');
+
+  await fillField(page, 'Name', '');
+  await fillField(page, 'Quantity', 'lots');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'list-edit-invalid');
 });
 
 test('offline list with long names', async ({ page, context, owner, member, openApp }) => {

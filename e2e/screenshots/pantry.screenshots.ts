@@ -8,9 +8,13 @@ import {
   failRequests,
   getButton,
   logIn,
+  openMoreRow,
   stallRequests,
   test,
 } from '../support';
+import { dragByTouch } from '../support/touch';
+
+test.use({ hasTouch: true });
 
 test('stocked pantry', async ({ page, openApp }) => {
   await openApp(await logIn(DEMO_OWNER));
@@ -20,10 +24,8 @@ test('stocked pantry', async ({ page, openApp }) => {
   await clickButton(page, 'Dismiss');
   await captureScreen(page, 'pantry');
 
-  await page.mouse.move(360, 480);
-  await page.mouse.down();
-  await page.mouse.move(80, 480, { steps: 12 });
-  await page.mouse.up();
+  await dragByTouch(getButton(page, /^Baby spinach/), { deltaX: -150 });
+  await expect(getButton(page, 'Delete')).toBeVisible();
   await captureScreen(page, 'pantry-swipe');
 
   await page.getByRole('searchbox').fill('quince');
@@ -103,6 +105,9 @@ test('long names, offline', async ({ page, context, owner, openApp }) => {
   await context.setOffline(true);
   await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
   await captureScreen(page, 'pantry-offline');
+
+  await page.getByRole('radio', { name: 'Freezer' }).click();
+  await captureScreen(page, 'pantry-empty-location');
 });
 
 test('first load', async ({ page, owner, openApp }) => {
@@ -122,6 +127,11 @@ test('reminders', async ({ page, openApp }) => {
   await clickButton(page, 'Turn on');
   await clickButton(page, 'Change');
   await captureScreen(page, 'reminders');
+});
+
+test('reminders turned off', async ({ page, owner, openApp }) => {
+  await openMoreRow(await openApp(owner), 'Expiry reminders');
+  await captureScreen(page, 'reminders-off');
 });
 
 test('reminders without permission', async ({ page, openApp }) => {

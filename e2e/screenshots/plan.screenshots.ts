@@ -67,6 +67,9 @@ test('weeks', async ({ page, context }) => {
   await pressButton(page, 'Back to this week');
   await pressButton(page, 'Previous week');
   await captureScreen(page, 'plan-past');
+  await pressButton(page, 'Tuesday dinner: Shakshuka');
+  await captureScreen(page, 'plan-meal-past');
+  await closeSheet(page);
   await pressButton(page, 'Previous week');
   await context.setOffline(true);
   await captureScreen(page, 'plan-past-empty-offline');
@@ -104,6 +107,15 @@ test('fill and shop', async ({ page }) => {
   await captureScreen(page, 'plan-fill-result');
   await pressButton(page, 'Shop for this week');
   await captureScreen(page, 'plan-shopping-summary');
+});
+
+test('fill with one day left', async ({ page }) => {
+  await page.clock.setSystemTime(`${addDays(MONDAY, 6)}T12:00:00Z`);
+  await page.reload();
+  await openTab(page, 'Plan');
+  await pressButton(page, 'Fill my week');
+  await expect(page.getByText('Only today is left of this week.')).toBeVisible();
+  await captureScreen(page, 'plan-fill-last-day');
 });
 
 test('short shopping summaries', async ({ page, owner }) => {

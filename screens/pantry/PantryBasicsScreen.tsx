@@ -55,7 +55,7 @@ export function PantryBasicsScreen({ navigation }: RootScreenProps<'PantryBasics
       }
     >
       <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
-        <Text color="foreground-muted">
+        <Text color="foreground-muted" className="pb-1">
           Tap what you have at home. You can change amounts and add dates later.
         </Text>
         {BASIC_GROUPS.map(({ title, foods }) => (

@@ -81,7 +81,7 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
         )
       }
       footer={
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           {scanned && (
             <Button
               variant="secondary"

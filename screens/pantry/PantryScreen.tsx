@@ -74,7 +74,7 @@ function PantryPlaceholder({ onAdd }: { onAdd: () => void }) {
       ) : (
         <EmptyState
           foods={['tomatoes', 'milk', 'bread']}
-          title="Your pantry is empty — add or scan items"
+          title={'Your pantry is empty — add\u00a0or scan items'}
           message="Check off a few basics to see what you can cook right now."
           action={{
             label: 'Start with the basics',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
@@ -33,9 +34,9 @@ const SuggestionCard = memo(function SuggestionCard({ items, today }: UseItUpCar
     <Card
       tone="primary"
       onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
-      className="mx-5 mt-2.5 flex-row items-center gap-3 p-2.5 pr-3.5"
+      className={clsx('mx-5 mt-2.5 flex-row items-center gap-3', isLargeText ? 'p-3.5' : 'p-2.5 pr-3.5')}
     >
-      <RecipePicture recipe={recipe} size="thumbnail" className="h-14 w-14 rounded-input" />
+      {!isLargeText && <RecipePicture recipe={recipe} size="thumbnail" className="h-14 w-14 rounded-input" />}
       <View className="flex-1">
         <Text variant="card">{recipe.mealTypes.includes('dinner') ? 'Use it up tonight' : 'Use it up'}</Text>
         <Text variant="caption" numberOfLines={isLargeText ? undefined : 2}>

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
-import { Card, Icon, Text } from '../../components';
+import { Card, Icon, Text, useIsLargeText } from '../../components';
 import type { ReminderMessage } from '../../domain';
 
 interface NotificationPreviewProps extends ReminderMessage {
@@ -10,6 +10,7 @@ interface NotificationPreviewProps extends ReminderMessage {
 
 /** A drawing of a reminder as the lock screen shows it. */
 export function NotificationPreview({ title, body, caption, timeLabel }: NotificationPreviewProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card tone="primary" className="gap-4 px-3.5 pb-4 pt-6">
       <View className="items-center">
@@ -19,9 +20,11 @@ export function NotificationPreview({ title, body, caption, timeLabel }: Notific
         <Text variant="display">{timeLabel}</Text>
       </View>
       <Card className="flex-row gap-3 p-3.5">
-        <View className="h-10 w-10 items-center justify-center rounded-input bg-primary">
-          <Icon icon={Bell} color="on-primary" />
-        </View>
+        {!isLargeText && (
+          <View className="h-10 w-10 items-center justify-center rounded-input bg-primary">
+            <Icon icon={Bell} color="on-primary" />
+          </View>
+        )}
         <View className="flex-1">
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{body}</Text>

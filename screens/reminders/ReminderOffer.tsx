@@ -25,7 +25,7 @@ export function ReminderOffer() {
   return (
     <Banner
       icon={Bell}
-      message="Get a reminder before food expires"
+      message={'Get a reminder before food\u00a0expires'}
       action={{ label: 'Turn on', onPress: acceptOffer }}
       onDismiss={disableReminders}
       className="mx-5 mt-2.5"
