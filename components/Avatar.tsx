@@ -35,9 +35,12 @@ export function Avatar({ name, userId, size = 40 }: MemberProps & { size?: numbe
   );
 }
 
-/** A member's first name. */
-export function NameBadge({ name, userId }: MemberProps) {
+export function getFirstName(name: string): string {
   const [firstName = ''] = name.trim().split(/\s+/);
+  return firstName;
+}
+
+export function NameBadge({ name, userId }: MemberProps) {
   const tone = useMemberTone(userId);
-  return <Badge label={firstName} tone={tone} className="max-w-24" />;
+  return <Badge label={getFirstName(name)} tone={tone} className="max-w-24" />;
 }

@@ -5,6 +5,7 @@ import type { ColorToken } from '../theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', color: 'on-primary' },
@@ -45,6 +46,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const { color } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -63,7 +65,7 @@ export function Button({
       )}
     >
       {isLoading && <Spinner color={color} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={SIZES[size].iconSize} />}
+      {icon && !isLoading && !isLargeText && <Icon icon={icon} color={color} size={SIZES[size].iconSize} />}
       <Text
         variant={SIZES[size].textVariant}
         color={color}

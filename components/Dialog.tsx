@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Backdrop } from './Backdrop';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -8,6 +10,7 @@ import { Overlay } from './Overlay';
 import { SpringIn } from './SpringIn';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { useIsLargeText } from './useIsLargeText';
 
 interface DialogProps {
   isOpen: boolean;
@@ -43,21 +46,27 @@ function OpenDialog({
   children,
 }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [typedText, setTypedText] = useState('');
   const isConfirmed = normalizeText(typedText) === normalizeText(confirmationText ?? '');
 
   return (
     <Overlay label={title} onRequestClose={onClose} backdrop={<Backdrop isVisible onPress={onClose} />}>
-      <View style={[styles.container, { paddingTop: top, paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.container,
+          { paddingTop: top, paddingBottom: bottom, paddingHorizontal: isLargeText ? 12 : 24 },
+        ]}
+      >
         <SpringIn initialScale={0.92} style={styles.panel}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             className="rounded-[28px] border border-border bg-background"
-            contentContainerClassName="gap-4 p-6"
+            contentContainerClassName={clsx('gap-4', isLargeText ? 'p-5' : 'p-6')}
           >
             <View className="gap-2">
-              <Text role="heading" variant="headline">
+              <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {title}
               </Text>
               {message ? <Text color="foreground-muted">{message}</Text> : null}
@@ -99,7 +108,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 24,
     pointerEvents: 'box-none',
   },
   panel: { width: '100%', maxWidth: 400, flexShrink: 1, marginVertical: 12 },

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { FormikProvider, type FormikContextType } from 'formik';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { FormError } from './FormError';
 import { IconTile } from './IconTile';
 import { FormScreen } from './Screen';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** Below this window height divided by the font scale, the icon would push a field under the keyboard. */
 const MIN_HEIGHT_WITH_ICON = 740;
@@ -31,6 +33,7 @@ export function RequestFormScreen<Values>({
   children,
 }: RequestFormScreenProps<Values>) {
   const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const hasRoomForIcon = height / fontScale >= MIN_HEIGHT_WITH_ICON;
 
   return (
@@ -52,7 +55,10 @@ export function RequestFormScreen<Values>({
           <Text role="heading" variant="title" className="text-center">
             {title}
           </Text>
-          <Text color="foreground-muted" className="px-6 text-center">
+          <Text
+            color="foreground-muted"
+            className={clsx('text-center', !isLargeText && 'max-w-[264px] self-center')}
+          >
             {message}
           </Text>
         </View>

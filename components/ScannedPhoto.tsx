@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 const PHOTO_WIDTH = 168;
 const PHOTO_HEIGHT = 224;
@@ -9,14 +15,16 @@ const SWEEP_DURATION_MS = 1400;
 
 /** A photo under a sweeping line, shown while the API reads its text. */
 export function ScannedPhoto({ uri }: { uri: string }) {
-  const offsetY = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const offsetY = useSharedValue(isMotionReduced ? PHOTO_HEIGHT / 2 : 0);
   const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => {
+    if (isMotionReduced) return;
     offsetY.set(
       withRepeat(withTiming(PHOTO_HEIGHT - LINE_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true),
     );
-  }, [offsetY]);
+  }, [isMotionReduced, offsetY]);
 
   return (
     <View accessible role="progressbar" aria-label="Reading" className="mb-4 items-center">

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../theme';
 import type { Option } from './Chip';
 import { Icon } from './Icon';
 import { SlidingIndicator } from './SlidingIndicator';
@@ -37,7 +38,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             <Text
               variant="captionStrong"
               color={color}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
               className="shrink text-center"
             >
               {option.label}

@@ -21,6 +21,13 @@ test('acceptance 1: empty start', async ({ page, openApp }) => {
   await expect(page.getByText('Nothing to buy')).toBeVisible();
 });
 
+test('a failed sign-up focuses the first invalid field', async ({ page, openApp }) => {
+  await clickButton(await openApp(), 'Continue with email');
+  await fillField(page, 'Your name', 'Mia');
+  await clickButton(page, 'Create account');
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeFocused();
+});
+
 test('sign-in ignores the case and spaces of the email', async ({ page, owner, openApp }) => {
   await openSignInForm(await openApp());
   await fillField(page, 'Email', ` ${owner.email.toUpperCase()} `);
