@@ -54,7 +54,7 @@ test('an expired link is renewed from Recipe Detail', async ({ page, owner, open
 
 test('a member links and unlinks the ovens', async ({ page, member, openApp }) => {
   await openApp(member);
-  await openMoreRow(page, 'Voice & Devices');
+  await openMoreRow(page, 'Voice & devices');
 
   await clickButton(page, /^Link your ovens/);
   await fillField(page, 'Home Assistant address', OVEN_ADDRESS);

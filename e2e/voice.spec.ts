@@ -3,7 +3,7 @@ import { API_URL } from './support/environment';
 
 async function openVoiceAndDevices(page) {
   await openTab(page, 'More');
-  await page.getByRole('button', { name: 'Voice & Devices' }).click();
+  await page.getByRole('button', { name: 'Voice & devices' }).click();
 }
 
 const addMilk = (platform, token) =>

@@ -91,6 +91,29 @@ test('full household with long names', async ({ page, openApp }) => {
   await captureScreen(page, 'delete-account-long');
 });
 
+test('dialogs with long names', async ({ page, openApp }) => {
+  const owner = await createOwner('Mia', LONG_HOUSEHOLD_NAME);
+  await addMember(owner, LONG_DISPLAY_NAME);
+  await openMoreRow(await openApp(owner), 'Household');
+  await captureScreen(page, 'household-long-member');
+  await clickButton(page, `Manage ${LONG_DISPLAY_NAME}`);
+  await captureScreen(page, 'household-member-actions-long');
+  await failRequests(page, '**/members/*');
+  await clickButton(page, 'Remove from household');
+  await clickButton(page, 'Remove');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'household-remove-unreachable');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Delete household');
+  await captureScreen(page, 'household-delete-long');
+});
+
+test('expired code of a member', async ({ page, owner, member, openApp }) => {
+  await owner.api.post('/dev/age-invite', { hours: 49 });
+  await openMoreRow(await openApp(member), 'Household');
+  await captureScreen(page, 'household-expired-member');
+});
+
 test('offline household of a member, with long names', async ({ page, context, openApp }) => {
   const owner = await createOwner(LONG_DISPLAY_NAME, LONG_HOUSEHOLD_NAME);
   await openMoreRow(await openApp(await addMember(owner)), 'Household');
@@ -103,6 +126,9 @@ test('household before the first sync', async ({ page, owner, openApp }) => {
   await stallRequests(page, '**/changes?*');
   await openMoreRow(await openApp(owner), 'Household');
   await captureScreen(page, 'household-loading');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Delete account');
+  await captureScreen(page, 'delete-account-loading');
   await failRequests(page, '**/changes?*');
   await page.reload();
   await openMoreRow(page, 'Household');

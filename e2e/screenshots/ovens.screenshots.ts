@@ -54,7 +54,7 @@ test('ovens on Recipe Detail', async ({ page, owner, openApp }) => {
 });
 
 test('ovens linking', async ({ page, owner, openApp }) => {
-  await openMoreRow(await openApp(owner), 'Voice & Devices');
+  await openMoreRow(await openApp(owner), 'Voice & devices');
   await captureWithText(page, /^Works with Bosch/, 'ovens-unlinked');
 
   await clickButton(page, /^Link your ovens/);
@@ -85,7 +85,7 @@ for (const [name, status, items, lastText] of [
       items: items ?? (await linkOvens(owner, 'offline')).items,
     };
     await page.route('**/appliances', (route) => route.fulfill({ json }));
-    await openMoreRow(await openApp(owner), 'Voice & Devices');
+    await openMoreRow(await openApp(owner), 'Voice & devices');
     await captureWithText(page, lastText, `ovens-${name}`);
   });
 }

@@ -124,6 +124,19 @@ test('receipt review', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'scan-review-clear-list');
 });
 
+test('receipt that covers a long list', async ({ page, owner, openApp }) => {
+  await createRows(
+    owner,
+    '/list',
+    RECEIPT_LINES.map(({ name, quantity, unit }) => ({ name, quantity, unit })),
+  );
+  await openScanner(await openApp(owner), 'Scan receipt');
+  await stubReceiptResponse(page, 200, { lines: RECEIPT_LINES });
+  await clickButton(page, 'Take photo');
+  await clickButton(page, 'Add selected (6)');
+  await captureScreen(page, 'scan-review-clear-long');
+});
+
 test('review of a long receipt', async ({ page, owner, openApp }) => {
   await openScanner(await openApp(owner), 'Scan receipt');
   await stubReceiptResponse(page, 200, { lines: Array.from({ length: 12 }, () => RECEIPT_LINES).flat() });

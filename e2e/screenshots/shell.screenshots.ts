@@ -4,7 +4,7 @@ import { captureWideWindow } from '../support/captureScreen';
 test('error boundary', async ({ page, owner, openApp }) => {
   // A null link makes the screen throw while it renders.
   await page.route('**/voice-links', (route) => route.fulfill({ json: { items: [null] } }));
-  await openMoreRow(await openApp(owner), 'Voice & Devices');
+  await openMoreRow(await openApp(owner), 'Voice & devices');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureScreen(page, 'error-boundary');
 });

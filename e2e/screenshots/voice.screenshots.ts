@@ -1,10 +1,10 @@
-import { captureScreen, expect, openTab, stallRequests, test } from '../support';
+import { captureScreen, expect, failRequests, openTab, stallRequests, test } from '../support';
 import { captureWebPage } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 
 async function openVoiceAndDevices(page) {
   await openTab(page, 'More');
-  await page.getByRole('button', { name: 'Voice & Devices' }).click();
+  await page.getByRole('button', { name: 'Voice & devices' }).click();
 }
 
 test('voice linking', async ({ page, owner, openApp }) => {
@@ -47,6 +47,26 @@ test('voice phrases and expired code', async ({ page, owner, openApp }) => {
   await page.getByRole('button', { name: 'Alexa' }).click();
   await expect(page.getByText('Code expired')).toBeVisible();
   await captureScreen(page, 'voice-code-expired');
+});
+
+test('voice code without a response', async ({ page, owner, openApp }) => {
+  await stallRequests(page, '**/voice-links/codes');
+  await openVoiceAndDevices(await openApp(owner));
+  await page.getByRole('button', { name: 'Google Gemini' }).click();
+  await captureScreen(page, 'voice-code-loading');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await failRequests(page, '**/voice-links/codes');
+  await page.getByRole('button', { name: 'Alexa' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'voice-code-error');
+});
+
+test('voice with Siri linked', async ({ page, owner, openApp }) => {
+  await owner.api.post('/voice-links', { platform: 'siri' });
+  await openVoiceAndDevices(await openApp(owner));
+  await page.getByRole('button', { name: 'Siri' }).click();
+  await captureScreen(page, 'voice-siri-linked');
 });
 
 test('voice without a response', async ({ page, context, owner, openApp }) => {

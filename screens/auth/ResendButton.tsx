@@ -1,3 +1,4 @@
+import { useField } from 'formik';
 import { useState } from 'react';
 import { Button, Text } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -9,8 +10,9 @@ interface ResendButtonProps {
   requestCode(): Promise<{ resendAfterSeconds: number }>;
 }
 
-/** Counts down the server's resend delay, then offers a new code. */
+/** Counts down the server's resend delay, then offers a new code, which clears the form's `code` field. */
 export function ResendButton({ initialDelaySeconds, requestCode }: ResendButtonProps) {
+  const [, , codeField] = useField<string>('code');
   const [resendAt, setResendAt] = useState(() => Date.now() + initialDelaySeconds * 1000);
   const [isSending, setIsSending] = useState(false);
   const remainingSeconds = Math.ceil(useCountdown(resendAt) / 1000);
@@ -20,6 +22,8 @@ export function ResendButton({ initialDelaySeconds, requestCode }: ResendButtonP
     try {
       const { resendAfterSeconds } = await requestCode();
       setResendAt(Date.now() + resendAfterSeconds * 1000);
+      await codeField.setTouched(false, false);
+      await codeField.setValue('');
       showToast({ message: 'We sent a new code' });
     } catch (error) {
       showToast({ message: getErrorMessage(error) });

@@ -2,6 +2,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { RequestFormScreen } from '../../components';
+import { LIMITS } from '../../domain';
 import { useRequestResetCodeMutation, useResetPasswordMutation } from '../../hooks/useAuthMutations';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import type { RootScreenProps } from '../../navigation/types';
@@ -9,6 +10,8 @@ import { CodeField, PasswordField } from './fields';
 import { ResendButton } from './ResendButton';
 import { useCodeCompletion } from './useCodeCompletion';
 import { validateCode, validateNewPassword } from './validators';
+
+const PASSWORD_HINT = `At least ${LIMITS.passwordMinLength} characters. It signs out your other devices.`;
 
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
   const { email, resendAfterSeconds } = route.params;
@@ -28,11 +31,17 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
       form={form}
       icon={MailOpen}
       title="Check your email"
-      message={`If ${email} has an account, a code is on its way. A new password signs out your other devices.`}
+      message={`If ${email} has an account, a code is on its way.`}
       submitLabel="Save and sign in"
     >
       <CodeField />
-      <PasswordField ref={passwordRef} label="New password" isNew onSubmitEditing={form.submitOnce} />
+      <PasswordField
+        ref={passwordRef}
+        label="New password"
+        hint={PASSWORD_HINT}
+        isNew
+        onSubmitEditing={form.submitOnce}
+      />
       <ResendButton
         initialDelaySeconds={resendAfterSeconds}
         requestCode={() => requestCode.mutateAsync(email)}

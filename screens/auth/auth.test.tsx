@@ -151,6 +151,13 @@ describe('phone', () => {
     await waitFor(() => expect(navigations).toMatchObject([{ name: 'PhoneName' }]));
   });
 
+  test('clears the previous code after a resend', async () => {
+    renderCodeScreen({ 'POST /auth/phone/request': respondWithCodeSent });
+    await fillField('Code', '123');
+    await pressButton('Send a new code');
+    await waitFor(() => expect(screen.getByLabelText('Code')).toHaveDisplayValue(''));
+  });
+
   test('restarts the countdown after a resend', async () => {
     renderCodeScreen({ 'POST /auth/phone/request': respondWithCodeSent });
     await pressButton('Send a new code');

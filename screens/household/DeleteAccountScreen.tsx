@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonGroup,
   StackScreen,
+  useIsLargeText,
 } from '../../components';
 import { useDeleteAccountMutation } from '../../hooks/useAccountMutations';
 import { useSession } from '../../hooks/useSession';
@@ -46,7 +47,7 @@ function describeConsequence(household: Household, isOwner: boolean) {
   if (!isOwner) {
     return {
       title: "This can't be undone",
-      message: `Your profile and voice links are deleted. What you added stays in ${household.name}, without your name.`,
+      message: `Your profile and voice links are deleted. What you added stays in “${household.name}”, without your name.`,
     };
   }
   return { title: 'This also deletes your household', message: describeHouseholdDeletion(household) };
@@ -56,6 +57,7 @@ function DeletionOptions({ household }: { household: Household }) {
   const isOwner = useSession((session) => session.user?.id === household.ownerId);
   const accountDeletion = useDeleteAccountMutation(useSyncSuspension());
   const unsentWarning = useUnsentWarning();
+  const isLargeText = useIsLargeText();
   const [newOwner, setNewOwner] = useState<Member | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const successors = isOwner ? household.members.filter(({ id }) => id !== household.ownerId) : [];
@@ -69,7 +71,7 @@ function DeletionOptions({ household }: { household: Household }) {
           {successors.map((member) => (
             <Row
               key={member.id}
-              leading={<Avatar name={member.displayName} userId={member.id} />}
+              leading={!isLargeText && <Avatar name={member.displayName} userId={member.id} />}
               title={`Make ${member.displayName} the owner`}
               onPress={() => setNewOwner(member)}
             />
@@ -85,7 +87,7 @@ function DeletionOptions({ household }: { household: Household }) {
       <RequestDialog
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}
-        title={isOwner ? `Delete your account and ${household.name}?` : 'Delete your account?'}
+        title={isOwner ? 'Delete your account and household?' : 'Delete your account?'}
         message={isOwner ? describeHouseholdDeletion(household) : "This can't be undone."}
         confirmationText={confirmation}
         confirmLabel="Delete for good"

@@ -34,7 +34,9 @@ function HouseholdDetails({ household }: { household: Household }) {
     <>
       {!isOnline && <Banner icon={CloudOff} message="You're offline. Reconnect to change your household." />}
       <View>
-        <Text variant="headline">{household.name}</Text>
+        <Text variant="headline" maxFontSizeMultiplier={1.5}>
+          {household.name}
+        </Text>
         <Text variant="caption">
           {household.members.length} of {LIMITS.householdMembers} members
         </Text>

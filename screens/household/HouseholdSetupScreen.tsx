@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   EmptyState,
+  getFirstName,
   Icon,
   IconTile,
   RequestDialog,
@@ -32,7 +33,7 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
       <ScrollView contentContainerClassName="grow">
         <EmptyState
           foods={['bread', 'carrot', 'cheese']}
-          title={`Welcome, ${user.displayName}`}
+          title={`Welcome, ${getFirstName(user.displayName)}`}
           message="A household shares one pantry, one list and one plan. It can be just you."
         />
         <View className="gap-3 px-5">
@@ -52,7 +53,7 @@ export function HouseholdSetupScreen({ navigation }: RootScreenProps<'HouseholdS
           />
         </View>
         <View className="items-center px-5 pt-6" style={{ paddingBottom: bottomInset }}>
-          <Text variant="caption" className="text-center">
+          <Text variant="caption" numberOfLines={2} className="max-w-full text-center">
             Signed in as {user.email ?? user.phone}
           </Text>
           <View className="flex-row flex-wrap justify-center">

@@ -30,7 +30,7 @@ export function InviteCard(props: InviteCardProps) {
       <Banner
         tone="info"
         title="Your household is full"
-        message="To invite someone new, a member has to leave first."
+        message="A member has to leave before another can join."
       />
     );
   }

@@ -15,7 +15,7 @@ interface ExitRowProps {
 export function describeHouseholdDeletion({ name, members }: Household): string {
   const otherCount = members.length - 1;
   const audience = otherCount > 0 ? ` for you and ${pluralize('other member', otherCount, true)}` : '';
-  return `The pantry, list, plan and recipes of ${name} will be deleted${audience}. This can't be undone.`;
+  return `The pantry, list, plan and recipes of “${name}” will be deleted${audience}. This can't be undone.`;
 }
 
 export function LeaveHouseholdRow({ household, isOnline }: ExitRowProps) {
@@ -38,7 +38,7 @@ export function LeaveHouseholdRow({ household, isOnline }: ExitRowProps) {
       <RequestDialog
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}
-        title={`Leave ${household.name}?`}
+        title={`Leave “${household.name}”?`}
         message="What you added stays with the household. You'll need an invite code to come back."
         confirmLabel="Leave"
         isDestructive
@@ -58,11 +58,7 @@ export function DeleteHouseholdRow({ household, isOnline }: ExitRowProps) {
 
   return (
     <>
-      <RowGroup
-        footnote={
-          hasOtherMembers ? 'To leave without deleting, first make someone else the owner.' : undefined
-        }
-      >
+      <RowGroup footnote={hasOtherMembers ? 'To leave instead, make someone else the owner.' : undefined}>
         <Row
           icon={Trash}
           title="Delete household"
@@ -75,7 +71,7 @@ export function DeleteHouseholdRow({ household, isOnline }: ExitRowProps) {
       <RequestDialog
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}
-        title={`Delete ${household.name}?`}
+        title={`Delete “${household.name}”?`}
         message={describeHouseholdDeletion(household)}
         confirmationText={household.name}
         confirmLabel="Delete for good"

@@ -21,7 +21,7 @@ export function MoreScreen() {
   const household = useHousehold();
   const tabBarInset = useTabBarInset();
   const householdSummary = household
-    ? `${household.name} · ${pluralize('member', household.members.length, true)}`
+    ? `${household.name} · ${household.members.length}\u00a0${pluralize('member', household.members.length)}`
     : undefined;
 
   return (
@@ -44,7 +44,7 @@ export function MoreScreen() {
           <Row
             icon={Mic}
             tone="primary"
-            title="Voice & Devices"
+            title="Voice & devices"
             onPress={() => navigate('VoiceAndDevices')}
           />
         </RowGroup>

@@ -10,7 +10,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 
 const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System', description: "Follows your phone's setting", icon: SunMoon },
+  { value: 'system', label: 'System', description: 'Matches your phone', icon: SunMoon },
   { value: 'light', label: 'Light', icon: Sun },
   { value: 'dark', label: 'Dark', icon: Moon },
 ] as const;
@@ -39,7 +39,7 @@ export function UnitsRow() {
     <PreferenceRow
       title="Units"
       icon={Ruler}
-      description="For recipes and oven temperatures. Only you see the change."
+      description="For recipes and ovens, only for you"
       options={UNIT_SYSTEM_OPTIONS}
       value={useUnitSystem()}
       onChange={(unsentUnitSystem) => profileStore.setState({ unsentUnitSystem })}

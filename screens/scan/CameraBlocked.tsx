@@ -10,7 +10,7 @@ type BlockedStatus = Exclude<CameraStatus, 'granted' | 'requesting'>;
 const MESSAGES: Record<BlockedStatus, { title: string; message: string }> = {
   undetermined: { title: 'Camera access is off', message: 'Sorrel needs the camera to scan.' },
   denied: { title: 'Camera access is off', message: 'Allow the camera in Settings, then come back to scan.' },
-  unavailable: { title: 'No camera found', message: 'This device has no camera, or it is turned off.' },
+  unavailable: { title: 'No camera found', message: "This phone has none, or it's turned off." },
   failed: { title: "The camera didn't start", message: 'Another app may be using it.' },
 };
 

@@ -1,6 +1,6 @@
 import pluralize from 'pluralize';
 import { useState } from 'react';
-import { Card, Checkbox, Dialog, FoodIcon, Text } from '../../components';
+import { Card, Checkbox, Dialog, FoodIcon, Text, useIsLargeText } from '../../components';
 import { formatListAmount, type ListItem } from '../../domain';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 
@@ -12,6 +12,7 @@ interface ClearListDialogProps {
 
 export function ClearListDialog({ items, onDone }: ClearListDialogProps) {
   const mutate = useKitchenMutation();
+  const isLargeText = useIsLargeText();
   const [selectedIds, setSelectedIds] = useState(() => items.map(({ id }) => id));
 
   function setSelected(id: string, isSelected: boolean) {
@@ -46,7 +47,7 @@ export function ClearListDialog({ items, onDone }: ClearListDialogProps) {
             isChecked={selectedIds.includes(item.id)}
             onChange={(isSelected) => setSelected(item.id, isSelected)}
           >
-            <FoodIcon name={item.name} category={item.category} />
+            {!isLargeText && <FoodIcon name={item.name} category={item.category} />}
             <Text variant="bodyMedium" className="flex-1 py-2">
               {item.name}
             </Text>

@@ -34,11 +34,11 @@ export const ReviewRow = memo(function ReviewRow({ line, onChange, onEdit }: Rev
         onPress={() => onEdit(line)}
         className="min-h-[62px] flex-1 flex-row items-center gap-2.5 py-2.5 pr-3.5 active:opacity-70"
       >
-        <FoodIcon name={line.name} category={classification?.category} size={26} />
+        {!isLargeText && <FoodIcon name={line.name} category={classification?.category} size={26} />}
         <View className="flex-1">
           <Text variant="bodyMedium">{line.name}</Text>
           <Text variant="caption" numberOfLines={2}>
-            {classification?.isFood === false ? `${printedText} · not food` : printedText}
+            {classification?.isFood === false ? `${printedText} · not\u00a0food` : printedText}
           </Text>
           {isLargeText && <View className="items-start pt-1.5">{amountPill}</View>}
         </View>

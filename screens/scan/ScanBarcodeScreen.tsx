@@ -5,6 +5,7 @@ import { Button, DarkScreenScope, Spinner, Text, useAnnouncement } from '../../c
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import type { RootScreenProps } from '../../navigation/types';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import { CameraBlocked, isCameraBlocked } from './CameraBlocked';
 import { CameraLayout } from './CameraLayout';
 import { TypeBarcodeSheet } from './TypeBarcodeSheet';
@@ -69,13 +70,18 @@ export function ScanBarcodeScreen({ navigation }: RootScreenProps<'ScanBarcode'>
 
 function ScanHint({ isLookingUp }: { isLookingUp: boolean }) {
   const isOnline = useKitchenStore((state) => state.isOnline);
-  const hint = isOnline ? 'Hold the barcode inside the frame' : "You're offline. Scan, then type its name";
+  const hint = isOnline ? 'Hold the barcode inside the frame' : "You're offline. Scan it, then name it";
   useAnnouncement(isLookingUp ? LOOKUP_MESSAGE : undefined);
 
   return (
     <View className="min-h-9 flex-row items-center justify-center gap-2">
       {isLookingUp && <Spinner />}
-      <Text variant="bodyMedium" color={isOnline ? 'foreground' : 'warning'} className="shrink text-center">
+      <Text
+        variant="bodyMedium"
+        color={isOnline ? 'foreground' : 'warning'}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        className="shrink text-center"
+      >
         {isLookingUp ? LOOKUP_MESSAGE : hint}
       </Text>
     </View>

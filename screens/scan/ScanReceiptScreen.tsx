@@ -9,6 +9,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useReceiptReader } from '../../hooks/useReceiptReader';
 import type { RootScreenProps } from '../../navigation/types';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import { CameraBlocked, isCameraBlocked } from './CameraBlocked';
 import { CameraLayout } from './CameraLayout';
 import { describeReceiptFailure } from './describeReceiptFailure';
@@ -76,8 +77,13 @@ function ReceiptScanner({ navigation }: RootScreenProps<'ScanReceipt'>) {
       guide="receipt"
       cameraView={<cameraAdapter.PhotoCamera ref={cameraRef} {...camera.viewProps} />}
     >
-      <Text variant="bodyMedium" color={isOnline ? 'foreground' : 'warning'} className="py-1.5 text-center">
-        {isOnline ? 'Lay it flat and fit every item in' : "You're offline. Receipts need a connection"}
+      <Text
+        variant="bodyMedium"
+        color={isOnline ? 'foreground' : 'warning'}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        className="py-1.5 text-center"
+      >
+        {isOnline ? 'Lay it flat, with every item in view' : "You're offline. Receipts need a connection"}
       </Text>
       <View className="flex-row items-center justify-around">
         <IconButton

@@ -48,13 +48,13 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
       return {
         icon: ImageOff,
         title: 'That photo is too large',
-        message: 'Choose a smaller one, or take a new photo here.',
+        message: 'Choose a smaller one, or take a new photo.',
       };
     case 'invalid_image':
       return {
         icon: ImageOff,
         title: "That photo won't open",
-        message: 'Choose a JPEG or PNG picture, or take a new photo here.',
+        message: 'Choose a JPEG or PNG, or take a new photo.',
       };
     case 'reader_timeout':
       return UNREADABLE;

@@ -51,7 +51,7 @@ export function SiriGuide({ token, hasBeenUsed }: { token: string; hasBeenUsed: 
         <CopyField label="Header key" value="Authorization" />
         <CopyField label="Header value" value={`Bearer ${token}`} />
         <Text variant="caption">
-          This is your private key. It's gone from here once you leave Voice & Devices.
+          This is your private key. It's gone from here once you leave Voice & devices.
         </Text>
       </NumberedStep>
       <NumberedStep

@@ -59,7 +59,7 @@ export function renderLinkForm({ platform, cancelUrl, typedCode = '', error }: L
     `Link ${name}`,
     `<p>${name} will be able to ${access}.</p>
     <ol class="card">
-      <li><span>In Sorrel, open <b>More</b>, then <b>Voice &amp; Devices</b>.</span></li>
+      <li><span>In Sorrel, open <b>More</b>, then <b>Voice &amp; devices</b>.</span></li>
       <li><span>Tap <b>${name}</b> and copy the code.</span></li>
     </ol>
     <form method="post">
