@@ -1,5 +1,6 @@
 import { createTestKitchen } from '../../test/createTestKitchen';
 import { LIMITS } from '../limits';
+import { reuseItemIds } from './contributions';
 
 let kitchen;
 beforeEach(() => {
@@ -14,7 +15,8 @@ function contribute(source, id, recipeIds, amounts) {
     unit,
     recipeIds,
   }));
-  kitchen.mutate('list', [{ type: 'contribute', source, id, recipeIds, items }]);
+  const operation = { type: 'contribute', source, id, recipeIds, items };
+  kitchen.mutate('list', [reuseItemIds(operation, kitchen.getState().list)]);
 }
 const addMissing = (recipeId, ...amounts) => contribute('recipe', recipeId, [recipeId], amounts);
 const shopWeek = (recipeIds, ...amounts) => contribute('plan', '2027-06-07', recipeIds, amounts);
@@ -32,6 +34,14 @@ it('changes no row when a week is repeated', () => {
   shopWeek(['a', 'b'], ['butter', 500, 'g']);
   const list = kitchen.getState().list;
   shopWeek(['a', 'b'], ['butter', 500, 'g']);
+  expect(kitchen.getState().list).toBe(list);
+});
+
+it('changes no row when a week is repeated after its items were checked', () => {
+  shopWeek(['a'], ['butter', 500, 'g']);
+  updateFirstItem({ checked: true });
+  const list = kitchen.getState().list;
+  shopWeek(['a'], ['butter', 500, 'g']);
   expect(kitchen.getState().list).toBe(list);
 });
 

@@ -5,6 +5,7 @@ import { normalizeName } from '../names';
 import { areUnitsCompatible, roundQuantity } from '../quantities';
 import type { KitchenDraft } from './draft';
 import { getItemCategory } from './itemHistory';
+import type { Kitchen } from './kitchen';
 import {
   findMergeTarget,
   getQuantityIn,
@@ -15,7 +16,7 @@ import {
 } from './listAmounts';
 import type { ContributeOperation, NeededItem, OperationResult } from './operations';
 import { toNameFields } from './validation';
-import type { KeySelector } from './rowIndex';
+import { RowIndex, type KeySelector } from './rowIndex';
 import type { Contribution, ListItem } from './rows';
 
 const FOOD_KEY_CACHE_SIZE = 10_000;
@@ -26,7 +27,7 @@ export const getFoodKey = memoize(
   FOOD_KEY_CACHE_SIZE,
 );
 
-const selectFoodKeys: KeySelector<ListItem> = (item) => [
+export const selectFoodKeys: KeySelector<ListItem> = (item) => [
   getFoodKey(item.name),
   ...item.contributions.map(({ foodKey }) => foodKey),
 ];
@@ -42,18 +43,16 @@ export function applyContribution(draft: KitchenDraft, operation: ContributeOper
   const additionsByItemId = new Map<string, Contribution[]>();
 
   for (const { needed, foodKey, items } of demands) {
-    if (isCoveredByPlannedWeek(items, operation)) continue;
-    const amount = subtractCheckedItems(toOptionalAmount(needed), items, operation);
+    const { item, amount } = resolveDemand(items, needed, operation);
+    // A device that did not know the item addresses it by `needed.id`.
+    if (item && !draft.list.findRow(needed.id))
+      draft.list.merge(draft.list.requireRow(item.id), needed.id, {});
     if (amount === null) continue;
 
-    const existing = findTargetItem(items, amount, operation);
-    if (existing && !existing.contributions.some((earlier) => isReplacedBy(operation, earlier))) {
-      // A device that did not know the item addresses this contribution by `needed.id`.
-      draft.list.merge(draft.list.requireRow(existing.id), draft.list.getUnusedId(needed.id), {});
-    }
-    const target = existing ?? createEmptyItem(draft, needed, operation);
+    const target = item ?? createEmptyItem(draft, needed, operation);
+    const { additionId } = findEarlierContribution(target, operation) ?? { additionId: needed.id };
     const { source, id: sourceId } = operation;
-    const contribution = { source, sourceId, foodKey, recipeIds: needed.recipeIds, ...amount };
+    const contribution = { source, sourceId, foodKey, additionId, recipeIds: needed.recipeIds, ...amount };
     additionsByItemId.set(target.id, [...(additionsByItemId.get(target.id) ?? []), contribution]);
   }
 
@@ -67,18 +66,50 @@ export function applyContribution(draft: KitchenDraft, operation: ContributeOper
   return { id: operation.id };
 }
 
+/** Gives each needed item the id of the row of `list` that already meets it, so that a repeat changes no row. */
+export function reuseItemIds(operation: ContributeOperation, list: Kitchen['list']): ContributeOperation {
+  const index = new RowIndex(selectFoodKeys, list);
+  const items = operation.items.map((needed) => {
+    const itemIds = index.listIds(getFoodKey(needed.name)).sort();
+    const { item, amount } = resolveDemand(
+      itemIds.flatMap((id) => list.get(id) ?? []),
+      needed,
+      operation,
+    );
+    const isMet = item && (amount === null || findEarlierContribution(item, operation));
+    return isMet ? { ...needed, id: item.id } : needed;
+  });
+  return { ...operation, items };
+}
+
+/** Returns the item of `items` that meets `needed`, if any, and the amount to contribute: null if it is covered. */
+function resolveDemand(
+  items: ListItem[],
+  needed: NeededItem,
+  operation: ContributeOperation,
+): { item: ListItem | undefined; amount: OptionalAmount | null } {
+  const plannedItem = items.find((item) => isCoveredByPlannedWeek(item, operation));
+  if (plannedItem) return { item: plannedItem, amount: null };
+
+  const amount = subtractCheckedItems(toOptionalAmount(needed), items, operation);
+  const item = amount ? findTargetItem(items, amount, operation) : items.find(({ checked }) => checked);
+  return { item, amount };
+}
+
+function findEarlierContribution(item: ListItem, operation: ContributeOperation): Contribution | undefined {
+  return item.contributions.find((contribution) => isReplacedBy(operation, contribution));
+}
+
 function isReplacedBy(operation: ContributeOperation, { source, sourceId }: Contribution): boolean {
   if (source === 'recipe' && operation.recipeIds.includes(sourceId)) return true;
   return source === operation.source && sourceId === operation.id;
 }
 
-/** True if `operation` is for one recipe, and a planned week already put this food on the list for it. */
-function isCoveredByPlannedWeek(items: ListItem[], operation: ContributeOperation): boolean {
+/** True if `operation` is for one recipe, and a planned week already put `item` on the list for it. */
+function isCoveredByPlannedWeek(item: ListItem, operation: ContributeOperation): boolean {
   return (
     operation.source === 'recipe' &&
-    items
-      .flatMap((item) => item.contributions)
-      .some(({ source, recipeIds }) => source === 'plan' && recipeIds.includes(operation.id))
+    item.contributions.some(({ source, recipeIds }) => source === 'plan' && recipeIds.includes(operation.id))
   );
 }
 

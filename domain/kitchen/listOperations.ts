@@ -1,4 +1,4 @@
-import { applyContribution } from './contributions';
+import { applyContribution, getFoodKey, selectFoodKeys } from './contributions';
 import { omitUndefined, toMemberId, type KitchenDraft } from './draft';
 import { getItemCategory, recordAddition, recordCategoryCorrection } from './itemHistory';
 import { findMergeTarget, NO_AMOUNT, sumQuantitiesIn, toOptionalAmount } from './listAmounts';
@@ -10,12 +10,13 @@ import type {
   NewListFields,
   OperationResult,
   PatchOperation,
-  RetractOperation,
+  RowChange,
   StoredFields,
   UpdateOperation,
 } from './operations';
 import { addPantryItem } from './pantryOperations';
-import { detachAdditions, findPatchedRow, patchListFields } from './patches';
+import { detachAdditions, findPatchedRow, patchListFields, requiresSplit, toStoredFields } from './patches';
+import { getListRemoval } from './retractions';
 import { toNameFields } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
@@ -31,9 +32,13 @@ export function applyListOperation(draft: KitchenDraft, operation: ListOperation
       return draft.list.delete(operation.id);
     case 'restore':
       if (operation.onlyIfAbsent && draft.list.rows.has(operation.id)) return { id: operation.id };
+      if (operation.canMerge) return mergeListItem(draft, operation.id, operation.fields);
       return putListItem(draft, operation.id, operation.fields);
-    case 'patch':
-      return patchListItem(draft, findPatchedRow(draft.list, operation), operation);
+    case 'patch': {
+      const item = findPatchedRow(draft.list, operation);
+      if (item && requiresSplit(item, operation)) return splitListItem(draft, item, operation);
+      return patchListItem(draft, item, operation);
+    }
     case 'retract':
       return patchListItem(draft, detachAdditions(draft.list, operation), operation);
     case 'moveToPantry':
@@ -102,12 +107,39 @@ function putListItem(draft: KitchenDraft, id: string, fields: StoredFields<ListI
   return { id };
 }
 
+/** Adds `fields` to an item of the same food and checked state with a compatible unit, or else puts the row `id`. */
+function mergeListItem(draft: KitchenDraft, id: string, fields: StoredFields<ListItem>): OperationResult {
+  const candidates = draft.list
+    .listByKey(selectFoodKeys, getFoodKey(fields.name))
+    .filter(({ checked }) => checked === fields.checked);
+  const existing = findMergeTarget(candidates, fields);
+  if (!existing) return putListItem(draft, id, fields);
+
+  const removal = getListRemoval(fields);
+  const merged = draft.list.merge(existing, id, { isTyped: existing.isTyped || fields.isTyped });
+  return putListItem(draft, merged.id, patchListFields(merged, { from: removal.to, to: removal.from }));
+}
+
+/** Subtracts the amount `from` from `item`, and puts the amount `to` on the list separately. */
+function splitListItem(
+  draft: KitchenDraft,
+  item: ListItem,
+  { id, from, to }: PatchOperation<ListItem>,
+): OperationResult {
+  const removal = getListRemoval({ ...item, ...from });
+  patchListItem(draft, draft.list.unmerge(item, [id]), { id, ...removal });
+  return mergeListItem(draft, draft.list.getUnusedId(id), { ...toStoredFields(item), ...to });
+}
+
 function patchListItem(
   draft: KitchenDraft,
   item: ListItem | undefined,
-  operation: PatchOperation<ListItem> | RetractOperation<ListItem>,
+  change: RowChange<ListItem> & { id: string },
 ): OperationResult {
-  return item ? putListItem(draft, item.id, patchListFields(item, operation)) : { id: operation.id };
+  if (!item) return { id: change.id };
+  const fields = patchListFields(item, change);
+  const isEmpty = !fields.isTyped && fields.quantity === null && fields.contributions.length === 0;
+  return isEmpty ? draft.list.delete(item.id) : putListItem(draft, item.id, fields);
 }
 
 function moveToPantry(draft: KitchenDraft, { id, purchasedOn }: MoveToPantryOperation): OperationResult {

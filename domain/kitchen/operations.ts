@@ -33,13 +33,15 @@ export interface DeleteOperation {
 
 export type StoredFields<StoredRow extends Row> = Omit<StoredRow, keyof Row | 'normalizedName'>;
 
-/** Sets the row to exactly these fields, without merging. */
+/** Sets the row to exactly these fields. */
 export interface RestoreOperation<RestoredRow extends Row> {
   type: 'restore';
   id: string;
   fields: StoredFields<RestoredRow>;
   /** Leaves an existing row, or an occupied slot of the plan, as it is. */
   onlyIfAbsent?: boolean;
+  /** Adds an absent item to a matching row, if there is one. */
+  canMerge?: boolean;
 }
 
 /** The same fields of a row in two states. */
@@ -54,6 +56,8 @@ export interface PatchOperation<PatchedRow extends Row> extends RowChange<Patche
   id: string;
   /** A row with this version is left as it is: it never received the change that the patch reverts. */
   unlessVersion?: number;
+  /** Moves the amount to a row of its own if the rest of the row has a unit incompatible with that of `to`. */
+  canSplit?: boolean;
 }
 
 /** Takes back the additions `id` and `mergedIds`: deletes their row if it holds no others, or else patches it. */
@@ -103,7 +107,7 @@ export interface MoveToPantryOperation {
 }
 
 export interface NeededItem extends Pick<Contribution, 'quantity' | 'unit' | 'recipeIds'> {
-  /** The id of the list item, if one has to be created. */
+  /** The list item that meets this demand is created with this id, or also answers to it. */
   id: string;
   name: string;
 }

@@ -11,11 +11,12 @@ import type {
   PantryFields,
   PantryOperation,
   PatchOperation,
-  RetractOperation,
+  RowChange,
   StoredFields,
   UpdateOperation,
 } from './operations';
-import { detachAdditions, findPatchedRow, patchPantryFields } from './patches';
+import { detachAdditions, findPatchedRow, patchPantryFields, requiresSplit, toStoredFields } from './patches';
+import { getPantryRemoval } from './retractions';
 import { toNameFields, toStoredQuantity } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
@@ -33,9 +34,16 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
       return draft.pantry.delete(operation.id);
     case 'restore':
       if (operation.onlyIfAbsent && draft.pantry.rows.has(operation.id)) return { id: operation.id };
+      // `addPantryItem` refuses the quantity 0 of a used-up item.
+      if (operation.canMerge && operation.fields.quantity > 0) {
+        return addPantryItem(draft, operation.id, operation.fields);
+      }
       return putPantryItem(draft, operation.id, operation.fields);
-    case 'patch':
-      return patchPantryItem(draft, findPatchedRow(draft.pantry, operation), operation);
+    case 'patch': {
+      const item = findPatchedRow(draft.pantry, operation);
+      if (item && requiresSplit(item, operation)) return splitPantryItem(draft, item, operation);
+      return patchPantryItem(draft, item, operation);
+    }
     case 'retract':
       return patchPantryItem(draft, detachAdditions(draft.pantry, operation), operation);
     case 'deduct':
@@ -123,12 +131,23 @@ function putPantryItem(draft: KitchenDraft, id: string, fields: StoredFields<Pan
   return { id };
 }
 
+/** Subtracts the amount `from` from `item`, and adds the amount `to` to the pantry separately. */
+function splitPantryItem(
+  draft: KitchenDraft,
+  item: PantryItem,
+  { id, from, to }: PatchOperation<PantryItem>,
+): OperationResult {
+  const removal = getPantryRemoval({ ...item, ...from });
+  patchPantryItem(draft, draft.pantry.unmerge(item, [id]), { id, ...removal });
+  return addPantryItem(draft, draft.pantry.getUnusedId(id), { ...toStoredFields(item), ...to });
+}
+
 function patchPantryItem(
   draft: KitchenDraft,
   item: PantryItem | undefined,
-  operation: PatchOperation<PantryItem> | RetractOperation<PantryItem>,
+  change: RowChange<PantryItem> & { id: string },
 ): OperationResult {
-  return item ? putPantryItem(draft, item.id, patchPantryFields(item, operation)) : { id: operation.id };
+  return item ? putPantryItem(draft, item.id, patchPantryFields(item, change)) : { id: change.id };
 }
 
 function deductFromPantryItem(draft: KitchenDraft, operation: DeductOperation): OperationResult {

@@ -1,9 +1,9 @@
 // A patch applies the difference between two states of a row to its current state, which keeps other changes.
 import { LIMITS } from '../limits';
-import { roundQuantity } from '../quantities';
+import { areUnitsCompatible, roundQuantity } from '../quantities';
 import { serializeContributions } from './contributions';
 import type { CollectionDraft } from './draft';
-import { getQuantityIn, type OptionalAmount } from './listAmounts';
+import { getQuantityIn, NO_AMOUNT, sumQuantitiesIn, type OptionalAmount } from './listAmounts';
 import type { PatchOperation, RetractOperation, RowChange, StoredFields } from './operations';
 import type { Contribution, ListItem, PantryItem, Row } from './rows';
 
@@ -35,6 +35,15 @@ export function detachAdditions<Item extends Row>(
   return undefined;
 }
 
+/** True if `operation` may split `item`, and `item` holds a further amount in a unit incompatible with the new one. */
+export function requiresSplit(
+  item: OptionalAmount,
+  { from, to, canSplit }: { from: Partial<OptionalAmount>; to: Partial<OptionalAmount>; canSplit?: boolean },
+): boolean {
+  if (!canSplit || !item.unit || !to.unit || areUnitsCompatible(item.unit, to.unit)) return false;
+  return item.quantity !== from.quantity || item.unit !== from.unit;
+}
+
 /** Returns the fields of `row`, with the value of `to` in each one that still has its value of `from`. */
 export function patchFields<PatchedRow extends Row>(
   row: PatchedRow,
@@ -51,15 +60,32 @@ export function patchPantryFields(item: PantryItem, change: RowChange<PantryItem
   return { ...patchFields(item, change), ...amount };
 }
 
+/**
+ * Another member may have contributed the same demand. So a contribution and its quantity are removed only if
+ * `item` holds it, and added only if `item` holds none for that demand.
+ */
 export function patchListFields(item: ListItem, change: RowChange<ListItem>): StoredFields<ListItem> {
   const from = { ...item, ...change.from };
   const to = { ...item, ...change.to };
-  const { quantity, unit } = patchAmount(item, from, to);
+  const removals = excludeContributions(from.contributions, to.contributions);
+  const additions = excludeContributions(to.contributions, from.contributions);
+  const kept = excludeContributions(item.contributions, removals);
+  const skippedRemovals = excludeContributions(removals, item.contributions);
+  const skippedAdditions = additions.filter((addition) =>
+    kept.some((other) => isSameDemand(addition, other)),
+  );
+
+  const { quantity, unit } = patchAmount(
+    item,
+    subtractContributions(from, skippedRemovals),
+    subtractContributions(to, skippedAdditions),
+  );
+  const contributions = [...kept, ...excludeContributions(additions, skippedAdditions)];
   return {
     ...patchFields(item, change),
     quantity: quantity === 0 ? null : quantity,
     unit,
-    contributions: patchContributions(item.contributions, from.contributions, to.contributions),
+    contributions: contributions.slice(-LIMITS.contributionsPerItem),
   };
 }
 
@@ -77,20 +103,28 @@ function patchAmount<Item extends OptionalAmount>(
   return { quantity: sum >= 0 && sum <= LIMITS.quantity ? sum : quantity, unit };
 }
 
-function patchContributions(
-  current: Contribution[],
-  from: Contribution[],
-  to: Contribution[],
-): Contribution[] {
-  const additions = excludeContributions(to, from);
-  const removals = excludeContributions(from, to);
-  const kept = excludeContributions(current, [...additions, ...removals]);
-  return [...kept, ...additions].slice(-LIMITS.contributionsPerItem);
+function subtractContributions(amount: OptionalAmount, contributions: Contribution[]): OptionalAmount {
+  const { quantity, unit } = amount;
+  if (quantity === null || unit === null || contributions.length === 0) return amount;
+  const remainingQuantity = roundQuantity(quantity - sumQuantitiesIn(unit, contributions));
+  return remainingQuantity > 0 ? { quantity: remainingQuantity, unit } : NO_AMOUNT;
+}
+
+/** True for one food and one source, or for a recipe and a week that includes it. */
+function isSameDemand(first: Contribution, second: Contribution): boolean {
+  return (
+    first.foodKey === second.foodKey &&
+    (first.sourceId === second.sourceId ||
+      first.recipeIds.includes(second.sourceId) ||
+      second.recipeIds.includes(first.sourceId))
+  );
 }
 
 function excludeContributions(contributions: Contribution[], excluded: Contribution[]): Contribution[] {
-  const excludedKeys = new Set(excluded.map((contribution) => serializeContributions([contribution])));
-  return contributions.filter((contribution) => !excludedKeys.has(serializeContributions([contribution])));
+  const toKey = (contribution: Contribution) =>
+    `${contribution.additionId}:${serializeContributions([contribution])}`;
+  const excludedKeys = new Set(excluded.map(toKey));
+  return contributions.filter((contribution) => !excludedKeys.has(toKey(contribution)));
 }
 
 export function toStoredFields<StoredRow extends Row>(

@@ -1,9 +1,11 @@
 import { NO_AMOUNT } from './listAmounts';
-import type { RetractOperation, RowChange } from './operations';
+import type { RetractOperation, RowChange, StoredFields } from './operations';
 import type { ListItem, PantryItem, PlanEntry, Row } from './rows';
 
 /** Returns the change that takes what `created` holds out of a row that it shares with other additions. */
-export type RemovalGetter<CreatedRow extends Row> = (created: CreatedRow) => RowChange<CreatedRow>;
+export type RemovalGetter<CreatedRow extends Row> = (
+  created: StoredFields<CreatedRow>,
+) => RowChange<CreatedRow>;
 
 export const getPantryRemoval: RemovalGetter<PantryItem> = ({ quantity, unit }) => ({
   from: { quantity, unit },

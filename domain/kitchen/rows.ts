@@ -50,6 +50,8 @@ export interface Contribution {
   sourceId: string;
   /** Identifies the food even after the item is renamed. */
   foodKey: string;
+  /** The id of the needed item that first put it on the row. Absent from older stored rows. */
+  additionId?: string;
   recipeIds: string[];
   quantity: number | null;
   unit: Unit | null;

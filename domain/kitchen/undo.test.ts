@@ -108,6 +108,16 @@ it("keeps another recipe's contribution", () => {
   ]);
 });
 
+it('reverts a repeat of a contribution that was stored without additionId', () => {
+  const demand = { quantity: 4, unit: 'pcs', recipeIds: ['a'] };
+  const contributions = [{ source: 'recipe', sourceId: 'a', foodKey: 'egg', ...demand }];
+  const fields = { name: 'eggs', quantity: 4, unit: 'pcs', checked: false, isTyped: false, contributions };
+  kitchen.mutate('list', [{ type: 'restore', id: 'eggs', fields }]);
+  const items = [{ ...demand, id: 'eggs', name: 'eggs', quantity: 6 }];
+  mutateAndUndo('list', [{ type: 'contribute', source: 'recipe', id: 'a', recipeIds: ['a'], items }]);
+  expect(kitchen.listRows('list')).toMatchObject([{ quantity: 4, contributions }]);
+});
+
 it.each([
   { type: 'create', id: 'more', fields: { name: 'milk', quantity: 1 } },
   { type: 'update', id: 'milk', baseVersion: 1, fields: { quantity: 3 } },

@@ -33,7 +33,10 @@ const PAIRED_FIELDS = new Map([
  */
 export function createUndoMutations(mutation: Mutation, { before, after }: States<Kitchen>): Mutation[] {
   const subtractedIds = new Set(
-    mutation.operations.filter(({ type }) => type === 'deduct' || type === 'retract').map(({ id }) => id),
+    mutation.operations.flatMap(({ type, id }) => {
+      if (type === 'contribute') return [...before.list.keys()];
+      return type === 'deduct' || type === 'retract' ? [id] : [];
+    }),
   );
   const pantry = { before: before.pantry, after: after.pantry };
   const list = { before: before.list, after: after.list };
@@ -61,12 +64,14 @@ function createUndoOperations<UndoneRow extends Row>(
 
   for (const deleted of [...before.values()].filter(({ id }) => !after.has(id))) {
     const { id, version } = deleted;
-    // After a subtraction the server still has the row if another member added to it.
-    if (subtractedIds.has(id)) {
+    const isSubtracted = subtractedIds.has(id);
+    // After a subtraction the server may have another member's part of the row, under this id or another.
+    if (isSubtracted) {
       const { from, to } = getRemoval(deleted);
       operations.push({ type: 'patch', id, from: to, to: from, unlessVersion: version });
     }
-    operations.push({ type: 'restore', id, fields: toStoredFields(deleted), onlyIfAbsent: true });
+    const fields = toStoredFields(deleted);
+    operations.push({ type: 'restore', id, fields, onlyIfAbsent: true, canMerge: isSubtracted });
   }
   return operations;
 }

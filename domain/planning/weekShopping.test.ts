@@ -1,5 +1,6 @@
 import { createTestKitchen } from '../../test/createTestKitchen';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { reuseItemIds } from '../kitchen/contributions';
 import { listNeededItems } from './demand';
 import { createWeekContribution, summarizeShopping } from './weekShopping';
 
@@ -35,7 +36,7 @@ function createOperation(weekStart = MONDAY) {
 
 function shopForWeek(weekStart = MONDAY) {
   const before = kitchen.getState().list;
-  kitchen.mutate('list', [createOperation(weekStart)]);
+  kitchen.mutate('list', [reuseItemIds(createOperation(weekStart), before)]);
   return summarizeShopping(before, kitchen.getState().list, weekStart);
 }
 

@@ -12,6 +12,13 @@ beforeEach(async () => {
 
 const createUpdateOperation = (id, fields, baseVersion = 1) => ({ type: 'update', id, baseVersion, fields });
 
+function contributeButter(id) {
+  const items = [{ id, name: 'butter', quantity: 500, unit: 'g', recipeIds: ['shakshuka'] }];
+  return sendOperations(mia, '/list', [
+    { type: 'contribute', source: 'plan', id: '2027-06-07', recipeIds: ['shakshuka'], items },
+  ]);
+}
+
 test('derives the fields that a create omits', async () => {
   await createRow(mia, '/pantry', { name: 'Eggs' });
   expect(await readItems(mia, '/pantry')).toMatchObject([
@@ -84,18 +91,17 @@ describe('idempotency', () => {
   });
 
   test('keeps the version of a row when the same contribution is repeated', async () => {
-    const contribute = () => {
-      const items = [
-        { id: randomUUID(), name: 'butter', quantity: 500, unit: 'g', recipeIds: ['shakshuka'] },
-      ];
-      return sendOperations(mia, '/list', [
-        { type: 'contribute', source: 'plan', id: '2027-06-07', recipeIds: ['shakshuka'], items },
-      ]);
-    };
-    await contribute();
+    const id = randomUUID();
+    await contributeButter(id);
     const items = await readItems(mia, '/list');
-    await contribute();
+    await contributeButter(id);
     expect(await readItems(mia, '/list')).toEqual(items);
+  });
+
+  test('keeps the quantity of a row when a contribution is repeated with a new item id', async () => {
+    await contributeButter(randomUUID());
+    await contributeButter(randomUUID());
+    expect(await readItems(mia, '/list')).toMatchObject([{ quantity: 500 }]);
   });
 });
 

@@ -18,13 +18,13 @@ export function selectMutationRows(mutation: Mutation): RowSelection {
 
   switch (mutation.collection) {
     case 'pantry':
-      return { pantry: hasType('create', 'restore') ? 'all' : ids };
+      return { pantry: hasType('create', 'restore', 'patch') ? 'all' : ids };
     case 'list': {
       const correctsCategory = mutation.operations.some(
         (operation) => operation.type === 'update' && operation.fields.category !== undefined,
       );
       return {
-        list: hasType('create', 'restore', 'contribute') ? 'all' : ids,
+        list: hasType('create', 'restore', 'patch', 'contribute') ? 'all' : ids,
         ...((hasType('create', 'contribute') || correctsCategory) && { itemHistory: 'all' }),
         ...(hasType('moveToPantry') && { pantry: 'all' }),
       };

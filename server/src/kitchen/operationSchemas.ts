@@ -46,6 +46,7 @@ function Restore<Properties extends TProperties>(fields: Properties) {
     id: UuidSchema,
     fields: ClosedObject(fields),
     onlyIfAbsent: Type.Optional(Type.Boolean()),
+    canMerge: Type.Optional(Type.Boolean()),
   });
 }
 
@@ -56,7 +57,11 @@ function toRowChange<Properties extends TProperties>(fields: Properties) {
 
 function Patch<Properties extends TProperties>(fields: Properties) {
   const unlessVersion = Type.Optional(Type.Integer({ minimum: 0 }));
-  return Operation('patch', { ...toRowChange(fields), unlessVersion });
+  return Operation('patch', {
+    ...toRowChange(fields),
+    unlessVersion,
+    canSplit: Type.Optional(Type.Boolean()),
+  });
 }
 
 function Retract<Properties extends TProperties>(fields: Properties) {

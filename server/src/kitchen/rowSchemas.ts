@@ -60,6 +60,7 @@ export const STORED_LIST_FIELDS = {
       source: StringEnum(CONTRIBUTION_SOURCES),
       sourceId: RecipeIdSchema,
       foodKey: Type.String({ maxLength: 4 * LIMITS.nameLength }),
+      additionId: Type.Optional(UuidSchema),
       recipeIds: RecipeIdsSchema,
       quantity: LIST_FIELDS.quantity,
       unit: LIST_FIELDS.unit,

@@ -36,6 +36,20 @@ async function readRows(collection) {
   return jon.listRows(collection);
 }
 
+const readAmounts = async (collection) =>
+  (await readRows(collection)).map(({ quantity, unit }) => `${quantity} ${unit}`).sort();
+
+function contributeEggs(device, quantity, source = { source: 'recipe', id: 'shakshuka' }) {
+  const recipeIds = ['shakshuka'];
+  const items = quantity > 0 ? [{ id: randomUUID(), name: 'eggs', quantity, unit: 'pcs', recipeIds }] : [];
+  return device.enqueue('list', { type: 'contribute', ...source, recipeIds, items });
+}
+
+const updateFirstRow = (device, collection, fields) =>
+  device.update(collection, device.listRows(collection)[0], fields);
+const deleteFirstListItem = (device) =>
+  device.enqueue('list', { type: 'delete', id: device.listRows('list')[0].id });
+
 describe.each(['list', 'pantry'])('on the %s', (collection) => {
   const addMilk = (device, quantity) => device.create(collection, { name: 'milk', quantity });
   const readQuantities = async () => (await readRows(collection)).map(({ quantity }) => quantity);
@@ -69,6 +83,13 @@ describe.each(['list', 'pantry'])('on the %s', (collection) => {
     expect(await readQuantities()).toEqual([]);
   });
 
+  test('an incompatible unit replaces the amount of an addition that did not merge', async () => {
+    mia.goOffline();
+    markSent(addMilk(mia, 1));
+    updateFirstRow(mia, collection, { quantity: 2, unit: 'l' });
+    expect(await readAmounts(collection)).toEqual(['2 l']);
+  });
+
   describe('an addition that merged on the server', () => {
     let addition;
     beforeEach(async () => {
@@ -92,27 +113,121 @@ describe.each(['list', 'pantry'])('on the %s', (collection) => {
       expect(await readQuantities()).toEqual([7]);
     });
 
+    test('moves to a row of its own when it gets an incompatible unit', async () => {
+      updateFirstRow(mia, collection, { quantity: 1, unit: 'l' });
+      expect(await readAmounts(collection)).toEqual(['1 l', '2 pcs']);
+    });
+
+    test('keeps its id when it moves to a row of its own', async () => {
+      updateFirstRow(mia, collection, { quantity: 1, unit: 'l' });
+      updateFirstRow(mia, collection, { quantity: 3, unit: 'l' });
+      expect(await readAmounts(collection)).toEqual(['2 pcs', '3 l']);
+    });
+
     test('returns when its deletion is undone', async () => {
       markSent(deleteAddition()).undo();
-      expect((await readQuantities()).reduce((sum, quantity) => sum + quantity)).toBe(3);
+      expect(await readQuantities()).toEqual([3]);
     });
   });
 });
 
-test('deleting a contributed item keeps the row that it merged into', async () => {
-  await changeUnreceived(() => jon.create('list', { name: 'eggs', quantity: 2 }));
-  const item = { id: randomUUID(), name: 'eggs', quantity: 4, unit: 'pcs', recipeIds: ['shakshuka'] };
-  markSent(
-    mia.enqueue('list', {
-      type: 'contribute',
-      source: 'recipe',
-      id: 'shakshuka',
-      recipeIds: [],
-      items: [item],
-    }),
-  );
-  mia.enqueue('list', { type: 'delete', id: item.id });
-  expect(await readRows('list')).toMatchObject([{ quantity: 2, contributions: [] }]);
+describe('a list addition that merged on the server', () => {
+  beforeEach(() => changeUnreceived(() => jon.create('list', { name: 'eggs', quantity: 12 })));
+
+  test('adds its first quantity', async () => {
+    markSent(mia.create('list', { name: 'eggs' }));
+    updateFirstRow(mia, 'list', { quantity: 2, unit: 'pcs' });
+    expect(await readAmounts('list')).toEqual(['14 pcs']);
+  });
+
+  test('moves to a row of its own when its first unit is incompatible', async () => {
+    markSent(mia.create('list', { name: 'eggs' }));
+    updateFirstRow(mia, 'list', { quantity: 1, unit: 'pack' });
+    expect(await readAmounts('list')).toEqual(['1 pack', '12 pcs']);
+  });
+
+  test('subtracts a cleared quantity', async () => {
+    markSent(mia.create('list', { name: 'eggs', quantity: 2 }));
+    updateFirstRow(mia, 'list', { quantity: null, unit: null });
+    expect(await readAmounts('list')).toEqual(['12 pcs']);
+  });
+
+  test('takes its contribution along when it is deleted', async () => {
+    markSent(contributeEggs(mia, 4));
+    deleteFirstListItem(mia);
+    expect(await readRows('list')).toMatchObject([{ quantity: 12, contributions: [] }]);
+  });
+
+  test('returns with its contribution when its deletion is undone', async () => {
+    markSent(contributeEggs(mia, 4));
+    markSent(deleteFirstListItem(mia)).undo();
+    expect(await readRows('list')).toMatchObject([{ quantity: 16, contributions: [{ quantity: 4 }] }]);
+  });
+});
+
+describe.each([
+  ['the same recipe', () => contributeEggs(jon, 4)],
+  ['a week with the recipe', () => contributeEggs(jon, 4, { source: 'plan', id: '2027-06-07' })],
+])('after Jon shopped for %s', (_description, shopAsJon) => {
+  let contribution;
+  beforeEach(async () => {
+    await changeUnreceived(shopAsJon);
+    contribution = markSent(contributeEggs(mia, 4));
+  });
+  const EGGS = { quantity: 4, contributions: [{ quantity: 4 }] };
+
+  test('a check applies to his row', async () => {
+    updateFirstRow(mia, 'list', { checked: true });
+    expect(await readRows('list')).toMatchObject([{ ...EGGS, checked: true }]);
+  });
+
+  test('a check applies to the row that he already checked', async () => {
+    await changeUnreceived(() => updateFirstRow(jon, 'list', { checked: true }));
+    updateFirstRow(mia, 'list', { checked: true });
+    expect(await readRows('list')).toMatchObject([{ ...EGGS, checked: true }]);
+  });
+
+  test('Undo keeps his contribution', async () => {
+    contribution.undo();
+    expect(await readRows('list')).toMatchObject([EGGS]);
+  });
+
+  test('Undo of a deletion does not add the demand twice', async () => {
+    markSent(deleteFirstListItem(mia)).undo();
+    expect(await readRows('list')).toMatchObject([EGGS]);
+  });
+});
+
+test('Undo of a contribution that another member repeated leaves no empty row', async () => {
+  mia.goOffline();
+  const contribution = contributeEggs(jon, 4);
+  await synchronize(jon);
+  contributeEggs(mia, 4);
+  await synchronize(mia);
+  contribution.undo();
+  expect(await readRows('list')).toEqual([]);
+});
+
+describe('Undo of a removed contribution', () => {
+  beforeEach(async () => {
+    contributeEggs(mia, 4);
+    await synchronize(mia, jon);
+  });
+  const addEggsAsJon = () => changeUnreceived(() => jon.create('list', { name: 'eggs', quantity: 2 }));
+
+  test('keeps an addition that preceded the removal', async () => {
+    await addEggsAsJon();
+    markSent(contributeEggs(mia, 0)).undo();
+    expect(await readAmounts('list')).toEqual(['6 pcs']);
+  });
+
+  test('merges into an addition that followed the removal', async () => {
+    const removal = contributeEggs(mia, 0);
+    await synchronize(mia, jon);
+    await addEggsAsJon();
+    removal.undo();
+    expect(await readAmounts('list')).toEqual(['6 pcs']);
+  });
 });
 
 test('Undo of a move that the server skipped changes nothing', async () => {
