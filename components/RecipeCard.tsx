@@ -7,6 +7,7 @@ import type { Tone } from '../theme';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { joinFacts } from './lineBreaks';
 import { RecipePicture } from './RecipePicture';
 import { Text } from './Text';
 
@@ -23,7 +24,9 @@ export function describeRankedRecipe(
   completeLabel = 'Nothing missing',
 ): string {
   const availability = match.percent === 100 ? completeLabel : `${match.missingCount} missing`;
-  return recipe.totalMinutes > 0 ? `${formatMinutes(recipe.totalMinutes)} · ${availability}` : availability;
+  return recipe.totalMinutes > 0
+    ? joinFacts([formatMinutes(recipe.totalMinutes), availability])
+    : availability;
 }
 
 interface RecipeCardProps extends RankedRecipe {

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, type TextVariant } from './Text';
 
 interface StepperProps {
   /** Names the quantity in the buttons' accessible names, as in "Increase servings". */
@@ -12,9 +12,18 @@ interface StepperProps {
   min: number;
   max: number;
   formatValue?: (value: number) => string;
+  valueVariant?: TextVariant;
 }
 
-export function Stepper({ label, value, onChange, min, max, formatValue = String }: StepperProps) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  formatValue = String,
+  valueVariant = 'captionStrong',
+}: StepperProps) {
   return (
     <View className="flex-row items-center rounded-full border border-border bg-surface">
       <IconButton
@@ -25,7 +34,7 @@ export function Stepper({ label, value, onChange, min, max, formatValue = String
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(value - 1, min))}
       />
-      <Text aria-live="polite" variant="captionStrong" className="min-w-5 shrink grow text-center">
+      <Text aria-live="polite" variant={valueVariant} className="min-w-5 shrink grow py-2 text-center">
         {formatValue(value)}
       </Text>
       <IconButton

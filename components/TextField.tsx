@@ -52,6 +52,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   icon?: LucideIcon;
   iconColor?: ColorToken;
@@ -64,6 +66,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   hint,
   icon,
   iconColor = 'foreground-muted',
@@ -86,7 +89,7 @@ export function TextField({
       <View
         className={clsx(
           'flex-row items-center rounded-input border bg-surface',
-          error ? 'border-danger' : validBorderClassName,
+          isInvalid ? 'border-danger' : validBorderClassName,
         )}
       >
         {icon && (
@@ -96,7 +99,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={isInvalid}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors['foreground-muted']}
           cursorColor={colors.primary}

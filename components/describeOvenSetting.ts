@@ -5,6 +5,7 @@ import {
   type OvenSetting,
   type UnitSystem,
 } from '../domain';
+import { joinFacts } from './lineBreaks';
 
 const PROGRAM_LABELS: Record<OvenProgram, string> = {
   fan: 'Fan',
@@ -20,6 +21,6 @@ export function describeOvenSetting(
   unitSystem: UnitSystem,
   temperatureText = formatTemperature(tempC, unitSystem),
 ): string {
-  const setting = `${PROGRAM_LABELS[program]} · ${temperatureText}`;
-  return minutes > 0 ? `${setting} · ${formatMinutes(minutes)}` : setting;
+  const facts = [PROGRAM_LABELS[program], temperatureText];
+  return joinFacts(minutes > 0 ? [...facts, formatMinutes(minutes)] : facts);
 }

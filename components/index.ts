@@ -26,6 +26,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './IngredientAmountRow';
+export * from './lineBreaks';
 export * from './mealLabels';
 export * from './NumberedStep';
 export * from './OptionSheet';

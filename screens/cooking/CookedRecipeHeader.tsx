@@ -14,7 +14,7 @@ interface CookedRecipeHeaderProps {
 export function CookedRecipeHeader({ recipe, servings, isProminent }: CookedRecipeHeaderProps) {
   const isLargeText = useIsLargeText();
   return (
-    <View className={clsx('gap-3.5', !isProminent && 'flex-row items-center')}>
+    <View className={clsx('gap-3.5 pb-1.5', !isProminent && 'flex-row items-center')}>
       {isProminent && (
         <RecipePicture recipe={recipe} size="full" className="rounded-card" style={{ aspectRatio: 4 / 3 }} />
       )}

@@ -61,7 +61,7 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
         value={stepIndex + 1}
         max={Math.max(recipe.steps.length, 1)}
         isSegmented={recipe.steps.length <= MAX_PROGRESS_SEGMENTS}
-        className="mx-5 pb-1"
+        className="mx-5 pb-3"
       />
       <ScrollView ref={scrollViewRef} contentContainerClassName="grow">
         <StepSwipeArea onSwipe={(stepOffset) => goToStep(stepIndex + stepOffset)}>

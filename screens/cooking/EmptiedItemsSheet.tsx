@@ -19,21 +19,22 @@ function EmptiedItemsForm({ items, onConfirm }: EmptiedItemsProps) {
 
   return (
     <>
-      <RowGroup title="Add to the shopping list?">
+      <RowGroup>
         {items.map((item) => (
           <Checkbox
             key={item.id}
-            label={`Add ${item.name} to the list`}
+            label={`Add ${item.name} to your list`}
             isChecked={itemsToBuy.includes(item)}
             onChange={(isChecked) =>
               setItemsToBuy(isChecked ? [...itemsToBuy, item] : itemsToBuy.filter((other) => other !== item))
             }
-            className="px-3.5 py-3.5"
+            className="px-3.5 py-2.5"
           >
             <FoodIcon name={item.name} category={item.category} size={24} />
-            <Text variant="bodyStrong" className="flex-1">
-              {capitalizeName(item.name)}
-            </Text>
+            <View className="flex-1">
+              <Text variant="bodyStrong">{capitalizeName(item.name)}</Text>
+              <Text variant="caption">Add to your list</Text>
+            </View>
           </Checkbox>
         ))}
       </RowGroup>

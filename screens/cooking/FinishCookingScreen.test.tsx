@@ -122,7 +122,7 @@ test('keeps an emptied item at 0 on request', async () => {
 test('puts an emptied item on the list on request', async () => {
   const { listRows } = renderReview({ pantry: [LAST_EGGS] });
   await pressButton('Update pantry');
-  await pressControl('checkbox', 'Add eggs to the list');
+  await pressControl('checkbox', 'Add eggs to your list');
 
   await pressButton('Remove from pantry');
 
@@ -140,7 +140,7 @@ test('marks the planned meal as cooked', async () => {
 test('undoes the changes to the pantry, the list and the plan', async () => {
   const { listRows } = renderReview({ pantry: [LAST_EGGS], plan: [MEAL] });
   await pressButton('Update pantry');
-  await pressControl('checkbox', 'Add eggs to the list');
+  await pressControl('checkbox', 'Add eggs to your list');
   await pressButton('Remove from pantry');
 
   await pressButton('Undo');

@@ -1,8 +1,39 @@
 import pluralize from 'pluralize';
-import { Badge, Button, IngredientAmountRow, Row, RowGroup, Sheet } from '../../components';
-import { convertStepTemperatures, scaleIngredient, type Recipe } from '../../domain';
+import { Pressable } from 'react-native';
+import {
+  Badge,
+  Button,
+  formatStepText,
+  IngredientAmountRow,
+  NumberedStep,
+  RowGroup,
+  Sheet,
+} from '../../components';
+import { scaleIngredient, type Recipe } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
+
+interface StepRowProps {
+  number: number;
+  text: string;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function StepRow({ number, text, isCurrent, onPress }: StepRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Step ${number}${isCurrent ? ', current' : ''}: ${text}`}
+      onPress={onPress}
+      className="px-3.5 py-3 active:bg-surface-muted"
+    >
+      <NumberedStep number={number} text={text}>
+        {isCurrent && <Badge label="You're here" tone="primary" className="self-start" />}
+      </NumberedStep>
+    </Pressable>
+  );
+}
 
 interface OverviewSheetProps {
   recipe: Recipe;
@@ -42,13 +73,13 @@ export function OverviewSheet({
         </RowGroup>
       )}
       {recipe.steps.length > 0 && (
-        <RowGroup title="Steps">
+        <RowGroup title="Steps" footnote="Tap a step to go to it.">
           {recipe.steps.map((text, stepIndex) => (
-            <Row
+            <StepRow
               key={stepIndex}
-              title={`Step ${stepIndex + 1}`}
-              subtitle={convertStepTemperatures(text, unitSystem)}
-              trailing={stepIndex === session.stepIndex ? <Badge label="Now" tone="primary" /> : undefined}
+              number={stepIndex + 1}
+              text={formatStepText(text, unitSystem)}
+              isCurrent={stepIndex === session.stepIndex}
               onPress={() => {
                 onClose();
                 onSelectStep(stepIndex);

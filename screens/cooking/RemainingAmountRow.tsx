@@ -41,7 +41,7 @@ export function RemainingAmountRow({ draft, isAmountUnknown, error, onChange }: 
           onChange={(isChecked) => onChange({ ...draft, isSelected: isChecked })}
           className={isLargeText ? undefined : 'flex-1'}
         >
-          <FoodIcon name={item.name} category={item.category} size={24} />
+          {!isLargeText && <FoodIcon name={item.name} category={item.category} size={24} />}
           <View className="flex-1">
             <Text variant="bodyStrong" color={isSelected ? 'foreground' : 'foreground-muted'}>
               {name}
@@ -52,6 +52,7 @@ export function RemainingAmountRow({ draft, isAmountUnknown, error, onChange }: 
         <TextField
           label={`${name} left, in ${item.unit}`}
           isLabelHidden
+          isInvalid={error !== undefined}
           value={isSelected ? remainingText : ''}
           placeholder={String(item.quantity)}
           onChangeText={setRemainingText}

@@ -2,13 +2,14 @@ import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   Deferred,
+  formatStepText,
   IngredientAmountRow,
   RowGroup,
   Text,
   useAnnouncement,
   type TextVariant,
 } from '../../components';
-import { convertStepTemperatures, scaleIngredient, type Recipe, type TimerDefinition } from '../../domain';
+import { scaleIngredient, type Recipe, type TimerDefinition } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
 import { OvenStepCard } from '../ovens';
@@ -35,14 +36,14 @@ interface StepContentProps {
 export function StepContent({ recipe, session, onStartTimer }: StepContentProps) {
   const { stepIndex, servings } = session;
   const { width, height, fontScale } = useWindowDimensions();
-  const text = convertStepTemperatures(recipe.steps[stepIndex] ?? NO_STEPS_TEXT, useUnitSystem());
+  const text = formatStepText(recipe.steps[stepIndex] ?? NO_STEPS_TEXT, useUnitSystem());
   const ovenStep = recipe.applianceSteps.find((step) => step.stepIndex === stepIndex);
   const ingredients = recipe.ingredients.filter(({ stepIndexes }) => stepIndexes.includes(stepIndex));
   const isAnyShared = ingredients.some(({ stepIndexes }) => stepIndexes.length > 1);
   useAnnouncement(text);
 
   return (
-    <View className="gap-3 px-5 pb-4 pt-5">
+    <View className="gap-3 px-5 pb-4 pt-3">
       <View className="gap-2 pb-2">
         <Text variant="overline" color="primary">
           Step {stepIndex + 1} of {Math.max(recipe.steps.length, 1)}

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { Button, Dialog, Text } from '../../components';
+import { Button, Dialog, formatStepText, Text } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
-import { convertStepTemperatures, extendTimer, hasTimerEnded, type CookingTimer } from '../../domain';
+import { extendTimer, hasTimerEnded, type CookingTimer } from '../../domain';
 import { useCookingStore } from '../../hooks/useCookingStore';
 import { useNow } from '../../hooks/useNow';
 import { useRecipes } from '../../hooks/useRecipes';
@@ -34,7 +34,7 @@ function EndedTimerDialog({ session, timer }: { session: CookingSession; timer: 
       onConfirm={dismissTimer}
       onClose={dismissTimer}
     >
-      {stepText ? <Text variant="bodyMedium">{convertStepTemperatures(stepText, unitSystem)}</Text> : null}
+      {stepText ? <Text variant="bodyMedium">{formatStepText(stepText, unitSystem)}</Text> : null}
       <Button
         variant="secondary"
         label="1 more minute"

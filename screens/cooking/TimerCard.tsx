@@ -3,13 +3,22 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Card, IconButton, Text } from '../../components';
+import { Button, Card, IconButton, Text, type TextVariant } from '../../components';
 import { useHouseholdServices } from '../../contexts/HouseholdContext';
 import { extendTimer, formatCountdown, pauseTimer, resumeTimer, type CookingTimer } from '../../domain';
 import { useRemainingMs } from '../../hooks/useRemainingMs';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 
 /** The window width, at normal text size, from which the largest digits fit beside the buttons. */
 const MIN_WIDTH_WITH_LARGE_DIGITS = 370;
+const MAX_LENGTH_WITHOUT_HOURS = '59:59'.length;
+
+/** Returns the largest type in which `countdown` fits beside the buttons. */
+function chooseCountdownVariant(countdown: string, windowWidth: number): TextVariant {
+  const hasHours = countdown.length > MAX_LENGTH_WITHOUT_HOURS;
+  if (windowWidth >= MIN_WIDTH_WITH_LARGE_DIGITS) return hasHours ? 'display' : 'timer';
+  return hasHours ? 'headline' : 'title';
+}
 
 function TimerLayout({
   label,
@@ -21,14 +30,15 @@ function TimerLayout({
   children: ReactNode;
 }) {
   const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale >= MIN_WIDTH_WITH_LARGE_DIGITS ? 'timer' : 'title';
+  const countdown = formatCountdown(remainingMs);
+  const variant = chooseCountdownVariant(countdown, width / fontScale);
 
   return (
     <Card className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3.5">
       <View accessible role="timer">
         <Text variant="caption">{label}</Text>
         <Text variant={variant} style={{ fontVariant: ['tabular-nums'] }}>
-          {formatCountdown(remainingMs)}
+          {countdown}
         </Text>
       </View>
       <View className="grow flex-row items-center justify-end gap-2">{children}</View>
@@ -63,6 +73,7 @@ export function ActiveTimerCard({ recipeId, timer }: { recipeId: string; timer: 
           variant="secondary"
           size="small"
           label="+1 min"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onPress={() => saveTimer(recipeId, extendTimer(timer, Date.now()))}
         />
       )}

@@ -13,7 +13,7 @@ const COMMAND_BADGES = {
   sent: { label: 'Sent', tone: 'info' },
   running: { label: 'Running', tone: 'success' },
   failed: { label: 'Failed', tone: 'danger' },
-  unknown: { label: 'No answer', tone: 'warning' },
+  unknown: { label: 'No answer', tone: 'danger' },
 } as const;
 
 interface LinkedOvenCardProps {
@@ -52,7 +52,7 @@ export function LinkedOvenCard({ recipeId, step, ovens }: LinkedOvenCardProps) {
         tone="primary"
         title={oven.name}
         subtitle={summary}
-        trailing={badge && <Badge {...badge} />}
+        badge={badge && <Badge {...badge} />}
       />
       {adjustment && (
         <Text variant="caption" className="px-3.5 pb-2.5">

@@ -1,8 +1,8 @@
 import Heater from 'lucide-react-native/icons/heater';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Sheet, Text } from '../../components';
-import { convertStepTemperatures, type Recipe } from '../../domain';
+import { Button, formatStepText, Sheet, Text } from '../../components';
+import type { Recipe } from '../../domain';
 import { useAppliancesQuery } from '../../hooks/useAppliances';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import { OvenStepCard } from './OvenStepCard';
@@ -22,16 +22,14 @@ export function SendToOven({ recipe }: { recipe: Recipe }) {
         isOpen={isOpen}
         onClose={closeSheet}
         title="Send to oven"
-        subtitle="It starts at once, so look inside first."
+        subtitle="It starts at once, so look inside first"
       >
         {recipe.applianceSteps.map((step) => (
           <View key={step.stepIndex} className="gap-1.5">
             <Text variant="overline" color="primary">
               Step {step.stepIndex + 1}
             </Text>
-            <Text numberOfLines={3} className="mb-1.5">
-              {convertStepTemperatures(recipe.steps[step.stepIndex] ?? '', unitSystem)}
-            </Text>
+            <Text className="mb-1.5">{formatStepText(recipe.steps[step.stepIndex] ?? '', unitSystem)}</Text>
             <OvenStepCard recipeId={recipe.id} step={step} onNavigate={closeSheet} />
           </View>
         ))}

@@ -1,4 +1,4 @@
-import { describeOvenSetting } from '../../components';
+import { bindNumbersToUnits, describeOvenSetting } from '../../components';
 import {
   formatExactTemperature,
   formatTemperature,
@@ -8,8 +8,6 @@ import {
 } from '../../domain';
 import { getMessageForCode } from '../../services/api/errorMessages';
 import type { OvenFailure } from './useOvenStep';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface OvenNotice {
   title: string;
@@ -41,7 +39,7 @@ export const BLOCKER_NOTICES: Record<SendBlocker, OvenNotice> = {
 
 const FAILURE_NOTICES = new Map<string | null, OvenNotice>([
   ...Object.entries(BLOCKER_NOTICES),
-  ['outcome_unknown', { title: 'Check the oven', message: 'We got no answer, so it may have started.' }],
+  ['outcome_unknown', { title: 'Check the oven', message: "It didn't answer, but it may have started." }],
   [
     'start_timeout',
     { title: 'Check the oven', message: "It didn't confirm the start. Set it by hand if it's off." },
@@ -70,9 +68,11 @@ export function describeFittedSetting(step: OvenSetting, setting: OvenSetting, u
   if (setting.tempC === step.tempC)
     return { summary: describeOvenSetting(setting, unitSystem), adjustment: null };
 
-  const ovenTemperature = formatExactTemperature(setting.tempC, unitSystem).replace(' ', NO_BREAK_SPACE);
+  const ovenTemperature = formatExactTemperature(setting.tempC, unitSystem);
   return {
     summary: describeOvenSetting(setting, unitSystem, ovenTemperature),
-    adjustment: `The recipe says ${formatTemperature(step.tempC, unitSystem)}. This oven's closest is ${ovenTemperature}.`,
+    adjustment: bindNumbersToUnits(
+      `The recipe says ${formatTemperature(step.tempC, unitSystem)}. This oven's closest is ${ovenTemperature}.`,
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { NumberedStep, SectionHeader, StepBadges } from '../../components';
-import { convertStepTemperatures, type Recipe } from '../../domain';
+import { formatStepText, NumberedStep, SectionHeader, StepBadges } from '../../components';
+import type { Recipe } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 
 export const StepsSection = memo(function StepsSection({ recipe }: { recipe: Recipe }) {
@@ -12,7 +12,7 @@ export const StepsSection = memo(function StepsSection({ recipe }: { recipe: Rec
     <View className="gap-4">
       <SectionHeader title="Steps" />
       {recipe.steps.map((text, stepIndex) => (
-        <NumberedStep key={stepIndex} number={stepIndex + 1} text={convertStepTemperatures(text, unitSystem)}>
+        <NumberedStep key={stepIndex} number={stepIndex + 1} text={formatStepText(text, unitSystem)}>
           <StepBadges recipe={recipe} stepIndex={stepIndex} />
         </NumberedStep>
       ))}
