@@ -6,6 +6,7 @@ import { Chip, Field, FormTextField, MEAL_TYPE_LABELS, useIsLargeText } from '..
 import { MEAL_TYPES, type MealType } from '../../domain';
 import type { RecipeFormValues } from '../../stores/recipeDraftStore';
 
+const TITLE_STYLE = { minHeight: 46 };
 const DESCRIPTION_STYLE = { minHeight: 72 };
 
 export function DetailFields() {
@@ -20,7 +21,15 @@ export function DetailFields() {
 
   return (
     <>
-      <FormTextField name="title" label="Title" placeholder="What do you call it?" returnKeyType="done" />
+      <FormTextField
+        name="title"
+        label="Title"
+        placeholder="What do you call it?"
+        multiline
+        style={TITLE_STYLE}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
       <FormTextField
         name="description"
         label="Description"

@@ -38,6 +38,7 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
                 foods={['pie', 'lemon', 'basil']}
                 title="Add a family recipe"
                 message="Everyone at home can plan it, shop for it and cook it."
+                className="mb-3"
               />
             )}
             <RowGroup title={drafts.length > 0 ? 'Start a new one' : undefined} className="px-5">

@@ -19,14 +19,15 @@ export interface RecipeSection {
 }
 
 type GridRow =
-  | { type: 'header'; key: string; title: string; recipeCount: number }
+  | { type: 'header'; key: string; title: string; detail: string }
   | { type: 'hero' | 'tiles'; key: string; recipes: readonly RankedRecipe[] };
 
-function createSectionRows({ title, recipes, hasHero }: RecipeSection, hasColumns: boolean): GridRow[] {
-  const rows: GridRow[] = title ? [{ type: 'header', key: title, title, recipeCount: recipes.length }] : [];
+function createSectionRows({ title, recipes, hasHero }: RecipeSection, isLargeText: boolean): GridRow[] {
+  const detail = isLargeText ? String(recipes.length) : pluralize('recipe', recipes.length, true);
+  const rows: GridRow[] = title ? [{ type: 'header', key: title, title, detail }] : [];
   let index = 0;
   while (index < recipes.length) {
-    const isHero = !hasColumns || (hasHero && index === 0);
+    const isHero = isLargeText || (hasHero && index === 0);
     const rowRecipes = recipes.slice(index, index + (isHero ? 1 : 2));
     rows.push({ type: isHero ? 'hero' : 'tiles', key: `${title}/${index}`, recipes: rowRecipes });
     index += rowRecipes.length;
@@ -36,8 +37,7 @@ function createSectionRows({ title, recipes, hasHero }: RecipeSection, hasColumn
 
 function renderRow({ item: row }: { item: GridRow }) {
   if (row.type === 'header') {
-    const detail = pluralize('recipe', row.recipeCount, true);
-    return <SectionHeader title={row.title} detail={detail} className="px-5 pb-2.5 pt-2" />;
+    return <SectionHeader title={row.title} detail={row.detail} className="px-5 pb-2.5 pt-2" />;
   }
 
   return (
@@ -67,10 +67,10 @@ export const RecipeGrid = memo(function RecipeGrid({
   bottomInset,
   resultsKey = '',
 }: RecipeGridProps) {
-  const hasColumns = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const rows = useMemo(
-    () => sections.flatMap((section) => createSectionRows(section, hasColumns)),
-    [sections, hasColumns],
+    () => sections.flatMap((section) => createSectionRows(section, isLargeText)),
+    [sections, isLargeText],
   );
 
   return (

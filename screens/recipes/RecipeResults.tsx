@@ -26,7 +26,7 @@ function NoResults({ query, filters, onClearFilters, onClearQuery }: RecipeResul
       title="No recipes found"
       message={
         isFiltered
-          ? 'Nothing matches with these filters on.'
+          ? 'Nothing matches these filters.'
           : `Nothing matches “${query.trim()}”. Try a dish or an ingredient.`
       }
       action={

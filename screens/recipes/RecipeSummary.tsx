@@ -1,6 +1,6 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import { View } from 'react-native';
-import { Badge, DIET_LABELS, getMatchTone, Icon, Text } from '../../components';
+import { Badge, DIET_LABELS, getMatchTone, Icon, joinFacts, Text, useIsLargeText } from '../../components';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
 import { SaveRecipeButton } from './SaveRecipeButton';
 
@@ -23,22 +23,27 @@ function listFacts({ recipe: { cuisine, totalMinutes }, match }: RankedRecipe): 
 }
 
 export function RecipeSummary({ recipe, match }: RankedRecipe) {
+  // At large text, a long word needs the smaller type and the full width.
+  const isLargeText = useIsLargeText();
+  const saveButton = <SaveRecipeButton recipeId={recipe.id} />;
+
   return (
     <View className="gap-2">
       <View className="flex-row items-start gap-2.5">
         <Text
           role="heading"
           className="flex-1 self-center"
-          variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+          variant={isLargeText || recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
         >
           {recipe.title}
         </Text>
-        <SaveRecipeButton recipeId={recipe.id} />
+        {!isLargeText && saveButton}
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
         <Badge label={`${match.percent}% match`} tone={getMatchTone(match)} />
-        <Text variant="caption" className="max-w-full">
-          {listFacts({ recipe, match }).join(' · ')}
+        {isLargeText && <View className="ml-auto">{saveButton}</View>}
+        <Text variant="caption" className={isLargeText ? 'w-full' : 'max-w-full'}>
+          {joinFacts(listFacts({ recipe, match }))}
         </Text>
       </View>
       {recipe.description ? (

@@ -3,7 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Heart from 'lucide-react-native/icons/heart';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { IconButton, SearchField, SyncBanner, TabScreen } from '../../components';
+import { IconButton, SearchField, SyncBanner, TabScreen, useIsLargeText } from '../../components';
 import { listExpiringItems } from '../../domain';
 import { useKitchenRows } from '../../hooks/useKitchenRows';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
@@ -14,10 +14,12 @@ import { RecipeFilterBar } from './RecipeFilterBar';
 import { RecipeResults } from './RecipeResults';
 import { NO_FILTERS, type BrowseFilters } from './useRecipeSections';
 
+const SEARCH_LABEL = 'Search recipes or ingredients';
 const USE_IT_UP_FILTERS: BrowseFilters = { ...NO_FILTERS, isUseItUp: true };
 
 export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Recipes'>) {
   const rootNavigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const clearQuery = useCallback(() => setQuery(''), []);
@@ -65,7 +67,8 @@ export function RecipesScreen({ navigation, route }: BottomTabScreenProps<TabPar
         <SearchField
           value={query}
           onChangeText={setQuery}
-          placeholder="Search recipes or ingredients"
+          aria-label={SEARCH_LABEL}
+          placeholder={isLargeText ? 'Search recipes' : SEARCH_LABEL}
           className="mx-5"
         />
         <RecipeFilterBar

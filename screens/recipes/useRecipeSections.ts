@@ -35,7 +35,7 @@ export function hasActiveFilter(filters: BrowseFilters): boolean {
 
 function splitByReadiness(recipes: readonly RankedRecipe[], isFiltered: boolean): RecipeSection[] {
   const readyRecipes = recipes.filter(({ match }) => isReadyToCook(match));
-  const soleSectionTitle = isFiltered ? 'Matching recipes' : 'All recipes';
+  const soleSectionTitle = isFiltered ? 'Results' : 'All recipes';
   return [
     { title: 'Ready to cook', recipes: readyRecipes, hasHero: true },
     {

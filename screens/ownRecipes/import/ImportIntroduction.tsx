@@ -35,7 +35,13 @@ export function ImportIntroduction({
 
   const footer = (
     <>
-      {!isOnline && <Banner icon={CloudOff} message="You're offline. Reconnect to import recipes." />}
+      {!isOnline && (
+        <Banner
+          icon={CloudOff}
+          message="You're offline. Reconnect to import recipes."
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        />
+      )}
       {isOnline && failedUpload && (
         <Banner
           tone="danger"

@@ -26,7 +26,7 @@ function CenteredContent({ children }: { children: ReactNode }) {
       contentContainerClassName="grow justify-center"
       contentContainerStyle={{ paddingBottom: useBottomInset() }}
     >
-      <View>{children}</View>
+      <View className="gap-2">{children}</View>
     </ScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import pluralize from 'pluralize';
 import { View } from 'react-native';
-import { Divider, IconTile, RecipePicture, Row } from '../../../components';
+import { Divider, IconTile, joinFacts, RecipePicture, Row, useIsLargeText } from '../../../components';
 import { formatMinutes, type Recipe } from '../../../domain';
 import type { ImportResult } from '../../../hooks/useLatestImportQuery';
 import { describeResult } from './resultLabels';
@@ -20,11 +20,12 @@ interface ImportResultRowProps {
 
 function describeRecipe({ ingredients, totalMinutes }: Recipe): string {
   const ingredientCount = pluralize('ingredient', ingredients.length, true);
-  return totalMinutes > 0 ? `${ingredientCount} · ${formatMinutes(totalMinutes)}` : ingredientCount;
+  return totalMinutes > 0 ? joinFacts([ingredientCount, formatMinutes(totalMinutes)]) : ingredientCount;
 }
 
 export function ImportResultRow({ result, recipe, isFirst, isLast }: ImportResultRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const picture = result.recipeId ? (
     <RecipePicture
       recipe={recipe ?? { id: result.recipeId, imageUrl: null, thumbnailUrl: null }}
@@ -42,7 +43,7 @@ export function ImportResultRow({ result, recipe, isFirst, isLast }: ImportResul
     >
       {!isFirst && <Divider className="mx-3.5" />}
       <Row
-        leading={picture}
+        leading={isLargeText ? undefined : picture}
         title={result.title || 'Untitled recipe'}
         subtitle={describeResult(result) ?? (recipe && describeRecipe(recipe))}
         onPress={recipe && (() => navigation.navigate('RecipeDetail', { recipeId: recipe.id }))}

@@ -4,9 +4,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Card, Icon, SectionHeader, StackScreen, Text } from '../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Icon,
+  SectionHeader,
+  StackScreen,
+  Text,
+  useIsLargeText,
+} from '../../../components';
 import type { ImportResult, RecipeImport } from '../../../hooks/useLatestImportQuery';
 import { useRecipes } from '../../../hooks/useRecipes';
+import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { ImportResultRow } from './ImportResultRow';
 import { filterResults, getResultsHeadline, summarizeSkipped, type ResultStatus } from './resultLabels';
 
@@ -38,6 +48,7 @@ function ResultsSummary({
 }: {
   recipeImport: RecipeImport;
 }) {
+  const isLargeText = useIsLargeText();
   const hasRecipes = results.some((result) => result.status !== 'failed');
   const detail = summarizeSkipped(results) ?? (hasRecipes ? 'Ready to plan and cook' : 'Try the file again');
   const tone = hasRecipes ? 'success' : 'danger';
@@ -52,9 +63,11 @@ function ResultsSummary({
         />
       )}
       <Card tone={tone} className="flex-row items-center gap-3.5 p-4">
-        <View className="rounded-full bg-surface p-3">
-          <Icon icon={hasRecipes ? CircleCheck : CircleAlert} color={tone} size={26} />
-        </View>
+        {!isLargeText && (
+          <View className="rounded-full bg-surface p-3">
+            <Icon icon={hasRecipes ? CircleCheck : CircleAlert} color={tone} size={26} />
+          </View>
+        )}
         <View className="flex-1">
           <Text role="heading" aria-level={2} variant="headline">
             {getResultsHeadline(results)}
@@ -98,11 +111,17 @@ export function ImportResults({ recipeImport, isPicking, onChooseFile }: ImportR
       <Button
         variant="secondary"
         label="Import more"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         isLoading={isPicking}
         onPress={onChooseFile}
         className="grow"
       />
-      <Button label="Done" onPress={() => navigation.goBack()} className="grow" />
+      <Button
+        label="Done"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        onPress={() => navigation.goBack()}
+        className="grow"
+      />
     </View>
   );
 
