@@ -21,10 +21,15 @@ test('cooking steps', async ({ page, owner, openApp }) => {
   await pressButton('Start timer');
   await pressButton('All ingredients and steps');
   await captureScreen(page, 'cooking-overview');
+  await captureScreen(page, 'cooking-overview-steps', page.getByText("You're here"));
+  await captureScreen(page, 'cooking-overview-end', page.getByText('Stop cooking'));
 
   await pressButton(/^Step 5/);
   await pressButton('Start timer');
   await captureScreen(page, 'cooking-timers');
+  await pressButton('Pause timer');
+  await captureScreen(page, 'cooking-paused');
+  await pressButton('Resume timer');
 
   await pressButton('Add a timer');
   await captureScreen(page, 'cooking-add-timer');
@@ -73,6 +78,12 @@ test('a long step and nothing to deduct, offline', async ({ page, context, owner
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Start cooking' }).click();
   await captureScreen(page, 'cooking-long');
+
+  await page.getByRole('button', { name: 'Start timer' }).click();
+  await captureScreen(page, 'cooking-long-timer', page.getByRole('timer'));
+  await page.getByRole('button', { name: 'All ingredients and steps' }).click();
+  await captureScreen(page, 'cooking-long-overview');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await finishSteps(page);
   await captureScreen(page, 'cooking-review-empty');

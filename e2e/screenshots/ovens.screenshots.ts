@@ -1,14 +1,17 @@
-import { captureScreen, clickButton, expect, fillField, openMoreRow, test } from '../support';
+import {
+  captureScreen,
+  clickButton,
+  expect,
+  failRequests,
+  fillField,
+  openMoreRow,
+  stallRequests,
+  test,
+} from '../support';
 import { linkOvens, openOvenStep, OVEN_ADDRESS } from '../support/ovens';
 import { openRecipe } from '../support/recipes';
 
-/** Scrolls at the small phone's size, which is captured first. */
-async function captureWithText(page, text, name) {
-  await page.setViewportSize({ width: 320, height: 568 });
-  // A notice is mounted again when the status request fails, which detaches the element that was found.
-  await expect(() => page.getByText(text).last().scrollIntoViewIfNeeded()).toPass();
-  await captureScreen(page, name);
-}
+const captureWithText = (page, text, name) => captureScreen(page, name, page.getByText(text).last());
 
 test('ovens in Cooking Mode', async ({ page, owner, openApp }) => {
   await linkOvens(owner);
@@ -66,16 +69,16 @@ test('ovens linking', async ({ page, owner, openApp }) => {
   await page.getByLabel('Access token').fill('demo');
   await clickButton(page, 'Link Home Assistant');
   await expect(page.getByText('Kitchen oven')).toBeVisible();
-  await captureWithText(page, /^Linked for everyone/, 'ovens-linked');
+  await captureWithText(page, 'Kitchen oven', 'ovens-linked');
 
   await clickButton(page, 'Unlink ovens');
   await captureScreen(page, 'ovens-unlink');
 });
 
-for (const [name, status, items, lastText] of [
-  ['expired', 'expired', null, /^Linked for everyone/],
-  ['unreachable', 'unreachable', null, /^Linked for everyone/],
-  ['none-found', 'active', [], /^Linked for everyone/],
+for (const [name, status, items, subjectText] of [
+  ['expired', 'expired', null, 'Oven link expired'],
+  ['unreachable', 'unreachable', null, "Can't reach Home Assistant"],
+  ['none-found', 'active', [], 'No ovens found yet'],
   ['not-enabled', null, [], /^Works with Bosch/],
 ]) {
   test(`ovens section: ${name}`, async ({ page, owner, openApp }) => {
@@ -86,6 +89,17 @@ for (const [name, status, items, lastText] of [
     };
     await page.route('**/appliances', (route) => route.fulfill({ json }));
     await openMoreRow(await openApp(owner), 'Voice & devices');
-    await captureWithText(page, lastText, `ovens-${name}`);
+    await captureWithText(page, subjectText, `ovens-${name}`);
   });
 }
+
+test('ovens section before it loads', async ({ page, owner, openApp }) => {
+  await stallRequests(page, '**/appliances');
+  await openMoreRow(await openApp(owner), 'Voice & devices');
+  await captureWithText(page, /^Ovens$/, 'ovens-loading');
+
+  await failRequests(page, '**/appliances');
+  await page.reload();
+  await openMoreRow(page, 'Voice & devices');
+  await captureWithText(page, "Couldn't load your ovens", 'ovens-error');
+});

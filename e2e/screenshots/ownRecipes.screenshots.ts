@@ -40,8 +40,7 @@ test('pasted recipe', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'own-editor');
   await scrollToHeading(page, 'Ingredients');
   await captureScreen(page, 'own-editor-ingredients');
-  await scrollToHeading(page, 'Steps');
-  await captureScreen(page, 'own-editor-steps');
+  await captureScreen(page, 'own-editor-steps', getField(page, 'Step 3'));
   await clickTopmostButton(page, 'Options for step 2');
   await captureScreen(page, 'own-editor-line-menu');
 });

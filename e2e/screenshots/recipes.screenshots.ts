@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { buildRecipeContent } from '../../domain';
 import { DEMO_OWNER } from '../../server/dev/demoLogins';
-import { captureScreen, createRows, failRequests, logIn, openTab, stallRequests, test } from '../support';
+import {
+  captureScreen,
+  clickButton,
+  createRows,
+  failRequests,
+  logIn,
+  openTab,
+  stallRequests,
+  test,
+} from '../support';
+import { LEEK_BAKE_TEXT, openNewRecipe, pasteRecipe } from '../support/ownRecipes';
 import { openRecipe, searchRecipes } from '../support/recipes';
 
 test('recipes of a stocked pantry', async ({ page, context, openApp }) => {
@@ -12,6 +22,10 @@ test('recipes of a stocked pantry', async ({ page, context, openApp }) => {
   await page.getByRole('button', { name: 'Saved recipes' }).click();
   await captureScreen(page, 'recipes-saved');
   await page.getByRole('button', { name: 'Back' }).click();
+
+  await searchRecipes(page, 'chicken');
+  await captureScreen(page, 'recipes-search');
+  await searchRecipes(page, '');
 
   await page.getByRole('checkbox', { name: 'Use it up' }).click();
   await page.getByRole('button', { name: 'Meal', exact: true }).click();
@@ -70,10 +84,9 @@ test('recipe detail', async ({ page, owner, openApp }) => {
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: 'Add missing to list' }).click();
-  await captureScreen(page, 'recipe-detail-listed');
+  await captureScreen(page, 'recipe-detail-listed', page.getByText('On list').last());
 
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'recipe-detail-steps');
+  await captureScreen(page, 'recipe-detail-steps', page.getByText(/^Stir in the garlic/));
 });
 
 test('a long own recipe that is then deleted', async ({ page, owner, openApp }) => {
@@ -97,3 +110,25 @@ test('a long own recipe that is then deleted', async ({ page, owner, openApp }) 
   await page.getByText('This recipe is gone').waitFor();
   await captureScreen(page, 'recipe-detail-gone');
 });
+
+for (const [name, interceptRequests, getState] of [
+  ['loading', stallRequests, (page) => page.getByLabel('Loading recipe', { exact: true })],
+  ['error', failRequests, (page) => page.getByText("Couldn't load this recipe")],
+]) {
+  // Until the library has loaded, a recipe that is not among the household's own could be in the library.
+  test(`recipe detail: ${name}`, async ({ page, owner, openApp }) => {
+    await interceptRequests(page, '**/recipes');
+    await openNewRecipe(await openApp(owner));
+    await pasteRecipe(page, LEEK_BAKE_TEXT);
+    const savedResponse = page.waitForResponse(
+      (response) => response.url().endsWith('/own-recipes') && response.request().method() === 'PUT',
+    );
+    await clickButton(page, 'Save recipe');
+    const [{ id }] = (await savedResponse).request().postDataJSON().operations;
+
+    await owner.api.put('/own-recipes', { mutationId: randomUUID(), operations: [{ type: 'delete', id }] });
+    await getState(page).waitFor();
+    await page.getByText('Recipe saved').waitFor({ state: 'hidden' });
+    await captureScreen(page, `recipe-detail-${name}`);
+  });
+}

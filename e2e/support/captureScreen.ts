@@ -1,5 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { expect, type CDPSession, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -36,7 +36,11 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-async function saveFrame(page: Page, fileName: string): Promise<void> {
+async function saveFrame(page: Page, fileName: string, subject?: Locator): Promise<void> {
+  if (subject) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    await subject.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(`${OUTPUT_DIRECTORY}/${fileName}.png`, await captureStableFrame(page));
 }
@@ -46,13 +50,18 @@ async function checkAccessibility(page: Page, label: string): Promise<void> {
   expect.soft(await findSeriousViolations(page), `axe violations in ${label}`).toEqual([]);
 }
 
-async function captureOnPhones(page: Page, session: CDPSession, name: string): Promise<void> {
+async function captureOnPhones(
+  page: Page,
+  session: CDPSession,
+  name: string,
+  subject?: Locator,
+): Promise<void> {
   // The large phone comes last, so the test continues at its usual size.
   for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
     await emulatePhone(page, session, phone);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await saveFrame(page, `${name}-${colorScheme}-${phone.width}`);
+      await saveFrame(page, `${name}-${colorScheme}-${phone.width}`, subject);
       if (phone === LARGE_PHONE) await checkAccessibility(page, `${name} (${colorScheme})`);
     }
   }
@@ -61,13 +70,13 @@ async function captureOnPhones(page: Page, session: CDPSession, name: string): P
 
 /**
  * Saves the current screen as output/screenshots/<name>-<light|dark>-<390|320>.png,
- * and with 200% text as <name>-large-text-390.png.
+ * and with 200% text as <name>-large-text-390.png. `subject` is scrolled into view for each picture.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string, subject?: Locator): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  await captureOnPhones(page, session, name);
+  await captureOnPhones(page, session, name, subject);
   await page.evaluate((fontScale) => window.setFontScale(fontScale), LARGE_FONT_SCALE);
-  await saveFrame(page, `${name}-large-text-${LARGE_PHONE.width}`);
+  await saveFrame(page, `${name}-large-text-${LARGE_PHONE.width}`, subject);
   await page.evaluate(() => window.setFontScale(1));
   await session.detach();
 }
