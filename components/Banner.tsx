@@ -58,7 +58,7 @@ export function Banner({
       onPress={() => action.onPress()}
       className={clsx(
         'min-h-11 min-w-11 justify-center active:opacity-70',
-        !isActionBelow && 'max-w-[40%] pr-3.5',
+        isActionBelow ? '-mb-1.5' : 'max-w-[40%] pr-3.5',
       )}
     >
       <Text variant="captionStrong" color={tone === 'neutral' ? 'foreground' : color}>

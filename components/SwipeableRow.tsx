@@ -31,12 +31,12 @@ function SwipeActionButton({ label, icon, onPress, isDestructive }: SwipeAction)
       aria-label={label}
       onPress={onPress}
       className={clsx(
-        'flex-1 items-center justify-center gap-0.5 active:opacity-70',
+        'flex-1 items-center justify-center gap-0.5 border-l border-background active:opacity-70',
         isDestructive ? 'bg-danger' : 'bg-surface-muted',
       )}
     >
       <Icon icon={icon} color={color} size={18} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.15} className="text-center">
         {label}
       </Text>
     </Pressable>

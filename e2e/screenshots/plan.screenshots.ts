@@ -96,6 +96,11 @@ test('fill and shop', async ({ page }) => {
   await pressButton(page, 'Fill 7 meals');
   await captureScreen(page, 'plan-fill-too-few');
   await closeSheet(page);
+  await pressButton(page, 'Fill my week');
+  await pressButton(page, 'Fill 1 meal');
+  await expect(page.getByText(/^No recipe fits/)).toBeVisible();
+  await captureScreen(page, 'plan-fill-none');
+  await closeSheet(page);
 
   await pressButton(page, 'Back to this week');
   await pressButton(page, 'Fill my week');

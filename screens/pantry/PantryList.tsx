@@ -135,7 +135,7 @@ function NoResults({ query, location, onShowAll }: NoResultsProps) {
       <EmptyState
         icon={LOCATION_ICONS[location]}
         title={`Nothing in the ${location}`}
-        message="Whatever you keep there will show up here."
+        message="What you keep there shows here."
         action={addAction}
       />
     );

@@ -101,23 +101,26 @@ export function FillChoicesForm({ weekStart, onShowNextWeek, onFilled }: FillCho
   return (
     <SheetBody
       actions={
-        <Button
-          icon={Sparkles}
-          label={slotCount > 0 ? `Fill ${formatMealCount(slotCount)}` : 'Nothing to fill'}
-          isDisabled={slotCount === 0}
-          onPress={fillSlots}
-          className="flex-1"
-        />
+        <>
+          {unfillableRequest === request && (
+            <Banner
+              tone="warning"
+              className="w-full"
+              message="No recipe fits these choices. Allow more time or choose another diet."
+            />
+          )}
+          <Button
+            icon={Sparkles}
+            label={slotCount > 0 ? `Fill ${formatMealCount(slotCount)}` : 'Nothing to fill'}
+            isDisabled={slotCount === 0}
+            onPress={fillSlots}
+            className="w-full"
+          />
+        </>
       }
     >
       {nextWeekHint && (
         <Banner message={nextWeekHint} action={{ label: 'Go to next week', onPress: onShowNextWeek }} />
-      )}
-      {unfillableRequest === request && (
-        <Banner
-          tone="warning"
-          message="No recipe fits these choices. Allow more time or choose another diet."
-        />
       )}
       <Field label="Meals" error={choices.slots.length === 0 ? 'Choose at least one meal.' : undefined}>
         <View className="flex-row flex-wrap gap-x-2">

@@ -84,7 +84,7 @@ function RecipeActions({ entry, recipe, isReadOnly, onClose }: RecipeActionsProp
 function describeMeal(entry: PlanEntry, recipe: Recipe | undefined, isReadOnly: boolean): string {
   const time = recipe?.totalMinutes ? [formatMinutes(recipe.totalMinutes)] : [];
   // An editable meal shows its servings in the stepper.
-  const servings = isReadOnly ? [pluralize('serving', entry.servings, true)] : [];
+  const servings = isReadOnly ? [pluralize('serving', entry.servings, true).replace(' ', '\u00a0')] : [];
   return [describeSlot(entry), ...time, ...servings].join(' · ');
 }
 
