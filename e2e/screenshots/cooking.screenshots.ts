@@ -75,10 +75,11 @@ test('a long step and nothing to deduct, offline', async ({ page, context, owner
   await createRows(owner, '/own-recipes', [content]);
   await openApp(owner);
   await openRecipe(page, title);
-  await context.setOffline(true);
   await page.getByRole('button', { name: 'Start cooking' }).click();
   await captureScreen(page, 'cooking-long');
 
+  // The preview fetches the food icons that a phone has in its bundle, so they load first.
+  await context.setOffline(true);
   await page.getByRole('button', { name: 'Start timer' }).click();
   await captureScreen(page, 'cooking-long-timer', page.getByRole('timer'));
   await page.getByRole('button', { name: 'All ingredients and steps' }).click();

@@ -13,6 +13,8 @@ import { scaleIngredient, type Recipe } from '../../domain';
 import { useUnitSystem } from '../../hooks/useUnitSystem';
 import type { CookingSession } from '../../stores/cookingStore';
 
+const CURRENT_STEP_LABEL = "You're here";
+
 interface StepRowProps {
   number: number;
   text: string;
@@ -24,12 +26,12 @@ function StepRow({ number, text, isCurrent, onPress }: StepRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`Step ${number}${isCurrent ? ', current' : ''}: ${text}`}
+      aria-label={`Step ${number} ${text} ${isCurrent ? CURRENT_STEP_LABEL : ''}`}
       onPress={onPress}
       className="px-3.5 py-3 active:bg-surface-muted"
     >
       <NumberedStep number={number} text={text}>
-        {isCurrent && <Badge label="You're here" tone="primary" className="self-start" />}
+        {isCurrent && <Badge label={CURRENT_STEP_LABEL} tone="primary" className="self-start" />}
       </NumberedStep>
     </Pressable>
   );
