@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /** How far beyond the window a list renders, in points. This is FlashList's default on a phone. */
 export const LIST_DRAW_DISTANCE = 250;
@@ -35,7 +36,8 @@ export function ResultList<Row>({ resultsKey, ...listProps }: ResultListProps<Ro
       drawDistance={results.isSettled ? LIST_DRAW_DISTANCE : 0}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      // In react-native-web, `keyboardDismissMode` would also blur the search field on `scrollToOffset`.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

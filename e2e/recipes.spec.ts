@@ -98,3 +98,20 @@ test('has the library offline although no recipe was opened before', async ({
 
   await expect(page.getByRole('heading', { name: 'All recipes' })).toBeVisible();
 });
+
+test('keeps the search field focused when typing returns a scrolled list to the top', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await openTab(await openApp(owner), 'Recipes');
+  const heading = page.getByRole('heading', { name: 'All recipes' });
+  await heading.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(heading).not.toBeInViewport();
+
+  const searchField = page.getByRole('searchbox', { name: 'Search recipes or ingredients' });
+  await searchField.pressSequentially('eggs', { delay: 100 });
+
+  await expect(searchField).toHaveValue('eggs');
+});

@@ -66,7 +66,7 @@ export function AddTimerButton({ stepIndex, onStart }: AddTimerButtonProps) {
           min={1}
           max={MAX_MINUTES}
           formatValue={formatMinutes}
-          valueVariant="title"
+          valueVariant="headline"
         />
         <PresetGrid minutes={minutes} onChange={setMinutes} />
         <Button label={`Start ${formatMinutes(minutes)} timer`} onPress={startAddedTimer} />

@@ -74,12 +74,14 @@ function CookingSteps({ recipe, navigation, route }: RootScreenProps<'Cooking'> 
           <Button
             variant="secondary"
             label="Back"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             isDisabled={stepIndex === 0}
             onPress={() => goToStep(stepIndex - 1)}
             className="min-w-24"
           />
           <Button
             label={isLastStep ? 'Finish' : 'Next step'}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             onPress={() =>
               isLastStep
                 ? navigation.navigate('FinishCooking', { recipeId, servings, planEntryId })

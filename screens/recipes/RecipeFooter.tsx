@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Footer, IconButton } from '../../components';
 import { LIMITS, type Recipe } from '../../domain';
+import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import { AddToPlanSheet } from '../plan';
 
 /** The window width, at normal text size, from which both buttons fit with their labels. */
@@ -38,6 +39,7 @@ export function RecipeFooter({ recipe, chosenServings, planEntryId, isInProgress
         )}
         <Button
           label={isInProgress ? 'Resume cooking' : 'Start cooking'}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onPress={() => navigation.navigate('Cooking', { recipeId: recipe.id, servings, planEntryId })}
           className="flex-1"
         />
