@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PINNED_FONT_SCALE } from '../theme';
 import { Backdrop } from './Backdrop';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -10,7 +9,10 @@ import { Overlay } from './Overlay';
 import { SpringIn } from './SpringIn';
 import { Text } from './Text';
 import { TextField } from './TextField';
-import { useIsLargeText } from './useIsLargeText';
+
+/** Below this window width divided by the font scale, the margins shrink so that a long name stays whole. */
+const MIN_REGULAR_WIDTH = 350;
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface DialogProps {
   isOpen: boolean;
@@ -46,7 +48,8 @@ function OpenDialog({
   children,
 }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const [typedText, setTypedText] = useState('');
   const isConfirmed = normalizeText(typedText) === normalizeText(confirmationText ?? '');
 
@@ -55,7 +58,7 @@ function OpenDialog({
       <View
         style={[
           styles.container,
-          { paddingTop: top, paddingBottom: bottom, paddingHorizontal: isLargeText ? 12 : 24 },
+          { paddingTop: top, paddingBottom: bottom, paddingHorizontal: isCompact ? 12 : 24 },
         ]}
       >
         <SpringIn initialScale={0.92} style={styles.panel}>
@@ -63,10 +66,10 @@ function OpenDialog({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             className="rounded-[28px] border border-border bg-background"
-            contentContainerClassName={clsx('gap-4', isLargeText ? 'p-5' : 'p-6')}
+            contentContainerClassName={clsx('gap-4', isCompact ? 'p-5' : 'p-6')}
           >
             <View className="gap-2">
-              <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+              <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                 {title}
               </Text>
               {message ? <Text color="foreground-muted">{message}</Text> : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StepNumber } from './StepMarkers';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface NumberedStepProps {
   number: number;
@@ -10,9 +11,13 @@ interface NumberedStepProps {
 }
 
 export function NumberedStep({ number, text, children }: NumberedStepProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="flex-row items-start gap-3">
-      <StepNumber stepIndex={number - 1} />
+      <View className={isLargeText ? 'pt-2' : undefined}>
+        <StepNumber stepIndex={number - 1} />
+      </View>
       <View className="flex-1 gap-2 pt-0.5">
         <Text>{text}</Text>
         {children}

@@ -114,7 +114,7 @@ test.describe('through the real engine', () => {
     await createRows(owner, '/list', [{ name: 'Milk' }, { name: 'Coffee' }]);
     await scanSampleReceipt(await openApp(owner));
     await clickButton(page, 'Add selected (3)');
-    await clickButton(page, 'Clear from list (1)');
+    await clickButton(page, 'Clear (1)');
     await expect(page.getByRole('button', { name: /^Whole milk/ })).toBeVisible();
     await expect.poll(() => readNames(owner, '/list')).toEqual(['Coffee']);
   });

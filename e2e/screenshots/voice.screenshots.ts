@@ -75,6 +75,8 @@ test('voice without a response', async ({ page, context, owner, openApp }) => {
   await captureScreen(page, 'voice-loading');
 
   await page.unroute('**/voice-links');
+  // A long poll that is in flight survives `setOffline`, and its response would restart the queries.
+  await failRequests(page, '**/changes?*');
   await page.reload();
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
   await context.setOffline(true);

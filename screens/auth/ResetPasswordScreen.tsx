@@ -15,6 +15,8 @@ const PASSWORD_HINT = `At least ${LIMITS.passwordMinLength} characters. It signs
 
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>) {
   const { email, resendAfterSeconds } = route.params;
+  // The zero-width space lets a long address wrap before its domain.
+  const wrappableEmail = email.replace('@', '\u200b@');
   const requestCode = useRequestResetCodeMutation();
   const passwordReset = useResetPasswordMutation();
   const passwordRef = useRef<TextInput>(null);
@@ -31,7 +33,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
       form={form}
       icon={MailOpen}
       title="Check your email"
-      message={`If ${email} has an account, a code is on its way.`}
+      message={`If ${wrappableEmail} has an account, a code is on its way.`}
       submitLabel="Save and sign in"
     >
       <CodeField />

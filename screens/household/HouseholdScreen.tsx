@@ -34,7 +34,7 @@ function HouseholdDetails({ household }: { household: Household }) {
     <>
       {!isOnline && <Banner icon={CloudOff} message="You're offline. Reconnect to change your household." />}
       <View>
-        <Text variant="headline" maxFontSizeMultiplier={1.5}>
+        <Text variant="headline" maxFontSizeMultiplier={1.4}>
           {household.name}
         </Text>
         <Text variant="caption">

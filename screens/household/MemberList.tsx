@@ -32,7 +32,8 @@ export function MemberList({ members, isOwner, isOnline }: MemberListProps) {
       <ActionSheet
         isOpen={selectedMember !== null}
         onClose={() => setSelectedMember(null)}
-        title={selectedMember?.displayName ?? ''}
+        title="Manage member"
+        subtitle={selectedMember?.displayName}
         actions={[
           { label: 'Make owner', icon: Crown, tone: 'warning', onPress: () => setNewOwner(selectedMember) },
           {

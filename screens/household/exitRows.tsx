@@ -71,7 +71,7 @@ export function DeleteHouseholdRow({ household, isOnline }: ExitRowProps) {
       <RequestDialog
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}
-        title={`Delete “${household.name}”?`}
+        title="Delete this household?"
         message={describeHouseholdDeletion(household)}
         confirmationText={household.name}
         confirmLabel="Delete for good"

@@ -59,7 +59,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
       form={form}
       icon={MessageCircle}
       title="Feedback"
-      message="Share an idea, report a bug or ask for help."
+      message="Share an idea, report a bug or ask us a question."
       submitLabel="Send"
     >
       <SegmentedControl

@@ -145,7 +145,7 @@ describe('the shopping list', () => {
   test('loses the items that the selected lines cover', async () => {
     const { listRows } = renderReview(rows);
     await pressButton('Add selected (2)');
-    await pressButton('Clear from list (1)');
+    await pressButton('Clear (1)');
     expect(listNames(listRows('list'))).toEqual(['Paper towels']);
   });
 

@@ -10,7 +10,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
-import { ClearListDialog } from './ClearListDialog';
+import { ClearListSheet } from './ClearListSheet';
 import { EditLineSheet } from './EditLineSheet';
 import {
   createEmptyLine,
@@ -108,7 +108,7 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
         </View>
       </ScrollView>
       <EditLineSheet line={editedLine} onSave={saveLine} onClose={() => setEditedLine(null)} />
-      {boughtListItems.length > 0 && <ClearListDialog items={boughtListItems} onDone={leaveScreen} />}
+      {boughtListItems.length > 0 && <ClearListSheet items={boughtListItems} onDone={leaveScreen} />}
       <Dialog
         {...dialogProps}
         title="Discard this receipt?"

@@ -87,12 +87,17 @@ export function LinkCodeSetup({ platform }: { platform: LinkCodePlatform }) {
         <Banner
           tone="danger"
           message={getErrorMessage(error)}
-          action={{ label: 'Try again', onPress: requestCode }}
+          action={{ label: 'Get a code', onPress: requestCode }}
         />
       )}
       {!data && !error && (
         <SkeletonGroup label="Getting a code">
-          <Skeleton className="h-[230px] rounded-card" />
+          <Card className="gap-3.5 p-4">
+            <Skeleton className="my-1 h-4 w-1/3 rounded-full" />
+            <Skeleton className="h-[61px] rounded-input" />
+            <Skeleton className="h-11 rounded-full" />
+            <Skeleton className="my-2 h-3 w-2/5 self-center rounded-full" />
+          </Card>
         </SkeletonGroup>
       )}
       <NumberedStep number={1} text={PLATFORM_STEPS[platform]} />
