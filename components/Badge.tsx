@@ -9,10 +9,11 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  numberOfLines?: number;
   className?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, numberOfLines = 1, className }: BadgeProps) {
   const { color } = TONES[tone];
 
   return (
@@ -24,7 +25,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) 
       )}
     >
       {icon && <Icon icon={icon} color={color} size={13} strokeWidth={2.5} />}
-      <Text variant="label" color={color} numberOfLines={1} className="shrink">
+      <Text variant="label" color={color} numberOfLines={numberOfLines} className="shrink">
         {label}
       </Text>
     </View>

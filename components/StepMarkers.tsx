@@ -30,7 +30,9 @@ export function StepBadges({ recipe, stepIndex }: { recipe: StepSettings; stepIn
 
   if (ovenStep) {
     const label = describeOvenSetting(ovenStep, unitSystem);
-    return <Badge tone="primary" icon={Heater} label={label} className="max-w-full self-start" />;
+    return (
+      <Badge tone="primary" icon={Heater} label={label} numberOfLines={3} className="max-w-full self-start" />
+    );
   }
   if (timers.length === 0) return null;
   return (

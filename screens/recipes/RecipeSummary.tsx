@@ -1,6 +1,6 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import { View } from 'react-native';
-import { Badge, DIET_LABELS, getMatchTone, Icon, joinFacts, Text, useIsLargeText } from '../../components';
+import { Badge, DIET_LABELS, getMatchTone, Icon, Text, useIsLargeText } from '../../components';
 import { formatMinutes, type Diet, type RankedRecipe } from '../../domain';
 import { SaveRecipeButton } from './SaveRecipeButton';
 
@@ -43,7 +43,7 @@ export function RecipeSummary({ recipe, match }: RankedRecipe) {
         <Badge label={`${match.percent}% match`} tone={getMatchTone(match)} />
         {isLargeText && <View className="ml-auto">{saveButton}</View>}
         <Text variant="caption" className={isLargeText ? 'w-full' : 'max-w-full'}>
-          {joinFacts(listFacts({ recipe, match }))}
+          {listFacts({ recipe, match }).join(' · ')}
         </Text>
       </View>
       {recipe.description ? (

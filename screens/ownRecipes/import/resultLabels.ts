@@ -1,4 +1,5 @@
 import pluralize from 'pluralize';
+import { joinFacts } from '../../../components';
 import { LIMITS } from '../../../domain';
 import type { ImportResult } from '../../../hooks/useLatestImportQuery';
 import { describeRecipeProblem } from '../describeRecipeProblem';
@@ -22,7 +23,7 @@ export function summarizeSkipped(results: ImportResult[]): string | null {
   }))
     .filter(({ count }) => count > 0)
     .map(({ count, label }) => `${count} ${label}`);
-  return parts.join(' · ') || null;
+  return joinFacts(parts) || null;
 }
 
 export function getResultsHeadline(results: ImportResult[]): string {
