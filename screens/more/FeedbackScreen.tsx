@@ -59,7 +59,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
       form={form}
       icon={MessageCircle}
       title="Feedback"
-      message="Share an idea, report a bug or ask us a question."
+      message="Send an idea, a bug or a question."
       submitLabel="Send"
     >
       <SegmentedControl

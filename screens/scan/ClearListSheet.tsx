@@ -44,7 +44,7 @@ export function ClearListSheet({ items, onDone }: ClearListSheetProps) {
       isOpen
       hasOwnBody
       title="Clear from your list?"
-      subtitle="It looks like you just bought these"
+      subtitle="These are now in your pantry"
       onClose={onDone}
     >
       <SheetBody actions={actions}>
