@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
-import { Button, Sheet, TextField, useIsLargeText } from '../../components';
+import { Button, Sheet, TextField } from '../../components';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { LIMITS, parseRecipeText } from '../../domain';
 import type { EditorDraft } from '../../stores/recipeDraftStore';
@@ -17,7 +17,6 @@ interface PasteSheetProps {
 
 export function PasteSheet({ isOpen, onClose, onParse }: PasteSheetProps) {
   const { clipboard } = useAdapters();
-  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
 
@@ -67,11 +66,7 @@ export function PasteSheet({ isOpen, onClose, onParse }: PasteSheetProps) {
         style={FIELD_STYLE}
       />
       {text.trim() === '' ? (
-        <Button
-          icon={isLargeText ? undefined : ClipboardPaste}
-          label="Paste from clipboard"
-          onPress={pasteFromClipboard}
-        />
+        <Button icon={ClipboardPaste} label="Paste from clipboard" onPress={pasteFromClipboard} />
       ) : (
         <Button label="Review recipe" onPress={parseText} />
       )}
