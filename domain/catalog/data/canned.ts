@@ -63,7 +63,7 @@ export const CANNED = [
   ...defineFoods(
     { category: 'canned', storage: 'lowAcidCan', unit: 'pcs', icon: '🥫', density: 0.7, piece: 400 },
     [
-      ['canned corn, canned sweetcorn', { icon: '🌽', piece: 340, parent: 'corn' }],
+      ['canned corn, canned sweetcorn, whole kernel corn', { icon: '🌽', piece: 340, parent: 'corn' }],
       ['creamed corn, cream-style corn', { icon: '🌽', density: 1.05 }],
       ['canned peas', { icon: '🫛', parent: 'peas' }],
       ['mushy peas', { icon: '🫛', piece: 300 }],

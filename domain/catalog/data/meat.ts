@@ -52,6 +52,8 @@ export const MEAT = [
         { icon: '🍔', unit: 'pcs', piece: 113, contains: ['meat', 'gluten', 'egg', 'dairy'] },
       ],
       ['meatballs', { icon: '🧆', piece: 30, contains: ['meat', 'gluten', 'egg', 'dairy'] }],
+      ['kebabs, kabobs, koftas', { icon: '🧆', contains: ['meat', 'gluten', 'egg', 'dairy'] }],
+      ['schnitzel', { icon: '🧆', contains: ['meat', 'gluten', 'egg', 'dairy'] }],
       'liver',
       ['chicken livers', { piece: 30, parent: 'liver' }],
       [
@@ -59,6 +61,8 @@ export const MEAT = [
         { icon: '🍔', unit: 'pcs', piece: 113, contains: ['meat', 'gluten', 'egg'] },
       ],
       'kidneys',
+      'tripe',
+      'gizzards, chicken gizzards',
     ],
   ),
   ...defineFoods(
@@ -71,6 +75,8 @@ export const MEAT = [
       'venison',
       'goat meat',
       ['rabbit', { icon: '🍖' }],
+      ['kangaroo', { icon: '🍖' }],
+      ['mutton', { icon: '🍖' }],
       'bison',
     ],
   ),
@@ -102,6 +108,8 @@ export const MEAT = [
       'brisket, beef brisket',
       ['short ribs, beef short ribs', { icon: '🍖', piece: 200 }],
       ['oxtail', { icon: '🍖' }],
+      ['beef shank, beef shin, osso buco', { icon: '🍖', parent: 'beef' }],
+      ['soup bones, beef bones, marrow bones', { icon: '🍖' }],
     ],
   ),
   ...defineFoods(
@@ -160,6 +168,7 @@ export const MEAT = [
       ['chicken sausages', { parent: 'sausages' }],
       ['breakfast sausages', { piece: 28, parent: 'sausages' }],
       ['bratwurst, brats', { piece: 85, parent: 'sausages' }],
+      ['chinese sausages, lap cheong', { parent: 'sausages' }],
       ['sausage meat', { unit: 'g', parent: 'sausages' }],
       [
         'vegetarian sausages, veggie sausages, vegan sausages',
@@ -192,16 +201,20 @@ export const MEAT = [
     [
       ['ham, cooked ham, deli ham', { piece: 25 }],
       ['prosciutto, parma ham, serrano ham', { icon: '🥓', piece: 14 }],
+      ['coppa, capicola, capocollo', { icon: '🥓' }],
+      ['bresaola', { icon: '🥓' }],
       ['deli turkey, sliced turkey, smoked turkey', { piece: 25 }],
       ['roast beef', { piece: 25 }],
       'pastrami',
       'corned beef',
       ['bologna, mortadella', { contains: ['meat', 'dairy'] }],
+      ['liverwurst, braunschweiger', { contains: ['meat', 'dairy'] }],
       ['deli meat, lunch meat, cold cuts, lunchmeat, charcuterie', { contains: ['meat', 'gluten', 'dairy'] }],
       [
         'hot dogs, frankfurters, franks, wieners, hotdogs',
         { icon: '🌭', unit: 'pack', piece: 50, contains: ['meat', 'gluten', 'dairy'] },
       ],
+      ['saveloys', { icon: '🌭', unit: 'pack', contains: ['meat', 'gluten', 'dairy'] }],
       [
         'salami, salame, soppressata, sopressata',
         { icon: 'sausage', storage: 'drySausage', piece: 8, contains: ['meat', 'dairy'] },
