@@ -6,156 +6,156 @@ import { parseTable } from './parseTable';
  */
 export const ABBREVIATIONS = parseTable(`
   alb albcr: albacore; alf alfd alfr: alfredo; ap: all purpose; alm almd almds almnd alms: almond
-  amer amr: american; anch: anchovy; apl app appl: apple; acv: apple cider vinegar; aj: apple juice
-  apfel appels pommes: apples; aplsc applsce: applesauce; apr: apricot; artich: artichoke; arug: arugula
-  asia: asiago; asp: asparagus; aub: aubergine; aguacate avcd avo avoc avos: avocado; bby: baby; bck: back
-  bk: back, black; bac bacn bc bcn: bacon; bagl bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans
-  bkg: baking; bals: balsamic; ban bana bnana bnn bnna nana: banana; bananen bananes platanos: bananas
-  bsl: basil; basm bsmti: basmati; frijoles: beans; bn bns: beans, bun; bef bf boeuf: beef; bt: beet, butter
-  brry bry: berry; bev: beverage; bics bisc bisk bisks bsct: biscuit; bisq: bisque; blk: black
-  bl: black, bell, blue, boneless; blackb blkb blkbry: blackberry; blkcrnt: blackcurrant; blnc: blanc
+  amer amr: american; anch: anchovy; angl: angel; apl app appl: apple; acv: apple cider vinegar
+  aj: apple juice; apfel appels pommes: apples; aplsc applsce: applesauce; apr: apricot; artich: artichoke
+  arug: arugula; asia: asiago; asp aspar asprgs: asparagus; aub: aubergine
+  aguacate avcd avo avoc avos: avocado; bby: baby; bck: back; bk: back, black; bac bacn bc bcn: bacon
+  bagl bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans; bkg bkng: baking; bals: balsamic
+  ban bana bnana bnn bnna nana: banana; bananen bananes platanos: bananas; bsl: basil; basm bsmti: basmati
+  frijoles: beans; bn bns: beans, bun; bef bf boeuf: beef; bt: beet, butter; btroot: beetroot; brry bry: berry
+  bev: beverage; bics bikkies bisc bisct bisk bisks bsct bscts: biscuit; bisq: bisque; blk: black
+  bl: black, bell, blue, boneless; blackb blkb blkbrry blkbry: blackberry; blkcrnt: blackcurrant; blnc: blanc
   blnd: blend; blu: blue; blbry bluberry blubry blueb bluebry blues: blueberry; bolo bolog: bologna
   bol: bolognese, bologna; bnl bnls bnlss: boneless; bnlsknls bs bsls: boneless skinless; bttl: bottle
   bouil: bouillon; brat: bratwurst; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast
-  br brest brs brst bst: breast; bri: brie, brioche; brcli broc brocc: broccoli; bro: broccoli, broth, brown
-  brth: broth; brn brwn: brown; brwni brwnie: brownie; brsl brus brussel: brussels; brgr burg: burger
-  burr: burrito; bur: burrito, burger; beurre boter btr bttr but buttr: butter; bmilk btrmlk: buttermilk
-  bnut btrnt: butternut; cabb cbg: cabbage; cab: cabbage, cabernet; cdbry: cadbury
-  caes ceasar cesar csr: caesar; ck cke: cake; cndy: candy; cnd: canned; cann: cannellini, canned
-  cnla: canola; cant lope rockmelon: cantaloupe; caps: capsicum; carm crml: caramel; car carr crrt crt: carrot
-  carottes: carrots; cshw: cashew; cass cssrl: casserole; cauli: cauliflower; cel clry: celery
-  cer cerl crl: cereal; cham: chamomile; chard: chard, chardonnay; chd chddr chdr ched chedd tasty: cheddar
-  chrs: cheerios; chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese
+  brest brs brst bst: breast; br: breast, bar, brown; bri: brie, brioche; brch: brioche; brskt: brisket
+  brcli broc brocc: broccoli; bro: broccoli, broth, brown; brth: broth; brn brwn: brown; brwni brwnie: brownie
+  brsl brssl brus brussel: brussels; brgr burg: burger; burr: burrito; bur: burrito, burger
+  beurre boter btr bttr but buttr: butter; bmilk btrmlk bttrmlk: buttermilk; bnut btrnt: butternut
+  cabb cbg: cabbage; cab: cabbage, cabernet; cabsau cabsauv cabsav: cabernet sauvignon; cdbry: cadbury
+  caes ceasar cesar csr: caesar; ck cke: cake; cam: camembert; cndy: candy; cnd: canned
+  cann: cannellini, canned; cnla: canola; cant lope rockmelon: cantaloupe; caps: capsicum; carm crml: caramel
+  car carr crrt crt: carrot; carottes: carrots; cshw: cashew; cass cssrl: casserole
+  caul cauli clflwr: cauliflower; cel clry: celery; cer cerl crl: cereal; cham: chamomile
+  chard: chard, chardonnay; chardy: chardonnay; chd chddr chdr ched chedd tasty: cheddar; chrs: cheerios
+  chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese; chscake chsck: cheesecake
   chry: cherry; chwy: chewy
   chck chckn chic chick chik chikn chix chk chkin chkn chn chx ckn pollo poulet: chicken
-  chkpea chpea: chickpea; chl: chili; chpt: chipotle; chp chps: chips, chop, chopped
-  cdm chc chclt cho choclt choco: chocolate; chpd: chopped; chor: chorizo; chwdr: chowder; chuk: chuck
-  chnk: chunk; chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro; cin cinn: cinnamon
-  clem clems clmntn: clementine; cacao: cocoa, chocolate; ccnt cocnt coco: coconut, cocoa
-  cfe cff cof coff coffe: coffee; clby: colby; cond: conditioner, condensed; conf: confectioners; ckd: cooked
-  ckie cks cky coo cook: cookie; cori corr: coriander; crn: corn; cot cott ctg cttg: cottage; courg: courgette
-  cous: couscous; crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream
-  crem: cream, cremini; crmr: creamer; crimini: cremini; cresc crescnt crscnt: crescent
+  chkbrst: chicken breast; chkpea chpea: chickpea; chl: chili; chpt: chipotle; chp chps: chips, chop, chopped
+  cdm chc chclt cho choclt choco: chocolate; chpd: chopped; chor: chorizo; chwdr: chowder; choi: choy
+  chuk: chuck; chnk: chunk; chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro
+  cin cinn: cinnamon; clem clems clmntn: clementine; cacao: cocoa, chocolate; cnut: coconut
+  ccnt cocnt coco: coconut, cocoa; cfe cff cof coff coffe: coffee; clby: colby; cond: conditioner, condensed
+  conf: confectioners; ckd: cooked; ckie cks cky coo cook: cookie; ckng: cooking; cordl: cordial
+  cori corr: coriander; crn: corn; cot cott ctg cttg: cottage; courg: courgette; cous: couscous; crb: crab
+  crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream; crmchs: cream cheese
+  crem: cream, cremini; crmr: creamer; crimini: cremini; cresc crescnt crscnt: crescent; crsp crsps: crisps
   crois crsnt: croissant; crout crtn: crouton; crwn crwns: crown; crmb crmbs: crumb; crmbl crmbld: crumbled
-  crsh crshd: crushed; crst: crust; cuc cucu cucum cuk cuke gurke: cucumber; cumb: cucumber, cumberland
-  cstrd: custard; dk drk: dark; dcd: diced; dt: diet; dij djn: dijon; din dinn dnr: dinner; dp: dip
-  dnt dnts: donut; dbl dble: double; dgh: dough; dres dress drs drsg drsng: dressing; drd: dried; drnk: drink
-  dmstk drmstck drmstk drum drums: drumstick; dmplng dump: dumpling; eg egs: egg; eggplnt: eggplant
-  eier eieren huevos oeufs: eggs; ench: enchilada; enrgy: energy; eng: english; esp: espresso
-  evap: evaporated; xtra: extra; xv xvirgin xvoo: extra virgin; evoo: extra virgin olive oil
-  ext xtrct: extract; faj: fajita; farflle: farfalle; ff: fat free; fett: fettuccine; fil flt flts: fillet
-  fngr fngrs: finger; fsh: fish; flk flks: flake; flrt flrts: floret; farine harina mehl: flour
-  flr: flour, floret; flwr: flower; frch fren frn: french; frstd: frosted; frstng: frosting
-  fro froz frz frzn fz fzn: frozen; frt frut: fruit; fus: fusilli; gam: gammon; garb garbz: garbanzo
-  gar garl grl grlc: garlic; gngr: ginger; gnoc: gnocchi; gld: gold; gorg: gorgonzola
-  grah grhm grm grms: graham; gran grnla: granola, granulated; grp grpe grps: grape; grpfrt: grapefruit
-  grtd: grated; grvy: gravy; grk: greek; grn: green, ground, grain; grig: grigio; grndr: grinder
-  gr grd grnd: ground; guac: guacamole; gmmy: gummy; had hadd: haddock; hf hlf: half; hm jambon jamon: ham
-  hamb hmbrgr: hamburger; hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut; hrt hrts: heart
-  hvy thickened: heavy; hlpr: helper; hrb: herb; homo: homogenized; hny hon: honey; hnycrsp: honeycrisp
-  hnydw: honeydew; frank franks frnk hd: hot dog; hmms humm hums: hummus; ic icecrm icrm: ice cream
-  iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack; jal jalap jlpno: jalapeno
-  jas jasm: jasmine; jly: jelly; jrky: jerky; jc jce jugo jui juic: juice; kal: kalamata
-  ketch ktch ktchp: ketchup; kdny kid: kidney; kiel: kielbasa; komb: kombucha; lmb: lamb; lg lge lrg: large
+  crmpt: crumpet; crsh crshd: crushed; crst: crust; cuc cucmbr cucu cucum cuk cuke gurke: cucumber
+  cumb: cucumber, cumberland; cpck: cupcake; crry: curry; cstrd: custard; ctlt cutl: cutlet
+  daal dahl dhall: dal; dnsh: danish; dk drk: dark; dc dcd dic: diced; dt: diet; dgstv digest: digestive
+  dij djn: dijon; din dinn dnr: dinner; dp: dip; dnt dnts: donut; dbl dble: double; dgh: dough
+  dres dress drs drsg drsng: dressing; drd: dried; drnk: drink; dmstk drmstck drmstk drum drums: drumstick
+  dmplng dump: dumpling; eg egs: egg; eggplnt: eggplant; eier eieren huevos oeufs: eggs; ench: enchilada
+  enrgy: energy; eng: english; esp: espresso; evap evp: evaporated; xtra: extra; xv xvirgin xvoo: extra virgin
+  evoo: extra virgin olive oil; ext xtrct: extract; faj: fajita; farflle: farfalle; ff: fat free; fta: feta
+  fett: fettuccine; fil flt flts: fillet; fngr fngrs: finger; fsh: fish; flk flks: flake
+  flatbrd fltbrd: flatbread; flrt flrts: floret; farine harina mehl: flour; flr: flour, floret; flwr: flower
+  frch fren frn: french; frstd: frosted; frstng: frosting; fro froz frz frzn fz fzn: frozen; frt frut: fruit
+  fus: fusilli; gam: gammon; garb garbz: garbanzo; gar garl grl grlc: garlic; gngr: ginger; gnoc: gnocchi
+  gt: goat; gld: gold; gorg: gorgonzola; gda: gouda; grah grhm grm grms: graham; grano grnl: granola
+  gran grnla: granola, granulated; grp grpe grps: grape; grpfrt grpft: grapefruit; grtd: grated; grvy: gravy
+  grk: greek; grn: green, ground, grain; grig: grigio; grndr: grinder; grd grnd: ground; gr: ground, green
+  guac: guacamole; gmmy: gummy; had hadd: haddock; hr: hair; hf hlf: half; hall: halloumi
+  hm jambon jamon: ham; hamb hmbrgr: hamburger; hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut
+  hrt hrts: heart; hvy thickened: heavy; hlpr: helper; hrb: herb; homo: homogenized; hny hon: honey
+  hnycrsp: honeycrisp; hnydw: honeydew; hrsrdsh: horseradish; frank franks frnk hd: hot dog
+  hmms humm hums: hummus; ic icecrm icrm: ice cream; iceb icebrg: iceberg; icd: iced; inst: instant
+  ital: italian; jck jk: jack; jal jalap jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky
+  jc jce jugo jui juic: juice; kal: kalamata; kern krnl: kernel; ketch ktch ktchp: ketchup; kdny kid: kidney
+  kiel: kielbasa; kw: kiwi; komb: kombucha; kum: kumara; lgr: lager; lmb: lamb; lg lge lrg: large
   las lasag: lasagna; ln: lean, loin; lk lks: leek, link; leic: leicester; lem lmn: lemon
   lemnade lmnade lmnd: lemonade; lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lt: light
-  lm: lime, lemon; lincs: lincolnshire; ling: linguine; lnk lnks: link; mac: macaroni; mand mndrn: mandarin
-  mng mngo: mango; mpl: maple; mrbl: marble; marg: margarine; mari marin mrnra: marinara; marm: marmalade
-  marsh mrsh: marshmallow; masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
-  mtball mtbl mtbls: meatball; med: medium; mel mln: melon; mex: mexican; micro: microwave
-  lait leche melk mik milch mk mlk: milk; mlkshk: milkshake; mnc mnce: mince; mx mxd: mixed
-  mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl: mozzarella; muen: muenster
-  mfn muf muff: muffin; msh mshrm mush mushr mushrm shroom: mushroom; mstrd must: mustard
-  mus: mustard, mushroom; nect: nectarine; nf: nonfat; ndl ndls nood: noodle; nug nugg: nugget; nt nts: nut
-  ot ots: oat; oatm oatml otml: oatmeal; ol: oil, olive; olv: olive; oni onin onn ons: onion
-  cebollas oignons uien zwiebeln: onions; oran orn orng ornge: orange; oj: orange juice; oreg: oregano
-  panc pnck pncke: pancake; ppya: papaya; papr: paprika; parm: parmesan; pars prsly: parsley; parsnp: parsnip
-  past pst psta: pasta, paste; pastr: pastrami, pastry; patt ptts ptty pty: patty; pch: peach
-  pean pnt pnut: peanut; pb pbtr pnutbtr: peanut butter; pcn: pecan; pen: penne; pepp pepr ppr: pepper
-  pepjack pprjck: pepper jack; pep: pepper, pepperoni; pepprni pepproni peproni pproni: pepperoni
-  pepprs peps pprs: peppers; pckl pic pick pkl pkls: pickle; pine pineap pnapl pnapple: pineapple; pnto: pinto
-  pist: pistachio; piz pizz pz pza pzza: pizza; plnt: plant, plantain; pob: poblano; pom pomg: pomegranate
-  pcorn ppcrn: popcorn; porc prk: pork; portabella portabello portabl portobella: portobello
-  pot pota potat pots ptto tater: potato; aardappelen kartoffeln patatas: potatoes; pdr powd pwd pwdr: powder
-  prwn: prawn; pres prsv: preserves; pretz prtzl: pretzel; pros prosc: prosciutto; prot prtn: protein
-  prov: provolone; pud pudd puds: pudding; pmpkn pump: pumpkin; pnch: punch; qtr qtrs: quarter; quin: quinoa
-  rad: radish; rais rsn: raisin; rnch: ranch; rasp raspb rasps razz rsp rspb rspbry: raspberry; rav: ravioli
-  rdy: ready; rd: red; refr rfrd: refried; regg: reggiano; rel rlsh: relish; rb rbs: rib; rbeye: ribeye
-  arroz rc riz: rice; ric: rice, ricotta; rica ricot: ricotta; rig: rigatoni; rst: roast; rstd: roasted
-  rl rls: roll; rom: romaine; rmn: romaine, ramen; rotis rtsr: rotisserie; rot: rotisserie, rotini; rnd: round
-  rsst russ: russet; sld: salad; sal: salad, salami, salmon, salsa; salm slmn: salmon; slsa: salsa; slt: salt
-  sltd: salted; sand sandw sndw sndwch: sandwich; sard: sardine; sc sce: sauce; sau sauc: sauce, sausage
-  saug sausg sge snags ssge: sausage; saus ssg: sausage, sauce; sauv: sauvignon; scal: scallion
+  lm: lime, lemon; lincs: lincolnshire; ling: linguine; lnk lnks: link; liq: liquid, liqueur
+  lbstr lob: lobster; lorr: lorraine; lnch: lunch; lnchmt: lunchmeat; mac: macaroni; mack: mackerel
+  mand mndrn: mandarin; mng mngo: mango; mpl: maple; mrbl: marble; marg marga: margarine; mrnd: marinade
+  mari marin mrnra: marinara; mkt: market; marm: marmalade; marsh mrsh: marshmallow; msla: masala
+  masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
+  mbls mtball mtbl mtbls: meatball; med: medium; mel mln: melon; merl: merlot; mex: mexican
+  micro: microwave; lait leche melk mik milch mk mlk: milk; mlkshk: milkshake; mnc mnce: mince; mnrl: mineral
+  mx mxd: mixed; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl mzrla mzz: mozzarella
+  muen: muenster; msli: muesli; mfn muf muff: muffin; mgrain mltgrn multigr: multigrain
+  msh mshrm mush mushr mushrm shroom: mushroom; mshrms: mushrooms; mstrd must: mustard; mus: mustard, mushroom
+  nctr necta: nectar; nect: nectarine, nectar; nf: nonfat; ndl ndle ndls nood nudl: noodle; nug nugg: nugget
+  nt nts: nut; ot ots: oat; oatm oatml otml: oatmeal; ol: oil, olive; olv: olive; oni onin onn ons: onion
+  cebollas oignons uien zwiebeln: onions; oran orn orng ornge: orange; oj: orange juice
+  orchiette orech: orecchiette; oreg: oregano; panc pnck pncke: pancake; ppya: papaya; papr: paprika
+  parm: parmesan; pars prsly: parsley; parsnp: parsnip; past pst psta: pasta, paste; pastr: pastrami, pastry
+  pstry: pastry; patt ptts ptty pty: patty; pch: peach; pean pnt pnut: peanut; pb pbtr pnutbtr: peanut butter
+  prs: pears; pcn: pecan; pen: penne; pepp pepr ppr: pepper; pepjack pprjck: pepper jack
+  pep: pepper, pepperoni; ppcrns: peppercorns; pepni pepprni pepproni peproni pproni: pepperoni
+  pepprs peps pprs: peppers; pers: persian, persimmon; pckl pic pick pkl pkls: pickle
+  pinapl pine pineap pnapl pnapple pnpl: pineapple; pno: pinot; pnto: pinto; pist: pistachio
+  piz pizz pz pza pzza: pizza; plnt: plant, plantain; plm: plum; plngr: plunger; pob: poblano
+  pom pomg: pomegranate; pcorn ppcrn: popcorn; porc prk: pork; porr: porridge; phouse: porterhouse
+  portabella portabello portabl portobella: portobello; pot pota potat pots ptto tater: potato
+  aardappelen kartoffeln patatas: potatoes; pdr powd: powder; pwd pwdr: powder, powdered; prwn: prawn
+  pres prsv: preserves; pretz prtzl: pretzel; pros prosc: prosciutto; prsco: prosecco; prot prtn: protein
+  prov prvln: provolone; pud pudd puds: pudding; pkn pmpkn pump pumpk: pumpkin; pnch: punch; qtr qtrs: quarter
+  quin: quinoa; rad: radish; rais rsn: raisin; rnch: ranch; rshr rshrs: rasher
+  rasp raspb rasps razz rsp rspb rspbry: raspberry; rav: ravioli; rdy: ready; rd: red; refr rfrd: refried
+  regg: reggiano; rel rlsh: relish; rhub: rhubarb; rb rbs: rib; rbeye: ribeye; arroz rc riz: rice
+  ric: rice, ricotta; rica ricot: ricotta; rig: rigatoni; rst: roast; rstd: roasted; rl rls: roll
+  rom: romaine; rmn: romaine, ramen; rotis rtsr: rotisserie; rot: rotisserie, rotini; rnd: round; rmp: rump
+  rsst russ: russet; sald sld: salad; sal: salad, salami, salmon, salsa; slmi: salami; salm slmn: salmon
+  slsa: salsa; slt: salt; sltd: salted; sand sandw sndw sndwch: sandwich; sard: sardine; sats: satsuma
+  sc sce: sauce; sau sauc: sauce, sausage; saug sausg sge snags ssge: sausage; saus ssg: sausage, sauce
+  sauv sav: sauvignon; scal: scallion; sclp: scallop; schn: schneiders; schnit schntzl: schnitzel; scn: scone
   seas seasng ssn ssng ssnng: seasoning; sd sds: seed, soda; sdls sdlss: seedless; seltz sltzr: seltzer
-  sskim: semi skimmed; shk: shake; shal: shallot; shrp: sharp; shl shll shls: shell; shz: shiraz
-  shldr: shoulder; shd shr shrd shrdd shred: shredded; shmp shri shrim shrmp: shrimp; sgl: single
-  sirl srln: sirloin; skim skm skmd: skim, skimmed; sknls sknlss: skinless; slcd sli: sliced; smk smkd: smoked
-  smthie smthy: smoothie; snk snks: snack; sda: soda; sp: soup; sou: soup, sour; sr: sour, self raising
-  sdough sourdo srdgh: sourdough; spag spgh spghti spgt: spaghetti
-  spk spkg spkl spklg sprk sprklng: sparkling; spin spn spnch: spinach; spry: spray; sprd: spread
+  sskim: semi skimmed; ses sesm: sesame; shk: shake; shal: shallot; shrp: sharp; shl shll shls: shell
+  shz: shiraz; shrtbrd: shortbread; shldr: shoulder; shd shr shrd shrdd shred: shredded
+  shmp shri shrim shrmp: shrimp; sgl: single; sirl srln: sirloin; skim skm skmd: skim, skimmed
+  sknls sknlss: skinless; slcd sli: sliced; smk smkd: smoked; smthie smthy: smoothie; snk snks: snack
+  sda: soda; sdium: sodium; sp: soup; sou: soup, sour; sr: sour, self raising
+  sdgh sdough sourdo srdgh srdo: sourdough; spag spgh spghti spgt: spaghetti
+  spk spkg spkl spklg sprk sprklng: sparkling; spin spn spnach spnch: spinach; spry: spray; sprd: spread
   spr sprg: spring; sprt sprts: sprout; sq sqsh squ: squash; sri srir: sriracha; stea: steak
   stk: steak, stock, stick; stix stks: stick, steak; stkr stkrs: sticker; stck: stock, stick
   fraises fresas: strawberries; stbry straw strawb strawbry strawbs strb strw strwb strwbr strwbry: strawberry
   str: string, strawberry, strip; stff stuf: stuffing; sgar sgr sucre sug zucker: sugar
   snflwr sunfl: sunflower; swt: sweet; swtcrn: sweetcorn; swtnd: sweetened; swis sws: swiss
-  silverbeet: swiss chard; syr syrp: syrup; tahin: tahini; tang: tangerine; tenderln tloin tndrln: tenderloin
-  tndr tndrs: tenders; tend: tenders, tenderloin; teri: teriyaki; tx: texas; thg thgh thghs thi: thigh
-  til tlpa: tilapia; tst: toast; tmt tmto tmts tom toma tomat toms: tomato; tomaten tomates: tomatoes
-  tor tort tortil tortl tortla torts trt trtla: tortilla; trl: trail; tna: tuna
-  tky trk trkey trky tur turk: turkey; tzat: tzatziki; unsltd: unsalted; unsmk: unsmoked
-  van vnl vnla: vanilla; veggies vegs vg: vegetable; vinaig vngrt: vinaigrette; vin vineg vngr: vinegar
-  vit: vitamin; wfr: wafer; waf waff wffl wfl: waffle; wal wlnt: walnut; agua eau wat watr wtr: water
-  wtrcrs: watercress; waterm wmelon wtrmln wtrmlon: watermelon; whip whp whpg: whipping, whipped; whte: white
+  silverbeet: swiss chard; syr syrp: syrup; tagl: tagliatelle; tahin: tahini; tang: tangerine; tele: telegraph
+  tenderln tloin tndrln: tenderloin; tndr tndrs: tenders; tend: tenders, tenderloin; teq: tequila
+  teri: teriyaki; tx: texas; thg thgh thghs thi: thigh; til tlpa: tilapia; tst: toast
+  tmt tmto tmts tom toma tomat toms: tomato; tomaten tomates: tomatoes
+  tor tort tortil tortl tortla torts trt trtla: tortilla; trl: trail; tna tun: tuna
+  tky trk trkey trky tur turk: turkey; tumeric turm: turmeric; tzat: tzatziki; unsltd: unsalted
+  unsmk: unsmoked; van vnl vnla: vanilla; veggies vegs vg: vegetable; velv: velveeta; vermi: vermicelli
+  vinaig vngrt: vinaigrette; vn: vine; vin vineg vngr: vinegar; vit: vitamin; vdka: vodka; wfr: wafer
+  waf waff wffl wfl: waffle; wal wlnt: walnut; agua eau wat watr wtr: water; wtrcrs: watercress
+  waterm wmelon wmln wtrmln wtrmlon: watermelon; whip whp whpg: whipping, whipped; whsky: whiskey; whte: white
   wht wt: white, wheat; whl: whole; wk: whole kernel; vollmilch: whole milk; whlwht: whole wheat
   wh: whole, white, wheat; wg: wholegrain; wholeml wmeal wml ww: wholemeal; wein weiner: wiener; wn: wine
-  wng wngs: wing; worc worcs: worcestershire; wrp wrps: wrap; yst: yeast; yel yelw yllw ylw: yellow
-  joghurt yaourt yg yght ygr ygrt ygt yo yog yogh yogourt yogrt yogur: yogurt; yrk: yorkshire
-  zuc zucc zucch zuch: zucchini
+  wng wngs: wing; worc worcs wrcstr: worcestershire; wrp wrps: wrap; yst: yeast; yel yelw yllw ylw: yellow
+  joghurt yaourt yg yght ygr ygrt ygt ygurt yo yog yogh yoghrt yogourt yogrt yogur: yogurt; yrk: yorkshire
+  zin zinf: zinfandel; zuc zucc zucch zuch: zucchini
 `);
 
 /** Abbreviations with a slash or an ampersand that stand for more than one word. */
 export const PUNCTUATED_ABBREVIATIONS = parseTable(`
-  b/eye: birdseye; b/berries b/berry: blueberries; b/s bnls/sknls: boneless skinless; c/cup: button
-  e/v x/v: extra virgin; f/f: fat free; f/r f/range: free range; g/f: gluten free; h&h: half and half
-  i/c i/cream: ice cream; l/f l/fat: low fat; l/s: low sodium; m&c: mac and cheese
-  c/mush c/mushr: mushrooms; o/j: orange juice; p/butter: peanut butter; p&d: peeled; r/f r/fat: reduced fat
-  s&v: salt and vinegar flavor; s/r s/raising: self raising; s/skim s/skimmed s/skm s/skmd: semi skimmed
-  s/cream: sour cream; s/onion s/onions: spring onions; s/dried: sun dried; w/w: whole wheat
-  w/g w/grain: wholegrain; b&j: ben jerry; g&g: good gather; m&m m&ms: chocolate; m&s: mands; pb&j: pbj flavor
-  b/l: boneless; b/fast: breakfast; b/beans: baked beans; c/cheese: cream cheese; c/flakes: cornflakes
-  c/flower: cauliflower; e/mature: extra mature; f/cream: full cream; g/beans: green beans; l/d: little debbie
-  o/m: oscar mayer; p/corn: popcorn; r/berries r/berry: raspberries; s/berries s/berry: strawberries
-  s/corn: sweetcorn; s/dough: sourdough; s/less: seedless; s/potato s/potatoes: sweet potatoes; s/wich: sandwich
-  k/mill: kingsmill; w/wheat: whole wheat; t/tissue t/roll: toilet tissue; w/up: washing up; m/wave: microwave
-  t/bags: tea bags; w/melon: watermelon; c&o: cheese and onion flavor; sc&o: sour cream and onion flavor
+  b/beans: baked beans; b/root: beetroot; b&j: ben jerry; b/eye: birdseye; b/curr b/currant: blackcurrant
+  b/berries b/berry: blueberries; b/wash: bodywash; b/l b/less bn/less: boneless
+  b/s bnls/sknls: boneless skinless; b/crumbs: breadcrumbs; b/fast: breakfast; b/nut: butternut; c/cup: button
+  c/flower: cauliflower; c&o: cheese and onion flavor; c/cake: cheesecake; m&m m&ms: chocolate
+  c/chip ch/chip: chocolate chip; c/nut: coconut; c/slaw: coleslaw; c/flakes: cornflakes
+  c/cheese: cream cheese; d/free: dairy free; d/wash: dishwash; d/stick d/sticks: drumsticks
+  e/mature: extra mature; e/v x/v: extra virgin; f/soft: fabric softener; f/f: fat free
+  f/r f/range: free range; f/cream: full cream; g/bread: garlic bread; g/f: gluten free; g&g: good gather
+  g/fruit: grapefruit; g/beans: green beans; h&h: half and half; h/wash: handwash
+  h/brown h/browns: hash browns; h/nut: hazelnut; i/c i/cream: ice cream; k/mill: kingsmill
+  k/fruit: kiwifruit; l/free: lactose free; l/d: little debbie; l/f l/fat: low fat; l/s: low sodium
+  m&c: mac and cheese; m&s: mands; m/balls: meatballs; m/wave: microwave; m/shake: milkshake
+  m/grain: multigrain; c/mush c/mushr: mushrooms; o/oil: olive oil; o/j: orange juice; o/m: oscar mayer
+  p/towel p/towels: paper towels; p/fruit: passionfruit; p/sauce p/sce: pasta sauce; pb&j: pbj flavor
+  p/nut: peanut; p/butter: peanut butter; p&d: peeled; p/grigio p/gris: pinot grigio; p/noir: pinot noir
+  p/corn: popcorn; p/house: porterhouse; r/berries r/berry: raspberries; r/f r/fat: reduced fat
+  s&v: salt and vinegar flavor; s/wich: sandwich; s/blanc: sauvignon blanc; s/less: seedless
+  s/r s/raising: self raising; s/skim s/skimmed s/skm s/skmd: semi skimmed; s/bread: shortbread
+  s/cut: shortcut; s/gel: shower gel; s/beet: silverbeet; s/side: silverside; s/cream: sour cream
+  sc&o: sour cream and onion flavor; s/dough: sourdough; s/water sp/water: sparkling water
+  s/onion s/onions: spring onions; s/berries s/berry: strawberries; s/free: sugar free; s/dried: sun dried
+  s/flower: sunflower; s/potato s/potatoes: sweet potatoes; s/corn: sweetcorn; t/bags: tea bags
+  t/loin: tenderloin; t/paper: toilet paper; t/roll t/tissue: toilet tissue; t/sauce t/sce: tomato sauce
+  t/brush: toothbrush; t/paste: toothpaste; w/up: washing up; w/melon: watermelon; w/w w/wheat: whole wheat
+  w/g w/grain w/grn: wholegrain
 `);
-
-/** Sizes, grades, cuts and packaging. Like the catalog's descriptors, they name no food. */
-export const SHOP_DESCRIPTORS = `
-  aa abf alaskan alcohol alcoholic ambrosia american angus anjou applewood artisan asian assorted asst asstd
-  astd ataulfo atl atlantic australian authentic bagged bakery barrel bartlett bc bg bi bio blonde bnch boil
-  bone bonus bosc braeburn brand breakfast brit british brown brushed bs btl btls bulk bundt bunnies bursts
-  butterscotch bx cage calif california campari can cara carved case caught cavendish cello center cf chef
-  chilean chnky chocolatey chunky clamshell closed club cluster cn colossal complete conference confetti
-  continental conv conventional cooked cooler cornish country creamery creamy crinkle crisp crispy crmbl crmy
-  crnchy crowns crunchy crwn ctn cubed cumberland cup cured curly cut cv danjou dark deep deli delicious
-  deluxe diet dlx domestic double doz dry dutch dz ea each easy empire english enr enriched envy everyday
-  fairtrade fam family fancy farm farmers farmhouse farms fashioned fat ff fine flat flavor florida flrt flvr
-  fncy forest fp fr french frsh fruity fuji gala garden garnet gf giant ginseng gluten gold golden gourmet
-  grade grain grassfed green greenhouse grilled grld grown grtd halal half happy hardwood hass hearty heat
-  heavy heirloom hereford hg hickory hint hmrj home homemade homestyle homogenized honeycrisp hot hothouse hrt
-  hrts icelandic idaho imperfect import imported inst international iqf irish italian jazz jersey jewel jmb jr
-  jum jumbo kent kids king korean kosher lacinato lar lb lebanese lf lincolnshire line lite loose lower lowfat
-  lrw ls lse lt marinated maxi mcintosh md mdm mega mesquite mexican mexico meyer minis mixed mld morning
-  mountain mrj multi nat natl naturally navel new nonfat nongmo norwegian nsa og old opal org orga orgnc
-  orgnic orig oven ovengold pacific pack packham pantry part pasture pc pck peachy per perfectly perkg perlb
-  persian petite piccolo pink pkg pkt plain pld pln plump pointed pouch ppk prem prepack prev prime pro
-  probiotic produce provisions ps pulp purple qtr qtrs quarters quick raised rdc rdcd rdy ready real red
-  refill reg reserve rf rich ripe ripen roasted royal rspca rtc rte rustic sales sav saver savers scalloped
-  scot scottish seasnd seasoned seeded semi serve shaved shreds signature simply single skin slc slcs sltd sm
-  sml smoked smokehouse smooth smth snack sngl snk sockeye southern spanish special spicy split steakhouse
-  stlk style sunrise sweet sweetened sweetheart taste tender thai thck thick thirst thk thn tiger trad
-  traditional triple truss tuscan twin uht ultimate ultra unbl unblchd uncured unsltd unsmkd unsw unsweet
-  unswt unswtd unswtnd unwashed usda val valencia value var variety velvet vidalia vine vintage vit vitd vp
-  walking walla washed wdg whipped white wholesome wide wm wonky wt xl xlg xsharp yellow young zero
-`;

@@ -79,6 +79,23 @@ describe.each([
     'a product outside the catalog',
     { 'GRLC SCE': 'Garlic sauce', 'SSG CASSEROLE MIX': 'Sausage casserole mix' },
   ],
+  ['a misspelling', { ZUCHINNI: 'Zucchini', PARSELY: 'Parsley', CANTELOPE: 'Cantaloupe' }],
+  ['a compound printed as two words', { 'LEMON GRASS': 'Lemongrass', 'WATER CRESS': 'Watercress' }],
+  ['a flavor after the product', { 'SARDINES TOMATO': 'Sardines', 'ICE CREAM COOKIE DOUGH': 'Ice cream' }],
+  ['a product form after the flavor', { 'PEANUT CARAMEL BAR': 'Snack bars' }],
+  ['a flavor that is part of the name', { 'SOUP TOMATO': 'Tomato soup' }],
+  [
+    'a flavor after a snack brand',
+    { 'CLIF CHOC CHIP': 'Protein bars', 'HERSHEYS CHOC CHIP': 'Chocolate chips' },
+  ],
+  ['a second brand as the flavor', { 'MILKA OREO': 'Chocolate' }],
+  ['a noun for a group of foods', { 'MANGO FRUIT': 'Mangoes', 'HERBS BASIL': 'Basil' }],
+  ['a product form before its ingredients', { 'NOODLES SPICY CLAM': 'Clam noodles' }],
+  ['a cut that is usually beef', { 'PORK SIRLOIN': 'Pork', 'LAMB RUMP': 'Lamb' }],
+  ['a remark in brackets', { 'DUCK EGGS (SOFT YOLK)': 'Duck eggs' }],
+  ['a regional name', { 'GAI CHOY': 'Gai choy', 'TRIM MILK': 'Skim milk', 'EYE FILLET': 'Beef tenderloin' }],
+  ['a brand of drink', { 'GREY GOOSE': 'Vodka', SPEIGHTS: 'Beer' }],
+  ['a word that non-food shares', { 'GARLIC BULB': 'Garlic' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });

@@ -6,7 +6,8 @@ import {
   type Category,
   type Food,
 } from '../../../../domain';
-import { hasNonFoodWord, matchFood } from './matchFood';
+import { matchFood } from './matchFood';
+import { hasNonFoodWord, isTaxedNonFood } from './nonFood';
 
 interface PrintedProduct {
   /** The printed text, without sizes. */
@@ -29,9 +30,6 @@ function createProduct(name: string, fallbackCategory: Category): Product {
   const category = knownCategory === 'other' ? fallbackCategory : knownCategory;
   return { name, food: findFood(name), category, isFood: category !== 'household' };
 }
-
-/** US receipts mark taxed products with T or X, and food with F. */
-const isTaxedNonFood = (taxFlags: string): boolean => /[TX]/.test(taxFlags) && !taxFlags.includes('F');
 
 /** Names a product by the household's correction, else by the catalog, else by its printed text. */
 export function identifyProduct({

@@ -1,6 +1,6 @@
 import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../../../domain';
-import { SHOP_DESCRIPTORS } from './abbreviations';
 import { BRAND_FOODS, MAKER_BRANDS, STORE_BRANDS } from './brands';
+import { SHOP_DESCRIPTORS } from './shopDescriptors';
 import { IMPLIED_FOODS, SHOP_NAMES } from './shopNames';
 import { createTokenSet, GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
 

@@ -1,7 +1,8 @@
+import { findExactFood } from '../../../../domain';
 import type { Term, TermIndex } from './lexicon';
 import { SCORES } from './scoreReading';
 import { isFoodWord, type Token } from './tokens';
-import { PRODUCT_FORMS } from './wordClasses';
+import { FLAVOR_PHRASES, FLAVOR_WORDS, PRODUCT_FORMS, TRAILING_FLAVOR_WORDS } from './wordClasses';
 
 export interface Match {
   term: Term;
@@ -15,6 +16,17 @@ const WORD_ORDER_BONUS = 0.01;
 const PRODUCT_FORM_BONUS = 0.02;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
+
+export const isSpelledOut = ({ score, term }: Match): boolean => score >= term.words.length * SCORES.listed;
+
+export const isFlavor = ({ term }: Match): boolean => term.words.every((word) => FLAVOR_WORDS.has(word));
+
+/** Returns whether `match` can name the flavor of another product. A plural names a product: "CHOCOLATE CHIPS". */
+export const isTrailingFlavor = ({ term, tokens }: Match): boolean =>
+  !tokens.some(({ printed }) => printed.endsWith('s')) &&
+  (FLAVOR_PHRASES.has(term.words.join(' ')) || term.words.every((word) => TRAILING_FLAVOR_WORDS.has(word)));
+
+export const isSpice = ({ term }: Match): boolean => findExactFood(term.name)?.category === 'spices';
 
 /** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
 function matchTerm(term: Term, tokens: readonly Token[]): Match | null {

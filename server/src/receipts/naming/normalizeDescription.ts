@@ -27,7 +27,10 @@ function expandCompound(printed: string, initial: string, ending: string): strin
   return word !== undefined && words.size === 1 ? word : printed;
 }
 
-/** Returns `description` in lowercase without accents, misread digits and abbreviations with a slash. */
+/**
+ * Returns `description` in lowercase without accents, misread digits and abbreviations with a slash.
+ * A remark in brackets becomes a "with" clause.
+ */
 export function normalizeDescription(description: string): string {
   const repairedText = MISREAD_CHARACTERS.reduce(
     (text, [pattern, letter]) => text.replace(pattern, letter),
@@ -38,5 +41,5 @@ export function normalizeDescription(description: string): string {
     .replaceAll('\\', '/')
     .replace(PUNCTUATED_WORD, (printed) => PUNCTUATED_ABBREVIATIONS.get(printed)?.[0] ?? printed)
     .replace(SHORTENED_COMPOUND, expandCompound)
-    .replace(/(?<= |[a-z]{3})w\//g, ' with ');
+    .replace(/(?<= |[a-z]{3})w\/|\((?=.{4,}\))/g, ' with ');
 }

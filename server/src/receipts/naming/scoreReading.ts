@@ -12,6 +12,7 @@ export const SCORES = {
 const MIN_STRONG_LENGTH = 4;
 const MIN_SHAPE_LENGTH = 5;
 const MIN_MISREAD_LENGTH = 6;
+const MIN_OTHER_VOWELS_LENGTH = 8;
 /** The share of a word that must remain after its end is cut off. */
 const MIN_STRONG_COVERAGE = 0.6;
 
@@ -35,6 +36,26 @@ function isMisread(printed: string, word: string): boolean {
   const index = [...printed].findIndex((letter, letterIndex) => letter !== word[letterIndex]);
   const rest = printed.slice(index + 1);
   return rest === word.slice(index + 1) || rest === word.slice(index);
+}
+
+const removeDoubledLetters = (word: string): string => word.replace(/(.)\1/g, '$1');
+const maskVowels = (word: string): string => word.replace(/[aeiouy]+/g, '*');
+
+/** Returns whether swapping two adjacent letters turns `word` into `printed`. */
+function isTransposed(printed: string, word: string): boolean {
+  const index = [...printed].findIndex((letter, letterIndex) => letter !== word[letterIndex]);
+  return (
+    printed === word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2)
+  );
+}
+
+/** Small shops type their own names: "ZUCHINNI", "PARSELY", "CANTELOPE". */
+function isMisspelled(printed: string, word: string): boolean {
+  if (printed.length < MIN_MISREAD_LENGTH || printed.at(-1) !== word.at(-1)) return false;
+  const [printedLetters, wordLetters] = [removeDoubledLetters(printed), removeDoubledLetters(word)];
+  const hasOtherVowels =
+    printed.length >= MIN_OTHER_VOWELS_LENGTH && maskVowels(printedLetters) === maskVowels(wordLetters);
+  return printedLetters === wordLetters || hasOtherVowels || isTransposed(printed, word);
 }
 
 /** The edge of a photo or a fold often costs a word its first letter. */
@@ -68,6 +89,7 @@ export function scoreReading(printed: string, word: string): number {
 
   const alignment = alignLetters(printed, word);
   if (!alignment) {
+    if (isMisspelled(printed, word)) return SCORES.strong;
     if (printed.length < MIN_STRONG_LENGTH || !isMisread(printed, word)) return SCORES.none;
     return printed.length >= MIN_MISREAD_LENGTH ? SCORES.strong : SCORES.weak;
   }

@@ -37,11 +37,33 @@ export function listLikelyWords(token: Token): string[] {
   return [...token.readings].filter(([, score]) => score >= minScore).map(([word]) => word);
 }
 
+/** Returns the word that `token` stands for, as a list that is empty if the word is uncertain. */
+export function listCertainWord(token: Token): string[] {
+  const words = listLikelyWords(token);
+  return words.length === 1 ? words : [];
+}
+
 export const isInClass = (token: Token, wordClass: ReadonlySet<string>): boolean =>
   listLikelyWords(token).some((word) => wordClass.has(word));
 
 export const isFoodWord = (token: Token): boolean =>
   isInClass(token, FOOD_WORDS) && !isInClass(token, FILLER_WORDS);
+
+export const isPlural = ({ printed, readings }: Token): boolean =>
+  printed.endsWith('s') && !readings.has(printed) && [...readings.values()].includes(SCORES.exact);
+
+export const isUnknown = (token: Token): boolean => listLikelyWords(token).length === 0;
+
+export const isSignificant = (token: Token): boolean =>
+  !isInClass(token, FILLER_WORDS) && (token.printed.length > 3 || !isUnknown(token));
+
+/** Returns whether `token` is too short an abbreviation to imply a food or a non-food alone. */
+export function isVague(token: Token): boolean {
+  const score = getBestScore(token);
+  return token.printed.length <= 2
+    ? score < SCORES.exact
+    : token.printed.length <= 4 && score < SCORES.listed;
+}
 
 function scoreCandidates(printed: string, candidates: readonly string[]): Map<string, number> {
   const spellings = [...new Set([printed, singularize(printed)])];
@@ -86,3 +108,5 @@ export function createToken(printed: string): Token {
   if (isWord) readings.set(singular, SCORES.exact);
   return { printed, readings };
 }
+
+export const getWordScore = (printed: string): number => getBestScore(createToken(printed));

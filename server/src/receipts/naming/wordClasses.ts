@@ -9,6 +9,10 @@ export const PRODUCT_FORMS = createTokenSet(`
   granola smoothie sausage salad powder paste kombucha seltzer ramen popcorn spam creamer ravioli tortellini
   tortillas pickles pretzels waffles donuts croissants scones dumplings burritos lasagna quiche pudding jerky
   kefir lemonade vinaigrette seasoning pesto sorbet gelato oatmeal tofu gum wine gnocchi fries pastry risotto
+  croutons noodles nectar preserves marmalade chutney relish ketchup mayonnaise aioli gravy marinade
+  cheesecake brownies cupcakes pancakes crumpets wafers shortbread mousse trifle samosas baguette focaccia
+  naan muesli porridge couscous tortelloni guacamole milkshake cordial burgers meatballs nuggets schnitzel
+  kebabs stuffing breadcrumbs pierogi perogies brioche
 `);
 
 /** Nouns that name no food alone, but a product with the food before them: "GARLIC SAUCE" is not garlic. */
@@ -21,13 +25,18 @@ export const GENERIC_NOUNS = createTokenSet(`
 export const NON_FOOD_WORDS = createTokenSet(`
   soap shampoo conditioner lotion deodorant toothpaste toothbrush floss mouthwash razor shave sunscreen
   detergent bleach cleaner cleanser disinfectant softener laundry dishwasher dishwashing freshener wipes
-  tissue towel napkin toilet diaper nappy tampon foil trash bin liner candle battery bulbs charger cable
-  earbuds headphones greeting magazine newspaper shirt socks toy cat dog kitten puppy litter pet vitamin
-  ibuprofen paracetamol aspirin bandage mascara lipstick polish balm filter charcoal colgate tide persil
-  clorox lysol charmin kleenex andrex pampers huggies ziploc duracell febreze purina whiskas pedigree friskies
-  tylenol advil pantene nivea gillette aluminum facial sponge bodywash handwash glade palmolive reynolds
-  swiffer windex listerine dettol lenor suave catnip temptations dreamies felix sheba iams kibble carrier
-  forks dishwash vitapet plate
+  tissue towel napkin toilet diaper nappy tampon foil trash bin liner candle battery charger cable earbuds
+  headphones greeting magazine newspaper shirt socks toy cat dog kitten puppy litter pet vitamin ibuprofen
+  paracetamol aspirin bandage mascara lipstick polish balm filter charcoal colgate tide persil clorox lysol
+  charmin kleenex andrex pampers huggies ziploc duracell febreze purina whiskas pedigree friskies tylenol
+  advil pantene nivea gillette aluminum facial sponge bodywash handwash glade palmolive reynolds swiffer
+  windex listerine dettol lenor suave catnip temptations dreamies felix sheba iams kibble carrier forks
+  dishwash vitapet plate ajax ariel aveeno cetaphil cif cottonelle domestos downy energizer fluoride flushable
+  garnier gladwrap harpic hefty kotex loreal lynx maybelline morningfresh mucinex napisan neutrogena nurofen
+  olay omo oralb panadol purex quilton radox revlon rexona sensodyne sistema sorbent tampax tresemme vanish
+  vaseline vicks zyrtec antibacterial antiseptic cigarettes clingfilm cosmetic crayons envelope eyeliner
+  fertilizer firewood glue hairbrush incense lottery moisturising mop notebook ointment pencil perfume propane
+  sanitizer scourer serum shower slippers stamps stationery tobacco toner tulips underwear lightbulb
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
@@ -39,6 +48,36 @@ export const FLAVOR_WORDS = createTokenSet(`
 
 /** Foods that only season the food before them: "HAM HONEY", "ALMONDS SEA SALT". */
 export const SEASONING_WORDS = createTokenSet(`
-  salt pepper garlic herb basil rosemary dill chive chili jalapeno chipotle honey lemon lime vanilla
-  cinnamon ranch sugar water
+  salt pepper garlic herb basil rosemary dill chive chili jalapeno chipotle honey lemon lime vanilla cinnamon
+  ranch sugar water fruit
 `);
+
+/** Words that name the flavor of the product before them: "SARDINES TOMATO", "ICE CREAM BUTTER PECAN". */
+export const TRAILING_FLAVOR_WORDS: ReadonlySet<string> = new Set([
+  ...SEASONING_WORDS,
+  ...tokenize(`
+    almond apple apricot banana berry blackberry blackcurrant blueberry butter caramel cherry chocolate coconut
+    cranberry ginger grape grapefruit hazelnut kiwi mango maple mint nut onion orange peach pecan pimento pineapple
+    pistachio pomegranate raisin raspberry rhubarb sesame strawberry toffee tomato watermelon
+  `),
+]);
+
+/** Nouns for a group of foods, which shops print before the food itself: "HERBS BASIL". */
+export const GROUP_NOUNS = createTokenSet('berries fruit herbs nuts vegetables');
+
+/** Foods of several words that also name a flavor: "ICE CREAM COOKIE DOUGH". */
+export const FLAVOR_PHRASES: ReadonlySet<string> = new Set([
+  'apple pie',
+  'brown sugar',
+  'chocolate chip',
+  'cookie dough',
+  'dark chocolate',
+  'fruit punch',
+  'golden syrup',
+  'maple syrup',
+  'milk chocolate',
+  'olive oil',
+  'peanut butter',
+  'sour cream',
+  'white chocolate',
+]);

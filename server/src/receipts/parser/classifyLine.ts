@@ -1,29 +1,21 @@
 import { cleanName, LIMITS, removeAccents, type Category } from '../../../../domain';
 import {
   BOOKKEEPING_LINE,
+  COLUMN_HEADINGS,
   DEPARTMENTS,
   GARBLED_TOTAL,
   NUMBERED_HEADING,
   PAYMENT_OR_ADJUSTMENT,
   PAYMENT_WORD,
+  STATE_AND_ZIP_CODE,
   STORE_DETAILS,
   SUBTOTAL,
   TOTAL,
   VOID_MARKER,
 } from './keywords';
-import { createCount, listGarbledMeasures, splitMeasure, type Measure } from './measures';
-import { GARBLED_PRICE, repairDigits, splitPrice } from './prices';
-
-/** Text that may name a product. Its position on the receipt decides whether it does. */
-export interface TextLine {
-  type: 'text';
-  description: string;
-  price: number | null;
-  taxFlags: string;
-  hasItemCode: boolean;
-  hasGarbledPrice: boolean;
-  measure: Measure | null;
-}
+import { listGarbledMeasures, type Measure } from './measures';
+import { parseTextLine, type TextLine } from './parseTextLine';
+import { repairDigits } from './prices';
 
 export type ReceiptLine =
   | TextLine
@@ -33,22 +25,6 @@ export type ReceiptLine =
   | { type: 'department'; category: Category | null }
   | { type: 'subtotal' | 'total'; price: number | null }
   | { type: 'ignored' };
-
-const ITEM_CODE_AFTER_NAME =
-  /^(?<name>[^#:]*[A-Za-z]{2}[^#:]*?) ?:?(?<!\d)(?:\d{7,14}|\d{4,9}[A-Z]\d{4,9})(?!\d)(?<flags>.*)$/;
-/** Flags from neighboring rows may precede the code, and the engine may split it or misread a digit. */
-const ITEM_CODE_BEFORE_NAME =
-  /^(?:[A-Z] ?|[A-Z]\w{1,2} (?=\d{5,}.*[A-Z]{4}))?(?:\d{2,5} (?=\d{2,5} )\d+|\d{2,9}[.:/]\d{4,9}|\d{4,14})(?:[A-Z](?= ))?(?![\d.,]| ?(?:G|GRAMS?|ML)\b) ?(?=.*[A-Z]{2})/i;
-/** With its space. A longer number before a name is an item code. */
-const MAX_HOUSE_NUMBER_LENGTH = 6;
-/** A price look-up code, and the price after it if that is unreadable. */
-const PRODUCE_CODE = / \d{4,5}(?: [\d.,]\S{1,5}(?: [A-Z]{1,2})?)?$/;
-/** The count that Canadian shops print before the item code: "(2)". */
-const BRACKETED_COUNT = /^\(?(\d{1,2})\) ?/;
-/** Marks for weighed, taxed and discounted products, printed before or after the name. */
-const LEADING_MARKS = /^(?:[^\p{Script=Latin}\d]+|WT |X(?=%)|x(?=[%A-Z]))+/u;
-const TRAILING_MARKS =
-  /(?:[HMN]RJ| (?:NF|NP|FN|FC|FW|TF|PC|[GH]?P?[MHN]RJ|H?R[JQ]|[FTN])|[^\p{Script=Latin}\d%)]+)+$/u;
 
 function extractLetters(text: string): string {
   return removeAccents(text.toUpperCase())
@@ -61,36 +37,13 @@ function extractLetters(text: string): string {
 const isGarbledNumber = (description: string): boolean =>
   /^[\d$][\d.,]*\S*[/@]|^[\d ]{8}/.test(description) && !/\p{L}{4}|\b\p{L}{3}/u.test(description);
 
-function parseTextLine(line: string): TextLine {
-  const measured = splitMeasure(line);
-  const priced = measured ? { ...measured, taxFlags: '' } : splitPrice(line);
-  // Some shops print the regular price and the price paid side by side.
-  const { text } = splitPrice(priced.text);
-  const bracketedCount = Number(BRACKETED_COUNT.exec(text)?.[1] ?? 0);
-  const codedText = text.replace(BRACKETED_COUNT, '').replace(LEADING_MARKS, '');
-  const uncodedText = codedText.replace(ITEM_CODE_BEFORE_NAME, '');
-  const coded = ITEM_CODE_AFTER_NAME.exec(uncodedText)?.groups;
-  const name = coded?.name ?? uncodedText;
-  const pricelessName =
-    priced.price === null ? name.replace(PRODUCE_CODE, '').replace(GARBLED_PRICE, '') : name;
-  const unmarkedName = pricelessName.replace(PRODUCE_CODE, '').replace(LEADING_MARKS, '');
-  const description = unmarkedName.replace(TRAILING_MARKS, '');
-  return {
-    type: 'text',
-    description,
-    price: priced.price,
-    taxFlags: `${coded?.flags ?? ''}${unmarkedName.slice(description.length)}${priced.taxFlags}`,
-    hasItemCode: coded !== undefined || codedText.length - uncodedText.length > MAX_HOUSE_NUMBER_LENGTH,
-    hasGarbledPrice: pricelessName !== name,
-    measure: measured?.measure ?? (bracketedCount > 0 ? createCount(bracketedCount) : null),
-  };
-}
-
 /** Returns what one recognized line is, judged without its neighbors. */
 export function classifyLine(recognizedLine: string): ReceiptLine {
-  const line = repairDigits(cleanName(recognizedLine));
+  const cleanedLine = cleanName(recognizedLine);
+  if (cleanedLine.length > LIMITS.nameLength) return { type: 'ignored' };
+  const line = repairDigits(cleanedLine);
   const upperCaseLine = line.toUpperCase();
-  if (line.length > LIMITS.nameLength || PAYMENT_WORD.test(upperCaseLine)) return { type: 'ignored' };
+  if (PAYMENT_WORD.test(upperCaseLine) || STATE_AND_ZIP_CODE.test(line)) return { type: 'ignored' };
 
   if (VOID_MARKER.test(line)) {
     const { description, price } = parseTextLine(line.replace(VOID_MARKER, '').trim());
@@ -107,6 +60,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   const garbledMeasures = listGarbledMeasures(line);
   if (letters.length < 2 || garbledMeasures.length > 0 || isGarbledNumber(textLine.description))
     return { type: 'number', price, garbledMeasures };
+  if (COLUMN_HEADINGS.test(letters) && price === null) return { type: 'department', category: null };
   if (GARBLED_TOTAL.test(letters)) return { type: 'total', price };
   if (BOOKKEEPING_LINE.test(letters))
     return TOTAL.test(letters) ? { type: 'total', price } : { type: 'ignored' };

@@ -33,6 +33,9 @@ describe('lines that are no product', () => {
     '27-PRO JUCE',
     '3.4aDr2/s 6.00',
     '12.03.27 17:42',
+    '10 SUBTO[AL 14.11',
+    'Salem OR.97301',
+    '568m1,1 Pint',
   ])('drops "%s"', (line) => {
     expect(listRawTexts(['MILK 3.89', line])).toEqual(['MILK']);
   });
@@ -57,6 +60,20 @@ describe('lines that are no product', () => {
   test('keeps every food of the catalog', () => {
     const names = FOODS.flatMap(({ name, synonyms }) => [name, ...synonyms]);
     expect(names.filter((name) => parseReceipt([`${name.toUpperCase()} 2.00`]).length === 0)).toEqual([]);
+  });
+
+  test('drops the header above column headings', () => {
+    expect(listRawTexts(['Lemon Tree', 'Item Qty Price Total', 'MILK 3.89'])).toEqual(['MILK']);
+  });
+
+  test('joins a description that wraps inside brackets', () => {
+    const lines = ['MILK 3.89', 'Acme Farms Salted Duck Eggs (', 'Soft yolk)', '1 @ 7.99 7.99'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'Acme Farms Salted Duck Eggs ( Soft yolk)']);
+  });
+
+  test.each(['.', ' MRJ', ' F'])('finishes on a line with a long run of "%s"', (mark) => {
+    const description = `MILK${mark.repeat(Math.floor(100 / mark.length))} Q1`;
+    expect(listRawTexts([`${description} 3.89`])).toEqual([description]);
   });
 
   test('drops a header that names a food', () => {
@@ -195,6 +212,7 @@ describe('quantities', () => {
     '2.51 lb @ 1.44',
     '2.511b@1.44/1b',
     '2.51 1 lb @ 1.44',
+    '1. 139 kg NEI @ 3.17/kg',
     '2.51 lb @ 1.44/lb TARE = .01',
     '2.511b 11b/1.44 3.61 N',
   ])('converts the weight in "%s"', (line) => {

@@ -14,7 +14,7 @@ const TRAILING_PRICE = new RegExp(
 export const GARBLED_PRICE =
   / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-:]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
 
-const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d))/g;
+const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d)|\d{3} ?[kK]g)/g;
 
 /** Repairs the amounts that the engine misreads: "l.45", "O.99", "3. 99". */
 export function repairDigits(line: string): string {

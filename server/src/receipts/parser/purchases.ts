@@ -1,8 +1,10 @@
 import type { Category } from '../../../../domain';
 import { matchFood } from '../naming/matchFood';
-import type { ReceiptLine, TextLine } from './classifyLine';
+import type { ReceiptLine } from './classifyLine';
 import type { Measure } from './measures';
+import type { TextLine } from './parseTextLine';
 import { findProductRange, getDetachedPrice } from './productRange';
+import { removeSizes } from './sizes';
 
 export interface Purchase extends Omit<TextLine, 'type'> {
   /** The index of the purchase's last line among the receipt's lines. */
@@ -40,16 +42,15 @@ function isRefund(line: TextLine, purchases: readonly Purchase[]): boolean {
   return purchases.some(({ price }) => price !== null && -price === line.price);
 }
 
+const closesBracket = ({ description }: TextLine): boolean => /^[^(]*\)/.test(description);
+
 function isContinuation(line: TextLine, lineIndex: number, previous: Purchase): boolean {
   // Beside a quantity column the text wraps between words, so the next word may be what did not fit.
   const [nextWord = ''] = /^\d/.test(previous.description) ? line.description.split(' ') : [];
-  return (
-    previous.lineIndex === lineIndex - 1 &&
+  const isWrapped =
     previous.description.length + nextWord.length >= MIN_WRAPPED_LENGTH &&
-    /[a-z]{3}/.test(previous.description) &&
-    !line.hasItemCode &&
-    !line.hasGarbledPrice
-  );
+    /[a-z]{3}/.test(previous.description);
+  return previous.lineIndex === lineIndex - 1 && isWrapped && !line.hasItemCode && !line.hasGarbledPrice;
 }
 
 /** Returns whether the price or the quantity of the unpriced line at `index` slipped to a neighboring row. */
@@ -94,11 +95,18 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
 
     const previous = purchases.at(-1);
     const price = line.price ?? getDetachedPrice(lines[lineIndex + 1]);
-    if (price === null && previous && isContinuation(line, lineIndex, previous)) {
+    if (
+      previous &&
+      (price === null || (previous.price === null && closesBracket(line))) &&
+      isContinuation(line, lineIndex, previous)
+    ) {
       previous.description += ` ${line.description}`;
+      previous.price ??= price;
       previous.lineIndex = lineIndex;
       continue;
     }
+
+    if (removeSizes(line.description) === '' && line.price === null) continue;
 
     const isProduct =
       price !== null ||

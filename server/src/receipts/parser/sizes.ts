@@ -50,6 +50,7 @@ const SIZE = new RegExp(
 );
 const WORDED_SIZES: [RegExp, string][] = [
   [/(?<=\b[1-9]\d?)O(?=[O0]?(?:G|GRAMS?|ML)\b)|(?<=\b[1-9][O0])O(?=(?:G|GRAMS?|ML)\b)/g, '0'],
+  [/(?<=\dM)1\b/i, 'l'],
   [/\bI(?=LITRE|LITER|KG)/i, '1'],
   [/\b(?:HALF|HLF) ?GAL(?:LON)?\b/i, '1/2GAL'],
   [/(?<![\d/] ?)\bGAL(?:LON)?\b/i, '1GAL'],

@@ -1,0 +1,103 @@
+import { CLAUSE_WORDS, findExactFood } from '../../../../domain';
+import { CONNECTIVES } from './lexicon';
+import { isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
+import { isFoodWord, isInClass, isPlural, isSignificant, listLikelyWords, type Token } from './tokens';
+import { createTokenSet, FLAVOR_WORDS, GROUP_NOUNS, PRODUCT_FORMS, SEASONING_WORDS } from './wordClasses';
+
+const PACKING_LIQUIDS = createTokenSet('water oil brine juice syrup puree');
+
+/** Returns the tokens before "IN OIL", "WITH BASIL" or "NO SALT". */
+function removeClause(tokens: readonly Token[]): readonly Token[] {
+  const clauseIndex = tokens.findIndex(
+    ({ printed }, index) =>
+      (printed === 'no' || CLAUSE_WORDS.has(printed)) &&
+      !CONNECTIVES.has(printed) &&
+      tokens.slice(0, index).some(isFoodWord),
+  );
+  return clauseIndex < 0 ? tokens : tokens.slice(0, clauseIndex);
+}
+
+/** Returns `tokens` without the liquid that follows a canned food: "KIDNEY BEANS SPRING WATER". */
+function removePackingLiquid(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
+  const cannedFood = matches.find(
+    (match) => isSpelledOut(match) && findExactFood(match.term.name)?.category === 'canned',
+  );
+  const end = tokens.findLastIndex((token) => cannedFood?.tokens.includes(token)) + 1;
+  const lastNoun = tokens.findLast(isSignificant);
+  return end > 0 && lastNoun && isInClass(lastNoun, PACKING_LIQUIDS) ? tokens.slice(0, end) : tokens;
+}
+
+/** Returns `tokens` without the flavors that follow a product: "ICE CREAM MINT CHOC CHIP". */
+function removeTrailingFlavors(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
+  const names = matches.filter(isSpelledOut);
+  const productTokens = names.filter((match) => !isTrailingFlavor(match)).flatMap((match) => match.tokens);
+  const flavorTokens = names
+    .filter(
+      (match) => isTrailingFlavor(match) && !match.tokens.every((token) => productTokens.includes(token)),
+    )
+    .flatMap((match) => match.tokens);
+  const lastNoun = tokens.findLast(
+    (token) => (isSignificant(token) || isInClass(token, PRODUCT_FORMS)) && !flavorTokens.includes(token),
+  );
+  if (!lastNoun || lastNoun.printed.length <= 2 || isInClass(lastNoun, GROUP_NOUNS)) return tokens;
+  const product = names.find((match) => match.tokens.includes(lastNoun));
+  if (!product || isSpice(product)) return tokens;
+  return tokens.slice(0, tokens.findLastIndex((token) => product.tokens.includes(token)) + 1);
+}
+
+/** Returns the tokens that name the product itself, without what it contains or is packed in. */
+export function getMainClause(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
+  return removeTrailingFlavors(removePackingLiquid(removeClause(tokens), matches), matches);
+}
+
+/**
+ * Returns the last product form, unless it describes a later food: an abbreviation may be part of a
+ * brand, and milk an ingredient ("WHOLE MILK RICOTTA").
+ */
+function findProductForm(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
+  const index = tokens.findLastIndex((token) => isInClass(token, PRODUCT_FORMS));
+  const form = tokens[index];
+  if (!form || index === 0) return form;
+  const hasLaterFood = tokens
+    .slice(index + 1)
+    .some((token) => isFoodWord(token) && !isInClass(token, FLAVOR_WORDS));
+  if (hasLaterFood && (form.printed.length <= 2 || listLikelyWords(form).includes('milk'))) return undefined;
+  if (form.readings.has(form.printed)) return form;
+  const hasLaterName = matches.some(
+    (match) =>
+      match.tokens.length > 1 &&
+      isSpelledOut(match) &&
+      match.tokens.every((token) => tokens.indexOf(token) > index),
+  );
+  return hasLaterName ? undefined : form;
+}
+
+/** Returns the last significant token, or the food that it only seasons: "HAM HONEY". */
+function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
+  const last = tokens.findLast(isSignificant) ?? tokens.at(-1);
+  if (!last || !isInClass(last, SEASONING_WORDS) || isPlural(last)) return last;
+  const foodMatches = matches.filter(
+    (match) =>
+      isSpelledOut(match) && !isSpice(match) && !match.term.words.every((word) => SEASONING_WORDS.has(word)),
+  );
+  const seasonedFood = tokens.findLast(
+    (token) =>
+      token.printed.length > 2 &&
+      !isInClass(token, SEASONING_WORDS) &&
+      foodMatches.some((match) => match.tokens.includes(token)),
+  );
+  return seasonedFood ?? last;
+}
+
+/**
+ * Returns the tokens that may say what the product is: a product form, the last noun, then a plural
+ * at the start, since "CARROTS JUICING" are carrots but "CARROT ZINGERS" are not.
+ */
+export function listHeadTokens(tokens: readonly Token[], matches: readonly Match[]): Token[] {
+  const firstToken = tokens.find(isSignificant);
+  return [
+    findProductForm(tokens, matches),
+    findLastNoun(tokens, matches),
+    firstToken && isPlural(firstToken) ? firstToken : undefined,
+  ].filter((token) => token !== undefined);
+}
