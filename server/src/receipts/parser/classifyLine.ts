@@ -1,15 +1,21 @@
 import { cleanName, LIMITS, removeAccents, type Category } from '../../../../domain';
 import {
+  BANNER,
   BOOKKEEPING_LINE,
+  CARD_FIELD,
   COLUMN_HEADINGS,
   DEPARTMENTS,
   GARBLED_TOTAL,
+  MULTIBUY_OFFER,
   NUMBERED_HEADING,
   PAYMENT_OR_ADJUSTMENT,
   PAYMENT_WORD,
+  PERCENT_OFF,
+  POSTAL_CODE,
   STATE_AND_ZIP_CODE,
   STORE_DETAILS,
   SUBTOTAL,
+  TENDER,
   TOTAL,
   VOID_MARKER,
 } from './keywords';
@@ -24,7 +30,7 @@ export type ReceiptLine =
   | { type: 'void'; description: string; price: number | null }
   | { type: 'department'; category: Category | null }
   | { type: 'subtotal' | 'total'; price: number | null }
-  | { type: 'ignored' };
+  | { type: 'payment' | 'ignored' };
 
 function extractLetters(text: string): string {
   return removeAccents(text.toUpperCase())
@@ -43,18 +49,23 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   if (cleanedLine.length > LIMITS.nameLength) return { type: 'ignored' };
   const line = repairDigits(cleanedLine);
   const upperCaseLine = line.toUpperCase();
-  if (PAYMENT_WORD.test(upperCaseLine) || STATE_AND_ZIP_CODE.test(line)) return { type: 'ignored' };
-
-  if (VOID_MARKER.test(line)) {
-    const { description, price } = parseTextLine(line.replace(VOID_MARKER, '').trim());
-    return { type: 'void', description, price };
-  }
-
   const textLine = parseTextLine(line);
   const { price, measure } = textLine;
   const letters = extractLetters(textLine.description);
+  if (price === null ? CARD_FIELD.test(upperCaseLine) : price > 0 && TENDER.test(letters))
+    return { type: 'payment' };
+  if (PAYMENT_WORD.test(upperCaseLine) || STATE_AND_ZIP_CODE.test(line)) return { type: 'ignored' };
+  if (price === null && (POSTAL_CODE.test(line) || MULTIBUY_OFFER.test(upperCaseLine)))
+    return { type: 'ignored' };
+
+  if (VOID_MARKER.test(line)) {
+    const voidedLine = parseTextLine(line.replace(VOID_MARKER, '').trim());
+    return { type: 'void', description: voidedLine.description, price: voidedLine.price };
+  }
+
   if (SUBTOTAL.test(letters)) return { type: 'subtotal', price };
   if (PAYMENT_OR_ADJUSTMENT.test(letters) || STORE_DETAILS.test(upperCaseLine)) return { type: 'ignored' };
+  if (PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
   if (measure && letters === '') return { type: 'measure', measure, price };
 
   const garbledMeasures = listGarbledMeasures(line);
@@ -67,5 +78,6 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));
   if (department && price === null) return { type: 'department', category: department.category };
+  if (BANNER.test(line)) return { type: 'ignored' };
   return NUMBERED_HEADING.test(line) ? { type: 'department', category: null } : textLine;
 }

@@ -4,6 +4,17 @@ import type { Category } from '../../../../domain';
 
 const joinAlternatives = (words: string): string => words.trim().split(/\s+/).join('|');
 
+/** A shorter keyword with a replaced letter is part of other words: "CRV" and "CRUST". */
+const MIN_MISREAD_KEYWORD_LENGTH = 5;
+
+/** Extends the keywords in `pattern` to the capitals that the engine confuses on till fonts: "SAUINGS". */
+const allowMisreadLetters = (pattern: string): string =>
+  pattern.replace(/[A-Z]+/g, (keyword) =>
+    keyword.length < MIN_MISREAD_KEYWORD_LENGTH
+      ? keyword
+      : keyword.replace(/[MN]/g, '[HMN]').replaceAll('V', '[UV]'),
+  );
+
 /** A line made of these words alone is no product; "CASHEWS" and "FAGE TOTAL" are products. */
 const BOOKKEEPING_WORDS = joinAlternatives(`
   ACCOUNT AMOUNT AMT ANY AUD BACK BAG BAGS BAL BALANCE BEFORE BETRAG BUY CAD CARD CARTE CASH CC CHANGE
@@ -12,7 +23,7 @@ const BOOKKEEPING_WORDS = joinAlternatives(`
   NOW NUMBER OF OFF OFFER ORDER PAID PAY PAYER PAYMENT PER POINTS PRICE PROMO PST PTS PURCHASE
   QST QTY RATE REDUCED REG ROUNDING SALE SALES SAVE SCALE SOLD STATE STORE SUB SUMME TARE TAX TAXABLE
   TAXES TEBETALEN TENDER TENDERED THE TO TOTAAL TOTAL TOTALE TPS TTC TVA TVQ UNIT USD VAT WAS WEIGHT WT YOU
-  YOUR ZAHLEN ZU
+  YOUR ZAHLEN ZU BONUS CIRCLE CLEAR DEP DISC MVP SC TX
 `);
 export const BOOKKEEPING_LINE = new RegExp(`^(?:${BOOKKEEPING_WORDS})+$`);
 
@@ -25,8 +36,16 @@ export const TOTAL = /TOTAL|TOTAAL|BAL|SUMME|TOPAY|AMOUNTDUE|ZUZAHLEN|PAYER|TEBE
 export const PAYMENT_WORD =
   /\b(?:CASH|CARD|VISA|AMEX|DISCOVER|MAESTRO|DEBIT|CREDIT|EBT|APPR|ACCT|ACCOUNT|TERMINAL|MERCHANT)\b|\b(?:AUTH|REF)\W*(?:\w?\d|NO\b|CODE|$)|[*X#]{4,} ?\d{3,}|\bAID\W*A\d|\d{15}/;
 
+/** A means of payment alone on its line. With an amount, it ends the products. */
+export const TENDER =
+  /^(?:US|EFT)?(?:CASH|DEBIT|CREDIT|[UV]ISA|MASTER|AMEX|DISCOVER|EFTPOS|INTERAC)(?:DEBIT|CREDIT)?(?:CARD)?(?:TEND|TENDER|TENDERED|PAYMENT)?$/;
+
+/** The fields of a chip card transaction: "TVR 0000008000". */
+export const CARD_FIELD = /^(?:TVR|IAD|TSI|ARQC|AAC|ARC|TC|MID|TID|RRN|STAN)[ :#]{0,3}(?=[A-F]?\d)[\dA-F]{4}/;
+
 export const PAYMENT_OR_ADJUSTMENT = new RegExp(
-  joinAlternatives(`
+  allowMisreadLetters(
+    joinAlternatives(`
     MASTERCARD AMERICANEXPRESS EFTPOS CONTACTLESS GIROCARD KARTENZAHLUNG PAYPAL APPLEPAY GOOGLEPAY APPROV
     CARDHOLDER PAYMENT CHANGEDUE CASHTEND DEBITTEND CARDTEND CHECKTEND ^TEND$ SALESTAX TOTALTAX FOODTAX
     SAVING SAVED YOUSAVE YOUPAY COUPON DISCOUNT PROMOTION VOUCHER MULTIBUY MARKDOWN RABATT REMISE KORTING
@@ -36,13 +55,16 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
     ECPN ^CPN MPERKS ^INSTSV ^TPD ^ARCP ^EHC ^CRF$ ECOFEE ECOLOGYFEE ENVIROFEE ENVIRONMENTFEE RECYCLINGFEE BOTTLEDEP
     BTLDEP SURCHARGE MEALDEAL ^SPECIALOFFER ^ONSALE ROLLBACK ^ROUNDUP AIRMILES OPTIMUM POINTSEARNED BONUSPOINTS
     TARGETCIRCLE REDCARD CARTWHEEL MORECARD MYWAITROSE INTERAC AGERESTRICT AGEVERIF ^EAOR ^SAVE(?!RS|LOY|MART|ALOT)
-    ^SPECIALS$ BAGCHR?G BAGTAX BUYSAVE MEGAEVENT FOODSTAMP
+    ^SPECIALS$ BAGCHR?G BAGTAX BUYSAVE MEGAEVENT FOODSTAMP INSTSV HANDLING POINTS$ REDUCEDITEM PRICEMATCH
+    MEMBERPRIC STORECPN MFGCPN VENDORCPN DIGITALCPN FORUSAV FORUSTORE PERSONALIZED STAFFDISC COLLEAGUEDISC TEAMDISC
+    MIXMATCH MIXANDMATCH LINKSAVE CONTAINERFEE BEVERAGEFEE CHECKOUTBAG BOTTLERETURN ORIGINALPRIC PRICEPLUS THANKYOU ^..DEP(?:PK)?$
   `),
+  ),
 );
 
 /** Dates, times, telephone numbers, web addresses and registration numbers. */
 export const STORE_DETAILS =
-  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|\b(?:TEL|PHONE|FAX|ABN|VAT|CASHIER|[MHN]E[MHN]BER(?!'?S)|MANAGER|OPEN(?! NAT)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
+  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*\b(?:TE|TR)\W{0,2}\d|\b(?:TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
 
 /** Marks a street address, which may name a food or end in a number that resembles an item code. */
 export const STREET =
@@ -52,9 +74,22 @@ export const STREET =
 export const STATE_AND_ZIP_CODE =
   /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[., ]{1,2}\d{5}(?:-\d{4})?$/;
 
+/** A British or Canadian postal code at the end of an address. */
+export const POSTAL_CODE =
+  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d(?!PK|LB|PT|QT|DZ)[ABD-HJLNP-UW-Y]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)$/;
+
+/** A notice between rows of stars: "***** Bottom of basket *****". */
+export const BANNER = /^[*+=#]{4}.*[*+=#]{4}$/;
+
+/** A discount that has no minus sign: "Staff 10% off 0.30". */
+export const PERCENT_OFF = /\d ?% ?[O0]FF\b/;
+
+/** An offer that the till prints below the products that qualify: "Crisps 2 for 3". */
+export const MULTIBUY_OFFER = /\d ?FOR ?[$£]?\d[\d.]{0,4}$/;
+
 /** The headings of a table of products: "Item Qty Price Total". */
 export const COLUMN_HEADINGS =
-  /^(?:PRODUCT|ITEM|DESCRIPTION|NAME|UNIT|QTY|QUANTITY|RATE|PRICE|AMOUNT|TOTAL){3,}$/;
+  /^(?:PRODUCT|ITEM|DESCRIPTION|NAME|UNIT|QTY|QUANTITY|RATE|PRICE|AMOUNT|TOTAL){3}/;
 
 /** A department heading with its number: "27-PRODUCE". */
 export const NUMBERED_HEADING = /^\d\d-[^\d]+$/;
@@ -68,7 +103,7 @@ const DEPARTMENT_WORDS: [Category | null, string][] = [
   ['meat', 'MEAT MEATS POULTRY'],
   ['seafood', 'SEAFOOD SEAFOODFISH'],
   ['bakery', 'BAKERY BAKESHOP BAKEDGOODS COMMERCIAL INSTORE'],
-  ['frozen', 'FROZEN FROZENFOOD FROZENFOODS'],
+  ['frozen', '[EF]ROZEN FROZENFOOD FROZENFOODS'],
   ['beverages', 'BEVERAGES LIQUOR BEERWINE WINESPIRITS'],
   [
     'household',

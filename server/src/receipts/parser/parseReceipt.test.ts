@@ -28,6 +28,12 @@ describe('lines that are no product', () => {
     'FROZEN',
     'SUBTUTAL 14.11',
     'ECO FEE 0.03',
+    'STORE SAUINGS 0.90',
+    'Staff 10% off 0.30',
+    'ACME CHIPS ($0.50)',
+    'Crisps 2 for 3',
+    'TVR 8080041000',
+    '***** Bottom of rice *****',
     'AUTH # 004512 14.11',
     'MEAT DEPT',
     '27-PRO JUCE',
@@ -45,6 +51,8 @@ describe('lines that are no product', () => {
     'CARDAMOM',
     'COLGATE TOTAL',
     'BALSAMIC',
+    'CRUSHED TOMATOES',
+    'SAUERKRAUT',
     'BAGELS',
     'CHICKEN TENDERS',
     'CHKN TEND',
@@ -82,6 +90,38 @@ describe('lines that are no product', () => {
 
   test('reads nothing after the total', () => {
     expect(listRawTexts(['MILK 3.89', 'TOTAL 3.89', 'TRY OUR PIZZA 5.00'])).toEqual(['MILK']);
+  });
+
+  test('keeps the products between a total and a larger total', () => {
+    expect(listRawTexts(['MILK 3.89', 'TOTAL 3.89', 'EGGS 2.00', 'TOTAL 5.89'])).toEqual(['MILK', 'EGGS']);
+  });
+
+  test('keeps the products after a running total when the photo ends before the payment', () => {
+    const lines = ['MILK 1.00', 'TOTAL 1.00', 'EGGS 2.00', 'TOTAL 3.00', 'RICE 4.00'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE']);
+  });
+
+  test('reads nothing after the payment, although no total precedes it', () => {
+    expect(listRawTexts(['MILK 3.89', 'DEBIT 3.89', 'TRY OUR PIZZA 5.00'])).toEqual(['MILK']);
+  });
+
+  test('drops a header line with a long number when the products have no item codes', () => {
+    const lines = ['Leyton 02075550100', 'MILK 1.00', 'EGGS 2.00', 'RICE 4.00'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE']);
+  });
+
+  test('keeps the products below a card slip', () => {
+    const lines = ['TOTAL 7.00', 'EFTPOS 7.00', 'MILK 1.00', 'EGGS 2.00', 'RICE 4.00', 'TOTAL 7.00'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE']);
+  });
+
+  test('drops an address that ends in a postal code', () => {
+    expect(listRawTexts(['Cherry Orchard LN2 4SX', 'MILK 3.89'])).toEqual(['MILK']);
+  });
+
+  test('keeps unpriced foods at the top, although an unknown line is among them', () => {
+    const lines = ['MILK', 'EGGS', 'XQ ZRBL', 'RICE', 'Zrblo item', 'BREAD 1.00'];
+    expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE', 'BREAD']);
   });
 
   test("drops a shop's name above the first department", () => {

@@ -7,19 +7,23 @@ export const CURRENCY = String.raw`(?:[$£€∈] ?|(?<![A-Za-z])[fELCtS])`;
 const SIZE_ENDING = String.raw`\d? ?(?:%|(?:[kK][gG]|[lL][bB]?[sS]?|L[TI]R?|LITRES?|[oO][zZ]|Z|ML)(?![A-Za-z]))`;
 // Each shop has its own tax flags, and the engine misreads them, so any few characters may follow a price.
 const TRAILING_PRICE = new RegExp(
-  String.raw`(?<minus>(?<!\w)-(?!\S? ))?${CURRENCY}?(?<![\d.,/])(?<amount>${MONEY})(?!${SIZE_ENDING})` +
+  String.raw`(?<minus>(?<!\w)[-~](?!\S? ))?${CURRENCY}?(?<![\d.,/])(?<amount>${MONEY})(?!${SIZE_ENDING})` +
     String.raw`(?<trailingMinus> ?-)?(?<flags>[^\s.,/-]{0,4}(?: [^\s.,/-]{1,4}){0,2})(?<lastMinus>-)?[.,]?$`,
 );
 /** A price that lost its decimal mark or its last digits: "98F", "3. F", "87-52". */
 export const GARBLED_PRICE =
   / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-:]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
 
+/** An accountant's negative amount: "($0.50)". */
+const BRACKETED_PRICE = new RegExp(String.raw`(?<= )\((\$?${MONEY})\)$`);
+
 const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d)|\d{3} ?[kK]g)/g;
 
-/** Repairs the amounts that the engine misreads: "l.45", "O.99", "3. 99". */
+/** Repairs what the engine misreads in or as digits: "l.45", "O.99", "3. 99", "NU66ETS". */
 export function repairDigits(line: string): string {
   return line
     .replace(SPACED_DECIMAL_MARK, '.')
+    .replace(/(?<=[A-Z])66(?=[A-Z])/g, 'GG')
     .replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
       digits.replace(/[lI]/g, '1').replaceAll('O', '0'),
     );
@@ -37,7 +41,7 @@ export interface PricedText {
 
 /** Splits the price and the tax flags from the end of `line`. A refund has a negative price. */
 export function splitPrice(line: string): PricedText {
-  const match = TRAILING_PRICE.exec(line);
+  const match = TRAILING_PRICE.exec(line.replace(BRACKETED_PRICE, '-$1'));
   if (!match?.groups) return { text: line, price: null, taxFlags: '' };
   const { minus, amount = '', trailingMinus, flags = '', lastMinus } = match.groups;
   return {

@@ -1,6 +1,7 @@
 import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import { STREET } from './keywords';
+import type { TextLine } from './parseTextLine';
 
 /** The indexes of the lines that may be products. Each end is exclusive. */
 export interface ProductRange {
@@ -10,8 +11,11 @@ export interface ProductRange {
   totalIndex: number;
 }
 
-/** This many foods in a row are products even if the photo misses their prices. */
-const MIN_UNPRICED_RUN_LENGTH = 3;
+/** This many foods among `UNPRICED_WINDOW_LENGTH` lines are products even if the photo misses their prices. */
+const MIN_UNPRICED_FOOD_COUNT = 3;
+const UNPRICED_WINDOW_LENGTH = 4;
+/** Fewer priced lines than this do not show the receipt's layout. */
+const MIN_LAYOUT_SAMPLE_SIZE = 3;
 
 /** Returns the price on a line that has no name, and so belongs to a neighbor. */
 export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
@@ -19,28 +23,73 @@ export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
   return price !== null && price > 0 ? price : null;
 }
 
-const isProductByText = (line: ReceiptLine | undefined): boolean =>
-  line?.type === 'text' &&
-  !STREET.test(line.description) &&
-  (line.hasItemCode || matchFood(line.description) !== null);
+const isPricedText = (line: ReceiptLine): line is TextLine =>
+  line.type === 'text' && line.price !== null && line.price > 0;
 
-function endsHeader(line: ReceiptLine, index: number, lines: readonly ReceiptLine[]): boolean {
-  if (line.type === 'subtotal' || line.type === 'total') return line.price !== null;
-  if (line.type !== 'text') return line.type === 'department';
-  const run = lines.slice(index, index + MIN_UNPRICED_RUN_LENGTH);
-  const startsRun = run.length === MIN_UNPRICED_RUN_LENGTH && run.every(isProductByText);
-  return startsRun || (line.price ?? getDetachedPrice(lines[index + 1])) !== null;
+/** On a receipt whose priced lines have no item codes, a long number is a telephone or a registration number. */
+export function usesItemCodes(lines: readonly ReceiptLine[]): boolean {
+  const pricedLines = lines.filter(isPricedText);
+  return pricedLines.length < MIN_LAYOUT_SAMPLE_SIZE || pricedLines.some((line) => line.hasItemCode);
 }
 
-/** Returns the lines between the header and the total. The first products may have unreadable prices. */
-export function findProductRange(lines: readonly ReceiptLine[]): ProductRange {
-  let startIndex = lines.findIndex(endsHeader);
-  if (startIndex < 0) return { startIndex: 0, subtotalIndex: 0, totalIndex: 0 };
+/** Returns the index of the first line below the header, or -1. The first products may have unreadable prices. */
+function findStartIndex(lines: readonly ReceiptLine[]): number {
+  const hasItemCodes = usesItemCodes(lines);
+  const isProductByText = (line: ReceiptLine | undefined): boolean =>
+    line?.type === 'text' &&
+    !STREET.test(line.description) &&
+    ((hasItemCodes && line.hasItemCode) || matchFood(line.description) !== null);
+
+  let startIndex = lines.findIndex((line, index) => {
+    // A card slip with its own total may precede the products.
+    if (line.type === 'subtotal' || line.type === 'total')
+      return line.price !== null && lines.slice(index).filter(isPricedText).length < MIN_LAYOUT_SAMPLE_SIZE;
+    if (line.type !== 'text') return line.type === 'department';
+    if ((line.price ?? getDetachedPrice(lines[index + 1])) !== null) return true;
+    const window = lines.slice(index, index + UNPRICED_WINDOW_LENGTH).filter((other) => !isPricedText(other));
+    return isProductByText(line) && window.filter(isProductByText).length >= MIN_UNPRICED_FOOD_COUNT;
+  });
   const startsWithHeading = lines[startIndex]?.type === 'department';
   while (!startsWithHeading && isProductByText(lines[startIndex - 1])) startIndex--;
+  return startIndex;
+}
 
-  const firstTotalIndex = lines.findIndex(({ type }, index) => type === 'total' && index >= startIndex);
-  const totalIndex = firstTotalIndex < 0 ? lines.length : firstTotalIndex;
-  const subtotalIndex = lines.findLastIndex(({ type }, index) => type === 'subtotal' && index < totalIndex);
-  return { startIndex, subtotalIndex: subtotalIndex < startIndex ? totalIndex : subtotalIndex, totalIndex };
+/**
+ * Returns the index of the last total that products precede, else of the payment. A till prints
+ * another, larger total when the cashier scans more products after the first.
+ */
+function findTotalIndex(lines: readonly ReceiptLine[], startIndex: number): number {
+  let totalIndex = -1;
+  let total = 0;
+  let hasLaterProducts = false;
+  let hasRunningTotals = false;
+  for (const [index, line] of lines.entries()) {
+    if (index < startIndex) continue;
+    if (line.type === 'payment') return totalIndex < 0 ? index : totalIndex;
+    if (isPricedText(line) && line.price !== total) hasLaterProducts = true;
+    if (line.type !== 'total') continue;
+    const isRunningTotal = totalIndex >= 0 && hasLaterProducts && (line.price ?? 0) > total;
+    if (totalIndex < 0 || isRunningTotal) {
+      totalIndex = index;
+      total = line.price ?? Infinity;
+    }
+    hasRunningTotals ||= isRunningTotal;
+    hasLaterProducts = false;
+  }
+  // The photo ends before the payment, so the products after a running total have no total of their own.
+  return totalIndex < 0 || (hasRunningTotals && hasLaterProducts) ? lines.length : totalIndex;
+}
+
+/** Returns the lines between the header and the total. */
+export function findProductRange(lines: readonly ReceiptLine[]): ProductRange {
+  const startIndex = findStartIndex(lines);
+  if (startIndex < 0) return { startIndex: 0, subtotalIndex: 0, totalIndex: 0 };
+
+  const totalIndex = findTotalIndex(lines, startIndex);
+  const lastSumIndex = lines.findLastIndex(
+    ({ type }, index) =>
+      (type === 'subtotal' || type === 'total') && index >= startIndex && index < totalIndex,
+  );
+  const subtotalIndex = lines[lastSumIndex]?.type === 'subtotal' ? lastSumIndex : totalIndex;
+  return { startIndex, subtotalIndex, totalIndex };
 }

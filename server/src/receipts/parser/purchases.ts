@@ -3,7 +3,7 @@ import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import type { Measure } from './measures';
 import type { TextLine } from './parseTextLine';
-import { findProductRange, getDetachedPrice } from './productRange';
+import { findProductRange, getDetachedPrice, usesItemCodes } from './productRange';
 import { removeSizes } from './sizes';
 
 export interface Purchase extends Omit<TextLine, 'type'> {
@@ -74,6 +74,7 @@ function isSumOf(line: TextLine, purchases: readonly Purchase[]): boolean {
 /** Returns the products among `lines`, without the voided ones. Nothing after the total is read. */
 export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
   const { startIndex, subtotalIndex, totalIndex } = findProductRange(lines);
+  const hasItemCodes = usesItemCodes(lines);
   const purchases: Purchase[] = [];
   let department: Category | null = null;
   let isVoidPending = false;
@@ -110,7 +111,7 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
 
     const isProduct =
       price !== null ||
-      (line.hasItemCode && line.description.length > 2) ||
+      (hasItemCodes && line.hasItemCode && line.description.length > 2) ||
       line.hasGarbledPrice ||
       hasDetachedAmount(lines, lineIndex) ||
       matchFood(line.description) !== null;
