@@ -27,7 +27,7 @@ export const FROZEN = [
     },
     [
       [
-        'french fries, fries, french fried potatoes, oven chips, frozen chips',
+        'french fries, fries, french fried potatoes, curly fries, oven chips, frozen chips',
         { icon: '🍟', contains: ['gluten'] },
       ],
       ['sweet potato fries', { icon: '🍟', contains: ['gluten'] }],
@@ -116,7 +116,7 @@ export const FROZEN = [
       'ice cream, gelato',
       ['vanilla ice cream', { contains: ['dairy', 'egg'], parent: 'ice cream' }],
       ['chocolate ice cream', { parent: 'ice cream' }],
-      'frozen yogurt',
+      'frozen yogurt, frozen yogurt bars',
       ['sorbet, sherbet', { icon: '🍧', contains: ['egg', 'dairy'] }],
       ['ice pops, popsicles, ice lollies, freezer pops, icy poles', { icon: '🍧', unit: 'pack' }],
       ['ice cream bars, ice cream sandwiches, choc ices', { icon: '🍦', unit: 'pack' }],

@@ -6,18 +6,19 @@ import { parseTable } from './parseTable';
  */
 export const ABBREVIATIONS = parseTable(`
   alb albcr: albacore; alf alfd alfr: alfredo; ap: all purpose; alm almd almds almnd alms: almond
-  amer amr: american; anch: anchovy; angl: angel; apl app appl: apple; acv: apple cider vinegar
-  aj: apple juice; apfel appels pommes: apples; aplsc applsce: applesauce; apr: apricot; artich: artichoke
-  arug: arugula; asia: asiago; asp aspar asprgs: asparagus; aub: aubergine
-  aguacate avcd avo avoc avos: avocado; bby: baby; bck: back; bk: back, black; bac bacn bc bcn: bacon
+  almmlk: almond milk; amer amr: american; anch: anchovy; angl: angel; apl app appl: apple
+  acv: apple cider vinegar; aj: apple juice; apfel appels pommes: apples; aplsc applsce: applesauce
+  apr: apricot; artich: artichoke; arug: arugula; asia: asiago; asp aspar asprgs: asparagus; aub: aubergine
+  aguacate avcd avo avoc avos: avocado; bby: baby; bck: back; bk: back, black; bac bacn bc bcn bcon: bacon
   bagl bgl: bagel; bagt bgt: baguette; bkd: baked; beanz: baked beans; bkg bkng: baking; bals: balsamic
-  ban bana bnana bnn bnna nana: banana; bananen bananes platanos: bananas; bsl: basil; basm bsmti: basmati
-  frijoles: beans; bn bns: beans, bun; bef bf boeuf: beef; bt: beet, butter; btroot: beetroot; brry bry: berry
-  bev: beverage; bics bikkies bisc bisct bisk bisks bsct bscts: biscuit; bisq: bisque; blk: black
-  bl: black, bell, blue, boneless; blackb blkb blkbrry blkbry: blackberry; blkcrnt: blackcurrant; blnc: blanc
-  blnd: blend; blu: blue; blbry bluberry blubry blueb bluebry blues: blueberry; bolo bolog: bologna
-  bol: bolognese, bologna; bnl bnls bnlss: boneless; bnlsknls bs bsls: boneless skinless; bttl: bottle
-  bouil: bouillon; brat: bratwurst; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast
+  ban bana bnana bnn bnna nana: banana; bananen bananes platanos: bananas; bbqsce: barbecue sauce; bsl: basil
+  basm bsmti: basmati; frijoles: beans; bn bns: beans, bun; bef bf boeuf: beef; bt: beet, butter
+  btroot: beetroot; brry bry: berry; bev: beverage; bics bikkies bisc bisct bisk bisks bsct bscts: biscuit
+  bisq: bisque; blk: black; blkbn blkbns: black beans; bl: black, bell, blue, boneless
+  blackb blkb blkbrry blkbry: blackberry; blkcrnt: blackcurrant; blnc: blanc; blnd: blend; blu: blue
+  blbry bluberry blubry blueb bluebry blues: blueberry; bolo bolog: bologna; bol: bolognese, bologna
+  bnl bnls bnlss: boneless; blsl bnlsknls bnsl bs bsls: boneless skinless; bttl: bottle; bouil: bouillon
+  brat: bratwurst; bd brd bred brood brot loaf: bread; bfast bkfst brkfst: breakfast
   brest brs brst bst: breast; br: breast, bar, brown; bri: brie, brioche; brch: brioche; brskt: brisket
   brcli broc brocc: broccoli; bro: broccoli, broth, brown; brth: broth; brn brwn: brown; brwni brwnie: brownie
   brsl brssl brus brussel: brussels; brgr burg: burger; burr: burrito; bur: burrito, burger
@@ -27,39 +28,42 @@ export const ABBREVIATIONS = parseTable(`
   cann: cannellini, canned; cnla: canola; cant lope rockmelon: cantaloupe; caps: capsicum; carm crml: caramel
   car carr crrt crt: carrot; carottes: carrots; cshw: cashew; cass cssrl: casserole
   caul cauli clflwr: cauliflower; cel clry: celery; cer cerl crl: cereal; cham: chamomile
-  chard: chard, chardonnay; chardy: chardonnay; chd chddr chdr ched chedd tasty: cheddar; chrs: cheerios
-  chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese; chscake chsck: cheesecake
-  chry: cherry; chwy: chewy
+  chard: chard, chardonnay; chardy: chardonnay; chd chdder chddr chdr ched chedd tasty: cheddar
+  chrs: cheerios; chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese
+  chscake chsck: cheesecake; chry: cherry; chwy: chewy
   chck chckn chic chick chik chikn chix chk chkin chkn chn chx ckn pollo poulet: chicken
-  chkbrst: chicken breast; chkpea chpea: chickpea; chl: chili; chpt: chipotle; chp chps: chips, chop, chopped
-  cdm chc chclt cho choclt choco: chocolate; chpd: chopped; chor: chorizo; chwdr: chowder; choi: choy
-  chuk: chuck; chnk: chunk; chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro
-  cin cinn: cinnamon; clem clems clmntn: clementine; cacao: cocoa, chocolate; cnut: coconut
+  chkbrst: chicken breast; chkth: chicken thigh; chkpea chpea: chickpea; chl: chili; chpt: chipotle
+  chp chps: chips, chop, chopped; cdm chc chclt cho choclt choco: chocolate; chcmlk: chocolate milk
+  chpd: chopped; chor: chorizo; chowmein: chow mein; chwdr: chowder; choi: choy; chuk: chuck; chnk: chunk
+  chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro; cin cinn: cinnamon
+  clem clems clmntn: clementine; clstr clstrs: cluster; cacao: cocoa, chocolate; cnut: coconut
   ccnt cocnt coco: coconut, cocoa; cfe cff cof coff coffe: coffee; clby: colby; cond: conditioner, condensed
   conf: confectioners; ckd: cooked; ckie cks cky coo cook: cookie; ckng: cooking; cordl: cordial
-  cori corr: coriander; crn: corn; cot cott ctg cttg: cottage; courg: courgette; cous: couscous; crb: crab
-  crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream; crmchs: cream cheese
-  crem: cream, cremini; crmr: creamer; crimini: cremini; cresc crescnt crscnt: crescent; crsp crsps: crisps
-  crois crsnt: croissant; crout crtn: crouton; crwn crwns: crown; crmb crmbs: crumb; crmbl crmbld: crumbled
-  crmpt: crumpet; crsh crshd: crushed; crst: crust; cuc cucmbr cucu cucum cuk cuke gurke: cucumber
-  cumb: cucumber, cumberland; cpck: cupcake; crry: curry; cstrd: custard; ctlt cutl: cutlet
-  daal dahl dhall: dal; dnsh: danish; dk drk: dark; dc dcd dic: diced; dt: diet; dgstv digest: digestive
-  dij djn: dijon; din dinn dnr: dinner; dp: dip; dnt dnts: donut; dbl dble: double; dgh: dough
-  dres dress drs drsg drsng: dressing; drd: dried; drnk: drink; dmstk drmstck drmstk drum drums: drumstick
-  dmplng dump: dumpling; eg egs: egg; eggplnt: eggplant; eier eieren huevos oeufs: eggs; ench: enchilada
-  enrgy: energy; eng: english; esp: espresso; evap evp: evaporated; xtra: extra; xv xvirgin xvoo: extra virgin
+  cori corr: coriander; crn: corn; cot cott ctg cttg: cottage; cotchs: cottage cheese; courg: courgette
+  cous: couscous; crb: crab; crack crax crckr crk crkr crkrs: cracker; cran crnbry: cranberry; crm: cream
+  crmchs: cream cheese; crem: cream, cremini; crmr: creamer; crimini: cremini; cresc crescnt crscnt: crescent
+  crsp crsps: crisps; crois crsnt: croissant; crout crtn: crouton; crwn crwns: crown; crmb crmbs: crumb
+  crmbl crmbld: crumbled; crmpt: crumpet; crsh crshd: crushed; crst: crust
+  cuc cucmbr cucu cucum cuk cuke gurke: cucumber; cumb: cucumber, cumberland; cpck: cupcake; crry: curry
+  cstrd: custard; ctlt cutl: cutlet; daal dahl dhall: dal; dnsh: danish; dk drk: dark; dc dcd dic: diced
+  dt: diet; dgstv digest: digestive; dij djn: dijon; din dinn dnr: dinner; dp: dip; dnt dnts doughn: donut
+  dbl dble: double; dgh: dough; dres dress drs drsg drsng: dressing; drd: dried; drnk: drink
+  dmstk drmstck drmstk drum drums: drumstick; dmplng dump: dumpling; eg egs: egg; eggplnt: eggplant
+  eier eieren huevos oeufs: eggs; ench: enchilada; enrgy: energy; eng: english; engmuf: english muffin
+  esp: espresso; evap evapor evp: evaporated; xtra: extra; xv xvirgin xvoo: extra virgin
   evoo: extra virgin olive oil; ext xtrct: extract; faj: fajita; farflle: farfalle; ff: fat free; fta: feta
   fett: fettuccine; fil flt flts: fillet; fngr fngrs: finger; fsh: fish; flk flks: flake
   flatbrd fltbrd: flatbread; flrt flrts: floret; farine harina mehl: flour; flr: flour, floret; flwr: flower
-  frch fren frn: french; frstd: frosted; frstng: frosting; fro froz frz frzn fz fzn: frozen; frt frut: fruit
-  fus: fusilli; gam: gammon; garb garbz: garbanzo; gar garl grl grlc: garlic; gngr: ginger; gnoc: gnocchi
-  gt: goat; gld: gold; gorg: gorgonzola; gda: gouda; grah grhm grm grms: graham; grano grnl: granola
-  gran grnla: granola, granulated; grp grpe grps: grape; grpfrt grpft: grapefruit; grtd: grated; grvy: gravy
-  grk: greek; grn: green, ground, grain; grig: grigio; grndr: grinder; grd grnd: ground; gr: ground, green
-  guac: guacamole; gmmy: gummy; had hadd: haddock; hr: hair; hf hlf: half; hall: halloumi
+  frch fren frn: french; frstd: frosted; frstflk: frosted flakes; frstng: frosting
+  fro froz frz frzn fz fzn: frozen; frt frut: fruit; fus: fusilli; gam: gammon; garb garbz: garbanzo
+  gar garl grl grlc: garlic; gngr: ginger; gnoc: gnocchi; gt: goat; gld: gold; gorg: gorgonzola; gda: gouda
+  grah grhm grm grms: graham; grano grnl: granola; gran grnla: granola, granulated; grp grpe grps: grape
+  grpfrt grpft: grapefruit; grtd: grated; grvy: gravy; grk: greek; grnbn grnbns: green beans
+  grn: green, ground, grain; grig: grigio; grndr: grinder; grd grnd: ground; grbf grndbf: ground beef
+  gr: ground, green; guac: guacamole; gmmy: gummy; had hadd: haddock; hr: hair; hf hlf: half; hall: halloumi
   hm jambon jamon: ham; hamb hmbrgr: hamburger; hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut
-  hrt hrts: heart; hvy thickened: heavy; hlpr: helper; hrb: herb; homo: homogenized; hny hon: honey
-  hnycrsp: honeycrisp; hnydw: honeydew; hrsrdsh: horseradish; frank franks frnk hd: hot dog
+  hrt hrts: heart; hvy thickened: heavy; hvycrm: heavy cream; hlpr: helper; hrb: herb; homo: homogenized
+  hny hon: honey; hnycrsp: honeycrisp; hnydw: honeydew; hrsrdsh: horseradish; frank franks frnk hd: hot dog
   hmms humm hums: hummus; ic icecrm icrm: ice cream; iceb icebrg: iceberg; icd: iced; inst: instant
   ital: italian; jck jk: jack; jal jalap jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky
   jc jce jugo jui juic: juice; kal: kalamata; kern krnl: kernel; ketch ktch ktchp: ketchup; kdny kid: kidney
@@ -68,63 +72,66 @@ export const ABBREVIATIONS = parseTable(`
   lemnade lmnade lmnd: lemonade; lntl: lentil; laitue lechuga let lett ltc ltce lttc: lettuce; lt: light
   lm: lime, lemon; lincs: lincolnshire; ling: linguine; lnk lnks: link; liq: liquid, liqueur
   lbstr lob: lobster; lorr: lorraine; lnch: lunch; lnchmt: lunchmeat; mac: macaroni; mack: mackerel
-  mand mndrn: mandarin; mng mngo: mango; mpl: maple; mrbl: marble; marg marga: margarine; mrnd: marinade
-  mari marin mrnra: marinara; mkt: market; marm: marmalade; marsh mrsh: marshmallow; msla: masala
-  masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
-  mbls mtball mtbl mtbls: meatball; med: medium; mel mln: melon; merl: merlot; mex: mexican
-  micro: microwave; lait leche melk mik milch mk mlk: milk; mlkshk: milkshake; mnc mnce: mince; mnrl: mineral
-  mx mxd: mixed; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl mzrla mzz: mozzarella
-  muen: muenster; msli: muesli; mfn muf muff: muffin; mgrain mltgrn multigr: multigrain
+  mand mandrn mndrn mndrns: mandarin; mng mngo: mango; mpl: maple; mrbl: marble; marg marga: margarine
+  mrnd: marinade; mari marin mrnra: marinara; mkt: market; marm: marmalade; marsh mrsh: marshmallow
+  msla: masala; masc: mascarpone; mshd: mashed; mat: mature; mayo mayonn: mayonnaise; mt: meat
+  mbls mtball mtbl mtbls: meatball; med: medium; mel mln: melon; merl: merlot; mex: mexican; micro: microwave
+  lait leche melk mik milch mk mlk: milk; mlkshk: milkshake; mnc mnce: mince; mnrl: mineral; mx mxd: mixed
+  mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrl mzrla mzz: mozzarella; muen: muenster
+  msli: muesli; mfn muf muff: muffin; mgrain mltgrn multigr: multigrain
   msh mshrm mush mushr mushrm shroom: mushroom; mshrms: mushrooms; mstrd must: mustard; mus: mustard, mushroom
   nctr necta: nectar; nect: nectarine, nectar; nf: nonfat; ndl ndle ndls nood nudl: noodle; nug nugg: nugget
   nt nts: nut; ot ots: oat; oatm oatml otml: oatmeal; ol: oil, olive; olv: olive; oni onin onn ons: onion
   cebollas oignons uien zwiebeln: onions; oran orn orng ornge: orange; oj: orange juice
   orchiette orech: orecchiette; oreg: oregano; panc pnck pncke: pancake; ppya: papaya; papr: paprika
   parm: parmesan; pars prsly: parsley; parsnp: parsnip; past pst psta: pasta, paste; pastr: pastrami, pastry
-  pstry: pastry; patt ptts ptty pty: patty; pch: peach; pean pnt pnut: peanut; pb pbtr pnutbtr: peanut butter
-  prs: pears; pcn: pecan; pen: penne; pepp pepr ppr: pepper; pepjack pprjck: pepper jack
-  pep: pepper, pepperoni; ppcrns: peppercorns; pepni pepprni pepproni peproni pproni: pepperoni
-  pepprs peps pprs: peppers; pers: persian, persimmon; pckl pic pick pkl pkls: pickle
-  pinapl pine pineap pnapl pnapple pnpl: pineapple; pno: pinot; pnto: pinto; pist: pistachio
-  piz pizz pz pza pzza: pizza; plnt: plant, plantain; plm: plum; plngr: plunger; pob: poblano
-  pom pomg: pomegranate; pcorn ppcrn: popcorn; porc prk: pork; porr: porridge; phouse: porterhouse
-  portabella portabello portabl portobella: portobello; pot pota potat pots ptto tater: potato
-  aardappelen kartoffeln patatas: potatoes; pdr powd: powder; pwd pwdr: powder, powdered; prwn: prawn
-  pres prsv: preserves; pretz prtzl: pretzel; pros prosc: prosciutto; prsco: prosecco; prot prtn: protein
-  prov prvln: provolone; pud pudd puds: pudding; pkn pmpkn pump pumpk: pumpkin; pnch: punch; qtr qtrs: quarter
-  quin: quinoa; rad: radish; rais rsn: raisin; rnch: ranch; rshr rshrs: rasher
-  rasp raspb rasps razz rsp rspb rspbry: raspberry; rav: ravioli; rdy: ready; rd: red; refr rfrd: refried
-  regg: reggiano; rel rlsh: relish; rhub: rhubarb; rb rbs: rib; rbeye: ribeye; arroz rc riz: rice
-  ric: rice, ricotta; rica ricot: ricotta; rig: rigatoni; rst: roast; rstd: roasted; rl rls: roll
-  rom: romaine; rmn: romaine, ramen; rotis rtsr: rotisserie; rot: rotisserie, rotini; rnd: round; rmp: rump
-  rsst russ: russet; sald sld: salad; sal: salad, salami, salmon, salsa; slmi: salami; salm slmn: salmon
-  slsa: salsa; slt: salt; sltd: salted; sand sandw sndw sndwch: sandwich; sard: sardine; sats: satsuma
-  sc sce: sauce; sau sauc: sauce, sausage; saug sausg sge snags ssge: sausage; saus ssg: sausage, sauce
+  pstry: pastry; patt ptts ptty pty: patty; pch: peach; pean pnt pnut: peanut
+  pb pbtr pnbtr pntbtr pnutbtr: peanut butter; prs: pears; pcn: pecan; pen: penne; pepp pepr ppr: pepper
+  pepjack pprjck: pepper jack; pep: pepper, pepperoni; ppcrns: peppercorns
+  pepni pepprni pepproni peproni pproni: pepperoni; pepprs peps pprs: peppers; pers: persian, persimmon
+  pckl pic pick pkl pkls: pickle; pinapl pine pineap pnapl pnapp pnapple pnpl: pineapple; pno: pinot
+  pnto: pinto; pist: pistachio; piz pizz pz pza pzza: pizza; plnt: plant, plantain; plm: plum; plngr: plunger
+  pob: poblano; pom pomg: pomegranate; pcorn ppcrn: popcorn; porc prk: pork; porr: porridge
+  phouse: porterhouse; portabella portabello portabl portobella: portobello
+  pot pota potat pots ptto tater: potato; aardappelen kartoffeln patatas: potatoes; potstk potstkr: potsticker
+  pdr powd: powder; pwd pwdr: powder, powdered; prwn: prawn; pres prsv: preserves; pretz prtzl: pretzel
+  pros prosc: prosciutto; prsco: prosecco; prot prtn: protein; prov prvln: provolone; pud pudd puds: pudding
+  pkn pmpkn pump pumpk: pumpkin; pnch: punch; qtr qtrs: quarter; quin: quinoa; rad: radish; rais rsn: raisin
+  rnch: ranch; rshr rshrs: rasher; rasp raspb rasps razz rsp rspb rspbry: raspberry; rav: ravioli; rdy: ready
+  rd: red; refr rfrd: refried; regg: reggiano; rel rlsh: relish; rhub: rhubarb; rb rbs: rib; rbeye: ribeye
+  arroz rc riz: rice; ric: rice, ricotta; rica ricot: ricotta; rig: rigatoni; rst: roast; rstbf: roast beef
+  rstd: roasted; rl rls: roll; rom: romaine; rmn: romaine, ramen; rotis rtsr: rotisserie
+  rot: rotisserie, rotini; rnd: round; rmp: rump; rsst russ: russet; sald sld: salad
+  sal: salad, salami, salmon, salsa; slmi: salami; salm slmn: salmon; slsa: salsa; slt: salt; sltd: salted
+  sand sandw sarnie sndw sndwch swich: sandwich; sard: sardine; sats: satsuma; sc sce: sauce
+  sau sauc: sauce, sausage; saug sausg sge snags ssage ssge: sausage; saus ssg: sausage, sauce
   sauv sav: sauvignon; scal: scallion; sclp: scallop; schn: schneiders; schnit schntzl: schnitzel; scn: scone
   seas seasng ssn ssng ssnng: seasoning; sd sds: seed, soda; sdls sdlss: seedless; seltz sltzr: seltzer
   sskim: semi skimmed; ses sesm: sesame; shk: shake; shal: shallot; shrp: sharp; shl shll shls: shell
   shz: shiraz; shrtbrd: shortbread; shldr: shoulder; shd shr shrd shrdd shred: shredded
-  shmp shri shrim shrmp: shrimp; sgl: single; sirl srln: sirloin; skim skm skmd: skim, skimmed
-  sknls sknlss: skinless; slcd sli: sliced; smk smkd: smoked; smthie smthy: smoothie; snk snks: snack
-  sda: soda; sdium: sodium; sp: soup; sou: soup, sour; sr: sour, self raising
+  shmp shri shrim shrmp: shrimp; sgl: single; sngls: singles; sirl srln: sirloin; skim skm skmd: skim, skimmed
+  sknls sknlss: skinless; slcd sli: sliced; smk smkd: smoked; smthie smthy: smoothie; snck snk snks: snack
+  sda: soda; sdium: sodium; sp: soup; sou: soup, sour; srcrm: sour cream; sr: sour, self raising
   sdgh sdough sourdo srdgh srdo: sourdough; spag spgh spghti spgt: spaghetti
   spk spkg spkl spklg sprk sprklng: sparkling; spin spn spnach spnch: spinach; spry: spray; sprd: spread
-  spr sprg: spring; sprt sprts: sprout; sq sqsh squ: squash; sri srir: sriracha; stea: steak
+  spr sprg: spring; sprt sprts: sprout; sqr sqrs: square; sq sqsh squ: squash; sri srir: sriracha; stea: steak
   stk: steak, stock, stick; stix stks: stick, steak; stkr stkrs: sticker; stck: stock, stick
-  fraises fresas: strawberries; stbry straw strawb strawbry strawbs strb strw strwb strwbr strwbry: strawberry
+  stonegrnd: stone ground; fraises fresas: strawberries
+  stbry straw strawb strawbry strawbs strb strw strwb strwbr strwbry: strawberry
   str: string, strawberry, strip; stff stuf: stuffing; sgar sgr sucre sug zucker: sugar
-  snflwr sunfl: sunflower; swt: sweet; swtcrn: sweetcorn; swtnd: sweetened; swis sws: swiss
-  silverbeet: swiss chard; syr syrp: syrup; tagl: tagliatelle; tahin: tahini; tang: tangerine; tele: telegraph
-  tenderln tloin tndrln: tenderloin; tndr tndrs: tenders; tend: tenders, tenderloin; teq: tequila
-  teri: teriyaki; tx: texas; thg thgh thghs thi: thigh; til tlpa: tilapia; tst: toast
-  tmt tmto tmts tom toma tomat toms: tomato; tomaten tomates: tomatoes
-  tor tort tortil tortl tortla torts trt trtla: tortilla; trl: trail; tna tun: tuna
-  tky trk trkey trky tur turk: turkey; tumeric turm: turmeric; tzat: tzatziki; unsltd: unsalted
-  unsmk: unsmoked; van vnl vnla: vanilla; veggies vegs vg: vegetable; velv: velveeta; vermi: vermicelli
-  vinaig vngrt: vinaigrette; vn: vine; vin vineg vngr: vinegar; vit: vitamin; vdka: vodka; wfr: wafer
-  waf waff wffl wfl: waffle; wal wlnt: walnut; agua eau wat watr wtr: water; wtrcrs: watercress
-  waterm wmelon wmln wtrmln wtrmlon: watermelon; whip whp whpg: whipping, whipped; whsky: whiskey; whte: white
-  wht wt: white, wheat; whl: whole; wk: whole kernel; vollmilch: whole milk; whlwht: whole wheat
+  snflwr sunfl: sunflower; swt: sweet; swtpot: sweet potato; swtcrn: sweetcorn; swtnd: sweetened
+  swis sws: swiss; silverbeet: swiss chard; syr syrp: syrup; tagl: tagliatelle; tahin: tahini; tang: tangerine
+  tele: telegraph; tenderln tloin tndrln: tenderloin; tndr tndrs: tenders; tend: tenders, tenderloin
+  teq: tequila; teri: teriyaki; tx: texas; thg thgh thghs thi: thigh; til tlpa: tilapia; tst: toast
+  tmt tmto tmts tom toma tomat toms: tomato; tomsce: tomato sauce; tomaten tomates: tomatoes
+  tor tort tortil tortl tortla torts trt trtla: tortilla; trl: trail; trffl truf: truffle
+  tokpokki topokki: tteokbokki; tna tun: tuna; tky trk trkey trky tur turk: turkey; tumeric turm: turmeric
+  tzat: tzatziki; unsltd: unsalted; unsmk unsmkd: unsmoked; uns: unsweet; van vnl vnla: vanilla
+  veggies vegs vg: vegetable; velv: velveeta; vermi: vermicelli; vinaig vngrt: vinaigrette; vn: vine
+  vin vineg vngr: vinegar; vit: vitamin; vdka: vodka; wfr: wafer; waf waff wffl wfl: waffle; wal wlnt: walnut
+  agua eau wat watr wtr: water; wtrcrs: watercress; waterm wmelon wmln wtrmln wtrmlon: watermelon
+  whip whp whpg: whipping, whipped; whsky: whiskey; whte: white; wht wt: white, wheat; whl: whole
+  wk: whole kernel; vollmilch: whole milk; whlwht: whole wheat; wwbrd: whole wheat bread
   wh: whole, white, wheat; wg: wholegrain; wholeml wmeal wml ww: wholemeal; wein weiner: wiener; wn: wine
   wng wngs: wing; worc worcs wrcstr: worcestershire; wrp wrps: wrap; yst: yeast; yel yelw yllw ylw: yellow
   joghurt yaourt yg yght ygr ygrt ygt ygurt yo yog yogh yoghrt yogourt yogrt yogur: yogurt; yrk: yorkshire

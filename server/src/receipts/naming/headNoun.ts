@@ -6,6 +6,12 @@ import { createTokenSet, FLAVOR_WORDS, GROUP_NOUNS, PRODUCT_FORMS, SEASONING_WOR
 
 const PACKING_LIQUIDS = createTokenSet('water oil brine juice syrup puree');
 
+/** Nouns that name the product only at the end: "BAGEL SANDWICH", but "SANDWICH HAM". */
+const FINAL_PRODUCT_FORMS = createTokenSet('sandwich');
+
+const isProduceWord = (token: Token): boolean =>
+  listLikelyWords(token).some((word) => findExactFood(word)?.category === 'produce');
+
 /** Returns the tokens before "IN OIL", "WITH BASIL" or "NO SALT". */
 function removeClause(tokens: readonly Token[]): readonly Token[] {
   const clauseIndex = tokens.findIndex(
@@ -91,13 +97,24 @@ function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Toke
 
 /**
  * Returns the tokens that may say what the product is: a product form, the last noun, then a plural
- * at the start, since "CARROTS JUICING" are carrots but "CARROT ZINGERS" are not.
+ * at the start, since "CARROTS JUICING" are carrots but "CARROT ZINGERS" are not. That plural also
+ * precedes a singular fruit or vegetable, which names its variety: "TOMATOES PEAR".
  */
 export function listHeadTokens(tokens: readonly Token[], matches: readonly Match[]): Token[] {
   const firstToken = tokens.find(isSignificant);
+  const leadingPlural = firstToken && isPlural(firstToken) ? firstToken : undefined;
+  const lastNoun = findLastNoun(tokens, matches);
+  const isInverted =
+    leadingPlural &&
+    lastNoun &&
+    isFoodWord(leadingPlural) &&
+    !isInClass(leadingPlural, GROUP_NOUNS) &&
+    !lastNoun.printed.endsWith('s') &&
+    isProduceWord(lastNoun);
   return [
+    lastNoun && isInClass(lastNoun, FINAL_PRODUCT_FORMS) ? lastNoun : undefined,
     findProductForm(tokens, matches),
-    findLastNoun(tokens, matches),
-    firstToken && isPlural(firstToken) ? firstToken : undefined,
+    isInverted ? leadingPlural : lastNoun,
+    leadingPlural,
   ].filter((token) => token !== undefined);
 }

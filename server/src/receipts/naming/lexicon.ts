@@ -2,7 +2,7 @@ import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../.
 import { BRAND_FOODS, MAKER_BRANDS, STORE_BRANDS } from './brands';
 import { SHOP_DESCRIPTORS } from './shopDescriptors';
 import { IMPLIED_FOODS, SHOP_NAMES } from './shopNames';
-import { createTokenSet, GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS } from './wordClasses';
+import { createTokenSet, GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS, SHAPE_NOUNS } from './wordClasses';
 
 /** A phrase that denotes a food. */
 export interface Term {
@@ -44,7 +44,10 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...GENERAL_BRAND_KEYS,
 ]);
 
-function groupBy<Value>(values: Iterable<Value>, getKey: (value: Value) => string): Map<string, Value[]> {
+export function groupBy<Value>(
+  values: Iterable<Value>,
+  getKey: (value: Value) => string,
+): Map<string, Value[]> {
   const groups = new Map<string, Value[]>();
   for (const value of values) {
     const group = groups.get(getKey(value)) ?? [];
@@ -88,6 +91,7 @@ const EXPANDABLE_WORDS = new Set([
   ...tokenize(SHOP_DESCRIPTORS),
   ...PRODUCT_FORMS,
   ...GENERIC_NOUNS,
+  ...SHAPE_NOUNS,
   ...NON_FOOD_WORDS,
 ]);
 
@@ -108,6 +112,10 @@ function createCandidateLister(words: ReadonlySet<string>): (printed: string) =>
 export const listCandidateWords = createCandidateLister(EXPANDABLE_WORDS);
 export const listCandidateBrands = createCandidateLister(BRAND_KEYS);
 
-export function isKnownWord(word: string): boolean {
-  return EXPANDABLE_WORDS.has(word) || FILLER_WORDS.has(word) || BRAND_KEYS.has(word);
-}
+export const KNOWN_WORDS: ReadonlySet<string> = new Set([
+  ...EXPANDABLE_WORDS,
+  ...FILLER_WORDS,
+  ...BRAND_KEYS,
+]);
+
+export const isKnownWord = (word: string): boolean => KNOWN_WORDS.has(word);

@@ -1,7 +1,7 @@
 import { findExactFood } from '../../../../domain';
 import type { Term, TermIndex } from './lexicon';
 import { SCORES } from './scoreReading';
-import { isFoodWord, type Token } from './tokens';
+import { isFoodWord, isPlural, type Token } from './tokens';
 import { FLAVOR_PHRASES, FLAVOR_WORDS, PRODUCT_FORMS, TRAILING_FLAVOR_WORDS } from './wordClasses';
 
 export interface Match {
@@ -16,6 +16,7 @@ const WORD_ORDER_BONUS = 0.01;
 const PRODUCT_FORM_BONUS = 0.02;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
+const TAX_FLAG = /^[abdfnostx]$/;
 
 export const isSpelledOut = ({ score, term }: Match): boolean => score >= term.words.length * SCORES.listed;
 
@@ -42,8 +43,9 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
     const isFragment = token.printed.length <= 2 && getScore(token) === SCORES.weak;
     const followsMatch = tokens[tokens.indexOf(token) - 1] === matchedTokens.at(-1);
     if (isFragment && !(token === tokens.at(-1) && followsMatch)) return null;
-    // One letter after a food is more often a tax flag: "BISCUITS D" is not biscuit dough.
-    if (token.printed.length === 1 && isFragment && matchedTokens.every(isFoodWord)) return null;
+    // One letter after a food may be a tax flag: "BISCUITS D" is not biscuit dough, but "APPLE J" is juice.
+    const mayBeFlag = TAX_FLAG.test(token.printed) || matchedTokens.some(isPlural);
+    if (token.printed.length === 1 && isFragment && mayBeFlag && matchedTokens.every(isFoodWord)) return null;
     matchedTokens.push(token);
     scores.push(getScore(token));
   }
@@ -56,8 +58,11 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   if (innerTokens.some((token) => !matchedTokens.includes(token) && isFoodWord(token))) return null;
 
   const isInOrder = indexes.every((index, position) => index > (indexes[position - 1] ?? -1));
-  // Two letters are too little for a noun that stands out of order: "CK RICE" is not rice cakes.
-  if (!isInOrder && (matchedTokens.at(-1)?.printed.length ?? 0) <= 2) return null;
+  // A noun that stands out of order must be clear: "CK RICE" is not rice cakes, nor "CHIQ BANANAS" banana chips.
+  const isUnclearNoun =
+    (matchedTokens.at(-1)?.printed.length ?? 0) <= 2 ||
+    (scores.at(-1) === SCORES.weak && matchedTokens.some(isFoodWord));
+  if (!isInOrder && isUnclearNoun) return null;
   const bonus =
     (isInOrder ? WORD_ORDER_BONUS : 0) +
     term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -

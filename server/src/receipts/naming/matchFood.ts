@@ -5,7 +5,7 @@ import {
   IMITATION_WORDS,
   PROCESSING_WORDS,
 } from '../../../../domain';
-import { findBrandFood, isOverriddenByBrand, listBrandFoods } from './brandFood';
+import { findBrandFood, findKindOfFood, isOverriddenByBrand, listBrandFoods } from './brandFood';
 import { FILLER_WORDS, IMPLIED_FOOD_INDEX } from './lexicon';
 import { isFlavor, listMatches, type Match } from './listMatches';
 import { selectMatch } from './selectMatch';
@@ -20,7 +20,7 @@ import {
   listLikelyWords,
   type Token,
 } from './tokens';
-import { GENERIC_NOUNS, PRODUCT_FORMS } from './wordClasses';
+import { GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './wordClasses';
 
 const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 
@@ -64,6 +64,21 @@ function composeName(tokens: readonly Token[]): string | null {
   return [...foodWords, isPlural(noun) ? noun.printed : nounWord].join(' ');
 }
 
+/** Returns the name of a product that is made from the food of `match`: "CASHEW CLSTR". */
+function composeShapeName(match: Match, tokens: readonly Token[]): string | null {
+  const [previousToken, lastToken] = tokens.slice(-2);
+  if (
+    !previousToken ||
+    !lastToken ||
+    match.tokens.at(-1) !== previousToken ||
+    match.tokens.includes(lastToken)
+  )
+    return null;
+  if (isPlural(previousToken) || isInClass(previousToken, PRODUCT_FORMS)) return null;
+  const shape = listCertainWord(lastToken).find((word) => SHAPE_NOUNS.has(word));
+  return shape ? [...match.term.words, isPlural(lastToken) ? lastToken.printed : shape].join(' ') : null;
+}
+
 /** Returns whether `match` is a flavor and a brand or noun puts `description` in another category: "SHASTA LIME". */
 function isFlavorOfOtherProduct(match: Match, description: string): boolean {
   if (!isFlavor(match) || match.tokens.some(isPlural)) return false;
@@ -82,11 +97,12 @@ export function matchFood(description: string, isFresh = false): string | null {
 
   if (brandFood && (!best || isOverriddenByBrand(best, brandFood))) {
     const flavorTokens = tokens.filter((token) => listBrandFoods(token).length === 0);
-    return isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood;
+    const kind = findKindOfFood(brandFood, flavorTokens);
+    return kind ?? (isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood);
   }
   if (!best) return composeName(tokens) ?? findImpliedFood(tokens);
   if (!isFresh && isFlavorOfOtherProduct(best, description)) return findImpliedFood(tokens);
   if (isFresh && best.term.name === 'pepper') return 'bell peppers';
   const otherTokens = tokens.filter((token) => !best.tokens.includes(token));
-  return addModifiers(best.term.name, otherTokens);
+  return composeShapeName(best, tokens) ?? addModifiers(best.term.name, otherTokens);
 }

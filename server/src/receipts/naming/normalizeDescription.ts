@@ -5,7 +5,7 @@ import { listCandidateWords } from './lexicon';
 /** Characters that recognition returns in place of a capital letter, by where they stand in a word. */
 const MISREAD_CHARACTERS: [RegExp, string][] = [
   [/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])/g, 'I'],
-  [/(?<=[a-z]{2})00(?![\d.]|g\b|ml\b)/gi, 'OO'],
+  [/(?<=[a-z])00(?![\d.]|g\b|ml\b)/gi, 'OO'],
   [/(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z]{2})/gi, 'O'],
   [/(?<=[a-z])1(?=[a-z])/gi, 'I'],
   [/(?<=[a-z]{3})5(?![\d%.])|(?<![\d.])5(?=[a-z]{4})/gi, 'S'],

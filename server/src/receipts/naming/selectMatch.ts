@@ -52,20 +52,28 @@ function isProductBeforeUnknownWords(match: Match, tokens: readonly Token[]): bo
   return !isFlavor(match) && !isPluralNext;
 }
 
+/** Returns the best of `matches`. If two foods tie, returns the name that both extend: "RICE" for "RICE C". */
+function findUnrivaledMatch([best, ...others]: readonly Match[]): Match | undefined {
+  if (!best || isSpelledOut(best)) return best;
+  const hasRival = others.some(
+    ({ score, term }) => score === best.score && term.foodName !== best.term.foodName,
+  );
+  if (!hasRival) return best;
+  return others.find(
+    (match) => isSpelledOut(match) && match.tokens.every((token) => best.tokens.includes(token)),
+  );
+}
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
   const matches = listMatches(tokens, NAME_INDEX);
   const mainClause = getMainClause(tokens, matches);
   if (isUnknownPreparation(mainClause, matches)) return null;
-  const [best, ...others] =
+  const candidates =
     listHeadTokens(mainClause, matches)
       .map((headToken) => matches.filter((match) => match.tokens.includes(headToken)))
       .find((headMatches) => headMatches.length > 0) ??
     matches.filter((match) => isFresh || isProductBeforeUnknownWords(match, mainClause));
-  if (!best || (!isFresh && isGuess(best, tokens))) return null;
-
-  const hasRival = others.some(
-    ({ score, term }) => score === best.score && term.foodName !== best.term.foodName,
-  );
-  return hasRival && !isSpelledOut(best) ? null : best;
+  const best = findUnrivaledMatch(candidates);
+  return !best || (!isFresh && isGuess(best, tokens)) ? null : best;
 }

@@ -2,39 +2,28 @@ import { findExactFood, tokenize } from '../../../../domain';
 import { ABBREVIATIONS } from './abbreviations';
 import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, isKnownWord, singularize } from './lexicon';
 import { normalizeDescription } from './normalizeDescription';
-import { parseTable } from './parseTable';
+import { removeJoinedFlag, repairWord } from './repairWord';
 import { SCORES } from './scoreReading';
 import { isLongName, MIN_JOINED_LENGTH, splitJoinedWords } from './splitJoinedWords';
 import { createToken, getWordScore, isInClass, isWholeWord, type Token } from './tokens';
 
 const MAX_BRAND_WORD_COUNT = 4;
 const MIN_ABBREVIATED_BRAND_LENGTH = 6;
-const MIN_REPAIRED_LENGTH = 4;
-/** The letters that the engine returns on till fonts, each with the letters that were printed. */
-const MISREAD_LETTERS = parseTable(
-  'h: m; n: m, h; u: v, w, o; i: t, l; t: i; l: i; o: d, c; d: o; f: p, e; c q: o, g',
-);
 
-/** Returns the known word or abbreviation that one typical misreading turns into `printed`, else `printed`. */
-function repairLetter(printed: string): string {
-  if (printed.length < MIN_REPAIRED_LENGTH || getWordScore(printed) >= SCORES.strong) return printed;
-  const spellings = [...printed].flatMap((letter, index) =>
-    (MISREAD_LETTERS.get(letter) ?? []).map(
-      (other) => printed.slice(0, index) + other + printed.slice(index + 1),
-    ),
-  );
-  return (
-    spellings.find(
-      (spelling) => (isWholeWord(spelling) && !BRAND_KEYS.has(spelling)) || ABBREVIATIONS.has(spelling),
-    ) ?? printed
-  );
+/** A letter after a food is a tax flag or an initial: "MILK A" is not Milka. */
+const endsWithLoneLetter = (words: readonly string[]): boolean =>
+  words.at(-1)?.length === 1 && FOOD_WORDS.has(words.slice(0, -1).join(''));
+
+function isBrand(words: readonly string[]): boolean {
+  const joined = words.join('');
+  return joined.length > 3 && !endsWithLoneLetter(words) && BRAND_KEYS.has(singularize(joined));
 }
 
 /** Returns whether `words` are one brand ("CHEEZ IT", "B CRCKR") or one split word ("SPAG HETTI"). */
 function isOneWord(words: readonly string[], isAtStart: boolean): boolean {
   const joined = words.join('');
-  if (BRAND_KEYS.has(singularize(joined))) return joined.length > 3;
-  if (words.length > 2 || joined.length < MIN_JOINED_LENGTH) return false;
+  if (isBrand(words)) return true;
+  if (endsWithLoneLetter(words) || words.length > 2 || joined.length < MIN_JOINED_LENGTH) return false;
   if (words.every(isWholeWord))
     return FOOD_WORDS.has(singularize(joined)) && findExactFood(words.join(' ')) === null;
   if (ABBREVIATIONS.has(joined) || isWholeWord(joined)) return true;
@@ -43,11 +32,11 @@ function isOneWord(words: readonly string[], isAtStart: boolean): boolean {
   return mayBeBrand && !words.some(isLongName) && isInClass(createToken(joined), BRAND_KEYS);
 }
 
-function joinSplitWords(words: readonly string[]): string[] {
+function joinWords(words: readonly string[], isJoinable: typeof isOneWord): string[] {
   const joinedWords: string[] = [];
   for (let start = 0; start < words.length;) {
     let run = words.slice(start, start + MAX_BRAND_WORD_COUNT);
-    while (run.length > 1 && !isOneWord(run, start === 0)) run = run.slice(0, -1);
+    while (run.length > 1 && !isJoinable(run, start === 0)) run = run.slice(0, -1);
     joinedWords.push(run.join(''));
     start += run.length;
   }
@@ -70,6 +59,11 @@ export function splitDescription(description: string): Token[] {
   const words = (normalizeDescription(description).match(/[a-z]+|\d+%?/g) ?? []).filter(
     (word) => !/^\d+$/.test(word) || isKnownWord(word),
   );
-  const spacedWords = joinSplitWords(words).map(repairLetter).flatMap(splitJoinedWords);
+  const repairedWords = joinWords(words, isOneWord)
+    .map(removeJoinedFlag)
+    .map(repairWord)
+    .flatMap(splitJoinedWords);
+  // A repair or a division can reveal a brand of several words, so the words are joined again.
+  const spacedWords = joinWords(repairedWords, isBrand);
   return spacedWords.flatMap((word) => expandPhrase(word, spacedWords)).map(createToken);
 }

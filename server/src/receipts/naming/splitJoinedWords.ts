@@ -54,6 +54,20 @@ export const isLongName = (word: string): boolean =>
   word.length >= MIN_EMBEDDED_LENGTH &&
   (BRAND_KEYS.has(singularize(word)) || FOOD_WORDS.has(singularize(word)));
 
+/** Letters without a vowel are no syllable of a name, but a brand's initials or a cut-off word: "JSRED", "SHREDCH". */
+function isWordBesideInitials(parts: readonly Part[]): boolean {
+  const isInitials = ({ word }: Part) => !/[aeiouy]/.test(word);
+  const isCertain = ({ word, score }: Part) => score >= SCORES.listed && word.length > 2;
+  const hasLongWord = parts.some((part) => isCertain(part) && part.word.length > 3);
+  return (
+    parts.some(isInitials) &&
+    parts.some(isCertain) &&
+    parts.every(
+      (part) => isCertain(part) || (isInitials(part) && (hasLongWord || part.score >= SCORES.listed)),
+    )
+  );
+}
+
 /** Short words and skeletons can be cut out of almost any name, so a division needs firmer evidence. */
 function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   const certainWords = parts.filter(({ score }) => score >= SCORES.listed).map(({ word }) => word);
@@ -63,6 +77,7 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   const lastWord = parts.at(-1)?.word ?? '';
   const isDistinctive = lastWord.length > 4 || SHORT_FOOD_WORDS.has(singularize(lastWord));
   if (isDistinctive && length - lastWord.length > 2 && FOOD_WORDS.has(singularize(lastWord))) return true;
+  if (isWordBesideInitials(parts)) return true;
   if (parts.every(({ score }) => score > SCORES.none)) {
     const isAbbreviated = certainWords.length > 1 && longWords.length > 0 && !certainWords.every(isWholeWord);
     const isPair = longWords.length === 2 && longWords.every((word) => FOOD_WORDS.has(singularize(word)));
@@ -71,11 +86,16 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   return longWords.length > 1 && longWords.join('').length >= length * MIN_CERTAIN_SHARE;
 }
 
+/** Returns whether `printed` is a food and the initial of a cut-off word: "APPLEJ". */
+const isFoodWithInitial = (printed: string): boolean =>
+  printed.length > MIN_JOINED_LENGTH && /[^aeiousy]$/.test(printed) && FOOD_WORDS.has(printed.slice(0, -1));
+
 /** Restores the spaces that recognition lost: "CHICKENWINGS". */
 export function splitJoinedWords(printed: string): string[] {
   if (printed.length < MIN_JOINED_LENGTH || printed.length > MAX_JOINED_LENGTH) return [printed];
   const score = getWordScore(printed);
   if (score >= SCORES.listed) return [printed];
+  if (isFoodWithInitial(printed)) return [printed.slice(0, -1), printed.slice(-1)];
   const parts = findDivision(printed);
   const words = parts.map(({ word }) => word);
   if (words.every((word) => word.length > 2 && isWholeWord(word)) && words.some((word) => word.length > 3))

@@ -1,5 +1,6 @@
 import { ABBREVIATIONS } from './abbreviations';
 import {
+  BRAND_KEYS,
   FILLER_WORDS,
   FOOD_WORDS,
   isKnownWord,
@@ -15,7 +16,7 @@ export interface Token {
   readings: ReadonlyMap<string, number>;
 }
 
-const MIN_UNIQUE_PREFIX_LENGTH = 5;
+const MIN_UNIQUE_PREFIX_LENGTH = 4;
 const MIN_MISSPELLED_BRAND_LENGTH = 6;
 
 /** A word with vowels is often a word of its own: "CREATE" is not Creamette, but "KLLG" is Kellogg's. */
@@ -92,7 +93,10 @@ function scoreUnknownWord(printed: string): Map<string, number> {
 export function createToken(printed: string): Token {
   const singular = singularize(printed);
   const listedWords = (ABBREVIATIONS.get(printed) ?? ABBREVIATIONS.get(singular) ?? []).map(singularize);
-  const isWord = isKnownWord(singular);
+  // A brand's key has no possessive ending, which a till would print: "CARR" is carrots, not Carr's.
+  const isAbbreviation =
+    BRAND_KEYS.has(printed) && listedWords.some((word) => FOOD_WORDS.has(word)) && !FOOD_WORDS.has(printed);
+  const isWord = isKnownWord(singular) && !isAbbreviation;
   if (!isWord && listedWords.length === 0) return { printed, readings: scoreUnknownWord(printed) };
 
   // A short word or a listed abbreviation is also a weak reading of other words. If it names a food,

@@ -21,6 +21,11 @@ export const GENERIC_NOUNS = createTokenSet(`
   filling glaze shake snacks treats bake curry stew casserole
 `);
 
+/** Shapes that make another product of the food before them: "CASHEW CLUSTERS" are not cashews. */
+export const SHAPE_NOUNS = createTokenSet(
+  'clusters cones fingers toasts squares straws thins twists melts rolls',
+);
+
 /** Words that make a product non-food even beside a food word: "LEMON DISH SOAP", "CAT FOOD TUNA". */
 export const NON_FOOD_WORDS = createTokenSet(`
   soap shampoo conditioner lotion deodorant toothpaste toothbrush floss mouthwash razor shave sunscreen
@@ -37,6 +42,8 @@ export const NON_FOOD_WORDS = createTokenSet(`
   vaseline vicks zyrtec antibacterial antiseptic cigarettes clingfilm cosmetic crayons envelope eyeliner
   fertilizer firewood glue hairbrush incense lottery moisturising mop notebook ointment pencil perfume propane
   sanitizer scourer serum shower slippers stamps stationery tobacco toner tulips underwear lightbulb
+  tums antacid pepto sandals sneakers leggings sweater hoodie pajamas spatula pillow
+  marker puzzle lego balloon mulch comic cigar vape rizla marlboro
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
@@ -49,7 +56,7 @@ export const FLAVOR_WORDS = createTokenSet(`
 /** Foods that only season the food before them: "HAM HONEY", "ALMONDS SEA SALT". */
 export const SEASONING_WORDS = createTokenSet(`
   salt pepper garlic herb basil rosemary dill chive chili jalapeno chipotle honey lemon lime vanilla cinnamon
-  ranch sugar water fruit
+  ranch sugar water fruit sage thyme parsley oregano tarragon cilantro
 `);
 
 /** Words that name the flavor of the product before them: "SARDINES TOMATO", "ICE CREAM BUTTER PECAN". */
