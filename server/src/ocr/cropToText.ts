@@ -7,8 +7,8 @@ const OVERVIEW_SIDE = 1024;
 /** The height of the recognition model's input. */
 const TEXT_HEIGHT = 48;
 const MAX_CROP_PIXELS = 5_000_000;
-/** In text heights. It covers a line that the overview missed. */
-const CROP_MARGIN = 3;
+/** In text heights. It covers the ends of lines that the overview missed. */
+const CROP_MARGIN = 5;
 
 /** Stretching the contrast makes dim and faded print readable. */
 async function toNormalizedImage(pipeline: Sharp): Promise<Image> {
@@ -31,27 +31,28 @@ function getMedianTextHeight(boxes: readonly Box[]): number {
   return Math.max(heights[heights.length >> 1] ?? 0, 1);
 }
 
-/** Returns the bounds of `boxes` plus `margin`, multiplied by `scale` and clipped to `photo`. */
-function getRegion(
+const isSideways = (boxes: readonly Box[]): boolean =>
+  boxes.filter((box) => box.height > box.width).length > boxes.length / 2;
+
+/**
+ * Returns the strip of `photo` that holds `boxes` plus `margin`, both of which are multiplied by `scale`.
+ * The strip keeps the photo's whole length, because the overview can miss a long run of faint lines.
+ */
+function getTextStrip(
   boxes: readonly Box[],
   margin: number,
   scale: number,
   photo: { width: number; height: number },
 ): Region {
-  const left = Math.max(Math.floor((Math.min(...boxes.map(({ x }) => x)) - margin) * scale), 0);
-  const top = Math.max(Math.floor((Math.min(...boxes.map(({ y }) => y)) - margin) * scale), 0);
-  const right = Math.ceil((Math.max(...boxes.map(({ x, width }) => x + width)) + margin) * scale);
-  const bottom = Math.ceil((Math.max(...boxes.map(({ y, height }) => y + height)) + margin) * scale);
-  return {
-    left,
-    top,
-    width: Math.min(right, photo.width) - left,
-    height: Math.min(bottom, photo.height) - top,
-  };
+  const [position, size] = isSideways(boxes) ? (['y', 'height'] as const) : (['x', 'width'] as const);
+  const start = Math.min(...boxes.map((box) => box[position])) - margin;
+  const end = Math.max(...boxes.map((box) => box[position] + box[size])) + margin;
+  const offset = Math.max(Math.floor(start * scale), 0);
+  const extent = Math.min(Math.ceil(end * scale), photo[size]) - offset;
+  return position === 'x'
+    ? { left: offset, top: 0, width: extent, height: photo.height }
+    : { left: 0, top: offset, width: photo.width, height: extent };
 }
-
-const isSideways = (boxes: readonly Box[]): boolean =>
-  boxes.filter((box) => box.height > box.width).length > boxes.length / 2;
 
 /**
  * Returns the part of a photo that holds text, with horizontal lines of a standard height, or null without text.
@@ -76,7 +77,7 @@ export async function cropToText(
 
   const photoScale = Math.max(photo.width, photo.height) / OVERVIEW_SIDE;
   const textHeight = getMedianTextHeight(boxes);
-  const region = getRegion(boxes, CROP_MARGIN * textHeight, photoScale, photo);
+  const region = getTextStrip(boxes, CROP_MARGIN * textHeight, photoScale, photo);
   const cropScale = Math.min(
     TEXT_HEIGHT / (textHeight * photoScale),
     Math.sqrt(MAX_CROP_PIXELS / (region.width * region.height)),
