@@ -173,6 +173,8 @@ describe('descriptions', () => {
     'BAGELS 60580E17521 4.56',
     'E 123 456 BAGELS 4.56',
     '(2)06000000001 BAGELS HMRJ 4.56',
+    'CD(2)06000000001 BAGELS HMRJ 4.56',
+    'CD4087 BAGELS MRJ 4.56',
   ])('strips codes, flags and the price from "%s"', (line) => {
     expect(listRawTexts([line])).toEqual(['BAGELS']);
   });
