@@ -39,6 +39,7 @@ export * from './RequestDialog';
 export * from './RequestFormScreen';
 export * from './ResultList';
 export * from './Row';
+export * from './RowGroupPlaceholder';
 export * from './ScannedPhoto';
 export * from './Screen';
 export * from './SearchField';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Heater from 'lucide-react-native/icons/heater';
-import { Badge, Banner, Row, RowGroup, SkeletonRows } from '../../components';
+import { Badge, Row, RowGroup, RowGroupPlaceholder } from '../../components';
 import { useAppliancesQuery } from '../../hooks/useAppliances';
 import { LinkedOvens } from './LinkedOvens';
 
@@ -24,16 +24,12 @@ export function OvenSection() {
   if (!appliances) {
     return (
       <RowGroup title="Ovens">
-        {isError && !isFetching ? (
-          <Banner
-            tone="danger"
-            message="Couldn't load your ovens"
-            action={{ label: 'Try again', onPress: refetch }}
-            className="py-2"
-          />
-        ) : (
-          <SkeletonRows rowCount={1} label="Loading ovens" className="px-3.5" />
-        )}
+        <RowGroupPlaceholder
+          subject="ovens"
+          rowCount={1}
+          hasFailed={isError && !isFetching}
+          onRetry={refetch}
+        />
       </RowGroup>
     );
   }

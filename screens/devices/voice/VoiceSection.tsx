@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, RequestDialog, RowGroup, Sheet, SkeletonRows } from '../../../components';
+import { RequestDialog, RowGroup, RowGroupPlaceholder, Sheet } from '../../../components';
 import {
   useSiriTokenMutation,
   useUnlinkVoiceMutation,
@@ -44,17 +44,14 @@ export function VoiceSection() {
         {links?.map((link) => (
           <AssistantRow key={link.platform} link={link} onPress={() => setOpenPlatform(link.platform)} />
         ))}
-        {!links &&
-          (isError && !isFetching ? (
-            <Banner
-              tone="danger"
-              message="Couldn't load your voice assistants"
-              action={{ label: 'Try again', onPress: refetch }}
-              className="py-2"
-            />
-          ) : (
-            <SkeletonRows rowCount={3} label="Loading voice assistants" className="px-3.5" />
-          ))}
+        {!links && (
+          <RowGroupPlaceholder
+            subject="voice assistants"
+            rowCount={3}
+            hasFailed={isError && !isFetching}
+            onRetry={refetch}
+          />
+        )}
       </RowGroup>
       <Sheet
         isOpen={openLink !== undefined}
