@@ -11,7 +11,7 @@ import { Text } from './Text';
 /** Below this window height, at normal text size, the picture shrinks to keep the actions in view. */
 const MIN_REGULAR_HEIGHT = 650;
 
-type StateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading'>;
+type StateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 
 /** Food names for the centre, left and right of the picture. */
 type FoodNames = readonly [string, string, string];
