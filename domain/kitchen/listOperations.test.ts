@@ -97,7 +97,10 @@ it('keeps the pantry row that an undone move merged into when the item is moved 
   moveToPantry(id);
   const after = kitchen.getState();
   const move = { collection: 'list', operations: [{ type: 'moveToPantry', id }] };
-  for (const { collection, operations } of createUndoMutations(move, { before, after })) {
+  for (const { collection, operations } of createUndoMutations([{ mutationId: 'move', mutation: move }], {
+    before,
+    after,
+  })) {
     kitchen.mutate(collection, operations);
   }
 

@@ -15,11 +15,12 @@ import type {
   UpdateOperation,
 } from './operations';
 import { addPantryItem } from './pantryOperations';
-import { detachAdditions, findPatchedRow, patchListFields, requiresSplit, toStoredFields } from './patches';
+import { detachAdditions, findPatchedRow, patchListFields, toStoredFields } from './patches';
 import { getListRemoval } from './retractions';
 import { toNameFields } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { ListItem } from './rows';
+import { requiresSplit } from './splits';
 
 export function applyListOperation(draft: KitchenDraft, operation: ListOperation): OperationResult {
   if (draft.list.wouldDiscardMerge(operation)) return { id: operation.id };

@@ -56,7 +56,7 @@ export interface PatchOperation<PatchedRow extends Row> extends RowChange<Patche
   id: string;
   /** A row with this version is left as it is: it never received the change that the patch reverts. */
   unlessVersion?: number;
-  /** Moves the amount to a row of its own if the rest of the row has a unit incompatible with that of `to`. */
+  /** Moves the addition `id` to a row of its own if its name, location or unit no longer matches the rest of the row. */
   canSplit?: boolean;
 }
 
@@ -85,6 +85,17 @@ export interface DeductOperation extends Amount {
   deleteIfEmpty: boolean;
 }
 
+/** Reverts a deduction by the amount that it subtracted, which is less than requested if the stock was lower. */
+export interface RefundOperation {
+  type: 'refund';
+  id: string;
+  deduction: { mutationId: string; operationIndex: number };
+  /** The device's prediction, which the server replaces with `OperationResult.deducted`. If absent, nothing changes. */
+  amount?: Amount;
+  /** Restores the item with these fields if it is gone. */
+  deletedFields?: StoredFields<PantryItem>;
+}
+
 export type PantryOperation =
   | CreateOperation<NewPantryFields>
   | UpdateOperation<PantryFields>
@@ -92,7 +103,8 @@ export type PantryOperation =
   | RestoreOperation<PantryItem>
   | PatchOperation<PantryItem>
   | RetractOperation<PantryItem>
-  | DeductOperation;
+  | DeductOperation
+  | RefundOperation;
 
 export type ListFields = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'category' | 'checked'>;
 
@@ -174,4 +186,6 @@ export interface OperationResult {
   id: string;
   /** The user id of the member whose change the operation was not based on. */
   changedBy?: string;
+  /** What a deduction subtracted. Absent if it found no item with a compatible unit. */
+  deducted?: Amount;
 }

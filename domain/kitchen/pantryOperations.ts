@@ -11,15 +11,17 @@ import type {
   PantryFields,
   PantryOperation,
   PatchOperation,
+  RefundOperation,
   RowChange,
   StoredFields,
   UpdateOperation,
 } from './operations';
-import { detachAdditions, findPatchedRow, patchPantryFields, requiresSplit, toStoredFields } from './patches';
+import { detachAdditions, findPatchedRow, patchPantryFields, toStoredFields } from './patches';
 import { getPantryRemoval } from './retractions';
 import { toNameFields, toStoredQuantity } from './validation';
 import { selectNormalizedName } from './rowIndex';
 import type { PantryItem } from './rows';
+import { requiresSplit } from './splits';
 
 export function applyPantryOperation(draft: KitchenDraft, operation: PantryOperation): OperationResult {
   if (draft.pantry.wouldDiscardMerge(operation)) return { id: operation.id };
@@ -34,10 +36,7 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
       return draft.pantry.delete(operation.id);
     case 'restore':
       if (operation.onlyIfAbsent && draft.pantry.rows.has(operation.id)) return { id: operation.id };
-      // `addPantryItem` refuses the quantity 0 of a used-up item.
-      if (operation.canMerge && operation.fields.quantity > 0) {
-        return addPantryItem(draft, operation.id, operation.fields);
-      }
+      if (operation.canMerge) return mergePantryItem(draft, operation.id, operation.fields);
       return putPantryItem(draft, operation.id, operation.fields);
     case 'patch': {
       const item = findPatchedRow(draft.pantry, operation);
@@ -48,6 +47,8 @@ export function applyPantryOperation(draft: KitchenDraft, operation: PantryOpera
       return patchPantryItem(draft, detachAdditions(draft.pantry, operation), operation);
     case 'deduct':
       return deductFromPantryItem(draft, operation);
+    case 'refund':
+      return refundDeduction(draft, operation);
   }
 }
 
@@ -131,6 +132,11 @@ function putPantryItem(draft: KitchenDraft, id: string, fields: StoredFields<Pan
   return { id };
 }
 
+function mergePantryItem(draft: KitchenDraft, id: string, fields: StoredFields<PantryItem>): OperationResult {
+  // `addPantryItem` refuses the quantity 0 of a used-up item.
+  return fields.quantity > 0 ? addPantryItem(draft, id, fields) : putPantryItem(draft, id, fields);
+}
+
 /** Subtracts the amount `from` from `item`, and adds the amount `to` to the pantry separately. */
 function splitPantryItem(
   draft: KitchenDraft,
@@ -139,7 +145,7 @@ function splitPantryItem(
 ): OperationResult {
   const removal = getPantryRemoval({ ...item, ...from });
   patchPantryItem(draft, draft.pantry.unmerge(item, [id]), { id, ...removal });
-  return addPantryItem(draft, draft.pantry.getUnusedId(id), { ...toStoredFields(item), ...to });
+  return mergePantryItem(draft, draft.pantry.getUnusedId(id), { ...toStoredFields(item), ...to });
 }
 
 function patchPantryItem(
@@ -157,7 +163,17 @@ function deductFromPantryItem(draft: KitchenDraft, operation: DeductOperation): 
   if (!item || deduction === null) return { id: operation.id };
 
   const quantity = Math.max(0, roundQuantity(item.quantity - deduction));
-  if (quantity === 0 && operation.deleteIfEmpty) return draft.pantry.delete(item.id);
-  draft.pantry.update(item, { quantity });
-  return { id: item.id };
+  if (quantity === 0 && operation.deleteIfEmpty) draft.pantry.delete(item.id);
+  else draft.pantry.update(item, { quantity });
+  return { id: item.id, deducted: { quantity: roundQuantity(item.quantity - quantity), unit: item.unit } };
+}
+
+function refundDeduction(
+  draft: KitchenDraft,
+  { id, amount, deletedFields }: RefundOperation,
+): OperationResult {
+  if (!amount) return { id };
+  const item = draft.pantry.findRow(id);
+  if (!item && deletedFields) return mergePantryItem(draft, id, { ...deletedFields, ...amount });
+  return patchPantryItem(draft, item, { id, from: { ...amount, quantity: 0 }, to: amount });
 }

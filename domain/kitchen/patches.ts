@@ -1,6 +1,6 @@
 // A patch applies the difference between two states of a row to its current state, which keeps other changes.
 import { LIMITS } from '../limits';
-import { areUnitsCompatible, roundQuantity } from '../quantities';
+import { roundQuantity } from '../quantities';
 import { serializeContributions } from './contributions';
 import type { CollectionDraft } from './draft';
 import { getQuantityIn, NO_AMOUNT, sumQuantitiesIn, type OptionalAmount } from './listAmounts';
@@ -33,15 +33,6 @@ export function detachAdditions<Item extends Row>(
   }
   rows.delete(item.id);
   return undefined;
-}
-
-/** True if `operation` may split `item`, and `item` holds a further amount in a unit incompatible with the new one. */
-export function requiresSplit(
-  item: OptionalAmount,
-  { from, to, canSplit }: { from: Partial<OptionalAmount>; to: Partial<OptionalAmount>; canSplit?: boolean },
-): boolean {
-  if (!canSplit || !item.unit || !to.unit || areUnitsCompatible(item.unit, to.unit)) return false;
-  return item.quantity !== from.quantity || item.unit !== from.unit;
 }
 
 /** Returns the fields of `row`, with the value of `to` in each one that still has its value of `from`. */
@@ -120,7 +111,10 @@ function isSameDemand(first: Contribution, second: Contribution): boolean {
   );
 }
 
-function excludeContributions(contributions: Contribution[], excluded: Contribution[]): Contribution[] {
+export function excludeContributions(
+  contributions: Contribution[],
+  excluded: Contribution[],
+): Contribution[] {
   const toKey = (contribution: Contribution) =>
     `${contribution.additionId}:${serializeContributions([contribution])}`;
   const excludedKeys = new Set(excluded.map(toKey));

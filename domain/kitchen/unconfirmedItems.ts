@@ -1,15 +1,19 @@
 import { reuseItemIds } from './contributions';
+import { omitUndefined } from './draft';
 import type { Kitchen } from './kitchen';
 import { toOptionalAmount, type OptionalAmount } from './listAmounts';
-import type { ListOperation, Mutation, PantryOperation } from './operations';
+import type { ListFields, ListOperation, Mutation, PantryFields, PantryOperation } from './operations';
+import { toStoredFields } from './patches';
 import { createRetraction, getListRemoval, getPantryRemoval, type RemovalGetter } from './retractions';
 import type { Row } from './rows';
 
 type ItemOperation = PantryOperation | ListOperation;
+type ItemFields = Partial<ListFields & Pick<PantryFields, 'location'>>;
 
 /**
  * Returns `mutation` with relative operations in place of those that delete an unconfirmed item or set its
- * quantity. Such an item is in `predicted` only, and the server may merge it into another member's item.
+ * name, location or amount. Such an item is in `predicted` only, and the server may merge it into another
+ * member's item.
  * A contribution keeps a new id only for a demand that no predicted item meets.
  */
 export function guardUnconfirmedItems(mutation: Mutation, predicted: Kitchen, confirmed?: Kitchen): Mutation {
@@ -33,12 +37,14 @@ function guardOperation<Item extends Row & OptionalAmount>(
   if (item && operation.type === 'delete') return [createRetraction(item, getRemoval)];
   if (!item || operation.type !== 'update') return [operation];
 
-  const { quantity = item.quantity, unit = item.unit, ...fields } = operation.fields;
-  if (quantity === item.quantity && unit === item.unit) return [{ ...operation, fields }];
-  const { from } = getRemoval(item);
-  const to = { ...from, ...toOptionalAmount({ quantity, unit }) };
-  return [
-    { ...operation, fields },
-    { type: 'patch', id: item.id, from, to, canSplit: true },
-  ];
+  const { name, location, quantity, unit, ...otherFields }: ItemFields = operation.fields;
+  const amount = { ...item, ...omitUndefined({ quantity, unit }) };
+  const isAmountChanged = amount.quantity !== item.quantity || amount.unit !== item.unit;
+  const changes = { ...omitUndefined({ name, location }), ...(isAmountChanged && toOptionalAmount(amount)) };
+  const update = { ...operation, fields: otherFields };
+  if (Object.keys(changes).length === 0) return [update];
+
+  // The patch holds every field and goes first, so that a row that it splits off is complete and gets the update.
+  const from = toStoredFields(item);
+  return [{ type: 'patch', id: item.id, from, to: { ...from, ...changes }, canSplit: true }, update];
 }

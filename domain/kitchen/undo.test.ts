@@ -12,9 +12,10 @@ function mutateUndoably(collection, operations) {
   kitchen.mutate(collection, operations);
   const after = kitchen.getState();
   return () =>
-    createUndoMutations({ collection, operations }, { before, after }).forEach((mutation) =>
-      kitchen.mutate(mutation.collection, mutation.operations),
-    );
+    createUndoMutations([{ mutationId: 'undone', mutation: { collection, operations } }], {
+      before,
+      after,
+    }).forEach((mutation) => kitchen.mutate(mutation.collection, mutation.operations));
 }
 
 function mutateAndUndo(collection, operations) {

@@ -1,6 +1,7 @@
 import type { Kitchen } from './kitchen';
 import type { Mutation, PatchOperation, RestoreOperation, RetractOperation, RowChange } from './operations';
 import { toStoredFields } from './patches';
+import { createRefunds, type IdentifiedMutation } from './refunds';
 import {
   createRetraction,
   getListRemoval,
@@ -28,22 +29,34 @@ const PAIRED_FIELDS = new Map([
 ]);
 
 /**
- * Returns the mutations that revert what `mutation` changed in the pantry, list and plan. They are relative,
+ * Returns the mutations that revert what `undone` changed in the pantry, list and plan. They are relative,
  * so they keep every other change, including those that this device has not received.
  */
-export function createUndoMutations(mutation: Mutation, { before, after }: States<Kitchen>): Mutation[] {
+export function createUndoMutations(
+  undone: IdentifiedMutation[],
+  { before, after }: States<Kitchen>,
+): Mutation[] {
+  const undoneOperations = undone.flatMap<Mutation['operations'][number]>(
+    ({ mutation }) => mutation.operations,
+  );
   const subtractedIds = new Set(
-    mutation.operations.flatMap(({ type, id }) => {
+    undoneOperations.flatMap(({ type, id }) => {
       if (type === 'contribute') return [...before.list.keys()];
-      return type === 'deduct' || type === 'retract' ? [id] : [];
+      return type === 'retract' ? [id] : [];
     }),
   );
   const pantry = { before: before.pantry, after: after.pantry };
   const list = { before: before.list, after: after.list };
   const plan = { before: before.plan, after: after.plan };
 
+  const refunds = undone.flatMap((mutation) => createRefunds(mutation, before.pantry));
+  const refundedIds = new Set(refunds.map(({ id }) => id));
+  const otherPantryOperations = createUndoOperations(pantry, getPantryRemoval, subtractedIds).filter(
+    ({ id }) => !refundedIds.has(id),
+  );
+
   const mutations: Mutation[] = [
-    { collection: 'pantry', operations: createUndoOperations(pantry, getPantryRemoval, subtractedIds) },
+    { collection: 'pantry', operations: [...refunds, ...otherPantryOperations] },
     { collection: 'list', operations: createUndoOperations(list, getListRemoval, subtractedIds) },
     { collection: 'plan', operations: createUndoOperations(plan, getPlanRemoval, subtractedIds) },
   ];

@@ -77,7 +77,7 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
         const { kitchen: after, results } = applyMutation(before, mutation, context);
 
         const foldedQueue = foldIntoUnsentCreate(queue, requestedMutation, before);
-        const entries = foldedQueue ? [] : createQueueEntries(mutation, before, createdAt);
+        const entries = createQueueEntries(mutation, before, createdAt);
         set(
           foldedQueue
             ? withOverlay(snapshot, foldedQueue)
@@ -90,7 +90,7 @@ export function createKitchenStore(storage: StorageAdapter, userId: string): Kit
           isUndone = true;
           const remainingQueue = withdrawUnsentEntries(get().queue, entries, diffKitchens(before, after));
           if (remainingQueue) set(withOverlay(get().snapshot, remainingQueue));
-          else createUndoMutations(mutation, { before, after }).forEach(get().enqueue);
+          else createUndoMutations(entries, { before, after }).forEach(get().enqueue);
         }
         return { before, after, results, undo };
       },

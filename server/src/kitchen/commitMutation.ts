@@ -20,6 +20,7 @@ import { LibraryRecipeEntity } from '../recipes/entities';
 import { COLLECTION_ENTITIES } from './entities';
 import { findMutationRecord, insertMutationRecord, type MutationResponse } from './mutationRecords';
 import { listRecipeIds, selectMutationRows } from './mutationScope';
+import { resolveRefunds } from './refunds';
 import { readKitchen, writeKitchenChanges } from './rowQueries';
 
 export type Author = Pick<Member, 'id' | 'householdId'>;
@@ -42,7 +43,8 @@ export async function commitMutation(
       const record = await findMutationRecord(transaction, householdId, mutationId);
       if (record) return resolveMemberNames(record, context);
 
-      const response = await storeMutation(transaction, householdId, mutation, context);
+      const resolvedMutation = await resolveRefunds(transaction, householdId, mutation);
+      const response = await storeMutation(transaction, householdId, resolvedMutation, context);
       await insertMutationRecord(transaction, householdId, mutationId, response);
       return resolveMemberNames(response, context);
     });

@@ -21,6 +21,19 @@ export async function findMutationRecord(
   return record;
 }
 
+export async function findResultsByMutationId(
+  manager: EntityManager,
+  householdId: string,
+  mutationIds: string[],
+): Promise<Map<string, OperationResult[]>> {
+  const records = await runPreparedQuery<{ mutationId: string; results: OperationResult[] }>(
+    manager,
+    'SELECT "mutationId", results FROM mutation_records WHERE "householdId" = $1 AND "mutationId" = ANY($2)',
+    [householdId, mutationIds],
+  );
+  return new Map(records.map(({ mutationId, results }) => [mutationId, results]));
+}
+
 export async function insertMutationRecord(
   manager: EntityManager,
   householdId: string,

@@ -18,7 +18,7 @@ export function selectMutationRows(mutation: Mutation): RowSelection {
 
   switch (mutation.collection) {
     case 'pantry':
-      return { pantry: hasType('create', 'restore', 'patch') ? 'all' : ids };
+      return { pantry: hasType('create', 'restore', 'patch', 'refund') ? 'all' : ids };
     case 'list': {
       const correctsCategory = mutation.operations.some(
         (operation) => operation.type === 'update' && operation.fields.category !== undefined,

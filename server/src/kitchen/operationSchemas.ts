@@ -106,6 +106,16 @@ export const PantryMutationSchema = MutationBody(
     unit: UnitSchema,
     deleteIfEmpty: Type.Boolean(),
   }),
+  Operation('refund', {
+    id: UuidSchema,
+    deduction: ClosedObject({ mutationId: UuidSchema, operationIndex: Type.Integer({ minimum: 0 }) }),
+    amount: Type.Optional(
+      Type.With(ClosedObject({ quantity: STORED_PANTRY_FIELDS.quantity, unit: UnitSchema }), {
+        description: "The device's prediction. The server uses the amount that it deducted instead.",
+      }),
+    ),
+    deletedFields: Type.Optional(ClosedObject(STORED_PANTRY_FIELDS)),
+  }),
 );
 
 export const ListMutationSchema = MutationBody(

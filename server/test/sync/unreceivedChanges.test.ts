@@ -90,6 +90,13 @@ describe.each(['list', 'pantry'])('on the %s', (collection) => {
     expect(await readAmounts(collection)).toEqual(['2 l']);
   });
 
+  test('a rename applies to an addition that did not merge', async () => {
+    mia.goOffline();
+    const { id } = markSent(addMilk(mia, 1));
+    updateFirstRow(mia, collection, { name: 'oat milk' });
+    expect(await readRows(collection)).toMatchObject([{ id, name: 'oat milk', quantity: 1 }]);
+  });
+
   describe('an addition that merged on the server', () => {
     let addition;
     beforeEach(async () => {
@@ -124,11 +131,45 @@ describe.each(['list', 'pantry'])('on the %s', (collection) => {
       expect(await readAmounts(collection)).toEqual(['2 pcs', '3 l']);
     });
 
+    const readNamedQuantities = async () =>
+      (await readRows(collection)).map(({ name, quantity }) => `${quantity} ${name}`).sort();
+
+    test('moves to a row of its own when it is renamed', async () => {
+      updateFirstRow(mia, collection, { name: 'oat milk' });
+      expect(await readNamedQuantities()).toEqual(['1 oat milk', '2 milk']);
+    });
+
+    test('takes a later edit along when it is renamed', async () => {
+      updateFirstRow(mia, collection, { name: 'oat milk' });
+      updateFirstRow(mia, collection, { quantity: 5, unit: 'pcs' });
+      expect(await readNamedQuantities()).toEqual(['2 milk', '5 oat milk']);
+    });
+
+    test('takes the category of the same edit along when it is renamed', async () => {
+      updateFirstRow(mia, collection, { name: 'oat milk', category: 'beverages' });
+      const categories = (await readRows(collection)).map(({ name, category }) => `${name}: ${category}`);
+      expect(categories.sort()).toEqual(['milk: dairy', 'oat milk: beverages']);
+    });
+
+    test('stays merged when only its spelling changes', async () => {
+      updateFirstRow(mia, collection, { name: 'Milk' });
+      expect(await readNamedQuantities()).toEqual(['3 Milk']);
+    });
+
     test('returns when its deletion is undone', async () => {
       markSent(deleteAddition()).undo();
       expect(await readQuantities()).toEqual([3]);
     });
   });
+});
+
+test('a pantry addition that merged on the server changes its location alone', async () => {
+  const chicken = { name: 'chicken', location: 'fridge' };
+  await changeUnreceived(() => jon.create('pantry', { ...chicken, quantity: 2 }));
+  markSent(mia.create('pantry', { ...chicken, quantity: 1 }));
+  updateFirstRow(mia, 'pantry', { location: 'freezer' });
+  const locations = (await readRows('pantry')).map(({ quantity, location }) => `${quantity} ${location}`);
+  expect(locations.sort()).toEqual(['1 freezer', '2 fridge']);
 });
 
 describe('a list addition that merged on the server', () => {
@@ -144,6 +185,17 @@ describe('a list addition that merged on the server', () => {
     markSent(mia.create('list', { name: 'eggs' }));
     updateFirstRow(mia, 'list', { quantity: 1, unit: 'pack' });
     expect(await readAmounts('list')).toEqual(['1 pack', '12 pcs']);
+  });
+
+  test('moves to a row of its own when it is renamed without a quantity', async () => {
+    const [{ addedBy }] = markSent(mia.create('list', { name: 'eggs' })).after.list.values();
+    updateFirstRow(mia, 'list', { name: 'duck eggs' });
+    expect(
+      (await readRows('list')).sort((first, second) => first.name.localeCompare(second.name)),
+    ).toMatchObject([
+      { name: 'duck eggs', quantity: null, addedBy },
+      { name: 'eggs', quantity: 12 },
+    ]);
   });
 
   test('subtracts a cleared quantity', async () => {
@@ -192,6 +244,11 @@ describe.each([
     expect(await readRows('list')).toMatchObject([EGGS]);
   });
 
+  test('a rename does not add the demand twice', async () => {
+    updateFirstRow(mia, 'list', { name: 'duck eggs' });
+    expect(await readRows('list')).toMatchObject([{ ...EGGS, name: 'duck eggs' }]);
+  });
+
   test('Undo of a deletion does not add the demand twice', async () => {
     markSent(deleteFirstListItem(mia)).undo();
     expect(await readRows('list')).toMatchObject([EGGS]);
@@ -207,6 +264,25 @@ test('Undo of a contribution that another member repeated leaves no empty row', 
   contribution.undo();
   expect(await readRows('list')).toEqual([]);
 });
+
+test.each([
+  ['first', [0, 1]],
+  ['second', [1, 0]],
+])(
+  'two concurrent contributions leave no row if both are undone, the %s one first',
+  async (_name, indexes) => {
+    mia.goOffline();
+    const contributions = [jon, mia].map((device) =>
+      contributeEggs(device, 4, { source: 'plan', id: '2027-06-07' }),
+    );
+    await synchronize(jon);
+    for (const index of indexes) {
+      await synchronize(mia, jon);
+      contributions[index].undo();
+    }
+    expect(await readRows('list')).toEqual([]);
+  },
+);
 
 describe('Undo of a removed contribution', () => {
   beforeEach(async () => {
@@ -241,13 +317,62 @@ test('Undo of a move that the server skipped changes nothing', async () => {
   ]);
 });
 
-test('Undo of a deduction to zero keeps a restock', async () => {
-  const { id } = await addSharedRow('pantry', { name: 'eggs', quantity: 2 });
-  await changeUnreceived(() => jon.create('pantry', { name: 'eggs', quantity: 12 }));
-  markSent(
-    mia.enqueue('pantry', { type: 'deduct', id, quantity: 2, unit: 'pcs', deleteIfEmpty: true }),
-  ).undo();
-  expect(await readRows('pantry')).toMatchObject([{ quantity: 14 }]);
+describe('Undo of a deduction', () => {
+  let eggs;
+  beforeEach(async () => {
+    eggs = await addSharedRow('pantry', { name: 'eggs', quantity: 6 });
+  });
+  const deductEggs = (device, quantity, deleteIfEmpty = false) =>
+    device.enqueue('pantry', { type: 'deduct', id: eggs.id, quantity, unit: 'pcs', deleteIfEmpty });
+
+  test('keeps a restock', async () => {
+    await changeUnreceived(() => jon.create('pantry', { name: 'eggs', quantity: 12 }));
+    markSent(deductEggs(mia, 6, true)).undo();
+    expect(await readAmounts('pantry')).toEqual(['18 pcs']);
+  });
+
+  test.each([
+    { usedByJon: 5, usedByMia: 4, deleteIfEmpty: false, expected: '1 pcs' },
+    { usedByJon: 6, usedByMia: 4, deleteIfEmpty: false, expected: '0 pcs' },
+    { usedByJon: 5, usedByMia: 6, deleteIfEmpty: true, expected: '1 pcs' },
+    { usedByJon: 6, usedByMia: 6, deleteIfEmpty: true, expected: '0 pcs' },
+  ])(
+    'leaves $expected after Jon used $usedByJon and Mia $usedByMia',
+    async ({ usedByJon, usedByMia, deleteIfEmpty, expected }) => {
+      await changeUnreceived(() => deductEggs(jon, usedByJon));
+      markSent(deductEggs(mia, usedByMia, deleteIfEmpty)).undo();
+      expect(await readAmounts('pantry')).toEqual([expected]);
+    },
+  );
+
+  test('does not restore an item that Jon used up and deleted', async () => {
+    await changeUnreceived(() => deductEggs(jon, 6, true));
+    markSent(deductEggs(mia, 6, true)).undo();
+    expect(await readRows('pantry')).toEqual([]);
+  });
+
+  test('adds nothing if the server never applied the deduction', async () => {
+    mia.goOffline();
+    const deduction = markSent(deductEggs(mia, 4));
+    const [entry] = mia.getState().queue;
+    mia.getState().refuse(entry, 'invalid_request');
+    mia.getState().dismissRefusal(entry.mutationId);
+    deduction.undo();
+    expect(await readAmounts('pantry')).toEqual(['6 pcs']);
+  });
+
+  test('returns the amount of each operation to its own item', async () => {
+    const rice = await addSharedRow('pantry', { name: 'rice', quantity: 1, unit: 'kg' });
+    await changeUnreceived(() => deductEggs(jon, 5));
+    const deduction = mia.enqueue(
+      'pantry',
+      { type: 'deduct', id: rice.id, quantity: 250, unit: 'g', deleteIfEmpty: false },
+      { type: 'deduct', id: eggs.id, quantity: 4, unit: 'pcs', deleteIfEmpty: false },
+    );
+    await synchronize(mia);
+    deduction.undo();
+    expect(await readAmounts('pantry')).toEqual(['1 kg', '1 pcs']);
+  });
 });
 
 describe('on the plan', () => {
