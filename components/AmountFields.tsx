@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { type TextInput } from 'react-native';
-import { LIMITS, parseQuantityInput, roundQuantity, UNITS, type Unit } from '../domain';
+import { formatUnit, LIMITS, parseQuantityInput, roundQuantity, UNITS, type Unit } from '../domain';
 import { SegmentedControl } from './SegmentedControl';
 import { Field, TextField } from './TextField';
 
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }));
 
 interface QuantityRules {
   isOptional?: boolean;

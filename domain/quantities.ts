@@ -53,6 +53,11 @@ export function formatQuantity(quantity: number): string {
   return String(quantity >= 100 ? Math.round(quantity) : Number(roundQuantity(quantity).toPrecision(3)));
 }
 
+/** The liter is shown as "L", because "2 l" reads like "21". */
+export function formatUnit(unit: Unit): string {
+  return unit === 'l' ? 'L' : unit;
+}
+
 export function formatAmount({ quantity, unit }: Amount): string {
-  return `${formatQuantity(quantity)} ${unit}`;
+  return `${formatQuantity(quantity)} ${formatUnit(unit)}`;
 }

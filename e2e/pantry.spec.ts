@@ -59,7 +59,7 @@ test('a decimal comma survives saving, reopening and saving', async ({ page, own
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('0.75');
   await clickButton(page, 'Save');
 
-  await expect(getRow(page, 'Milk')).toContainText('0.75 l');
+  await expect(getRow(page, 'Milk')).toContainText('0.75 L');
   await expect.poll(() => readPantry(owner)).toMatchObject([{ quantity: 0.75 }]);
 });
 

@@ -18,7 +18,7 @@ test.each([
   ['butter', 1, 'cup', '230 g', '1 cup'],
   ['butter', 8, 'ounce', '225 g', '8 oz'],
   ['milk', 1.5, 'cup', '360 ml', '1½ cups'],
-  ['milk', 1500, 'milliliter', '1.5 l', '6¼ cups'],
+  ['milk', 1500, 'milliliter', '1.5 L', '6¼ cups'],
   ['milk', 30, 'milliliter', '30 ml', '2 tbsp'],
   ['milk', 6, 'tablespoon', '6 tbsp', '6 tbsp'],
   ['honey', 0.5, 'tablespoon', '1½ tsp', '1½ tsp'],

@@ -11,6 +11,7 @@ describe('parseItemText', () => {
     ['5x lemons', 'lemons', 5, 'pcs'],
     ['eggs, 12', 'eggs', 12, 'pcs'],
     ['Milk (2 l)', 'Milk', 2, 'l'],
+    ['1.5 L milk', 'milk', 1.5, 'l'],
     ['0,5 l cream', 'cream', 0.5, 'l'],
     ['1,000 g flour', 'flour', 1000, 'g'],
     ['1 1/2 lb beef', 'beef', 680, 'g'],

@@ -52,8 +52,8 @@ export const MEASURES = {
   deciliter: defineMeasure('deciliter', 'volume', { factor: 100, abbreviation: 'dl' }),
   liter: defineMeasure('liter', 'volume', {
     factor: 1000,
-    abbreviation: 'l',
-    aliases: ['litre', 'litres', 'ltr', 'ltrs'],
+    abbreviation: 'L',
+    aliases: ['l', 'litre', 'litres', 'ltr', 'ltrs'],
   }),
   teaspoon: defineMeasure('teaspoon', 'volume', { factor: 5, abbreviation: 'tsp', aliases: ['tsps'] }),
   dessertspoon: defineMeasure('dessertspoon', 'volume', { factor: 10, aliases: ['dsp', 'dstspn'] }),

@@ -92,6 +92,10 @@ test('500 list items', async ({ page, owner, openApp }) => {
   await page.getByRole('checkbox').first().hover();
   await page.mouse.wheel(0, 6000);
   await captureScreen(page, 'list-500-rows');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  const subtitle = page.getByText(/^\d{3} to buy/);
+  await expect.poll(() => subtitle.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
 
 test('list with full storage', async ({ page, owner, openApp }) => {

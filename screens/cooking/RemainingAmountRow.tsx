@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Checkbox, Chip, Field, FoodIcon, Text, TextField, useIsLargeText } from '../../components';
-import { capitalizeName, formatAmount, roundQuantity } from '../../domain';
+import { capitalizeName, formatAmount, formatUnit, roundQuantity } from '../../domain';
 import { getUsedQuantity, type DeductionDraft } from './deductionForm';
 
 /** Shortcuts for an item whose used amount is unknown, as shares of its stock that are left. */
@@ -50,7 +50,7 @@ export function RemainingAmountRow({ draft, isAmountUnknown, error, onChange }: 
           </View>
         </Checkbox>
         <TextField
-          label={`${name} left, in ${item.unit}`}
+          label={`${name} left, in ${formatUnit(item.unit)}`}
           isLabelHidden
           isInvalid={error !== undefined}
           value={isSelected ? remainingText : ''}
@@ -61,7 +61,7 @@ export function RemainingAmountRow({ draft, isAmountUnknown, error, onChange }: 
           selectTextOnFocus
           trailing={
             <Text variant="caption" className="-ml-2.5 pr-3">
-              {item.unit}
+              {formatUnit(item.unit)}
             </Text>
           }
           className={isLargeText ? 'pl-[34px]' : 'w-[34%]'}

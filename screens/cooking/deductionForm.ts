@@ -1,5 +1,6 @@
 import { validateQuantityText } from '../../components';
 import {
+  formatUnit,
   parseQuantityInput,
   proposeRemainingQuantity,
   roundQuantity,
@@ -40,7 +41,7 @@ export function validateDeductionDraft({
   if (remainingText.trim() === '') return "Enter what's left";
   const exceedsStock = (parseQuantityInput(remainingText) ?? 0) > item.quantity;
   return exceedsStock
-    ? `You only had ${item.quantity} ${item.unit}`
+    ? `You only had ${item.quantity} ${formatUnit(item.unit)}`
     : validateQuantityText(remainingText, { isZeroAllowed: true });
 }
 

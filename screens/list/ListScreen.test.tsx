@@ -27,7 +27,7 @@ test('offers a retry when the first load fails', () => {
 
 test('shows the quantity, the author and the voice source of an item', () => {
   renderList([{ name: 'milk', quantity: 2, unit: 'l', source: 'voice' }]);
-  expect(screen.getByRole('checkbox', { name: 'milk, 2 l, added by Mia, by voice' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'milk, 2 L, added by Mia, by voice' })).toBeOnTheScreen();
 });
 
 describe('quick-add', () => {
@@ -79,10 +79,10 @@ describe('quick-add', () => {
   });
 });
 
-test('counts a checked item as in the basket', () => {
+test('counts the checked items separately', () => {
   renderList([{ name: 'milk' }, { name: 'eggs' }]);
   fireEvent.press(screen.getByRole('checkbox', { name: /milk/ }));
-  expect(screen.getByText('1 to buy · 1 in the basket')).toBeOnTheScreen();
+  expect(screen.getByText('1 to buy · 1 checked')).toBeOnTheScreen();
 });
 
 test('moves only the checked items to the pantry', async () => {

@@ -79,5 +79,5 @@ export function ListScreen() {
 function describeCounts(uncheckedCount: number, checkedCount: number): string {
   if (checkedCount === 0)
     return uncheckedCount === 0 ? 'Shared with your household' : `${uncheckedCount} to buy`;
-  return `${uncheckedCount === 0 ? 'All done' : `${uncheckedCount} to buy`} · ${checkedCount} in the basket`;
+  return `${uncheckedCount === 0 ? 'All done' : `${uncheckedCount} to buy`} · ${checkedCount} checked`;
 }

@@ -58,7 +58,7 @@ describe('the list', () => {
   test("shows an item's amount and expiry", () => {
     renderPantry();
 
-    expect(screen.getByRole('button', { name: /^Milk/ })).toHaveTextContent(/1\.5 l.*Tomorrow/);
+    expect(screen.getByRole('button', { name: /^Milk/ })).toHaveTextContent(/1\.5 L.*Tomorrow/);
   });
 
   test('filters by location', async () => {

@@ -4,6 +4,7 @@ import { describeIngredient, describeItem, spellOutAmounts } from './speech';
 test.each([
   ['Add 1 tbsp oil and 200g flour.', 'Add 1 tablespoon oil and 200 grams flour.'],
   ['1½ tsp', '1 and a half teaspoons'],
+  ['1 l water and 2 L stock', '1 liter water and 2 liters stock'],
   ['½ oz', 'half an ounce'],
   ['¾ cup', 'three quarters of a cup'],
   ['2 ½ cups', '2 and a half cups'],

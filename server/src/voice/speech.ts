@@ -27,6 +27,7 @@ const UNIT_WORDS = new Map([
   ['mm', { name: 'millimeter', plural: 'millimeters' }],
   ['min', { name: 'minute', plural: 'minutes' }],
   ['cup', MEASURES.cup],
+  ['l', MEASURES.liter],
 ]);
 
 const ABBREVIATED_AMOUNT = new RegExp(
