@@ -1,17 +1,15 @@
-import pluralize from 'pluralize';
 import { useState } from 'react';
 import { Button, Card, Checkbox, FoodIcon, Sheet, SheetBody, Text, useIsLargeText } from '../../components';
 import { formatListAmount, type ListItem } from '../../domain';
-import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 
 interface ClearListSheetProps {
   /** The shopping list items that the receipt covers. */
   items: ListItem[];
-  onDone: () => void;
+  /** Receives the ids of the items to clear: none if the user declines. */
+  onDone: (itemIds: string[]) => void;
 }
 
 export function ClearListSheet({ items, onDone }: ClearListSheetProps) {
-  const mutate = useKitchenMutation();
   const isLargeText = useIsLargeText();
   const [selectedIds, setSelectedIds] = useState(() => items.map(({ id }) => id));
 
@@ -19,22 +17,16 @@ export function ClearListSheet({ items, onDone }: ClearListSheetProps) {
     setSelectedIds((ids) => (isSelected ? [...ids, id] : ids.filter((otherId) => otherId !== id)));
   }
 
-  function clearSelectedItems() {
-    mutate(
-      { collection: 'list', operations: selectedIds.map((id) => ({ type: 'delete', id })) },
-      { undoMessage: `${pluralize('item', selectedIds.length, true)} cleared from your list` },
-    );
-    onDone();
-  }
+  const keepItems = () => onDone([]);
 
   const actions = (
     <>
-      <Button variant="secondary" label="Keep on list" className="grow" onPress={onDone} />
+      <Button variant="secondary" label="Keep on list" className="grow" onPress={keepItems} />
       <Button
         label={`Clear (${selectedIds.length})`}
         isDisabled={selectedIds.length === 0}
         className="grow"
-        onPress={clearSelectedItems}
+        onPress={() => onDone(selectedIds)}
       />
     </>
   );
@@ -45,7 +37,7 @@ export function ClearListSheet({ items, onDone }: ClearListSheetProps) {
       hasOwnBody
       title="Clear from your list?"
       subtitle="These are now in your pantry"
-      onClose={onDone}
+      onClose={keepItems}
     >
       <SheetBody actions={actions}>
         <Card className="px-3.5 py-1">

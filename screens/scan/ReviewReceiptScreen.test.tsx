@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useReceiptCorrectionSync } from '../../hooks/useReceiptCorrectionSync';
+import { useToastStore } from '../../stores/toastStore';
 import { createTestAdapters } from '../../test/createTestAdapters';
 import { createNoContentResponse } from '../../test/fakeApi';
 import { fillField, pressButton, pressControl } from '../../test/interactions';
@@ -147,6 +148,20 @@ describe('the shopping list', () => {
     await pressButton('Add selected (2)');
     await pressButton('Clear (1)');
     expect(listNames(listRows('list'))).toEqual(['Paper towels']);
+  });
+
+  test('is offered without an Undo toast behind the sheet', async () => {
+    renderReview(rows);
+    await pressButton('Add selected (2)');
+    expect(useToastStore.getState().toast).toBeNull();
+  });
+
+  test.each(['Keep on list', 'Clear (1)'])('and the pantry are restored by Undo after %s', async (label) => {
+    const { listRows } = renderReview(rows);
+    await pressButton('Add selected (2)');
+    await pressButton(label);
+    await pressButton('Undo');
+    expect([listRows('pantry').length, listRows('list').length]).toEqual([0, 2]);
   });
 
   test('keeps its items if the user declines', async () => {

@@ -10,6 +10,8 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
+import type { EnqueuedMutation } from '../../stores/kitchen/kitchenStore';
+import { showToast } from '../../stores/toastStore';
 import { ClearListSheet } from './ClearListSheet';
 import { EditLineSheet } from './EditLineSheet';
 import {
@@ -21,6 +23,11 @@ import {
 } from './reviewLines';
 import { ReviewRow } from './ReviewRow';
 
+interface ClearListOffer {
+  addition: EnqueuedMutation;
+  listItems: ListItem[];
+}
+
 export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'ReviewReceipt'>) {
   const today = useToday();
   const mutate = useKitchenMutation();
@@ -28,7 +35,7 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
   const { dialogProps, leaveWithoutAsking } = useDiscardConfirmation(true);
   const [lines, setLines] = useState(() => route.params.lines.map(toReviewLine));
   const [editedLine, setEditedLine] = useState<ReviewLine | null>(null);
-  const [boughtListItems, setBoughtListItems] = useState<ListItem[]>([]);
+  const [clearListOffer, setClearListOffer] = useState<ClearListOffer | null>(null);
 
   const selectedLines = lines.filter(({ isSelected }) => isSelected);
   const areAllSelected = selectedLines.length === lines.length;
@@ -42,25 +49,37 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
     );
   }, []);
 
-  function leaveScreen() {
-    setBoughtListItems([]);
+  /** The toast waits until here because the sheet would cover it. Its Undo reverts the pantry and the list. */
+  function finishReview(addition: EnqueuedMutation, clearedIds: string[]) {
+    const operations = clearedIds.map((id) => ({ type: 'delete' as const, id }));
+    const removal = operations.length > 0 ? mutate({ collection: 'list', operations }) : null;
+    const additionMessage = `${pluralize('item', selectedLines.length, true)} added to your pantry`;
+    showToast({
+      message: removal ? `${additionMessage}, ${clearedIds.length} cleared from your list` : additionMessage,
+      action: {
+        label: 'Undo',
+        onPress() {
+          removal?.undo();
+          addition.undo();
+        },
+      },
+    });
+    setClearListOffer(null);
     leaveWithoutAsking(() => navigation.popTo('Tabs'));
   }
 
   function addSelectedLines() {
-    const outcome = mutate(
-      { collection: 'pantry', operations: selectedLines.map((line) => toPantryOperation(line, today)) },
-      { undoMessage: `${pluralize('item', selectedLines.length, true)} added to your pantry` },
-    );
-    if (!outcome) return;
+    const operations = selectedLines.map((line) => toPantryOperation(line, today));
+    const addition = mutate({ collection: 'pantry', operations });
+    if (!addition) return;
 
     const corrections = listCorrections(lines);
     if (corrections.length > 0) receiptCorrectionStore.getState().addBatch(corrections);
 
     const purchases = createPantryIndex(selectedLines);
-    const listItems = [...outcome.after.list.values()].filter(({ name }) => purchases.hasMatch(name));
-    if (listItems.length > 0) setBoughtListItems(listItems);
-    else leaveScreen();
+    const listItems = [...addition.after.list.values()].filter(({ name }) => purchases.hasMatch(name));
+    if (listItems.length > 0) setClearListOffer({ addition, listItems });
+    else finishReview(addition, []);
   }
 
   return (
@@ -108,7 +127,12 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
         </View>
       </ScrollView>
       <EditLineSheet line={editedLine} onSave={saveLine} onClose={() => setEditedLine(null)} />
-      {boughtListItems.length > 0 && <ClearListSheet items={boughtListItems} onDone={leaveScreen} />}
+      {clearListOffer && (
+        <ClearListSheet
+          items={clearListOffer.listItems}
+          onDone={(itemIds) => finishReview(clearListOffer.addition, itemIds)}
+        />
+      )}
       <Dialog
         {...dialogProps}
         title="Discard this receipt?"
