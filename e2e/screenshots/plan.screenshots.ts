@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 import { FAKE_DEVICE_KEYS } from '../../dev/fakes/fakeDevice';
 import { addDays, addWeeks, buildRecipeContent, getCalendarDate, getWeekStart } from '../../domain';
-import { captureScreen, createRows, expect, openTab, stallRequests, test, type TestMember } from '../support';
+import {
+  captureScreen,
+  createRows,
+  expect,
+  failRequests,
+  openTab,
+  stallRequests,
+  test,
+  type TestMember,
+} from '../support';
 
 // The device's clock is set to a Tuesday, so that the pictures do not depend on the day of the run.
 const MONDAY = addWeeks(getWeekStart(getCalendarDate(Date.now(), 'UTC')), 2);
@@ -45,6 +54,13 @@ async function createKitchen(owner: TestMember) {
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
+}
+
+function storeToken(page: Page, { token }: TestMember) {
+  return page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    FAKE_DEVICE_KEYS.token,
+    token,
+  ] as const);
 }
 
 async function closeSheet(page: Page) {
@@ -146,13 +162,29 @@ test('add to plan', async ({ page }) => {
   await captureScreen(page, 'plan-add');
 });
 
+test('picker before the library loads', async ({ owner, openSecondDevice }) => {
+  const page = await openSecondDevice();
+  async function openPicker() {
+    await page.reload();
+    await openTab(page, 'Plan');
+    await pressButton(page, 'Add Sunday dinner');
+  }
+  await stallRequests(page, '**/recipes');
+  await storeToken(page, owner);
+  await openPicker();
+  await expect(page.getByRole('dialog').getByLabel('Loading recipes')).toBeVisible();
+  await captureScreen(page, 'plan-picker-loading');
+
+  await failRequests(page, '**/recipes');
+  await openPicker();
+  await page.getByRole('dialog').getByText("Couldn't load recipes").waitFor();
+  await captureScreen(page, 'plan-picker-error');
+});
+
 test('first load', async ({ owner, openSecondDevice }) => {
   const page = await openSecondDevice();
   await stallRequests(page, '**/changes*');
-  await page.evaluate(([key, token]) => localStorage.setItem(key, token), [
-    FAKE_DEVICE_KEYS.token,
-    owner.token,
-  ] as const);
+  await storeToken(page, owner);
   await page.reload();
   await openTab(page, 'Plan');
   await captureScreen(page, 'plan-loading');
