@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
 import type { LocalFile } from '../adapters/files';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -8,71 +6,28 @@ import { readData } from '../services/api/client';
 import { ApiError } from '../services/api/errors';
 import type { ReceiptLine } from '../services/api/types';
 import { createUploadOptions } from '../services/api/uploads';
+import { usePhotoUpload } from './usePhotoUpload';
 
 /** The upload, plus the API's own 60 s limit for recognition. */
 const READ_TIMEOUT_MS = 90_000;
 
-/** Resolves to null if the user cancels. */
-type PhotoSource = () => Promise<LocalFile | null>;
-
-/** Takes a photo, sends it to the API and deletes it, whatever the outcome. Unmounting cancels the request. */
+/** Reads the photo of a receipt, and calls `onRead` if it has lines. Unmounting cancels the request. */
 export function useReceiptReader(onRead: (lines: ReceiptLine[]) => void) {
   const { api } = useServices();
   const { files } = useAdapters();
-  const [photo, setPhoto] = useState<LocalFile | null>(null);
-  const controllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  async function uploadPhoto(file: LocalFile, signal: AbortSignal): Promise<ReceiptLine[] | null> {
+  async function readLines(file: LocalFile, signal: AbortSignal): Promise<ReceiptLine[]> {
     if ((file.byteCount ?? 0) > LIMITS.imageBytes) {
       throw new ApiError(413, 'image_too_large', `The image exceeds ${LIMITS.imageBytes} bytes.`);
     }
     const uploadOptions = await createUploadOptions(files, 'image', file, READ_TIMEOUT_MS);
-    if (signal.aborted) return null;
+    if (signal.aborted) return [];
     const { lines } = await readData(api.POST('/receipts/parse', { ...uploadOptions, signal }));
     return lines;
   }
 
-  const mutation = useMutation({
-    async mutationFn({ getPhoto, signal }: { getPhoto: PhotoSource; signal: AbortSignal }) {
-      const file = await getPhoto();
-      if (!file) return null;
-      setPhoto(file);
-      try {
-        return await uploadPhoto(file, signal);
-      } finally {
-        await files.remove(file);
-      }
-    },
+  const upload = usePhotoUpload(readLines, (lines) => {
+    if (lines.length > 0) onRead(lines);
   });
-
-  function resetReader() {
-    controllerRef.current?.abort();
-    setPhoto(null);
-    mutation.reset();
-  }
-
-  function readReceipt(getPhoto: PhotoSource) {
-    resetReader();
-    controllerRef.current = new AbortController();
-    mutation.mutate(
-      { getPhoto, signal: controllerRef.current.signal },
-      {
-        onSuccess(lines) {
-          if (lines?.length) onRead(lines);
-        },
-      },
-    );
-  }
-
-  return {
-    readReceipt,
-    resetReader,
-    /** null until the photo has been taken or picked. */
-    photo,
-    isPending: mutation.isPending,
-    hasFailed: mutation.isError || mutation.data?.length === 0,
-    error: mutation.error,
-  };
+  return { ...upload, hasFailed: upload.error !== null || upload.result?.length === 0 };
 }

@@ -95,7 +95,8 @@ test('cookbook page', async ({ page, context, owner, openApp }) => {
   await captureScreen(page, 'own-page-failed');
 
   await context.setOffline(true);
-  await clickTopmostButton(page, 'Retake');
+  await clickTopmostButton(page, 'Paste or type it instead');
+  await openPhotoSources(page);
   await captureScreen(page, 'own-page-offline');
 });
 
@@ -115,7 +116,11 @@ test('recipe options', async ({ page, owner, openApp }) => {
   await openRecipe(await openApp(owner), content.title);
   await captureScreen(page, 'own-detail');
   await chooseRecipeOption(page, 'Add photo');
+  await failRequests(page, '**/recipes/*/photo');
   await choosePhoto(page, await createDishPhoto());
+  await captureScreen(page, 'own-photo-failed');
+  await page.unrouteAll();
+  await clickTopmostButton(page, 'Try again');
   await expect(page.getByText('Photo saved')).toBeVisible();
   await clickTopmostButton(page, 'Recipe options');
   await captureScreen(page, 'own-menu');

@@ -122,6 +122,8 @@ test('receipt review', async ({ page, owner, openApp }) => {
 
   await clickButton(page, 'Add selected (6)');
   await captureScreen(page, 'scan-review-clear-list');
+  await clickButton(page, 'Clear (2)');
+  await captureScreen(page, 'scan-review-added');
 });
 
 test('receipt that covers a long list', async ({ page, owner, openApp }) => {

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestAdapters, TEST_PHOTO } from '../../test/createTestAdapters';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, throwNetworkError } from '../../test/fakeApi';
 import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipeEditorScreen } from './RecipeEditorScreen';
@@ -56,10 +56,37 @@ describe('photographing a page', () => {
 
   test.each([
     ['success', () => ({ text: RECIPE_TEXT })],
-    ['failure', () => createErrorResponse(502, 'reader_failed')],
+    ['refusal', () => createErrorResponse(400, 'invalid_image')],
   ])('removes the photo after a %s', async (_outcome, handleRead) => {
     const { adapters } = await photographPage(handleRead);
     await waitFor(() => expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO));
+  });
+
+  describe('after a network failure', () => {
+    async function failFirstUpload() {
+      const view = await photographPage(
+        jest.fn(() => ({ text: RECIPE_TEXT })).mockImplementationOnce(throwNetworkError),
+      );
+      await screen.findByRole('button', { name: 'Try again' });
+      return view;
+    }
+
+    test('keeps the photo', async () => {
+      const { adapters } = await failFirstUpload();
+      expect(adapters.files.remove).not.toHaveBeenCalled();
+    });
+
+    test('reads the same photo on Try again', async () => {
+      await failFirstUpload();
+      await pressButton('Try again');
+      expect(await screen.findByLabelText('Ingredient 1')).toHaveDisplayValue('3 leeks');
+    });
+
+    test('removes the photo when the user gives up', async () => {
+      const { adapters } = await failFirstUpload();
+      await pressButton('Paste or type it instead');
+      expect(adapters.files.remove).toHaveBeenCalledWith(TEST_PHOTO);
+    });
   });
 
   test('offers a retake of an unreadable page', async () => {

@@ -19,7 +19,7 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
   const bottomInset = useBottomInset();
   const drafts = useStore(useHouseholdServices().recipeDraftStore, (state) => state.drafts);
   const [openSheet, setOpenSheet] = useState<'paste' | 'photo' | null>(null);
-  const { scan, readPage, cancelScan } = usePageScan((draft) =>
+  const { scan, readPage, retryScan, cancelScan } = usePageScan((draft) =>
     onOpenDraft({ draft, origin: 'photographed' }),
   );
   const closeSheet = () => setOpenSheet(null);
@@ -28,7 +28,12 @@ export function NewRecipeOptions({ onOpenDraft }: { onOpenDraft: (openedDraft: O
     <StackScreen title="New recipe">
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + 20 }}>
         {scan ? (
-          <PageScanStatus scan={scan} onRetake={() => setOpenSheet('photo')} onCancel={cancelScan} />
+          <PageScanStatus
+            scan={scan}
+            onRetry={retryScan}
+            onRetake={() => setOpenSheet('photo')}
+            onCancel={cancelScan}
+          />
         ) : (
           <>
             {drafts.length > 0 ? (

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { EmptyState, ScannedPhoto } from '../../components';
 import { getErrorMessage } from '../../services/api/errorMessages';
@@ -7,11 +8,12 @@ import type { PageScan } from './usePageScan';
 
 interface PageScanStatusProps {
   scan: PageScan;
+  onRetry: () => void;
   onRetake: () => void;
   onCancel: () => void;
 }
 
-export function PageScanStatus({ scan, onRetake, onCancel }: PageScanStatusProps) {
+export function PageScanStatus({ scan, onRetry, onRetake, onCancel }: PageScanStatusProps) {
   if (scan.status === 'reading') {
     return (
       <EmptyState
@@ -24,6 +26,10 @@ export function PageScanStatus({ scan, onRetake, onCancel }: PageScanStatusProps
   }
 
   const isUnreadable = scan.status === 'unreadable';
+  const action =
+    scan.status === 'failed' && scan.canRetry
+      ? { label: 'Try again', icon: RotateCw, onPress: onRetry }
+      : { label: 'Retake', icon: Camera, onPress: onRetake };
   return (
     <EmptyState
       icon={isUnreadable ? ScanText : CircleAlert}
@@ -34,7 +40,7 @@ export function PageScanStatus({ scan, onRetake, onCancel }: PageScanStatusProps
           ? 'Lay the page flat in good light, with the ingredients and steps filling the frame.'
           : getErrorMessage(scan.error)
       }
-      action={{ label: 'Retake', icon: Camera, onPress: onRetake }}
+      action={action}
       secondaryAction={{ label: 'Paste or type it instead', onPress: onCancel }}
     />
   );

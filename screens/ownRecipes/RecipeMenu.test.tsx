@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addDays, buildRecipeContent, formatDate, getCalendarDate } from '../../domain';
 import { TEST_PHOTO } from '../../test/createTestAdapters';
 import { createTestRecipe } from '../../test/createTestRecipe';
-import { createErrorResponse } from '../../test/fakeApi';
+import { createErrorResponse, throwNetworkError } from '../../test/fakeApi';
 import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderScreen';
 import { RecipeMenu } from './RecipeMenu';
@@ -67,6 +67,15 @@ describe('the photo', () => {
   test('reports why an upload failed', async () => {
     await addPhoto(() => createErrorResponse(413, 'image_too_large'));
     expect(await screen.findByText('Photo not saved. That photo is too large')).toBeOnTheScreen();
+  });
+
+  test('can be sent again after a network failure', async () => {
+    await addPhoto(
+      jest.fn(() => ({ photoId: 'photo', revision: 2 })).mockImplementationOnce(throwNetworkError),
+    );
+    await screen.findByText('Photo not saved');
+    await pressButton('Try again');
+    expect(await screen.findByText('Photo saved')).toBeOnTheScreen();
   });
 
   test('needs a connection', async () => {

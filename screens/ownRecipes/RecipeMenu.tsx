@@ -9,13 +9,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { LocalFile } from '../../adapters/files';
 import { ActionSheet, Dialog, IconButton, Spinner, type SheetAction } from '../../components';
-import { useAdapters } from '../../contexts/AdaptersContext';
 import type { Recipe } from '../../domain';
 import { useKitchenMutation } from '../../hooks/useKitchenMutation';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
+import { isRetryableUploadError, usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { useRecipePhotoUpload } from '../../hooks/useRecipePhotoUpload';
 import { getErrorMessage } from '../../services/api/errorMessages';
-import { showToast } from '../../stores/toastStore';
+import { hideToast, showToast } from '../../stores/toastStore';
 import { DeleteRecipeDialog } from './DeleteRecipeDialog';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 
@@ -24,9 +24,8 @@ type OverlayName = 'menu' | 'photoSource' | 'removePhoto' | 'delete';
 /** The "more" button of Recipe Detail, with its menu and dialogs. */
 export function RecipeMenu({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
-  const { files } = useAdapters();
   const mutate = useKitchenMutation();
-  const photoUpload = useRecipePhotoUpload();
+  const { mutateAsync: savePhoto } = useRecipePhotoUpload();
   const hasPhoto = useKitchenStore((state) => state.kitchen.recipePhotos.has(recipe.id));
   const [openOverlay, setOpenOverlay] = useState<OverlayName | null>(null);
   const getOverlayProps = (name: OverlayName) => ({
@@ -36,17 +35,19 @@ export function RecipeMenu({ recipe }: { recipe: Recipe }) {
   const isOwnRecipe = recipe.origin === 'household';
   const photoLabel = hasPhoto ? 'Change photo' : 'Add photo';
 
-  async function uploadPhoto(file: LocalFile) {
+  async function uploadPhoto(file: LocalFile, signal: AbortSignal) {
     showToast({ message: 'Uploading your photo…' });
     try {
-      await photoUpload.mutateAsync({ recipeId: recipe.id, file });
+      await savePhoto({ recipeId: recipe.id, file });
       showToast({ message: 'Photo saved' });
     } catch (error) {
-      showToast({ message: `Photo not saved. ${getErrorMessage(error)}` });
-    } finally {
-      await files.remove(file);
+      // The upload outlives this screen, but the dialog that offers a retry does not.
+      if (isRetryableUploadError(error) && !signal.aborted) hideToast();
+      else showToast({ message: `Photo not saved. ${getErrorMessage(error)}` });
+      throw error;
     }
   }
+  const photoUpload = usePhotoUpload(uploadPhoto);
 
   function removePhoto() {
     setOpenOverlay(null);
@@ -101,7 +102,16 @@ export function RecipeMenu({ recipe }: { recipe: Recipe }) {
         title={photoLabel}
         subtitle="Only your household sees it"
         offlineMessage="Adding a photo needs a connection."
-        onPick={uploadPhoto}
+        onPick={(file) => photoUpload.startUpload(async () => file)}
+      />
+      <Dialog
+        isOpen={photoUpload.canRetry}
+        onClose={photoUpload.resetUpload}
+        title="Photo not saved"
+        message={getErrorMessage(photoUpload.error)}
+        confirmLabel="Try again"
+        cancelLabel="Discard photo"
+        onConfirm={photoUpload.retryUpload}
       />
       <Dialog
         {...getOverlayProps('removePhoto')}

@@ -68,7 +68,7 @@ test('cancelling returns to the camera', async () => {
 describe('the photo is deleted', () => {
   test.each([
     ['a result', undefined],
-    ['a failure', throwNetworkError],
+    ['a refusal', () => createErrorResponse(400, 'invalid_image')],
   ])('after %s', async (_, respond) => {
     const { adapters } = renderScanner(respond);
     await takePhoto();
@@ -84,6 +84,36 @@ describe('the photo is deleted', () => {
     await takePhoto();
     await waitFor(() => expect(fetch).toHaveBeenCalled());
     await interrupt();
+    await expectPhotoDeleted(adapters);
+  });
+});
+
+describe('after a network failure', () => {
+  async function failFirstUpload() {
+    const view = renderScanner(jest.fn(() => ({ lines: LINES })).mockImplementationOnce(throwNetworkError));
+    await takePhoto();
+    await screen.findByRole('button', { name: 'Try again' });
+    return view;
+  }
+
+  test('the photo is kept', async () => {
+    const { adapters } = await failFirstUpload();
+    expect(adapters.files.remove).not.toHaveBeenCalled();
+  });
+
+  test('Try again reads the same photo', async () => {
+    const { navigations } = await failFirstUpload();
+    await pressButton('Try again');
+    await expectReview(navigations);
+  });
+
+  test.each([
+    ['a successful retry', () => pressButton('Try again')],
+    ['Retake', () => pressButton('Retake')],
+    ['leaving the screen', () => screen.unmount()],
+  ])('the photo is deleted on %s', async (_, finish) => {
+    const { adapters } = await failFirstUpload();
+    await finish();
     await expectPhotoDeleted(adapters);
   });
 });

@@ -1,6 +1,7 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import type { PhotoCameraHandle } from '../../adapters/camera';
@@ -35,24 +36,36 @@ function ReceiptScanner({ navigation }: RootScreenProps<'ScanReceipt'>) {
   const reader = useReceiptReader((lines) => navigation.replace('ReviewReceipt', { lines }));
 
   const addManually = () => navigation.replace('PantryItem');
-  const choosePhoto = () => reader.readReceipt(() => imagePicker.pickFromLibrary());
+  const choosePhoto = () => reader.startUpload(() => imagePicker.pickFromLibrary());
 
   function takePhoto() {
     haptics.trigger('impact');
-    reader.readReceipt(async () => cameraRef.current?.capturePhoto() ?? null);
+    reader.startUpload(async () => cameraRef.current?.capturePhoto() ?? null);
   }
 
   if (reader.hasFailed) {
     return (
       <MessageLayout screenTitle={TITLE} tone="warning" {...describeReceiptFailure(reader.error, isOnline)}>
-        <Button icon={CameraIcon} label="Retake" onPress={reader.resetReader} />
-        <Button variant="secondary" icon={PencilLine} label="Manual" onPress={addManually} />
+        {reader.canRetry ? (
+          <>
+            <Button icon={RotateCw} label="Try again" onPress={reader.retryUpload} />
+            <View className="flex-row flex-wrap gap-2.5">
+              <Button variant="secondary" label="Retake" className="grow" onPress={reader.resetUpload} />
+              <Button variant="secondary" label="Manual" className="grow" onPress={addManually} />
+            </View>
+          </>
+        ) : (
+          <>
+            <Button icon={CameraIcon} label="Retake" onPress={reader.resetUpload} />
+            <Button variant="secondary" icon={PencilLine} label="Manual" onPress={addManually} />
+          </>
+        )}
       </MessageLayout>
     );
   }
 
   if (reader.photo) {
-    return <ReceiptProgress screenTitle={TITLE} photo={reader.photo} onCancel={reader.resetReader} />;
+    return <ReceiptProgress screenTitle={TITLE} photo={reader.photo} onCancel={reader.resetUpload} />;
   }
 
   if (isCameraBlocked(camera.status)) {

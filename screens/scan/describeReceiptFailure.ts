@@ -29,7 +29,7 @@ export function describeReceiptFailure(error: Error | null, isOnline: boolean): 
         : {
             icon: CloudOff,
             title: "You're offline",
-            message: "Keep the receipt and scan it when you're back online.",
+            message: "Try again when you're back online, or keep the receipt for later.",
           };
     case 'reader_busy':
       return {
