@@ -53,9 +53,11 @@ export function ReviewReceiptScreen({ navigation, route }: RootScreenProps<'Revi
   function finishReview(addition: EnqueuedMutation, clearedIds: string[]) {
     const operations = clearedIds.map((id) => ({ type: 'delete' as const, id }));
     const removal = operations.length > 0 ? mutate({ collection: 'list', operations }) : null;
-    const additionMessage = `${pluralize('item', selectedLines.length, true)} added to your pantry`;
+    const itemCountLabel = pluralize('item', selectedLines.length, true);
     showToast({
-      message: removal ? `${additionMessage}, ${clearedIds.length} cleared from your list` : additionMessage,
+      message: removal
+        ? `${itemCountLabel} added, ${clearedIds.length} cleared from your list`
+        : `${itemCountLabel} added to your pantry`,
       action: {
         label: 'Undo',
         onPress() {
