@@ -14,8 +14,15 @@ const combineRecipes = memoizeOne(
 
 /** Returns the household's own recipes and the library. `loading` and `error` occur only without a cached library. */
 export function useRecipes() {
-  const { data, isError, refetch } = useRecipeLibraryQuery();
+  const { data, isError, isFetched, refetch } = useRecipeLibraryQuery();
   const ownRecipes = useKitchenRows('ownRecipes');
   const status = data ? 'ready' : isError ? 'error' : 'loading';
-  return { ...combineRecipes(data?.recipes, ownRecipes), status, retry: () => void refetch() } as const;
+  // A retry after a failure is `loading` too.
+  const isFirstLoad = status === 'loading' && !isFetched;
+  return {
+    ...combineRecipes(data?.recipes, ownRecipes),
+    status,
+    isFirstLoad,
+    retry: () => void refetch(),
+  } as const;
 }

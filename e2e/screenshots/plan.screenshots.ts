@@ -164,21 +164,19 @@ test('add to plan', async ({ page }) => {
 
 test('picker before the library loads', async ({ owner, openSecondDevice }) => {
   const page = await openSecondDevice();
-  async function openPicker() {
-    await page.reload();
-    await openTab(page, 'Plan');
-    await pressButton(page, 'Add Sunday dinner');
-  }
-  await stallRequests(page, '**/recipes');
-  await storeToken(page, owner);
-  await openPicker();
-  await expect(page.getByRole('dialog').getByLabel('Loading recipes')).toBeVisible();
-  await captureScreen(page, 'plan-picker-loading');
-
   await failRequests(page, '**/recipes');
-  await openPicker();
-  await page.getByRole('dialog').getByText("Couldn't load recipes").waitFor();
+  await storeToken(page, owner);
+  await page.reload();
+  await openTab(page, 'Plan');
+  await pressButton(page, 'Add Sunday dinner');
+  const picker = page.getByRole('dialog');
+  await picker.getByText("Couldn't load recipes").waitFor();
   await captureScreen(page, 'plan-picker-error');
+
+  await stallRequests(page, '**/recipes');
+  await picker.getByRole('button', { name: 'Try again' }).click();
+  await expect(picker.getByLabel('Loading recipes')).toBeVisible();
+  await captureScreen(page, 'plan-picker-loading');
 });
 
 test('first load', async ({ owner, openSecondDevice }) => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestRecipe } from '../../test/createTestRecipe';
+import { throwNetworkError } from '../../test/fakeApi';
 import { pressButton, pressControl } from '../../test/interactions';
 import { renderScreen, TEST_HOUSEHOLD } from '../../test/renderScreen';
 import { PlanScreen } from './PlanScreen';
@@ -51,6 +52,13 @@ describe('weeks', () => {
     renderPlan({}, { household: null, isOnline: false });
     expect(screen.getByText("Couldn't load your plan")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  test('keeps the picker open while the library loads again after a failure', async () => {
+    const getRecipes = jest.fn(() => new Promise(() => {})).mockImplementationOnce(throwNetworkError);
+    renderPlan({}, { recipes: null, api: { 'GET /recipes': getRecipes } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Add Sunday dinner' }));
+    expect(await screen.findByLabelText('Loading recipes')).toBeOnTheScreen();
   });
 
   test('opens the next week', async () => {

@@ -125,7 +125,7 @@ export function PlanScreen() {
   function renderWeek() {
     if (kitchen.status === 'error')
       return <ErrorState title="Couldn't load your plan" onRetry={kitchen.retry} />;
-    if (kitchen.status === 'loading' || library.status === 'loading')
+    if (kitchen.status === 'loading' || library.isFirstLoad)
       return <WeekGridSkeleton weekStart={weekStart} />;
     return (
       <>
