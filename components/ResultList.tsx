@@ -1,13 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { useScrollBuffer } from './useScrollBuffer';
 
-/** How far beyond the window a list renders, in points. This is FlashList's default on a phone. */
-export const LIST_DRAW_DISTANCE = 250;
-
-/** Longer than the interval between keystrokes, so that typing renders no row outside the window. */
-const SETTLE_DELAY_MS = 400;
 /** Spare rows also render again with each change of the results. */
 const MAX_SPARE_ROW_COUNT = 2;
 
@@ -16,24 +12,21 @@ interface ResultListProps<Row> extends FlashListProps<Row> {
   resultsKey: string;
 }
 
-/** A recycling list of search results. New results render the rows in view first, and the scroll buffer later. */
+/** A recycling list of search results. */
 export function ResultList<Row>({ resultsKey, ...listProps }: ResultListProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [results, setResults] = useState({ key: resultsKey, isSettled: true });
-  if (results.key !== resultsKey) setResults({ key: resultsKey, isSettled: false });
+  const { isAtTop, bufferProps } = useScrollBuffer();
   useScrollToTop(listRef);
 
-  useEffect(() => {
-    if (results.isSettled) return;
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    const timeoutId = setTimeout(() => setResults({ ...results, isSettled: true }), SETTLE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [results]);
+  const returnToTop = useEffectEvent(() => {
+    if (!isAtTop) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => returnToTop(), [resultsKey]);
 
   return (
     <FlashList
       ref={listRef}
-      drawDistance={results.isSettled ? LIST_DRAW_DISTANCE : 0}
+      {...bufferProps}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       maintainVisibleContentPosition={{ disabled: true }}
       // In react-native-web, `keyboardDismissMode` would also blur the search field on `scrollToOffset`.

@@ -66,4 +66,5 @@ export * from './UiProvider';
 export * from './useAnnouncement';
 export * from './useBottomInset';
 export * from './useIsLargeText';
+export * from './useScrollBuffer';
 export * from './validateNameText';

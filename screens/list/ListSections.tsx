@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { memo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { EmptyState, LIST_DRAW_DISTANCE, SectionHeader, useTabBarInset } from '../../components';
+import { EmptyState, SectionHeader, useScrollBuffer, useTabBarInset } from '../../components';
 import { CATEGORY_LABELS, type ListItem } from '../../domain';
 import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { BuyAgain } from './BuyAgain';
@@ -35,7 +35,7 @@ export const ListSections = memo(function ListSections() {
   const entries = useKitchenStore(useShallow(selectListEntries));
   const tabBarInset = useTabBarInset();
   const [editedItem, setEditedItem] = useState<ListItem | null>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
+  const { isAtTop, bufferProps } = useScrollBuffer();
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<ListEntry>) {
     const category = getHeaderCategory(entry);
@@ -55,7 +55,7 @@ export const ListSections = memo(function ListSections() {
     <>
       <FlashList
         data={entries}
-        drawDistance={LIST_DRAW_DISTANCE}
+        {...bufferProps}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry}
         getItemType={(entry) => (isItemEntry(entry) ? 'item' : 'header')}
@@ -63,7 +63,6 @@ export const ListSections = memo(function ListSections() {
         ListFooterComponent={BuyAgain}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         // At the top, keeping the first row in place would hide the rows that are added above it.
         maintainVisibleContentPosition={{ disabled: isAtTop }}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: tabBarInset + FLOATING_BUTTON_SPACE }}
