@@ -1,9 +1,18 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useMemo } from 'react';
+import { NavigationContext, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useStore } from 'zustand';
 import { useHouseholdServices } from '../contexts/HouseholdContext';
 import { deferWhileBlurred } from '../stores/deferWhileBlurred';
-import type { KitchenState } from '../stores/kitchen/kitchenStore';
+import type { KitchenState, KitchenStore } from '../stores/kitchen/kitchenStore';
+
+// A screen belongs to one household, and so to one store.
+const storesByScreen = new WeakMap<object, KitchenStore>();
+
+function getScreenStore(kitchenStore: KitchenStore, navigation: NavigationProp<ParamListBase>): KitchenStore {
+  const store = storesByScreen.get(navigation) ?? deferWhileBlurred(kitchenStore, navigation);
+  storesByScreen.set(navigation, store);
+  return store;
+}
 
 /**
  * Re-renders only when the selected value changes. An unchanged row or collection keeps its identity.
@@ -13,9 +22,5 @@ export function useKitchenStore<Value>(selector: (state: KitchenState) => Value)
   const { kitchenStore } = useHouseholdServices();
   // Undefined outside a screen.
   const navigation = useContext(NavigationContext);
-  const store = useMemo(
-    () => (navigation ? deferWhileBlurred(kitchenStore, navigation) : kitchenStore),
-    [kitchenStore, navigation],
-  );
-  return useStore(store, selector);
+  return useStore(navigation ? getScreenStore(kitchenStore, navigation) : kitchenStore, selector);
 }

@@ -58,3 +58,17 @@ test('drops a delayed notification on unsubscribe', () => {
 
   expect(notifiedCounts).toEqual([]);
 });
+
+test('keeps notifying the other listeners after one unsubscribes', () => {
+  const store = createStore(() => ({ count: 0 }));
+  const screenStore = deferWhileBlurred(store, { isFocused: () => false, addListener: () => () => {} });
+  const remainingListener = jest.fn();
+  const unsubscribe = screenStore.subscribe(() => {});
+  screenStore.subscribe(remainingListener);
+  store.setState({ count: 1 });
+
+  unsubscribe();
+  jest.runAllTimers();
+
+  expect(remainingListener).toHaveBeenCalledTimes(1);
+});

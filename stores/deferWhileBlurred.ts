@@ -6,32 +6,44 @@ interface ScreenFocus {
   addListener: (type: 'focus', listener: () => void) => () => void;
 }
 
-/** Returns a view of `store` that, while `screen` is blurred, delays notifications until idle time or focus. */
+type Listener<State> = (state: State, previousState: State) => void;
+
+/**
+ * Returns a view of `store` that, while `screen` is blurred, delays notifications until idle time or focus.
+ * Its listeners share one subscription to `store`, and so one delay and one render.
+ */
 export function deferWhileBlurred<State>(store: StoreApi<State>, screen: ScreenFocus): StoreApi<State> {
-  const subscribe: StoreApi<State>['subscribe'] = (listener) => {
-    let cancelDelay: (() => void) | undefined;
+  const listeners = new Set<Listener<State>>();
+  let unsubscribeFromStore: (() => void) | undefined;
+  let cancelDelay: (() => void) | undefined;
 
-    const unsubscribe = store.subscribe((state, previousState) => {
-      if (screen.isFocused()) return listener(state, previousState);
-      if (cancelDelay) return;
+  function handleChange(_state: State, previousState: State) {
+    function notifyListeners() {
+      cancelDelay?.();
+      listeners.forEach((listener) => listener(store.getState(), previousState));
+    }
 
-      function notifyListener() {
-        cancelDelay?.();
-        listener(store.getState(), previousState);
-      }
-      const cancelIdleTask = runWhenIdle([notifyListener]);
-      const removeFocusListener = screen.addListener('focus', notifyListener);
-      cancelDelay = () => {
-        cancelIdleTask();
-        removeFocusListener();
-        cancelDelay = undefined;
-      };
-    });
+    if (screen.isFocused()) return notifyListeners();
+    if (cancelDelay) return;
+    const cancelIdleTask = runWhenIdle([notifyListeners]);
+    const removeFocusListener = screen.addListener('focus', notifyListeners);
+    cancelDelay = () => {
+      cancelIdleTask();
+      removeFocusListener();
+      cancelDelay = undefined;
+    };
+  }
 
+  function subscribe(listener: Listener<State>) {
+    if (listeners.size === 0) unsubscribeFromStore = store.subscribe(handleChange);
+    listeners.add(listener);
     return () => {
-      unsubscribe();
+      listeners.delete(listener);
+      if (listeners.size > 0) return;
+      unsubscribeFromStore?.();
       cancelDelay?.();
     };
-  };
+  }
+
   return { ...store, subscribe };
 }
