@@ -31,7 +31,8 @@ export class SyncLoop {
     this.options = options;
     options.store.subscribe((state, previous) => {
       const isFirstWaitingEntry = findWaitingEntry(state.queue) && !findWaitingEntry(previous.queue);
-      if (isFirstWaitingEntry) this.flushTimer.wake();
+      // In a later task, so that the tap's result renders before the request is built.
+      if (isFirstWaitingEntry) setTimeout(() => this.flushTimer.wake());
     });
   }
 
