@@ -2,7 +2,7 @@ import { FormikProvider, useFormik } from 'formik';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Dialog, FormScreen, IconButton } from '../../components';
 import { findCurrentRow, findPantryMergeTarget, type PantryItem } from '../../domain';
@@ -31,15 +31,15 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
   const [openedItem] = useState(currentItem);
   const { createItem, updateItem } = useSavePantryItem();
   const { addItemToList, deleteItem } = usePantryItemActions();
-  const destinationRef = useRef<Destination>('Tabs');
   const proposalContext = { kitchen, today, productLocation: scanned?.product?.location };
+
+  const validateValues = (values: ItemFormValues) =>
+    validateItemValues(values, currentItem !== undefined && openedItem?.quantity === 0);
 
   const form = useFormik<ItemFormValues>({
     initialValues: openedItem ? toItemValues(openedItem) : getNewItemValues(params),
-    validate: (values) => validateItemValues(values, currentItem !== undefined && openedItem?.quantity === 0),
-    onSubmit: async (values) => {
-      if (saveItem(values)) leaveWithoutAsking(() => navigation.popTo(destinationRef.current));
-    },
+    validate: validateValues,
+    onSubmit: async () => {},
   });
   const { dialogProps, leaveWithoutAsking } = useDiscardConfirmation(form.dirty);
   const shownValues = completeItemValues(form.values, proposalContext);
@@ -51,9 +51,10 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
     return createItem(scanned ? { ...fields, barcode: scanned.barcode, source: 'barcode' } : fields);
   }
 
+  // Formik submits only to show errors: its submission renders the whole form twice before it saves.
   function submitForm(destination: Destination) {
-    destinationRef.current = destination;
-    void form.submitForm();
+    if (Object.keys(validateValues(form.values)).length > 0) void form.submitForm();
+    else if (saveItem(form.values)) leaveWithoutAsking(() => navigation.popTo(destination));
   }
 
   function deleteAndLeave(item: PantryItem) {
