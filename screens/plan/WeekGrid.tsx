@@ -102,8 +102,9 @@ export function WeekGrid({
           </Text>
         ))}
       </View>
-      {listWeekDates(weekStart).map((date) => (
-        <View key={date} className="flex-row gap-1.5">
+      {listWeekDates(weekStart).map((date, weekdayIndex) => (
+        // Keyed by weekday, so that another week updates the cells instead of remounting them.
+        <View key={weekdayIndex} className="flex-row gap-1.5">
           <DayLabel date={date} isToday={date === today} />
           {renderCells(date)}
         </View>
