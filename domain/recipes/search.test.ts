@@ -12,6 +12,7 @@ const index = createRecipeSearchIndex([
 test.each([
   ['a title before an ingredient', 'tomatoes', ['Tomato soup', 'Ratatouille']],
   ['a prefix', 'rata', ['Ratatouille']],
+  ['only titles for one letter', 't', ['Tomato soup']],
   ['a typo', 'zuchini', ['Ratatouille']],
   ['an unaccented word', 'CREPE', ['Crêpes']],
   ['a synonym', 'courgette', ['Ratatouille']],

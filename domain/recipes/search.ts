@@ -15,6 +15,8 @@ export interface RecipeSearchIndex<RecipeType> {
 
 const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'of', 'on', 'the', 'with']);
 const FIELD_BOOSTS = { title: 4, ingredients: 1.5, cuisine: 1.5, synonyms: 1 };
+/** One letter begins an ingredient or a synonym in nearly every recipe, so it searches only titles. */
+const SINGLE_LETTER = /^[a-z]$/;
 const MIN_FUZZY_LENGTH = 4;
 /** From this length on, two edits are tolerated, which covers two swapped letters. */
 const TWO_EDIT_LENGTH = 6;
@@ -58,9 +60,9 @@ export function createRecipeSearchIndex<RecipeType extends SearchableRecipe>(
     if (terms.length === 0) return [...recipes];
     const keywords = terms.filter((term) => !STOP_WORDS.has(term));
     indexRecipes(recipes.length);
-    const results = index.search((keywords.length > 0 ? keywords : terms).join(' '), {
-      fuzzy: getEditDistance,
-    });
+    const text = (keywords.length > 0 ? keywords : terms).join(' ');
+    const options = SINGLE_LETTER.test(text) ? { fields: ['title'] } : { fuzzy: getEditDistance };
+    const results = index.search(text, options);
     return results.flatMap(({ id }) => recipes[id] ?? []);
   }
 
