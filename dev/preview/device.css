@@ -55,3 +55,10 @@ svg {
   content-visibility: hidden;
   pointer-events: auto !important;
 }
+
+/* A phone draws a modal when it mounts. react-native-web leaves it transparent until a second render. */
+body > div:not(#root) > div {
+  position: fixed;
+  inset: 0;
+  opacity: 1 !important;
+}
