@@ -1,5 +1,6 @@
 export { categorizeItem } from './categorize';
 export { FOODS } from './data';
+export { EVERYDAY_FOOD_NAMES } from './data/everydayFoods';
 export { deriveDiets } from './diets';
 export { findExactFood } from './foodIndex';
 export { createPantryIndex, isIngredientMatch, isStaple, type PantryIndex } from './matching';

@@ -10,6 +10,7 @@ describe('findFood', () => {
     ['a clause after the head noun', 'tuna in olive oil', 'canned tuna'],
     ['a form apart from the food', 'tinned organic tomatoes', 'canned tomatoes'],
     ['a food as a modifier', 'banana bread', 'banana bread'],
+    ['a kind before its general name', 'rigatoni pasta', 'rigatoni'],
     ['"pepper" as the spice', 'pepper', 'black pepper'],
     ['"peppers" as the vegetable', 'organic peppers', 'bell peppers'],
   ])('resolves %s', (_description, name, expectedName) => {

@@ -1,4 +1,4 @@
-import { findFoodByTokens } from './foodIndex';
+import { findFoodByTokens, listLineage } from './foodIndex';
 import { memoize } from './memoize';
 import { tokenize } from './tokenize';
 import type { Food } from './types';
@@ -114,7 +114,7 @@ function findHeadPhrase(tokens: readonly string[]): Phrase | null {
   let lonePart: Phrase | null = null;
   for (let end = tokens.length; end > 0; end--) {
     const phrase = findTrailingPhrase(tokens.slice(0, end));
-    if (isKeyword(tokens[end - 1] ?? '')) return phrase ? applyForm(phrase) : lonePart;
+    if (isKeyword(tokens[end - 1] ?? '')) return phrase ? applyKind(applyForm(phrase)) : lonePart;
     if (phrase && phrase.tokens.length > 1) return applyForm(phrase);
     // A part can be a food itself ("cloves"), but a food before it takes precedence ("garlic cloves").
     lonePart ??= phrase;
@@ -130,6 +130,13 @@ function applyForm(phrase: Phrase): Phrase {
     if (food) return { food, tokens, prefix: phrase.prefix.filter((other) => other !== token) };
   }
   return phrase;
+}
+
+/** Reads a kind of food before its general name as that kind: "rigatoni pasta", "rooibos tea". */
+function applyKind(phrase: Phrase): Phrase {
+  const kind = findTrailingPhrase(phrase.prefix);
+  if (!kind || !listLineage(kind.food).slice(1).includes(phrase.food)) return phrase;
+  return { ...kind, tokens: [...kind.tokens, ...phrase.tokens] };
 }
 
 /** Returns whether the words before the food make the name denote another product. */

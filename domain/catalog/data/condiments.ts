@@ -95,7 +95,7 @@ export const CONDIMENTS = [
       ['pasta sauce, spaghetti sauce', { icon: '🍝', contains: ['meat', 'dairy', 'gluten'] }],
       ['marinara sauce, marinara', { icon: '🍝', parent: 'pasta sauce' }],
       ['bolognese sauce', { icon: '🍝', contains: ['meat', 'dairy', 'gluten'], parent: 'pasta sauce' }],
-      ['alfredo sauce', { icon: '🍝', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
+      ['alfredo sauce, carbonara sauce', { icon: '🍝', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
       ['taco sauce', { icon: '🌶️' }],
       ['sloppy joe sauce', { icon: '🍅', contains: ['gluten', 'fish'] }],
       ['pizza sauce', { icon: '🍕', contains: ['dairy'] }],
@@ -105,6 +105,7 @@ export const CONDIMENTS = [
         'curry sauce, tikka masala sauce, korma sauce, simmer sauce, butter chicken sauce',
         { icon: '🍛', contains: ['dairy', 'gluten', 'fish'] },
       ],
+      ['curry roux', { contains: ['gluten', 'dairy', 'meat'] }],
       ['satay sauce, peanut sauce', { icon: '🥜', contains: ['gluten', 'fish'] }],
       ['gravy, gravy granules, gravy mix', { contains: ['meat', 'gluten', 'dairy'] }],
       ['salsa, picante sauce', { icon: '🍅' }],
@@ -132,6 +133,10 @@ export const CONDIMENTS = [
       ['sambal oelek, sambal, chili paste, chili garlic sauce', { icon: '🌶️', contains: ['fish'] }],
       ['chipotle paste', { icon: '🌶️' }],
       ['miso, miso paste', { storage: 'fermented', density: 1.15, contains: ['gluten'] }],
+      [
+        'soybean paste, doenjang, ssamjang',
+        { storage: 'fermented', density: 1.15, contains: ['gluten', 'fish'] },
+      ],
       [
         'white miso, white miso paste',
         { storage: 'fermented', density: 1.15, contains: ['gluten'], parent: 'miso' },

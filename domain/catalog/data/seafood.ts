@@ -26,6 +26,7 @@ export const SEAFOOD = [
       ['mahi mahi', { parent: 'fish' }],
       'fish pie mix',
       ['fishcakes, fish cakes', { unit: 'pcs', piece: 90, contains: ['fish', 'gluten', 'dairy', 'egg'] }],
+      ['breaded fish, battered fish', { contains: ['fish', 'gluten', 'dairy', 'egg'], parent: 'fish' }],
       ['fish balls', { unit: 'pcs', contains: ['fish', 'gluten', 'dairy', 'egg'] }],
     ],
   ),
@@ -78,7 +79,13 @@ export const SEAFOOD = [
       contains: ['fish'],
       parent: 'fish',
     },
-    ['salmon', 'trout, rainbow trout', 'mackerel', 'tuna steaks, fresh tuna, ahi tuna', 'herring'],
+    [
+      'salmon, salmon steaks',
+      'trout, rainbow trout',
+      'mackerel',
+      'tuna steaks, fresh tuna, ahi tuna',
+      'herring',
+    ],
   ),
   ...defineFoods(
     { category: 'seafood', storage: 'smokedFish', unit: 'g', icon: '🐟', density: 0.6, contains: ['fish'] },

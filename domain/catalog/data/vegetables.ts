@@ -76,7 +76,7 @@ export const VEGETABLES = [
       ['green bell peppers, green peppers, green capsicum', { parent: 'bell peppers' }],
       ['yellow bell peppers, yellow peppers, yellow capsicum', { parent: 'bell peppers' }],
       ['orange bell peppers, orange peppers', { parent: 'bell peppers' }],
-      ['poblano peppers, poblanos', { piece: 100 }],
+      ['poblano peppers, poblanos', { piece: 100, parent: 'chilies' }],
       ['padrón peppers, shishito peppers', { unit: 'g', piece: 10 }],
     ],
   ),
@@ -145,7 +145,7 @@ export const VEGETABLES = [
     ['ivy gourd, tindora', { icon: '🫛' }],
     ['moringa pods', { icon: '🫛' }],
     ['nopales, cactus pads', { icon: '🫛' }],
-    ['bean sprouts, beansprouts', { icon: '🌱' }],
+    ['bean sprouts, beansprouts, bean shoots', { icon: '🌱' }],
     ['alfalfa sprouts', { icon: '🌱', density: 0.14 }],
     ['stir-fry vegetables, stir-fry mix, vegetable stir-fry', { unit: 'pack' }],
     ['vegetables, veggies, mixed vegetables', { density: 0.6 }],
@@ -209,7 +209,10 @@ export const VEGETABLES = [
     ['samphire', { icon: '🥬' }],
     ['cress, microgreens, pea shoots', { icon: '🌱', unit: 'pack' }],
     ['coleslaw mix, slaw mix, broccoli slaw', { density: 0.3 }],
-    ['salad kit, chopped salad kit', { unit: 'pack', contains: ['meat', 'fish', 'dairy', 'egg', 'gluten'] }],
+    [
+      'salad kit, chopped salad kit',
+      { unit: 'pack', contains: ['meat', 'fish', 'dairy', 'egg', 'gluten'], parent: 'salad greens' },
+    ],
   ]),
   ...defineFoods(
     { category: 'produce', storage: 'mushrooms', unit: 'g', icon: 'mushroom', density: 0.3, piece: 20 },
@@ -251,6 +254,7 @@ export const VEGETABLES = [
     ['fresh sage', { parent: 'sage' }],
     ['fresh oregano', { parent: 'oregano' }],
     ['curry leaves', { piece: 0.2 }],
+    'pandan leaves',
     ['makrut lime leaves, kaffir lime leaves, lime leaves', { piece: 0.5 }],
   ]),
   ...defineFoods({ category: 'produce', storage: 'tofu', unit: 'g', icon: 'tofu', density: 1 }, [
