@@ -1,31 +1,50 @@
 import { categorizeItem, findExactFood, tokenize, type Food } from '../../../../domain';
 import { FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
-import { isTrailingFlavor, listMatches, type Match } from './listMatches';
+import {
+  isFlavor,
+  isProductPhrase,
+  isSpelledOut,
+  isTrailingFlavor,
+  listMatches,
+  type Match,
+} from './listMatches';
 import { SCORES } from './scoreReading';
-import { createToken, getBestScore, isVague, listCertainWord, type Token } from './tokens';
-import { PRODUCT_FORMS } from './wordClasses';
+import { createToken, getBestScore, isPlural, isVague, listCertainWord, type Token } from './tokens';
+import {
+  FLAVOR_WORDS,
+  PRODUCT_FORMS,
+  SAVORY_PRODUCTS,
+  TRAILING_FLAVOR_WORDS,
+} from './vocabulary/wordClasses';
 
 const SNACK_BRAND_CATEGORIES = new Set(['beverages', 'frozen', 'snacks']);
+const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
 
 export const listBrandFoods = (token: Token): string[] =>
   listCertainWord(token).flatMap((word) => FOODS_BY_BRAND_KEY.get(word) ?? []);
 
+/** Returns whether `match` prints in full a food that is no usual flavor. */
+const isClearProduct = ({ term, tokens }: Match): boolean =>
+  tokens.at(-1)?.readings.get(term.words.at(-1) ?? '') === SCORES.exact &&
+  !term.words.some((word) => FLAVOR_WORDS.has(word) || TRAILING_FLAVOR_WORDS.has(word));
+
 /**
  * Returns the food of the first brand. Beside a food's name, a brand must be no word of that name
- * ("GRANNY SMITH"), and may be abbreviated only at the start.
+ * ("GRANNY SMITH"), and may be abbreviated only at the start and before a possible flavor.
  */
 export function findBrandFood(tokens: readonly Token[], match: Match | null): string | undefined {
   const isTrusted = (token: Token, index: number) =>
     !match ||
     (!(match.tokens.length > 1 && match.tokens.includes(token)) &&
-      (getBestScore(token) === SCORES.exact || (index === 0 && !isVague(token))));
+      (getBestScore(token) >= SCORES.listed || (index === 0 && !isVague(token) && !isClearProduct(match))));
   return tokens.filter(isTrusted).flatMap(listBrandFoods)[0];
 }
 
 /** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
-const isFlavorOfBrand = ({ term }: Match, brandFood: string): boolean =>
-  !term.words.some((word) => PRODUCT_FORMS.has(word)) &&
-  categorizeItem(term.name) !== categorizeItem(brandFood);
+const isFlavorOfBrand = (match: Match, brandFood: string): boolean =>
+  !isProductPhrase(match) &&
+  !match.term.words.some((word) => PRODUCT_FORMS.has(word)) &&
+  categorizeItem(match.term.name) !== categorizeItem(brandFood);
 
 /** A snack's or a dessert's flavor may be any product: "CLIF CHOC CHIP", but "HERSHEYS CHOC CHIP" are chips. */
 const isFlavorOfSnackBrand = (match: Match, brandFood: string): boolean =>
@@ -51,20 +70,44 @@ const isCutOffFlavor = ({ term, tokens }: Match, brandFood: string): boolean =>
 const isSecondBrand = ({ tokens }: Match, brandFood: string): boolean =>
   tokens.every((token) => listBrandFoods(token).some((food) => food !== brandFood));
 
+/** Returns whether `match` and the brand's noun make one name: "LINDT MILK" is milk chocolate. */
+const isKindOfBrandFood = (match: Match, brandFood: string): boolean =>
+  findKindWithNoun(match, brandFood) !== undefined;
+
+/** Shops and makers share names: "FOSTERS CHICKEN" is no beer, and "JACKSONS POTATOES" are no bread. */
+function isImpossibleFlavor(match: Match, brandFood: string): boolean {
+  if (!isSpelledOut(match) || SAVORY_PRODUCTS.has(tokenize(brandFood).at(-1) ?? '')) return false;
+  const category = categorizeItem(match.term.name);
+  const isBrand = match.tokens.some((token) => listBrandFoods(token).length > 0);
+  if (isBrand || category === categorizeItem(brandFood)) return false;
+  const isPluralProduct = category === 'produce' ? !isFlavor(match) : isClearProduct(match);
+  return MEAL_CATEGORIES.has(category) || (match.tokens.some(isPlural) && isPluralProduct);
+}
+
 /** Returns whether `brandFood` names the product better than `match` does. */
 export const isOverriddenByBrand = (match: Match, brandFood: string): boolean =>
-  [
-    isFlavorOfBrand,
-    isFlavorOfSnackBrand,
-    isIngredientOfCereal,
-    isCutOffFlavor,
-    isSecondBrand,
-    isVaguerThanBrand,
-  ].some((test) => test(match, brandFood));
+  isVaguerThanBrand(match, brandFood) ||
+  (!isImpossibleFlavor(match, brandFood) &&
+    [
+      isKindOfBrandFood,
+      isFlavorOfBrand,
+      isFlavorOfSnackBrand,
+      isIngredientOfCereal,
+      isCutOffFlavor,
+      isSecondBrand,
+    ].some((test) => test(match, brandFood)));
 
 function isDescendant(food: Food | null, ancestorName: string | undefined): boolean {
   if (!food?.parent) return false;
   return food.parent === ancestorName || isDescendant(findExactFood(food.parent), ancestorName);
+}
+
+/** Returns the kind of `food` that `match` names only with the noun of `food`: flour tortillas for "FLOUR". */
+export function findKindWithNoun({ term }: Match, food: string): string | undefined {
+  const parentName = findExactFood(food)?.name;
+  if (isDescendant(findExactFood(term.name), parentName)) return undefined;
+  const kind = findExactFood([...term.words, tokenize(food).at(-1)].join(' '));
+  return isDescendant(kind, parentName) ? kind?.name : undefined;
 }
 
 /** Returns the kind of `food` that `tokens` name without its noun: jasmine rice for "MAHATMA JASMINE". */

@@ -1,8 +1,14 @@
 import { CLAUSE_WORDS, findExactFood } from '../../../../domain';
 import { CONNECTIVES } from './lexicon';
-import { isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
+import { isProductPhrase, isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
 import { isFoodWord, isInClass, isPlural, isSignificant, listLikelyWords, type Token } from './tokens';
-import { createTokenSet, FLAVOR_WORDS, GROUP_NOUNS, PRODUCT_FORMS, SEASONING_WORDS } from './wordClasses';
+import {
+  createTokenSet,
+  FLAVOR_WORDS,
+  GROUP_NOUNS,
+  PRODUCT_FORMS,
+  SEASONING_WORDS,
+} from './vocabulary/wordClasses';
 
 const PACKING_LIQUIDS = createTokenSet('water oil brine juice syrup puree');
 
@@ -23,6 +29,17 @@ function removeClause(tokens: readonly Token[]): readonly Token[] {
   return clauseIndex < 0 ? tokens : tokens.slice(0, clauseIndex);
 }
 
+/** Returns whether the noun of `match` stands in a clause: "TOMATOES IN JUICE" are not tomato juice. */
+export function hasNounInClause({ term, tokens: matchedTokens }: Match, tokens: readonly Token[]): boolean {
+  const noun = matchedTokens.at(-1);
+  return (
+    noun !== undefined &&
+    term.name.endsWith(` ${term.words.at(-1)}`) &&
+    isInClass(noun, PRODUCT_FORMS) &&
+    !removeClause(tokens).includes(noun)
+  );
+}
+
 /** Returns `tokens` without the liquid that follows a canned food: "KIDNEY BEANS SPRING WATER". */
 function removePackingLiquid(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
   const cannedFood = matches.find(
@@ -36,7 +53,10 @@ function removePackingLiquid(tokens: readonly Token[], matches: readonly Match[]
 /** Returns `tokens` without the flavors that follow a product: "ICE CREAM MINT CHOC CHIP". */
 function removeTrailingFlavors(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
   const names = matches.filter(isSpelledOut);
-  const productTokens = names.filter((match) => !isTrailingFlavor(match)).flatMap((match) => match.tokens);
+  const productPhrase = names.find(isProductPhrase);
+  const productTokens = (
+    productPhrase ? [productPhrase] : names.filter((match) => !isTrailingFlavor(match))
+  ).flatMap((match) => match.tokens);
   const flavorTokens = names
     .filter(
       (match) => isTrailingFlavor(match) && !match.tokens.every((token) => productTokens.includes(token)),
@@ -54,6 +74,16 @@ function removeTrailingFlavors(tokens: readonly Token[], matches: readonly Match
 /** Returns the tokens that name the product itself, without what it contains or is packed in. */
 export function getMainClause(tokens: readonly Token[], matches: readonly Match[]): readonly Token[] {
   return removeTrailingFlavors(removePackingLiquid(removeClause(tokens), matches), matches);
+}
+
+/** Returns the last token of a product form of several words, unless another noun follows it. */
+function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
+  const lastToken = matches.find(isProductPhrase)?.tokens.at(-1);
+  if (!lastToken || !tokens.includes(lastToken)) return undefined;
+  const laterTokens = tokens.slice(tokens.indexOf(lastToken) + 1);
+  return laterTokens.some((token) => isSignificant(token) && !isInClass(token, FLAVOR_WORDS))
+    ? undefined
+    : lastToken;
 }
 
 /**
@@ -113,6 +143,7 @@ export function listHeadTokens(tokens: readonly Token[], matches: readonly Match
     isProduceWord(lastNoun);
   return [
     lastNoun && isInClass(lastNoun, FINAL_PRODUCT_FORMS) ? lastNoun : undefined,
+    findProductPhrase(tokens, matches),
     findProductForm(tokens, matches),
     isInverted ? leadingPlural : lastNoun,
     leadingPlural,

@@ -110,6 +110,30 @@ describe.each([
   ['a shape after the food', { 'ALMOND CLUSTERS': 'Almond clusters' }],
   ['a sandwich after its bread', { 'BAGEL SANDWICH': 'Sandwich' }],
   ['a word that non-food shares', { 'GARLIC BULB': 'Garlic' }],
+  ['a lost first letter', { 'NIONS YLW': 'Yellow onions', ALSA: 'Salsa' }],
+  ['a replaced first letter', { 'RIXED NUTS': 'Mixed nuts' }],
+  ['a misread short word in a name', { 'SOUR ORM': 'Sour cream', 'FRIED FICE': 'Fried rice' }],
+  ['a digit in place of a letter', { 'FI5H CAKE': 'Fish cakes', 'GRN0 BEEF': 'Ground beef' }],
+  ['a count joined to a word', { EGGS6: 'Eggs' }],
+  ['a word that is misread and cut off', { CAULIFLOH: 'Cauliflower', PRUSCIU: 'Prosciutto' }],
+  ['an abbreviation that fits a frequent and a rare food', { BROCCL: 'Broccoli', CELER: 'Celery' }],
+  ['every word of a name cut off', { 'BAL VINE': 'Balsamic vinegar', 'SPA WATE': 'Sparkling water' }],
+  ['a participle without its ending', { 'CRUSH TOMATO': 'Crushed tomatoes' }],
+  ['three letters of the last word', { 'ZRBLO FRESH MIL': 'Milk' }],
+  ['a store brand joined to an abbreviation', { GVCRCKRS: 'Crackers' }],
+  ['an abbreviated brand', { 'CATH CITY': 'Cheese', 'STOUF ZRBLO': 'Frozen meal' }],
+  ['an unknown brand that contains a food', { 'CHIPWORTH GRAPES': 'Grapes' }],
+  ['an unknown brand that resembles a known one', { 'KINGSMILE EGGS': 'Eggs' }],
+  ['a food that is no flavor of its brand', { 'FOSTERS CHICKEN': 'Chicken', 'JACKSONS ONIONS': 'Onions' }],
+  ['a meat as the flavor of a savory brand', { 'PROGRESSO CHICKEN': 'Chicken soup' }],
+  ['a kind that a brand completes', { 'LINDT MILK': 'Milk chocolate', 'MISSION FLOUR': 'Flour tortillas' }],
+  ['a staple before an unknown variety', { 'CHEESE ZRBLO': 'Cheese' }],
+  [
+    'a product form of several words',
+    { 'COOKIE DOUGH ICE CREAM': 'Ice cream', 'POUND CAKE MIX': 'Cake mix' },
+  ],
+  ['a product form that another name starts with', { 'CHEESE PIZZA': 'Cheese pizza' }],
+  ['a product form in a clause', { 'PEARS IN JUICE': 'Pears' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });
@@ -135,6 +159,9 @@ test.each([
   ['MORNING MOUNTAIN', 'Morning mountain'],
   ['PASSPORT', 'Passport'],
   ['PICNIC HAMPER', 'Picnic hamper'],
+  ['PICTURE', 'Picture'],
+  ['PAW PATROL', 'Paw patrol'],
+  ['CHEESE BOARD', 'Cheese board'],
 ])('keeps the printed text of "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, food: null });
 });

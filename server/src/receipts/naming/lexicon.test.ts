@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { findFood } from '../../../../domain';
-import { BRAND_FOODS } from './brands';
-import { IMPLIED_FOODS, SHOP_NAMES } from './shopNames';
+import { BRAND_FOODS } from './vocabulary/brandFoods';
+import { IMPLIED_FOODS } from './vocabulary/impliedFoods';
+import { SHOP_NAMES } from './vocabulary/shopNames';
 
 test.each(Object.entries({ BRAND_FOODS, IMPLIED_FOODS, SHOP_NAMES }))(
   'each food of %s is in the catalog',

@@ -1,8 +1,23 @@
-import { DESCRIPTORS, FOODS, PART_WORDS, PORTION_WORDS, tokenize } from '../../../../domain';
-import { BRAND_FOODS, MAKER_BRANDS, STORE_BRANDS } from './brands';
-import { SHOP_DESCRIPTORS } from './shopDescriptors';
-import { IMPLIED_FOODS, SHOP_NAMES } from './shopNames';
-import { createTokenSet, GENERIC_NOUNS, NON_FOOD_WORDS, PRODUCT_FORMS, SHAPE_NOUNS } from './wordClasses';
+import {
+  DESCRIPTORS,
+  EVERYDAY_FOOD_NAMES,
+  FOODS,
+  PART_WORDS,
+  PORTION_WORDS,
+  tokenize,
+} from '../../../../domain';
+import { BRAND_FOODS } from './vocabulary/brandFoods';
+import { MAKER_BRANDS, STORE_BRANDS } from './vocabulary/brands';
+import { IMPLIED_FOODS } from './vocabulary/impliedFoods';
+import { SHOP_DESCRIPTORS } from './vocabulary/shopDescriptors';
+import { SHOP_NAMES } from './vocabulary/shopNames';
+import {
+  createTokenSet,
+  GENERIC_NOUNS,
+  NON_FOOD_WORDS,
+  PRODUCT_FORMS,
+  SHAPE_NOUNS,
+} from './vocabulary/wordClasses';
 
 /** A phrase that denotes a food. */
 export interface Term {
@@ -23,10 +38,13 @@ export const singularize = (printed: string): string => tokenize(printed).at(-1)
 /** A brand is one word without spaces, since tills drop and move them: "CHEEZIT", "CHEEZ IT". */
 const createBrandKey = (brand: string): string => singularize(brand.replaceAll(' ', ''));
 
-const GENERAL_BRAND_KEYS = `${STORE_BRANDS}${MAKER_BRANDS}`
-  .trim()
-  .split(/\s*[,\n]\s*/)
-  .map(createBrandKey);
+const GENERAL_BRANDS = `${STORE_BRANDS}${MAKER_BRANDS}`.trim().split(/\s*[,\n]\s*/);
+const GENERAL_BRAND_KEYS = GENERAL_BRANDS.map(createBrandKey);
+
+/** The words of each brand that has several. */
+export const BRAND_PHRASES: readonly string[][] = [...BRAND_FOODS.keys(), ...GENERAL_BRANDS]
+  .map((brand) => brand.split(' '))
+  .filter((words) => words.length > 1);
 
 export const FOODS_BY_BRAND_KEY: ReadonlyMap<string, string> = new Map(
   [...BRAND_FOODS].map(([brand, food]) => [createBrandKey(brand), food]),
@@ -76,6 +94,18 @@ const IMPLYING_TERMS = listTerms(IMPLIED_FOODS);
 
 export const NAME_INDEX = indexByFirstWord(NAME_TERMS);
 export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);
+
+/** How many names an everyday food's word counts for. */
+const EVERYDAY_WEIGHT = 10;
+const EVERYDAY_WORDS = new Set(EVERYDAY_FOOD_NAMES.flatMap(tokenize));
+const OCCURRENCES_BY_WORD = groupBy(
+  NAME_TERMS.flatMap(({ words }) => words),
+  (word) => word,
+);
+
+/** Estimates how often receipts print `word` from the number of names that contain it. At least 1. */
+export const getWordFrequency = (word: string): number =>
+  (OCCURRENCES_BY_WORD.get(word)?.length ?? 1) + (EVERYDAY_WORDS.has(word) ? EVERYDAY_WEIGHT : 0);
 
 /** Words that name a product on their own. */
 export const FOOD_WORDS: ReadonlySet<string> = new Set([

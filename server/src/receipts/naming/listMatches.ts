@@ -1,8 +1,14 @@
 import { findExactFood } from '../../../../domain';
-import type { Term, TermIndex } from './lexicon';
+import { FOOD_WORDS, type Term, type TermIndex } from './lexicon';
 import { SCORES } from './scoreReading';
-import { isFoodWord, isPlural, type Token } from './tokens';
-import { FLAVOR_PHRASES, FLAVOR_WORDS, PRODUCT_FORMS, TRAILING_FLAVOR_WORDS } from './wordClasses';
+import { isFoodWord, isPlural, isUnknown, type Token } from './tokens';
+import {
+  FLAVOR_PHRASES,
+  FLAVOR_WORDS,
+  PRODUCT_FORMS,
+  PRODUCT_PHRASES,
+  TRAILING_FLAVOR_WORDS,
+} from './vocabulary/wordClasses';
 
 export interface Match {
   term: Term;
@@ -27,7 +33,30 @@ export const isTrailingFlavor = ({ term, tokens }: Match): boolean =>
   !tokens.some(({ printed }) => printed.endsWith('s')) &&
   (FLAVOR_PHRASES.has(term.words.join(' ')) || term.words.every((word) => TRAILING_FLAVOR_WORDS.has(word)));
 
+export const isProductPhrase = (match: Match): boolean =>
+  isSpelledOut(match) && PRODUCT_PHRASES.has(match.term.words.join(' '));
+
 export const isSpice = ({ term }: Match): boolean => findExactFood(term.name)?.category === 'spices';
+
+/** Returns whether adjacent tokens start each word of `term`, which is distinctive together: "FRE FRIE". */
+function isCutOffName({ words }: Term, matchedTokens: readonly Token[], indexes: readonly number[]): boolean {
+  const [firstIndex = 0] = indexes;
+  return (
+    words.length > 1 &&
+    indexes.every((index, position) => index === firstIndex + position) &&
+    matchedTokens.every(
+      ({ printed }, position) => printed.length > 2 && words[position]?.startsWith(printed),
+    ) &&
+    matchedTokens.some(isUnknown)
+  );
+}
+
+/** Returns whether the printed order makes another product: "CHEESE PIZZA" is not pizza cheese. */
+function endsInOtherProductForm({ words }: Term, indexes: readonly number[]): boolean {
+  const lastPrintedWord = words[indexes.indexOf(Math.max(...indexes))] ?? '';
+  const noun = words.at(-1) ?? '';
+  return PRODUCT_FORMS.has(lastPrintedWord) && FOOD_WORDS.has(noun) && !PRODUCT_FORMS.has(noun);
+}
 
 /** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
 function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
@@ -51,8 +80,8 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   }
 
   const weakCount = scores.filter((score) => score === SCORES.weak).length;
-  if (weakCount > scores.length / 2) return null;
   const indexes = matchedTokens.map((token) => tokens.indexOf(token));
+  if (weakCount > scores.length / 2 && !isCutOffName(term, matchedTokens, indexes)) return null;
   // A name does not reach across another food: "SALTED PEANUT BUTTER" is not salted butter.
   const innerTokens = tokens.slice(Math.min(...indexes), Math.max(...indexes));
   if (innerTokens.some((token) => !matchedTokens.includes(token) && isFoodWord(token))) return null;
@@ -62,7 +91,7 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   const isUnclearNoun =
     (matchedTokens.at(-1)?.printed.length ?? 0) <= 2 ||
     (scores.at(-1) === SCORES.weak && matchedTokens.some(isFoodWord));
-  if (!isInOrder && isUnclearNoun) return null;
+  if (!isInOrder && (isUnclearNoun || endsInOtherProductForm(term, indexes))) return null;
   const bonus =
     (isInOrder ? WORD_ORDER_BONUS : 0) +
     term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -

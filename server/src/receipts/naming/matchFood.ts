@@ -5,7 +5,13 @@ import {
   IMITATION_WORDS,
   PROCESSING_WORDS,
 } from '../../../../domain';
-import { findBrandFood, findKindOfFood, isOverriddenByBrand, listBrandFoods } from './brandFood';
+import {
+  findBrandFood,
+  findKindOfFood,
+  findKindWithNoun,
+  isOverriddenByBrand,
+  listBrandFoods,
+} from './brandFood';
 import { FILLER_WORDS, IMPLIED_FOOD_INDEX } from './lexicon';
 import { isFlavor, listMatches, type Match } from './listMatches';
 import { selectMatch } from './selectMatch';
@@ -20,7 +26,7 @@ import {
   listLikelyWords,
   type Token,
 } from './tokens';
-import { GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './wordClasses';
+import { GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './vocabulary/wordClasses';
 
 const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 
@@ -101,8 +107,11 @@ export function matchFood(description: string, isFresh = false): string | null {
     return kind ?? (isProductForm(brandFood) ? addModifiers(brandFood, flavorTokens) : brandFood);
   }
   if (!best) return composeName(tokens) ?? findImpliedFood(tokens);
+  const otherTokens = tokens.filter((token) => !best.tokens.includes(token));
+  const impliedFood = isFresh ? null : findImpliedFood(otherTokens);
+  const impliedKind = impliedFood && findKindWithNoun(best, impliedFood);
+  if (impliedKind) return impliedKind;
   if (!isFresh && isFlavorOfOtherProduct(best, description)) return findImpliedFood(tokens);
   if (isFresh && best.term.name === 'pepper') return 'bell peppers';
-  const otherTokens = tokens.filter((token) => !best.tokens.includes(token));
   return composeShapeName(best, tokens) ?? addModifiers(best.term.name, otherTokens);
 }

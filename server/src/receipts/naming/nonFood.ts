@@ -3,7 +3,7 @@ import { NAME_INDEX } from './lexicon';
 import { listMatches } from './listMatches';
 import { splitDescription } from './splitDescription';
 import { isVague, listLikelyWords } from './tokens';
-import { NON_FOOD_WORDS } from './wordClasses';
+import { NON_FOOD_WORDS } from './vocabulary/wordClasses';
 
 /** Returns whether `description` has a non-food word that is no part of a food's name, as in "HOT DOG". */
 export function hasNonFoodWord(description: string): boolean {

@@ -1,6 +1,8 @@
 import { removeAccents, tokenize } from '../../../../domain';
-import { PUNCTUATED_ABBREVIATIONS } from './abbreviations';
 import { listCandidateWords } from './lexicon';
+import { listCorrections } from './misreadLetters';
+import { isWholeWord } from './tokens';
+import { ABBREVIATIONS, PUNCTUATED_ABBREVIATIONS } from './vocabulary/abbreviations';
 
 /** Characters that recognition returns in place of a capital letter, by where they stand in a word. */
 const MISREAD_CHARACTERS: [RegExp, string][] = [
@@ -12,8 +14,16 @@ const MISREAD_CHARACTERS: [RegExp, string][] = [
   [/(?<![\d.])8(?=[a-z]{4})/gi, 'B'],
 ];
 
+const WORD_WITH_DIGIT = /\b(?=\w{3})[a-z]*\d[a-z]*\b/gi;
 const PUNCTUATED_WORD = /\b[a-z]+[/&][a-z]+\b/g;
 const SHORTENED_COMPOUND = /\b([a-z])\/([a-z]{3,})\b/g;
+
+/** Replaces the digit in `printed` if a similar letter gives a word: "MI1K", "GRN0". "EGGS6" keeps its count. */
+function repairDigit(printed: string): string {
+  const isWord = (word: string) => isWholeWord(word) || ABBREVIATIONS.has(word);
+  if (isWholeWord(printed.toLowerCase().replace(/^\d|\d$/, ''))) return printed;
+  return listCorrections(printed.toLowerCase()).find((word) => !/\d/.test(word) && isWord(word)) ?? printed;
+}
 
 /** Restores a compound whose first part is cut to its initial, if only one word fits: "P/APPLE", "W/MEAL". */
 function expandCompound(printed: string, initial: string, ending: string): string {
@@ -34,7 +44,7 @@ function expandCompound(printed: string, initial: string, ending: string): strin
 export function normalizeDescription(description: string): string {
   const repairedText = MISREAD_CHARACTERS.reduce(
     (text, [pattern, letter]) => text.replace(pattern, letter),
-    description,
+    description.replace(WORD_WITH_DIGIT, repairDigit),
   );
   return removeAccents(repairedText.toLowerCase())
     .replace(/['’]/g, '')

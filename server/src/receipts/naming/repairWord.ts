@@ -1,32 +1,21 @@
-import { ABBREVIATIONS } from './abbreviations';
-import { BRAND_KEYS, groupBy, KNOWN_WORDS, singularize } from './lexicon';
-import { parseTable } from './parseTable';
+import { isDictionaryWord } from './dictionary';
+import { BRAND_KEYS, FOOD_WORDS, groupBy, KNOWN_WORDS, singularize } from './lexicon';
+import { countErrorKinds } from './misreadLetters';
 import { SCORES } from './scoreReading';
-import { getWordScore } from './tokens';
+import { getWordScore, isWholeWord } from './tokens';
+import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 const MIN_REPAIRED_LENGTH = 4;
+/** The length from which a word may have another initial, or be both misread and cut off. */
+const MIN_LONG_WORD_LENGTH = 5;
 /** The length from which a word may have two kinds of misread letter, or be a brand. */
 const MIN_DISTINCTIVE_LENGTH = 6;
-
-/** The letters that the engine returns on till fonts, each with the letters that were printed. */
-const MISREAD_LETTERS = parseTable(`
-  h: m, n, w; n: m, h, w; m: w, n, h; u: v, w, o; v: y, u; i: t, l; t: i; l: i; o: d, c; d: o; f: p, e
-  c q: o, g; e: f, b; r: n; k: m
-`);
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 const WORDS_BY_LENGTH = groupBy([...KNOWN_WORDS, ...ABBREVIATIONS.keys()], (word) => String(word.length));
 
-/** A font makes the engine repeat an error, so "HUHHUS" has one kind of error. Infinity if no misreading fits. */
-function countErrorKinds(printed: string, word: string): number {
-  const errors: string[] = [];
-  for (let index = 0; index < printed.length; index++) {
-    const [letter, expected] = [printed.charAt(index), word.charAt(index)];
-    if (letter === expected) continue;
-    if (!MISREAD_LETTERS.get(letter)?.includes(expected)) return Infinity;
-    errors.push(letter + expected);
-  }
-  return new Set(errors).size;
-}
+const isUnreadable = (printed: string): boolean =>
+  !isDictionaryWord(printed) && getWordScore(printed) < SCORES.strong;
 
 function findMisreadWord(printed: string, maxErrorKinds: number): string | undefined {
   return WORDS_BY_LENGTH.get(String(printed.length))?.find(
@@ -36,9 +25,15 @@ function findMisreadWord(printed: string, maxErrorKinds: number): string | undef
   );
 }
 
+/** Returns the food whose start is `printed` with one kind of misread letter: "CUCUHB". */
+function findCutOffFood(printed: string): string | undefined {
+  if (printed.length < MIN_DISTINCTIVE_LENGTH) return undefined;
+  return [...FOOD_WORDS].find((word) => countErrorKinds(printed, word) <= 1);
+}
+
 /** Returns the known word or abbreviation that typical misreadings turn into `printed`, else `printed`. */
 export function repairWord(printed: string): string {
-  if (printed.length < MIN_REPAIRED_LENGTH || getWordScore(printed) >= SCORES.strong) return printed;
+  if (printed.length < MIN_REPAIRED_LENGTH || !isUnreadable(printed)) return printed;
   const singular = singularize(printed);
   const stems = printed.startsWith(singular) ? [printed, singular] : [printed];
   for (const maxErrorKinds of printed.length < MIN_DISTINCTIVE_LENGTH ? [1] : [1, 2]) {
@@ -47,12 +42,28 @@ export function repairWord(printed: string): string {
       if (word) return word + printed.slice(stem.length);
     }
   }
+  return findCutOffFood(printed) ?? printed;
+}
+
+/**
+ * Restores the first letter of a line, which a fold, the edge of the photo or the item code often
+ * removes ("NIONS") or replaces ("RIXED"). Returns `printed` unless exactly one word fits.
+ */
+export function repairInitial(printed: string): string {
+  if (printed.length < MIN_REPAIRED_LENGTH || !isUnreadable(printed)) return printed;
+  const endings = printed.length < MIN_LONG_WORD_LENGTH ? [printed] : [printed, printed.slice(1)];
+  for (const ending of endings) {
+    const words = ALPHABET.map((initial) => initial + ending).filter(isWholeWord);
+    const foodWords = words.filter((word) => FOOD_WORDS.has(singularize(word)));
+    const [word, ...others] = foodWords.length > 0 ? foodWords : words;
+    if (word) return others.length === 0 ? word : printed;
+  }
   return printed;
 }
 
 /** Returns `printed` without the food stamp flag that follows a cut-off name with no space: "BASMATI RICF". */
 export function removeJoinedFlag(printed: string): string {
   const word = printed.slice(0, -1);
-  const hasFlag = printed.endsWith('f') && word.length > 2 && getWordScore(printed) < SCORES.strong;
+  const hasFlag = printed.endsWith('f') && word.length > 2 && isUnreadable(printed);
   return hasFlag && getWordScore(word) >= SCORES.strong ? word : printed;
 }

@@ -30,6 +30,10 @@ function alignLetters(printed: string, word: string): { coverage: number; skippe
   return null;
 }
 
+/** Returns whether `printed` is the initial and some later letters of `word`, in order. */
+export const isAbbreviation = (printed: string, word: string): boolean =>
+  printed[0] === word[0] && alignLetters(printed, word) !== null;
+
 /** Returns whether one substituted or inserted letter turns `word` into `printed`. */
 function isMisread(printed: string, word: string): boolean {
   if (word.length > printed.length) return false;

@@ -1,13 +1,17 @@
 import { PORTION_WORDS } from '../../../../domain';
-import { getMainClause, listHeadTokens } from './headNoun';
+import { isDictionaryWord } from './dictionary';
+import { getMainClause, hasNounInClause, listHeadTokens } from './headNoun';
 import { FILLER_WORDS, NAME_INDEX } from './lexicon';
 import { isFlavor, isSpelledOut, isSpice, listMatches, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
 import { isFoodWord, isInClass, isSignificant, isUnknown, type Token } from './tokens';
-import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './wordClasses';
+import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './vocabulary/wordClasses';
 
 /** Nouns that add nothing to a spice: "PAPRIKA SEASONING". */
 const SPICE_NOUNS = createTokenSet('seasoning powder');
+
+/** Flavor words that are more often the product itself. */
+const STAPLES = createTokenSet('beef butter cheese chicken cream garlic honey salt');
 
 const PREPARATION_NOUNS = createTokenSet('mix kit');
 
@@ -40,6 +44,17 @@ function isGuess(match: Match, tokens: readonly Token[]): boolean {
   return isFlavor(match) && unknownCount > (token === tokens.at(-1) ? 1 : 0);
 }
 
+/** A staple in full before an unknown word that is no English noun precedes its variety: "CHEESE OKA". */
+function isLeadingStaple(match: Match, tokens: readonly Token[]): boolean {
+  const [firstToken, ...otherTokens] = tokens.filter(isSignificant);
+  return (
+    firstToken === match.tokens[0] &&
+    match.score >= SCORES.exact &&
+    STAPLES.has(match.term.name) &&
+    !otherTokens.some(({ printed }) => isDictionaryWord(printed))
+  );
+}
+
 /** Returns whether `match` is the product although other words follow it, as in "APPLE BAG JAZZ". */
 function isProductBeforeUnknownWords(match: Match, tokens: readonly Token[]): boolean {
   const laterTokens = tokens.slice(tokens.findLastIndex((token) => match.tokens.includes(token)) + 1);
@@ -49,7 +64,7 @@ function isProductBeforeUnknownWords(match: Match, tokens: readonly Token[]): bo
   if (match.term.words.length > 1 || (nextToken && isInClass(nextToken, PORTION_WORDS))) return true;
   // An unknown plural is likely the product ("CARROT ZINGERS"), and a singular its variety ("POTATO SEBAGO").
   const isPluralNext = nextToken !== undefined && isUnknown(nextToken) && nextToken.printed.endsWith('s');
-  return !isFlavor(match) && !isPluralNext;
+  return !isPluralNext && (!isFlavor(match) || isLeadingStaple(match, tokens));
 }
 
 /** Returns the best of `matches`. If two foods tie, returns the name that both extend: "RICE" for "RICE C". */
@@ -66,7 +81,7 @@ function findUnrivaledMatch([best, ...others]: readonly Match[]): Match | undefi
 
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
-  const matches = listMatches(tokens, NAME_INDEX);
+  const matches = listMatches(tokens, NAME_INDEX).filter((match) => !hasNounInClause(match, tokens));
   const mainClause = getMainClause(tokens, matches);
   if (isUnknownPreparation(mainClause, matches)) return null;
   const candidates =

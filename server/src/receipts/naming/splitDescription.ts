@@ -1,11 +1,13 @@
 import { findExactFood, tokenize } from '../../../../domain';
-import { ABBREVIATIONS } from './abbreviations';
+import { completeLastWord } from './completeLastWord';
+import { expandBrand } from './expandBrand';
 import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, isKnownWord, singularize } from './lexicon';
 import { normalizeDescription } from './normalizeDescription';
-import { removeJoinedFlag, repairWord } from './repairWord';
+import { removeJoinedFlag, repairInitial, repairWord } from './repairWord';
 import { SCORES } from './scoreReading';
 import { isLongName, MIN_JOINED_LENGTH, splitJoinedWords } from './splitJoinedWords';
-import { createToken, getWordScore, isInClass, isWholeWord, type Token } from './tokens';
+import { createToken, getWordScore, isFoodWord, isInClass, isWholeWord, type Token } from './tokens';
+import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 const MAX_BRAND_WORD_COUNT = 4;
 const MIN_ABBREVIATED_BRAND_LENGTH = 6;
@@ -13,6 +15,9 @@ const MIN_ABBREVIATED_BRAND_LENGTH = 6;
 /** A letter after a food is a tax flag or an initial: "MILK A" is not Milka. */
 const endsWithLoneLetter = (words: readonly string[]): boolean =>
   words.at(-1)?.length === 1 && FOOD_WORDS.has(words.slice(0, -1).join(''));
+
+const isInitialsAndFood = ([firstWord = '', secondWord = '']: readonly string[]): boolean =>
+  firstWord.length <= 2 && FOOD_WORDS.has(singularize(secondWord));
 
 function isBrand(words: readonly string[]): boolean {
   const joined = words.join('');
@@ -29,7 +34,12 @@ function isOneWord(words: readonly string[], isAtStart: boolean): boolean {
   if (ABBREVIATIONS.has(joined) || isWholeWord(joined)) return true;
   const hasUnknownWord = words.some((word) => getWordScore(word) < SCORES.listed);
   const mayBeBrand = isAtStart && hasUnknownWord && joined.length >= MIN_ABBREVIATED_BRAND_LENGTH;
-  return mayBeBrand && !words.some(isLongName) && isInClass(createToken(joined), BRAND_KEYS);
+  return (
+    mayBeBrand &&
+    !words.some(isLongName) &&
+    !isInitialsAndFood(words) &&
+    isInClass(createToken(joined), BRAND_KEYS)
+  );
 }
 
 function joinWords(words: readonly string[], isJoinable: typeof isOneWord): string[] {
@@ -41,6 +51,16 @@ function joinWords(words: readonly string[], isJoinable: typeof isOneWord): stri
     start += run.length;
   }
   return joinedWords;
+}
+
+/** Splits `word`, unless it stands before a food and has an unknown part, as a brand does: "FRANKFORD RUSSET". */
+function splitUnlessBrand(word: string, index: number, words: readonly string[]): string[] {
+  const parts = splitJoinedWords(word);
+  const isBrandName =
+    index === 0 &&
+    getWordScore(parts.at(-1) ?? '') < SCORES.strong &&
+    words.slice(1).some((laterWord) => isFoodWord(createToken(laterWord)));
+  return isBrandName ? [word] : parts;
 }
 
 /** Returns the words of an abbreviation for several words ("OJ"), or `printed` after any word it implies. */
@@ -59,11 +79,14 @@ export function splitDescription(description: string): Token[] {
   const words = (normalizeDescription(description).match(/[a-z]+|\d+%?/g) ?? []).filter(
     (word) => !/^\d+$/.test(word) || isKnownWord(word),
   );
-  const repairedWords = joinWords(words, isOneWord)
+  const repairedWords = expandBrand(joinWords(words, isOneWord))
     .map(removeJoinedFlag)
     .map(repairWord)
-    .flatMap(splitJoinedWords);
+    .map((word, index) => (index === 0 ? repairInitial(word) : word))
+    .flatMap(splitUnlessBrand);
   // A repair or a division can reveal a brand of several words, so the words are joined again.
   const spacedWords = joinWords(repairedWords, isBrand);
-  return spacedWords.flatMap((word) => expandPhrase(word, spacedWords)).map(createToken);
+  return completeLastWord(spacedWords)
+    .flatMap((word) => expandPhrase(word, spacedWords))
+    .map(createToken);
 }

@@ -1,8 +1,9 @@
-import { ABBREVIATIONS } from './abbreviations';
+import { isDictionaryWord } from './dictionary';
 import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, singularize } from './lexicon';
 import { SCORES } from './scoreReading';
-import { getWordScore, isWholeWord } from './tokens';
-import { createTokenSet } from './wordClasses';
+import { createToken, getWordScore, isFoodWord, isWholeWord } from './tokens';
+import { ABBREVIATIONS } from './vocabulary/abbreviations';
+import { createTokenSet } from './vocabulary/wordClasses';
 
 export const MIN_JOINED_LENGTH = 5;
 const MAX_JOINED_LENGTH = 30;
@@ -33,6 +34,13 @@ function getPartScore(part: string): number {
   return isDistinctive && getWordScore(part) >= SCORES.strong ? SCORES.strong : SCORES.none;
 }
 
+/** Brands stand first, so a short one later in a word is chance: "RAS PBRY". */
+const isShortBrand = (word: string): boolean =>
+  word.length < MIN_EMBEDDED_LENGTH &&
+  BRAND_KEYS.has(singularize(word)) &&
+  !FOOD_WORDS.has(singularize(word)) &&
+  !ABBREVIATIONS.has(word);
+
 /** Returns the division of `printed` that explains the most letters with the fewest parts. */
 function findDivision(printed: string): Part[] {
   const divisions = new Map([[0, { parts: [] as Part[], score: 0 }]]);
@@ -41,7 +49,8 @@ function findDivision(printed: string): Part[] {
     if (!head) continue;
     for (let end = start + 1; end <= printed.length; end++) {
       const word = printed.slice(start, end);
-      const part = { word, score: word.length > 1 ? getPartScore(word) : SCORES.none };
+      const isPart = word.length > 1 && (start === 0 || !isShortBrand(word));
+      const part = { word, score: isPart ? getPartScore(word) : SCORES.none };
       const score = head.score + part.score * word.length - (part.score > 0 ? PART_COST : UNKNOWN_PART_COST);
       if (score > (divisions.get(end)?.score ?? -Infinity))
         divisions.set(end, { parts: [...head.parts, part], score });
@@ -68,6 +77,15 @@ function isWordBesideInitials(parts: readonly Part[]): boolean {
   );
 }
 
+/** A till prints its own brand before most abbreviations: "GVCRCKRS". */
+function isBrandBeforeFood([brand, ...parts]: readonly Part[]): boolean {
+  return (
+    BRAND_KEYS.has(brand?.word ?? '') &&
+    parts.every(({ score }) => score >= SCORES.strong) &&
+    parts.some(({ word }) => word.length > 3 && isFoodWord(createToken(word)))
+  );
+}
+
 /** Short words and skeletons can be cut out of almost any name, so a division needs firmer evidence. */
 function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   const certainWords = parts.filter(({ score }) => score >= SCORES.listed).map(({ word }) => word);
@@ -77,7 +95,7 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   const lastWord = parts.at(-1)?.word ?? '';
   const isDistinctive = lastWord.length > 4 || SHORT_FOOD_WORDS.has(singularize(lastWord));
   if (isDistinctive && length - lastWord.length > 2 && FOOD_WORDS.has(singularize(lastWord))) return true;
-  if (isWordBesideInitials(parts)) return true;
+  if (isWordBesideInitials(parts) || isBrandBeforeFood(parts)) return true;
   if (parts.every(({ score }) => score > SCORES.none)) {
     const isAbbreviated = certainWords.length > 1 && longWords.length > 0 && !certainWords.every(isWholeWord);
     const isPair = longWords.length === 2 && longWords.every((word) => FOOD_WORDS.has(singularize(word)));
@@ -94,7 +112,7 @@ const isFoodWithInitial = (printed: string): boolean =>
 export function splitJoinedWords(printed: string): string[] {
   if (printed.length < MIN_JOINED_LENGTH || printed.length > MAX_JOINED_LENGTH) return [printed];
   const score = getWordScore(printed);
-  if (score >= SCORES.listed) return [printed];
+  if (score >= SCORES.listed || isDictionaryWord(printed)) return [printed];
   if (isFoodWithInitial(printed)) return [printed.slice(0, -1), printed.slice(-1)];
   const parts = findDivision(printed);
   const words = parts.map(({ word }) => word);

@@ -1,4 +1,4 @@
-import { ABBREVIATIONS } from './abbreviations';
+import { isDictionaryWord } from './dictionary';
 import {
   BRAND_KEYS,
   FILLER_WORDS,
@@ -8,7 +8,10 @@ import {
   listCandidateWords,
   singularize,
 } from './lexicon';
+import { listCompletion, selectLikelyWords } from './likelyWords';
+import { listCorrections } from './misreadLetters';
 import { scoreReading, SCORES } from './scoreReading';
+import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 /** One printed word, with the score of each word that it may stand for. */
 export interface Token {
@@ -16,7 +19,9 @@ export interface Token {
   readings: ReadonlyMap<string, number>;
 }
 
-const MIN_UNIQUE_PREFIX_LENGTH = 4;
+/** The lengths of the words that are too short to repair without the rest of a name. */
+const MIN_MISREAD_LENGTH = 3;
+const MAX_MISREAD_LENGTH = 4;
 const MIN_MISSPELLED_BRAND_LENGTH = 6;
 
 /** A word with vowels is often a word of its own: "CREATE" is not Creamette, but "KLLG" is Kellogg's. */
@@ -74,19 +79,37 @@ function scoreCandidates(printed: string, candidates: readonly string[]): Map<st
   return new Map(scores.filter(([, score]) => score > SCORES.none));
 }
 
-/** Scores a word that is neither known nor listed: as a word, else as a brand, else as a unique prefix. */
+const listStrongWords = (scores: ReadonlyMap<string, number>): string[] =>
+  [...scores].filter(([, score]) => score >= SCORES.strong).map(([word]) => word);
+
+const createWeakReadings = (words: Iterable<string>): Map<string, number> =>
+  new Map([...words].map((word) => [word, SCORES.weak]));
+
+/** Returns the words that `printed` spells or abbreviates after one letter is corrected: "NLK", "FICE". */
+function listMisreadWords(printed: string): string[] {
+  if (printed.length < MIN_MISREAD_LENGTH || printed.length > MAX_MISREAD_LENGTH) return [];
+  return listCorrections(printed)
+    .flatMap((word) => ABBREVIATIONS.get(word) ?? word)
+    .map(singularize)
+    .filter(isKnownWord);
+}
+
+/** Scores a word that is neither known nor listed: as a word, else as a brand, else as a dominant completion. */
 function scoreUnknownWord(printed: string): Map<string, number> {
-  const readings = scoreCandidates(printed, listCandidateWords(singularize(printed)));
-  if ([...readings.values()].includes(SCORES.strong)) return readings;
+  const scores = scoreCandidates(printed, listCandidateWords(singularize(printed)));
+  const readings = createWeakReadings(scores.keys());
+  if (isDictionaryWord(printed)) return readings;
+
+  const strongWords = listStrongWords(scores);
+  if (strongWords.length > 0) {
+    for (const word of selectLikelyWords(printed, strongWords)) readings.set(word, SCORES.strong);
+    return readings;
+  }
 
   const brands = listCandidateBrands(printed).filter((brand) => mayAbbreviateBrand(printed, brand));
-  const strongBrands = [...scoreCandidates(printed, brands)].filter(([, score]) => score >= SCORES.strong);
-  if (strongBrands.length > 0) return new Map([...readings, ...strongBrands]);
-
-  const [completion, ...otherCompletions] = [...readings.keys()].filter((word) => word.startsWith(printed));
-  if (completion && otherCompletions.length === 0 && printed.length >= MIN_UNIQUE_PREFIX_LENGTH) {
-    readings.set(completion, SCORES.strong);
-  }
+  const strongBrands = listStrongWords(scoreCandidates(printed, brands));
+  const words = strongBrands.length > 0 ? strongBrands : listCompletion(printed, [...scores.keys()]);
+  for (const word of words) readings.set(word, SCORES.strong);
   return readings;
 }
 
@@ -94,20 +117,23 @@ export function createToken(printed: string): Token {
   const singular = singularize(printed);
   const listedWords = (ABBREVIATIONS.get(printed) ?? ABBREVIATIONS.get(singular) ?? []).map(singularize);
   // A brand's key has no possessive ending, which a till would print: "CARR" is carrots, not Carr's.
-  const isAbbreviation =
+  const isFoodAbbreviation =
     BRAND_KEYS.has(printed) && listedWords.some((word) => FOOD_WORDS.has(word)) && !FOOD_WORDS.has(printed);
-  const isWord = isKnownWord(singular) && !isAbbreviation;
-  if (!isWord && listedWords.length === 0) return { printed, readings: scoreUnknownWord(printed) };
+  const isWord = isKnownWord(singular) && !isFoodAbbreviation;
+  if (!isWord && listedWords.length === 0) {
+    const misreadWords = createWeakReadings(listMisreadWords(printed));
+    return { printed, readings: new Map([...misreadWords, ...scoreUnknownWord(printed)]) };
+  }
 
   // A short word or a listed abbreviation is also a weak reading of other words. If it names a food,
   // it can only be their start: "CKN APL" is not cooking apples.
   const namesFood = [singular, ...listedWords].some((word) => FOOD_WORDS.has(word));
-  const candidates = isWord && printed.length > 3 ? [] : listCandidateWords(printed);
-  const otherWords = scoreCandidates(
-    printed,
-    candidates.filter((word) => !namesFood || printed.length <= 2 || word.startsWith(printed)),
-  );
-  const readings = new Map<string, number>([...otherWords.keys()].map((word) => [word, SCORES.weak]));
+  const isCandidate = (word: string): boolean => {
+    if (isWord && printed.length > 3) return namesFood ? word === `${printed}ed` : word.startsWith(printed);
+    return (!namesFood && !isWord) || printed.length <= 2 || word.startsWith(printed);
+  };
+  const otherWords = scoreCandidates(printed, listCandidateWords(printed).filter(isCandidate));
+  const readings = createWeakReadings(otherWords.keys());
   listedWords.forEach((word, index) => readings.set(word, index === 0 ? SCORES.listed : SCORES.strong));
   if (isWord) readings.set(singular, SCORES.exact);
   return { printed, readings };

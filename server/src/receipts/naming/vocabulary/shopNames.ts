@@ -1,272 +1,456 @@
-import { parseFoodTable } from './parseTable';
+import { parseFoodTable } from '../parseTable';
 
 /** Names that only shops use for a food. They match like the catalog's names, in any order. */
 export const SHOP_NAMES = parseFoodTable(`
-  2% milk: light blue milk, lite milk, partly skimmed milk; almond milk: almond beverage
-  american cheese: american singles, cheese singles, white american, yellow american; apples: pacific rose
-  arugula: arugula salad, rocket salad; baby carrots: baby cut, baby peeled
-  bacon: bacon rashers, middle bacon, peameal, shortcut bacon, shoulder bacon; baking soda: bicarb soda
-  bay leaves: bay; bean sprouts: mung sprouts, soybean sprouts
-  beef roast: blade roast, bottom round roast, eye round roast, prime rib, rib roast, sirloin tip roast
-  beef roast: standing rib; beef tenderloin: eye fillet; beer: draught, hazy, hefeweizen
+  2% milk: light blue milk, lite milk, partly skimmed milk; almond milk: almond beverage, almond nondairy
+  american cheese: american singles, american slices, cheese food, cheese singles, deluxe american
+  american cheese: easy singles, white american, yellow american; anchovies: ikan bilis; apples: pacific rose
+  applesauce: apple pouches, apple squeeze; arugula: arugula salad, rocket salad, roquette, wild roquette
+  asian greens: a choy, amaranth, bayam, chinese spinach, en choy, malabar spinach, tong ho, tung ho
+  asian greens: yam leaves; baby carrots: baby cut, baby peeled
+  bacon: bacon ends, bacon lardon pieces, bacon medallions, bacon rashers, center cut bacon, cooking bacon
+  bacon: middle bacon, peameal, shortcut bacon, shoulder bacon; bacon bits: bacon crumbles, bacon pieces
+  baguette: baton, demi baguette, ficelle, flute bread, french loaf, white baton; baking soda: bicarb soda
+  bananas: cooking bananas, lady finger bananas; bay leaves: bay; bean sprouts: mung sprouts, soybean sprouts
+  beef: barbacoa, beef bulgogi, beef cheeks, beef goulash, beef milanesa, beef shabu, beef tendon, beef tongue
+  beef: shaved beef
+  beef roast: blade roast, bolar blade, bottom round roast, brisket point roast, cross rib roast
+  beef roast: eye round roast, inside round roast, outside round roast, roasting beef, roasting joint
+  beef roast: shoulder roast, sirloin tip roast, standing rib; beef tenderloin: eye fillet
+  beer: draught, hazy, hefeweizen
   bell peppers: mini peppers, pointed peppers, ramiro peppers, romano peppers, salad peppers
   bell peppers: tri color peppers; berries: berry blend, berry medley
-  biscuit dough: flaky biscuits, grands biscuits; black beans: frijoles negros
-  black pepper: pepper grinder, pepper mill; black tea: ceylon; blue cheese: blue crumbles, crumbled blue
-  bok choy: bok choy sprouts, shanghai choy; bottled water: distilled water, drinking water, purified water
-  bread: bread loaf, cob loaf, farmhouse white, half loaf, medium sliced, medium white, pain de campagne
-  bread: pane di casa, thick sliced, thick white, tin loaf, vienna loaf
-  bread rolls: barms, crusty rolls, finger rolls, hawaiian rolls, kaiser, morning rolls, pandesal, petit pain
-  bread rolls: pretzel buns, pretzel rolls, sandwich thins, slider buns, telera; broccoli: broccoli florets
-  brussels sprouts: brussels; burger buns: brioche burger, sandwich buns, seeded buns, sesame buns
-  burgers: angus patties, cheeseburger, chuck patties, ground beef patties, ground chuck patties
-  burgers: quarter pounders; butter: sweet cream butter; butter lettuce: bibb, boston lettuce
-  cabbage: drumhead, sugarloaf
-  cake: angel food, angel slices, bakewell, battenberg, lemon drizzle, loaf cake, madeira cake, mud cake
-  cake: red velvet, tres leches, victoria sponge; cake mix: super moist
-  candy: fruit chews, fruit jellies, lollies, sour belts, sour worms, taffy; canned chicken: chunk chicken
-  canned chili: chili no beans, chili with beans; canned corn: corn kernels, corn niblets, kernel corn
-  canned peaches: diced peaches, peach halves syrup, peach slices juice, peaches light syrup
+  bird's eye chilies: birdseye chilies, chili padi
+  biscuit dough: flaky biscuits, flaky layers, grands biscuits, homestyle biscuits, jumbo biscuits
+  biscuit dough: southern biscuits; black beans: frijoles negros; black pepper: pepper grinder, pepper mill
+  black tea: ceylon; blue cheese: blue crumbles, crumbled blue; blueberries: berry blue
+  bok choy: baby choy, bai cai, bok choy mui, bok choy sprouts, nai bai, pechay, pok choy, shanghai bok
+  bok choy: shanghai choy, shanghai greens, xiao bai cai
+  bottled water: alkaline water, artesian water, distilled water, drinking water, eau de source
+  bottled water: purified water; bratwurst: cheddarwurst, knockwurst, weisswurst
+  bread: batch loaf, best both, bread loaf, butter top, cob loaf, farmhouse loaf, farmhouse white, half loaf
+  bread: hi fibre loaf, medium sliced, medium white, milk loaf, pain de campagne, pain de mie, pain tranche
+  bread: pane di casa, potato loaf, sandwich loaf, split top, super soft loaf, texas loaf, thick sliced
+  bread: thick white, tin loaf, toast loaf, vienna loaf
+  bread rolls: barms, blaa, brioche slider, cobs rolls, crusty rolls, damper rolls, finger rolls, floury baps
+  bread rolls: hawaiian rolls, kaiser, lunch rolls, morning rolls, pandesal, petit pain, portuguese rolls
+  bread rolls: pretzel buns, pretzel rolls, sandwich skinnys, scotch rolls, slider buns, slider rolls
+  bread rolls: sweet rolls, telera, tiger rolls
+  breaded fish: battered cod, battered haddock, beer battered fillets, breaded cod, breaded flounder
+  breaded fish: breaded haddock, breaded plaice, breaded pollock, breaded sole, breaded tilapia, chip shop cod
+  breaded fish: chip shop fillets, crispy fish fillets, crumbed fish, crumbed hoki, oven bake crumb
+  broccoli: broccoli florets; brussels sprouts: brussels
+  burger buns: brioche burger, sandwich buns, seeded buns, sesame buns
+  burgers: angus patties, beef quarter pounders, cheeseburger, chuck patties, grill steaks
+  burgers: ground beef patties, ground chuck patties, quarter pounders, rissoles, sirloin patties
+  burgers: sliders beef, smash burgers, wagyu patties
+  butter: butter quarters, butter solids, cultured butter, european butter, semi soft butter
+  butter: spreadable butter, sweet cream butter, whipped butter; butter lettuce: bibb, boston lettuce
+  cabbage: beijing cabbage, drumhead, flat cabbage, round cabbage, sugarloaf, taiwan cabbage, york cabbage
+  cake: angel food, angel slices, bakewell, banana cake, barmbrack, battenberg, butter cake, caterpillar cake
+  cake: cherry bakewells, chiffon, creme cake, gateau, layer cake, lemon drizzle, lemon slices, loaf cake
+  cake: madeira cake, marble cake, mud cake, red velvet, sheet cake, swiss gateau, tray bake, tres leches
+  cake: victoria sponge; cake mix: super moist
+  candy: cola bottles, fizzy cola bottles, fizzy sweets, fruit chews, fruit jellies, hard candy, jelly snakes
+  candy: lollies, midget gems, party mix lollies, rock candy, sour belts, sour straws, sour worms
+  candy: strawberry laces, sweet shop, taffy; canned chicken: chunk chicken
+  canned chili: chili no beans, chili with beans
+  canned chopped tomatoes: diced tomatoes chilies, finely chopped tomatoes, polpa, tomatoes green chilies
+  canned corn: corn kernels, corn niblets, golden corn, kernel corn, peaches cream corn, super sweet kernels
+  canned corn: sweetcorn water; canned green beans: cut green beans, french style green beans
+  canned peaches: delmonte peaches, diced peaches, peach cups, peach halves syrup, peach slices juice
+  canned peaches: peaches juice, peaches light syrup, sliced peaches syrup, yellow cling
   canned pineapple: crushed pineapple, pineapple chunks juice, pineapple slices juice, pineapple tidbits
-  canned tuna: albacore, chunk light, light tuna, solid white albacore, tuna brine, tuna chunks, tuna flakes
-  canned whole tomatoes: peeled tomatoes; canola oil: canola; carrots: chantenay
-  cereal: choco hoops, choco pillows, cocoa rice, corn squares, crisp rice, crispy rice, crunch berries
-  cereal: frosted flake, frosted shredded wheat, frosted wheats, fruit fibre, fruit rings, honey hoops
-  cereal: honey oat clusters, honey oat flakes, honey oats, hoops, malted wheats, malties, multigrain hoops
-  cereal: oat clusters, oat flakes, oat squares, rice pops, rice snaps, rice squares, toasted oats
-  cereal: wheat squares
-  cheddar: cheddar bar, cheddar jack, cheddar sticks, cheese tasty, mature cheese, mild cheese, old cheese
-  cheddar: sharp cheese, tasty block, vintage cheese
-  cheese: cheese bar, cheese blend, fancy shredded, finely shredded, four cheese blend, italian blend cheese
-  cheese: pizza cheese, shredded blend, three cheese blend
-  cherry tomatoes: cherry vine tomatoes, cherubs, cocktail tomatoes, perino, piccolo tomatoes
-  cherry tomatoes: snacking tomatoes, sweet solanato; chicken: chicken steaks
-  chicken breasts: boneless skinless breast, chicken cutlets, chicken escalopes, chicken fillets
-  chicken breasts: chicken sizzlers, split breast; chicken legs: chicken maryland, leg quarters
-  chicken noodle soup: chicken noodle; chicken sausages: chicken apple
-  chicken tenders: chicken fingers, mini fillets; chicken thighs: thigh cutlets, thigh fillets
-  chicken wings: chicken nibbles, party wings, wing sections; chickpeas: garbanzo, kabuli chana, kala chana
+  canned tomatoes: italian peeled, pomodori pelati
+  canned tuna: albacore, chunk light, chunk white, flaked light, flaked tuna, light tuna, skipjack
+  canned tuna: solid light, solid white albacore, tuna brine, tuna chunks, tuna creations, tuna flakes
+  canned tuna: tuna pouch, tuna springwater
+  canned whole tomatoes: peeled tomatoes, plum tomatoes juice, tomatoes whole basil; canola oil: canola
+  carrots: chantenay
+  cereal: apple cinnamon os, bran cereal, choco hoops, choco pillows, choco pops, choco rice, choco shells
+  cereal: cinnamon crunch, cinnamon squares, cocoa rice, corn squares, crisp rice, crispy oats, crispy rice
+  cereal: crunch berries, crunchy flakes, frosted flake, frosted shredded wheat, frosted wheats, fruit fibre
+  cereal: fruit rings, fruit rounds, honey hoops, honey nut flakes, honey nut os, honey oat clusters
+  cereal: honey oat flakes, honey oats, honey puffs, hoops, joes os, malted wheats, malties
+  cereal: marshmallows stars, multigrain hoops, oat clusters, oat flakes, oat squares, puffed wheat, rice pops
+  cereal: rice snaps, rice squares, special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
+  cheddar: cheddar bar, cheddar jack, cheddar sticks, cheese tasty, everyday cheese, extra tasty
+  cheddar: mature cheese, medium cheese, mild cheese, old cheese, seriously sharp, sharp cheese, strong bitey
+  cheddar: tasty block, vintage cheese
+  cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese snack, cheese tray, fancy shredded
+  cheese: finely shredded, four cheese blend, italian blend, italian blend cheese, italian shredded
+  cheese: pizza blend, pizza cheese, quesadilla cheese, queso quesadilla, shredded blend, three cheese blend
+  cheese: toscano; cherry tomatoes: angel sweet, baby roma, cherry vine tomatoes, cherubs, cocktail tomatoes
+  cherry tomatoes: constellation tomatoes, flavor bombs, glorys, medley tomatoes, mini roma, perino
+  cherry tomatoes: piccolo tomatoes, rosa tomatoes, snacking tomatoes, sugar bombs, sugar plum tomatoes
+  cherry tomatoes: sugardrop, sunburst tomatoes, sweet solanato, tomatoes medley, wild wonders, zima
+  chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken frames, chicken shawarma
+  chicken: chicken souvlaki, chicken steaks, kampong chicken
+  chicken breasts: boneless breast, boneless skinless breast, breast fillets, breast portions, chicken cutlets
+  chicken breasts: chicken escalopes, chicken fillets, chicken sizzlers, chicken supremes, split breast
+  chicken breasts: thin sliced breast; chicken drumsticks: chicken drumstick fillets, lovely legs
+  chicken legs: chicken maryland, leg quarters; chicken noodle soup: chicken noodle
+  chicken nuggets: chicken chunks breaded, chicken fries, chicken poppers, chicken pops, dino nuggets, karaage
+  chicken sausages: chicken apple
+  chicken tenders: breast strips, breast tenders, chicken fingers, crispy strips, inner fillets, mini fillets
+  chicken thighs: thigh cutlets, thigh fillets
+  chicken wings: buffalo wings, chicken drumlets, chicken nibbles, mid joint wings, mid wings, party wings
+  chicken wings: wing portions, wing sections
+  chickpeas: ceci, chana, chole, garbanzo, kabuli chana, kala chana
   chili flakes: pepper crushed, pepper flakes
-  chilies: anaheim peppers, cubanelle peppers, finger chilies, fresno peppers, hatch chilies, long hot peppers
-  chilies: pasilla peppers; chinese yam: japanese yam
-  chocolate: chocolate almonds, chocolate block, chocolate coins, chocolate raisins, chocolate slab, pralines
+  chilies: anaheim peppers, caribe peppers, cayenne chilies, cubanelle peppers, finger chilies, finger hot
+  chilies: fresno peppers, hatch chilies, hungarian peppers, korean peppers, long chilies, long green peppers
+  chilies: long hot peppers, manzano peppers, pasilla peppers; chinese sausages: lap xuong, taiwanese sausages
+  chinese yam: japanese yam
+  chocolate: advent calendar, chocolate almonds, chocolate assortment, chocolate block, chocolate box
+  chocolate: chocolate bunny, chocolate caramels, chocolate coins, chocolate covered almonds
+  chocolate: chocolate peanuts, chocolate raisins, chocolate seashells, chocolate slab, chocolate squares
+  chocolate: fruit nut chocolate, nonpareils, peppermint bark, pralines, selection box, truffles
+  chocolate: whole nut chocolate
+  chocolate biscuits: chocolate chunk biscuits, chocolate rounds, chocolate thins, chocolate wheaties
   chocolate chips: morsels, semi sweet chips, semisweet chips
-  chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree; cilantro: coriander bunch, dhania
-  clementines: murcott, soft citrus, sumo citrus
-  coffee: breakfast blend, classic roast, dark roast, espresso roast, french roast, gold blend, ground roast
-  coffee: house blend, light roast, medium roast, pike place, plunger, whole bean; coffee pods: kcup
-  colby jack: cojack, marble cheese, marble jack; coleslaw: slaw
-  condensed milk: sweet condensed, sweetened condensed
-  cooked chicken: barbecue chicken, chicken tikka pieces, fried chicken, hot chicken, roasted chicken
-  cooked chicken: whole cooked chicken
-  cookies: anzac, bourbon creams, garibaldi, ginger snaps, gingerbread, malted milk, milk arrowroot
-  cookies: nice biscuits, shortcake biscuits, snickerdoodles, stroopwafels, wafer rolls
+  chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
+  choy sum: cai xin, caixin, choy sim, chye sim, yau choy, yu choi
+  cilantro: chinese parsley, coriander bunch, dhania, dhaniya, kothmir
+  clementines: easy peel citrus, easy peel oranges, honey murcott, lukan, murcott, naartjies, orri, pixies
+  clementines: ponkan, soft citrus, sumo citrus, sweetclems, tangors
+  coffee: arabica beans, breakfast blend, caffe verona, classic roast, colombian roast, colombian supremo
+  coffee: dark roast, donut blend, espresso roast, filter coffee, french roast, gold blend, ground roast
+  coffee: house blend, italian roast, kona blend, kopi, light roast, medium roast, morning blend
+  coffee: original roast, pike place, pike roast, plunger, rich roast, roast ground, veranda, whole bean
+  coffee creamer: coffee enhancer, coffee whitener, french vanilla creamer, sweet cream creamer
+  coffee pods: coffee cups, donut shop cups, espresso capsules, espresso pods, k cups pods, kcup, lungo
+  coffee pods: ristretto, single serve coffee; colby jack: cojack, marble cheese, marble jack; coleslaw: slaw
+  coleslaw mix: angel hair slaw, coleslaw kit, dry slaw, kale slaw, rainbow slaw, shredded slaw, slaw kit
+  coleslaw mix: tri color coleslaw, tri color slaw; condensed milk: sweet condensed, sweetened condensed
+  cooked chicken: barbecue chicken, chicken tikka pieces, chicken tikka slices, chook, cooked chicken slices
+  cooked chicken: flame grilled chicken, fried chicken, grilled chicken strips, hot chicken
+  cooked chicken: hot cooked chicken, pulled chicken, roasted chicken, whole cooked chicken
+  cookies: all butter biscuits, anzac, assorted creams, bourbon creams, bourbons, butter cookies
+  cookies: choc chunk cookies, garibaldi, ginger snaps, ginger thins, gingerbread, jam creams, jam rings
+  cookies: khari, lemon puffs, malted milk, marie biscuits, milk arrowroot, nankhatai, nice biscuits
+  cookies: nice creams, oat crumbles, oaties, shortcake biscuits, snickerdoodles, speculoos, stroopwafels
+  cookies: sugar wafers, vanilla wafers, wafer rolls, wine biscuits
   cooking spray: canola spray, nonstick spray
-  cordial: apple blackcurrant squash, blackcurrant nas, double strength squash, high juice, nas squash
-  cordial: orange nas, summer fruits squash; cornbread mix: corn muffin mix, jiffy corn muffin
-  corned beef: corned silverside; cornflakes: corn flake cereal; cornstarch: argo starch
-  crackers: arnotts shapes, oyster crackers, rosemary crisps, table water, water biscuits, water thins
+  cordial: apple blackcurrant squash, blackcurrant drink, blackcurrant nas, diluting juice
+  cordial: double strength squash, high juice, lemon barley, lemon squash, lime squash, nas squash
+  cordial: orange barley, orange nas, orange pineapple squash, quadruple strength, summer fruits squash
+  cordial: tropical squash
+  corn: bicolor corn, cobettes, corn cobettes, corn ears, mealies, white corn, yellow corn
+  cornbread mix: corn muffin mix, jiffy corn muffin; corned beef: corned silverside
+  cornflakes: corn flake cereal; cornstarch: argo starch
+  crackers: arnotts shapes, buttery rounds, cheese thins, entertainer crackers, fig olive crisps
+  crackers: golden rounds, oyster crackers, pita crackers, rice thins, rosemary crisps, sandwich crackers
+  crackers: savoury biscuits, snack crackers, soda crackers, table water, thin wheat, water biscuits
+  crackers: water thins, wheat crackers, woven wheats
+  cream: cooking cream, dessert cream, fresh cream, pouring cream
+  cream cheese: cream cheese bar, cream cheese block, garlic herb soft cheese, schmear, whipped cream cheese
   cream of chicken soup: cream chicken; cream of mushroom soup: cream mushroom
   cremini mushrooms: baby bella, baby portobello, cremini; crusty bread: tiger bread, tiger loaf
-  cucumber: continental cucumber, lebanese cucumber, salad cucumber, telegraph cucumber; cumin seeds: jeera
-  curry powder: ground curry, madras powder; curry sauce: cooking sauce
+  cucumber: burpless, continental cucumber, dosakai, field cucumber, hothouse cucumber, japanese cucumber
+  cucumber: kirby, lebanese cucumber, long english, pickling cucumbers, qukes, salad cucumber
+  cucumber: seedless cucumber, telegraph cucumber; cumin seeds: jeera
+  curry powder: ground curry, madras powder
+  curry sauce: balti sauce, bhuna sauce, chip shop curry, cooking sauce, jalfrezi sauce, katsu curry sauce
+  curry sauce: madras sauce, rogan josh sauce, tikka sauce, vindaloo sauce
+  daikon: chinese radish, korean radish, lo bok, muli, white radish
   dark chocolate: bittersweet bar, cocoa dark chocolate, dark chocolate bar
-  deli meat: chicken roll, cooked meat, devon, luncheon, montreal smoked meat, smoked meat
-  deli turkey: bh turkey, boarshead turkey, buddig turkey, hillshire turkey, honey turkey, om turkey
-  deli turkey: oscarmayer turkey, oven roasted turkey, ovengold turkey, shaved turkey
+  deli meat: chicken loaf, chicken roll, cooked meat, deli chicken, devon, luncheon, luncheon sausage
+  deli meat: montreal smoked meat, olive loaf, shaved chicken, sliced chicken breast, smoked meat, strasburg
+  deli meat: wafer thin chicken
+  deli turkey: bh turkey, boarshead turkey, buddig turkey, cracked pepper turkey, hillshire turkey
+  deli turkey: honey turkey, mesquite turkey, om turkey, oscarmayer turkey, oven roasted turkey
+  deli turkey: ovengold turkey, shaved turkey, turkey lunchmeat, turkey slices, wafer thin turkey
   diced tomatoes: petite diced; digestive biscuits: chocolate digestives, milk chocolate digestives
-  dip: artichoke dip, eggplant dip, onion dip, spinach dip
-  donuts: apple fritters, crullers, timbits, yum yums; dried fruit: fruit mix
-  drink mix: lemonade drink mix, lemonade mix; dumplings: mandu, shumai; egg whites: egg beaters
-  eggs: barn eggs, colony eggs, large white eggs, white eggs; english muffins: breakfast muffins
-  everything bagel seasoning: everything but bagel, everything seasoning
-  feta: greek salad cheese, salad cheese; fish: battered fillets, crumbed fillets
+  dip: artichoke dip, bean dip, beetroot dip, buffalo chicken dip, capsicum dip, eggplant dip
+  dip: french onion dip, layer dip, onion dip, queso dip, ranch dip, sour cream chive dip, spinach dip
+  donuts: apple fritters, berliners, boston creme, crullers, donettes, glazed rings, koeksisters, long johns
+  donuts: paczki, ring donuts, timbits, yum yums
+  dried fruit: dried banana, dried berries, dried papaya, dried peaches, dried strawberries, fruit mix
+  drink mix: drink enhancer, drink sticks, electrolyte mix, hydration mix, lemonade drink mix, lemonade mix
+  drink mix: water enhancer
+  dumplings: jiaozi, mandu, momos, pelmeni, shu mai, shumai, siew mai, soup dumplings, tang yuan
+  dumplings: xiao long bao; egg whites: egg beaters
+  eggplant: baingan, chinese eggplant, graffiti eggplant, japanese eggplant, ravaiya, talong
+  eggs: barn eggs, blacktail, caged eggs, colony eggs, kampong eggs, large white eggs, mixed weight
+  eggs: omega eggs, white eggs; energy drink: energy can, energy shot, energy zero, yerba mate
+  english muffins: breakfast muffins; everything bagel seasoning: everything but bagel, everything seasoning
+  feta: greek salad cheese, salad cheese
+  firm tofu: medium firm tofu, pressed tofu, super firm tofu, tau kwa, taukwa
+  fish: basa steaks, batang, battered fillets, carp, croaker, crumbed fillets, drum fish, hilsa, kingklip
+  fish: mullet, ribbon fish, rohu, smelt, snoek, tenggiri, threadfin
+  fish balls: cuttlefish balls, fish tofu, fishballs, lobster balls
   fish sticks: breaded fish sticks, cod fingers, cod sticks, gortons sticks, haddock fingers, omega fingers
-  fish sticks: pollock fingers, salmon fingers; flatbreads: lebanese bread, turkish bread
-  flour: high grade flour, maida, standard flour
-  french fries: beer batter chips, chunky chips, crinkle chips, crinkle cut, home chips, shoestring
-  french fries: steak fries, straight cut chips, waffle fries; fresh mozzarella: ciliegine, mozzarella pearls
-  fruit salad: fruit bowl, fruit medley, fruit platter, fruit tray, melon medley, mixed fruit
+  fish sticks: pollock fingers, salmon fingers
+  flatbreads: gyro bread, khobz, lebanese bread, piadina, sangak, turkish bread, wraps flatbread
+  flavored milk: vanilla milk; flour: high grade flour, maida, standard flour
+  french fries: beer batter chips, chunky chips, crinkle chips, crinkle cut, crinkle cut potatoes
+  french fries: crinkle fries, crinkle potatoes, fast food fries, frites, gastro chips, golden crinkles
+  french fries: home chips, homestyle chips, micro chips, shoestring, shoestring potatoes, skin on fries
+  french fries: slap chips, steak cut chips, steak fries, straight cut chips, superfries, thin cut chips
+  french fries: triple cooked chips, waffle fries; fresh mozzarella: ciliegine, mozzarella pearls
+  fried tofu: aburaage, inari, soy puffs, tau pok, taupok, tofu puff
+  frozen vegetables: broccoli normandy, california blend, country mix, normandy blend, oriental blend
+  frozen vegetables: peas carrots, peas corn, southwest blend, steam vegetables, winter blend
+  fruit cocktail: fruit bowls juice, fruit pots, mandarin cups, mixed fruit cups, two fruits
+  fruit salad: cut fruit, fruit bowl, fruit chunks, fruit medley, fruit platter, fruit tray, melon medley
+  fruit salad: melon mix, mixed fruit, rainbow fruit, tropical fruit salad; gai lan: gailan, kailan
   garlic: garlic whole cloves, peeled garlic
-  garlic bread: cheese garlic bread, dough balls, garlic flatbread, texas garlic, texas toast
-  goat cheese: goat log; graham crackers: grahams; granola: granola cereal; granola bars: chewy granola
-  grapes: cotton candy grapes; green apples: granny
-  green beans: dwarf beans, haricots verts, round beans, stringless beans
-  green bell peppers: green sweet peppers; green onions: bunching onions
-  ground beef: ground angus, lean ground, lean mince, premium mince, prime mince; gummies: gummy
-  half-and-half: half half creamer
-  ham: black forest ham, champagne ham, french ham, ham steaks, honey ham, leg ham, spiral ham, virginia ham
-  ham: wafer thin ham, wiltshire; heavy cream: dollop cream, pure cream; hot cross buns: hot x buns
-  hot dog buns: hotdog buns, hotdog rolls
-  hot dogs: ballpark beef, bun length hot dogs, bun size hot dogs, nathans beef, red hots
-  hummus: hummous, humous; ice cream: frozen dairy dessert, neapolitan
+  garlic bread: cheese garlic bread, dough balls, garlic breadsticks, garlic ciabatta, garlic flatbread
+  garlic bread: garlic pizza bread, garlic tear share, texas garlic, texas toast
+  glass noodles: bean thread, bean vermicelli, dangmyeon, sweet potato noodles, tang hoon
+  goat cheese: goat log; graham crackers: grahams; granola: granola cereal
+  granola bars: baked oat bars, chewy bars, chewy dipped, chewy granola, crunchy bars, dipped bars
+  granola bars: dipped granola, fruit bars, fruit grain bars, oat slices, oaty bars, sweet salty bars
+  grapes: candy snaps, cotton candy grapes, flame grapes, grapes selection, kyoho, shine muscat
+  green apples: granny
+  green beans: beans round, bobby beans, dwarf beans, french cut beans, haricots verts, round beans
+  green beans: sliced beans, stringless beans, trimmed beans; green bell peppers: green sweet peppers
+  green onions: bunch onions, bunching onions, negi, shallots bunch, spring eschallot, spring onion bunch
+  ground beef: beef mince steak, extra lean ground, ground angus, ground beef roll, ground brisket
+  ground beef: ground wagyu, kheema, lean ground, lean mince, lean steak mince, premium mince, prime mince
+  ground beef: round mince, savoury mince, star mince, topside mince; guava: guayaba
+  gummies: fruit gums, gold bears, gummy, gummy rings, gummy sharks, jelly sweets, peach rings, sour gummy
+  half-and-half: 10% cream, half half creamer
+  ham: black forest ham, boiled ham, breaded ham, champagne ham, cooked ham slices, crumbed ham, french ham
+  ham: gypsy ham, ham off bone, ham trimmings, honey ham, honey roast ham, leg ham, manuka ham, rosemary ham
+  ham: shaved ham, spiral ham, tavern ham, virginia ham, wafer thin ham, wiltshire
+  hash browns: potato crowns, potato patties, potato puffs, potato smiles, potatoes obrien, tasti taters
+  hash browns: tater crowns, tater puffs, tater rounds
+  heavy cream: 33% cream, 35% cream, dollop cream, extra thick cream, pure cream, whipping 35%
+  herbal tea: barley tea, chrysanthemum tea, fruit infusion, ginger tea, herbal infusion, hibiscus tea
+  herbal tea: lemon ginger tea, sleepytime, throat coat
+  hot chocolate: cocoa marshmallows, hot cocoa marshmallows, instant hot chocolate, milk chocolate cocoa
+  hot cross buns: hot x buns; hot dog buns: hotdog buns, hotdog rolls
+  hot dogs: ballpark beef, beef franks, bun length hot dogs, bun size hot dogs, cocktail franks, frankfurts
+  hot dogs: jumbo franks, meat franks, nathans beef, red hots, skinless franks, smokies, viennas
+  hummus: hummous, humous
+  ice cream: cherry garcia, chunky monkey, frozen custard, frozen dairy dessert, hokey pokey, kulfi
+  ice cream: moose tracks, neapolitan, phish food, raspberry ripple, soft scoop
   ice cream cones: cake cones, sugar cones, wafer cones, waffle cones
-  iced coffee: cappuccino, cold coffee, iced latte, iced long black, iced mocha
-  iced tea: ice tea, lemon ice tea, peach ice tea, unsweet tea, unsweetened tea
-  imitation crab: krab, seafood extender, seafood sticks; instant coffee: coffee granules
-  instant mashed potatoes: potato flakes
-  instant noodles: beef flavor noodles, bowl noodles, chicken flavor noodles, curry noodles, maggi noodles
-  instant noodles: minute noodles, myun, noodle bowl, noodle cup, ramen cup, ramyeon, ramyun
-  juice: aloe drink, fruit cocktail juice, fruit nectar, juice cocktail, multivitamin drink, nectar
-  juice: orange drink, peach nectar, tropical drink; kalamata olives: kalamata
-  kidney beans: rajma, red kidney; lamb: lamb fillet, lamb ribs, lamb rump, lamb steaks
+  ice pops: bomb pop, freezies, fruit pops, fruit splits, ice blocks, iceblocks, italian ice, paletas
+  ice pops: rocket lollies
+  iced coffee: caffe latte, canned coffee, cappuccino, caramel latte, caramel macchiato, cold coffee
+  iced coffee: doubleshot, iced latte, iced long black, iced mocha, mocha drink, nitro brew
+  iced tea: arnold palmer, green tea drink, ice tea, lemon ice tea, lemon tea drink, oolong drink
+  iced tea: peach ice tea, peach tea, tea lemonade, unsweet tea, unsweetened tea
+  imitation crab: crab delights, crab flakes, kanikama, krab, seafood extender, seafood highlighter
+  imitation crab: seafood sticks
+  indian sweets: burfi, chikki, gajar halwa, kaju katli, laddu, mithai, mysore pak, peda, rasmalai
+  instant coffee: blend 43, coffee granules, coffee mix, coffee sachets, gold instant, nescafe original
+  instant coffee: rich roast instant; instant mashed potatoes: potato flakes
+  instant noodles: beef flavor noodles, bibim men, bowl noodles, chicken flavor noodles, curry noodles
+  instant noodles: instant noodle bowl, kimchi ramen, maggi noodles, masala noodles, mee goreng
+  instant noodles: minute noodles, myun, noodle bowl, noodle cup, noodle soup bowl, ramen cup, ramyeon, ramyun
+  instant noodles: shin black, stir fry ramen, tonkotsu ramen, yakisoba bowl; jam: fruit conserve, kaya
+  jasmine rice: fragrant rice, hom mali, scented rice, thai fragrant
+  juice: aloe drink, aloe vera drink, apple drink, apple mango drink, breakfast juice, cran apple, cran cherry
+  juice: cran grape, cran mango, cran pineapple, cran raspberry, cranberry cocktail, fruit blend juice
+  juice: fruit cocktail juice, fruit nectar, grape drink, juice blend, juice cocktail, lychee drink
+  juice: mango drink, multivitamin drink, nectar, orange drink, peach nectar, tropical drink, tropical juice
+  kalamata olives: kalamata; kale: kalettes, redbor, tuscan cabbage; kidney beans: rajma, red kidney
+  lamb: lamb backstrap, lamb breast, lamb fillet, lamb knuckles, lamb riblets, lamb ribs, lamb rump
   lamb chops: forequarter chops, lamb loin chops; lentils: lentil beans
-  lettuce: coral lettuce, fancy lettuce, green leaf, green oak, oak leaf, red leaf, red oak
-  light cream: coffee cream, table cream
+  lettuce: artisan lettuce, coral lettuce, fancy lettuce, frillice, frilly lettuce, gourmet lettuce
+  lettuce: green leaf, green oak, lollo rosso, oak leaf, oakleaf, red leaf, red oak, salanova
+  lettuce: shredded iceberg, sweet gem; light cream: 18% cream, coffee cream, table cream
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
   mac and cheese: velveeta shells; mangoes: champagne mangoes, honey mangoes
-  margarine: baking spread, butter substitute, olive spread, soft spread, sunflower spread
-  mashed potatoes: mash potatoes; meat pie: mince cheese pie, steak bake, steak kidney pie, steak slice
-  mexican cheese blend: fiesta blend, mexican blend, mexican shredded, taco blend
-  milk chocolate: milk chocolate bar; mint: pudina; mints: mint imperials
+  margarine: baking spread, butter substitute, soft spread, sunflower spread
+  mashed potatoes: buttery mash, colcannon, creamy mash, mash potatoes
+  meat pie: beef mince pie, butter chicken pie, cheese onion pasty, chicken bake, chicken leek pie
+  meat pie: chicken mushroom pie, curry puffs, jamaican patties, mince cheese pie, party pies
+  meat pie: pepper steak pie, steak ale pie, steak cheese pie, steak gravy pie, steak kidney pie, steak slice
+  meat pie: tourtiere
+  melon: canary melon, casaba, hami, korean melon, piel de sapo, santa claus melon, spanspek, yellow melon
+  mexican cheese blend: fiesta blend, mexican blend, mexican four cheese, mexican shredded
+  mexican cheese blend: mexican style blend, nacho blend, taco blend, tex mex cheese, tex mex shredded
+  milk: filtered milk, long life milk, uht milk, ultra filtered; milk chocolate: milk chocolate bar
+  mint: pudina; mints: mint imperials; mixed herbs: herb blend, italian herb blend
   moringa pods: saragva, vegetable drumsticks; mozzarella: pizza mozzarella
   multigrain bread: 12 grain, 21 grain, 7 grain, 9 grain, grain toast, mixed grain, multigrain toast
-  multigrain bread: seeded batch, seeded loaf, soy linseed; mushrooms: swiss browns; mustard: frenchs yellow
-  napa cabbage: napa, wombok; navy beans: great northern
-  noodles: chow mein noodles, hakka noodles, pancit, stir fry noodles, straight to wok, yakisoba
-  oat milk: oat barista, oat beverage; oats: instant oatmeal
-  oil: blended oil, mustard oil, rice bran oil, soybean oil; olive oil: olive extra virgin
-  olives: castelvetrano, manzanilla, olive bar; orange juice: orange juicy bits, orange with bits
-  oranges: juice oranges; pain au chocolat: pain au chocolate
-  pancake syrup: lite syrup, original syrup, table syrup; parmesan: parmesan reggiano, parmigiano
-  pasta sauce: arrabbiata, bolognese pasta sauce, napoletana, pasta bake sauce, pomodoro sauce, puttanesca
-  pasta sauce: stir through, tomato basil sauce, vodka sauce; pasta side dish: pasta sides
-  pastries: bear claws, cinnamon swirl, maple pecan plait, pain aux raisins, palmiers
+  multigrain bread: seeded batch, seeded loaf, soy linseed; mung beans: green gram, moong, moong whole, mung
+  mushrooms: baby buttons, cup mushrooms, field mushrooms, king trumpet, lions mane, portabellini
+  mushrooms: seafood mushrooms, straw mushrooms, swiss browns, white buttons; mustard: frenchs yellow
+  napa cabbage: napa, wombok, wong bok; navy beans: great northern
+  noodles: ban mian, chow mein noodle, chow mein noodles, hakka noodles, knife cut noodles, konjac noodles
+  noodles: lo mein noodles, mee kia, mee pok, mee sua, naengmyeon, pancit, ribbon noodles, shanghai noodles
+  noodles: shirataki, singapore noodles, stir fry noodles, straight to wok, wonton noodles, yakisoba
+  noodles: yellow noodles; nuts: nut medley, nut mix, nut selection, party nuts
+  oat milk: barista edition, barista oat, oat barista, oat beverage, oat original drink
+  oats: instant oatmeal, jumbo oats, maple brown sugar oatmeal, oat bran, oat sachets, oatlets, overnight oats
+  oats: porridge sachets, scottish oats; oil: blended oil, mustard oil, rice bran oil, soybean oil
+  okra: ladies finger, lady finger okra, ladys finger; olive oil: olive extra virgin
+  olives: castelvetrano, manzanilla, olive bar
+  orange juice: orange calcium, orange concentrate, orange juicy bits, orange no pulp, orange pulp free
+  orange juice: orange some pulp, orange with bits, squeezed orange; oranges: juice oranges
+  pain au chocolat: pain au chocolate; pancake syrup: lite syrup, original syrup, table syrup
+  parmesan: parmesan reggiano, parmigiano
+  pasta: cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills, pasta spirals
+  pasta: pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
+  pasta salad: chicken bacon pasta, couscous salad, pasta pot, tomato basil pasta
+  pasta sauce: arrabbiata, bolognese pasta sauce, four cheese sauce, garden combo, lasagna sauce
+  pasta sauce: mushroom pasta sauce, napoletana, pasta bake sauce, pomodoro sauce, puttanesca, ragu sauce
+  pasta sauce: roasted garlic sauce, stir through, sugo, sunday sauce, tomato basil sauce, tomato herb sauce
+  pasta sauce: tomato mascarpone sauce, traditional sauce, vodka sauce; pasta side dish: pasta sides
+  pastries: almond danish, apple lattice, bear claws, butter tarts, cheese twist, chocolate twist
+  pastries: cinnamon swirl, custard slice, eccles, elephant ears, kolaches, maple pecan plait
+  pastries: pain aux raisins, palmiers, pastel de nata, pecan plait, scrolls, vanilla slice
   peanut butter: peanut butter spread; pears: beurre bosc
-  pickles: baby dill, bread butter chips, dill chips, dill slices, dill spears, dill stackers, dills
-  pickles: garlic dill, hamburger dill, kosher dill, polish dill, whole dill, zesty dill; pinto beans: pinto
-  pizza: classic crust pizza, deep dish, deep pan, hawaiian pizza, margherita, meat feast, meat lovers
-  pizza: rising crust, rising crust pizza, stonebaked pepperoni, stuffed crust, stuffed crust pizza
-  pizza: thin crispy, thin crust, thin crust cheese, thin crust pepperoni, thin crust pizza
-  pizza rolls: totinos rolls
-  pork: pork cushion, pork medallions, pork ribeye, pork rump, pork sirloin, pork stir fry
-  pork chops: loin chops, pork cutlets; pork ribs: back ribs, country style ribs, side ribs, st louis ribs
+  pepperoni: pepperoni minis, pepperoni slices, turkey pepperoni
+  pickles: baby dill, bread butter chips, burger pickles, dill chips, dill pickle spears, dill slices
+  pickles: dill spears, dill stackers, dills, garlic dill, gherkins sliced, half sour, hamburger dill
+  pickles: kosher dill, pickle spears, polish dill, sandwich stackers, sweet gherkins, whole dill
+  pickles: yum yum pickles, zesty dill; pinto beans: pinto
+  pizza: bbq chicken pizza, cheese feast, cheese tomato pizza, crust pizza, deep dish, deep pan
+  pizza: four cheese pizza, four meat, hawaiian pizza, margherita, meat feast, meat lovers, party pizza
+  pizza: pepperoni passion, quattro formaggi, rising crust, stonebaked pepperoni, stuffed crust, thin crispy
+  pizza: thin crust, three meat, wood fired, woodfired; pizza rolls: totinos rolls
+  pork: pork bones, pork cheek, pork cushion, pork feet, pork jowl, pork medallions, pork neck bones
+  pork: pork ribeye, pork riblets, pork rump, pork shabu, pork sirloin, pork skin, pork stir fry, pork strips
+  pork: pork trotters; pork belly: belly slices, belly strips, pork rashers, samgyeopsal, side pork
+  pork chops: assorted chops, center cut chops, loin chops, loin steaks, pork cutlets, pork shoulder steaks
+  pork chops: rib chops, sirloin chops; pork ribs: back ribs, country style ribs, side ribs, st louis ribs
   pork sausages: pork apple sausages, pork fennel sausages, pork leek sausages
-  pork shoulder: boston butt, pork leg, pork picnic, pork scotch
-  potato chips: kettle chips, prawn cocktail crisps, ready salted, ripple chips, salt vinegar
-  potatoes: dutch cream, maris piper, roast potatoes, roasties, spuds
-  pumpkin: crown pumpkin, jap pumpkin, pie pumpkin; pumpkin purée: libbys pumpkin, pure pumpkin
-  quiche: quiche lorraine; ready meal: hot food bar; red bell peppers: red sweet peppers
-  red wine: beaujolais, bordeaux, cab sauv, cabernet merlot, carmenere, primitivo, red blend
-  rice: calrose, idli rice, medium grain, parboiled, pilau rice, ponni, sona masoori
+  pork shoulder: boston butt, pork blade, pork butt roast, pork picnic, pork scotch, pork shoulder blade
+  pork shoulder: pork shoulder roast, shoulder butt
+  potato chips: all dressed, cheddar sour cream, crinkle crisps, dill pickle chips, handcooked, ketchup chips
+  potato chips: kettle chips, party ripple, party wavy, potato hoops, potato snacks, potato sticks
+  potato chips: prawn cocktail crisps, ready salted, ridged chips, ripple chips, rippled chips
+  potato chips: salt malt vinegar, salt vinegar, sea salt vinegar, sour cream onion, variety crisps
+  potato chips: wavy chips
+  potatoes: all rounder, aloo, baby pearl, brushed potatoes, chat potatoes, creamer potatoes, dutch cream
+  potatoes: kerr pinks, little potatoes, maris piper, mini potatoes, miniature potatoes, petite potatoes
+  potatoes: queens potatoes, roast potatoes, roasties, roosters, spuds
+  protein shake: meal replacement, nutrition drink, protein milk, protein smoothie
+  pudding: bread pudding, chocolate dessert, chocolate pots, creamed rice, dessert pots, sponge pudding
+  pudding: sticky toffee, tapioca pudding
+  pumpkin: buttercup squash, crown pumpkin, grey pumpkin, jap pumpkin, kent pumpkin, pie pumpkin
+  pumpkin: queensland blue, sugar pumpkin; pumpkin purée: libbys pumpkin, pure pumpkin
+  quiche: quiche lorraine
+  ready meal: bangers mash, beef casserole dumplings, bento, burrito bowl, hot food bar, korma rice, meal kit
+  ready meal: rice bowl, roast dinner, salisbury steak, sausage mash, tikka rice
+  red bell peppers: red sweet peppers
+  red wine: barbera, barolo, beaujolais, bordeaux, bourgogne rouge, cab merlot, cab sauv, cabernet merlot
+  red wine: carmenere, chateauneuf, gamay, garnacha, lambrusco, nero davola, pinotage, primitivo, red blend
+  red wine: valpolicella, vino tinto
+  rice: broken rice, calrose, extra long grain, golden sella, idli rice, matta rice, medium grain, parboiled
+  rice: pilau rice, ponni, ready rice, sella, sona masoori, sona masuri, steamed rice
   rice mix: knorr sides, rice sides, risotto, spanish rice, yellow rice
-  roasted red peppers: roasted bell peppers, roasted red bell peppers; rosé: white zinfandel, zinfandel rose
-  round steak: bottom round, eye round, top round; salad dressing: thousand island
-  salad greens: baby greens, baby leaf, baby leaves, babyleaf salad, bistro salad, butterhead salad
-  salad greens: crispy salad, field greens, garden salad, herb salad, house salad, italian salad
-  salad greens: italian style salad, leaf mix, leaf salad, leafy mix, lettuce blend, mixed leaf, mixed salad
-  salad greens: power greens, rainbow salad, salad bar, side salad, spring salad, super greens
-  salad greens: sweet crunchy salad, tender greens
-  salad kit: caesar kit, caesar salad, chopped kit, chopped salad; salmon: salmon steaks; salt: salt grinder
-  sandwich: all day breakfast, blt, cheese ploughmans, chicken bacon sub, chicken bacon wrap
-  sandwich: chicken caesar wrap, chicken club, chicken mayo, chicken wrap, club sandwich, egg cress, egg mayo
-  sandwich: falafel wrap, ham cheese sandwich, ham cheese wrap, ham mustard sandwich, ham sub
-  sandwich: hoisin duck wrap, italian sub, panini, ploughmans sandwich, prawn mayo, tuna sweetcorn, turkey sub
-  sausages: beef sausages, cheese kransky, kransky, pigs blankets, precooked sausages, sausage patties
-  sausages: sizzlers, snags, thick pork, thin pork; shallots: echalion, eschalots; short ribs: beef ribs
-  shrimp: prawn cutlets; sirloin steak: ny strip, strip loin; skim milk: calci trim, nonfat milk, trim milk
-  skirt steak: flap meat, flap steak; smoked sausage: little smokies; snack bars: bar, chewy bar
-  snack cakes: creme pies, honey buns, nutty bars, oatmeal cream, oatmeal creme; soup: bisque, cup soup
-  sour cream: crema mexicana
+  rice noodles: banh pho, bee hoon, bihon, ho fun, hor fun, kway teow, pad thai noodles, pho noodles
+  rice noodles: rice sticks, sevai; roasted red peppers: roasted bell peppers, roasted red bell peppers
+  rosé: white zinfandel, zinfandel rose; round steak: bottom round, eye round, top round
+  salad dressing: catalina, coleslaw dressing, green goddess, honey mustard dressing, poppyseed dressing
+  salad dressing: sesame dressing, thousand island
+  salad greens: american blend, arugula blend, baby greens, baby leaf, baby leaves, babyleaf salad
+  salad greens: bistro salad, butter blend, butterhead salad, chef salad, cobb salad, crispy salad
+  salad greens: crunchy salad, field greens, fifty fifty blend, four leaf, garden salad, herb salad
+  salad greens: house salad, iceberg salad, italian salad, italian style salad, leaf mix, leaf salad
+  salad greens: leafy mix, leafy salad, lettuce blend, mixed leaf, mixed salad, power greens, rainbow salad
+  salad greens: romaine blend, salad bar, salad blend, salad bowl, santa fe salad, side salad, spinach arugula
+  salad greens: spinach rocket, spring salad, super greens, supergreens, sweet crunchy salad, sweet leaf
+  salad greens: tender greens, veggie lovers
+  salad kit: asian chopped, avocado ranch kit, caesar bowl, caesar kit, caesar salad, chopped kit
+  salad kit: chopped salad, dill pickle kit, southwest chopped, sunflower crunch, sweet kale
+  salami: calabrese, cervelat, danish salami, finocchiona, fuet, hungarian salami, italian dry, milano salami
+  salami: pepperoni salami, saucisson, twiggy sticks
+  salmon: atlantic portions, salmon belly, salmon darnes, salmon portions, salmon side
+  salsa: chunky salsa, restaurant style salsa, salsa roja, taqueria; salt: salt grinder
+  sandwich: all day breakfast, bacon egg cheese, bacon lettuce tomato, banh mi, biscuit sandwich, blt
+  sandwich: breakfast triple, caesar wrap, cheese onion sandwich, cheese ploughmans, cheese toastie
+  sandwich: chicken bacon sandwich, chicken bacon sub, chicken bacon wrap, chicken caesar wrap, chicken club
+  sandwich: chicken mayo, chicken salad sandwich, chicken triple, club sandwich, club wrap, croissant sandwich
+  sandwich: deli sub, egg bacon sandwich, egg cress, egg mayo, falafel wrap, ham cheese sandwich
+  sandwich: ham cheese wrap, ham mustard sandwich, ham sub, hoisin duck wrap, hoisin wrap, italian sub
+  sandwich: just ham, panini, ploughmans sandwich, prawn mayo, sausage biscuit, sausage egg cheese
+  sandwich: southern fried wrap, tuna cucumber, tuna mayo, tuna sweetcorn, turkey club, turkey sub
+  sandwich: turkey wrap, veggie wrap
+  sausages: beef sausages, braaiwors, cheese kransky, cocktail sausages, hot links, jumbo sausages, kransky
+  sausages: linguica, longaniza, lorne, merguez, pigs blankets, pork links, precooked sausages, russians
+  sausages: sausage chub, sausage coil, sizzlers, snags, thick pork, thick sausages, thin pork, thin sausages
+  sausages: wors; seaweed snacks: crispy seaweed, roasted laver, seasoned laver, seasoned seaweed
+  shallots: echalion, eschalots
+  shrimp: banana prawns, cocktail shrimp, easy peel shrimp, ez peel, headless shrimp, prawn cutlets
+  shrimp: shrimp ring, tail off, vannamei; silken tofu: egg tofu, japanese tofu, smooth tofu, soon tofu
+  sirloin steak: ny strip, strip loin; skim milk: calci trim, nonfat milk, trim milk
+  skirt steak: flap meat, flap steak
+  smoked sausage: beef smoked sausage, cabanossi sausage, garlic sausage, kabana, kolbassa, little smokies
+  smoked sausage: polish kielbasa, rookworst, smoked rope, turkey kielbasa; snack bars: bar, chewy bar
+  snack cakes: brownie bites, cake slices, creme pies, cupcakes creme, fairy cakes, honey buns, mini bites
+  snack cakes: mini rolls chocolate, nutty bars, oatmeal cream, oatmeal creme, swiss cake rolls
+  snack cakes: viennese fingers
+  soda: cherryade, creaming soda, diet orange, fizzy orange, lemon lime bitters, orange crush, orangeade
+  soda: sarsaparilla, soda pop, sparkling orange; soda bread: brown soda, soda farls, wheaten
+  soup: bisque, broccoli cheddar soup, chicken rice soup, cock a leekie, cup soup, hot sour soup
+  soup: italian wedding, leek potato, pea ham, scotch broth, tomato basil soup; sour cream: crema mexicana
   sourdough: sourdough batard, sourdough bloomer, sourdough boule, sourdough cob, sourdough loaf
-  soy milk: soy beverage, soya sweetened, soya unsweetened; soy sauce: liquid aminos
-  sparkling water: carbonated water, flavored water, sparkling beverage, sparkling mineral water
-  sparkling wine: brut; spinach: palak, spinach salad
-  steak: blade steak, carne asada, denver steak, flat iron, frying steak, hanger steak, minute steak
-  steak: oyster blade, sandwich steak, sizzle steak
-  stewing beef: beef stew, casserole beef, casserole steak, diced beef, stir fry beef; stewing lamb: lamb stew
-  stir-fry vegetables: stir fry; string cheese: string mozzarella; sugar: raw sugar
-  swordfish: swordfish steaks; tater tots: tots
-  tea: assam, darjeeling, english breakfast, gold tea, orange pekoe, red label
-  toaster pastries: toaster tarts; tofu pudding: soy dessert, soy pudding, tofu dessert, tofu fa
-  tomato soup: cream tomato; tomatoes: salad tomatoes, slicing tomatoes
-  tortilla chips: corn tortilla chips, restaurant tortilla, tortilla rounds, tortilla strips
-  tortillas: burrito tortillas, carb balance, flour burrito, soft taco; trail mix: fruit nut mix, scroggin
-  tuna: tuna oil; turkey: turkey drumsticks, turkey steaks, turkey tenderloin, turkey thighs, turkey wings
-  turmeric: haldi; vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free
-  vegetables: casserole vegetables, root vegetables, soup vegetables, vegetable blend, vegetable medley
-  vegetables: vegetable tray, winter vegetables; veggie burgers: beyond burger, impossible burger
-  venison: venison steaks; vinaigrette: balsamic dressing
-  vine tomatoes: cluster tomatoes, tov, truss tomatoes; watermelon: seedless melon, water melon
+  soy milk: soy beverage, soy original drink, soya bean drink, soya bean milk, soya light, soya sweetened
+  soy milk: soya unsweetened, soybean milk; soy sauce: liquid aminos
+  sparkling water: carbonated water, flavored water, infused water, lightly sparkling, mineral water sparkling
+  sparkling water: sparkling beverage, sparkling flavored, sparkling mineral water, sparkling spring
+  sparkling wine: brut; spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
+  squash: calabaza, carnival squash, gem squash, honeynut, hubbard squash, red kuri
+  steak: bbq steak, beef medallions, blade steak, cap steak, carne asada, chuck eye, club steak, denver steak
+  steak: flat iron, frying steak, hanger steak, minute steak, oyster blade, peppered steak, petite sirloin
+  steak: picanha, quick fry steak, ranch steak, sandwich steak, sizzle steak, swiss steak, tenderised steak
+  steak: tomahawk, top blade
+  stewing beef: beef chunks, beef cubes, beef stew, casserole beef, casserole steak, diced beef, shin beef
+  stewing beef: stew beef, stir fry beef; stewing lamb: lamb stew
+  stir-fry sauce: bulgogi sauce, chow mein sauce, general tso sauce, honey garlic sauce, kung pao sauce
+  stir-fry sauce: orange sauce, pad thai sauce, szechuan sauce, wok sauce; stir-fry vegetables: stir fry
+  stock cubes: beef base, broth base, chicken base, chicken powder, stock concentrate, stock melts
+  stock cubes: stock powder; string cheese: string mozzarella; sugar: raw sugar
+  sushi: california roll, dragon roll, gimbap, hand roll, kimbap, maki, nigiri, onigiri, rainbow roll
+  sushi: salmon roll, spicy tuna roll
+  sweet potatoes: beauregard, boniato, camote, garnet yams, jewel yams, satsumaimo
+  swordfish: swordfish steaks; taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff
+  tater tots: tots
+  tea: assam, ceylon blend, darjeeling, decaf bags, english breakfast, everyday tea, genmaicha, gold tea
+  tea: hojicha, irish breakfast, loose leaf, masala tea, orange pekoe, original blend tea, pekoe, pu erh
+  tea: red label, sencha; teriyaki sauce: soyaki, teriyaki marinade; toaster pastries: toaster tarts
+  tofu pudding: soy dessert, soy pudding, tofu dessert, tofu fa; tomato soup: cream tomato
+  tomatoes: gourmet tomatoes, greenhouse tomatoes, hothouse tomatoes, round tomatoes, salad tomatoes
+  tomatoes: slicing tomatoes, tasti lee
+  tortilla chips: cantina chips, cool ranch, corn dippers, corn tortilla chips, nacho cheese chips
+  tortilla chips: nacho chips, restaurant style chips, restaurant tortilla, rolled corn tortilla
+  tortilla chips: rolled tortilla, tortilla rounds, tortilla strips, tortilla triangles, totopos
+  tortilla chips: white corn rounds
+  tortillas: burrito size, burrito tortillas, carb balance, fajita tortillas, flour burrito, mini wraps
+  tortillas: plain wraps, seeded wraps, soft taco, spinach wraps, street taco, taco size, white wraps
+  tortillas: wholemeal wraps
+  trail mix: cashew cranberry mix, fruit nut mix, gorp, monster mix, mountain mix, omega mix, scroggin
+  trail mix: student mix, trek mix; tuna: tuna oil
+  turkey: turkey drumsticks, turkey steaks, turkey tenderloin, turkey thighs, turkey wings; turmeric: haldi
+  vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free; vegan mayonnaise: vegenaise
+  vegetables: casserole vegetables, mediterranean vegetables, mirepoix, prepared vegetables
+  vegetables: roasting vegetables, root vegetables, soup vegetables, vegetable blend, vegetable medley
+  vegetables: vegetable selection, vegetable tray, veggie tray, winter vegetables
+  vegetarian sausages: meat free sausages, plant sausages, veggie dogs, veggie links
+  veggie burgers: beyond burger, black bean patties, garden burgers, impossible burger, plant burgers
+  veggie burgers: quinoa burgers, veggie patties; venison: venison steaks; vinaigrette: balsamic dressing
+  vine tomatoes: cluster tomatoes, tov, truss tomatoes
+  waffles: belgian waffles, liege waffles, toaster waffles
+  watermelon: mini seedless, personal melon, seedless melon, sugar baby, water melon
   waxy potatoes: gold potatoes, yellow potatoes; wheat biscuits: wheat bisks
-  white bread: sandwich white, soft white bread, toastie white, white bloomer, white sandwich loaf
-  white bread: white sliced loaf, white toast; white wine: picpoul, sauv blanc, soave, vinho verde
-  whole chicken: butterflied chicken, chicken fryer, chicken roaster, oven ready chicken, roasting chicken
-  whole chicken: spatchcock chicken, whole fryer, young chicken
-  whole milk: 3% milk, blue top, full cream, homogenized milk, milk vitamin d, standard milk
-  whole wheat bread: honey wheat, sandwich wheat, wheat bread, wheat toast, wheatmeal, wholemeal medium
-  whole wheat bread: wholemeal sandwich, wholemeal thick, wholemeal toast
+  white bread: classic white bread, enriched white, pain blanc, sandwich white, sliced pan, soft white bread
+  white bread: superior white, supersoft white, toastie pan, toastie white, white bloomer, white enriched
+  white bread: white farmhouse, white loaf, white pan, white sandwich loaf, white sliced loaf, white tin
+  white bread: white toast
+  white wine: blanc de blancs, gavi, gewurztraminer, gruner, marlborough sauvignon, muscadet, picpoul
+  white wine: sancerre, sauv blanc, soave, verdejo, vermentino, vinho verde, white blend
+  whole chicken: bone in whole chicken, butterflied chicken, chicken fryer, chicken roaster
+  whole chicken: oven ready chicken, roasting chicken, spatchcock chicken, spring chicken, whole bird
+  whole chicken: whole fryer, young chicken
+  whole milk: 3% milk, blue top, full cream, full fat milk, homo milk, homogenized milk, milk vitamin d
+  whole milk: standard milk, vitamin d milk, whole vitamin d
+  whole wheat bread: 100% wheat, 100% whole wheat, brown loaf, brown pan, brown sliced, honey wheat
+  whole wheat bread: sandwich wheat, stoneground wholemeal, wheat bread, wheat toast, wheatmeal
+  whole wheat bread: wholemeal farmhouse, wholemeal loaf, wholemeal medium, wholemeal sandwich
+  whole wheat bread: wholemeal thick, wholemeal toast, wholewheat loaf
   whole wheat flour: white whole wheat flour; whole wheat pasta: wholemeal pasta
   wholegrain mustard: coarse ground mustard, old style mustard, stone ground mustard, stoneground mustard
-  zucchini: green squash, italian squash
-`);
-
-/** Varieties, cuts and brands that imply a food only if the description names no other. */
-export const IMPLIED_FOODS = parseFoodTable(`
-  1% milk: 1%; 2% milk: 2%, british semi, semi skimmed; alfredo sauce: alfredo; almonds: blue diamond
-  american cheese: singles
-  apples: ambrosia, autumn glory, braeburn, bramley, cortland, cosmic, cosmic crisp, cox, cripps pink, empire
-  apples: envy, evercrisp, fuji, gala, golden delicious, honeycrisp, jazz, jonagold, jonathan, kanzi, koru
-  apples: macoun, mcintosh, modi, opal, pinata, pink lady, red del, red delicious, rockit, smitten, snapdragon
-  apples: spartan, sugarbee, sweetango; arborio rice: carnaroli; avocados: hass, shepard
-  back bacon: smoked back, unsmoked back; bacon: middle rashers, rashers, rindless, streaky
-  baked beans: bushs; baking soda: bicarbonate; bananas: cavendish, chiquita
-  barbecue sauce: hickory barbecue, honey barbecue; black-eyed peas: black eyed, blackeye
-  borlotti beans: borlotti; bottled water: purified
-  bread: abbotts, arnold, burgen, country harvest, farmhouse, franz, freyas, granary, multigrain, nimble
-  bread: sprouted, toastie, villaggio, vogels, warb, wholegrain, wholemeal, wonder; bread flour: strong white
-  broccolini: tenderstem; brown sugar: dark brown, demerara, light brown, muscovado, turbinado
-  burgers: patties; butter: anchor, country life, gay lea, spreadable, unsalted quarters
-  caesar dressing: caesar; canned corn: whole kernel; canned tomatoes: fire roasted, san marzano, stewed
-  canola oil: rapeseed; caster sugar: caster; chamomile tea: chamomile
-  cheddar: extra mature, extra sharp, sharp
-  cheese: armstrong, cabot, coon, mainland, shreds, tillamook, velveeta; cherries: bing, rainier
-  chicken: ingham, tegel; chicken breasts: breast; chicken nuggets: dippers, goujons; chicken tenders: tenders
-  chicken thighs: thigh; chocolate chips: semi sweet, semisweet
-  clementines: afourer, cuties, halos, nadorcott; clotted cream: clotted
-  coffee: americano, arabica, colombian, flat white, long black, mocha, starbucks, sumatra
-  condensed milk: condensed; cooked chicken: rotisserie; cookies: arnotts, bear paws; cooking spray: pam
-  corned beef: corned; cottage cheese: cottage, small curd; cremini mushrooms: bellas
-  crescent rolls: crescent; cucumber: telegraph; dark chocolate: bittersweet; dates: deglet, medjool
-  deli meat: buddig, land o frost
-  eggs: brown large, burnbrae, cage free, egglands, free range, free run, grade aa, grade large, gray ridge
-  eggs: happy egg, jumbo white, large brown, large grade, large white, nellies, pasture raised, vital farms
-  evaporated milk: evaporated; farfalle: bow tie; flank steak: flank
-  french fries: crinkles, mccain, ore ida, seasoned curly; garam masala: garam; granola bars: chewy
-  granulated sugar: granulated
-  grapes: autumn crisp, concord, crimson, green seedless, moon drops, muscat, red globe, red seedless, sable
-  grapes: thompson; grapeseed oil: grapeseed; greek yogurt: greek; ham: black forest
-  heavy cream: heavy whipping, whipping; honey: capilano, manuka; hot cross buns: hot cross
-  hot dogs: hebrew national, nathans; ice cream: rocky road; jasmine rice: jasmine; juice: berri, motts
-  kale: cavolo; kiwis: sungold, zespri; lactose-free milk: lactose free; lentils: dal, dhal
-  long-grain rice: long grain; macaroni: elbows
-  mangoes: alphonso, ataulfo, calypso, keitt, kensington pride, kesar, tommy atkins
-  maraschino cherries: maraschino; margarine: buttery; mashed potatoes: mashed; mexican cheese blend: fiesta
-  milk: beatrice, cravendale, dairy farmers, dairyland, fairlife, hood, lactaid, lactantia, natrel, neilson
-  milk: pauls, sealtest; monterey jack: monterey; mushrooms: closed cup; noodles: hokkien; nuts: planters
-  oats: old fashioned, steel cut; oranges: cara cara, jaffa, navel, valencia; parmesan: grana
-  parsley: flat leaf; pasta: spirals; pasta shells: shells; peanuts: dry roasted
-  pears: anjou, bartlett, bosc, comice, concorde, conference, danjou, forelle, packham, rocha, seckel
-  pears: taylors gold, williams; pecorino: romano; persimmons: fuyu, hachiya; pizza: stonebaked, supreme
-  plum tomatoes: roma; poppy seeds: poppy; pork chops: chops; pork ribs: baby back, st louis
-  potato chips: kettle, ripples
-  potatoes: agria, charlotte, desiree, fingerling, idaho, jersey royals, kestrel, king edward, kipfler
-  potatoes: marabel, maris, maris piper, nadine, perlas, rooster, sebago, vivaldi, yukon
-  powdered sugar: confectioners; prosciutto: parma; pumpkin: jarrahdale; raisins: sun maid
-  ranch dressing: hvr; ravioli: agnolotti; refried beans: refried; russet potatoes: russet; rye bread: rye
-  salad greens: greens; salami: cabanossi, genoa, kabanos, sopressa; salmon: chinook, coho, sockeye, steelhead
-  salsa: pace, picante; salt: himalayan, iodized, maldon
-  sausages: aidells, cumberland, jimmy dean, johnsonville, lincolnshire, links, richmond; savoy cabbage: savoy
-  self-raising flour: self raising, self rising; sesame seeds: sesame; shishito peppers: shishito
-  shortcrust pastry: shortcrust; shortening: crisco; shredded coconut: desiccated; skim milk: skimmed
-  smoked sausage: polska; smoothie: innocent; soda: kirks, schweppes, seagrams; soup: campbells
-  sour cream: daisy, soured; soy milk: soya; soy sauce: kikkoman; sparkling water: sparkling
-  stewing beef: braising, chuck, stewing; sub rolls: hoagie; sun-dried tomatoes: sun dried, sundried
-  sweet onions: vidalia, walla walla; sweet pickle: branston; swiss cheese: swiss
-  tartar sauce: tartar, tartare; tea: lipton; teriyaki sauce: teriyaki; tofu: extra firm, silken
-  tomatoes: beefsteak, campari, kumato, on the vine, truss; tortillas: guerrero, la banderita, mission
-  tuna: bumble bee, clover leaf, sirena, starkist, yellowfin; turkey: butterball; white bread: sliced white
-  white fish: dory, moki, trevally, warehou; white wine: chenin; whole milk: homogenized
-  wine: pinot, sauvignon, vino; worcestershire sauce: worcester; yeast: active dry, fast action
-  yorkshire puddings: yorkshires
+  yogurt: amasi, crunch corner, curd yogurt, desi dahi, fruit bottom, fruit corner, kids yogurt, parfait
+  yogurt: yogurt cups, yogurt parfait, yogurt pouches, yogurt tub, yogurt tubes
+  yorkshire puddings: yorkshire puds
+  zucchini: baby marrow, calabacita, green squash, grey squash, italian squash, mexican squash
 `);

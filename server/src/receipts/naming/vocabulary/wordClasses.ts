@@ -1,4 +1,4 @@
-import { tokenize } from '../../../../domain';
+import { tokenize } from '../../../../../domain';
 
 export const createTokenSet = (words: string): ReadonlySet<string> => new Set(tokenize(words));
 
@@ -12,8 +12,31 @@ export const PRODUCT_FORMS = createTokenSet(`
   croutons noodles nectar preserves marmalade chutney relish ketchup mayonnaise aioli gravy marinade
   cheesecake brownies cupcakes pancakes crumpets wafers shortbread mousse trifle samosas baguette focaccia
   naan muesli porridge couscous tortelloni guacamole milkshake cordial burgers meatballs nuggets schnitzel
-  kebabs stuffing breadcrumbs pierogi perogies brioche
+  kebabs stuffing breadcrumbs pierogi perogies brioche houmous hommus mayo catsup conserve bisque chowder
+  lager coleslaw pate calzone taquitos empanadas sushi frittata omelette
 `);
+
+/** Product forms of several words: "COOKIE DOUGH ICE CREAM" is ice cream, and "POUND CAKE MIX" is cake mix. */
+export const PRODUCT_PHRASES: ReadonlySet<string> = new Set([
+  'brownie mix',
+  'cake mix',
+  'corn dog',
+  'cottage cheese',
+  'cream cheese',
+  'drink mix',
+  'granola bar',
+  'hot chocolate',
+  'hot dog',
+  'ice cream',
+  'mac cheese',
+  'macaroni cheese',
+  'muesli bar',
+  'muffin mix',
+  'pancake mix',
+  'protein bar',
+  'sparkling water',
+  'trail mix',
+]);
 
 /** Nouns that name no food alone, but a product with the food before them: "GARLIC SAUCE" is not garlic. */
 export const GENERIC_NOUNS = createTokenSet(`
@@ -51,6 +74,12 @@ export const FLAVOR_WORDS = createTokenSet(`
   strawberry raspberry blueberry blackberry cranberry berry cherry grape lemon lime orange grapefruit peach
   mango pineapple coconut watermelon vanilla chocolate caramel honey cinnamon mint ginger garlic pepper chili
   salt butter cream fruit chicken beef cheese pepperoni vegetable herb ranch pomegranate
+`);
+
+/** The nouns of products whose flavor can be a meat, a fish or a meal: "PROGRESSO CHICKEN". */
+export const SAVORY_PRODUCTS = createTokenSet(`
+  bouillon burgers burritos chili chips crackers dinner dish dumplings food gravy jerky kit meal meat mix
+  noodles pasta paste pie pierogi pizza puffs rice rolls sandwich sauce seasoning soup stock stuffing
 `);
 
 /** Foods that only season the food before them: "HAM HONEY", "ALMONDS SEA SALT". */
