@@ -43,7 +43,8 @@ export function DarkScreenScope({ children }: { children: ReactNode }) {
 
 interface TabScreenProps {
   title: string;
-  subtitle?: string;
+  /** Text, or a component that renders text. */
+  subtitle?: ReactNode;
   actions?: ReactNode;
   banner?: ReactNode;
   children: ReactNode;

@@ -2,17 +2,19 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ListX from 'lucide-react-native/icons/list-x';
 import { useState } from 'react';
 import { ActionSheet, Sheet } from '../../components';
+import { useKitchenStore } from '../../hooks/useKitchenStore';
 import { useListActions } from '../../hooks/useListActions';
 import { CategoryOrderEditor } from './CategoryOrderEditor';
+import { selectCheckedCount } from './listEntries';
 
 interface ListMenuProps {
   isOpen: boolean;
-  hasCheckedItems: boolean;
   onClose: () => void;
 }
 
-export function ListMenu({ isOpen, hasCheckedItems, onClose }: ListMenuProps) {
+export function ListMenu({ isOpen, onClose }: ListMenuProps) {
   const { clearCheckedItems } = useListActions();
+  const hasCheckedItems = useKitchenStore((state) => selectCheckedCount(state) > 0);
   const [isOrderOpen, setIsOrderOpen] = useState(false);
 
   const reorderAction = {

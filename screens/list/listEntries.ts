@@ -25,3 +25,11 @@ const createListEntries = memoizeOne((list: Kitchen['list'], settings: Kitchen['
 export function selectListEntries({ kitchen }: KitchenState): ListEntry[] {
   return createListEntries(kitchen.list, kitchen.settings);
 }
+
+export function selectCheckedCount({ kitchen }: KitchenState): number {
+  return [...kitchen.list.values()].filter((item) => item.checked).length;
+}
+
+export function selectUncheckedCount(state: KitchenState): number {
+  return state.kitchen.list.size - selectCheckedCount(state);
+}
