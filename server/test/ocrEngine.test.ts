@@ -6,6 +6,11 @@ import { parseReceipt } from '../src/receipts/parser/parseReceipt';
 
 const SAMPLE_RECEIPT = await readFile(new URL('../../dev/fakes/sample-receipt.png', import.meta.url));
 
+const { width: receiptWidth, height: receiptHeight } = await sharp(SAMPLE_RECEIPT).metadata();
+const SHADOW = {
+  create: { width: receiptWidth, height: receiptHeight >> 1, channels: 4, background: '#000000d0' },
+};
+
 const timeout = 300_000;
 const reader = new OcrReader({ execArgv: ['--import', 'tsx'], scanTimeoutMs: timeout });
 afterAll(() => reader.close());
@@ -13,6 +18,8 @@ afterAll(() => reader.close());
 const PHOTO_TRANSFORMS = {
   sideways: (photo) => photo.rotate(90),
   'upside-down': (photo) => photo.rotate(180),
+  tilted: (photo) => photo.rotate(42, { background: '#654' }),
+  'half in shadow': (photo) => photo.composite([{ input: SHADOW, gravity: 'north' }]),
   dim: (photo) => photo.linear(0.15, 50),
   distant: (photo) => photo.extend({ top: 1400, bottom: 1400, left: 1100, right: 1100, background: '#654' }),
 };

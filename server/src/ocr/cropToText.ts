@@ -1,91 +1,57 @@
-import { Image, type Box } from 'paddleocr';
-import sharp, { type Region, type Sharp } from 'sharp';
+import type { Image } from 'paddleocr';
+import sharp from 'sharp';
+import { openImage, rotateImage, toImage } from './images';
+import { locateText, type DetectBoxes } from './locateText';
+import { LINE_IMAGE_HEIGHT } from './textLine';
 
-/** The long sides, in pixels, of the decoded photo and of the copy in which the text is located. */
+/** The long side, in pixels, of the decoded photo. */
 const MAX_PHOTO_SIDE = 4096;
-const OVERVIEW_SIDE = 1024;
-/** The height of the recognition model's input. */
-const TEXT_HEIGHT = 48;
 const MAX_CROP_PIXELS = 5_000_000;
 /** In text heights. It covers the ends of lines that the overview missed. */
 const CROP_MARGIN = 5;
+/** In radians. Rotation blurs, so a photo that is almost level is not rotated. */
+const ROTATION_STEP = Math.PI / 30;
 
-/** Stretching the contrast makes dim and faded print readable. */
-async function toNormalizedImage(pipeline: Sharp): Promise<Image> {
-  const { data, info } = await pipeline.normalise().raw().toBuffer({ resolveWithObject: true });
-  return new Image(info.width, info.height, info.channels, data);
+export interface TextCrop {
+  image: Image;
+  /** In pixels: `LINE_IMAGE_HEIGHT`, or less where `MAX_CROP_PIXELS` limits the scale. */
+  textHeight: number;
 }
 
-/** Returns the short side of `box`, at any rotation. */
-function getTextHeight({ points, width, height }: Box): number {
-  if (!points) return Math.min(width, height);
-  const [first, second, third] = points;
-  return Math.min(
-    Math.hypot(second.x - first.x, second.y - first.y),
-    Math.hypot(third.x - second.x, third.y - second.y),
+const decodePhoto = (imageBytes: Uint8Array): Promise<Image> =>
+  toImage(
+    sharp(imageBytes, { autoOrient: true, failOn: 'error' })
+      .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' }),
   );
-}
-
-function getMedianTextHeight(boxes: readonly Box[]): number {
-  const heights = boxes.map(getTextHeight).sort((first, second) => first - second);
-  return Math.max(heights[heights.length >> 1] ?? 0, 1);
-}
-
-const isSideways = (boxes: readonly Box[]): boolean =>
-  boxes.filter((box) => box.height > box.width).length > boxes.length / 2;
 
 /**
- * Returns the strip of `photo` that holds `boxes` plus `margin`, both of which are multiplied by `scale`.
- * The strip keeps the photo's whole length, because the overview can miss a long run of faint lines.
+ * Returns the part of a photo that holds text, in gray, with level lines of a standard height, or null without
+ * text. It keeps the photo's whole length, because the overview can miss a long run of faint lines.
  */
-function getTextStrip(
-  boxes: readonly Box[],
-  margin: number,
-  scale: number,
-  photo: { width: number; height: number },
-): Region {
-  const [position, size] = isSideways(boxes) ? (['y', 'height'] as const) : (['x', 'width'] as const);
-  const start = Math.min(...boxes.map((box) => box[position])) - margin;
-  const end = Math.max(...boxes.map((box) => box[position] + box[size])) + margin;
-  const offset = Math.max(Math.floor(start * scale), 0);
-  const extent = Math.min(Math.ceil(end * scale), photo[size]) - offset;
-  return position === 'x'
-    ? { left: offset, top: 0, width: extent, height: photo.height }
-    : { left: 0, top: offset, width: photo.width, height: extent };
-}
+export async function cropToText(imageBytes: Uint8Array, detectBoxes: DetectBoxes): Promise<TextCrop | null> {
+  const { photo, corners, textHeight, angle } = await locateText(await decodePhoto(imageBytes), detectBoxes);
+  if (corners.length === 0) return null;
 
-/**
- * Returns the part of a photo that holds text, with horizontal lines of a standard height, or null without text.
- * A receipt that fills little of the frame therefore keeps the camera's resolution.
- */
-export async function cropToText(
-  imageBytes: Uint8Array,
-  detectText: (image: Image) => Promise<Box[]>,
-): Promise<Image | null> {
-  const { data, info: photo } = await sharp(imageBytes, { autoOrient: true, failOn: 'error' })
-    .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const openPhoto = () => sharp(data, { raw: photo });
-
-  const overview = await toNormalizedImage(
-    openPhoto().resize(OVERVIEW_SIDE, OVERVIEW_SIDE, { fit: 'inside' }),
+  const rotation = Math.round(angle / ROTATION_STEP) * ROTATION_STEP;
+  const levelPhoto = await rotateImage(photo, Math.round((-rotation * 180) / Math.PI));
+  const cornerXs = corners.map(
+    ({ x, y }) =>
+      levelPhoto.width / 2 +
+      (x - photo.width / 2) * Math.cos(rotation) +
+      (y - photo.height / 2) * Math.sin(rotation),
   );
-  const boxes = await detectText(overview);
-  if (boxes.length === 0) return null;
-
-  const photoScale = Math.max(photo.width, photo.height) / OVERVIEW_SIDE;
-  const textHeight = getMedianTextHeight(boxes);
-  const region = getTextStrip(boxes, CROP_MARGIN * textHeight, photoScale, photo);
-  const cropScale = Math.min(
-    TEXT_HEIGHT / (textHeight * photoScale),
+  const left = Math.max(Math.floor(Math.min(...cornerXs) - CROP_MARGIN * textHeight), 0);
+  const right = Math.min(Math.ceil(Math.max(...cornerXs) + CROP_MARGIN * textHeight), levelPhoto.width);
+  const region = { left, top: 0, width: right - left, height: levelPhoto.height };
+  const scale = Math.min(
+    LINE_IMAGE_HEIGHT / textHeight,
     Math.sqrt(MAX_CROP_PIXELS / (region.width * region.height)),
   );
-  const image = await toNormalizedImage(
-    openPhoto()
+  const image = await toImage(
+    openImage(levelPhoto)
       .extract(region)
-      .resize(Math.ceil(region.width * cropScale)),
+      .resize(Math.ceil(region.width * scale)),
   );
-  return isSideways(boxes) ? image.rotateCounterClockwise() : image;
+  return { image, textHeight: textHeight * scale };
 }

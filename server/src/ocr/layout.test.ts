@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { removeBackgroundText } from './backgroundText';
 import { sortIntoReadingOrder } from './readingOrder';
 import { groupIntoRows } from './rows';
 
@@ -23,6 +24,24 @@ describe('groupIntoRows', () => {
     expect(groupIntoRows([createBox('WINGS2', 0, 0), createBox('2684010', 50, 0)])).toEqual([
       'WINGS 2684010',
     ]);
+  });
+});
+
+describe('removeBackgroundText', () => {
+  const receiptBoxes = ['WHOLE MILK', 'LARGE EGGS', 'RYE BREAD'].flatMap((name, index) => [
+    createBox(name, 300, index + 1),
+    createBox('2.49', 560, index + 1),
+  ]);
+
+  test('removes the text beside a receipt', () => {
+    const boxes = [createBox('THANK YOU FOR SHOPPING HERE', 320, 0), ...receiptBoxes];
+    expect(groupIntoRows(removeBackgroundText([createBox('Weather today', 0, 1), ...boxes]))).toEqual(
+      groupIntoRows(boxes),
+    );
+  });
+
+  test('keeps the names when no line spans the gap before the prices', () => {
+    expect(removeBackgroundText(receiptBoxes)).toEqual(receiptBoxes);
   });
 });
 
