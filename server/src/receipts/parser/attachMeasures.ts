@@ -1,9 +1,6 @@
 import type { ReceiptLine } from './classifyLine';
-import type { Measure } from './measures';
+import { PRICE_TOLERANCE, type Measure } from './measures';
 import type { Purchase } from './purchases';
-
-/** Shops round the price of a weighed or bundled product either way. */
-const PRICE_TOLERANCE = 0.021;
 
 const explainsPrice = (measure: Measure, { price }: Purchase): boolean =>
   price !== null && measure.totals.some((total) => Math.abs(total - price) < PRICE_TOLERANCE);

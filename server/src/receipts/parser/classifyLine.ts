@@ -1,17 +1,22 @@
 import { cleanName, LIMITS, removeAccents, type Category } from '../../../../domain';
+import { matchFood } from '../naming/matchFood';
 import {
   BANNER,
   BOOKKEEPING_LINE,
   CARD_FIELD,
   COLUMN_HEADINGS,
+  DEPARTMENT_TOTAL,
   DEPARTMENTS,
   GARBLED_TOTAL,
+  MISREAD_ADJUSTMENT,
+  MISREAD_TOTAL,
   MULTIBUY_OFFER,
   NUMBERED_HEADING,
   PAYMENT_OR_ADJUSTMENT,
   PAYMENT_WORD,
   PERCENT_OFF,
   POSTAL_CODE,
+  PRODUCT_DETAIL,
   STATE_AND_ZIP_CODE,
   STORE_DETAILS,
   SUBTOTAL,
@@ -43,6 +48,24 @@ function extractLetters(text: string): string {
 const isGarbledNumber = (description: string): boolean =>
   /^[\d$][\d.,]*\S*[/@]|^[\d ]{8}/.test(description) && !/\p{L}{4}|\b\p{L}{3}/u.test(description);
 
+/** A name of fewer words that holds a keyword is no product: "CHIP CARD". */
+const MIN_KEYWORD_NAME_WORDS = 3;
+
+/**
+ * Returns whether `keywords` mark `line` as no product. They may also be part of a food's name
+ * ("OPEN CUP MUSHROOMS 1.00"), or match its misread price ("OAT MILK 2:58 F").
+ */
+function isMarkedBy(keywords: RegExp, line: string, textLine: TextLine): boolean {
+  const keyword = keywords.exec(line)?.[0];
+  if (keyword === undefined) return false;
+  const name = textLine.description.toUpperCase();
+  if (textLine.hasGarbledPrice && /^\d:/.test(keyword))
+    return keywords.test(name) || matchFood(name) === null;
+  const isInName = /^[A-Z]+$/.test(keyword) && name.split(' ').length >= MIN_KEYWORD_NAME_WORDS;
+  const otherWords = name.replace(keyword, '');
+  return !isInName || textLine.price === null || keywords.test(otherWords) || matchFood(otherWords) === null;
+}
+
 /** Returns what one recognized line is, judged without its neighbors. */
 export function classifyLine(recognizedLine: string): ReceiptLine {
   const cleanedLine = cleanName(recognizedLine);
@@ -54,7 +77,8 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   const letters = extractLetters(textLine.description);
   if (price === null ? CARD_FIELD.test(upperCaseLine) : price > 0 && TENDER.test(letters))
     return { type: 'payment' };
-  if (PAYMENT_WORD.test(upperCaseLine) || STATE_AND_ZIP_CODE.test(line)) return { type: 'ignored' };
+  if (isMarkedBy(PAYMENT_WORD, upperCaseLine, textLine) || STATE_AND_ZIP_CODE.test(line))
+    return { type: 'ignored' };
   if (price === null && (POSTAL_CODE.test(line) || MULTIBUY_OFFER.test(upperCaseLine)))
     return { type: 'ignored' };
 
@@ -63,8 +87,11 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
     return { type: 'void', description: voidedLine.description, price: voidedLine.price };
   }
 
-  if (SUBTOTAL.test(letters)) return { type: 'subtotal', price };
-  if (PAYMENT_OR_ADJUSTMENT.test(letters) || STORE_DETAILS.test(upperCaseLine)) return { type: 'ignored' };
+  if (PRODUCT_DETAIL.test(letters) && price !== null && !measure)
+    return { type: 'number', price, garbledMeasures: [] };
+  if (SUBTOTAL.test(letters) || DEPARTMENT_TOTAL.test(letters)) return { type: 'subtotal', price };
+  if (PAYMENT_OR_ADJUSTMENT.test(letters) || isMarkedBy(STORE_DETAILS, upperCaseLine, textLine))
+    return { type: 'ignored' };
   if (PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
   if (measure && letters === '') return { type: 'measure', measure, price };
 
@@ -75,6 +102,11 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   if (GARBLED_TOTAL.test(letters)) return { type: 'total', price };
   if (BOOKKEEPING_LINE.test(letters))
     return TOTAL.test(letters) ? { type: 'total', price } : { type: 'ignored' };
+
+  const isMisread = (keywords: RegExp) =>
+    keywords.test(letters) && !textLine.hasItemCode && matchFood(textLine.description) === null;
+  if (isMisread(MISREAD_TOTAL)) return { type: 'total', price };
+  if (isMisread(MISREAD_ADJUSTMENT)) return { type: 'ignored' };
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));
   if (department && price === null) return { type: 'department', category: department.category };

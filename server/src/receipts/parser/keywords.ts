@@ -7,13 +7,24 @@ const joinAlternatives = (words: string): string => words.trim().split(/\s+/).jo
 /** A shorter keyword with a replaced letter is part of other words: "CRV" and "CRUST". */
 const MIN_MISREAD_KEYWORD_LENGTH = 5;
 
+const MISREADINGS = new Map(Object.entries({ G: 'GQS', I: 'ILT', M: 'HMN', N: 'HMN', O: 'DO', V: 'UV' }));
+
 /** Extends the keywords in `pattern` to the capitals that the engine confuses on till fonts: "SAUINGS". */
 const allowMisreadLetters = (pattern: string): string =>
   pattern.replace(/[A-Z]+/g, (keyword) =>
     keyword.length < MIN_MISREAD_KEYWORD_LENGTH
       ? keyword
-      : keyword.replace(/[MN]/g, '[HMN]').replaceAll('V', '[UV]'),
+      : keyword.replace(/[GIMNOV]/g, (letter) => `[${MISREADINGS.get(letter)}]`),
   );
+
+/** Returns a pattern that matches any of `keywords` with one letter replaced, added or lost. */
+function allowOneError(keywords: string): string {
+  const listVariants = (keyword: string) =>
+    [...keyword].map(
+      (letter, index) => `${keyword.slice(0, index)}(?:.${letter}?)?${keyword.slice(index + 1)}`,
+    );
+  return `(?:${keywords.split(' ').flatMap(listVariants).join('|')})`;
+}
 
 /** A line made of these words alone is no product; "CASHEWS" and "FAGE TOTAL" are products. */
 const BOOKKEEPING_WORDS = joinAlternatives(`
@@ -23,18 +34,23 @@ const BOOKKEEPING_WORDS = joinAlternatives(`
   NOW NUMBER OF OFF OFFER ORDER PAID PAY PAYER PAYMENT PER POINTS PRICE PROMO PST PTS PURCHASE
   QST QTY RATE REDUCED REG ROUNDING SALE SALES SAVE SCALE SOLD STATE STORE SUB SUMME TARE TAX TAXABLE
   TAXES TEBETALEN TENDER TENDERED THE TO TOTAAL TOTAL TOTALE TPS TTC TVA TVQ UNIT USD VAT WAS WEIGHT WT YOU
-  YOUR ZAHLEN ZU BONUS CIRCLE CLEAR DEP DISC MVP SC TX
+  YOUR ZAHLEN ZU BONUS CIRCLE CLEAR DEP DISC MVP SC TX [AO]TY CGST SGST IGST CESS ROUND NETT NORMALLY REGULAR
+  RETAIL ORIGINAL RRP MRP MSRP REFUND RETURN VALUE COMPARABLE LESS EXCL ADJ ADJUSTMENT AFTER TIP SERVICE UPI NETS
 `);
 export const BOOKKEEPING_LINE = new RegExp(`^(?:${BOOKKEEPING_WORDS})+$`);
 
+/** The labels on a row that holds the code and the price of the product above: "SKU 123456 3.00". */
+export const PRODUCT_DETAIL = /^(?:(?:SKU|UPC|PLU|EAN|BARCODE|ITEM|QTY|PRICE|PCS)+|ITEMTOTAL)$/;
+
 /** A faded "TOTAL", or one beside an item count with anything between them. */
 export const GARBLED_TOTAL =
-  /^(?:[TI]?[OUDQ][TI]AL|[TI]O[TI]A[LI]?|TO.AL|TOT.L|.?ALANCE(?:DUE)?)$|^TOTAL.*ITEMS?$/;
-export const SUBTOTAL = /SU[BER][TI].[TI]A|UBTOTA|SUB[TI][OD][TIL]?AL|SUBTOT|ZWISCHENSUMME|SOUSTOTAL/;
+  /^(?:[TI]?[OUDQ][TI]AL|[TI]O[TI]A[LI]?|TO.AL|TOT.L|.?ALANCE(?:DUE)?)$|^[TI]OTAL.*ITEMS?$/;
+export const SUBTOTAL =
+  /SU[BER][TI].[TI]A|UBTOTA|SUB[TI][OD][TIL]?AL|SUBTOT|SU.TOT+A|ZWISCHENSUMME|SOUSTOTAL/;
 export const TOTAL = /TOTAL|TOTAAL|BAL|SUMME|TOPAY|AMOUNTDUE|ZUZAHLEN|PAYER|TEBETALEN/;
 
 export const PAYMENT_WORD =
-  /\b(?:CASH|CARD|VISA|AMEX|DISCOVER|MAESTRO|DEBIT|CREDIT|EBT|APPR|ACCT|ACCOUNT|TERMINAL|MERCHANT)\b|\b(?:AUTH|REF)\W*(?:\w?\d|NO\b|CODE|$)|[*X#]{4,} ?\d{3,}|\bAID\W*A\d|\d{15}/;
+  /\b(?:CASH|(?<!(?:BIRTHDAY|BDAY|GREETINGS?|XMAS|CHRISTMAS) )CARD|VISA|AMEX|DISCOVER|MAESTRO|DEBIT|CREDIT|EBT|APPR|ACCT|ACCOUNT|TERMINAL|MERCHANT)\b|\b(?:AUTH|REF|SEQ)\W*(?:\w?\d|NO\b|CODE|$)|[*X#]{4,} ?\d{3,}|\bAID\W*A\d|\d{15}/;
 
 /** A means of payment alone on its line. With an amount, it ends the products. */
 export const TENDER =
@@ -49,7 +65,7 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
     MASTERCARD AMERICANEXPRESS EFTPOS CONTACTLESS GIROCARD KARTENZAHLUNG PAYPAL APPLEPAY GOOGLEPAY APPROV
     CARDHOLDER PAYMENT CHANGEDUE CASHTEND DEBITTEND CARDTEND CHECKTEND ^TEND$ SALESTAX TOTALTAX FOODTAX
     SAVING SAVED YOUSAVE YOUPAY COUPON DISCOUNT PROMOTION VOUCHER MULTIBUY MARKDOWN RABATT REMISE KORTING
-    (?<!CRIS)PRICE$ PRICEEA PRICECUT PRICEREDUC CLUBCARD NECTARPRICE
+    (?<!CRIS|SMART)PRICE$ SMARTSHOPPER XTRASAVE FUELSAVER PRICEEA REGULARPRIC PRICECUT PRICEREDUC CLUBCARD NECTARPRICE
     NECTARCARD LIDLPLUS FLYBUYS REWARD LOYALTY FUELPOINTS BONUSBUY PRIMEEXTRA BUYGET DONATION
     DEPOSIT PFAND REDEMPTION BAGFEE BAGCHARGE BAGREFUND ^CRV ^CAREDEMP ^TAX ^TARE ^MFRCPN
     ECPN ^CPN MPERKS ^INSTSV ^TPD ^ARCP ^EHC ^CRF$ ECOFEE ECOLOGYFEE ENVIROFEE ENVIRONMENTFEE RECYCLINGFEE BOTTLEDEP
@@ -62,9 +78,19 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
   ),
 );
 
+/** These two apply only to a line that names no food and has no item code. */
+export const MISREAD_TOTAL = new RegExp(
+  `^.{0,2}${allowOneError('BALANCE BALANCEDUE BALANCETOPAY TOTALTOPAY TOTALDUE TOTALAMOUNT AMOUNTDUE')}.?$`,
+);
+export const MISREAD_ADJUSTMENT = new RegExp(
+  allowOneError(
+    'SAVINGS YOUSAVED REGULARPRICE PRICEYOUPAY DISCOUNT DEPOSIT PROMOTION TAREWEIGHT SALESTAX SUBTOTAL',
+  ),
+);
+
 /** Dates, times, telephone numbers, web addresses and registration numbers. */
 export const STORE_DETAILS =
-  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*\b(?:TE|TR)\W{0,2}\d|\b(?:TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
+  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d\.\d\d ?(?:[AP]M\b|- ?\d\d?\.\d\d$)|\d ?PTS$|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*(?:TE|TR)\W{0,2}\d|\b(?:TIME(?= ?:? ?\d)|TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
 
 /** Marks a street address, which may name a food or end in a number that resembles an item code. */
 export const STREET =
@@ -72,7 +98,7 @@ export const STREET =
 
 /** A state and a ZIP code, which resembles a price or an item code: "Salem OR 97301". */
 export const STATE_AND_ZIP_CODE =
-  /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[., ]{1,2}\d{5}(?:-\d{4})?$/;
+  /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[., ]{1,2}\d{5}(?:-\d{4})?(?: [^.,]{1,4})?$/;
 
 /** A British or Canadian postal code at the end of an address. */
 export const POSTAL_CODE =
@@ -120,6 +146,9 @@ const DEPARTMENT_WORDS: [Category | null, string][] = [
 const HEADING_WORDS = joinAlternatives(
   `AND CARE DEPT DEPARTMENT ${DEPARTMENT_WORDS.map(([, words]) => words).join(' ')}`,
 );
+
+/** The total of one department: "PRODUCE TOTAL". */
+export const DEPARTMENT_TOTAL = new RegExp(`^(?:(?:${HEADING_WORDS})+TOTAL|TOTAL(?:${HEADING_WORDS})+)$`);
 
 /** Department headings, with the category of the products beneath them. */
 export const DEPARTMENTS = DEPARTMENT_WORDS.map(([category, words]) => ({

@@ -19,6 +19,11 @@ const COUNT = new RegExp(
     String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?|for ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
+/** The columns of a table after the name: "TOFU 2 1.50 3.00", or with a list price "TOFU 1.80 1.50 2 3.00". */
+const TABLE_COLUMNS =
+  /(?:^|(?: \$?\d{1,4}\.\d\d)? )(?<first>\$?\d{1,4}(?:\.\d{1,3})?) (?:PCS? |EA |[Xx] ?)?(?<second>\$?\d{1,4}(?:\.\d{1,3})?) \$?(?<price>\d{1,4}(?:\.\d\d)?)(?: ?[A-Z]{1,3})?$/;
+/** Shops round the price of a weighed or bundled product either way. */
+export const PRICE_TOLERANCE = 0.021;
 /** Words that may stand beside a measure without being a product's name. */
 const MEASURE_WORDS =
   /\b(?:ea|each|eur|ne[til]|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|qty|gross|fw|lmt|limit)\b|[^a-z]/gi;
@@ -37,9 +42,26 @@ export interface MeasuredText {
   price: number | null;
 }
 
-function readMeasure(
-  line: string,
-): { measure: Measure; before: string; after: string; price?: number } | null {
+interface MeasureReading {
+  measure: Measure;
+  before: string;
+  after: string;
+  price?: number;
+}
+
+/** Reads a quantity and a unit price that no symbol marks, in either order, if their product is the price. */
+function readTableColumns(line: string): MeasureReading | null {
+  const match = TABLE_COLUMNS.exec(line);
+  if (!match?.groups) return null;
+  const { first = '', second = '' } = match.groups;
+  const price = Number(match.groups.price);
+  const [firstValue, secondValue] = [Number(first.replace('$', '')), Number(second.replace('$', ''))];
+  if (price === 0 || Math.abs(firstValue * secondValue - price) >= PRICE_TOLERANCE) return null;
+  const count = [first, second].find((column) => /^\d{1,2}$/.test(column)) ?? 1;
+  return { measure: createCount(Number(count)), before: line.slice(0, match.index), after: '', price };
+}
+
+function readMeasure(line: string): MeasureReading | null {
   const weighed = WEIGHT.exec(line);
   if (weighed?.groups) {
     const { weight = '', unit = '', rest = '' } = weighed.groups;
@@ -54,7 +76,7 @@ function readMeasure(
   }
 
   const counted = COUNT.exec(line);
-  if (!counted?.groups) return null;
+  if (!counted?.groups) return readTableColumns(line);
   const { count, dealSize = '1', unitPrice = '', rest = '' } = counted.groups;
   const totals = [(Number(count) * parseDecimal(unitPrice)) / Number(dealSize)];
   return {

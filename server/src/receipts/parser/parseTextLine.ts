@@ -16,7 +16,7 @@ const ITEM_CODE_AFTER_NAME =
   /^(?<name>[^#:]*[A-Za-z]{2}[^#:]*?) ?:?(?<!\d)(?:\d{7,14}|\d{4,9}[A-Z]\d{4,9})(?!\d)(?<flags>.*)$/;
 /** Flags from neighboring rows may precede the code, and the engine may split it or misread a digit. */
 const ITEM_CODE_BEFORE_NAME =
-  /^(?:[A-Z] ?|[A-Z]{2}(?=\d{4})|[A-Z]\w{1,2} (?=\d{5,}.*[A-Z]{4}))?(?:\d{2,5} (?=\d{2,5} )\d+|\d{2,9}[.:/]\d{4,9}|\d{4,14})(?:[A-Z](?= ))?(?![\d.,]| ?(?:G|GRAMS?|ML)\b) ?(?=.*[A-Z]{2})/i;
+  /^(?:E{2,} |[A-Z] ?|[A-Z]{2}(?=\d{4})|[A-Z]\w{1,2} (?=\d{5,}.*[A-Z]{4}))?(?:\d{2,5} (?=\d{2,5} )\d+|\d{2,9}[.:/]\d{4,9}|\d{4,14})(?:[A-Z](?= ))?(?![\d.,]| ?(?:G|GRAMS?|ML)\b) ?(?=.*[A-Z]{2})/i;
 /** With its space. A longer number before a name is an item code. */
 const MAX_HOUSE_NUMBER_LENGTH = 6;
 /** A price look-up code, and the price after it if that is unreadable. */
@@ -26,7 +26,7 @@ const BRACKETED_COUNT = /^(?:[A-Z]{1,2}(?=\())?\(?(\d{1,2})\) ?/;
 /** Marks for weighed, taxed and discounted products, printed before or after the name. */
 const LEADING_MARKS = /^(?:[^\p{Script=Latin}\d]+|WT |X(?=%)|x(?=[%A-Z]))+/u;
 const TRAILING_MARK =
-  /(?: (?:NF|NP|FN|FC|FW|TF|PC|[GH]?P?[MHN]RJ|H?R[JQ]|[FTN])|[HMN]RJ|[^\p{Script=Latin}\d%()])$/u;
+  /(?: (?:NFP?|NP|FN|FC|FW|TF|PC|[GH]?P?[MHN]RJ|H?R[JQ]|[FTN])|[HMN]RJ|[^\p{Script=Latin}\d%()])$/u;
 
 /** Removes one mark at a time, since a pattern that repeats `TRAILING_MARK` backtracks exponentially. */
 function removeTrailingMarks(text: string): string {

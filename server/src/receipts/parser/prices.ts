@@ -2,7 +2,7 @@
 export const MONEY = String.raw`\d{0,4}[.,]\d{2}`;
 
 // The engine's alphabet has no £ or €; it drops them or returns a similar character.
-export const CURRENCY = String.raw`(?:[$£€∈] ?|(?<![A-Za-z])[fELCtS])`;
+export const CURRENCY = String.raw`(?:[$£€∈] ?|EUR ?|(?<![A-Za-z])(?:RM ?|Rs\.? ?|[fELCtSR]))`;
 /** What follows a size or a rate, and so never a price: "1.25L", "7.000%". */
 const SIZE_ENDING = String.raw`\d? ?(?:%|(?:[kK][gG]|[lL][bB]?[sS]?|L[TI]R?|LITRES?|[oO][zZ]|Z|ML)(?![A-Za-z]))`;
 // Each shop has its own tax flags, and the engine misreads them, so any few characters may follow a price.
@@ -10,19 +10,26 @@ const TRAILING_PRICE = new RegExp(
   String.raw`(?<minus>(?<!\w)[-~](?!\S? ))?${CURRENCY}?(?<![\d.,/])(?<amount>${MONEY})(?!${SIZE_ENDING})` +
     String.raw`(?<trailingMinus> ?-)?(?<flags>[^\s.,/-]{0,4}(?: [^\s.,/-]{1,4}){0,2})(?<lastMinus>-)?[.,]?$`,
 );
-/** A price that lost its decimal mark or its last digits: "98F", "3. F", "87-52". */
+/** A price that lost its decimal mark or its last digits: "98F", "3. F", "87-52", "2 49". */
 export const GARBLED_PRICE =
-  / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-:]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
+  / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-: ]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
 
 /** An accountant's negative amount: "($0.50)". */
 const BRACKETED_PRICE = new RegExp(String.raw`(?<= )\((\$?${MONEY})\)$`);
 
+/** The comma in "1,250.00". */
+const THOUSANDS_SEPARATOR = /(?<=(?<![\d.,])\d),(?=\d{3}\.\d\d)/g;
+/** A saving that is printed after the price: "MILK 3.89F SAVED .50". */
+const TRAILING_SAVING = /(?<=[a-z]{3}.*\.\d\d ?[A-Z]?) ?SAVED \$?[\d.]+$/i;
 const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d)|\d{3} ?[kK]g)/g;
 
 /** Repairs what the engine misreads in or as digits: "l.45", "O.99", "3. 99", "NU66ETS". */
 export function repairDigits(line: string): string {
   return line
     .replace(SPACED_DECIMAL_MARK, '.')
+    .replace(/(?<=\.\d{3} ?)k9/i, 'kg')
+    .replace(THOUSANDS_SEPARATOR, '')
+    .replace(TRAILING_SAVING, '')
     .replace(/(?<=[A-Z])66(?=[A-Z])/g, 'GG')
     .replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
       digits.replace(/[lI]/g, '1').replaceAll('O', '0'),

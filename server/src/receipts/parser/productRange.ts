@@ -16,6 +16,8 @@ const MIN_UNPRICED_FOOD_COUNT = 3;
 const UNPRICED_WINDOW_LENGTH = 4;
 /** Fewer priced lines than this do not show the receipt's layout. */
 const MIN_LAYOUT_SAMPLE_SIZE = 3;
+/** A single priced food below a total is an advertisement. */
+const MIN_NEW_PRODUCT_COUNT = 2;
 
 /** Returns the price on a line that has no name, and so belongs to a neighbor. */
 export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
@@ -23,7 +25,13 @@ export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
   return price !== null && price > 0 ? price : null;
 }
 
-const isPricedText = (line: ReceiptLine): line is TextLine =>
+/** Returns the detached price below the line at `index`. A note, such as the regular price, may stand between. */
+export function getPriceBelow(lines: readonly ReceiptLine[], index: number): number | null {
+  const [next, secondNext] = [lines[index + 1], lines[index + 2]];
+  return getDetachedPrice(next?.type === 'ignored' && secondNext?.type === 'measure' ? secondNext : next);
+}
+
+export const isPricedText = (line: ReceiptLine): line is TextLine =>
   line.type === 'text' && line.price !== null && line.price > 0;
 
 /** On a receipt whose priced lines have no item codes, a long number is a telephone or a registration number. */
@@ -45,13 +53,37 @@ function findStartIndex(lines: readonly ReceiptLine[]): number {
     if (line.type === 'subtotal' || line.type === 'total')
       return line.price !== null && lines.slice(index).filter(isPricedText).length < MIN_LAYOUT_SAMPLE_SIZE;
     if (line.type !== 'text') return line.type === 'department';
-    if ((line.price ?? getDetachedPrice(lines[index + 1])) !== null) return true;
+    if (STREET.test(line.description) && matchFood(line.description) === null) return false;
+    if ((line.price ?? getPriceBelow(lines, index)) !== null) return true;
+    if (lines[index + 1]?.type === 'measure' && isProductByText(line)) return true;
     const window = lines.slice(index, index + UNPRICED_WINDOW_LENGTH).filter((other) => !isPricedText(other));
     return isProductByText(line) && window.filter(isProductByText).length >= MIN_UNPRICED_FOOD_COUNT;
   });
   const startsWithHeading = lines[startIndex]?.type === 'department';
   while (!startsWithHeading && isProductByText(lines[startIndex - 1])) startIndex--;
   return startIndex;
+}
+
+/**
+ * Returns whether `laterLines` hold several products that `earlierLines` do not. The savings that a
+ * footer lists repeat the products above.
+ */
+export function hasNewProducts(
+  earlierLines: readonly ReceiptLine[],
+  laterLines: readonly ReceiptLine[],
+): boolean {
+  const hasItemCodes = earlierLines.some((line) => isPricedText(line) && line.hasItemCode);
+  const listNames = (lines: readonly ReceiptLine[]) =>
+    lines
+      .filter(isPricedText)
+      .flatMap(
+        ({ description, hasItemCode }) =>
+          matchFood(description) ?? (hasItemCodes && hasItemCode ? description : []),
+      );
+  const laterNames = new Set(listNames(laterLines));
+  if (laterNames.size < MIN_NEW_PRODUCT_COUNT) return false;
+  for (const name of listNames(earlierLines)) laterNames.delete(name);
+  return laterNames.size >= MIN_NEW_PRODUCT_COUNT;
 }
 
 /**
@@ -65,9 +97,14 @@ function findTotalIndex(lines: readonly ReceiptLine[], startIndex: number): numb
   let hasRunningTotals = false;
   for (const [index, line] of lines.entries()) {
     if (index < startIndex) continue;
-    if (line.type === 'payment') return totalIndex < 0 ? index : totalIndex;
     if (isPricedText(line) && line.price !== total) hasLaterProducts = true;
-    if (line.type !== 'total') continue;
+    if (line.type !== 'total' && line.type !== 'payment') continue;
+    // The line is a department's total, a gift card or a misread product.
+    if (hasNewProducts(lines.slice(0, index), lines.slice(index))) {
+      hasRunningTotals ||= line.type === 'total' && line.price !== null;
+      continue;
+    }
+    if (line.type !== 'total') return totalIndex < 0 ? index : totalIndex;
     const isRunningTotal = totalIndex >= 0 && hasLaterProducts && (line.price ?? 0) > total;
     if (totalIndex < 0 || isRunningTotal) {
       totalIndex = index;
@@ -80,16 +117,25 @@ function findTotalIndex(lines: readonly ReceiptLine[], startIndex: number): numb
   return totalIndex < 0 || (hasRunningTotals && hasLaterProducts) ? lines.length : totalIndex;
 }
 
+/** Returns the index of the subtotal that ends the products, or `totalIndex` if there is none. */
+function findSubtotalIndex(lines: readonly ReceiptLine[], startIndex: number, totalIndex: number): number {
+  const sumIndex = lines.findLastIndex(
+    ({ type }, index) =>
+      (type === 'subtotal' || type === 'total') && index >= startIndex && index < totalIndex,
+  );
+  const [subtotal, total] = [lines[sumIndex], lines[totalIndex]];
+  if (subtotal?.type !== 'subtotal') return totalIndex;
+  const isDiscounted = total?.type === 'total' && (total.price ?? Infinity) < (subtotal.price ?? 0);
+  const hasLaterProducts =
+    !isDiscounted && hasNewProducts(lines.slice(0, sumIndex), lines.slice(sumIndex, totalIndex));
+  return hasLaterProducts ? totalIndex : sumIndex;
+}
+
 /** Returns the lines between the header and the total. */
 export function findProductRange(lines: readonly ReceiptLine[]): ProductRange {
   const startIndex = findStartIndex(lines);
   if (startIndex < 0) return { startIndex: 0, subtotalIndex: 0, totalIndex: 0 };
 
   const totalIndex = findTotalIndex(lines, startIndex);
-  const lastSumIndex = lines.findLastIndex(
-    ({ type }, index) =>
-      (type === 'subtotal' || type === 'total') && index >= startIndex && index < totalIndex,
-  );
-  const subtotalIndex = lines[lastSumIndex]?.type === 'subtotal' ? lastSumIndex : totalIndex;
-  return { startIndex, subtotalIndex, totalIndex };
+  return { startIndex, subtotalIndex: findSubtotalIndex(lines, startIndex, totalIndex), totalIndex };
 }

@@ -51,6 +51,7 @@ describe('quantities', () => {
     '2.51 lb @ 1.44',
     '2.511b@1.44/1b',
     '2.51 1 lb @ 1.44',
+    '1.139 k9 @ 3.17/kg',
     '1. 139 kg NEI @ 3.17/kg',
     '2.51 lb @ 1.44/lb TARE = .01',
     '2.511b 11b/1.44 3.61 N',
@@ -58,12 +59,16 @@ describe('quantities', () => {
     expect(listAmounts(['GRAPES 3.61', line])).toEqual(['1.139 kg']);
   });
 
-  test.each(['2 x LIMES 0.98', 'LIMES 2 @ 0.49 0.98', '2 @ 0.49 LIMES 0.98'])(
-    'reads the count in "%s"',
-    (line) => {
-      expect(parseReceipt([line])).toMatchObject([{ raw: 'LIMES', quantity: 2 }]);
-    },
-  );
+  test.each([
+    '2 x LIMES 0.98',
+    'LIMES 2 @ 0.49 0.98',
+    '2 @ 0.49 LIMES 0.98',
+    'LIMES 2 0.49 0.98',
+    'LIMES 0.49 2 0.98',
+    'LIMES 2 40 80',
+  ])('reads the count in "%s"', (line) => {
+    expect(parseReceipt([line])).toMatchObject([{ raw: 'LIMES', quantity: 2 }]);
+  });
 
   test('does not take a number in a name for a count', () => {
     expect(parseReceipt(['5 SPICE POWDER 1.20', 'LIMES 0.49'])[0]).toMatchObject({ quantity: 1 });

@@ -3,8 +3,9 @@ import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import type { Measure } from './measures';
 import type { TextLine } from './parseTextLine';
-import { findProductRange, getDetachedPrice, usesItemCodes } from './productRange';
+import { findProductRange, getPriceBelow, hasNewProducts, usesItemCodes } from './productRange';
 import { removeSizes } from './sizes';
+import { isUnpricedProduct } from './unpricedLines';
 
 export interface Purchase extends Omit<TextLine, 'type'> {
   /** The index of the purchase's last line among the receipt's lines. */
@@ -16,6 +17,9 @@ export interface Purchase extends Omit<TextLine, 'type'> {
 const MIN_WRAPPED_LENGTH = 24;
 /** Fewer prices than this can add up to the next by chance. */
 const MIN_SUMMED_COUNT = 3;
+/** From this many prices, a total may differ from their sum by a share: tax, discounts and misread digits. */
+const MIN_ESTIMATED_COUNT = 5;
+const MAX_TOTAL_DEVIATION = 0.25;
 
 /** Returns the key under which two printings of one description are equal, despite misread spaces and Os. */
 export function createDescriptionKey(description: string): string {
@@ -42,30 +46,33 @@ function isRefund(line: TextLine, purchases: readonly Purchase[]): boolean {
   return purchases.some(({ price }) => price !== null && -price === line.price);
 }
 
+/** On curled paper, the discount of a neighboring row can join the row of a food that is not yet bought. */
+function hasMisplacedDiscount(line: TextLine, purchases: readonly Purchase[]): boolean {
+  const food = line.hasItemCode ? matchFood(line.description) : null;
+  return food !== null && !purchases.some(({ description }) => matchFood(description) === food);
+}
+
 const closesBracket = ({ description }: TextLine): boolean => /^[^(]*\)/.test(description);
 
-function isContinuation(line: TextLine, lineIndex: number, previous: Purchase): boolean {
+/** Returns whether `line`, whose own or detached price is `price`, is the rest of the name of `previous`. */
+function isContinuation(line: TextLine, price: number | null, previous: Purchase): boolean {
   // Beside a quantity column the text wraps between words, so the next word may be what did not fit.
-  const [nextWord = ''] = /^\d/.test(previous.description) ? line.description.split(' ') : [];
+  const hasCountColumn = /^\d/.test(previous.description);
+  const [nextWord = ''] = hasCountColumn ? line.description.split(' ') : [];
   const isWrapped =
     previous.description.length + nextWord.length >= MIN_WRAPPED_LENGTH &&
     /[a-z]{3}/.test(previous.description);
-  return previous.lineIndex === lineIndex - 1 && isWrapped && !line.hasItemCode && !line.hasGarbledPrice;
-}
-
-/** Returns whether the price or the quantity of the unpriced line at `index` slipped to a neighboring row. */
-function hasDetachedAmount(lines: readonly ReceiptLine[], index: number): boolean {
-  const [secondPrevious, previous] = [lines[index - 2], lines[index - 1]];
-  const isPreviousClaimed = secondPrevious?.type === 'text' && secondPrevious.price === null;
-  const followsPrice =
-    previous?.type === 'number' && getDetachedPrice(previous) !== null && !isPreviousClaimed;
-  return followsPrice || lines[index + 1]?.type === 'measure';
+  if (!isWrapped || line.hasItemCode || line.hasGarbledPrice) return false;
+  if (previous.price === null) return closesBracket(line);
+  if (hasCountColumn) return line.price === null && (price === null || !/^\d /.test(line.description));
+  return price === null && line.description.length < MIN_WRAPPED_LENGTH;
 }
 
 /** Returns whether `line` is a total whose word is unreadable, because it is the sum of `purchases`. */
 function isSumOf(line: TextLine, purchases: readonly Purchase[]): boolean {
   const sum = purchases.reduce((total, { price }) => total + (price ?? 0), 0);
-  const isSum = line.price !== null && Math.abs(sum - line.price) < 0.005;
+  const tolerance = purchases.length >= MIN_ESTIMATED_COUNT ? MAX_TOTAL_DEVIATION * sum : 0.005;
+  const isSum = line.price !== null && Math.abs(sum - line.price) < tolerance;
   return (
     purchases.length >= MIN_SUMMED_COUNT && isSum && !line.hasItemCode && matchFood(line.description) === null
   );
@@ -85,22 +92,18 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
     if (line.type !== 'text' || lineIndex < startIndex) continue;
     if (lineIndex > subtotalIndex && !(line.hasItemCode && line.price !== null)) continue;
     if (isSumOf(line, purchases)) {
-      if (subtotalIndex === lines.length) break;
+      if (!hasNewProducts(lines.slice(0, lineIndex), lines.slice(lineIndex, totalIndex))) break;
       continue;
     }
 
-    const isNegative = line.price !== null && line.price < 0;
+    const isNegative = line.price !== null && line.price < 0 && !hasMisplacedDiscount(line, purchases);
     const isVoid = isVoidPending || (isNegative && isRefund(line, purchases));
     isVoidPending = false;
     if ((isVoid && removeVoided(purchases, line.description, line.price)) || isNegative) continue;
 
     const previous = purchases.at(-1);
-    const price = line.price ?? getDetachedPrice(lines[lineIndex + 1]);
-    if (
-      previous &&
-      (price === null || (previous.price === null && closesBracket(line))) &&
-      isContinuation(line, lineIndex, previous)
-    ) {
+    const price = line.price ?? getPriceBelow(lines, lineIndex);
+    if (previous?.lineIndex === lineIndex - 1 && isContinuation(line, price, previous)) {
       previous.description += ` ${line.description}`;
       previous.price ??= price;
       previous.lineIndex = lineIndex;
@@ -112,9 +115,7 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
     const isProduct =
       price !== null ||
       (hasItemCodes && line.hasItemCode && line.description.length > 2) ||
-      line.hasGarbledPrice ||
-      hasDetachedAmount(lines, lineIndex) ||
-      matchFood(line.description) !== null;
+      isUnpricedProduct(lines.slice(0, subtotalIndex), lineIndex, previous);
     if (isProduct) purchases.push({ ...line, price, lineIndex, department });
   }
   return purchases;

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { parseReceipt } from './parseReceipt';
+
+const listRawTexts = (lines: string[]) => parseReceipt(lines).map(({ raw }) => raw);
+
+const PRODUCT_NAMES = ['MILK', 'EGGS', 'RICE', 'BREAD', 'LIMES'];
+const PRODUCT_LINES = PRODUCT_NAMES.map((name) => `${name} 2.00`);
+
+test.each(['TOTAL 9.00', 'SUBTOTAL 3.89', 'VISA 25.00', 'TOTAL NUMBER OF SCANNED ITEMS= 1'])(
+  'keeps several new foods below "%s"',
+  (line) => {
+    expect(listRawTexts(['MILK 3.89', line, 'EGGS 2.00', 'RICE 1.00', 'TOTAL 6.89'])).toEqual([
+      'MILK',
+      'EGGS',
+      'RICE',
+    ]);
+  },
+);
+
+test('keeps several new coded products below a total', () => {
+  const lines = ['1234567 MILK 3.89', 'TOTAL', '2345678 ZRBL 2.00', '3456789 XQZL 1.00'];
+  expect(listRawTexts(lines)).toEqual(['MILK', 'ZRBL', 'XQZL']);
+});
+
+test('drops a list of savings that repeats the products below the total', () => {
+  const lines = ['MILK 3.89', 'EGGS 2.00', 'TOTAL 5.89', 'MILK 0.20', 'EGGS 0.30'];
+  expect(parseReceipt(lines)).toMatchObject([{ quantity: 1 }, { quantity: 1 }]);
+});
+
+test('drops the offers between a subtotal and a smaller total', () => {
+  const lines = ['MILK 3.89', 'SUBTOTAL 3.89', 'PIZZA 0.50', 'CRISPS 0.20', 'TOTAL 3.19'];
+  expect(listRawTexts(lines)).toEqual(['MILK']);
+});
+
+test('takes an unreadable line that is close to the sum of many prices for the total', () => {
+  expect(listRawTexts([...PRODUCT_LINES, 'XQZL 10.70', 'ZRBL 20.00'])).toEqual(PRODUCT_NAMES);
+});
+
+test('keeps the new foods below a price that is close to the sum by chance', () => {
+  const lines = [...PRODUCT_LINES, 'XQZL 10.70', 'HAM 3.00', 'BUTTER 2.00'];
+  expect(listRawTexts(lines).slice(-2)).toEqual(['HAM', 'BUTTER']);
+});
+
+test('drops an address that ends in a misread price', () => {
+  expect(listRawTexts(['20 MILL ROAD 0.02', 'MILK 3.89'])).toEqual(['MILK']);
+});
