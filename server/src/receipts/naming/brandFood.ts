@@ -1,4 +1,5 @@
 import { categorizeItem, findExactFood, tokenize, type Food } from '../../../../domain';
+import { isDictionaryWord } from './dictionary';
 import { FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
 import {
   isFlavor,
@@ -10,6 +11,7 @@ import {
 } from './listMatches';
 import { SCORES } from './scoreReading';
 import { createToken, getBestScore, isPlural, isVague, listCertainWord, type Token } from './tokens';
+import { BRAND_FOODS } from './vocabulary/brandFoods';
 import {
   FLAVOR_WORDS,
   PRODUCT_FORMS,
@@ -20,8 +22,14 @@ import {
 const SNACK_BRAND_CATEGORIES = new Set(['beverages', 'frozen', 'snacks']);
 const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
 
+/** A word or two initials are a brand only with its ending: "SMITHS" and "CCS", but not "SMITH" or "CC". */
+const lacksBrandEnding = (printed: string): boolean =>
+  (printed.length <= 2 || isDictionaryWord(printed)) && BRAND_FOODS.has(`${printed}s`);
+
 export const listBrandFoods = (token: Token): string[] =>
-  listCertainWord(token).flatMap((word) => FOODS_BY_BRAND_KEY.get(word) ?? []);
+  lacksBrandEnding(token.printed)
+    ? []
+    : listCertainWord(token).flatMap((word) => FOODS_BY_BRAND_KEY.get(word) ?? []);
 
 /** Returns whether `match` prints in full a food that is no usual flavor. */
 const isClearProduct = ({ term, tokens }: Match): boolean =>
@@ -60,11 +68,13 @@ const isVaguerThanBrand = ({ term }: Match, brandFood: string): boolean =>
 const isIngredientOfCereal = ({ term }: Match, brandFood: string): boolean =>
   brandFood === 'cereal' && !term.words.some((word) => PRODUCT_FORMS.has(word));
 
-/** After a snack brand, a short abbreviation of another snack is a cut-off flavor: "DORITOS COO". */
+/** After the brand of a snack or a drink, a short abbreviation of another is a cut-off flavor: "DORITOS COO". */
 const isCutOffFlavor = ({ term, tokens }: Match, brandFood: string): boolean =>
   tokens.every(
     ({ printed, readings }) => printed.length <= 3 && !readings.has(printed) && term.name.startsWith(printed),
-  ) && [brandFood, term.name].every((name) => categorizeItem(name) === 'snacks');
+  ) &&
+  SNACK_BRAND_CATEGORIES.has(categorizeItem(brandFood)) &&
+  categorizeItem(term.name) === categorizeItem(brandFood);
 
 /** A brand after another brand is a flavor: "BREYERS OREO" is ice cream. */
 const isSecondBrand = ({ tokens }: Match, brandFood: string): boolean =>

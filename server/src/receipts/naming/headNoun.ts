@@ -1,7 +1,15 @@
 import { CLAUSE_WORDS, findExactFood } from '../../../../domain';
 import { CONNECTIVES } from './lexicon';
 import { isProductPhrase, isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
-import { isFoodWord, isInClass, isPlural, isSignificant, listLikelyWords, type Token } from './tokens';
+import {
+  isAmbiguous,
+  isFoodWord,
+  isInClass,
+  isPlural,
+  isSignificant,
+  listLikelyWords,
+  type Token,
+} from './tokens';
 import {
   createTokenSet,
   FLAVOR_WORDS,
@@ -81,7 +89,9 @@ function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]):
   const lastToken = matches.find(isProductPhrase)?.tokens.at(-1);
   if (!lastToken || !tokens.includes(lastToken)) return undefined;
   const laterTokens = tokens.slice(tokens.indexOf(lastToken) + 1);
-  return laterTokens.some((token) => isSignificant(token) && !isInClass(token, FLAVOR_WORDS))
+  return laterTokens.some(
+    (token) => token.printed.length > 2 && isSignificant(token) && !isInClass(token, FLAVOR_WORDS),
+  )
     ? undefined
     : lastToken;
 }
@@ -97,7 +107,8 @@ function findProductForm(tokens: readonly Token[], matches: readonly Match[]): T
   const hasLaterFood = tokens
     .slice(index + 1)
     .some((token) => isFoodWord(token) && !isInClass(token, FLAVOR_WORDS));
-  if (hasLaterFood && (form.printed.length <= 2 || listLikelyWords(form).includes('milk'))) return undefined;
+  const isUnclear = form.printed.length <= 2 || isAmbiguous(form);
+  if (hasLaterFood && (isUnclear || listLikelyWords(form).includes('milk'))) return undefined;
   if (form.readings.has(form.printed)) return form;
   const hasLaterName = matches.some(
     (match) =>

@@ -12,17 +12,24 @@ function listFrequentWords(words: readonly string[]): string[] {
 }
 
 /**
- * Returns the likeliest of the `words` that `printed` fits. An abbreviation is likelier than a misreading,
- * and a frequent word likelier than a rare one: "BROCCL" is broccoli, not broccolini.
+ * Returns the likeliest of the `words` that `printed` fits. A frequent word is likelier than a rare one
+ * ("BROCCL" is broccoli, not broccolini), and then an abbreviation likelier than a misreading.
  */
 export function selectLikelyWords(printed: string, words: readonly string[]): string[] {
-  const abbreviatedWords = words.filter((word) => isAbbreviation(singularize(printed), word));
-  return listFrequentWords(abbreviatedWords.length > 0 ? abbreviatedWords : words);
+  const frequentWords = listFrequentWords(words);
+  const abbreviatedWords = frequentWords.filter((word) => isAbbreviation(singularize(printed), word));
+  return abbreviatedWords.length > 0 ? abbreviatedWords : frequentWords;
 }
 
-/** Returns the one likely word that starts with `printed`, as a list that is empty if there are several. */
+/** Returns whether `printed` is consonants of `word` that include its last letter: "MSTD". */
+const isContraction = (printed: string, word: string): boolean =>
+  !/[aeiou]/.test(printed) && printed.at(-1) === word.at(-1) && isAbbreviation(printed, word);
+
+/** Returns the one likely word that `printed` starts or contracts, as a list that is empty if there are several. */
 export function listCompletion(printed: string, words: readonly string[]): string[] {
   if (printed.length < MIN_PREFIX_LENGTH) return [];
-  const completions = listFrequentWords(words.filter((word) => word.startsWith(printed)));
+  const completions = listFrequentWords(
+    words.filter((word) => word.startsWith(printed) || isContraction(printed, word)),
+  );
   return completions.length === 1 ? completions : [];
 }

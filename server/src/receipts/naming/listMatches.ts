@@ -22,6 +22,8 @@ const WORD_ORDER_BONUS = 0.01;
 const PRODUCT_FORM_BONUS = 0.02;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
+/** Settles a tie in favor of the name that ends later: "BELGIAN WAFFLE MIX". */
+const END_INDEX_BONUS = 0.00001;
 const TAX_FLAG = /^[abdfnostx]$/;
 
 export const isSpelledOut = ({ score, term }: Match): boolean => score >= term.words.length * SCORES.listed;
@@ -94,6 +96,7 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   if (!isInOrder && (isUnclearNoun || endsInOtherProductForm(term, indexes))) return null;
   const bonus =
     (isInOrder ? WORD_ORDER_BONUS : 0) +
+    Math.max(...indexes) * END_INDEX_BONUS +
     term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -
     (innerTokens.length + 1 - matchedTokens.length) * GAP_COST;
   const score = scores.reduce((sum, value) => sum + value, bonus);

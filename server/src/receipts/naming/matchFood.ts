@@ -12,6 +12,7 @@ import {
   isOverriddenByBrand,
   listBrandFoods,
 } from './brandFood';
+import { correctAnimal } from './correctAnimal';
 import { FILLER_WORDS, IMPLIED_FOOD_INDEX } from './lexicon';
 import { isFlavor, listMatches, type Match } from './listMatches';
 import { selectMatch } from './selectMatch';
@@ -92,12 +93,7 @@ function isFlavorOfOtherProduct(match: Match, description: string): boolean {
   return FLAVORED_CATEGORIES.has(category) && category !== categorizeItem(match.term.name);
 }
 
-/**
- * Returns the full name of the product that `description` abbreviates, or null when unsure.
- * @param isFresh Whether the product is weighed or printed under Produce, so that a food word is no flavor.
- */
-export function matchFood(description: string, isFresh = false): string | null {
-  const tokens = splitDescription(description);
+function findName(description: string, tokens: readonly Token[], isFresh: boolean): string | null {
   const best = selectMatch(tokens, isFresh);
   const brandFood = isFresh && best ? undefined : findBrandFood(tokens, best);
 
@@ -114,4 +110,14 @@ export function matchFood(description: string, isFresh = false): string | null {
   if (!isFresh && isFlavorOfOtherProduct(best, description)) return findImpliedFood(tokens);
   if (isFresh && best.term.name === 'pepper') return 'bell peppers';
   return composeShapeName(best, tokens) ?? addModifiers(best.term.name, otherTokens);
+}
+
+/**
+ * Returns the full name of the product that `description` abbreviates, or null when unsure.
+ * @param isFresh Whether the product is weighed or printed under Produce, so that a food word is no flavor.
+ */
+export function matchFood(description: string, isFresh = false): string | null {
+  const tokens = splitDescription(description);
+  const name = findName(description, tokens, isFresh);
+  return name === null ? null : correctAnimal(name, tokens);
 }

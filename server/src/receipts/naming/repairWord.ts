@@ -31,18 +31,36 @@ function findCutOffFood(printed: string): string | undefined {
   return [...FOOD_WORDS].find((word) => countErrorKinds(printed, word) <= 1);
 }
 
+/** Returns the listed abbreviation that `printed` spells with one extra letter: "YGIRT". */
+function findAbbreviationWithin(printed: string): string | undefined {
+  if (printed.length < MIN_LONG_WORD_LENGTH) return undefined;
+  return [...printed]
+    .map((_, index) => printed.slice(0, index) + printed.slice(index + 1))
+    .find((word, index) => ABBREVIATIONS.has(word) && (index === 0 || !/[aeiou]/.test(word)));
+}
+
 /** Returns the known word or abbreviation that typical misreadings turn into `printed`, else `printed`. */
 export function repairWord(printed: string): string {
   if (printed.length < MIN_REPAIRED_LENGTH || !isUnreadable(printed)) return printed;
   const singular = singularize(printed);
   const stems = printed.startsWith(singular) ? [printed, singular] : [printed];
-  for (const maxErrorKinds of printed.length < MIN_DISTINCTIVE_LENGTH ? [1] : [1, 2]) {
-    for (const stem of stems) {
+  for (const maxErrorKinds of [1, 2]) {
+    for (const stem of stems.filter(
+      ({ length }) => maxErrorKinds === 1 || length >= MIN_DISTINCTIVE_LENGTH,
+    )) {
       const word = findMisreadWord(stem, maxErrorKinds);
       if (word) return word + printed.slice(stem.length);
     }
   }
-  return findCutOffFood(printed) ?? printed;
+  return findCutOffFood(printed) ?? findAbbreviationWithin(printed) ?? printed;
+}
+
+/** Returns the only food that `printed` spells without its first two letters: "MATOES". */
+function findFoodByEnding(printed: string): string | undefined {
+  if (printed.length < MIN_DISTINCTIVE_LENGTH) return undefined;
+  const ending = singularize(printed);
+  const words = [...FOOD_WORDS].filter((word) => word.slice(2) === ending);
+  return words.length === 1 ? `${words[0]?.slice(0, 2)}${printed}` : undefined;
 }
 
 /**
@@ -58,7 +76,7 @@ export function repairInitial(printed: string): string {
     const [word, ...others] = foodWords.length > 0 ? foodWords : words;
     if (word) return others.length === 0 ? word : printed;
   }
-  return printed;
+  return findFoodByEnding(printed) ?? printed;
 }
 
 /** Returns `printed` without the food stamp flag that follows a cut-off name with no space: "BASMATI RICF". */

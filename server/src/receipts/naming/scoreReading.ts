@@ -84,10 +84,19 @@ function hasSimilarShape(printed: string, word: string): boolean {
   });
 }
 
+/** Returns whether `printed` has more consonants that `word` lacks than any misreading explains. A fast rejection. */
+function hasManyForeignConsonants(printed: string, word: string): boolean {
+  let remainingErrors = printed.length > MIN_MISREAD_LENGTH ? 2 : 1;
+  for (const letter of printed) {
+    if (!word.includes(letter) && !'aeiouy'.includes(letter) && remainingErrors-- === 0) return true;
+  }
+  return false;
+}
+
 /** Scores `printed` as a truncation, consonant skeleton or misreading of `word`. Both are lowercase. */
 export function scoreReading(printed: string, word: string): number {
   if (printed === word) return SCORES.exact;
-  if (printed.length > word.length + 1) return SCORES.none;
+  if (printed.length > word.length + 1 || hasManyForeignConsonants(printed, word)) return SCORES.none;
   if (hasSimilarShape(printed, word)) return SCORES.strong;
   if (printed[0] !== word[0]) return hasMisreadInitial(printed, word) ? SCORES.strong : SCORES.none;
 

@@ -4,7 +4,7 @@ import { getMainClause, hasNounInClause, listHeadTokens } from './headNoun';
 import { FILLER_WORDS, NAME_INDEX } from './lexicon';
 import { isFlavor, isSpelledOut, isSpice, listMatches, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
-import { isFoodWord, isInClass, isSignificant, isUnknown, type Token } from './tokens';
+import { isAmbiguous, isFoodWord, isInClass, isSignificant, isUnknown, type Token } from './tokens';
 import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './vocabulary/wordClasses';
 
 /** Nouns that add nothing to a spice: "PAPRIKA SEASONING". */
@@ -14,9 +14,6 @@ const SPICE_NOUNS = createTokenSet('seasoning powder');
 const STAPLES = createTokenSet('beef butter cheese chicken cream garlic honey salt');
 
 const PREPARATION_NOUNS = createTokenSet('mix kit');
-
-const isAmbiguous = ({ readings }: Token): boolean =>
-  [...readings.values()].filter((score) => score >= SCORES.strong).length > 1;
 
 /** Returns whether `tokens` end in a preparation that no name includes: "SAUSAGE CASSEROLE MIX". */
 function isUnknownPreparation(tokens: readonly Token[], matches: readonly Match[]): boolean {

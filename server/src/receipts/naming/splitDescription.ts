@@ -53,32 +53,43 @@ function joinWords(words: readonly string[], isJoinable: typeof isOneWord): stri
   return joinedWords;
 }
 
-/** Splits `word`, unless it stands before a food and has an unknown part, as a brand does: "FRANKFORD RUSSET". */
+/** Returns whether `parts` may be the syllables of a name: one is unknown, or one is a food of three letters. */
+const mayBeSyllables = (parts: readonly string[]): boolean =>
+  parts.some((part) =>
+    getWordScore(part) < SCORES.strong
+      ? /[aeiou]/.test(part)
+      : part.length <= 3 && /[aeiou]/.test(part) && isFoodWord(createToken(part)),
+  );
+
+/** Splits `word`, unless it may be an unknown brand before a food: "FRANKFORD GRAPES", "SPRINGDALE LEMONS". */
 function splitUnlessBrand(word: string, index: number, words: readonly string[]): string[] {
   const parts = splitJoinedWords(word);
   const isBrandName =
-    index === 0 &&
-    getWordScore(parts.at(-1) ?? '') < SCORES.strong &&
-    words.slice(1).some((laterWord) => isFoodWord(createToken(laterWord)));
+    index === 0 && mayBeSyllables(parts) && words.slice(1).some((other) => isFoodWord(createToken(other)));
   return isBrandName ? [word] : parts;
 }
+
+const isVariety = (word: string, noun: string): boolean =>
+  isWholeWord(word) && (!FILLER_WORDS.has(singularize(word)) || findExactFood(`${word} ${noun}`) !== null);
 
 /** Returns the words of an abbreviation for several words ("OJ"), or `printed` after any word it implies. */
 function expandPhrase(printed: string, words: readonly string[]): string[] {
   const [meaning = ''] = ABBREVIATIONS.get(printed) ?? [];
   if (meaning.includes(' ')) return meaning.split(' ');
   // "PEPPERS" implies "bell" unless another word gives the variety.
-  const hasVariety = words.some(
-    (word) => word !== printed && isWholeWord(word) && !FILLER_WORDS.has(singularize(word)),
-  );
+  const hasVariety = words.some((word) => word !== printed && isVariety(word, printed));
   return hasVariety ? [printed] : [...tokenize(meaning || printed).slice(0, -1), printed];
 }
 
+/** Splits `text` between letters and digits, except within a brand ("V8"), and drops the numbers of no name. */
+const listWords = (text: string): string[] =>
+  (text.match(/[a-z\d%]+/g) ?? [])
+    .flatMap((word) => (BRAND_KEYS.has(singularize(word)) ? word : (word.match(/[a-z]+|\d+%?/g) ?? [])))
+    .filter((word) => !/^\d+$/.test(word) || isKnownWord(word));
+
 /** Splits `description` into tokens, with the spaces that the till or the engine lost or added corrected. */
 export function splitDescription(description: string): Token[] {
-  const words = (normalizeDescription(description).match(/[a-z]+|\d+%?/g) ?? []).filter(
-    (word) => !/^\d+$/.test(word) || isKnownWord(word),
-  );
+  const words = listWords(normalizeDescription(description));
   const repairedWords = expandBrand(joinWords(words, isOneWord))
     .map(removeJoinedFlag)
     .map(repairWord)

@@ -1,7 +1,7 @@
 import { isDictionaryWord } from './dictionary';
 import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, singularize } from './lexicon';
 import { SCORES } from './scoreReading';
-import { createToken, getWordScore, isFoodWord, isWholeWord } from './tokens';
+import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
 import { createTokenSet } from './vocabulary/wordClasses';
 
@@ -31,12 +31,15 @@ function getPartScore(part: string): number {
   if (part.length > 2 ? isWholeWord(part) : FILLER_WORDS.has(part) || part === 'on') return SCORES.exact;
   if (ABBREVIATIONS.has(part) && (part.length > 2 || !/[aeiou]/.test(part))) return SCORES.listed;
   const isDistinctive = (part.length > 4 && part.length <= MAX_PART_LENGTH) || /^[^aeiou]{4}$/.test(part);
-  return isDistinctive && getWordScore(part) >= SCORES.strong ? SCORES.strong : SCORES.none;
+  // A part with an extra letter has taken it from its neighbor: "CHEEZITV END".
+  const fitsWord = (word: string) => word.length >= singularize(part).length;
+  return isDistinctive && listLikelyWords(createToken(part)).some(fitsWord) ? SCORES.strong : SCORES.none;
 }
 
-/** Brands stand first, so a short one later in a word is chance: "RAS PBRY". */
+/** Brands stand first, so a short one later in a word is chance: "C HECK OUT". */
 const isShortBrand = (word: string): boolean =>
   word.length < MIN_EMBEDDED_LENGTH &&
+  /[aeiou]/.test(word) &&
   BRAND_KEYS.has(singularize(word)) &&
   !FOOD_WORDS.has(singularize(word)) &&
   !ABBREVIATIONS.has(word);
@@ -62,6 +65,9 @@ function findDivision(printed: string): Part[] {
 export const isLongName = (word: string): boolean =>
   word.length >= MIN_EMBEDDED_LENGTH &&
   (BRAND_KEYS.has(singularize(word)) || FOOD_WORDS.has(singularize(word)));
+
+const isMisreadLongFood = ({ word }: Part): boolean =>
+  word.length > MIN_EMBEDDED_LENGTH && isFoodWord(createToken(word));
 
 /** Letters without a vowel are no syllable of a name, but a brand's initials or a cut-off word: "JSRED", "SHREDCH". */
 function isWordBesideInitials(parts: readonly Part[]): boolean {
@@ -90,7 +96,7 @@ function isBrandBeforeFood([brand, ...parts]: readonly Part[]): boolean {
 function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   const certainWords = parts.filter(({ score }) => score >= SCORES.listed).map(({ word }) => word);
   const longWords = certainWords.filter((word) => word.length > 2);
-  if (longWords.some(isLongName)) return true;
+  if (longWords.some(isLongName) || parts.some(isMisreadLongFood)) return true;
   // An unknown brand may precede a food: "ACMETUNA".
   const lastWord = parts.at(-1)?.word ?? '';
   const isDistinctive = lastWord.length > 4 || SHORT_FOOD_WORDS.has(singularize(lastWord));
@@ -116,7 +122,12 @@ export function splitJoinedWords(printed: string): string[] {
   if (isFoodWithInitial(printed)) return [printed.slice(0, -1), printed.slice(-1)];
   const parts = findDivision(printed);
   const words = parts.map(({ word }) => word);
-  if (words.every((word) => word.length > 2 && isWholeWord(word)) && words.some((word) => word.length > 3))
+  // A word that is readable as a whole is split only into long words: "RASPBRY" is not "RAS PBRY".
+  const minLength = score < SCORES.strong ? 3 : 4;
+  if (
+    words.every((word) => word.length >= minLength && isWholeWord(word)) &&
+    words.some((word) => word.length > 3)
+  )
     return words;
   return score < SCORES.strong && isPlausibleDivision(parts, printed.length) ? words : [printed];
 }

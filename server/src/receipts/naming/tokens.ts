@@ -25,10 +25,15 @@ const MAX_MISREAD_LENGTH = 4;
 const MIN_MISSPELLED_BRAND_LENGTH = 6;
 
 /** A word with vowels is often a word of its own: "CREATE" is not Creamette, but "KLLG" is Kellogg's. */
-function mayAbbreviateBrand(printed: string, brand: string): boolean {
+function listPossibleBrands(printed: string): string[] {
   const vowelCount = printed.slice(1).match(/[aeiou]/g)?.length ?? 0;
-  const isSkeleton = vowelCount <= (printed.length > 4 ? 1 : 0) && !brand.startsWith(singularize(printed));
-  return isSkeleton || (printed.length >= MIN_MISSPELLED_BRAND_LENGTH && brand.length - printed.length <= 1);
+  const isSkeleton = vowelCount <= (printed.length > 4 ? 1 : 0);
+  const mayBeMisspelled = printed.length >= MIN_MISSPELLED_BRAND_LENGTH;
+  const singular = singularize(printed);
+  return listCandidateBrands(printed).filter(
+    (brand) =>
+      (isSkeleton && !brand.startsWith(singular)) || (mayBeMisspelled && brand.length - printed.length <= 1),
+  );
 }
 
 export const isWholeWord = (printed: string): boolean => isKnownWord(singularize(printed));
@@ -58,6 +63,9 @@ export const isFoodWord = (token: Token): boolean =>
 export const isPlural = ({ printed, readings }: Token): boolean =>
   printed.endsWith('s') && !readings.has(printed) && [...readings.values()].includes(SCORES.exact);
 
+export const isAmbiguous = ({ readings }: Token): boolean =>
+  [...readings.values()].filter((score) => score >= SCORES.strong).length > 1;
+
 export const isUnknown = (token: Token): boolean => listLikelyWords(token).length === 0;
 
 export const isSignificant = (token: Token): boolean =>
@@ -72,11 +80,14 @@ export function isVague(token: Token): boolean {
 }
 
 function scoreCandidates(printed: string, candidates: readonly string[]): Map<string, number> {
-  const spellings = [...new Set([printed, singularize(printed)])];
-  const scores = candidates.map(
-    (word) => [word, Math.max(...spellings.map((spelling) => scoreReading(spelling, word)))] as const,
-  );
-  return new Map(scores.filter(([, score]) => score > SCORES.none));
+  const singular = singularize(printed);
+  const scores = new Map<string, number>();
+  for (const word of candidates) {
+    const singularScore = singular === printed ? SCORES.none : scoreReading(singular, word);
+    const score = Math.max(scoreReading(printed, word), singularScore);
+    if (score > SCORES.none) scores.set(word, score);
+  }
+  return scores;
 }
 
 const listStrongWords = (scores: ReadonlyMap<string, number>): string[] =>
@@ -106,8 +117,7 @@ function scoreUnknownWord(printed: string): Map<string, number> {
     return readings;
   }
 
-  const brands = listCandidateBrands(printed).filter((brand) => mayAbbreviateBrand(printed, brand));
-  const strongBrands = listStrongWords(scoreCandidates(printed, brands));
+  const strongBrands = listStrongWords(scoreCandidates(printed, listPossibleBrands(printed)));
   const words = strongBrands.length > 0 ? strongBrands : listCompletion(printed, [...scores.keys()]);
   for (const word of words) readings.set(word, SCORES.strong);
   return readings;

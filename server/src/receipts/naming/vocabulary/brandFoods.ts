@@ -47,13 +47,13 @@ export const BRAND_FOODS = parseFoodTable(`
   candy: airheads, allens, bassetts, big red candy, black forest gummy, brachs, campino, candy kittens
   candy: chewits, chupa chups, dolly mixture, dots candy, drumstick squashies, dum dums, dweebs, eclairs candy
   candy: fizzers, flumps, fox glacier, fruit pastilles, fruit salad chews, fruit tella, fruittella, gobstopper
-  candy: good plenty, haribo, hi chew, hot tamales, jaffas, jelly belly, jelly tots, jolly rancher
-  candy: jujubes candy, laffy taffy, lemonhead, life savers, love hearts, macintosh lollies, maoam, maynards
-  candy: mike ike, minties, natural confectionery, nerds, now later, pascall, peeps, percy pig, pez
-  candy: pineapple lumps, pop rocks, rainbow belts, red vines, refreshers, ring pop, rjs, rowntrees, runts
-  candy: sherbet lemons, skittles, smart sweets, sour patch, squashies, starburst, starmix, supermix
-  candy: swedish fish, sweetarts, swizzels, tangfastics, tootsie, tootsie pops, trolli, twizzlers, warheads
-  candy: werthers, wham, white rabbit, wonka; canned chili: stagg, wolf brand
+  candy: good plenty, haribo, hi chew, hot tamales, jelly belly, jelly tots, jolly rancher, jujubes candy
+  candy: laffy taffy, lemonhead, life savers, love hearts, macintosh lollies, maoam, maynards, mike ike
+  candy: minties, natural confectionery, nerds, now later, pascall, peeps, percy pig, pez, pineapple lumps
+  candy: pop rocks, rainbow belts, red vines, refreshers, ring pop, rjs, rowntrees, runts, sherbet lemons
+  candy: skittles, smart sweets, sour patch, squashies, starburst, starmix, supermix, swedish fish, sweetarts
+  candy: swizzels, tangfastics, tootsie, tootsie pops, trolli, twizzlers, warheads, werthers, wham
+  candy: white rabbit, wonka; canned chili: stagg, wolf brand
   canned pasta: alphaghetti, chef boyardee, spaghettios, zoodles; canned tomatoes: rotel
   cereal: all bran, alpen cereal, alpha bits, apple jacks, barbaras, cap n crunch, capn crunch
   cereal: catalina crunch, cheerios, chex, cini minis, cinn toast, cinnamon toast, cinnamon toast crunch
@@ -145,7 +145,7 @@ export const BRAND_FOODS = parseFoodTable(`
   deli meat: natural choice; dried beans: camellia, hursts
   drink mix: bournvita, country time, crystal light, emergen c, gatorade powder, horlicks, kool aid, liquid iv
   drink mix: milo, mio, nesquik, ovaltine, raro, tang powder, true lemon, vitafresh, wylers
-  energy drink: alani, alani nu, bang, c4 energy, celsius, full throttle, ghost energy, guru energy, live plus
+  energy drink: alani, alani nu, bang, c4, celsius, full throttle, ghost energy, guru energy, live plus
   energy drink: lucozade, monster, mother energy, nos energy, red bull, red thunder, reign, relentless
   energy drink: rockstar, score energy, switch energy, v energy, zoa; fish: gortons, high liner
   flavored milk: big m, milk2go, oak milk, primo milk, trumoo
@@ -165,7 +165,7 @@ export const BRAND_FOODS = parseFoodTable(`
   granola bars: eat natural, fiber one, fibre one, go ahead, jungle bar, kind bar, kind bars, kudos, larabar
   granola bars: made good, mother earth, nakd, nat val, nature valley, natures bakery, nice natural
   granola bars: nutri grain bar, sunbelt, tasti, thats it, tracker bar, val nature, z bar
-  gravy: bisto, gravox; gummies: albanese
+  gravy: bisto, gravox; green tea: oi ocha; gummies: albanese
   hard cider: angry orchard, aspall, bulmers, frosty jacks, henry westons, hunters dry, kopparberg, magners
   hard cider: old mout, orchard thieves, rekorderlig, savanna dry, scrumpy, somersby, strongbow, thatchers
   hard cider: westons; hard seltzer: high noon, truly, white claw
@@ -178,7 +178,7 @@ export const BRAND_FOODS = parseFoodTable(`
   ice cream: carte dor, chapmans, connoisseur, country fresh ice, creamy creations, dreyers, edys, enlightened
   ice cream: friendlys, graeters, haagen dazs, hagen dazs, halo top, hb hazelbrook, hudsonville, jenis
   ice cream: kapiti ice, kawartha, kellys cornish, kemps ice, killinchy, mackies, magnolia ice, mayfield
-  ice cream: much moore, nadamoo, nestle parlour, perrys, peters original, rebel ice, scotsburn, swedish glace
+  ice cream: muchmoore, nadamoo, nestle parlour, perrys, peters original, rebel ice, scotsburn, swedish glace
   ice cream: talenti, tillamook ice, turkey hill, umpqua, van leeuwen, viennetta
   ice cream bars: cornetto, creamsicle, dove bar, drumstick cones, drumstick ice, eskimo pie, fat boy
   ice cream bars: feast bar, fudgsicle, golden gaytime, good humor, hold the cone, iceberger, jelly tip
@@ -197,13 +197,13 @@ export const BRAND_FOODS = parseFoodTable(`
   jerky: old trapper, peperami, pepperettes, slim jim
   juice: apple time, bolthouse juice, capri sun, cawston, ceres juice, charlies, clamato, clover krush
   juice: copella, cranberry classic, daily juice, dole juice, don simon, evolution fresh, five alive, fresh up
-  juice: frooti, fruit shoot, fruitopia, golden circle juice, hawaiian punch, hi c, homegrown juice
-  juice: honest kids, innocent juice, izze, j2o, juicy juice, jumex, just juice, keri, kool aid jammers
-  juice: langers, liqui fruit, maaza, marigold peel, martinellis, mccoy juice, minute maid, mogu mogu
-  juice: naked juice, nantucket nectars, nudie, oasis, ocean spray, odwalla, old orchard, peel fresh
-  juice: pom wonderful, pop tops, prima juice, rubicon still, simply apple, simply cranberry, simply juice
-  juice: simply squeezed, sqeez, squeez, suja, sun rype, sunexotic, sunkist juice, sunny d, sunrype, tampico
-  juice: tree top, tropika, um bongo, v8, welchs; kefir: lifeway; kombucha: gts, health ade, kevita, synergy
+  juice: frooti, fruit shoot, fruitopia, golden circle juice, hawaiian punch, homegrown juice, honest kids
+  juice: innocent juice, izze, j2o, juicy juice, jumex, just juice, keri, kool aid jammers, langers
+  juice: liqui fruit, maaza, marigold peel, martinellis, mccoy juice, minute maid, mogu mogu, naked juice
+  juice: nantucket nectars, nudie, oasis, ocean spray, odwalla, old orchard, peel fresh, pom wonderful
+  juice: pop tops, prima juice, rubicon still, simply apple, simply cranberry, simply juice, simply squeezed
+  juice: sqeez, squeez, suja, sun rype, sunexotic, sunkist juice, sunny d, sunrype, tampico, tree top, tropika
+  juice: um bongo, v8, welchs; kefir: lifeway; kombucha: gts, health ade, kevita, synergy
   lemonade: calypso lemonade, r whites, simply lemon, simply lemonade
   liqueur: archers, disaronno, jagermeister, southern comfort, tia maria; lunch kit: lunchables
   mac and cheese: cracker barrel mac, easy mac, goodles, kd, kraft dinner
@@ -211,7 +211,7 @@ export const BRAND_FOODS = parseFoodTable(`
   margarine: earth balance, flora, flora buttery, golden cow, i cant believe, i cant believe its not butter
   margarine: icbinb, imperial spread, low low, meadow lea, norpak, nuttelex, olivani, olivio, parkay, rama
   margarine: smart balance, stork, stork bake, utterly butterly, vitalite, willow spread
-  marshmallows: jet puffed
+  marshmallows: jet puffed; masa harina: harina pan, maseca
   mayonnaise: best foods, dukes, hellmanns, kewpie, miracle whip, praise, sir kensingtons
   meat pie: four n twenty, fray bentos, ginsters, mrs macs, pukka pie
   milk: a2 milk, anchor blue, anchor lite, anchor trim, dairy dale, dairy pure, darigold milk, douglasdale
@@ -231,31 +231,31 @@ export const BRAND_FOODS = parseFoodTable(`
   pasta sauce: bertolli sauce, carbone, classico, dolmio, five bros, francesco rinaldi, leggos, loyd grossman
   pasta sauce: michaels of brooklyn, newmans sauce, prego, prgo, ragu, raguletto, raos, sockarooni
   pasta side dish: pasta roni, sidekicks; peanut butter: jif, meridian, peter pan, pip nut, skippy, sun pat
-  pickles: bicks, claussen, mt olive, vlasic; pierogi: mrs ts; pita chips: stacys
+  pickles: bicks, claussen, mt olive, vlasic; pie: mrs smiths; pierogi: mrs ts; pita chips: stacys
   pizza: brew pub, california pizza, casa di mama, celeste, chicago town, cpk, crosta mollica, delissio
   pizza: digiorno, dr oetker ristorante, elios, freschetta, giuseppe, goodfellas, heggies, home run inn
   pizza: jacks pizza, jenos, lotzza motzza, mama cozzis, mccain pizza, motor city, palermos, pizza express
   pizza: red baron, risto, ristorante, screamin sicilian, takeaway pizza, tombstone, tonys pizza, totinos
   pizza: wild mikes; pizza rolls: bagel bites, hot pckt, hot pkt, hot pocket, pillsbury pizza pops, pizza pops
-  plant milk: alpro, silk
+  plant milk: alpro, non dairy milk, silk
   plant-based meat: beyond beef, beyond meat, boca, cauldron, frys family, gardein, impossible, lightlife
-  plant-based meat: meatless farm, morningstar, naked glory, sunfed, this isnt, tofurky, vegie delights
-  plant-based meat: vivera, yves
+  plant-based meat: meatless farm, morningstar, mrngstr, naked glory, sunfed, this isnt, tofurky
+  plant-based meat: vegie delights, vivera, yves
   popcorn: act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, cretors, jolly time
   popcorn: lesser evil, metcalfes, orville, pop n good, pop secret, pop weaver, popcorn indiana, popcorners
   popcorn: propercorn, skinny pop, smart food, smartfood
   potato chips: ballreichs, better made, bluebird, boulder canyon, calbee, cape cod, cape cod chips, chipmix
   potato chips: chipsticks, copper kettle, covered bridge, deep river, dirty chips, discos, eta ripples
-  potato chips: golden flake, golden wonder, grain waves, hardbite, heartland chips, herrs, hickory sticks
-  potato chips: hoola hoops, hula hoops, hunky dory, hunky dorys, jack n jill, jagabee, jumpys, keoghs
-  potato chips: kettle brand, kettle chip, kettle cooked, kettle foods, king crisps, krunchers, lays
+  potato chips: frito lay, golden flake, golden wonder, grain waves, hardbite, heartland chips, herrs
+  potato chips: hickory sticks, hoola hoops, hula hoops, hunky dory, hunky dorys, jack n jill, jagabee, jumpys
+  potato chips: keoghs, kettle brand, kettle chip, kettle cooked, kettle foods, king crisps, krunchers, lays
   potato chips: mackies crisps, manomasa, mccoys, middleswarth, mikesells, miss vickies, mister potato
   potato chips: ms vickies, natural chip, o donnells, old dutch, pipers, pom bear, popchips, popped chips
   potato chips: pringles, proper crisps, red rock deli, ridgies, roysters, ruffles, samboy, seabrook
   potato chips: sensations, simba, skips, smiths, snacka changi, snackachangi, squares crisps, stackers
-  potato chips: sun bites, sun chips, sunbites, tayto, terra chips, thins chips, tim cascade, tyrrells
-  potato chips: uncle chipps, utz, walkers, wavy lays, wheat crunchies, willards, wise chips, wlkrs, zapps
-  pretzels: dots pretzels, pretzel crisps, rold gold, snyders
+  potato chips: sun bites, sun chips, sunbites, tayto, terra chips, thins chips, tim cascade, tims cascade
+  potato chips: tyrrells, uncle chipps, utz, walkers, wavy lays, wheat crunchies, willards, wise chips, wlkrs
+  potato chips: zapps; pretzels: dots pretzels, pretzel crisps, rold gold, snyders
   protein bars: aloha bar, atkins, barebells, builders bar, built bar, clif, fit crunch, fulfil, gomacro
   protein bars: grenade, kind prot, kind protein, kirkland protein, lenny larry, luna, met rx, musashi, no cow
   protein bars: nothing naughty, nugo, one bar, optimum bar, perfect bar, power crunch, pure protein, quest
@@ -272,14 +272,14 @@ export const BRAND_FOODS = parseFoodTable(`
   salad dressing: olive garden, renees, wishbone; salsa: herdez; sandwich: uncrustables
   sausages: jmdn, odoms, swaggertys; sloppy joe sauce: manwich
   snack bars: brunch bar, k time, kind dark, kind minis, kind nut, kind thins, lcms, one square meal
-  snack bars: rice krispies treats, special k bar
+  snack bars: rice krispie treats, rice krispies squares, rice krispies treats, special k bar
   snack cakes: angel cake slices, barny, choco pie, cloud cakes, cosmic brownies, devil dogs, ding dongs
   snack cakes: drakes, entenmanns, french fancies, ho hos, hostess, jos louis, little bites, little debbie
   snack cakes: moon pie, mr kip, mr kipling, mrs freshleys, star crunch, tastykake, twinkies, vachon
   snack cakes: zebra cakes
   snack mix: balaji, bhuja, bikaji, bikano, bugles, cheerios mix, chex mix, combos, crispy mix, gardettos
   snack mix: haldirams, munchos
-  soda: appletiser, barqs, barritts, barrs, big k, big red, big red soda, cactus cooler, calpico, calpis
+  soda: 7up, appletiser, barqs, barritts, barrs, big k, big red, big red soda, cactus cooler, calpico, calpis
   soda: cheerwine, chilsung, cidona, club lemon, club orange, crush orange, crush soda, dandelion burdock
   soda: diet dew, dr bob, dr pep, dr pepp, dr pepper, dr perky, dr thunder, fanta, fanta zero, faygo
   soda: fever tree, fresca, inca kola, irn bru, jarritos, kickapoo, kirks pasito, l and p, lemon paeroa
@@ -288,19 +288,21 @@ export const BRAND_FOODS = parseFoodTable(`
   soda: poppi, ramune, rock shandy, royal crown, rubicon, sarsi, seven up, shasta cola, sidral, sierra mist
   soda: solo lemon, sparletta, sprite, squirt, squirt soda, squirt zero, starry, sun drop, sun kist, sunkist
   soda: tango, thums up, tizer, twist up, twizza, vernors, vimto fizzy, zevia; soda bread: mccambridge
-  soup: baxters, chunky soup, covent garden, cully sully soup, cup a soup, glorious soup, habitant
-  soup: hansells soup, heinz big soup, maggi soup, new covent, progresso, well yes, yorkshire provender
-  soy milk: bonsoy, vitasoy
+  soup: baxters, chunky soup, covent garden, cully sully soup, cup a soup, dinty moore, glorious soup
+  soup: habitant, hansells soup, heinz big soup, maggi soup, new covent, progresso, well yes
+  soup: yorkshire provender; soy milk: bonsoy, vitasoy
   sparkling water: aha sparkling, bubblr, bubly, bubly bounce, canada dry seltzer, clear american
   sparkling water: gerolsteiner, klarbrunn, la croix, liquid death, mineragua, montellier, nixie, pellegrino
   sparkling water: perrier, poland sparkling, polar seltzer, san pellegrino, schweppes infused, sodaly
   sparkling water: sparkling ice, spindrift, topo chico, waterloo
   sparkling wine: freixenet, korbel, la marca, lindauer, moet, veuve
-  sports drink: aquarius, bodyarmor, electrolit, energade, gatorade, gatorlyte, h2o isotonic, hundred plus
+  sports drink: 100plus, aquarius, bodyarmor, electrolit, energade, gatorade, gatorlyte, hundred plus
   sports drink: lucozade sport, maximus, mizone, pedialyte, pocari, powerade, prime hydration, propel
-  sports drink: vitamin water; stock: campbells real, college inn, kettle fire, massel, swanson
-  stuffing: paxo, stove top; sugar: billingtons, dixie crystals, imperial sugar, lantic, redpath
-  sweet pickle: branston pickle; sweetener: canderel, splenda, truvia; taquitos: delimex
+  sports drink: vitamin water; steak sauce: a1
+  stock: campbells real, college inn, kettle fire, massel, swanson; stuffing: paxo, stove top
+  sugar: billingtons, dixie crystals, imperial sugar, lantic, redpath
+  sunflower seeds: bigs, david seeds, spitz; sweet pickle: branston pickle
+  sweetener: canderel, splenda, truvia; taquitos: delimex
   tea: barrys, barrys gold, bell tea, bigelow, boh tea, brooke bond, bushells, celestial, choysa, clipper
   tea: dilmah, five roses, freshpak, glen tea, good earth tea, harney, higher living, joko, lipton yellow
   tea: luzianne, lyons, lyons gold, madura, nerada, numi, pg tips, pukka, red rose, salada tea, stash

@@ -14,19 +14,19 @@ export const STORE_BRANDS = `
   extra special, fairprice, fairway, farm boy, farmdale, farmers harvest, farmers market, farmfoods
   favorite day, fd, fg, finest, first choice, first street, fit active, fl, food basics, food city, food club
   food lion, food lovers, foodhold, foodland, foodtown, forresters, four seasons, fred meyer, frederiks
-  freedom foods, fremont, fresh market, fresh thyme, freshco, freshness guaranteed, freshona, friendly farms
-  frys, fs, full circle, fyfga, gardenline, gdgthr, gelatelli, gg, giant, giant eagle, glensallagh, goldenvale
-  goldhen, good gather, goodness me, great value, greengrocer, greenvale, greenwise, grocery outlet
-  growers harvest, gu, gv, gw, h w nevills, hannaford, happy belly, happy farms, harris teeter, harvest basket
-  harvest fare, harvest morn, hcf, hearty food, hearty food co, heb, hebo, heinens, heritage farm
-  hill country, hillcrest, hmstd, hnfd, homebrand, homeland, housebrand, ht, htgf, hubbards, hv, hyvee
-  iceland, iga, imperfectly tasty, ingles, inisvale, inner goodness, irres, irresistibles, italiamo, j james
-  jewel osco, journey to, js, just essentials, kania, key food, king soopers, kirkland, kirkwood, kr, krgr
-  kro, kro nat, kroger, ks, kwik trip, lacura, laura lynn, lidl, life smart, little salad bar, livegfree
-  logix, longos, loven fresh, lowes foods, luc, lucerne, lunch buddies, lunds, lyttos, macro, mama cozzi
-  mamia, mands, market basket, market district, market fare, market pantry, marketside, mary anns, mccolls
-  meijer, members mark, merchant gourmet, merevale, metro, mi tienda, milbona, millville, mjer, mjr, mks, mm
-  mns, morr, morrisons, mp, ms, ms molly, naturally imperfect, nature nectar, nature promise, nature sweet
+  freedom foods, fremont, fresh market, freshco, freshness guaranteed, freshona, friendly farms, frys, fs
+  full circle, fyfga, gardenline, gdgthr, gelatelli, gg, giant, giant eagle, glensallagh, goldenvale, goldhen
+  good gather, goodness me, great value, greengrocer, greenvale, greenwise, grocery outlet, growers harvest
+  gu, gv, gw, h w nevills, hannaford, happy belly, happy farms, harris teeter, harvest basket, harvest fare
+  harvest morn, hcf, hearty food, hearty food co, heb, hebo, heinens, heritage farm, hill country, hillcrest
+  hmstd, hnfd, homebrand, homeland, housebrand, ht, htgf, hubbards, hv, hyvee, iceland, iga, imperfectly tasty
+  ingles, inisvale, inner goodness, irres, irresistibles, italiamo, j james, jewel osco, journey to, js
+  just essentials, kania, key food, king soopers, kirkland, kirkwood, kr, krgr, kro, kro nat, kroger, ks
+  kwik trip, lacura, laura lynn, lidl, life smart, little salad bar, livegfree, logix, longos, loven fresh
+  lowes foods, luc, lucerne, lunch buddies, lunds, lyttos, macro, mama cozzi, mamia, market basket
+  market district, market fare, market pantry, marketside, marks and spencer, mary anns, mccolls, meijer
+  members mark, merchant gourmet, merevale, metro, mi tienda, milbona, millville, mjer, mjr, mks, mm, mns
+  morr, morrisons, mp, ms, ms molly, naturally imperfect, nature nectar, nature promise, nature sweet
   natures basket, natures nectar, natures pick, natures place, natures promise, never any, nevills, new world
   newgate, nightingale, nisa, nn, no frills, no name, np, ntrs, o organics, oaklands, ocado, ocean rise
   ocean royale, odd bunch, oorg, oorgnc, open nature, opn, opn nat, organic market, our family, our finest
@@ -54,45 +54,47 @@ export const MAKER_BRANDS = `
   aashirvaad, ainsley, ajinomoto, al fez, al fresco, alpha foods, amir, amoy, amul, amys, annie chun, annies
   apple eve, applegate, ardmona, argo, arm hammer, aroy d, arrowhead mills, ashoka, assi, aunt bessies
   aunt jemima, avonmore, ayam, aylmer, badia, badshah, bakers, banquet foods, bar s, barkers, batchelors, bb
-  bc, beehive, bell evans, bellevan, bernard matthews, bertolli, betty crocker, bh, bibigo, birch benders
-  birds eye, black cat, black diamond, blue bay, blue dragon, boars head, bob evans, bobs red mill, bokomo
-  bolthouse, bonduelle, bonne chere, borden, brady family, brds, breakstones, bruces, bryan, buitoni
-  bush brothers, butterball, califia, camp, carnation, carolina, carrolls, casa fiesta, cascadian farm
-  cavendish farms, cento, cerebos, chaokoh, charlie bighams, chelsea, ching secret, chings, chiq, christie
-  chung jung one, cirio, cj, cj foods, clonakilty, clover sonoma, club house, cmpbl, colavita, coleman
-  columbus, contadina, continental, cracker barrel, craigs, csr sugar, cully sully, daawat foods, dairy fresh
-  dak, dan d pak, deans, deep foods, del monte, delm, delmaine, denny, dennys, devondale, di lusso, dietz
-  dietz watson, divina, dlmt, dm, doet, dole, domino, don, dongwon, dorsogna, double horse, dr oetker
-  dragon brand, driscolls, earthbound, east end, eckrich, ed smith, eden, edgell, edmonds, el mexicano
-  enterprise, eskort, eta, everest, farmland, farmland foods, fatti monis, feather brand, ferndale
-  filippo berio, fiorucci, fishers, fleischmanns, fortune, foster farms, fountain, frank cooper, frenchs
-  fresh express, frtl, galtee, garden fresh, gardenia, general mills, gits, glenryck, glico, gm, gmls
-  gold medal, golden boy, golden circle, good seasons, gourmet garden, goya, grace, great lakes, green giant
-  greggs, gregs, grimmway, gullon, haioreum, hans, harvest snaps, hatfield, healtheries, heck, heinz, hellers
-  higgidy, hillshire, hlsh, hnts, hnz, homepride, honeysuckle, horizon, hormel, house foods, hrml, huletts
-  hunts, huttons, hz, idaho spuds, imana, ina paarman, indian life, inghams, italpasta, iwisa, jamie oliver
-  janes, jd, jennie o, jhnsv, john west, jongga, josephs, juanitas, jus rol, just bare, justins, kadoya, kame
-  kayem, keelings, keens, kell, kelloggs, kerry, kft, khong guan, king arthur, kiran, kitchen basics
-  kite hill, klg, kllg, kllgs, knorr, knudsen, koo, koon chun, kp, kraft, kretschmar, krft, la choy
-  la costena, la fe, la preferida, land o lakes, latina, lawrys, laxmi, le sueur, lee brand, lee kum kee
-  libby, libbys, lilydale, linda mccartney, little potato, lkk, lloyds, lndlks, lol, lotte, louis kemp
-  lucky star, lundberg, ma ling, mae ploy, mae ranong, maggi, magnolia, mai kai, mama lucia, maple leaf
-  maple lodge, marcangelo, margherita, marigold, martins, marukan, marys, masterfoods, mattessons, maxims, mcc
-  mccain foods, mccormick, mck, mcrmck, mdh, meadow fresh, meiji, mezzetta, mister bee, mizkan, mori nu
-  morinaga, morton, mrs balls, mrs dash, mssn, mtr, muir glen, mutti, mzta, nab, nabisco, nanak, nandos
-  napolina, nasoya, natco, natures path, naturipe, nbsc, near east, nestle, newmans own, niman ranch, nirav
-  nirmal, nulaid, oak, odlums, oep, old el paso, olivieri, olymel, om, organic girl, organic valley, orid
-  orion, ortega, oscar mayer, oscm, osmy, otafuku, ottogi, pac, pace foods, pacific foods, panda brand, patel
-  pbry, pearl milling, pearl river, pepperidge farm, perdue, pero, pf, pfrm, pics, pilgrims, pills, pillsbury
-  plainville, plsby, pokka, prairie farms, prdu, prima della, prima taste, primo, princes, priya, prog
-  pulmuone, qkr, quaker, rainbow chicken, rajah, rana, ready pac, red gold, resers, rhodes, robertsons spice
-  robin hood, roma foods, rosarita, royco, rudds, sabrett, sacla, sadaf, sadia, sanderson, sanitarium
-  sanpellegrino foods, saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders, schwartz, sealord, seapak
-  sempio, seng choon, shady brook, shan, shana, shaws meats, shirakiku, shultz, silver spoon, simply organic
-  sinsin, smfd, smithfield, snowflake, so delicious, spc, spekko, spice islands, spice world, srle, st dalfour
-  st hubert, stahl meyer, steggles, sujata, sun luck, sunbeam foods, sunrise soya, sunset, sunshine, surasang
-  swad, synear, tai hua, talleys, tassal, tastic, tasty bite, tata, tate lyle, taylor farms, tegel, tg
-  thai kitchen, three deer, toufayan, trs, tyson, uncle tobys, unico, vadilal, valley fresh, verka, vh
-  village farms, volpi, wang, watkins, watties, wei chuan, wellingtons, white wings, wholly, wild planet
-  windset, woh hup, wonderful, wright, yamasa, yeos, youngs, ziyad, zuru
+  bc, beehive, bell evans, bellevan, bernard matthews, bertolli, betty crocker, bh, bibigo, binggrae
+  birch benders, birds eye, black cat, black diamond, blue bay, blue dragon, boars head, bob evans
+  bobs red mill, bokomo, bolthouse, bonduelle, bonne chere, borden, brady family, brds, breakstones, bruces
+  bryan, buitoni, bush brothers, butterball, califia, camp, carnation, carolina, carrolls, casa fiesta
+  cascadian farm, cavendish farms, cento, cerebos, chaokoh, charlie bighams, chelsea, chin su, ching secret
+  chings, chiq, christie, chung jung one, cirio, cj, cj foods, clonakilty, clover sonoma, club house, cmpbl
+  cock brand, colavita, coleman, columbus, contadina, continental, cracker barrel, craigs, csr sugar
+  cully sully, daawat foods, dairy fresh, dak, dan d pak, david, deans, deep foods, del monte, delm, delmaine
+  denny, dennys, devondale, di lusso, dietz, dietz watson, divina, dlmt, dm, doet, dole, domino, don, dongwon
+  dorsogna, double horse, dr oetker, dragon brand, driscolls, earthbound, east end, eckrich, ed smith, eden
+  edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmland, farmland foods, fatti monis
+  feather brand, ferndale, filippo berio, fiorucci, fishers, fleischmanns, fortune, foster farms, fountain
+  frank cooper, frenchs, fresh express, frtl, fud, galtee, garden fresh, gardenia, gefen, general mills, gits
+  glenryck, glico, gm, gmls, gold medal, golden boy, golden circle, good seasons, gourmet garden, goya, grace
+  great lakes, green giant, greggs, gregs, grimmway, gullon, haidilao, haioreum, hans, harvest snaps, hatfield
+  healtheries, healthy boy, heck, heinz, hellers, higgidy, hillshire, hlsh, hnts, hnz, homepride, honeysuckle
+  horizon, hormel, house foods, hrml, huletts, hunts, huttons, hz, iberia, idaho spuds, imana, ina paarman
+  indian life, inghams, italpasta, ito en, iwisa, jamie oliver, janes, jd, jennie o, jhnsv, john west, jongga
+  josephs, juanitas, jus rol, just bare, justins, kadoya, kame, kawan, kayem, keelings, keens, kell, kelloggs
+  kerry, kft, khong guan, king arthur, kiran, kitchen basics, kite hill, klg, kllg, kllgs, knorr, knudsen, koo
+  koon chun, kp, kraft, kretschmar, krft, la choy, la costena, la fe, la moderna, la morena, la preferida
+  land o lakes, latina, lawrys, laxmi, le sueur, lee brand, lee kum kee, libby, libbys, lilydale
+  linda mccartney, lkk, lloyds, lndlks, lol, loma linda, lotte, louis kemp, lucky star, lundberg, ma ling
+  mae ploy, mae ranong, maesri, maggi, magnolia, mai kai, mama lucia, manischewitz, maple leaf, maple lodge
+  marcangelo, margherita, marigold, martins, marukan, marys, masterfoods, mattessons, maxims, mcc
+  mccain foods, mccormick, mck, mcrmck, mdh, meadow fresh, megachef, meiji, mezzetta, mister bee, mizkan
+  mori nu, morinaga, morton, mrs balls, mrs dash, mssn, mtr, muir glen, mutti, mzta, nab, nabisco, nanak
+  nandos, napolina, nasoya, natco, natures path, naturipe, nbsc, near east, nestle, newmans own, niman ranch
+  nirav, nirmal, nulaid, oak, odlums, oep, old el paso, olivieri, olymel, om, organic girl, organic valley
+  orid, orion, ortega, oscar mayer, oscm, osmy, otafuku, ottogi, pac, pace foods, pacific foods, panda brand
+  patel, pbry, pearl milling, pearl river, pepperidge farm, perdue, pero, pf, pfrm, pics, pilgrims, pills
+  pillsbury, plainville, plsby, pokka, prairie farms, prdu, prima della, prima taste, primo, princes, priya
+  prog, pulmuone, qkr, quaker, rainbow chicken, rajah, rana, ready pac, red gold, resers, rhodes
+  robertsons spice, robin hood, roma foods, rosarita, royco, rudds, sabrett, sacla, sadaf, sadia, sanderson
+  sanitarium, sanpellegrino foods, saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders, schwartz, sealord
+  seapak, sempio, seng choon, shady brook, shan, shana, shaws meats, shirakiku, shultz, silver spoon
+  simply organic, sinsin, smfd, smithfield, snowflake, so delicious, spc, spekko, spice islands, spice world
+  squid brand, srle, st dalfour, st hubert, stahl meyer, steggles, sujata, sun luck, sunbeam foods
+  sunrise soya, sunset, sunshine, surasang, swad, synear, tai hua, talleys, tassal, tastic, tasty bite, tata
+  tate lyle, taylor farms, tegel, tg, thai kitchen, three deer, tiparos, toufayan, tropical cheese, trs, tyson
+  uncle tobys, unico, vadilal, valley fresh, verde valle, verka, vh, village farms, vita, volpi, wang
+  want want, watkins, watties, wei chuan, wellingtons, white wings, wholly, wild planet, windset, woh hup
+  wonderful, wright, yamasa, yeos, youngs, ziyad, zuru
 `;

@@ -16,27 +16,27 @@ export const SHOP_DESCRIPTORS = `
   fncy forest fortified fp fr french fresco frsh fruity ftg fuji funsize gal gala garden garnet gf giant
   ginseng glazed gluten gm gms gold golden gourmet grade grain grande grassfed green greenhouse grilled grld
   grown grtd gusto halal half handmade happy hardwood harvest hass hawaiian healthy hearty heat heavy heirloom
-  hereford heritage hg hgal hickory hint hmrj home homemade homestyle homogenized honeycrisp hot hothouse hrt
-  hrts hydro hydroponic icelandic idaho imp imperfect import imported indian indiv individual inst instore
-  intense international iqf irish italian japanese jazz jersey jewel jmb jr juicy jum jumbo kent kgs kids kilo
-  king korean kosher label lacinato lar lb lbs lebanese lf limited lincolnshire line lite living loose
-  loosepack lower lowfat lrw ls lse lt ltr luxury marinated matchstick maxi mcintosh md mdm mega mellow
-  mesquite mexican mexico meyer microwaveable min minimum minis minted mixed mld morning mountain mrj multi
-  multipk naked nat natl naturally navel net new nonfat nongmo norwegian nsa nutritious nz odd og old omega
-  ontario opal org orga orgnc orgnic orig oven ovengold pacific pack packaged packed packham pak pantry part
-  pasture pc pce pces pck peachy per perfectly perkg perlb persian peru petit petite piccolo picked pink pkg
-  pkgs pks pkt plain pld pln plu plump plus pointed pouch pp ppk pr prem prepack prepacked prepared prev price
-  prime pro probiotic produce provisions ps pt pulp punnets purple qt qtr qtrs quarters quick rainbow raised
-  rdc rdcd rdy ready real recipe red refill refrigerated reg regal reserve rf rich ripe ripen ripened roasted
-  roaster royal rspca rtc rte rustic sachet sales sav saver savers savings savory savoury scalloped scot
-  scottish sealed seasnd seasonal seasoned seeded selected semi serve serving shanghai share sharing shaved
-  shreds signature simply single skin slc slcs sleeve slightly sltd sm sml smoked smokehouse smokey smoky
-  smooth smth snack snacking snackpack sngl snk sockeye southern spanish spec special speciality specialty
-  spicy split squeeze squeezy standard std steakhouse steam steamable steamed stlk strong style summer sunrise
-  super superior supersweet sweet sweetened sweetest sweetheart taiwan tangy taste tender thai thck thick
-  thirst thk thn tiger tips toasting topped trad traditional tree triple tropical truss tubs tuscan twin
-  twinpack uht ultimate ultra unbl unblchd uncured unpeeled unripe unsltd unsmkd unsw unsweet unswt unswtd
-  unswtnd unwashed usa usda vac vacuum val valencia valley valu value var variety velvet vidalia vietnamese
-  vine vintage vit vitd vp walking walla washed wdg weighed whipped white wholefood wholesome wide winter wm
-  wonky wrapped wt xl xlean xlg xsharp yellow young yummy zero zesty
+  hereford heritage hg hgal hickory hint hmrj holland home homemade homestyle homogenized honeycrisp hot
+  hothouse hrt hrts hydro hydroponic icelandic idaho imp imperfect import imported indian indiv individual
+  inst instore intense international iqf irish italian japanese jazz jersey jewel jmb jr juicy jum jumbo kent
+  kgs kids kilo king korean kosher label lacinato lar lb lbs lebanese lf limited lincolnshire line lite living
+  loose loosepack lower lowfat lrw ls lse lt ltr luxury marinated matchstick maxi mcintosh md mdm mega mellow
+  mesquite mexican mexico meyer microwaveable min minimum minis minted misc miscellaneous mixed mld morning
+  mountain mrj multi multipk naked nat natl naturally navel net new nonfat nongmo norwegian nsa nutritious nz
+  odd og old omega ontario opal org orga orgnc orgnic orig oven ovengold pacific pack packaged packed packham
+  pak pantry part pasture pc pce pces pck peachy per perfectly perkg perlb persian peru petit petite piccolo
+  picked pink pkg pkgs pks pkt plain pld pln plu plump plus pointed pouch pp ppk pr prem prepack prepacked
+  prepared prev price prime pro probiotic produce provisions ps pt pulp punnets purple qt qtr qtrs quarters
+  quick rainbow raised rdc rdcd rdy ready real recipe red refill refrigerated reg regal reserve rf rich ripe
+  ripen ripened roasted roaster royal rspca rtc rte rustic sachet sales sav saver savers savings savory
+  savoury scalloped scot scottish sealed seasnd seasonal seasoned seeded selected semi serve serving shanghai
+  share sharing shaved shreds signature simply single skin slc slcs sleeve slightly sltd sm sml smoked
+  smokehouse smokey smoky smooth smth snack snacking snackpack sngl snk sockeye southern spanish spec special
+  speciality specialty spicy split squeeze squeezy standard std steakhouse steam steamable steamed stlk strong
+  style summer sunrise super superior supersweet sweet sweetened sweetest sweetheart taiwan tangy taste tender
+  thai thck thick thirst thk thn tiger tips toasting topped trad traditional tree triple tropical truss tubs
+  tuscan twin twinpack uht ultimate ultra unbl unblchd uncured unpeeled unripe unsltd unsmkd unsw unsweet
+  unswt unswtd unswtnd unwashed usa usda vac vacuum val valencia valley valu value var variety velvet vidalia
+  vietnamese vine vintage vit vitd vp walking walla washed wdg weighed whipped white wholefood wholesome wide
+  winter wm wonky wrapped wt xl xlean xlg xsharp yellow young yummy zero zesty
 `;

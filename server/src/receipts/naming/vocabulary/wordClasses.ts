@@ -13,7 +13,7 @@ export const PRODUCT_FORMS = createTokenSet(`
   cheesecake brownies cupcakes pancakes crumpets wafers shortbread mousse trifle samosas baguette focaccia
   naan muesli porridge couscous tortelloni guacamole milkshake cordial burgers meatballs nuggets schnitzel
   kebabs stuffing breadcrumbs pierogi perogies brioche houmous hommus mayo catsup conserve bisque chowder
-  lager coleslaw pate calzone taquitos empanadas sushi frittata omelette
+  lager coleslaw pate calzone taquitos empanadas sushi frittata omelette fishcakes
 `);
 
 /** Product forms of several words: "COOKIE DOUGH ICE CREAM" is ice cream, and "POUND CAKE MIX" is cake mix. */
@@ -24,6 +24,7 @@ export const PRODUCT_PHRASES: ReadonlySet<string> = new Set([
   'cottage cheese',
   'cream cheese',
   'drink mix',
+  'frozen dairy dessert',
   'granola bar',
   'hot chocolate',
   'hot dog',
@@ -34,6 +35,8 @@ export const PRODUCT_PHRASES: ReadonlySet<string> = new Set([
   'muffin mix',
   'pancake mix',
   'protein bar',
+  'protein shake',
+  'snack mix',
   'sparkling water',
   'trail mix',
 ]);
@@ -62,11 +65,16 @@ export const NON_FOOD_WORDS = createTokenSet(`
   dishwash vitapet plate ajax ariel aveeno cetaphil cif cottonelle domestos downy energizer fluoride flushable
   garnier gladwrap harpic hefty kotex loreal lynx maybelline morningfresh mucinex napisan neutrogena nurofen
   olay omo oralb panadol purex quilton radox revlon rexona sensodyne sistema sorbent tampax tresemme vanish
-  vaseline vicks zyrtec antibacterial antiseptic cigarettes clingfilm cosmetic crayons envelope eyeliner
-  fertilizer firewood glue hairbrush incense lottery moisturising mop notebook ointment pencil perfume propane
-  sanitizer scourer serum shower slippers stamps stationery tobacco toner tulips underwear lightbulb
-  tums antacid pepto sandals sneakers leggings sweater hoodie pajamas spatula pillow
-  marker puzzle lego balloon mulch comic cigar vape rizla marlboro
+  vaseline vicks zyrtec antibacterial antiseptic cigarettes clingfilm cosmetic envelope eyeliner fertilizer
+  firewood glue hairbrush incense lottery moisturising mop notebook ointment pencil perfume propane sanitizer
+  scourer serum shower slippers stamps stationery tobacco toner tulips underwear lightbulb tums antacid pepto
+  sandals sneakers leggings sweater hoodie pajamas spatula pillow marker puzzle lego balloon mulch comic cigar
+  vape rizla marlboro airwick oldspice chapstick strepsils lemsip melatonin pinesol fabuloso winalot dentastix
+  softsoap sharpie hanes fancyfeast meowmix milkbone bluebuffalo tidycats beneful benadryl claritin dayquil
+  nyquil robitussin gaviscon rennie imodium bandaid elastoplast carex sanex aquafresh oxiclean snuggle brawny
+  scotties cushelle bouquet grater saucepan colander whisk tongs tumbler hanger thermometer bookmark notepad
+  binder scissors stapler blanket curtain doormat jeans boots scarf cologne moisturiser exfoliating
+  antiperspirant aftershave concealer lipgloss hairdye condoms supplement lozenges giftwrap giftcard
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
@@ -105,6 +113,8 @@ export const GROUP_NOUNS = createTokenSet('berries fruit herbs nuts vegetables')
 export const FLAVOR_PHRASES: ReadonlySet<string> = new Set([
   'apple pie',
   'brown sugar',
+  'cheddar sour cream',
+  'cheese onion',
   'chocolate chip',
   'cookie dough',
   'dark chocolate',
@@ -114,6 +124,9 @@ export const FLAVOR_PHRASES: ReadonlySet<string> = new Set([
   'milk chocolate',
   'olive oil',
   'peanut butter',
+  'salt vinegar',
+  'sea salt vinegar',
   'sour cream',
+  'sour cream onion',
   'white chocolate',
 ]);
