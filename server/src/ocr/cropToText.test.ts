@@ -45,7 +45,7 @@ test('levels vertical lines', async () => {
 });
 
 test('locates print that the overview is too coarse for', async () => {
-  const photo = await createPhoto(1536, 2048);
+  const photo = await createPhoto(1200, 1600);
 
   const crop = await cropToText(photo, async ({ height }) => (height > 1024 ? [FOOTER_LINE] : []));
 
@@ -55,7 +55,7 @@ test('locates print that the overview is too coarse for', async () => {
 test('measures small print again in a larger overview', async () => {
   const detectBoxes = async ({ height }) => Array(20).fill(createBox(300, 900, 100, height > 1024 ? 24 : 15));
 
-  const crop = await cropToText(await createPhoto(1536, 2048), detectBoxes);
+  const crop = await cropToText(await createPhoto(1200, 1600), detectBoxes);
 
-  expect(crop?.image.height).toBe(2 * 2048);
+  expect(crop?.image.height).toBe(2 * 1600);
 });

@@ -8,7 +8,7 @@ import { straightenLine, traceLine, type TextLine } from './textLine';
 /** In pixels. Detection needs less resolution than recognition, and costs more. */
 const DETECTION_TEXT_HEIGHT = 26.4;
 /** It bounds the detector's time and memory on the largest crops. */
-const MAX_DETECTION_SCALE = 0.8;
+const MAX_DETECTION_SCALE = 0.7;
 const MIN_BOX_CONFIDENCE = 0.6;
 /** Text read at a lower mean confidence may be upside down. */
 const MIN_UPRIGHT_CONFIDENCE = 0.8;

@@ -2,8 +2,9 @@ import type { Box, Image } from 'paddleocr';
 import { openImage, rotateImage, toImage, type Point } from './images';
 import { getMedian } from './textLine';
 
-/** The long side, in pixels, of the reduced copy in which the text is located. */
+/** The long sides, in pixels, of the reduced copies in which the text is located. */
 const OVERVIEW_SIDE = 1024;
+const LARGE_OVERVIEW_SIDE = 1600;
 /** In the overview's pixels. The detector misses or merges lower lines, as on a long receipt. */
 const MIN_TEXT_HEIGHT = 18;
 /** A box of this aspect ratio is a line. The detector splits small or diagonal lines into shorter boxes. */
@@ -58,12 +59,12 @@ async function detectOverview(photo: Image, side: number, detectBoxes: DetectBox
 export async function locateText(photo: Image, detectBoxes: DetectBoxes): Promise<TextLocation> {
   let overview = await detectOverview(photo, OVERVIEW_SIDE, detectBoxes);
   if ((!overview.hasLines || overview.isSmallPrint) && Math.max(photo.width, photo.height) > OVERVIEW_SIDE)
-    overview = await detectOverview(photo, 2 * OVERVIEW_SIDE, detectBoxes);
+    overview = await detectOverview(photo, LARGE_OVERVIEW_SIDE, detectBoxes);
   if (overview.hasLines) return overview.location;
 
   const rotatedOverview = await detectOverview(
     await rotateImage(photo, 45),
-    1.5 * OVERVIEW_SIDE,
+    LARGE_OVERVIEW_SIDE,
     detectBoxes,
   );
   return (
