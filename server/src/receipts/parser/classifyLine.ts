@@ -40,7 +40,7 @@ export type ReceiptLine =
 function extractLetters(text: string): string {
   return removeAccents(text.toUpperCase())
     .replace(/(?<=[A-Z])0(?=[A-Z])/g, 'O')
-    .replace(/\b[A-Z]\b/g, '')
+    .replace(/(?<!&)\b[A-Z]\b(?!&)/g, '')
     .replace(/[^A-Z]/g, '');
 }
 
@@ -59,8 +59,7 @@ function isMarkedBy(keywords: RegExp, line: string, textLine: TextLine): boolean
   const keyword = keywords.exec(line)?.[0];
   if (keyword === undefined) return false;
   const name = textLine.description.toUpperCase();
-  if (textLine.hasGarbledPrice && /^\d:/.test(keyword))
-    return keywords.test(name) || matchFood(name) === null;
+  if (textLine.hasGarbledPrice && /^\d:/.test(keyword)) return keywords.test(name) || textLine.food === null;
   const isInName = /^[A-Z]+$/.test(keyword) && name.split(' ').length >= MIN_KEYWORD_NAME_WORDS;
   const otherWords = name.replace(keyword, '');
   return !isInName || textLine.price === null || keywords.test(otherWords) || matchFood(otherWords) === null;
@@ -87,7 +86,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
     return { type: 'void', description: voidedLine.description, price: voidedLine.price };
   }
 
-  if (PRODUCT_DETAIL.test(letters) && price !== null && !measure)
+  if (PRODUCT_DETAIL.test(letters) && /\d/.test(line) && !measure)
     return { type: 'number', price, garbledMeasures: [] };
   if (SUBTOTAL.test(letters) || DEPARTMENT_TOTAL.test(letters)) return { type: 'subtotal', price };
   if (PAYMENT_OR_ADJUSTMENT.test(letters) || isMarkedBy(STORE_DETAILS, upperCaseLine, textLine))
@@ -104,7 +103,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
     return TOTAL.test(letters) ? { type: 'total', price } : { type: 'ignored' };
 
   const isMisread = (keywords: RegExp) =>
-    keywords.test(letters) && !textLine.hasItemCode && matchFood(textLine.description) === null;
+    keywords.test(letters) && !textLine.hasItemCode && textLine.food === null;
   if (isMisread(MISREAD_TOTAL)) return { type: 'total', price };
   if (isMisread(MISREAD_ADJUSTMENT)) return { type: 'ignored' };
 

@@ -12,24 +12,24 @@ const TRAILING_PRICE = new RegExp(
 );
 /** A price that lost its decimal mark or its last digits: "98F", "3. F", "87-52", "2 49". */
 export const GARBLED_PRICE =
-  / [$£]?(?:\d{1,2}[.,]\d?|\d{1,2}[-: ]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
+  / [$£]?(?:[$S]\d{3,4}|\d{1,2}[.,]\d?|\d{1,2}[-: ]\d\d|\d{2,3}(?= ?[ABFNT]))(?: ?[ABFNT][A-Z]?)?$/;
 
 /** An accountant's negative amount: "($0.50)". */
 const BRACKETED_PRICE = new RegExp(String.raw`(?<= )\((\$?${MONEY})\)$`);
 
 /** The comma in "1,250.00". */
 const THOUSANDS_SEPARATOR = /(?<=(?<![\d.,])\d),(?=\d{3}\.\d\d)/g;
-/** A saving that is printed after the price: "MILK 3.89F SAVED .50". */
-const TRAILING_SAVING = /(?<=[a-z]{3}.*\.\d\d ?[A-Z]?) ?SAVED \$?[\d.]+$/i;
+/** A saving or a tax rate that is printed after the price: "MILK 3.89F SAVED .50", "SOAP 2.00 20%". */
+const PRICE_NOTE = /(?<=[a-z]{3}.*\.\d\d ?[A-Z]?)(?: ?SAVED \$?[\d.]+| \d\d?(?:\.\d\d?)?%)$/i;
 const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d)|\d{3} ?[kK]g)/g;
 
 /** Repairs what the engine misreads in or as digits: "l.45", "O.99", "3. 99", "NU66ETS". */
 export function repairDigits(line: string): string {
   return line
     .replace(SPACED_DECIMAL_MARK, '.')
-    .replace(/(?<=\.\d{3} ?)k9/i, 'kg')
+    .replace(/(?<=\.\d{3} ?)k\S(?= ?(?:NET ?)?@)/i, 'kg')
     .replace(THOUSANDS_SEPARATOR, '')
-    .replace(TRAILING_SAVING, '')
+    .replace(PRICE_NOTE, '')
     .replace(/(?<=[A-Z])66(?=[A-Z])/g, 'GG')
     .replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
       digits.replace(/[lI]/g, '1').replaceAll('O', '0'),

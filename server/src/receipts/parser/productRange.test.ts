@@ -41,6 +41,10 @@ test('keeps the new foods below a price that is close to the sum by chance', () 
   expect(listRawTexts(lines).slice(-2)).toEqual(['HAM', 'BUTTER']);
 });
 
+test('keeps a price that is close to the sum when the total is readable', () => {
+  expect(listRawTexts([...PRODUCT_LINES, 'XQZL 10.70', 'TOTAL 20.70'])).toContain('XQZL');
+});
+
 test('drops an address that ends in a misread price', () => {
   expect(listRawTexts(['20 MILL ROAD 0.02', 'MILK 3.89'])).toEqual(['MILK']);
 });

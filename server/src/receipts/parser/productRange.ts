@@ -1,4 +1,3 @@
-import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import { STREET } from './keywords';
 import type { TextLine } from './parseTextLine';
@@ -25,10 +24,12 @@ export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
   return price !== null && price > 0 ? price : null;
 }
 
-/** Returns the detached price below the line at `index`. A note, such as the regular price, may stand between. */
+/** Returns the detached price below the line at `index`. An item code or a note may stand between. */
 export function getPriceBelow(lines: readonly ReceiptLine[], index: number): number | null {
   const [next, secondNext] = [lines[index + 1], lines[index + 2]];
-  return getDetachedPrice(next?.type === 'ignored' && secondNext?.type === 'measure' ? secondNext : next);
+  const isCode = next?.type === 'number' && next.price === null;
+  const isNote = next?.type === 'ignored' && secondNext?.type === 'measure';
+  return getDetachedPrice(isCode || isNote ? secondNext : next);
 }
 
 export const isPricedText = (line: ReceiptLine): line is TextLine =>
@@ -46,14 +47,14 @@ function findStartIndex(lines: readonly ReceiptLine[]): number {
   const isProductByText = (line: ReceiptLine | undefined): boolean =>
     line?.type === 'text' &&
     !STREET.test(line.description) &&
-    ((hasItemCodes && line.hasItemCode) || matchFood(line.description) !== null);
+    ((hasItemCodes && line.hasItemCode) || line.food !== null);
 
   let startIndex = lines.findIndex((line, index) => {
     // A card slip with its own total may precede the products.
     if (line.type === 'subtotal' || line.type === 'total')
       return line.price !== null && lines.slice(index).filter(isPricedText).length < MIN_LAYOUT_SAMPLE_SIZE;
     if (line.type !== 'text') return line.type === 'department';
-    if (STREET.test(line.description) && matchFood(line.description) === null) return false;
+    if (STREET.test(line.description) && line.food === null) return false;
     if ((line.price ?? getPriceBelow(lines, index)) !== null) return true;
     if (lines[index + 1]?.type === 'measure' && isProductByText(line)) return true;
     const window = lines.slice(index, index + UNPRICED_WINDOW_LENGTH).filter((other) => !isPricedText(other));
@@ -77,8 +78,7 @@ export function hasNewProducts(
     lines
       .filter(isPricedText)
       .flatMap(
-        ({ description, hasItemCode }) =>
-          matchFood(description) ?? (hasItemCodes && hasItemCode ? description : []),
+        ({ description, food, hasItemCode }) => food ?? (hasItemCodes && hasItemCode ? description : []),
       );
   const laterNames = new Set(listNames(laterLines));
   if (laterNames.size < MIN_NEW_PRODUCT_COUNT) return false;

@@ -1,5 +1,4 @@
 import type { Category } from '../../../../domain';
-import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import type { Measure } from './measures';
 import type { TextLine } from './parseTextLine';
@@ -48,8 +47,8 @@ function isRefund(line: TextLine, purchases: readonly Purchase[]): boolean {
 
 /** On curled paper, the discount of a neighboring row can join the row of a food that is not yet bought. */
 function hasMisplacedDiscount(line: TextLine, purchases: readonly Purchase[]): boolean {
-  const food = line.hasItemCode ? matchFood(line.description) : null;
-  return food !== null && !purchases.some(({ description }) => matchFood(description) === food);
+  const food = line.hasItemCode && purchases.at(-1)?.hasItemCode ? line.food : null;
+  return food !== null && !purchases.some((purchase) => purchase.food === food);
 }
 
 const closesBracket = ({ description }: TextLine): boolean => /^[^(]*\)/.test(description);
@@ -69,19 +68,19 @@ function isContinuation(line: TextLine, price: number | null, previous: Purchase
 }
 
 /** Returns whether `line` is a total whose word is unreadable, because it is the sum of `purchases`. */
-function isSumOf(line: TextLine, purchases: readonly Purchase[]): boolean {
+function isSumOf(line: TextLine, purchases: readonly Purchase[], hasReadableTotal: boolean): boolean {
   const sum = purchases.reduce((total, { price }) => total + (price ?? 0), 0);
-  const tolerance = purchases.length >= MIN_ESTIMATED_COUNT ? MAX_TOTAL_DEVIATION * sum : 0.005;
+  const tolerance =
+    !hasReadableTotal && purchases.length >= MIN_ESTIMATED_COUNT ? MAX_TOTAL_DEVIATION * sum : 0.005;
   const isSum = line.price !== null && Math.abs(sum - line.price) < tolerance;
-  return (
-    purchases.length >= MIN_SUMMED_COUNT && isSum && !line.hasItemCode && matchFood(line.description) === null
-  );
+  return purchases.length >= MIN_SUMMED_COUNT && isSum && !line.hasItemCode && line.food === null;
 }
 
 /** Returns the products among `lines`, without the voided ones. Nothing after the total is read. */
 export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
   const { startIndex, subtotalIndex, totalIndex } = findProductRange(lines);
   const hasItemCodes = usesItemCodes(lines);
+  const hasReadableTotal = ['subtotal', 'total'].includes(lines[subtotalIndex]?.type ?? '');
   const purchases: Purchase[] = [];
   let department: Category | null = null;
   let isVoidPending = false;
@@ -91,8 +90,9 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
     if (line.type === 'void') isVoidPending = !removeVoided(purchases, line.description, line.price);
     if (line.type !== 'text' || lineIndex < startIndex) continue;
     if (lineIndex > subtotalIndex && !(line.hasItemCode && line.price !== null)) continue;
-    if (isSumOf(line, purchases)) {
-      if (!hasNewProducts(lines.slice(0, lineIndex), lines.slice(lineIndex, totalIndex))) break;
+    if (isSumOf(line, purchases, hasReadableTotal)) {
+      if (!hasReadableTotal && !hasNewProducts(lines.slice(0, lineIndex), lines.slice(lineIndex, totalIndex)))
+        break;
       continue;
     }
 

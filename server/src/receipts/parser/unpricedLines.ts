@@ -1,4 +1,3 @@
-import { matchFood } from '../naming/matchFood';
 import type { ReceiptLine } from './classifyLine';
 import type { TextLine } from './parseTextLine';
 import { getDetachedPrice, isPricedText } from './productRange';
@@ -11,8 +10,7 @@ const MAX_DISTANCE = { above: 2, below: 3 };
 const isUpperCase = ({ description }: Pick<TextLine, 'description'>): boolean =>
   !/[a-z]{2}/.test(description);
 
-const namesFood = (line: ReceiptLine): boolean =>
-  line.type === 'text' && matchFood(line.description) !== null;
+const namesFood = (line: ReceiptLine): boolean => line.type === 'text' && line.food !== null;
 
 /** Returns whether the price or the quantity of the line at `index` slipped to a neighboring row. */
 function hasDetachedAmount(lines: readonly ReceiptLine[], index: number): boolean {
@@ -44,8 +42,10 @@ export function isUnpricedProduct(
   const line = lines[index];
   if (line?.type !== 'text') return false;
   if (line.hasGarbledPrice || hasDetachedAmount(lines, index) || namesFood(line)) return true;
+  // Where a receipt has headings, an unknown line is more likely another heading.
   return (
     previous !== undefined &&
+    !lines.some(({ type }) => type === 'department') &&
     index - previous.lineIndex <= MAX_DISTANCE.above &&
     isPrintedLike(line, previous) &&
     lines
