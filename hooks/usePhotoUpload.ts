@@ -29,8 +29,15 @@ export function usePhotoUpload<Result>(upload: PhotoUploader<Result>, onUploaded
   const [photo, setPhoto] = useState<LocalFile | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
   const keptPhotoRef = useRef<LocalFile | null>(null);
+  const isMountedRef = useRef(true);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      controllerRef.current?.abort();
+    };
+  }, []);
 
   const mutation = useMutation({
     async mutationFn({ getPhoto, signal }: Attempt) {
@@ -64,6 +71,8 @@ export function usePhotoUpload<Result>(upload: PhotoUploader<Result>, onUploaded
     const controller = new AbortController();
     controller.signal.addEventListener('abort', removeKeptPhoto);
     controllerRef.current = controller;
+    // A system picker can return its photo after the screen has unmounted.
+    if (!isMountedRef.current) controller.abort();
     mutation.mutate(
       { getPhoto, signal: controller.signal },
       {
