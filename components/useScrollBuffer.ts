@@ -7,6 +7,7 @@ const DRAW_DISTANCE = 250;
 /**
  * Returns props for a FlashList that renders only the rows in view until it is scrolled. A list is searched and
  * mostly edited at its top, where the buffer would double the rows that each change renders.
+ * There, FlashList renders one window's height of rows whatever the header's height, so a header can shrink.
  */
 export function useScrollBuffer() {
   const [isAtTop, setIsAtTop] = useState(true);

@@ -121,6 +121,25 @@ test('a swiped row is closed when the list recycles it for another item', async 
   await expect(getButton(page, 'Delete')).toBeHidden();
 });
 
+test('rows fill the space that the header gives up, without a scroll', async ({ page, owner, openApp }) => {
+  const spices = Array.from({ length: 30 }, (_, index) => ({
+    name: `Spice ${index + 10}`,
+    location: 'pantry',
+  }));
+  await createRows(owner, '/pantry', [{ name: 'Spinach', expiresOn: '2020-01-01' }, ...spices]);
+  await openApp(owner);
+  await expect(getButton(page, 'Turn on')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('spice');
+  await expect(getButton(page, 'Turn on')).toBeHidden();
+
+  const readRowsBottom = () =>
+    getRow(page, 'Spice').evaluateAll((rows) =>
+      Math.max(...rows.map((row) => row.getBoundingClientRect().bottom)),
+    );
+  await expect.poll(readRowsBottom).toBeGreaterThanOrEqual(page.viewportSize()!.height);
+});
+
 test('the basics checklist stocks the pantry and leads to recipes', async ({ page, owner, openApp }) => {
   await openApp(owner);
 
