@@ -39,6 +39,7 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
   const form = useFormik<ItemFormValues>({
     initialValues: openedItem ? toItemValues(openedItem) : getNewItemValues(params),
     validate: validateValues,
+    // `submitForm` saves instead: Formik's submission renders the whole form twice before it calls this.
     onSubmit: async () => {},
   });
   const { dialogProps, leaveWithoutAsking } = useDiscardConfirmation(form.dirty);
@@ -51,9 +52,10 @@ export function PantryItemScreen({ navigation, route: { params = {} } }: RootScr
     return createItem(scanned ? { ...fields, barcode: scanned.barcode, source: 'barcode' } : fields);
   }
 
-  // Formik submits only to show errors: its submission renders the whole form twice before it saves.
   function submitForm(destination: Destination) {
-    if (Object.keys(validateValues(form.values)).length > 0) void form.submitForm();
+    const hasErrors = Object.keys(validateValues(form.values)).length > 0;
+    // Formik's submission shows the errors and focuses the first invalid field.
+    if (hasErrors) void form.submitForm();
     else if (saveItem(form.values)) leaveWithoutAsking(() => navigation.popTo(destination));
   }
 
