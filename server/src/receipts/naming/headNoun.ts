@@ -130,6 +130,7 @@ function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Toke
   const seasonedFood = tokens.findLast(
     (token) =>
       token.printed.length > 2 &&
+      tokens.indexOf(token) < tokens.indexOf(last) &&
       !isInClass(token, SEASONING_WORDS) &&
       foodMatches.some((match) => match.tokens.includes(token)),
   );

@@ -18,6 +18,8 @@ export interface Match {
 
 /** Settles a tie in favor of a name in its usual word order: "MILK CHOCOLATE", "CHOCOLATE MILK". */
 const WORD_ORDER_BONUS = 0.01;
+/** Settles a tie in favor of a name whose noun is printed in the plural: "POTATOES SALAD". */
+const PLURAL_NOUN_BONUS = 0.015;
 /** Settles a tie in favor of a name with more product forms: "CHIPS CORN TORTILLA" are tortilla chips. */
 const PRODUCT_FORM_BONUS = 0.02;
 /** Settles a tie in favor of a name whose words are adjacent. */
@@ -93,9 +95,12 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   const isUnclearNoun =
     (matchedTokens.at(-1)?.printed.length ?? 0) <= 2 ||
     (scores.at(-1) === SCORES.weak && matchedTokens.some(isFoodWord));
-  if (!isInOrder && (isUnclearNoun || endsInOtherProductForm(term, indexes))) return null;
+  const hasPluralNoun = matchedTokens.length > 1 && matchedTokens.slice(-1).some(isPlural);
+  const isOtherProduct = !hasPluralNoun && endsInOtherProductForm(term, indexes);
+  if (!isInOrder && (isUnclearNoun || isOtherProduct)) return null;
   const bonus =
     (isInOrder ? WORD_ORDER_BONUS : 0) +
+    (hasPluralNoun ? PLURAL_NOUN_BONUS : 0) +
     Math.max(...indexes) * END_INDEX_BONUS +
     term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -
     (innerTokens.length + 1 - matchedTokens.length) * GAP_COST;

@@ -106,8 +106,9 @@ export function scoreReading(printed: string, word: string): number {
     if (printed.length < MIN_STRONG_LENGTH || !isMisread(printed, word)) return SCORES.none;
     return printed.length >= MIN_MISREAD_LENGTH ? SCORES.strong : SCORES.weak;
   }
-  // A long abbreviation is distinctive even without one of the word's consonants.
-  const allowedSkips = printed.length >= MIN_MISREAD_LENGTH ? 1 : 0;
+  // A long abbreviation is distinctive even without one of the word's consonants, and so is a word that lost one letter.
+  const hasLostOneLetter = printed.length >= MIN_SHAPE_LENGTH && word.length === printed.length + 1;
+  const allowedSkips = printed.length >= MIN_MISREAD_LENGTH || hasLostOneLetter ? 1 : 0;
   if (alignment.skippedConsonants > allowedSkips + 1) return SCORES.none;
   if (alignment.skippedConsonants > allowedSkips) return printed.length > 2 ? SCORES.weak : SCORES.none;
   const isStrong = printed.length >= MIN_STRONG_LENGTH && alignment.coverage >= MIN_STRONG_COVERAGE;

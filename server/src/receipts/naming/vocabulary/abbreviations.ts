@@ -71,13 +71,14 @@ export const ABBREVIATIONS = parseTable(`
   gran: granola, granulated, granny; grans: granules; grp grpe grps: grape; grpfrt grpft: grapefruit
   uvas: grapes; grtd: grated; grvy: gravy; grk: greek; grnbn grnbns: green beans; grn: green, ground, grain
   grig: grigio; grndr: grinder; grd grnd hache molida: ground; grbf grndbf: ground beef; gr: ground, green
-  guac: guacamole; gmmy: gummy; gyz: gyoza; had hadd: haddock; hr: hair; hf hlf: half; hall hlmi: halloumi
-  hm jambon jamon: ham; hamb hmbrgr: hamburger; hsh: hash; hshbrn: hashbrown; hav: havarti
-  hzl hzlnt: hazelnut; hrt hrts: heart; hvy thickened: heavy; hvycrm: heavy cream; hlpr: helper; hrb: herb
-  homo: homogenized; hny hon hone: honey; hnycrsp: honeycrisp; hnydw: honeydew; hrsrdsh: horseradish
-  frank franks frnk frnks hd hdog htdg: hot dog; hmms hmus hoummus houmus humm hums: hummus
-  ic icecream icecrem icecrm icrm: ice cream; iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian
-  jck jk: jack; jal jalap jalp jlp jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky; jnt: joint
+  guac: guacamole; gmmy: gummy; gyz: gyoza; had hadd: haddock; hr: hair; hf hlf: half
+  hall halloom hallumi hlmi: halloumi; hm jambon jamon: ham; hamb hmbrgr: hamburger; hsh: hash
+  hshbrn: hashbrown; hav: havarti; hzl hzlnt: hazelnut; hrt hrts: heart; hvy thickened: heavy
+  hvycrm: heavy cream; hlpr: helper; hrb: herb; homo: homogenized; hny hon hone: honey; hnycrsp: honeycrisp
+  hnydw: honeydew; hrsrdsh: horseradish; frank franks frnk frnks hd hdog htdg: hot dog
+  hmms hms hmus hoummus houmus humm hums: hummus; ic icecream icecrem icecrm icrm: ice cream
+  iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack
+  jal jalap jalp jlp jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky; jnt: joint
   jc jce jugo jui juic: juice; kal: kalamata; kasoori: kasuri; kern krnl krnls: kernel
   ketch ktch ktchp: ketchup; kdny kid: kidney; kbsa kiel klbsa: kielbasa; kw: kiwi; komb: kombucha
   kum: kumara; lgr: lager; lmb: lamb; lg lge lrg: large; las lasag: lasagna; ln: lean, loin
@@ -164,8 +165,8 @@ export const ABBREVIATIONS = parseTable(`
 
 /** Abbreviations with a slash or an ampersand that stand for more than one word. */
 export const PUNCTUATED_ABBREVIATIONS = parseTable(`
-  a/juice: apple juice; b/bean b/beans: baked beans; b/root: beetroot; b&j: ben jerry; b/eye: birdseye
-  b/curr b/currant: blackcurrant; b/berries b/berry: blueberries; b/wash: bodywash
+  a/juice: apple juice; b/plum: baby plum; b/bean b/beans: baked beans; b/root: beetroot; b&j: ben jerry
+  b/eye: birdseye; b/curr b/currant: blackcurrant; b/berries b/berry: blueberries; b/wash: bodywash
   b/l b/less bn/less: boneless; b/s bnls/sknls: boneless skinless; b/crumbs: breadcrumbs; b/fast: breakfast
   b/sprouts: brussels sprouts; b/milk: buttermilk; b/nut: butternut; c/cup: button; c/flower: cauliflower
   c&o ch&on chs&on: cheese and onion flavor; c/cake: cheesecake; b/gum: chewing gum
@@ -179,12 +180,12 @@ export const PUNCTUATED_ABBREVIATIONS = parseTable(`
   h&h: half and half; h/burger: hamburger; h/wash: handwash; h/brown h/browns: hash browns; h/nut: hazelnut
   h/made: homemade; h/style: homestyle; h/roast: honey roast; h/dog: hot dog; i/c i/cream: ice cream
   i/coffee: iced coffee; k/mill: kingsmill; k/fruit: kiwifruit; l/free: lactose free; l/d: little debbie
-  l/life: long life; l/f l/fat: low fat; l/s: low sodium; m&c mac&chs: mac and cheese; m&s: marksandspencer
-  m/balls: meatballs; m/wave: microwave; m/choc: milk chocolate; m/shake: milkshake; m/grain: multigrain
-  m/pack: multipack; c/mush c/mushr m/room m/rooms: mushrooms; n/zealand: nz; o/oil: olive oil
-  o/j o/juice: orange juice; o/m: oscar mayer; p/towel p/towels: paper towels; p/fruit: passionfruit
-  p/sauce p/sce: pasta sauce; pb&j: pbj flavor; p/nut: peanut; p/butter: peanut butter; p&d: peeled
-  p/grigio p/gris: pinot grigio; p/noir: pinot noir; p/corn: popcorn; p/house: porterhouse
+  l/life: long life; l/f l/fat: low fat; l/s: low sodium; m&c mac&chs mac/ch mac/chs: mac and cheese
+  m&s: marksandspencer; m/balls: meatballs; m/wave: microwave; m/choc: milk chocolate; m/shake: milkshake
+  m/grain: multigrain; m/pack: multipack; c/mush c/mushr m/room m/rooms: mushrooms; n/zealand: nz
+  o/oil: olive oil; o/j o/juice: orange juice; o/m: oscar mayer; p/towel p/towels: paper towels
+  p/fruit: passionfruit; p/sauce p/sce: pasta sauce; pb&j: pbj flavor; p/nut: peanut; p/butter: peanut butter
+  p&d: peeled; p/grigio p/gris: pinot grigio; p/noir: pinot noir; p/corn: popcorn; p/house: porterhouse
   p/chips: potato chips; p/pack: prepack; r/berries r/berry: raspberries; r/salted: ready salted
   r/f r/fat: reduced fat; r/less: rindless; a&w: root beer; s&v s/vin s/vinegar: salt and vinegar flavor
   s/w s/wich: sandwich; s/roll s/rolls: sausage rolls; s/blanc: sauvignon blanc; s/salt: sea salt

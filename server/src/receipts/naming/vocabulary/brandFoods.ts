@@ -236,10 +236,10 @@ export const BRAND_FOODS = parseFoodTable(`
   pizza: digiorno, dr oetker ristorante, elios, freschetta, giuseppe, goodfellas, heggies, home run inn
   pizza: jacks pizza, jenos, lotzza motzza, mama cozzis, mccain pizza, motor city, palermos, pizza express
   pizza: red baron, risto, ristorante, screamin sicilian, takeaway pizza, tombstone, tonys pizza, totinos
-  pizza: wild mikes; pizza rolls: bagel bites, hot pckt, hot pkt, hot pocket, pillsbury pizza pops, pizza pops
+  pizza: wild mikes; pizza rolls: bagel bites, hot pocket, pillsbury pizza pops, pizza pops
   plant milk: alpro, non dairy milk, silk
   plant-based meat: beyond beef, beyond meat, boca, cauldron, frys family, gardein, impossible, lightlife
-  plant-based meat: meatless farm, morningstar, mrngstr, naked glory, sunfed, this isnt, tofurky
+  plant-based meat: mccartney, meatless farm, morningstar, mrngstr, naked glory, sunfed, this isnt, tofurky
   plant-based meat: vegie delights, vivera, yves
   popcorn: act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, cretors, jolly time
   popcorn: lesser evil, metcalfes, orville, pop n good, pop secret, pop weaver, popcorn indiana, popcorners
@@ -301,7 +301,8 @@ export const BRAND_FOODS = parseFoodTable(`
   sports drink: vitamin water; steak sauce: a1
   stock: campbells real, college inn, kettle fire, massel, swanson; stuffing: paxo, stove top
   sugar: billingtons, dixie crystals, imperial sugar, lantic, redpath
-  sunflower seeds: bigs, david seeds, spitz; sweet pickle: branston pickle
+  sunflower seeds: bigs, david seeds, spitz
+  sushi: bento sushi, hissho, snowfox, sushi daily, wasabi sushi, zenshi; sweet pickle: branston pickle
   sweetener: canderel, splenda, truvia; taquitos: delimex
   tea: barrys, barrys gold, bell tea, bigelow, boh tea, brooke bond, bushells, celestial, choysa, clipper
   tea: dilmah, five roses, freshpak, glen tea, good earth tea, harney, higher living, joko, lipton yellow

@@ -13,8 +13,9 @@ export const IMPLIED_FOODS = parseFoodTable(`
   bacon: middle rashers, rashers, rindless, streaky; bagels: thomas; baguette: baton
   baked beans: bushs, bushs best; baking soda: bicarbonate; bananas: cavendish, chiquita
   barbecue sauce: hickory barbecue, honey barbecue
-  beer: kolsch, longneck, pilsener, saison, stubbies, tallboy, witbier; berries: driscolls, naturipe
-  black-eyed peas: black eyed, blackeye; borlotti beans: borlotti; bottled water: purified
+  beer: bock, kolsch, longneck, pilsener, saison, shinerbock, stubbies, tallboy, witbier
+  berries: driscolls, naturipe; black-eyed peas: black eyed, blackeye; borlotti beans: borlotti
+  bottled water: purified
   bread: abbotts, arnold, best both, burgen, country harvest, farmhouse, fifty fifty, franz, freyas, granary
   bread: multigrain, multiseed, nimble, saralee, sasko, split top, sprouted, thick slice, toastie, villaggio
   bread: vogels, warb, wholegrain, wholemeal, wonder; bread flour: strong white; broccolini: tenderstem
@@ -50,9 +51,10 @@ export const IMPLIED_FOODS = parseFoodTable(`
   greek yogurt: greek; ground beef: 73% lean, 80% lean, 85% lean, 90% lean, 93% lean
   ham: black forest, honey roast, off the bone; heavy cream: heavy whipping, whipping; honey: capilano, manuka
   hot cross buns: hot cross; hot dogs: hebrew national, nathans; ice cream: half baked, rocky road, soft scoop
-  instant noodles: maggi masala; jam: kaya; jasmine rice: jasmine, thai fragrant; juice: motts; kale: cavolo
-  kiwis: sungold, zespri; lactose-free milk: lactose free; lentils: dal, dhal; long-grain rice: long grain
-  macaroni: elbows; mangoes: alphonso, ataulfo, calypso, haden, keitt, kensington pride, kesar, tommy atkins
+  instant noodles: maggi masala; jam: kaya; jasmine rice: jasmine, thai fragrant; juice: motts, naked
+  kale: cavolo; kiwis: sungold, zespri; lactose-free milk: lactose free; lentils: dal, dhal
+  long-grain rice: long grain; macaroni: elbows
+  mangoes: alphonso, ataulfo, calypso, haden, keitt, kensington pride, kesar, tommy atkins
   maraschino cherries: maraschino; margarine: buttery, clover, spread; mashed potatoes: mashed
   mexican cheese blend: fiesta
   milk: avonmore, beatrice, cravendale, dairy farmers, dairyland, dairymaid, darigold, fairlife, garelick
@@ -80,7 +82,7 @@ export const IMPLIED_FOODS = parseFoodTable(`
   sausages: aidells, clonakilty, cumberland, galtee, heck, jimmy dean, johnsonville, lincolnshire, links
   sausages: lorne, richmond, superquinn; savoy cabbage: savoy; self-raising flour: self raising, self rising
   sesame oil: kadoya; sesame seeds: sesame; shishito peppers: shishito; shortcrust pastry: shortcrust
-  shortening: crisco; shredded coconut: desiccated; shrimp: ez peel, tail off; skim milk: skimmed
+  shortening: crisco; shredded coconut: desiccated; shrimp: tail off; skim milk: skimmed
   smoked sausage: polska; smoothie: innocent; soda: kirks, schweppes, seagrams; soda bread: wheaten
   soup: campbells; sour cream: daisy, soured; soy milk: soya; soy sauce: kikkoman
   sparkling water: lightly sparkling, sparkling; steak: tomahawk; stewing beef: braising, chuck, stewing
@@ -89,7 +91,7 @@ export const IMPLIED_FOODS = parseFoodTable(`
   sweet potatoes: beauregard; swiss cheese: swiss; tartar sauce: tartar, tartare; tea: lipton, loose leaf
   teriyaki sauce: teriyaki; tofu: extra firm, morinu, nasoya, silken
   tomatoes: beefsteak, campari, kumato, on the vine, truss; tortilla chips: nacho, scoops
-  tortillas: burrito size, guerrero, la banderita, mission, taco size
+  tortillas: guerrero, la banderita, mission, taco size
   tuna: bumble bee, clover leaf, johnwest, sirena, starkist, wildplanet, yellowfin
   turkey: butterball, honeysuckle, jennieo, shadybrook
   white bread: enriched white, gardenia, giant white, sliced white, superior white, white medium, white thick

@@ -22,9 +22,9 @@ export const SHOP_DESCRIPTORS = `
   kgs kids kilo king korean kosher label lacinato lar lb lbs lebanese lf limited lincolnshire line lite living
   loose loosepack lower lowfat lrw ls lse lt ltr luxury marinated matchstick maxi mcintosh md mdm mega mellow
   mesquite mexican mexico meyer microwaveable min minimum minis minted misc miscellaneous mixed mld morning
-  mountain mrj multi multipk naked nat natl naturally navel net new nonfat nongmo norwegian nsa nutritious nz
-  odd og old omega ontario opal org orga orgnc orgnic orig oven ovengold pacific pack packaged packed packham
-  pak pantry part pasture pc pce pces pck peachy per perfectly perkg perlb persian peru petit petite piccolo
+  mountain mrj multi multipk nat natl naturally navel net new nonfat nongmo norwegian nsa nutritious nz odd og
+  old omega ontario opal org orga orgnc orgnic orig oven ovengold pacific pack packaged packed packham pak
+  pantry part pasture pc pce pces pck peachy per perfectly perkg perlb persian peru petit petite piccolo
   picked pink pkg pkgs pks pkt plain pld pln plu plump plus pointed pouch pp ppk pr prem prepack prepacked
   prepared prev price prime pro probiotic produce provisions ps pt pulp punnets purple qt qtr qtrs quarters
   quick rainbow raised rdc rdcd rdy ready real recipe red refill refrigerated reg regal reserve rf rich ripe

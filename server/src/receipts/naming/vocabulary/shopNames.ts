@@ -41,8 +41,8 @@ export const SHOP_NAMES = parseFoodTable(`
   breaded fish: battered cod, battered haddock, beer battered fillets, breaded cod, breaded flounder
   breaded fish: breaded haddock, breaded plaice, breaded pollock, breaded sole, breaded tilapia, chip shop cod
   breaded fish: chip shop fillets, crispy fish fillets, crumbed fish, crumbed hoki, oven bake crumb
-  breakfast sausages: breakfast links, breakfast patties; broccoli: broccoli florets
-  brussels sprouts: brussels
+  breakfast biscuits: soft bakes; breakfast sausages: breakfast links, breakfast patties
+  broccoli: broccoli florets; brussels sprouts: brussels
   burger buns: brioche burger, burger rolls, hamburger rolls, sandwich buns, seeded buns, sesame buns
   burgers: angus patties, beef quarter pounders, cheeseburger, chuck patties, grill steaks
   burgers: ground beef patties, ground chuck patties, quarter pounders, rissoles, sirloin patties
@@ -81,7 +81,7 @@ export const SHOP_NAMES = parseFoodTable(`
   cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese snack, cheese tray, fancy shredded
   cheese: finely shredded, four cheese blend, italian blend, italian blend cheese, pizza blend, pizza cheese
   cheese: quesadilla cheese, queso quesadilla, shredded blend, three cheese blend
-  cherry tomatoes: baby roma tomatoes, cherry vine tomatoes, cherubs, cocktail tomatoes
+  cherry tomatoes: baby plum, baby roma tomatoes, cherry vine tomatoes, cherubs, cocktail tomatoes
   cherry tomatoes: constellation tomatoes, flavor bombs, medley tomatoes, mini roma tomatoes, perino
   cherry tomatoes: piccolo tomatoes, rosa tomatoes, snacking tomatoes, sugar bombs, sugar plum tomatoes
   cherry tomatoes: sugardrop, sunburst tomatoes, sweet solanato, tomatoes medley, wild wonders, zima
@@ -304,7 +304,7 @@ export const SHOP_NAMES = parseFoodTable(`
   pizza: bbq chicken pizza, cheese feast, cheese tomato pizza, crust pizza, deep dish, deep pan
   pizza: four cheese pizza, four meat, hawaiian pizza, margherita, meat feast, meat lovers, party pizza
   pizza: pepperoni passion, quattro formaggi, rising crust, stonebaked pepperoni, stuffed crust, thin crispy
-  pizza: thin crust, three meat; pizza rolls: totinos rolls
+  pizza: thin crust, three meat; pizza rolls: hot pkt, totinos rolls
   pork: pork bones, pork cheek, pork cushion, pork feet, pork jowl, pork medallions, pork neck bones
   pork: pork ribeye, pork riblets, pork rump, pork shabu, pork sirloin, pork skin, pork stir fry, pork strips
   pork: pork trotters; pork belly: belly slices, belly strips, pork rashers, samgyeopsal, side pork
@@ -340,13 +340,13 @@ export const SHOP_NAMES = parseFoodTable(`
   rosé: white zinfandel, zinfandel rose; round steak: bottom round, eye round, top round
   salad dressing: coleslaw dressing, green goddess, honey mustard dressing, poppyseed dressing
   salad dressing: sesame dressing, thousand island
-  salad greens: arugula blend, baby greens, baby leaf, baby leaves, babyleaf salad, bistro salad, butter blend
-  salad greens: butterhead salad, chef salad, cobb salad, crispy salad, crunchy salad, field greens
-  salad greens: fifty fifty blend, garden salad, herb salad, house salad, iceberg salad, italian salad
-  salad greens: italian style salad, leaf mix, leaf salad, leafy mix, leafy salad, lettuce blend, mixed leaf
-  salad greens: mixed salad, power greens, rainbow salad, romaine blend, salad bar, salad blend, salad bowl
-  salad greens: santa fe salad, side salad, spinach arugula, spinach rocket, spring salad, super greens
-  salad greens: supergreens, sweet crunchy salad, tender greens, veggie lovers
+  salad greens: arugula blend, baby greens, baby leaf, baby leaves, babyleaf, babyleaf salad, bistro salad
+  salad greens: butter blend, butterhead salad, chef salad, cobb salad, crispy salad, crunchy salad
+  salad greens: field greens, fifty fifty blend, garden salad, herb salad, house salad, iceberg salad
+  salad greens: italian salad, italian style salad, leaf mix, leaf salad, leafy mix, leafy salad
+  salad greens: lettuce blend, mixed leaf, mixed salad, power greens, rainbow salad, romaine blend, salad bar
+  salad greens: salad blend, salad bowl, santa fe salad, side salad, spinach arugula, spinach rocket
+  salad greens: spring salad, super greens, supergreens, sweet crunchy salad, tender greens, veggie lovers
   salad kit: asian chopped, avocado ranch kit, caesar bowl, caesar kit, caesar salad, chopped kit
   salad kit: chopped salad, dill pickle kit, southwest chopped, sunflower crunch, sweet kale
   salami: cervelat, danish salami, finocchiona, fuet, hungarian salami, milano salami, pepperoni salami

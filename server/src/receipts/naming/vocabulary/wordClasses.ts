@@ -74,7 +74,8 @@ export const NON_FOOD_WORDS = createTokenSet(`
   nyquil robitussin gaviscon rennie imodium bandaid elastoplast carex sanex aquafresh oxiclean snuggle brawny
   scotties cushelle bouquet grater saucepan colander whisk tongs tumbler hanger thermometer bookmark notepad
   binder scissors stapler blanket curtain doormat jeans boots scarf cologne moisturiser exfoliating
-  antiperspirant aftershave concealer lipgloss hairdye condoms supplement lozenges giftwrap giftcard
+  antiperspirant aftershave concealer lipgloss hairdye condoms supplement lozenges giftwrap giftcard burtsbees
+  upup
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
