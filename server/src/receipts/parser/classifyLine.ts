@@ -76,7 +76,9 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   const letters = extractLetters(textLine.description);
   if (price === null ? CARD_FIELD.test(upperCaseLine) : price > 0 && TENDER.test(letters))
     return { type: 'payment' };
-  if (isMarkedBy(PAYMENT_WORD, upperCaseLine, textLine) || STATE_AND_ZIP_CODE.test(line))
+  // Beside a measure, a long number is the barcode of a weighed product and not a card's.
+  const isBareMeasure = measure !== null && letters === '';
+  if ((!isBareMeasure && isMarkedBy(PAYMENT_WORD, upperCaseLine, textLine)) || STATE_AND_ZIP_CODE.test(line))
     return { type: 'ignored' };
   if (price === null && (POSTAL_CODE.test(line) || MULTIBUY_OFFER.test(upperCaseLine)))
     return { type: 'ignored' };
@@ -92,7 +94,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   if (PAYMENT_OR_ADJUSTMENT.test(letters) || isMarkedBy(STORE_DETAILS, upperCaseLine, textLine))
     return { type: 'ignored' };
   if (PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
-  if (measure && letters === '') return { type: 'measure', measure, price };
+  if (isBareMeasure) return { type: 'measure', measure, price };
 
   const garbledMeasures = listGarbledMeasures(line);
   if (letters.length < 2 || garbledMeasures.length > 0 || isGarbledNumber(textLine.description))

@@ -19,9 +19,9 @@ const COUNT = new RegExp(
     String.raw`(?:(?<dealSize>\d{1,2}) ?(?:\/|for| ) ?|for ?)?${CURRENCY}? ?(?<unitPrice>${MONEY})(?!\d| ?(?:l\b|kg|oz|lb))(?<rest>.*)$`,
   'i',
 );
-/** The columns of a table after the name: "TOFU 2 1.50 3.00", or with a list price "TOFU 1.80 1.50 2 3.00". */
+/** The columns of a table after the name: "TOFU 2 1.50 3.00", "TOFU 1.50*2 3.00", "TOFU 1.80 1.50 2 3.00". */
 const TABLE_COLUMNS =
-  /(?:^|(?: \$?\d{1,4}\.\d\d)? )(?<first>\$?\d{1,4}(?:\.\d{1,3})?) (?:PCS? |EA |[Xx] ?)?(?<second>\$?\d{1,4}(?:\.\d{1,3})?) \$?(?<price>\d{1,4}(?:\.\d\d)?)(?: ?[A-Z]{1,3})?$/;
+  /(?:^|(?: \$?\d{1,4}\.\d\d)? )(?<first>\$?\d{1,4}(?:\.\d{1,3})?)(?: (?:PCS? |EA )?| ?[Xx*] ?)(?<second>\$?\d{1,4}(?:\.\d{1,3})?) \$?(?<price>\d{1,4}(?:\.\d\d)?)(?: ?[A-Z]{1,3}\.?)?$/;
 /** Shops round the price of a weighed or bundled product either way. */
 export const PRICE_TOLERANCE = 0.021;
 /** Words that may stand beside a measure without being a product's name. */
@@ -57,8 +57,12 @@ function readTableColumns(line: string): MeasureReading | null {
   const price = Number(match.groups.price);
   const [firstValue, secondValue] = [Number(first.replace('$', '')), Number(second.replace('$', ''))];
   if (price === 0 || Math.abs(firstValue * secondValue - price) >= PRICE_TOLERANCE) return null;
-  const count = [first, second].find((column) => /^\d{1,2}$/.test(column)) ?? 1;
-  return { measure: createCount(Number(count)), before: line.slice(0, match.index), after: '', price };
+  const findColumn = (pattern: RegExp) => [first, second].find((column) => pattern.test(column));
+  const count = findColumn(/^\d{1,2}(?:\.000)?$/);
+  // Only a metric scale prints three decimals.
+  const kilograms = count ? undefined : findColumn(/^\d{1,2}\.\d{3}$/);
+  const measure = { ...createCount(Number(count ?? 1)), kilograms: kilograms ? Number(kilograms) : null };
+  return { measure, before: line.slice(0, match.index), after: '', price };
 }
 
 function readMeasure(line: string): MeasureReading | null {

@@ -28,6 +28,7 @@ export function repairDigits(line: string): string {
   return line
     .replace(SPACED_DECIMAL_MARK, '.')
     .replace(/(?<=\.\d{3} ?)k\S(?= ?(?:NET ?)?@)/i, 'kg')
+    .replace(/(?<=\.\d{2,3} ?\/?)k9\b/gi, 'kg')
     .replace(THOUSANDS_SEPARATOR, '')
     .replace(PRICE_NOTE, '')
     .replace(/(?<=[A-Z])66(?=[A-Z])/g, 'GG')

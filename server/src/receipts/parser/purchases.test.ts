@@ -43,6 +43,18 @@ describe('quantities', () => {
     expect(listAmounts(['AVOCADO', line])).toEqual(['4 pcs']);
   });
 
+  test('reads a unit price times a count below the name', () => {
+    expect(listAmounts(['LEMONS', '4000123456 0.60*3 1.80Z'])).toEqual(['3 pcs']);
+  });
+
+  test('reads a weight after the long barcode of a scale', () => {
+    expect(listAmounts(['GINGER', '200012300150002500 6.00*0.250 1.50Z'])).toEqual(['250 g']);
+  });
+
+  test('reads "k9" after a weight as kg', () => {
+    expect(listAmounts(['PLUMS', '1.250 k9 $4.00/k9 $5.00'])).toEqual(['1.25 kg']);
+  });
+
   test('ignores a stray number that no price confirms', () => {
     expect(listAmounts(['MANGO 1.99', '21.34'])).toEqual(['1 pcs']);
   });

@@ -67,7 +67,7 @@ const spellOutSizes = (description: string): string =>
   WORDED_SIZES.reduce((text, [pattern, size]) => text.replace(pattern, size), description);
 
 export function removeSizes(description: string): string {
-  return cleanName(spellOutSizes(description).replace(SIZE, ' ')).replace(/[ ,]+$/, '');
+  return cleanName(spellOutSizes(description).replace(SIZE, ' ')).replace(/[ ,-]+$/, '');
 }
 
 /** Returns the package size in `description` in g, ml or pcs, or null if it states none. */
