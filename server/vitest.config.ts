@@ -6,7 +6,7 @@ export default defineConfig({
   resolve: { dedupe: Object.keys(manifest.dependencies) },
   oxc: { tsconfig: false },
   test: {
-    // The import's child process inherits these arguments and loads TypeScript.
+    // Child processes inherit these arguments and load TypeScript.
     execArgv: ['--import', 'tsx'],
     include: ['{src,dev,seed,test}/**/*.test.ts'],
     globalSetup: 'test/helpers/globalSetup.ts',

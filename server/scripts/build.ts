@@ -10,6 +10,7 @@ const ENTRY_POINTS = [
   // Loaded at run time by path.
   'src/auth/passwordWorker.js',
   'src/ocr/ocrProcess.ts',
+  'src/receipts/parserProcess.ts',
   'src/transfer/import/importProcess.ts',
 ];
 

@@ -12,7 +12,7 @@ const SHADOW = {
 };
 
 const timeout = 300_000;
-const reader = new OcrReader({ execArgv: ['--import', 'tsx'], scanTimeoutMs: timeout });
+const reader = new OcrReader({ scanTimeoutMs: timeout });
 afterAll(() => reader.close());
 
 const PHOTO_TRANSFORMS = {

@@ -160,7 +160,7 @@ describe('with a rate limit of one scan', () => {
 
 describe('with the real engine', () => {
   const timeout = 300_000;
-  const receiptReader = new OcrReader({ execArgv: ['--import', 'tsx'], scanTimeoutMs: timeout });
+  const receiptReader = new OcrReader({ scanTimeoutMs: timeout });
   const server = useTestServer({ gateways: { receiptReader } });
 
   test('reads the three products of the sample receipt', { timeout }, async () => {

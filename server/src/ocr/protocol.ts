@@ -5,7 +5,3 @@ export interface OcrRequest {
   image: Uint8Array;
   layout: TextLayout;
 }
-
-export interface OcrResponse {
-  lines: string[];
-}

@@ -4,13 +4,17 @@ import { IMAGE_UPLOAD_ROUTE, readImageUpload } from '../http/imageUpload';
 import { createRateLimiter } from '../http/rateLimits';
 import { NoContentSchema } from '../http/schemas';
 import { readCorrectedNames, saveCorrections } from './corrections';
-import { parseReceipt } from './parser/parseReceipt';
+import { createParserQueue } from './parserQueue';
 import { CorrectionsSchema, ParsedReceiptSchema } from './schemas';
 
 export const receiptRoutes: RoutePlugin = async (app, context) => {
   const { dataSource, gateways } = context;
   const scanLimiter = createRateLimiter(context, { name: 'receipt-scan', points: 60, durationSeconds: 3600 });
-  app.addHook('onClose', async () => gateways.receiptReader.close());
+  const parserQueue = createParserQueue();
+  app.addHook('onClose', async () => {
+    gateways.receiptReader.close();
+    parserQueue.close();
+  });
 
   app.post(
     '/receipts/parse',
@@ -25,9 +29,14 @@ export const receiptRoutes: RoutePlugin = async (app, context) => {
     async (request) => {
       const member = requireMember(request);
       await scanLimiter.consume(member.id);
-      const recognizedLines = await gateways.receiptReader.read(await readImageUpload(request));
-      const correctedNames = await readCorrectedNames(dataSource.manager, member.householdId);
-      return { lines: parseReceipt(recognizedLines, correctedNames) };
+      const image = await readImageUpload(request);
+      const [recognizedLines, correctedNames] = await Promise.all([
+        gateways.receiptReader.read(image),
+        readCorrectedNames(dataSource.manager, member.householdId),
+        // An empty request starts the parser's process while the engine reads.
+        parserQueue.enqueueRequest({ recognizedLines: [] }),
+      ]);
+      return { lines: await parserQueue.enqueueRequest({ recognizedLines, correctedNames }) };
     },
   );
 

@@ -1,22 +1,24 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { OcrReader, type OcrReaderOptions } from '../src/ocr/ocrReader';
+import { ProcessQueue, type ProcessQueueOptions } from '../src/ocr/processQueue';
 
-function createReader(options: OcrReaderOptions = {}) {
-  const processUrl = new URL('./fakes/ocrProcess.js', import.meta.url);
-  const reader = new OcrReader({ processUrl, execArgv: [], ...options });
-  onTestFinished(() => reader.close());
-  return { sendCommand: async (command: string) => Number((await reader.read(Buffer.from(command)))[0]) };
+function createQueue(options: ProcessQueueOptions = {}) {
+  const queue = new ProcessQueue<string, number>(
+    new URL('./fakes/childProcess.js', import.meta.url),
+    options,
+  );
+  onTestFinished(() => queue.close());
+  return { sendCommand: (command: string) => queue.enqueueRequest(command) };
 }
 
 test('reuses one child process for consecutive scans', async () => {
-  const { sendCommand } = createReader();
+  const { sendCommand } = createQueue();
   const processId = await sendCommand('reply');
   expect(processId).not.toBe(process.pid);
   expect(await sendCommand('reply')).toBe(processId);
 });
 
 test('a crash fails only the scan that was running', async () => {
-  const { sendCommand } = createReader();
+  const { sendCommand } = createQueue();
   expect(await Promise.allSettled([sendCommand('crash'), sendCommand('reply')])).toMatchObject([
     { status: 'rejected', reason: { code: 'reader_failed' } },
     { status: 'fulfilled' },
@@ -26,7 +28,7 @@ test('a crash fails only the scan that was running', async () => {
 test('a timeout fails only the scan that was running', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
-  const { sendCommand } = createReader({ scanTimeoutMs: 1000 });
+  const { sendCommand } = createQueue({ scanTimeoutMs: 1000 });
 
   const results = Promise.allSettled([sendCommand('hang'), sendCommand('reply')]);
   await vi.advanceTimersByTimeAsync(1000);
@@ -38,7 +40,7 @@ test('a timeout fails only the scan that was running', async () => {
 });
 
 test('refuses a scan while the queue is full', async () => {
-  const { sendCommand } = createReader({ maxPendingScans: 1 });
+  const { sendCommand } = createQueue({ maxPendingScans: 1 });
   expect(await Promise.allSettled([sendCommand('reply'), sendCommand('reply')])).toMatchObject([
     { status: 'fulfilled' },
     { status: 'rejected', reason: { statusCode: 503, code: 'reader_busy' } },
@@ -46,7 +48,7 @@ test('refuses a scan while the queue is full', async () => {
 });
 
 test('ends the child process when idle', async () => {
-  const processId = await createReader({ idleTimeoutMs: 1 }).sendCommand('reply');
+  const processId = await createQueue({ idleTimeoutMs: 1 }).sendCommand('reply');
   // Signal 0 only checks that the process exists.
   await vi.waitFor(() => expect(() => process.kill(processId, 0)).toThrow('ESRCH'), { timeout: 30_000 });
 });
