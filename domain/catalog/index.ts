@@ -4,6 +4,7 @@ export { EVERYDAY_FOOD_NAMES } from './data/everydayFoods';
 export { deriveDiets } from './diets';
 export { findExactFood } from './foodIndex';
 export { createPantryIndex, isIngredientMatch, isStaple, type PantryIndex } from './matching';
+export { memoize } from './memoize';
 export { findFood } from './parseName';
 export { getDefaultLocation, proposeExpiryDate } from './storage';
 export { suggestFoods, type FoodSuggestion } from './suggestFoods';

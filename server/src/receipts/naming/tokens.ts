@@ -1,3 +1,4 @@
+import { memoize } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
 import {
   BRAND_KEYS,
@@ -23,6 +24,7 @@ export interface Token {
 const MIN_MISREAD_LENGTH = 3;
 const MAX_MISREAD_LENGTH = 4;
 const MIN_MISSPELLED_BRAND_LENGTH = 6;
+const READINGS_CACHE_SIZE = 5000;
 
 /** A word with vowels is often a word of its own: "CREATE" is not Creamette, but "KLLG" is Kellogg's. */
 function listPossibleBrands(printed: string): string[] {
@@ -123,7 +125,7 @@ function scoreUnknownWord(printed: string): Map<string, number> {
   return readings;
 }
 
-export function createToken(printed: string): Token {
+function scoreWord(printed: string): ReadonlyMap<string, number> {
   const singular = singularize(printed);
   const listedWords = (ABBREVIATIONS.get(printed) ?? ABBREVIATIONS.get(singular) ?? []).map(singularize);
   // A brand's key has no possessive ending, which a till would print: "CARR" is carrots, not Carr's.
@@ -132,7 +134,7 @@ export function createToken(printed: string): Token {
   const isWord = isKnownWord(singular) && !isFoodAbbreviation;
   if (!isWord && listedWords.length === 0) {
     const misreadWords = createWeakReadings(listMisreadWords(printed));
-    return { printed, readings: new Map([...misreadWords, ...scoreUnknownWord(printed)]) };
+    return new Map([...misreadWords, ...scoreUnknownWord(printed)]);
   }
 
   // A short word or a listed abbreviation is also a weak reading of other words. If it names a food,
@@ -146,7 +148,11 @@ export function createToken(printed: string): Token {
   const readings = createWeakReadings(otherWords.keys());
   listedWords.forEach((word, index) => readings.set(word, index === 0 ? SCORES.listed : SCORES.strong));
   if (isWord) readings.set(singular, SCORES.exact);
-  return { printed, readings };
+  return readings;
 }
+
+const getReadings = memoize(scoreWord, READINGS_CACHE_SIZE);
+
+export const createToken = (printed: string): Token => ({ printed, readings: getReadings(printed) });
 
 export const getWordScore = (printed: string): number => getBestScore(createToken(printed));
