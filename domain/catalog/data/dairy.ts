@@ -5,8 +5,8 @@ export const DAIRY = [
     { category: 'dairy', storage: 'milk', unit: 'l', icon: '🥛', density: 1.03, contains: ['dairy'] },
     [
       ["milk, cow's milk", { interchangeable: true }],
-      ['whole milk, full-fat milk, full-cream milk', { parent: 'milk' }],
-      ['2% milk, semi-skimmed milk, reduced-fat milk', { parent: 'milk' }],
+      ['whole milk, full-fat milk, full-cream milk, homogenized milk', { parent: 'milk' }],
+      ['2% milk, semi-skimmed milk, reduced-fat milk, lite milk', { parent: 'milk' }],
       ['skim milk, skimmed milk, fat-free milk', { parent: 'milk' }],
       ['1% milk, low-fat milk', { parent: 'milk' }],
       ['lactose-free milk', { parent: 'milk' }],
@@ -36,9 +36,12 @@ export const DAIRY = [
     { category: 'dairy', storage: 'cream', unit: 'ml', icon: '🥛', density: 1, contains: ['dairy'] },
     [
       'cream',
-      ['heavy cream, double cream, whipping cream, heavy whipping cream', { parent: 'cream' }],
-      ['light cream, single cream', { parent: 'cream' }],
-      'half-and-half',
+      [
+        'heavy cream, double cream, whipping cream, heavy whipping cream, thickened cream',
+        { parent: 'cream' },
+      ],
+      ['light cream, single cream, table cream', { parent: 'cream' }],
+      ['half-and-half', { parent: 'cream' }],
       'coffee creamer, creamer',
       ['whipped cream, squirty cream, whipped topping', { density: 0.25 }],
       ['clotted cream', { unit: 'g' }],
@@ -50,10 +53,10 @@ export const DAIRY = [
   ...defineFoods(
     { category: 'dairy', storage: 'yogurt', unit: 'g', icon: 'yogurt', density: 1.03, contains: ['dairy'] },
     [
-      'yogurt',
+      ['yogurt, yogurt tubes', { interchangeable: true }],
       ['plain yogurt, natural yogurt, dahi', { parent: 'yogurt' }],
-      ['greek yogurt, greek-style yogurt', { parent: 'plain yogurt' }],
-      ['skyr', { parent: 'plain yogurt' }],
+      ['greek yogurt, greek-style yogurt', { parent: 'yogurt' }],
+      ['skyr, icelandic yogurt', { parent: 'yogurt' }],
       ['fruit yogurt, strawberry yogurt, peach yogurt, blueberry yogurt', { contains: ['dairy', 'animal'] }],
       ['vanilla yogurt', { contains: ['dairy', 'animal'] }],
       ['coconut yogurt, coconut milk yogurt', { contains: [] }],
@@ -81,7 +84,7 @@ export const DAIRY = [
       'garlic butter',
       ['ghee, clarified butter', { storage: 'spread', density: 0.91 }],
       [
-        'margarine, buttery spread, vegetable oil spread, butter spread, olive spread',
+        'margarine, buttery spread, vegetable oil spread, butter spread, olive spread, dairy spread, vegetable spread, sunflower spread',
         { storage: 'margarine' },
       ],
       ['vegan butter, plant butter, dairy-free butter', { storage: 'margarine', contains: [] }],
@@ -99,7 +102,7 @@ export const DAIRY = [
       contains: ['egg'],
     },
     [
-      'eggs',
+      'eggs, liquid eggs',
       ['egg yolks, yolks', { piece: 18, parent: 'eggs' }],
       ['egg whites, liquid egg whites', { piece: 32, parent: 'eggs' }],
       ['hard-boiled eggs, boiled eggs', { storage: 'chilledDip', parent: 'eggs' }],
@@ -112,8 +115,8 @@ export const DAIRY = [
     [
       'cheese',
       ['vegan cheese, dairy-free cheese, plant-based cheese', { storage: 'processedCheese', contains: [] }],
-      ['paneer', { storage: 'softCheese', density: 0.6 }],
-      ['halloumi, haloumi, halloumi cheese', { density: 0.6 }],
+      ['paneer', { storage: 'softCheese', density: 0.6, parent: 'cheese' }],
+      ['halloumi, haloumi, halloumi cheese', { density: 0.6, parent: 'cheese' }],
     ],
   ),
   ...defineFoods(
@@ -127,10 +130,10 @@ export const DAIRY = [
       parent: 'cheese',
     },
     [
-      'cheddar, cheddar cheese',
+      'cheddar, cheddar cheese, tasty cheese',
       'monterey jack, monterey jack cheese, jack cheese',
       'pepper jack, pepper jack cheese',
-      'colby, colby jack, colby jack cheese',
+      'colby, colby jack, colby jack cheese, marble cheese',
       'red leicester',
       'double gloucester',
       'wensleydale',
@@ -159,8 +162,8 @@ export const DAIRY = [
         { density: 0.4, contains: ['dairy', 'animal'] },
       ],
       ['vegetarian hard cheese, vegetarian parmesan', { density: 0.4 }],
-      ['american cheese, processed cheese', { storage: 'processedCheese' }],
-      ['string cheese, cheese sticks, cheese strings', { unit: 'pack' }],
+      ['american cheese, processed cheese, cheese singles', { storage: 'processedCheese' }],
+      ['string cheese, cheese sticks, cheese strings, cheese snacks', { unit: 'pack' }],
       ['mexican cheese blend, mexican blend cheese, mexican cheese', { storage: 'processedCheese' }],
     ],
   ),
