@@ -1,6 +1,6 @@
 import { categorizeItem, findExactFood, tokenize, type Food } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
-import { FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
+import { FILLER_WORDS, FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
 import {
   isFlavor,
   isProductPhrase,
@@ -19,22 +19,28 @@ import {
   TRAILING_FLAVOR_WORDS,
 } from './vocabulary/wordClasses';
 
+/** The length from which an abbreviation is as clear as the word. */
+const MIN_CLEAR_LENGTH = 6;
 const SNACK_BRAND_CATEGORIES = new Set(['beverages', 'frozen', 'snacks']);
 const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
 
 /** A word or two initials are a brand only with its ending: "SMITHS" and "CCS", but not "SMITH" or "CC". */
 const lacksBrandEnding = (printed: string): boolean =>
-  (printed.length <= 2 || isDictionaryWord(printed)) && BRAND_FOODS.has(`${printed}s`);
+  (printed.length <= 2 || isDictionaryWord(printed) || FILLER_WORDS.has(printed)) &&
+  BRAND_FOODS.has(`${printed}s`);
 
 export const listBrandFoods = (token: Token): string[] =>
   lacksBrandEnding(token.printed)
     ? []
     : listCertainWord(token).flatMap((word) => FOODS_BY_BRAND_KEY.get(word) ?? []);
 
-/** Returns whether `match` prints in full a food that is no usual flavor. */
+/** Returns whether `match` prints clearly a food that is no usual flavor. */
 const isClearProduct = ({ term, tokens }: Match): boolean =>
-  tokens.at(-1)?.readings.get(term.words.at(-1) ?? '') === SCORES.exact &&
-  !term.words.some((word) => FLAVOR_WORDS.has(word) || TRAILING_FLAVOR_WORDS.has(word));
+  tokens.some(
+    (token) =>
+      token.readings.get(term.words.at(-1) ?? '') === SCORES.exact ||
+      token.printed.length >= MIN_CLEAR_LENGTH,
+  ) && !term.words.some((word) => FLAVOR_WORDS.has(word) || TRAILING_FLAVOR_WORDS.has(word));
 
 /**
  * Returns the food of the first brand. Beside a food's name, a brand must be no word of that name
@@ -107,7 +113,7 @@ export const isOverriddenByBrand = (match: Match, brandFood: string): boolean =>
       isSecondBrand,
     ].some((test) => test(match, brandFood)));
 
-function isDescendant(food: Food | null, ancestorName: string | undefined): boolean {
+export function isDescendant(food: Food | null, ancestorName: string | undefined): boolean {
   if (!food?.parent) return false;
   return food.parent === ancestorName || isDescendant(findExactFood(food.parent), ancestorName);
 }

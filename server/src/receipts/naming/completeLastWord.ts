@@ -1,6 +1,5 @@
-import { EVERYDAY_FOOD_NAMES, tokenize } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
-import { FOOD_WORDS, FOODS_BY_BRAND_KEY, KNOWN_WORDS, singularize } from './lexicon';
+import { EVERYDAY_FOOD_WORDS, FOOD_WORDS, FOODS_BY_BRAND_KEY, KNOWN_WORDS, singularize } from './lexicon';
 import { SCORES } from './scoreReading';
 import { createToken, getWordScore, isFoodWord } from './tokens';
 
@@ -8,14 +7,12 @@ const MIN_PREFIX_LENGTH = 3;
 /** The narrowest column of a till. A shorter description was not cut off. */
 const MIN_COLUMN_WIDTH = 12;
 
-const EVERYDAY_WORDS = EVERYDAY_FOOD_NAMES.flatMap(tokenize).filter((word) => FOOD_WORDS.has(word));
-
 const impliesProduct = (printed: string): boolean =>
   isFoodWord(createToken(printed)) || FOODS_BY_BRAND_KEY.has(singularize(printed));
 
 /** Returns the only everyday food that starts with `prefix`, else the only known word. */
 function findCompletion(prefix: string): string | undefined {
-  const [completions = []] = [EVERYDAY_WORDS, [...KNOWN_WORDS]]
+  const [completions = []] = [EVERYDAY_FOOD_WORDS, [...KNOWN_WORDS]]
     .map((words) => [...new Set(words.filter((word) => word.startsWith(prefix)))])
     .filter((words) => words.length > 0);
   return completions.length === 1 ? completions[0] : undefined;

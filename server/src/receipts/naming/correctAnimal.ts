@@ -1,8 +1,6 @@
 import { findExactFood, tokenize } from '../../../../domain';
 import { listCertainWord, type Token } from './tokens';
-import { createTokenSet } from './vocabulary/wordClasses';
-
-const ANIMALS = createTokenSet('beef bison chicken duck lamb mutton pork turkey veal venison');
+import { ANIMALS } from './vocabulary/wordClasses';
 
 /** Returns the animal in `name` or in the name of a more general food. */
 function findAnimal(name: string): string | undefined {

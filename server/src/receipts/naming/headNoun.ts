@@ -1,7 +1,9 @@
 import { CLAUSE_WORDS, findExactFood } from '../../../../domain';
 import { CONNECTIVES } from './lexicon';
 import { isProductPhrase, isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
+import { SCORES } from './scoreReading';
 import {
+  getBestScore,
   isAmbiguous,
   isFoodWord,
   isInClass,
@@ -11,17 +13,22 @@ import {
   type Token,
 } from './tokens';
 import {
+  ANIMALS,
   createTokenSet,
   FLAVOR_WORDS,
   GROUP_NOUNS,
   PRODUCT_FORMS,
   SEASONING_WORDS,
+  TRAILING_FLAVOR_WORDS,
 } from './vocabulary/wordClasses';
 
 const PACKING_LIQUIDS = createTokenSet('water oil brine juice syrup puree');
 
 /** Nouns that name the product only at the end: "BAGEL SANDWICH", but "SANDWICH HAM". */
 const FINAL_PRODUCT_FORMS = createTokenSet('sandwich');
+
+const MEAT_PRODUCT_CATEGORIES = new Set(['frozen', 'grains', 'meat']);
+const FLAVOR_CATEGORIES = new Set(['beverages', 'produce', 'spices']);
 
 const isProduceWord = (token: Token): boolean =>
   listLikelyWords(token).some((word) => findExactFood(word)?.category === 'produce');
@@ -84,14 +91,20 @@ export function getMainClause(tokens: readonly Token[], matches: readonly Match[
   return removeTrailingFlavors(removePackingLiquid(removeClause(tokens), matches), matches);
 }
 
+/** Returns whether `token` can describe a product before it, unlike another product: "RUM", but not "DANISH". */
+const mayBeFlavor = (token: Token): boolean =>
+  isInClass(token, FLAVOR_WORDS) ||
+  isInClass(token, TRAILING_FLAVOR_WORDS) ||
+  (!isPlural(token) &&
+    !isInClass(token, PRODUCT_FORMS) &&
+    listLikelyWords(token).some((word) => FLAVOR_CATEGORIES.has(findExactFood(word)?.category ?? '')));
+
 /** Returns the last token of a product form of several words, unless another noun follows it. */
 function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
   const lastToken = matches.find(isProductPhrase)?.tokens.at(-1);
   if (!lastToken || !tokens.includes(lastToken)) return undefined;
   const laterTokens = tokens.slice(tokens.indexOf(lastToken) + 1);
-  return laterTokens.some(
-    (token) => token.printed.length > 2 && isSignificant(token) && !isInClass(token, FLAVOR_WORDS),
-  )
+  return laterTokens.some((token) => token.printed.length > 2 && isSignificant(token) && !mayBeFlavor(token))
     ? undefined
     : lastToken;
 }
@@ -101,9 +114,10 @@ function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]):
  * brand, and milk an ingredient ("WHOLE MILK RICOTTA").
  */
 function findProductForm(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
-  const index = tokens.findLastIndex((token) => isInClass(token, PRODUCT_FORMS));
-  const form = tokens[index];
-  if (!form || index === 0) return form;
+  const forms = tokens.filter((token) => isInClass(token, PRODUCT_FORMS));
+  const form = forms.findLast((token) => !listLikelyWords(token).includes('milk')) ?? forms.at(-1);
+  if (!form || form === tokens[0]) return form;
+  const index = tokens.indexOf(form);
   const hasLaterFood = tokens
     .slice(index + 1)
     .some((token) => isFoodWord(token) && !isInClass(token, FLAVOR_WORDS));
@@ -119,10 +133,24 @@ function findProductForm(tokens: readonly Token[], matches: readonly Match[]): T
   return hasLaterName ? undefined : form;
 }
 
+/** Returns the noun of a product that an animal after it only describes: "BOLOGNA BEEF", "FRIED RICE CHICKEN". */
+function findMeatProduct(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
+  return matches
+    .filter(
+      (match) =>
+        isSpelledOut(match) &&
+        match.tokens.every((token) => tokens.includes(token) && !isInClass(token, ANIMALS)),
+    )
+    .find(({ term }) => MEAT_PRODUCT_CATEGORIES.has(findExactFood(term.name)?.category ?? ''))
+    ?.tokens.at(-1);
+}
+
 /** Returns the last significant token, or the food that it only seasons: "HAM HONEY". */
 function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
   const last = tokens.findLast(isSignificant) ?? tokens.at(-1);
-  if (!last || !isInClass(last, SEASONING_WORDS) || isPlural(last)) return last;
+  if (!last || isPlural(last)) return last;
+  if (isInClass(last, ANIMALS)) return findMeatProduct(tokens, matches) ?? last;
+  if (!isInClass(last, SEASONING_WORDS)) return last;
   const foodMatches = matches.filter(
     (match) =>
       isSpelledOut(match) && !isSpice(match) && !match.term.words.every((word) => SEASONING_WORDS.has(word)),
@@ -135,6 +163,28 @@ function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Toke
       foodMatches.some((match) => match.tokens.includes(token)),
   );
   return seasonedFood ?? last;
+}
+
+/**
+ * Returns the noun of a name that is printed noun first: "BEANS REFRIED PINTO", "CHEESE PARM ROM".
+ * A later food that is printed in full outranks it: "CREAM SOUR HERRING".
+ */
+function findLeadingNoun(
+  tokens: readonly Token[],
+  matches: readonly Match[],
+  lastNoun: Token,
+): Token | undefined {
+  const noun = tokens.find(isFoodWord);
+  const nextToken = noun && tokens[tokens.indexOf(noun) + 1];
+  if (!nextToken || getBestScore(nextToken) < SCORES.listed) return undefined;
+  const nameTokens = matches
+    .filter((match) => match.tokens.at(-1) === noun && match.score >= match.tokens.length * SCORES.strong)
+    .flatMap((match) => match.tokens);
+  const isOtherFood =
+    getBestScore(lastNoun) === SCORES.exact &&
+    !isInClass(lastNoun, TRAILING_FLAVOR_WORDS) &&
+    !nameTokens.includes(lastNoun);
+  return nameTokens.includes(nextToken) && !isOtherFood ? noun : undefined;
 }
 
 /**
@@ -157,6 +207,7 @@ export function listHeadTokens(tokens: readonly Token[], matches: readonly Match
     lastNoun && isInClass(lastNoun, FINAL_PRODUCT_FORMS) ? lastNoun : undefined,
     findProductPhrase(tokens, matches),
     findProductForm(tokens, matches),
+    lastNoun && findLeadingNoun(tokens, matches, lastNoun),
     isInverted ? leadingPlural : lastNoun,
     leadingPlural,
   ].filter((token) => token !== undefined);

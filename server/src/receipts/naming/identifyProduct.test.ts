@@ -145,6 +145,30 @@ describe.each([
   ],
   ['a product form that another name starts with', { 'CHEESE PIZZA': 'Cheese pizza' }],
   ['a product form in a clause', { 'PEARS IN JUICE': 'Pears' }],
+  ['words joined in camel case', { ZrbloBsmtRice: 'Basmati rice' }],
+  ['two short abbreviations joined', { GVPROTEBAR: 'Protein bars', ORGREDONS: 'Red onions' }],
+  ['a short food printed as two words', { 'ORG TU NA': 'Tuna' }],
+  [
+    'an unknown brand that ends in a known one',
+    { 'ELMHURSTON HEAVY CREAM': 'Heavy cream', 'OAKHURST BOK CHOY': 'Bok choy' },
+  ],
+  ['a plural without its last letter', { 'CURLY FRIE': 'Curly fries' }],
+  ['a short word that is misread and cut off', { 'FRESH CHICX': 'Chicken' }],
+  ['a misread abbreviation', { STRAUBRY: 'Strawberries' }],
+  ['a food repeated at the end', { 'CELERY SALT CELERY': 'Celery salt' }],
+  ['any flavor after a product form of several words', { 'ICE CREAM WHISKEY': 'Ice cream' }],
+  ['a flavor inside a name', { 'CHOCOLATE CARAMEL BAR': 'Chocolate bar' }],
+  ['a singular that is no kind of fruit', { 'JUICE ORANGE': 'Orange juice' }],
+  ['the noun first', { 'BEANS BAKED NAVY': 'Baked beans', 'CHEESE PARM ROM': 'Parmesan cheese' }],
+  ['a noun that only classifies the food', { 'HUMMUS DIP': 'Hummus', 'WINE MERLOT': 'Merlot' }],
+  ['an animal after its product', { 'BOLOGNA BEEF': 'Bologna' }],
+  ['milk after another product form', { 'YOGURT GREEK WHOLE MILK': 'Greek yogurt' }],
+  ['an ambiguous abbreviation of one product form', { 'ZRBLO CHP': 'Chips' }],
+  ['a consonant skeleton among looser abbreviations', { 'GRND CMN': 'Ground cumin' }],
+  [
+    'a portion that is a shape only after a flavor',
+    { 'MANGO BALLS': 'Mango balls', 'MOZZARELLA BALLS': 'Mozzarella' },
+  ],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });
@@ -173,6 +197,10 @@ test.each([
   ['PICTURE', 'Picture'],
   ['PAW PATROL', 'Paw patrol'],
   ['CHEESE BOARD', 'Cheese board'],
+  ['HORTONIA', 'Hortonia'],
+  ['ZRBLO EGGLESS', 'Zrblo eggless'],
+  ['ZRBLO NO SUGAR', 'Zrblo no sugar'],
+  ['ZRBLO BIG', 'Zrblo big'],
 ])('keeps the printed text of "%s"', (description, name) => {
   expect(identify(description)).toMatchObject({ name, food: null });
 });

@@ -6,6 +6,7 @@ import {
   type Category,
   type Food,
 } from '../../../../domain';
+import { formatPrintedName } from './formatPrintedName';
 import { matchFood } from './matchFood';
 import { hasNonFoodWord, isTaxedNonFood } from './nonFood';
 
@@ -51,7 +52,7 @@ export function identifyProduct({
   const category = department ?? categorizeItem(description);
   const isFood = !isNonFood && category !== 'household' && !isTaxedNonFood(taxFlags);
   return {
-    name: /[a-z]/.test(description) ? description : capitalizeName(description.toLowerCase()),
+    name: formatPrintedName(description),
     food: null,
     category: isFood ? category : 'household',
     isFood,

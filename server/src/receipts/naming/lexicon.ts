@@ -113,6 +113,10 @@ export const FOOD_WORDS: ReadonlySet<string> = new Set([
   ...PRODUCT_FORMS,
 ]);
 
+export const EVERYDAY_FOOD_WORDS: readonly string[] = [...EVERYDAY_WORDS].filter((word) =>
+  FOOD_WORDS.has(word),
+);
+
 const EXPANDABLE_WORDS = new Set([
   ...[...NAME_TERMS, ...IMPLYING_TERMS].flatMap(({ words }) => words),
   ...DESCRIPTORS,

@@ -1,7 +1,7 @@
 import { findExactFood } from '../../../../domain';
 import { FOOD_WORDS, type Term, type TermIndex } from './lexicon';
-import { SCORES } from './scoreReading';
-import { isFoodWord, isPlural, isUnknown, type Token } from './tokens';
+import { isConsonantSkeleton, SCORES } from './scoreReading';
+import { isFoodWord, isInClass, isPlural, isUnknown, type Token } from './tokens';
 import {
   FLAVOR_PHRASES,
   FLAVOR_WORDS,
@@ -22,6 +22,8 @@ const WORD_ORDER_BONUS = 0.01;
 const PLURAL_NOUN_BONUS = 0.015;
 /** Settles a tie in favor of a name with more product forms: "CHIPS CORN TORTILLA" are tortilla chips. */
 const PRODUCT_FORM_BONUS = 0.02;
+/** Settles a tie in favor of a word whose consonants are all printed: "GRND CMN" is cumin, not cinnamon. */
+const SKELETON_BONUS = 0.005;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
 /** Settles a tie in favor of the name that ends later: "BELGIAN WAFFLE MIX". */
@@ -62,6 +64,24 @@ function endsInOtherProductForm({ words }: Term, indexes: readonly number[]): bo
   return PRODUCT_FORMS.has(lastPrintedWord) && FOOD_WORDS.has(noun) && !PRODUCT_FORMS.has(noun);
 }
 
+/** Counts none in a kind of food that lacks its plural: "JUICE ORANGES" are fruit, but "JUICE ORANGE" is juice. */
+function countProductForms({ name, words }: Term, hasPluralNoun: boolean): number {
+  const noun = words.at(-1) ?? '';
+  const lacksPlural =
+    name.endsWith('s') && !hasPluralNoun && FOOD_WORDS.has(noun) && !PRODUCT_FORMS.has(noun);
+  return lacksPlural ? 0 : words.filter((word) => PRODUCT_FORMS.has(word)).length;
+}
+
+const countSkeletons = ({ words }: Term, tokens: readonly Token[]): number =>
+  tokens.filter(({ printed, readings }, index) => {
+    const word = words[index] ?? '';
+    return readings.get(word) === SCORES.weak && isConsonantSkeleton(printed, word);
+  }).length;
+
+/** A name reaches across no other food but the flavor of a product form: "ALMOND VANILLA MILK". */
+const interruptsName = (token: Token, { words }: Term): boolean =>
+  isFoodWord(token) && !(PRODUCT_FORMS.has(words.at(-1) ?? '') && isInClass(token, TRAILING_FLAVOR_WORDS));
+
 /** Gives each word of `term` its own token, in any order, since shops print "PEPPER BELL GREEN". */
 function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   const matchedTokens: Token[] = [];
@@ -86,9 +106,8 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   const weakCount = scores.filter((score) => score === SCORES.weak).length;
   const indexes = matchedTokens.map((token) => tokens.indexOf(token));
   if (weakCount > scores.length / 2 && !isCutOffName(term, matchedTokens, indexes)) return null;
-  // A name does not reach across another food: "SALTED PEANUT BUTTER" is not salted butter.
   const innerTokens = tokens.slice(Math.min(...indexes), Math.max(...indexes));
-  if (innerTokens.some((token) => !matchedTokens.includes(token) && isFoodWord(token))) return null;
+  if (innerTokens.some((token) => !matchedTokens.includes(token) && interruptsName(token, term))) return null;
 
   const isInOrder = indexes.every((index, position) => index > (indexes[position - 1] ?? -1));
   // A noun that stands out of order must be clear: "CK RICE" is not rice cakes, nor "CHIQ BANANAS" banana chips.
@@ -102,7 +121,8 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
     (isInOrder ? WORD_ORDER_BONUS : 0) +
     (hasPluralNoun ? PLURAL_NOUN_BONUS : 0) +
     Math.max(...indexes) * END_INDEX_BONUS +
-    term.words.filter((word) => PRODUCT_FORMS.has(word)).length * PRODUCT_FORM_BONUS -
+    countProductForms(term, hasPluralNoun) * PRODUCT_FORM_BONUS +
+    countSkeletons(term, matchedTokens) * SKELETON_BONUS -
     (innerTokens.length + 1 - matchedTokens.length) * GAP_COST;
   const score = scores.reduce((sum, value) => sum + value, bonus);
   return { term, tokens: matchedTokens, score };

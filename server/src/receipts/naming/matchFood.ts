@@ -14,7 +14,7 @@ import {
 } from './brandFood';
 import { correctAnimal } from './correctAnimal';
 import { FILLER_WORDS, IMPLIED_FOOD_INDEX } from './lexicon';
-import { isFlavor, listMatches, type Match } from './listMatches';
+import { isFlavor, isTrailingFlavor, listMatches, type Match } from './listMatches';
 import { selectMatch } from './selectMatch';
 import { splitDescription } from './splitDescription';
 import {
@@ -27,7 +27,7 @@ import {
   listLikelyWords,
   type Token,
 } from './tokens';
-import { GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './vocabulary/wordClasses';
+import { FLAVORED_SHAPES, GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './vocabulary/wordClasses';
 
 const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 
@@ -64,7 +64,9 @@ function findImpliedFood(tokens: readonly Token[]): string | null {
 function composeName(tokens: readonly Token[]): string | null {
   const noun = tokens.findLast((token) => isInClass(token, GENERIC_NOUNS));
   const foodWords = tokens
-    .filter((token) => token !== noun && (isFoodWord(token) || isInClass(token, GENERIC_NOUNS)))
+    .filter(
+      (token) => token !== noun && !isVague(token) && (isFoodWord(token) || isInClass(token, GENERIC_NOUNS)),
+    )
     .flatMap(listCertainWord);
   const nounWord = noun && listLikelyWords(noun).find((word) => GENERIC_NOUNS.has(word));
   if (!nounWord || foodWords.length === 0) return null;
@@ -82,7 +84,9 @@ function composeShapeName(match: Match, tokens: readonly Token[]): string | null
   )
     return null;
   if (isPlural(previousToken) || isInClass(previousToken, PRODUCT_FORMS)) return null;
-  const shape = listCertainWord(lastToken).find((word) => SHAPE_NOUNS.has(word));
+  const shape = listCertainWord(lastToken).find(
+    (word) => SHAPE_NOUNS.has(word) || (isTrailingFlavor(match) && FLAVORED_SHAPES.has(word)),
+  );
   return shape ? [...match.term.words, isPlural(lastToken) ? lastToken.printed : shape].join(' ') : null;
 }
 

@@ -1,8 +1,8 @@
-import { isDictionaryWord } from './dictionary';
-import { BRAND_KEYS, FOOD_WORDS, groupBy, KNOWN_WORDS, singularize } from './lexicon';
-import { countErrorKinds } from './misreadLetters';
-import { SCORES } from './scoreReading';
-import { getWordScore, isWholeWord } from './tokens';
+import { hasEnglishSpelling, isDictionaryWord } from './dictionary';
+import { BRAND_KEYS, EVERYDAY_FOOD_WORDS, FOOD_WORDS, groupBy, KNOWN_WORDS, singularize } from './lexicon';
+import { countErrorKinds, listCorrections } from './misreadLetters';
+import { isAbbreviation, SCORES } from './scoreReading';
+import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 const MIN_REPAIRED_LENGTH = 4;
@@ -27,13 +27,33 @@ function findMisreadWord(printed: string, maxErrorKinds: number): string | undef
 
 /** Returns the food whose start is `printed` with one kind of misread letter: "CUCUHB". */
 function findCutOffFood(printed: string): string | undefined {
-  if (printed.length < MIN_DISTINCTIVE_LENGTH) return undefined;
-  return [...FOOD_WORDS].find((word) => countErrorKinds(printed, word) <= 1);
+  if (printed.length < MIN_LONG_WORD_LENGTH) return undefined;
+  const words = printed.length < MIN_DISTINCTIVE_LENGTH ? EVERYDAY_FOOD_WORDS : [...FOOD_WORDS];
+  return words.find((word) => countErrorKinds(printed, word) <= 1);
+}
+
+/** Returns the food that `printed` abbreviates after one misread letter is corrected: "STRAUBRY". */
+function findMisreadAbbreviation(printed: string): string | undefined {
+  if (printed.length <= MIN_DISTINCTIVE_LENGTH || hasEnglishSpelling(printed)) return undefined;
+  return listCorrections(printed).find((correction) => {
+    const token = createToken(correction);
+    const stem = singularize(correction);
+    return isFoodWord(token) && listLikelyWords(token).some((word) => isAbbreviation(stem, word));
+  });
+}
+
+/** Restores the last letter of a plural whose singular is spelled differently: "BERRIE", "FRIE". */
+export function completePlural(printed: string): string {
+  const plural = `${printed}s`;
+  const isCutOff = printed.endsWith('e') && !isWholeWord(printed) && !ABBREVIATIONS.has(printed);
+  return isCutOff && printed.length >= MIN_REPAIRED_LENGTH && FOOD_WORDS.has(singularize(plural))
+    ? plural
+    : printed;
 }
 
 /** Returns the listed abbreviation that `printed` spells with one extra letter: "YGIRT". */
 function findAbbreviationWithin(printed: string): string | undefined {
-  if (printed.length < MIN_LONG_WORD_LENGTH) return undefined;
+  if (printed.length < MIN_LONG_WORD_LENGTH || hasEnglishSpelling(printed)) return undefined;
   return [...printed]
     .map((_, index) => printed.slice(0, index) + printed.slice(index + 1))
     .find((word, index) => ABBREVIATIONS.has(word) && (index === 0 || !/[aeiou]/.test(word)));
@@ -52,7 +72,9 @@ export function repairWord(printed: string): string {
       if (word) return word + printed.slice(stem.length);
     }
   }
-  return findCutOffFood(printed) ?? findAbbreviationWithin(printed) ?? printed;
+  return (
+    findCutOffFood(printed) ?? findMisreadAbbreviation(printed) ?? findAbbreviationWithin(printed) ?? printed
+  );
 }
 
 /** Returns the only food that `printed` spells without its first two letters: "MATOES". */

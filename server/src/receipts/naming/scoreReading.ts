@@ -45,6 +45,14 @@ function isMisread(printed: string, word: string): boolean {
 const removeDoubledLetters = (word: string): string => word.replace(/(.)\1/g, '$1');
 const maskVowels = (word: string): string => word.replace(/[aeiouy]+/g, '*');
 
+/** Returns whether `printed` is `word` without its later vowels and doubled letters. */
+export const isConsonantSkeleton = (printed: string, word: string): boolean =>
+  printed ===
+  word.charAt(0) +
+    removeDoubledLetters(word)
+      .slice(1)
+      .replace(/[aeiou]/g, '');
+
 /** Returns whether swapping two adjacent letters turns `word` into `printed`. */
 function isTransposed(printed: string, word: string): boolean {
   const index = [...printed].findIndex((letter, letterIndex) => letter !== word[letterIndex]);

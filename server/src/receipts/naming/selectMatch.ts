@@ -1,4 +1,5 @@
-import { PORTION_WORDS } from '../../../../domain';
+import { findExactFood, PORTION_WORDS } from '../../../../domain';
+import { isDescendant } from './brandFood';
 import { isDictionaryWord } from './dictionary';
 import { getMainClause, hasNounInClause, listHeadTokens } from './headNoun';
 import { FILLER_WORDS, NAME_INDEX } from './lexicon';
@@ -7,11 +8,19 @@ import { SCORES } from './scoreReading';
 import { isAmbiguous, isFoodWord, isInClass, isSignificant, isUnknown, type Token } from './tokens';
 import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './vocabulary/wordClasses';
 
+/** The length up to which an abbreviation fits many words. */
+const MAX_SHORT_LENGTH = 4;
+
 /** Nouns that add nothing to a spice: "PAPRIKA SEASONING". */
 const SPICE_NOUNS = createTokenSet('seasoning powder');
 
 /** Flavor words that are more often the product itself. */
 const STAPLES = createTokenSet('beef butter cheese chicken cream garlic honey salt');
+
+const CONDIMENT_NOUNS = createTokenSet('dip dressing sauce spread');
+const CONDIMENTS = createTokenSet(
+  'aioli chutney gravy guacamole hummus ketchup mayo mayonnaise pesto relish salsa tzatziki vinaigrette',
+);
 
 const PREPARATION_NOUNS = createTokenSet('mix kit');
 
@@ -26,14 +35,29 @@ function isUnknownPreparation(tokens: readonly Token[], matches: readonly Match[
   );
 }
 
+/** Returns whether `token` ends the name and abbreviates one product form only: "ZRBLO CHP". */
+const isFinalProductForm = (match: Match, token: Token, tokens: readonly Token[]): boolean =>
+  token === tokens.findLast(isSignificant) &&
+  (token.printed.length > 2 || tokens.slice(-2, -1).some(isFoodWord)) &&
+  isSpelledOut(match) &&
+  isInClass(token, PRODUCT_FORMS) &&
+  [...token.readings].filter(([word, score]) => score >= SCORES.strong && PRODUCT_FORMS.has(word)).length ===
+    1;
+
 /**
  * A lone short abbreviation among unknown words is a guess: "XYZ QQ CHS" may be a cheese pizza.
- * A listed one is trusted unless it is ambiguous or a flavor.
+ * A listed one is trusted if it is a final product form, or neither ambiguous nor a flavor.
  */
 function isGuess(match: Match, tokens: readonly Token[]): boolean {
   const [token, ...otherTokens] = match.tokens;
-  if (!token || otherTokens.length > 0 || token.printed.length > 4 || match.score >= SCORES.exact)
+  if (
+    !token ||
+    otherTokens.length > 0 ||
+    token.printed.length > MAX_SHORT_LENGTH ||
+    match.score >= SCORES.exact
+  )
     return false;
+  if (isFinalProductForm(match, token, tokens)) return false;
   if (token.printed.length <= 2 || isAmbiguous(token))
     return tokens.some((other) => other !== token && !isInClass(other, FILLER_WORDS));
   const unknownCount = tokens.filter(isUnknown).length;
@@ -46,7 +70,7 @@ function isLeadingStaple(match: Match, tokens: readonly Token[]): boolean {
   const [firstToken, ...otherTokens] = tokens.filter(isSignificant);
   return (
     firstToken === match.tokens[0] &&
-    match.score >= SCORES.exact &&
+    (match.score >= SCORES.exact || (firstToken?.printed.length ?? 0) > MAX_SHORT_LENGTH) &&
     STAPLES.has(match.term.name) &&
     !otherTokens.some(({ printed }) => isDictionaryWord(printed))
   );
@@ -76,6 +100,19 @@ function findUnrivaledMatch([best, ...others]: readonly Match[]): Match | undefi
   );
 }
 
+/** Returns the food that the single noun of `best` only classifies: "BREAD CIABATTA", "SALSA DIP". */
+function findSpecificMatch(best: Match, matches: readonly Match[]): Match | undefined {
+  const [noun = '', ...otherWords] = best.term.words;
+  if (otherWords.length > 0) return undefined;
+  return matches
+    .filter(isSpelledOut)
+    .find(({ term }) =>
+      CONDIMENT_NOUNS.has(noun)
+        ? term.words.some((word) => CONDIMENTS.has(word))
+        : isDescendant(findExactFood(term.name), best.term.foodName),
+    );
+}
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
   const matches = listMatches(tokens, NAME_INDEX).filter((match) => !hasNounInClause(match, tokens));
@@ -87,5 +124,6 @@ export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match |
       .find((headMatches) => headMatches.length > 0) ??
     matches.filter((match) => isFresh || isProductBeforeUnknownWords(match, mainClause));
   const best = findUnrivaledMatch(candidates);
-  return !best || (!isFresh && isGuess(best, tokens)) ? null : best;
+  if (!best || (!isFresh && isGuess(best, tokens))) return null;
+  return findSpecificMatch(best, matches) ?? best;
 }

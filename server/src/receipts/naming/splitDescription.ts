@@ -1,11 +1,12 @@
 import { findExactFood, tokenize } from '../../../../domain';
 import { completeLastWord } from './completeLastWord';
 import { expandBrand } from './expandBrand';
-import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, isKnownWord, singularize } from './lexicon';
+import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, isKnownWord, NAME_INDEX, singularize } from './lexicon';
+import { listMatches } from './listMatches';
 import { normalizeDescription } from './normalizeDescription';
-import { removeJoinedFlag, repairInitial, repairWord } from './repairWord';
+import { completePlural, removeJoinedFlag, repairInitial, repairWord } from './repairWord';
 import { SCORES } from './scoreReading';
-import { isLongName, MIN_JOINED_LENGTH, splitJoinedWords } from './splitJoinedWords';
+import { isLongName, MIN_JOINED_LENGTH, SHORT_FOOD_WORDS, splitJoinedWords } from './splitJoinedWords';
 import { createToken, getWordScore, isFoodWord, isInClass, isWholeWord, type Token } from './tokens';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
@@ -28,7 +29,8 @@ function isBrand(words: readonly string[]): boolean {
 function isOneWord(words: readonly string[], isAtStart: boolean): boolean {
   const joined = words.join('');
   if (isBrand(words)) return true;
-  if (endsWithLoneLetter(words) || words.length > 2 || joined.length < MIN_JOINED_LENGTH) return false;
+  if (endsWithLoneLetter(words) || words.length > 2) return false;
+  if (joined.length < MIN_JOINED_LENGTH) return SHORT_FOOD_WORDS.has(singularize(joined));
   if (words.every(isWholeWord))
     return FOOD_WORDS.has(singularize(joined)) && findExactFood(words.join(' ')) === null;
   if (ABBREVIATIONS.has(joined) || isWholeWord(joined)) return true;
@@ -65,7 +67,9 @@ const mayBeSyllables = (parts: readonly string[]): boolean =>
 function splitUnlessBrand(word: string, index: number, words: readonly string[]): string[] {
   const parts = splitJoinedWords(word);
   const isBrandName =
-    index === 0 && mayBeSyllables(parts) && words.slice(1).some((other) => isFoodWord(createToken(other)));
+    index === 0 &&
+    mayBeSyllables(parts) &&
+    listMatches(words.slice(1).map(createToken), NAME_INDEX).length > 0;
   return isBrandName ? [word] : parts;
 }
 
@@ -87,17 +91,25 @@ const listWords = (text: string): string[] =>
     .flatMap((word) => (BRAND_KEYS.has(singularize(word)) ? word : (word.match(/[a-z]+|\d+%?/g) ?? [])))
     .filter((word) => !/^\d+$/.test(word) || isKnownWord(word));
 
+/** Removes the words that repeat the flavor or the variety at the end: "BEEF SALAMI BEEF". */
+function removeRepeatedEnding(words: readonly string[]): readonly string[] {
+  const lastWord = words.at(-1) ?? '';
+  const isRepeated = FOOD_WORDS.has(lastWord) && words.slice(0, -2).includes(lastWord);
+  return isRepeated ? removeRepeatedEnding(words.slice(0, -1)) : words;
+}
+
 /** Splits `description` into tokens, with the spaces that the till or the engine lost or added corrected. */
 export function splitDescription(description: string): Token[] {
   const words = listWords(normalizeDescription(description));
   const repairedWords = expandBrand(joinWords(words, isOneWord))
+    .map(completePlural)
     .map(removeJoinedFlag)
     .map(repairWord)
     .map((word, index) => (index === 0 ? repairInitial(word) : word))
     .flatMap(splitUnlessBrand);
   // A repair or a division can reveal a brand of several words, so the words are joined again.
   const spacedWords = joinWords(repairedWords, isBrand);
-  return completeLastWord(spacedWords)
+  return completeLastWord(removeRepeatedEnding(spacedWords))
     .flatMap((word) => expandPhrase(word, spacedWords))
     .map(createToken);
 }

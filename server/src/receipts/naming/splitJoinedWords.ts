@@ -1,6 +1,7 @@
-import { isDictionaryWord } from './dictionary';
+import { hasEnglishSpelling, isDictionaryWord } from './dictionary';
 import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, singularize } from './lexicon';
 import { SCORES } from './scoreReading';
+import { splitJoinedName } from './splitJoinedName';
 import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
 import { createTokenSet } from './vocabulary/wordClasses';
@@ -17,8 +18,8 @@ const UNKNOWN_PART_COST = 1.5;
 const MIN_CERTAIN_SHARE = 0.55;
 
 /** Short foods that, unlike "port" or "sage", rarely end another word. */
-const SHORT_FOOD_WORDS = createTokenSet(
-  'beef beer cake corn eggs fish kale milk pork rice salt soup tofu tuna wine',
+export const SHORT_FOOD_WORDS = createTokenSet(
+  'beef beer cake corn eggs fish kale meat milk pork rice salt soda soup tofu tuna wine',
 );
 
 interface Part {
@@ -28,7 +29,8 @@ interface Part {
 
 /** Short words occur inside longer ones by chance, so they must be exact or listed, or have no vowel. */
 function getPartScore(part: string): number {
-  if (part.length > 2 ? isWholeWord(part) : FILLER_WORDS.has(part) || part === 'on') return SCORES.exact;
+  if (part.length > 2 ? isWholeWord(part) : FILLER_WORDS.has(part) || part === 'on' || part === 'in')
+    return SCORES.exact;
   if (ABBREVIATIONS.has(part) && (part.length > 2 || !/[aeiou]/.test(part))) return SCORES.listed;
   const isDistinctive = (part.length > 4 && part.length <= MAX_PART_LENGTH) || /^[^aeiou]{4}$/.test(part);
   // A part with an extra letter has taken it from its neighbor: "CHEEZITV END".
@@ -110,6 +112,12 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
   return longWords.length > 1 && longWords.join('').length >= length * MIN_CERTAIN_SHARE;
 }
 
+/** Returns whether a part is too long to occur by chance in a word that is spelled like English. */
+const isDistinctivePart = ({ word, score }: Part): boolean =>
+  score === SCORES.exact
+    ? word.length > 4 || SHORT_FOOD_WORDS.has(singularize(word))
+    : score >= SCORES.strong && word.length >= MIN_EMBEDDED_LENGTH;
+
 /** Returns whether `printed` is a food and the initial of a cut-off word: "APPLEJ". */
 const isFoodWithInitial = (printed: string): boolean =>
   printed.length > MIN_JOINED_LENGTH && /[^aeiousy]$/.test(printed) && FOOD_WORDS.has(printed.slice(0, -1));
@@ -125,9 +133,13 @@ export function splitJoinedWords(printed: string): string[] {
   // A word that is readable as a whole is split only into long words: "RASPBRY" is not "RAS PBRY".
   const minLength = score < SCORES.strong ? 3 : 4;
   if (
-    words.every((word) => word.length >= minLength && isWholeWord(word)) &&
+    parts.every((part) => part.word.length >= minLength && part.score === SCORES.exact) &&
     words.some((word) => word.length > 3)
   )
     return words;
-  return score < SCORES.strong && isPlausibleDivision(parts, printed.length) ? words : [printed];
+  if (score >= SCORES.strong) return [printed];
+  const mayBeOneWord = hasEnglishSpelling(printed) && !parts.some(isDistinctivePart);
+  const isPlausible = !mayBeOneWord && isPlausibleDivision(parts, printed.length);
+  if (isPlausible && parts.every((part) => part.score > SCORES.none)) return words;
+  return splitJoinedName(printed) ?? (isPlausible ? words : [printed]);
 }

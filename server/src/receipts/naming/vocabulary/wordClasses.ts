@@ -44,13 +44,16 @@ export const PRODUCT_PHRASES: ReadonlySet<string> = new Set([
 /** Nouns that name no food alone, but a product with the food before them: "GARLIC SAUCE" is not garlic. */
 export const GENERIC_NOUNS = createTokenSet(`
   sauce paste powder seasoning rub mix spread drink beverage syrup extract bites kit bowl dessert puffs
-  filling glaze shake snacks treats bake curry stew casserole
+  filling glaze shake snacks treats bake curry stew casserole masala
 `);
 
 /** Shapes that make another product of the food before them: "CASHEW CLUSTERS" are not cashews. */
 export const SHAPE_NOUNS = createTokenSet(
-  'clusters cones fingers toasts squares straws thins twists melts rolls',
+  'clusters cones fingers toasts squares straws thins twists melts rolls chews drops laces crunch',
 );
+
+/** Portions that are a shape after a flavor: "STRAWBERRY BALLS", but not "MOZZARELLA BALLS". */
+export const FLAVORED_SHAPES = createTokenSet('balls');
 
 /** Words that make a product non-food even beside a food word: "LEMON DISH SOAP", "CAT FOOD TUNA". */
 export const NON_FOOD_WORDS = createTokenSet(`
@@ -106,6 +109,8 @@ export const TRAILING_FLAVOR_WORDS: ReadonlySet<string> = new Set([
     pistachio pomegranate raisin raspberry rhubarb sesame strawberry toffee tomato watermelon
   `),
 ]);
+
+export const ANIMALS = createTokenSet('beef bison chicken duck lamb mutton pork turkey veal venison');
 
 /** Nouns for a group of foods, which shops print before the food itself: "HERBS BASIL". */
 export const GROUP_NOUNS = createTokenSet('berries fruit herbs nuts vegetables');
