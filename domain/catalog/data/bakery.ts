@@ -85,6 +85,8 @@ export const BAKERY = [
         { icon: '🫓', piece: 45, contains: ['gluten', 'dairy'], parent: 'flatbreads' },
       ],
       ['dosa', { icon: '🫓', contains: ['gluten', 'dairy'] }],
+      ['idli', { storage: 'preparedFood', contains: [] }],
+      ['dosa batter, idli batter, idli dosa batter', { storage: 'preparedFood', contains: [] }],
       ['pizza bases, pizza crusts', { icon: '🍕', piece: 150, contains: ['gluten', 'dairy'] }],
     ],
   ),

@@ -16,6 +16,8 @@ export const BEVERAGES = [
     ['root beer', { parent: 'soda' }],
     ['cream soda', { parent: 'soda' }],
     ['tonic water, tonic', { parent: 'soda' }],
+    ['malta', { contains: ['gluten'] }],
+    'rose syrup',
     ['lemonade, limeade', { icon: '🍋' }],
     'iced tea, sweet tea',
     ['milk tea, bubble tea', { contains: ['dairy'] }],

@@ -78,6 +78,8 @@ export const CANNED = [
       ['water chestnuts', { piece: 225 }],
       ['bamboo shoots', { piece: 225 }],
       'hearts of palm',
+      'ackee',
+      'pigeon peas',
       ['coconut milk, canned coconut milk', { icon: '🥥', density: 1 }],
       ['coconut cream, creamed coconut', { icon: '🥥', density: 1 }],
       ['evaporated milk', { icon: '🥛', density: 1.06, contains: ['dairy'] }],

@@ -116,6 +116,7 @@ export const DAIRY = [
       'cheese',
       ['vegan cheese, dairy-free cheese, plant-based cheese', { storage: 'processedCheese', contains: [] }],
       ['paneer', { storage: 'softCheese', density: 0.6, parent: 'cheese' }],
+      ['khoya, mawa', { storage: 'softCheese' }],
       ['halloumi, haloumi, halloumi cheese', { density: 0.6, parent: 'cheese' }],
     ],
   ),

@@ -94,6 +94,8 @@ export const FRUIT = [
     ['tamarillos', { piece: 60 }],
     ['star fruit, starfruit, carambola', { piece: 90 }],
     'custard apples, cherimoya, soursop',
+    ['sapodillas, sapota', { piece: 120 }],
+    ['amla, indian gooseberries', { piece: 30 }],
     ['mangosteens', { piece: 80 }],
     ['prickly pears, cactus pears', { piece: 100 }],
     ['pomegranate seeds, pomegranate arils', { unit: 'g', icon: '🍎', parent: 'pomegranate' }],

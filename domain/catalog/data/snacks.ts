@@ -28,6 +28,8 @@ export const SNACKS = [
       ['seaweed snacks, roasted seaweed', { icon: '🍙', contains: ['gluten', 'fish'] }],
       ['pork rinds, pork scratchings, pork crackling, chicharrones', { icon: '🥓' }],
       ['corn nuts, toasted corn, inca corn', { icon: '🌽', contains: ['dairy'] }],
+      ['makhana, fox nuts', { contains: ['dairy'] }],
+      ['khakhra', { contains: ['gluten', 'dairy'] }],
       ['prawn crackers, shrimp crackers, shrimp chips', { icon: '🦐' }],
       ['poppadoms, papadums, papad, pappadums', { icon: '🫓', contains: [] }],
       ['snack mix, bombay mix, party mix, bhujia, namkeen, chevda, wasabi peas', { icon: '🥜' }],
@@ -143,6 +145,7 @@ export const SNACKS = [
       ['nougat', { parent: 'candy' }],
       ['brittle, peanut brittle, sesame snaps', { parent: 'candy' }],
       'halva, halwa',
+      ['chikki', { parent: 'candy' }],
       'indian sweets, ladoo, barfi, gulab jamun, jalebi, soan papdi, rasgulla',
       [
         'marshmallows, marshmallow fluff, marshmallow creme',
