@@ -14,6 +14,7 @@ import { createToken, getBestScore, isPlural, isVague, listCertainWord, type Tok
 import { BRAND_FOODS } from './vocabulary/brandFoods';
 import {
   FLAVOR_WORDS,
+  GENERIC_NOUNS,
   PRODUCT_FORMS,
   SAVORY_PRODUCTS,
   TRAILING_FLAVOR_WORDS,
@@ -54,10 +55,21 @@ export function findBrandFood(tokens: readonly Token[], match: Match | null): st
   return tokens.filter(isTrusted).flatMap(listBrandFoods)[0];
 }
 
+/** Returns whether `match` has a word that no flavor has: "ALMONDMILK", "CHEESE PUFFS", "DRIED CRANBERRIES". */
+function hasProductNoun(match: Match): boolean {
+  const { words } = match.term;
+  return (
+    words.some((word) => PRODUCT_FORMS.has(word) || (word.endsWith('milk') && word !== 'buttermilk')) ||
+    (words.length > 1 &&
+      isSpelledOut(match) &&
+      words.some((word) => GENERIC_NOUNS.has(word) || word === 'dried'))
+  );
+}
+
 /** Beside a brand, a food of another category is a flavor: "CHOBANI PEACH" is yogurt, "BARILLA PENNE" is penne. */
 const isFlavorOfBrand = (match: Match, brandFood: string): boolean =>
   !isProductPhrase(match) &&
-  !match.term.words.some((word) => PRODUCT_FORMS.has(word)) &&
+  !hasProductNoun(match) &&
   categorizeItem(match.term.name) !== categorizeItem(brandFood);
 
 /** A snack's or a dessert's flavor may be any product: "CLIF CHOC CHIP", but "HERSHEYS CHOC CHIP" are chips. */
@@ -71,8 +83,8 @@ const isVaguerThanBrand = ({ term }: Match, brandFood: string): boolean =>
   term.words.every((word) => word === 'bar' || tokenize(brandFood).includes(word));
 
 /** A cereal's name lists its ingredients: "CHEERIOS OAT CRUNCH". */
-const isIngredientOfCereal = ({ term }: Match, brandFood: string): boolean =>
-  brandFood === 'cereal' && !term.words.some((word) => PRODUCT_FORMS.has(word));
+const isIngredientOfCereal = (match: Match, brandFood: string): boolean =>
+  brandFood === 'cereal' && !hasProductNoun(match);
 
 /** After the brand of a snack or a drink, a short abbreviation of another is a cut-off flavor: "DORITOS COO". */
 const isCutOffFlavor = ({ term, tokens }: Match, brandFood: string): boolean =>

@@ -1,4 +1,5 @@
 import { CLAUSE_WORDS, findExactFood } from '../../../../domain';
+import { isDescendant } from './brandFood';
 import { CONNECTIVES } from './lexicon';
 import { isProductPhrase, isSpelledOut, isSpice, isTrailingFlavor, type Match } from './listMatches';
 import { SCORES } from './scoreReading';
@@ -109,6 +110,24 @@ function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]):
     : lastToken;
 }
 
+/** Returns whether `form` is the milk that a cheese is made from: "MOZZARELLA WHOLE MILK". */
+const isMilkOfCheese = (form: Token, matches: readonly Match[]): boolean =>
+  listLikelyWords(form).includes('milk') &&
+  matches.some((match) => isSpelledOut(match) && isDescendant(findExactFood(match.term.name), 'cheese'));
+
+/** Returns whether `form` only resembles a product form and a food in full follows: "CROWDER PEAS". */
+const isMisreadBeforeFood = (form: Token, tokens: readonly Token[]): boolean =>
+  getBestScore(form) < SCORES.listed &&
+  tokens
+    .slice(tokens.indexOf(form) + 1)
+    .some(
+      (token) =>
+        getBestScore(token) === SCORES.exact &&
+        isFoodWord(token) &&
+        (isPlural(token) || !mayBeFlavor(token)) &&
+        !isInClass(token, ANIMALS),
+    );
+
 /**
  * Returns the last product form, unless it describes a later food: an abbreviation may be part of a
  * brand, and milk an ingredient ("WHOLE MILK RICOTTA").
@@ -116,7 +135,8 @@ function findProductPhrase(tokens: readonly Token[], matches: readonly Match[]):
 function findProductForm(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
   const forms = tokens.filter((token) => isInClass(token, PRODUCT_FORMS));
   const form = forms.findLast((token) => !listLikelyWords(token).includes('milk')) ?? forms.at(-1);
-  if (!form || form === tokens[0]) return form;
+  if (!form || isMilkOfCheese(form, matches) || isMisreadBeforeFood(form, tokens)) return undefined;
+  if (form === tokens[0]) return form;
   const index = tokens.indexOf(form);
   const hasLaterFood = tokens
     .slice(index + 1)
@@ -149,6 +169,7 @@ function findMeatProduct(tokens: readonly Token[], matches: readonly Match[]): T
 function findLastNoun(tokens: readonly Token[], matches: readonly Match[]): Token | undefined {
   const last = tokens.findLast(isSignificant) ?? tokens.at(-1);
   if (!last || isPlural(last)) return last;
+  if (isMilkOfCheese(last, matches)) return findLastNoun(tokens.slice(0, tokens.indexOf(last)), matches);
   if (isInClass(last, ANIMALS)) return findMeatProduct(tokens, matches) ?? last;
   if (!isInClass(last, SEASONING_WORDS)) return last;
   const foodMatches = matches.filter(
@@ -182,7 +203,7 @@ function findLeadingNoun(
     .flatMap((match) => match.tokens);
   const isOtherFood =
     getBestScore(lastNoun) === SCORES.exact &&
-    !isInClass(lastNoun, TRAILING_FLAVOR_WORDS) &&
+    (isPlural(lastNoun) || !isInClass(lastNoun, TRAILING_FLAVOR_WORDS)) &&
     !nameTokens.includes(lastNoun);
   return nameTokens.includes(nextToken) && !isOtherFood ? noun : undefined;
 }

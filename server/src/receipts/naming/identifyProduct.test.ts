@@ -169,6 +169,12 @@ describe.each([
     'a portion that is a shape only after a flavor',
     { 'MANGO BALLS': 'Mango balls', 'MOZZARELLA BALLS': 'Mozzarella' },
   ],
+  ['milk after a cheese', { 'MOZZARELLA WHOLE MILK': 'Mozzarella' }],
+  ['a variety that resembles a product form', { 'CROWDER PEAS': 'Peas' }],
+  ["another product of a brand's maker", { 'OCEAN SPRAY DRIED CRANBERRIES': 'Dried cranberries' }],
+  ['a longer name after a product form', { 'BRIOCHE HOT DOG BUNS': 'Hot dog buns' }],
+  ['a flavor that would make a name across another word', { 'LEMON CAKE PROTEIN BARS': 'Protein bars' }],
+  ['a name out of order that ends in a product form', { 'PUMPKIN SPICE PIE': 'Pumpkin pie' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });

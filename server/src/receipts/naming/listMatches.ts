@@ -1,10 +1,11 @@
-import { findExactFood } from '../../../../domain';
+import { findExactFood, PORTION_WORDS } from '../../../../domain';
 import { FOOD_WORDS, type Term, type TermIndex } from './lexicon';
 import { isConsonantSkeleton, SCORES } from './scoreReading';
-import { isFoodWord, isInClass, isPlural, isUnknown, type Token } from './tokens';
+import { isFoodWord, isInClass, isPlural, isSignificant, isUnknown, type Token } from './tokens';
 import {
   FLAVOR_PHRASES,
   FLAVOR_WORDS,
+  GENERIC_NOUNS,
   PRODUCT_FORMS,
   PRODUCT_PHRASES,
   TRAILING_FLAVOR_WORDS,
@@ -26,6 +27,8 @@ const PRODUCT_FORM_BONUS = 0.02;
 const SKELETON_BONUS = 0.005;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
+/** Outweighs a product form: "CAKE ENERGY BAR" is no cake bar. */
+const SIGNIFICANT_GAP_COST = 0.025;
 /** Settles a tie in favor of the name that ends later: "BELGIAN WAFFLE MIX". */
 const END_INDEX_BONUS = 0.00001;
 const TAX_FLAG = /^[abdfnostx]$/;
@@ -61,7 +64,12 @@ function isCutOffName({ words }: Term, matchedTokens: readonly Token[], indexes:
 function endsInOtherProductForm({ words }: Term, indexes: readonly number[]): boolean {
   const lastPrintedWord = words[indexes.indexOf(Math.max(...indexes))] ?? '';
   const noun = words.at(-1) ?? '';
-  return PRODUCT_FORMS.has(lastPrintedWord) && FOOD_WORDS.has(noun) && !PRODUCT_FORMS.has(noun);
+  return (
+    PRODUCT_FORMS.has(lastPrintedWord) &&
+    !PRODUCT_FORMS.has(noun) &&
+    !PORTION_WORDS.has(noun) &&
+    !GENERIC_NOUNS.has(noun)
+  );
 }
 
 /** Counts none in a kind of food that lacks its plural: "JUICE ORANGES" are fruit, but "JUICE ORANGE" is juice. */
@@ -106,8 +114,10 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
   const weakCount = scores.filter((score) => score === SCORES.weak).length;
   const indexes = matchedTokens.map((token) => tokens.indexOf(token));
   if (weakCount > scores.length / 2 && !isCutOffName(term, matchedTokens, indexes)) return null;
-  const innerTokens = tokens.slice(Math.min(...indexes), Math.max(...indexes));
-  if (innerTokens.some((token) => !matchedTokens.includes(token) && interruptsName(token, term))) return null;
+  const gapTokens = tokens
+    .slice(Math.min(...indexes), Math.max(...indexes))
+    .filter((token) => !matchedTokens.includes(token));
+  if (gapTokens.some((token) => interruptsName(token, term))) return null;
 
   const isInOrder = indexes.every((index, position) => index > (indexes[position - 1] ?? -1));
   // A noun that stands out of order must be clear: "CK RICE" is not rice cakes, nor "CHIQ BANANAS" banana chips.
@@ -123,7 +133,7 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
     Math.max(...indexes) * END_INDEX_BONUS +
     countProductForms(term, hasPluralNoun) * PRODUCT_FORM_BONUS +
     countSkeletons(term, matchedTokens) * SKELETON_BONUS -
-    (innerTokens.length + 1 - matchedTokens.length) * GAP_COST;
+    gapTokens.reduce((sum, token) => sum + (isSignificant(token) ? SIGNIFICANT_GAP_COST : GAP_COST), 0);
   const score = scores.reduce((sum, value) => sum + value, bonus);
   return { term, tokens: matchedTokens, score };
 }

@@ -113,6 +113,15 @@ function findSpecificMatch(best: Match, matches: readonly Match[]): Match | unde
     );
 }
 
+/** Returns a longer name with the noun of `best`: hot dog buns for "BRIOCHE HOT DOG BUNS". */
+const findLongerMatch = (best: Match, matches: readonly Match[]): Match | undefined =>
+  matches.find(
+    (match) =>
+      isSpelledOut(match) &&
+      match.tokens.length > best.tokens.length &&
+      match.tokens.at(-1) === best.tokens.at(-1),
+  );
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
   const matches = listMatches(tokens, NAME_INDEX).filter((match) => !hasNounInClause(match, tokens));
@@ -125,5 +134,5 @@ export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match |
     matches.filter((match) => isFresh || isProductBeforeUnknownWords(match, mainClause));
   const best = findUnrivaledMatch(candidates);
   if (!best || (!isFresh && isGuess(best, tokens))) return null;
-  return findSpecificMatch(best, matches) ?? best;
+  return findLongerMatch(best, matches) ?? findSpecificMatch(best, matches) ?? best;
 }

@@ -92,7 +92,7 @@ export const ABBREVIATIONS = parseTable(`
   mayo mayonn: mayonnaise; mcv: mcvities; mt: meat; mbls mtball mtbl mtbls: meatball; mtlf: meatloaf
   med: medium; mel mln: melon; merl: merlot; mex: mexican; micro: microwave
   lait leche melk mik milch mk mlk mlks: milk; mlkshk: milkshake; mnc mnce: mince; mnrl: mineral; mnt: mint
-  mx: mixed, mix; mxd: mixed; evo: extra virgin olive oil; drm drms: drumstick; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrella mzrl mzrla mzz: mozzarella
+  barbq: barbecue; mx: mixed, mix; mxd: mixed; evo: extra virgin olive oil; drm drms: drumstick; mxbry: mixed berry; mntry mont: monterey; moz mozz mozza mzrella mzrl mzrla mzz: mozzarella
   muen munster: muenster; msli: muesli; mffn mffns mfn muf muff: muffin; mgrain mltgrn multigr: multigrain
   msh mshr mshrm mshroom mush mushr mushrm mushs shroom: mushroom; champignons mshrms: mushrooms
   mstd mstrd must: mustard; mus: mustard, mushroom; nch: nacho; nappa: napa; nctr necta: nectar

@@ -97,7 +97,7 @@ export const SAVORY_PRODUCTS = createTokenSet(`
 /** Foods that only season the food before them: "HAM HONEY", "ALMONDS SEA SALT". */
 export const SEASONING_WORDS = createTokenSet(`
   salt pepper garlic herb basil rosemary dill chive chili jalapeno chipotle honey lemon lime vanilla cinnamon
-  ranch sugar water fruit sage thyme parsley oregano tarragon cilantro
+  ranch sugar water fruit sage thyme parsley oregano tarragon cilantro mustard teriyaki barbecue cajun
 `);
 
 /** Words that name the flavor of the product before them: "SARDINES TOMATO", "ICE CREAM BUTTER PECAN". */
