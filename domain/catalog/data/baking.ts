@@ -55,7 +55,7 @@ export const BAKING = [
   ),
   ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'pack', icon: 'bakingTin' }, [
     ['baking powder', { density: 0.9 }],
-    ['baking soda, bicarbonate of soda, bicarb', { storage: 'groundSpices', density: 1 }],
+    ['baking soda, bicarbonate of soda, bicarb, bicarb soda', { storage: 'groundSpices', density: 1 }],
     ['cream of tartar', { density: 0.65 }],
     ['yeast, dried yeast, dry yeast', { density: 0.63, piece: 7, interchangeable: true }],
     [

@@ -5,7 +5,7 @@ export const BEVERAGES = [
     ['water, tap water, hot water, boiling water, ice water', { interchangeable: true }],
     ['bottled water, mineral water, spring water, still water', { parent: 'water' }],
     ['pasta water, pasta cooking water', { parent: 'water' }],
-    'sparkling water, seltzer, club soda, soda water, seltzer water, sparkling mineral water',
+    'sparkling water, seltzer, club soda, soda water, seltzer water, sparkling mineral water, carbonated water',
   ]),
   ...defineFoods({ category: 'beverages', storage: 'softDrinks', unit: 'l', icon: '🥤', density: 1.04 }, [
     'soda, soft drinks, fizzy drinks, pop',
@@ -19,11 +19,11 @@ export const BEVERAGES = [
     ['malta', { contains: ['gluten'] }],
     'rose syrup',
     ['lemonade, limeade', { icon: '🍋' }],
-    'iced tea, sweet tea',
+    'iced tea, sweet tea, ice tea, unsweetened tea',
     ['milk tea, bubble tea', { contains: ['dairy'] }],
     ['energy drink, red bull', { unit: 'pcs', contains: ['animal'] }],
     'sports drink, gatorade, electrolyte drink',
-    'cordial, orange squash, fruit squash, blackcurrant squash, squash drink, blackcurrant drink',
+    'cordial, orange squash, fruit squash, blackcurrant squash, squash drink, blackcurrant drink, lemon squash, high juice',
     ['coconut water', { icon: '🥥' }],
     ['kombucha', { storage: 'chilledJuice' }],
     [

@@ -87,7 +87,10 @@ export const CONDIMENTS = [
     [
       ['mustard', { contains: ['gluten'] }],
       ['dijon mustard, dijon', { parent: 'mustard' }],
-      ['wholegrain mustard, whole-grain mustard, grainy mustard', { parent: 'mustard' }],
+      [
+        'wholegrain mustard, whole-grain mustard, grainy mustard, stone-ground mustard',
+        { parent: 'mustard' },
+      ],
       ['yellow mustard, american mustard', { parent: 'mustard' }],
       ['english mustard', { contains: ['gluten'], parent: 'mustard' }],
       ['honey mustard', { contains: ['honey', 'egg'], parent: 'mustard' }],
@@ -194,7 +197,7 @@ export const CONDIMENTS = [
       ['sauerkraut', { icon: '🥬', storage: 'fermented' }],
       ['kimchi', { icon: '🥬', storage: 'fermented', contains: ['fish', 'gluten'] }],
       ['crispy fried onions, fried onions', { icon: '🧅', density: 0.3, contains: ['gluten'] }],
-      ['bacon bits', { icon: '🥓', contains: ['meat', 'gluten'] }],
+      ['bacon bits, bacon crumbles', { icon: '🥓', contains: ['meat', 'gluten'] }],
     ],
   ),
   ...defineFoods(

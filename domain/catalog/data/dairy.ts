@@ -6,7 +6,7 @@ export const DAIRY = [
     [
       ["milk, cow's milk", { interchangeable: true }],
       ['whole milk, full-fat milk, full-cream milk, homogenized milk', { parent: 'milk' }],
-      ['2% milk, semi-skimmed milk, reduced-fat milk, lite milk', { parent: 'milk' }],
+      ['2% milk, semi-skimmed milk, reduced-fat milk, lite milk, partly skimmed milk', { parent: 'milk' }],
       ['skim milk, skimmed milk, fat-free milk', { parent: 'milk' }],
       ['1% milk, low-fat milk', { parent: 'milk' }],
       ['lactose-free milk', { parent: 'milk' }],
@@ -67,7 +67,10 @@ export const DAIRY = [
       ['yogurt drink, drinking yogurt, probiotic drink, cultured milk drink', { unit: 'ml' }],
       'fromage frais, quark',
       'labneh',
-      ['pudding, rice pudding', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
+      [
+        'pudding, rice pudding, creamed rice',
+        { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] },
+      ],
       ['trifle', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
       ['tiramisu', { icon: '🍰', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
       ['mousse', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal'] }],

@@ -29,9 +29,12 @@ export const MEAT = [
       ['chicken drumsticks, drumsticks', { piece: 110 }],
       ['chicken legs, chicken leg quarters, chicken quarters', { piece: 280 }],
       ['chicken wings, wings, drumettes, wingettes, chicken nibbles', { piece: 85 }],
-      ['cooked chicken, rotisserie chicken, roast chicken', { storage: 'preparedFood', piece: 900 }],
+      [
+        'cooked chicken, rotisserie chicken, roast chicken, deli chicken',
+        { storage: 'preparedFood', piece: 900 },
+      ],
       ['turkey breast, turkey crown', { parent: 'turkey' }],
-      ['turkey legs, turkey drumsticks, turkey thighs', { parent: 'turkey' }],
+      ['turkey legs, turkey drumsticks, turkey thighs, turkey wings', { parent: 'turkey' }],
       ['duck breasts', { piece: 200, parent: 'duck' }],
       ['duck legs', { piece: 220, parent: 'duck' }],
     ],
@@ -54,10 +57,13 @@ export const MEAT = [
       ],
       ['meatballs', { icon: '🧆', piece: 30, contains: ['meat', 'gluten', 'egg', 'dairy'] }],
       [
-        'kebabs, kabobs, koftas, chicken skewers',
+        'kebabs, kabobs, koftas, chicken skewers, beef skewers, pork skewers, lamb skewers, chicken satay',
         { icon: '🧆', contains: ['meat', 'gluten', 'egg', 'dairy'] },
       ],
-      ['schnitzel', { icon: '🧆', contains: ['meat', 'gluten', 'egg', 'dairy'] }],
+      [
+        'schnitzel, chicken fried steak, country fried steak',
+        { icon: '🧆', contains: ['meat', 'gluten', 'egg', 'dairy'] },
+      ],
       'liver',
       ['chicken livers', { piece: 30, parent: 'liver' }],
       [
@@ -128,7 +134,10 @@ export const MEAT = [
       parent: 'pork',
     },
     [
-      ['pork chops, pork loin chops, pork steaks, pork cutlets, pork medallions', { piece: 200 }],
+      [
+        'pork chops, pork loin chops, pork steaks, pork cutlets, pork medallions, pork loin steaks',
+        { piece: 200 },
+      ],
       ['pork tenderloin, pork fillet', { piece: 450 }],
       'pork loin, pork roast, pork leg, pork joint',
       'pork shoulder, pork butt, pork collar, pork neck',
@@ -181,7 +190,7 @@ export const MEAT = [
       ['chinese sausages, lap cheong', { parent: 'sausages' }],
       ['sausage meat, ground sausage', { unit: 'g', parent: 'sausages' }],
       [
-        'vegetarian sausages, veggie sausages, vegan sausages',
+        'vegetarian sausages, veggie sausages, vegan sausages, meat-free sausages, plant-based sausages',
         { storage: 'curedMeat', contains: ['gluten', 'egg', 'dairy'] },
       ],
     ],
@@ -198,7 +207,7 @@ export const MEAT = [
       ['gammon, gammon steaks', { icon: '🍖', parent: 'ham' }],
       ['ham hock, pork hock', { icon: '🍖', piece: 700 }],
       ['haggis', { icon: 'sausage', contains: ['meat', 'gluten'] }],
-      ['black pudding', { icon: 'sausage', contains: ['meat', 'gluten'] }],
+      ['black pudding, blood sausage', { icon: 'sausage', contains: ['meat', 'gluten'] }],
       ['white pudding', { icon: 'sausage', contains: ['meat', 'gluten'] }],
       [
         'smoked sausage, kielbasa, andouille sausage, polish sausage, summer sausage, andouille, cabanossi, kabanos',
@@ -224,7 +233,7 @@ export const MEAT = [
       ['bologna, mortadella, polony', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
       ['liverwurst, braunschweiger', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
       [
-        'deli meat, lunch meat, cold cuts, lunchmeat, charcuterie, sliced meat, cooked meat, luncheon, meat platter',
+        'deli meat, lunch meat, cold cuts, lunchmeat, charcuterie, sliced meat, cooked meat, luncheon, meat platter, chicken roll',
         { contains: ['meat', 'gluten', 'dairy'] },
       ],
       [

@@ -25,7 +25,7 @@ export const SNACKS = [
         'popcorn kernels, popping corn',
         { icon: '🍿', unit: 'g', storage: 'pastaAndRice', density: 0.85, contains: [] },
       ],
-      ['seaweed snacks, roasted seaweed', { icon: '🍙', contains: ['gluten', 'fish'] }],
+      ['seaweed snacks, roasted seaweed, seasoned seaweed', { icon: '🍙', contains: ['gluten', 'fish'] }],
       ['pork rinds, pork scratchings, pork crackling, chicharrones', { icon: '🥓' }],
       ['corn nuts, toasted corn, inca corn', { icon: '🌽', contains: ['dairy'] }],
       ['makhana, fox nuts', { contains: ['dairy'] }],
@@ -43,8 +43,8 @@ export const SNACKS = [
   ...defineFoods(
     { category: 'snacks', storage: 'crackers', unit: 'pack', icon: '🍘', contains: ['gluten', 'dairy'] },
     [
-      'crackers',
-      ['saltines, saltine crackers, cream crackers, water crackers', { parent: 'crackers' }],
+      'crackers, savoury biscuits, cheese straws',
+      ['saltines, saltine crackers, cream crackers, water crackers, water biscuits', { parent: 'crackers' }],
       ['cheese crackers', { parent: 'crackers' }],
       [
         'graham crackers, digestive biscuits, digestives',
@@ -69,7 +69,7 @@ export const SNACKS = [
       contains: ['gluten', 'dairy', 'egg'],
     },
     [
-      'cookies, biscuits',
+      'cookies, biscuits, malted milk biscuits',
       ['chocolate chip cookies', { parent: 'cookies' }],
       ['sandwich cookies, oreos, custard creams', { parent: 'cookies' }],
       ['shortbread', { parent: 'cookies' }],
@@ -115,6 +115,7 @@ export const SNACKS = [
       ],
       ['peanut butter cups', { parent: 'candy' }],
       ['chocolate eggs, easter eggs', { parent: 'chocolate' }],
+      ['chocolate pretzels, chocolate-covered pretzels, yogurt pretzels', { parent: 'pretzels' }],
       ['chocolate raisins, chocolate-covered raisins, yogurt raisins', { parent: 'candy' }],
       [
         'chocolate-covered nuts, chocolate almonds, chocolate-covered almonds, chocolate peanuts',
@@ -133,7 +134,7 @@ export const SNACKS = [
     [
       'candy, sweets, candy canes, candy corn, lollies, fruit chews, taffy',
       [
-        'gummy bears, gummies, wine gums, gummy worms, gummy candy, jelly babies, jelly sweets',
+        'gummy bears, gummies, wine gums, gummy worms, gummy candy, jelly babies, jelly sweets, cola bottles, fruit gums',
         { parent: 'candy' },
       ],
       ['jelly beans', { parent: 'candy' }],
