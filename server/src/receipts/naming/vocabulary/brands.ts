@@ -51,50 +51,59 @@ export const STORE_BRANDS = `
 
 /** Makers of many foods, and makers whose name has a food word that is not the product. */
 export const MAKER_BRANDS = `
-  aashirvaad, ainsley, ajinomoto, al fez, al fresco, alpha foods, amir, amoy, amul, amys, annie chun, annies
-  apple eve, applegate, ardmona, argo, arm hammer, aroy d, arrowhead mills, ashoka, assi, aunt bessies
-  aunt jemima, avonmore, ayam, aylmer, badia, badshah, bakers, banquet foods, bar s, barkers, batchelors, bb
-  bc, beehive, bell evans, bellevan, bernard matthews, bertolli, betty crocker, bh, bibigo, binggrae
-  birch benders, birds eye, black cat, black diamond, blue bay, blue dragon, boars head, bob evans
-  bobs red mill, bokomo, bolthouse, bonduelle, bonne chere, borden, brady family, brds, breakstones, bruces
-  bryan, buitoni, bush brothers, butterball, califia, camp, carnation, carolina, carrolls, casa fiesta
-  cascadian farm, cavendish farms, cento, cerebos, chaokoh, charlie bighams, chelsea, chin su, ching secret
-  chings, chiq, christie, chung jung one, cirio, cj, cj foods, clonakilty, clover sonoma, club house, cmpbl
-  cock brand, colavita, coleman, columbus, contadina, continental, cracker barrel, craigs, csr sugar
-  cully sully, daawat foods, dairy fresh, dak, dan d pak, david, deans, deep foods, del monte, delm, delmaine
+  aashirvaad, ainsley, ajinomoto, al fez, al fresco, alpha foods, amoy, amul, amylu, amys, angas park
+  annalisa, annie chun, annies, aplgt, apple eve, applegate, applegate farms, ardmona, argo, arm hammer
+  armour, aroy d, arrowhead mills, ashoka, assi, aunt bessies, aunt jemima, avonmore, ayam, aylmer, badia
+  badshah, bakers, bakery fresh, ballymaloe, banquet foods, bar s, barkers, batchelors, bb, bc, beehive
+  belazu, bell evans, bellevan, bernard matthews, bertocchi, bertolli, betty crocker, bh, bibigo, binggrae
+  biona, birch benders, birds eye, birdseye, black cat, black diamond, blue bay, blue dragon, blue ridge
+  boars head, bob evans, bobs red mill, bokomo, bolthouse, bolthouse farms, bonduelle, bonne chere, borden
+  brady family, bragg, brds, breakstones, brinks, bruces, bryan, buitoni, bush brothers, butterball, califia
+  camp, carnation, carolina, carrolls, casa fiesta, cascadian farm, cavendish farms, cento, cerebos, changs
+  chaokoh, charlie bighams, chelsea, chin su, ching secret, chings, chiq, chosen foods, christie
+  chung jung one, cirio, cj, cj foods, clonakilty, clover sonoma, club house, cmpbl, cock brand, colavita
+  coleman, columbus, contadina, continental, cooks co, cracker barrel, craigs, csr sugar, cully sully
+  daawat foods, dairy fresh, dak, dan d pak, david, deans, deep foods, del monte, del real, delm, delmaine
   denny, dennys, devondale, di lusso, dietz, dietz watson, divina, dlmt, dm, doet, dole, domino, don, dongwon
-  dorsogna, double horse, dr oetker, dragon brand, driscolls, earthbound, east end, eckrich, ed smith, eden
-  edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmland, farmland foods, fatti monis
-  feather brand, ferndale, filippo berio, fiorucci, fishers, fleischmanns, fortune, foster farms, fountain
-  frank cooper, frenchs, fresh express, frtl, fud, galtee, garden fresh, gardenia, gefen, general mills, gits
-  glenryck, glico, gm, gmls, gold medal, golden boy, golden circle, good seasons, gourmet garden, goya, grace
-  great lakes, green giant, greggs, gregs, grimmway, gullon, haidilao, haioreum, hans, harvest snaps, hatfield
-  healtheries, healthy boy, heck, heinz, hellers, higgidy, hillshire, hlsh, hnts, hnz, homepride, honeysuckle
-  horizon, hormel, house foods, hrml, huletts, hunts, huttons, hz, iberia, idaho spuds, imana, ina paarman
-  indian life, inghams, italpasta, ito en, iwisa, jamie oliver, janes, jd, jennie o, jhnsv, john west, jongga
-  josephs, juanitas, jus rol, just bare, justins, kadoya, kame, kawan, kayem, keelings, keens, kell, kelloggs
-  kerry, kft, khong guan, king arthur, kiran, kitchen basics, kite hill, klg, kllg, kllgs, knorr, knudsen, koo
-  koon chun, kp, kraft, kretschmar, krft, la choy, la costena, la fe, la moderna, la morena, la preferida
-  land o lakes, latina, lawrys, laxmi, le sueur, lee brand, lee kum kee, libby, libbys, lilydale
-  linda mccartney, lkk, lloyds, lndlks, lol, loma linda, lotte, louis kemp, lucky star, lundberg, ma ling
-  mae ploy, mae ranong, maesri, maggi, magnolia, mai kai, mama lucia, manischewitz, maple leaf, maple lodge
-  marcangelo, margherita, marigold, martins, marukan, marys, masterfoods, mattessons, maxims, mcc
-  mccain foods, mccormick, mck, mcrmck, mdh, meadow fresh, megachef, meiji, mezzetta, mister bee, mizkan
-  mori nu, morinaga, morton, mrs balls, mrs dash, mssn, mtr, muir glen, mutti, mzta, nab, nabisco, nanak
-  nandos, napolina, nasoya, natco, natures path, naturipe, nbsc, near east, nestle, newmans own, niman ranch
-  nirav, nirmal, nulaid, oak, odlums, oep, old el paso, olivieri, olymel, om, organic girl, organic valley
-  orid, orion, ortega, oscar mayer, oscm, osmy, otafuku, ottogi, pac, pace foods, pacific foods, panda brand
-  patel, pbry, pearl milling, pearl river, pepperidge farm, perdue, pero, pf, pfrm, pics, pilgrims, pills
-  pillsbury, plainville, plsby, pokka, prairie farms, prdu, prima della, prima taste, primo, princes, priya
-  prog, pulmuone, qkr, quaker, rainbow chicken, rajah, rana, ready pac, red gold, resers, rhodes
+  dorot, dorsogna, double horse, dr oetker, dragon brand, driscolls, earthbound, east end, eckrich, ed smith
+  eden, edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmer brown, farmer john, farmland
+  farmland foods, fatti monis, feather brand, ferndale, filippo berio, fiorucci, fishers, fleischmanns
+  fortune, foster farms, fountain, frank cooper, frenchs, fresh express, fresh gourmet, frtl, fud, galtee
+  garden fresh, gardenia, gefen, general mills, gits, glenryck, glico, gm, gmls, gold medal, golden boy
+  golden circle, good seasons, gourmet garden, goya, grace, great lakes, green giant, greggs, gregs
+  gressingham, grimmway, gullon, gwaltney, haidilao, haioreum, hans, hatfield, healtheries, healthy boy, heck
+  heinz, hellers, hemplers, higgidy, hillandale, hillshire, hlsh, hnts, hnz, home chef, homepride, honeysuckle
+  horizon, hormel, house foods, hoyts, hrml, huletts, hunts, huon, huttons, hz, iberia, idaho spuds, imana
+  ina paarman, indian life, inghams, italpasta, ito en, itsu, iwisa, jamie oliver, janes, jd, jennie o, jhnsv
+  john west, jongga, josephs, juanitas, jus rol, just bare, justins, kadoya, kame, kawan, kayem, keelings
+  keens, kell, kelloggs, kerry, kft, khong guan, king arthur, kiran, kitchen basics, kite hill, klg, kllg
+  kllgs, knorr, knudsen, koo, koon chun, kp, kraft, krakus, kretschmar, krft, la choy, la costena, la fe
+  la gina, la moderna, la morena, la preferida, la victoria, land o lakes, latina, lawrys, laxmi, le sueur
+  lee brand, lee kum kee, libby, libbys, lilydale, linda mccartney, lisas, lkk, lloyds, lndlks, lol
+  loma linda, lotte, louis kemp, lucky star, lundberg, ma ling, mae ploy, mae ranong, maesri, maggi, magnolia
+  mai kai, mama lucia, mama sita, manischewitz, manning valley, maple leaf, maple lodge, marcangelo
+  margaret holmes, margherita, mariani, marigold, martins, marukan, marys, mash direct, masterfoods
+  mattessons, maxims, mcc, mccain foods, mccanns, mccormick, mck, mckenzies, mcrmck, mdh, meadow fresh
+  megachef, meiji, melissas, mezzetta, mingle, mister bee, mizkan, mori nu, morinaga, morton, moy park
+  mr organic, mrs balls, mssn, mtr, muir glen, murrays, mutti, mzta, nab, nabisco, nalley, nanak, nandos
+  napolina, nasoya, natco, nature raised, natures path, naturipe, nbsc, near east, nestle, newmans own
+  nielsen massey, niman ranch, nirav, nirmal, nulaid, oak, obento, odlums, odysea, oep, old el paso, olivieri
+  olymel, om, organic girl, organic valley, orid, orion, ortega, oscar mayer, oscm, osmy, otafuku, ottogi, pac
+  pace farm, pace foods, pacific foods, pams finest, panda brand, pandaroo, panera, patel, pbry, pearl milling
+  pearl river, pepperidge farm, perdue, pero, pf, pfrm, pics, pilgrims, pills, pillsbury, plainville, plsby
+  pokka, prairie farms, prdu, prima della, prima taste, primal kitchen, primo, princes, priya, prog, pulmuone
+  qkr, quaker, rachael ray, rainbow chicken, rajah, rana, ready pac, red gold, resers, rhodes
   robertsons spice, robin hood, roma foods, rosarita, royco, rudds, sabrett, sacla, sadaf, sadia, sanderson
-  sanitarium, sanpellegrino foods, saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders, schwartz, sealord
-  seapak, sempio, seng choon, shady brook, shan, shana, shaws meats, shirakiku, shultz, silver spoon
-  simply organic, sinsin, smfd, smithfield, snowflake, so delicious, spc, spekko, spice islands, spice world
-  squid brand, srle, st dalfour, st hubert, stahl meyer, steggles, sujata, sun luck, sunbeam foods
-  sunrise soya, sunset, sunshine, surasang, swad, synear, tai hua, talleys, tassal, tastic, tasty bite, tata
-  tate lyle, taylor farms, tegel, tg, thai kitchen, three deer, tiparos, toufayan, tropical cheese, trs, tyson
-  uncle tobys, unico, vadilal, valley fresh, verde valle, verka, vh, village farms, vita, volpi, wang
-  want want, watkins, watties, wei chuan, wellingtons, white wings, wholly, wild planet, windset, woh hup
-  wonderful, wright, yamasa, yeos, youngs, ziyad, zuru
+  sanitarium, sanpellegrino foods, santa cruz, saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders
+  schwartz, sealord, seapak, seeds of change, sempio, seng choon, shady brook, shan, shana, shaws meats
+  shirakiku, shultz, signature farms, silver spoon, simply asia, simply organic, sinsin, smart chicken, smfd
+  smithfield, snowflake, so delicious, spc, spectrum, spekko, spice islands, spice world, squid brand, srle
+  st dalfour, st hubert, stahl meyer, star fine, steggles, stonewall, sugardale, sujata, sun luck
+  sunbeam foods, sunny queen, sunrise soya, sunset, sunshine, sunsweet, surasang, swad, synear, tai hua
+  talleys, tanimura, tararua, tassal, tasteful selections, tastic, tasty bite, tata, tate lyle, taylor farms
+  tegel, tg, thai kitchen, three deer, tiparos, toufayan, tropical cheese, trs, tyson, uncle tobys, unico
+  vadilal, val verde, valcom, valley fresh, verde valle, verka, very lazy, vh, vigo, village farms, vita
+  volpi, vtlfr, waitoa, wang, want want, watkins, watties, wei chuan, wellingtons, whataburger, white wings
+  whitworths, wholesome, wholly, wild planet, windset, woh hup, wonderful, woodland, wright, yamasa, yeos
+  youngs, yutaka, ziyad, zuru
 `;

@@ -2,20 +2,21 @@ import { parseFoodTable } from '../parseTable';
 
 /** Names that only shops use for a food. They match like the catalog's names, in any order. */
 export const SHOP_NAMES = parseFoodTable(`
-  2% milk: light blue milk, lite milk, partly skimmed milk; almond milk: almond beverage, almond nondairy
-  american cheese: american singles, american slices, cheese food, cheese singles, white american
-  american cheese: yellow american; anchovies: ikan bilis; apples: pacific rose
-  applesauce: apple pouches, apple squeeze; arugula: arugula salad, rocket salad, roquette, wild roquette
+  2% milk: light blue milk; almond milk: almond beverage, almond nondairy, so good almond
+  american cheese: american singles, american slices, burger cheese slices, cheese food, cheese melt
+  american cheese: cheese product, cheesy slices, white american, yellow american; anchovies: ikan bilis
+  apples: pacific rose; applesauce: apple pouches, apple squeeze
+  arugula: arugula salad, rocket salad, roquette, wild roquette
   asian greens: a choy, amaranth, bayam, chinese spinach, en choy, malabar spinach, tong ho, tung ho
   asian greens: yam leaves; baby carrots: baby cut, baby peeled
   bacon: bacon ends, bacon lardon pieces, bacon medallions, bacon rashers, center cut bacon, cooking bacon
-  bacon: middle bacon, peameal, shortcut bacon, shoulder bacon
-  bacon bits: bacon crumbles, bacon pieces, crumbled bacon
+  bacon: middle bacon, peameal, shortcut bacon, shoulder bacon; bacon bits: bacon pieces, crumbled bacon
   baguette: demi baguette, ficelle, flute bread, french loaf, white baton
-  baked beans: beans maple, beans molasses, beans tomato sauce; baking soda: bicarb soda
-  bananas: cooking bananas, lady finger bananas; bay leaves: bay; bean sprouts: mung sprouts, soybean sprouts
+  baked beans: beans maple, beans molasses, beans tomato sauce; bananas: cooking bananas, lady finger bananas
+  bay leaves: bay; bean sprouts: mung sprouts
   beef: barbacoa, beef bulgogi, beef cheeks, beef goulash, beef milanesa, beef shabu, beef tendon, beef tongue
   beef: shaved beef
+  beef curry: beef madras, beef rendang, lamb bhuna, lamb rogan josh, lamb vindaloo, massaman beef
   beef roast: blade roast, bolar blade, bottom round roast, brisket point roast, cross rib roast
   beef roast: eye round roast, inside round roast, outside round roast, roasting beef, roasting joint
   beef roast: shoulder roast, sirloin tip roast, standing rib; beef tenderloin: eye fillet
@@ -24,89 +25,105 @@ export const SHOP_NAMES = parseFoodTable(`
   bell peppers: tri color peppers; berries: berry blend, berry medley
   bird's eye chilies: birdseye chilies, chili padi
   biscuit dough: flaky biscuits, flaky layers, grands biscuits, homestyle biscuits, jumbo biscuits
-  biscuit dough: southern biscuits; black beans: frijoles negros; black pepper: pepper grinder, pepper mill
-  black tea: ceylon; blue cheese: blue crumbles, crumbled blue; blueberries: berry blue
+  biscuit dough: southern biscuits; black beans: frijoles negros; black pepper: pepper mill
+  black pudding: clonakilty pudding, morcilla; black tea: ceylon
+  blue cheese: blue crumbles, crumbled blue, danish blue; blueberries: berry blue
   bok choy: baby choy, bai cai, bok choy mui, bok choy sprouts, nai bai, pechay, pok choy, shanghai bok
   bok choy: shanghai choy, shanghai greens, xiao bai cai
   bottled water: alkaline water, artesian water, distilled water, drinking water, eau de source
-  bottled water: purified water; bratwurst: cheddarwurst, knockwurst, weisswurst
-  bread: batch loaf, bread loaf, cob loaf, farmhouse loaf, farmhouse white, half loaf, hi fibre loaf
-  bread: medium sliced, medium white, milk loaf, pain de campagne, pain de mie, pain tranche, pane di casa
-  bread: potato loaf, sandwich loaf, super soft loaf, texas loaf, thick sliced, thick white, tin loaf
-  bread: toast loaf, vienna loaf
+  bottled water: purified water; boxed dinner: cheeseburger macaroni, skillet dinner, skillet meal
+  bratwurst: cheddarwurst, knockwurst, weisswurst
+  bread: batch loaf, bread loaf, butter top, cob loaf, farmhouse loaf, farmhouse white, half loaf
+  bread: hi fibre loaf, medium sliced, medium white, milk loaf, pain de campagne, pain de mie, pain tranche
+  bread: pane di casa, potato loaf, sandwich loaf, super soft loaf, texas loaf, thick sliced, thick white
+  bread: tin loaf, toast loaf, vienna loaf
   bread rolls: barms, blaa, brioche slider, cobs rolls, crusty rolls, damper rolls, finger rolls, floury baps
   bread rolls: hawaiian rolls, kaiser, lunch rolls, morning rolls, pandesal, petit pain, portuguese rolls
   bread rolls: pretzel buns, pretzel rolls, sandwich skinnys, scotch rolls, slider buns, slider rolls
   bread rolls: sweet rolls, telera, tiger rolls
   breaded fish: battered cod, battered haddock, beer battered fillets, breaded cod, breaded flounder
   breaded fish: breaded haddock, breaded plaice, breaded pollock, breaded sole, breaded tilapia, chip shop cod
-  breaded fish: chip shop fillets, crispy fish fillets, crumbed fish, crumbed hoki, oven bake crumb
-  breakfast biscuits: soft bakes; breakfast sausages: breakfast links, breakfast patties
-  broccoli: broccoli florets; brussels sprouts: brussels
-  burger buns: brioche burger, burger rolls, hamburger rolls, sandwich buns, seeded buns, sesame buns
+  breaded fish: chip shop fillets, cod bites, cod goujons, crispy battered, crispy fish fillets, crumbed hoki
+  breaded fish: crunchy fish, english style fish, fish bites, fish goujons, fish nuggets, lightly dusted
+  breaded fish: oven bake crumb, sole goujons, tempura fish; breakfast biscuits: soft bakes
+  breakfast sausages: breakfast links, breakfast patties; broccoli: broccoli florets
+  brownie mix: fudge brownie mix; brussels sprouts: brussels
+  burger buns: brioche burger, hamburger rolls, sandwich buns, seeded buns, sesame buns
   burgers: angus patties, beef quarter pounders, cheeseburger, chuck patties, grill steaks
-  burgers: ground beef patties, ground chuck patties, quarter pounders, rissoles, sirloin patties
-  burgers: sliders beef, smash burgers, wagyu patties
+  burgers: ground beef patties, ground chuck patties, quarter pounders, sirloin patties, sliders beef
+  burgers: smash burgers, wagyu patties
   butter: butter quarters, butter solids, cultured butter, european butter, semi soft butter
   butter: spreadable butter, sweet cream butter, whipped butter; butter lettuce: bibb, boston lettuce
   cabbage: beijing cabbage, drumhead, flat cabbage, round cabbage, sugarloaf, taiwan cabbage, york cabbage
-  cake: angel food, angel slices, bakewell, banana cake, barmbrack, battenberg, butter cake, caterpillar cake
-  cake: cherry bakewells, creme cake, gateau, layer cake, lemon drizzle, lemon slices, loaf cake, madeira cake
-  cake: marble cake, mud cake, red velvet, sheet cake, swiss gateau, tray bake, tres leches, victoria sponge
-  cake mix: super moist
-  candy: cola bottles, fizzy cola bottles, fizzy sweets, fruit chews, fruit jellies, hard candy, jelly snakes
-  candy: lollies, midget gems, party mix lollies, rock candy, sour belts, sour straws, sour worms
-  candy: strawberry laces, taffy; canned chicken: chunk chicken
-  canned chili: chili no beans, chili with beans
+  cake: angel food, angel slices, bakewell, banana cake, bar cake, bara brith, barmbrack, battenberg
+  cake: black forest cake, bundt, butter cake, buttercream cake, caterpillar cake, celebration cake
+  cake: cherry bakewells, chocolate log, coffee walnut, creme cake, date squares, dessert shells, fudge cake
+  cake: gateau, genoa cake, ginger cake, lava cake, layer cake, lemon drizzle, lemon slices, loaf cake
+  cake: marble cake, mud cake, nanaimo bar, parkin, party cake, photo cake, red velvet, rocky road bites
+  cake: sheet cake, shortcake cups, strawberry shortcake, swiss gateau, tea loaf, tray bake, tres leches
+  cake: tuxedo cake, yule log; cake mix: super moist
+  candy: fizzy cola bottles, fizzy sweets, fruit jellies, hard candy, jelly snakes, midget gems
+  candy: party mix lollies, rock candy, sour belts, sour straws, sour worms, strawberry laces
+  canned chicken: chunk chicken; canned chili: chili no beans
   canned chopped tomatoes: diced tomatoes chilies, finely chopped tomatoes, polpa, tomatoes green chilies
   canned corn: corn kernels, corn niblets, golden corn, kernel corn, peaches cream corn, super sweet kernels
   canned corn: sweetcorn water; canned green beans: cut green beans, french style green beans
   canned peaches: delmonte peaches, diced peaches, peach cups, peach halves syrup, peach slices juice
   canned peaches: peaches juice, peaches light syrup, sliced peaches syrup
-  canned pineapple: crushed pineapple, pineapple chunks juice, pineapple slices juice, pineapple tidbits
+  canned pineapple: pineapple chunks juice, pineapple slices juice, pineapple tidbits
   canned tomatoes: pomodori pelati
   canned tuna: albacore, chunk light, flaked tuna, light tuna, solid white albacore, tuna brine, tuna chunks
   canned tuna: tuna creations, tuna flakes, tuna pouch, tuna springwater
-  canned whole tomatoes: peeled plum tomatoes, peeled tomatoes, plum tomatoes juice, tomatoes whole basil
-  canola oil: canola; carrots: chantenay
+  canned whole tomatoes: peeled tomatoes, plum tomatoes juice, tomatoes whole basil; canola oil: canola
+  carrots: chantenay
   cereal: apple cinnamon os, bran cereal, choco hoops, choco pillows, choco pops, choco rice, choco shells
   cereal: cinnamon crunch, cinnamon squares, cocoa rice, corn squares, crisp rice, crispy oats, crispy rice
-  cereal: crunch berries, crunchy flakes, frosted flake, frosted shredded wheat, frosted wheats, fruit fibre
-  cereal: fruit rings, fruit rounds, honey hoops, honey nut flakes, honey nut os, honey oat clusters
-  cereal: honey oat flakes, honey oats, honey puffs, hoops, joes os, malted wheats, malties
-  cereal: marshmallows stars, multigrain hoops, oat clusters, oat flakes, oat squares, puffed wheat, rice pops
-  cereal: rice snaps, rice squares, special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
+  cereal: crunch berries, crunchy flakes, frosted shredded wheat, frosted wheats, fruit fibre, fruit rings
+  cereal: fruit rounds, honey hoops, honey nut flakes, honey nut os, honey oat clusters, honey oat flakes
+  cereal: honey oats, honey puffs, hoops, joes os, malted wheats, malties, marshmallows stars
+  cereal: multigrain hoops, oat clusters, oat flakes, oat squares, puffed wheat, rice pops, rice snaps
+  cereal: rice squares, special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
   cheddar: cheddar bar, cheddar jack, cheddar sticks, cheese tasty, everyday cheese, mature cheese
   cheddar: mild cheese, old cheese, seriously sharp, sharp cheese, strong bitey, tasty block, vintage cheese
-  cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese snack, cheese tray, fancy shredded
-  cheese: finely shredded, four cheese blend, italian blend, italian blend cheese, pizza blend, pizza cheese
-  cheese: quesadilla cheese, queso quesadilla, shredded blend, three cheese blend
-  cherry tomatoes: baby plum, baby roma tomatoes, cherry vine tomatoes, cherubs, cocktail tomatoes
-  cherry tomatoes: constellation tomatoes, flavor bombs, medley tomatoes, mini roma tomatoes, perino
-  cherry tomatoes: piccolo tomatoes, rosa tomatoes, snacking tomatoes, sugar bombs, sugar plum tomatoes
-  cherry tomatoes: sugardrop, sunburst tomatoes, sweet solanato, tomatoes medley, wild wonders, zima
+  cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese tray, fancy shredded, finely shredded
+  cheese: four cheese blend, italian blend, italian blend cheese, pizza blend, pizza cheese, quesadilla cheese
+  cheese: queso quesadilla, shredded blend, three cheese blend
+  cheese puffs: bacon rashers snacks, cheese nibbles, corn puffs cheese, onion rings snacks, protein puffs
+  cheesecake: bavarian
+  cherry tomatoes: baby plum, baby roma tomatoes, cherry vine tomatoes, cherubs, constellation tomatoes
+  cherry tomatoes: flavor bombs, medley tomatoes, mini roma tomatoes, perino, piccolo tomatoes, rosa tomatoes
+  cherry tomatoes: snacking tomatoes, sugar bombs, sugar plum tomatoes, sugardrop, sunburst tomatoes
+  cherry tomatoes: sweet solanato, tomatoes medley, wild wonders, zima
   chewing gum: extra peppermint, extra spearmint, polar ice, spearmint gum
   chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken frames, chicken shawarma
   chicken: chicken souvlaki, chicken steaks, kampong chicken
-  chicken breasts: boneless skinless breast, chicken cutlets, chicken escalopes, chicken fillets
-  chicken breasts: chicken sizzlers, chicken supremes, split breast
-  chicken drumsticks: chicken drumstick fillets, lovely legs; chicken legs: chicken maryland, leg quarters
-  chicken noodle soup: chicken noodle
-  chicken nuggets: chicken chunks breaded, chicken fries, chicken poppers, chicken pops, dino nuggets, karaage
-  chicken sausages: chicken apple; chicken tenders: chicken fingers, inner fillets, mini fillets
-  chicken thighs: thigh cutlets, thigh fillets
-  chicken wings: buffalo wings, chicken drumlets, chicken nibbles, mid joint wings, mid wings, party wings
-  chicken wings: wing portions, wing sections; chickpeas: ceci, chana, garbanzo, kabuli chana, kala chana
+  chicken breasts: boneless skinless breast, chicken escalopes, chicken sizzlers, chicken supremes
+  chicken breasts: split breast
+  chicken curry: chicken bhuna, chicken dopiaza, chicken katsu, chicken madras, chicken makhani
+  chicken curry: chicken pasanda, chicken rogan josh, chicken saag, chicken vindaloo, thai green chicken
+  chicken curry: thai red chicken; chicken drumsticks: chicken drumstick fillets, lovely legs
+  chicken legs: chicken maryland, leg quarters; chicken noodle soup: chicken noodle
+  chicken nuggets: battered chicken, boneless wyngz, breaded chicken fillets, breaded chicken steaks
+  chicken nuggets: chicken chargrills, chicken chunks breaded, chicken dinosaurs, chicken fries
+  chicken nuggets: chicken grills, chicken poppers, chicken pops, chicken rings, crispy chicken, dino nuggets
+  chicken nuggets: karaage, southern fried chicken, tempura chicken, turkey dinosaurs
+  chicken sausages: chicken apple; chicken skewers: chicken yakitori
+  chicken tenders: inner fillets, mini fillets; chicken thighs: thigh cutlets, thigh fillets
+  chicken wings: buffalo wings, chicken drumlets, mid joint wings, mid wings, party wings, wing portions
+  chicken wings: wing sections; chickpeas: ceci, chana, garbanzo, kabuli chana, kala chana
+  chili beans: chili hot beans; chili crisp: chili crunch, chili onion crunch, crunchy chili
   chili flakes: pepper crushed, pepper flakes
-  chilies: anaheim peppers, caribe peppers, cayenne chilies, cubanelle peppers, finger chilies, fresno peppers
-  chilies: hatch chilies, hungarian peppers, long chilies, long hot peppers, manzano peppers, pasilla peppers
+  chilies: caribe peppers, cayenne chilies, cubanelle peppers, finger chilies, fresno peppers, hatch chilies
+  chilies: hungarian peppers, long chilies, long hot peppers, manzano peppers, pasilla peppers
   chinese sausages: lap xuong, taiwanese sausages; chinese yam: japanese yam
-  chocolate: advent calendar, chocolate almonds, chocolate assortment, chocolate block, chocolate box
-  chocolate: chocolate bunny, chocolate caramels, chocolate coins, chocolate covered almonds
-  chocolate: chocolate peanuts, chocolate raisins, chocolate seashells, chocolate slab, chocolate squares
-  chocolate: fruit nut chocolate, nonpareils, peppermint bark, pralines, selection box, whole nut chocolate
+  chocolate: advent calendar, chocolate assortment, chocolate bark, chocolate block, chocolate box
+  chocolate: chocolate bunny, chocolate caramels, chocolate coins, chocolate gift, chocolate honeycomb
+  chocolate: chocolate liqueurs, chocolate mints, chocolate orange segments, chocolate reindeer
+  chocolate: chocolate santa, chocolate seashells, chocolate slab, chocolate squares, fruit nut chocolate
+  chocolate: mint thins, nonpareils, peppermint bark, pralines, rocky road bar, sea salt caramels
+  chocolate: selection box, whole nut chocolate
   chocolate biscuits: chocolate chunk biscuits, chocolate rounds, chocolate thins, chocolate wheaties
-  chocolate chips: morsels, semi sweet chips, semisweet chips
+  chocolate chips: morsels, semi sweet chips, semisweet chips; chocolate milk: fairlife chocolate
   chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
   choy sum: cai xin, caixin, choy sim, chye sim, yau choy, yu choi
   cilantro: chinese parsley, coriander bunch, dhania, dhaniya, kothmir
@@ -119,148 +136,162 @@ export const SHOP_NAMES = parseFoodTable(`
   coffee: pike roast, plunger, whole bean
   coffee creamer: coffee enhancer, coffee whitener, french vanilla creamer, sweet cream creamer
   coffee pods: coffee cups, donut shop cups, espresso capsules, espresso pods, k cups pods, kcup, lungo
-  coffee pods: ristretto, single serve coffee; colby jack: cojack, marble cheese, marble jack; coleslaw: slaw
-  coleslaw mix: angel hair slaw, coleslaw kit, dry slaw, kale slaw, rainbow slaw, shredded slaw, slaw kit
-  coleslaw mix: tri color coleslaw, tri color slaw; condensed milk: sweet condensed, sweetened condensed
+  coffee pods: ristretto, single serve coffee; colby jack: cojack, marble jack; coleslaw: slaw
+  coleslaw mix: angel hair slaw, beetroot slaw, coleslaw kit, dry slaw, fine cut slaw, kale slaw, kaleslaw
+  coleslaw mix: rainbow slaw, ranchslaw, shredded slaw, slaw kit, tri color coleslaw, tri color slaw
+  condensed milk: sweet condensed, sweetened condensed
   cooked chicken: barbecue chicken, chicken tikka pieces, chicken tikka slices, chook, cooked chicken slices
   cooked chicken: flame grilled chicken, fried chicken, grilled chicken strips, hot chicken
   cooked chicken: hot cooked chicken, pulled chicken, roasted chicken, whole cooked chicken
-  cookies: all butter biscuits, anzac, assorted creams, bourbon creams, butter cookies, choc chunk cookies
-  cookies: garibaldi, ginger snaps, ginger thins, gingerbread, jam creams, jam rings, khari, lemon puffs
-  cookies: malted milk, marie biscuits, milk arrowroot, nankhatai, nice biscuits, nice creams, oat crumbles
-  cookies: oaties, shortcake biscuits, snickerdoodles, speculoos, stroopwafels, sugar wafers, vanilla wafers
-  cookies: wafer rolls, wine biscuits; cooking spray: canola spray, nonstick spray
-  cordial: apple blackcurrant squash, blackcurrant drink, blackcurrant nas, diluting juice
-  cordial: double strength squash, high juice, lemon barley, lemon squash, lime squash, nas squash
-  cordial: orange barley, orange nas, orange pineapple squash, summer fruits squash, tropical squash
+  cookies: afghans, all butter biscuits, almond thins, anzac, arrowroot biscuits, assorted creams
+  cookies: black white cookies, bourbon cream, bourbon creams, butter cookies, butter thins
+  cookies: choc chunk cookies, coconut rings, digestive creams, frosted sugar, fruit shortcake, fudge grahams
+  cookies: fudge mint, galletas, garibaldi, ginger crinkles, ginger snaps, ginger thins, gingerbread
+  cookies: iced oatmeal, jam creams, jam rings, jam sandwich creams, khari, lemon puffs, malted milk
+  cookies: malted milks, maple cremes, maple leaf cookies, marias, marie biscuits, melting moments
+  cookies: milk arrowroot, morning coffee, nankhatai, nice biscuits, nice creams, oat crumbles
+  cookies: oat crunch biscuits, oaties, oatmeal raisin, pizzelle, rugelach, shortcake biscuits, snickerdoodles
+  cookies: social tea, speculoos, sprinkle cookies, sugar wafers, vanilla wafers, wafer rolls
+  cookies: white chocolate macadamia, wine biscuits, yo yos
+  cooking sauce: casserole sauce, chasseur sauce, cook in sauce, cook sauce, mole sauce, recaito, sofrito
+  cooking sauce: sweet sour cook; cooking spray: canola spray, nonstick spray
+  cordial: apple blackcurrant squash, blackcurrant nas, diluting juice, double concentrate orange
+  cordial: double strength squash, elderflower cordial, fruit barley, lemon barley, lime squash, nas squash
+  cordial: orange barley, orange double strength, orange nas, orange pineapple squash, quadruple strength
+  cordial: summer fruits squash, tropical squash
   corn: bicolor corn, cobettes, corn cobettes, corn ears, mealies, white corn, yellow corn
   cornbread mix: corn muffin mix, jiffy corn muffin; corned beef: corned silverside
   cornflakes: corn flake cereal; cornstarch: argo starch
   crab: blue crab, crab claws, crab clusters, king crab, mud crab, snow crab
-  crackers: arnotts shapes, buttery rounds, cheese thins, entertainer crackers, fig olive crisps
-  crackers: golden rounds, oyster crackers, pita crackers, rice thins, rosemary crisps, sandwich crackers
-  crackers: savoury biscuits, snack crackers, soda crackers, table water, water biscuits, water thins
-  crackers: wheat crackers, woven wheats; cream: cooking cream, dessert cream, fresh cream, pouring cream
+  crackers: arnotts shapes, biscuits for cheese, brioche toasts, butter puffs, buttery rounds
+  crackers: cheese savouries, cheese thins, cornbread crisps, cracker assortment, cracker selection, crostini
+  crackers: entertainer crackers, fig olive crisps, golden rounds, oyster crackers, pita crackers, rice thins
+  crackers: rosemary crisps, sandwich crackers, seeded flatbread crackers, snack crackers, soda crackers
+  crackers: table water, taralli, water thins, wheat crackers, woven wheats
+  cream: cooking cream, dessert cream, fresh cream, pouring cream
   cream cheese: cream cheese bar, cream cheese block, garlic herb soft cheese, schmear, whipped cream cheese
   cream of chicken soup: cream chicken; cream of mushroom soup: cream mushroom
   cremini mushrooms: baby bella, baby portobello, cremini; crusty bread: tiger bread, tiger loaf
   cucumber: continental cucumber, dosakai, field cucumber, hothouse cucumber, japanese cucumber, kirby
-  cucumber: lebanese cucumber, pickling cucumbers, qukes, salad cucumber, seedless cucumber
-  cucumber: telegraph cucumber; cumin seeds: jeera; curry powder: ground curry, madras powder
-  curry sauce: balti sauce, bhuna sauce, chip shop curry, cooking sauce, jalfrezi sauce, katsu curry sauce
-  curry sauce: madras sauce, rogan josh sauce, tikka sauce, vindaloo sauce
-  daikon: chinese radish, korean radish, lo bok, white radish
+  cucumber: pickling cucumbers, qukes, salad cucumber, seedless cucumber, telegraph cucumber
+  cumin seeds: jeera; curry powder: ground curry, madras powder
+  curry sauce: balti sauce, bhuna sauce, chip shop curry, jalfrezi sauce, katsu curry sauce, madras sauce
+  curry sauce: rogan josh sauce, tikka sauce, vindaloo sauce
+  custard tarts: egg custards, pasteis nata, pastel de nata; daikon: chinese radish, korean radish, lo bok
   dark chocolate: bittersweet bar, cocoa dark chocolate, dark chocolate bar; dark soy sauce: dark soy
-  deli meat: chicken loaf, chicken roll, cooked meat, deli chicken, devon, luncheon, luncheon sausage
-  deli meat: montreal smoked meat, olive loaf, shaved chicken, sliced chicken breast, smoked meat, strasburg
-  deli meat: wafer thin chicken
+  deli meat: chicken loaf, devon, luncheon sausage, montreal smoked meat, olive loaf, shaved chicken
+  deli meat: sliced chicken breast, smoked meat, strasburg, wafer thin chicken
   deli turkey: bh turkey, boarshead turkey, buddig turkey, cracked pepper turkey, hillshire turkey
   deli turkey: honey turkey, mesquite turkey, om turkey, oscarmayer turkey, oven roasted turkey
-  deli turkey: ovengold turkey, shaved turkey, turkey lunchmeat, turkey slices, wafer thin turkey
-  diced tomatoes: petite diced
-  digestive biscuits: chocolate digestive biscuits, chocolate digestives, milk chocolate digestives
+  deli turkey: ovengold turkey, shaved turkey, turkey lunchmeat, wafer thin turkey
+  diced tomatoes: petite diced; digestive biscuits: chocolate digestive biscuits, milk chocolate digestives
   dip: artichoke dip, bean dip, beetroot dip, buffalo chicken dip, capsicum dip, eggplant dip
-  dip: french onion dip, layer dip, onion dip, queso dip, ranch dip, sour cream chive dip, spinach dip
-  donuts: apple fritters, berliners, boston creme, crullers, donettes, glazed rings, koeksisters, long johns
-  donuts: paczki, ring donuts, timbits, yum yums
-  dried fruit: dried banana, dried berries, dried papaya, dried peaches, dried strawberries, fruit mix
-  drink mix: drink enhancer, drink sticks, electrolyte mix, hydration mix, lemonade drink mix, lemonade mix
-  drink mix: water enhancer
+  dip: french onion dip, layer dip, onion dip, ranch dip, sour cream chive dip, spinach dip
+  donuts: berliners, boston creme, crullers, donettes, glazed rings, koeksisters, long johns, paczki
+  donuts: ring donuts, timbits, yum yums
+  dried fruit: dried banana, dried berries, dried papaya, dried peaches, fruit mix
+  dried mango: chili spiced mango, just mango slices, soft juicy mango
+  drink mix: breakfast essentials, drink enhancer, drink sticks, electrolyte mix, hydration mix
+  drink mix: instant breakfast, lemonade drink mix, lemonade mix
   dumplings: jiaozi, mandu, momos, pelmeni, shu mai, shumai, siew mai, soup dumplings, tang yuan
-  dumplings: xiao long bao; egg whites: egg beaters
+  dumplings: xiao long bao; egg bites: egg white bites, sous vide egg; egg whites: egg beaters
   eggplant: baingan, chinese eggplant, graffiti eggplant, japanese eggplant, ravaiya, talong
   eggs: barn eggs, caged eggs, colony eggs, kampong eggs, large white eggs, omega eggs, white eggs
-  energy drink: energy shot, energy zero, yerba mate; english muffins: breakfast muffins
+  energy drink: energy shot, energy zero, yerba mate
   everything bagel seasoning: everything but bagel, everything seasoning
   feta: greek salad cheese, salad cheese
   firm tofu: medium firm tofu, pressed tofu, super firm tofu, tau kwa, taukwa
-  fish: basa steaks, batang, battered fillets, carp, croaker, crumbed fillets, drum fish, hilsa, kingklip
-  fish: mullet, ribbon fish, rohu, smelt, snoek, tenggiri, threadfin
+  fish: basa steaks, batang, battered fillets, croaker, crumbed fillets, drum fish, hilsa, kingklip
+  fish: ribbon fish, rohu, snoek, tenggiri, threadfin
   fish balls: cuttlefish balls, fish tofu, fishballs, lobster balls
   fish sticks: breaded fish sticks, cod fingers, cod sticks, gortons sticks, haddock fingers, omega fingers
   fish sticks: pollock fingers, salmon fingers
-  flatbreads: gyro bread, khobz, lebanese bread, piadina, sangak, turkish bread, wraps flatbread
-  flavored milk: vanilla milk; flour: high grade flour, maida, standard flour
-  french fries: beer batter chips, chunky chips, crinkle chips, crinkle cut, crinkle cut potatoes
-  french fries: crinkle fries, crinkle potatoes, fast food fries, frites, gastro chips, golden crinkles
-  french fries: home chips, homestyle chips, micro chips, shoestring, shoestring potatoes, skin on fries
-  french fries: slap chips, steak cut chips, steak fries, straight cut chips, superfries, thin cut chips
-  french fries: triple cooked chips, waffle fries; fresh mozzarella: ciliegine, mozzarella pearls
-  fried tofu: aburaage, inari, soy puffs, tau pok, taupok, tofu puff
+  flatbreads: gyro bread, khobz, piadina, sangak, wraps flatbread; flavored milk: vanilla milk
+  flavored water: flavored water; flour: high grade flour, maida, standard flour
+  french fries: beer batter chips, crinkle chips, crinkle cut, crinkle cut potatoes, crinkle fries
+  french fries: crinkle potatoes, fast food fries, frites, gastro chips, golden crinkles, home chips
+  french fries: homestyle chips, micro chips, shoestring, skin on fries, slap chips, steak cut chips
+  french fries: steak fries, straight cut chips, superfries, thin cut chips, triple cooked chips, waffle fries
+  fresh mozzarella: ciliegine, mozzarella pearls; fried tofu: aburaage, inari, soy puffs, tau pok, taupok
   frozen vegetables: broccoli normandy, california blend, country mix, normandy blend, oriental blend
   frozen vegetables: peas carrots, peas corn, southwest blend, steam vegetables, winter blend
-  fruit cocktail: fruit bowls juice, fruit pots, mandarin cups, mixed fruit cups, two fruits
+  fruit cocktail: fruit bowls juice, fruit pots, mixed fruit cups, two fruits
   fruit salad: cut fruit, fruit bowl, fruit chunks, fruit medley, fruit platter, fruit tray, melon medley
   fruit salad: melon mix, mixed fruit, rainbow fruit, tropical fruit salad; gai lan: gailan, kailan
   garlic: garlic whole cloves, peeled garlic
-  garlic bread: cheese garlic bread, dough balls, garlic breadsticks, garlic ciabatta, garlic flatbread
-  garlic bread: garlic pizza bread, garlic tear share, texas garlic, texas toast; garlic chives: chinese leek
+  garlic bread: cheese garlic bread, cheesy garlic, dough balls, garlic breadsticks, garlic ciabatta
+  garlic bread: garlic flatbread, garlic flatbread cheese, garlic loaf, garlic pizza bread, garlic slices
+  garlic bread: garlic tear share, texas garlic; garlic chives: chinese leek
   glass noodles: bean thread, bean vermicelli, dangmyeon, sweet potato noodles, tang hoon
   goat cheese: goat log; goat meat: curry goat, goat cubes, goat curry cut; graham crackers: grahams
   granola: granola cereal
   granola bars: baked oat bars, chewy bars, chewy dipped, chewy granola, crunchy bars, dipped bars
   granola bars: dipped granola, fruit bars, fruit grain bars, oat slices, oaty bars, sweet salty bars
   grapes: candy snaps, cotton candy grapes, flame grapes, grapes selection, kyoho, shine muscat
-  green apples: granny
-  green beans: beans round, bobby beans, dwarf beans, french cut beans, haricots verts, round beans
-  green beans: sliced beans, stringless beans, trimmed beans; green bell peppers: green sweet peppers
+  gravy: poutine sauce; green apples: granny
+  green beans: beans round, bobby beans, french cut beans, haricots verts, sliced beans, stringless beans
+  green beans: trimmed beans; green bell peppers: green sweet peppers
   green onions: bunch onions, bunching onions, negi, shallots bunch, spring eschallot, spring onion bunch
-  ground beef: beef mince steak, carne ground, ground angus, ground beef roll, ground brisket, ground wagyu
-  ground beef: kheema, lean ground, lean mince, lean steak mince, premium mince, prime mince, round mince
-  ground beef: savoury mince, star mince, topside mince; guava: guayaba
-  gummies: fruit gums, gold bears, gummy, gummy rings, gummy sharks, jelly sweets, peach rings, sour gummy
+  ground beef: beef mince steak, ground angus, ground beef roll, ground brisket, ground medium beef
+  ground beef: ground wagyu, kheema, lean ground, lean mince, lean steak mince, medium ground beef
+  ground beef: premium mince, prime mince, round mince, savoury mince, star mince, topside mince
+  guava: guayaba; gummies: gold bears, gummy rings, gummy sharks, peach rings, sour gummy
   half-and-half: 10% cream, half half creamer
   ham: black forest ham, boiled ham, breaded ham, champagne ham, cooked ham slices, crumbed ham, french ham
   ham: gypsy ham, ham off bone, ham trimmings, honey ham, honey roast ham, leg ham, manuka ham, rosemary ham
   ham: shaved ham, smoked picnic, spiral ham, tavern ham, virginia ham, wafer thin ham, wiltshire
-  hash browns: potato crowns, potato patties, potato puffs, potato smiles, potatoes obrien, tasti taters
-  hash browns: tater crowns, tater puffs, tater rounds
+  hash browns: crispy crowns, latkes, pommes noisettes, potato alphabet, potato crowns, potato crunchies
+  hash browns: potato nuggets, potato patties, potato pops, potato puffs, potato royals, potato smiles
+  hash browns: potato stars, potatoes obrien, shredded potatoes, tasti taters, tater crowns, tater puffs
+  hash browns: tater rounds
   heavy cream: 33% cream, 35% cream, dollop cream, extra thick cream, pure cream, whipping 35%
   herbal tea: barley tea, chrysanthemum tea, fruit infusion, ginger tea, herbal infusion, hibiscus tea
   herbal tea: lemon ginger tea, sleepytime, throat coat
   hot chocolate: cocoa marshmallows, hot cocoa marshmallows, instant hot chocolate, milk chocolate cocoa
-  hot cross buns: hot x buns; hot dog buns: hotdog buns, hotdog rolls
-  hot dogs: ballpark beef, beef franks, bun length hot dogs, bun size hot dogs, cocktail franks, frankfurts
-  hot dogs: jumbo franks, meat franks, nathans beef, red hots, skinless franks, smokies, viennas
+  hot cross buns: hot x buns; hot dog buns: hotdog rolls
+  hot dogs: ballpark beef, beef franks, bockwurst, bun length hot dogs, bun size hot dogs, cheese dogs
+  hot dogs: chili dogs, cocktail franks, dinner franks, frankfurts, jumbo franks, meat franks, nathans beef
+  hot dogs: polish dogs, red hots, skinless franks, smokies, viennas; hot pockets: stuffed sandwiches
+  hot sauce: cayenne sauce, chamoy, habanero sauce, jalapeno sauce, salsa picante, scotch bonnet sauce, zhoug
   hummus: hummous, humous
-  ice cream: cherry garcia, chunky monkey, frozen custard, frozen dairy dessert, hokey pokey, kulfi
+  ice cream: cherry garcia, chunky monkey, frozen dairy dessert, hokey pokey, homemade vanilla, kulfi
   ice cream: moose tracks, neapolitan, phish food, raspberry ripple
   ice cream cones: cake cones, sugar cones, wafer cones, waffle cones
-  ice pops: bomb pop, freezies, fruit pops, fruit splits, ice blocks, iceblocks, italian ice, paletas
-  ice pops: rocket lollies
-  iced coffee: caffe latte, canned coffee, cappuccino, caramel latte, caramel macchiato, cold coffee
-  iced coffee: doubleshot, iced latte, iced long black, iced mocha, mocha drink, nitro brew
-  iced tea: arnold palmer, green tea drink, ice tea, lemon ice tea, lemon tea drink, oolong drink
-  iced tea: peach ice tea, peach tea, tea lemonade, unsweet tea, unsweetened tea
+  ice pops: bomb pop, freezies, fruit splits, iceblocks, paletas, rocket lollies
+  iced buns: boston bun, cream buns, iced fingers, sally lunn
+  iced coffee: caffe latte, canned coffee, caramel latte, caramel macchiato, cold coffee, doubleshot
+  iced coffee: iced latte, iced long black, iced mocha, mocha drink, nitro brew
+  iced tea: arnold palmer, green tea drink, lemon ice tea, lemon tea drink, oolong drink, peach ice tea
+  iced tea: peach tea, tea lemonade, unsweet tea
   imitation crab: crab delights, crab flakes, kanikama, krab, seafood extender, seafood highlighter
-  imitation crab: seafood sticks
-  indian sweets: burfi, chikki, gajar halwa, kaju katli, laddu, mithai, mysore pak, peda, rasmalai
+  indian sweets: burfi, gajar halwa, kaju katli, laddu, mithai, mysore pak, peda, rasmalai
   instant coffee: blend 43, coffee granules, coffee mix, coffee sachets, nescafe original, rich roast instant
   instant mashed potatoes: potato flakes
   instant noodles: beef flavor noodles, bibim men, bowl noodles, chicken flavor noodles, curry noodles
   instant noodles: instant noodle bowl, kimchi ramen, maggi noodles, masala noodles, mee goreng
-  instant noodles: minute noodles, myun, noodle bowl, noodle cup, noodle soup bowl, ramen cup, ramyeon, ramyun
-  instant noodles: shin black, stir fry ramen, tonkotsu ramen, yakisoba bowl; jam: fruit conserve
+  instant noodles: minute noodles, myun, noodle cup, noodle soup bowl, ramen cup, ramyeon, ramyun, shin black
+  instant noodles: stir fry ramen, tonkotsu ramen, yakisoba bowl; jam: fruit conserve
   jasmine rice: fragrant rice, hom mali, scented rice
   juice: aloe drink, aloe vera drink, apple drink, apple mango drink, breakfast juice, cran apple, cran cherry
   juice: cran grape, cran mango, cran pineapple, cran raspberry, cranberry cocktail, fruit blend juice
   juice: fruit cocktail juice, fruit nectar, grape drink, juice blend, juice cocktail, lychee drink
   juice: mango drink, multivitamin drink, nectar, orange drink, peach nectar, tropical drink, tropical juice
-  kalamata olives: kalamata; kale: kalettes, redbor, tuscan cabbage; kidney beans: rajma, red kidney
-  lamb: lamb backstrap, lamb breast, lamb fillet, lamb knuckles, lamb riblets, lamb ribs, lamb rump
-  lamb chops: forequarter chops, lamb loin chops; lentils: lentil beans
+  kalamata olives: kalamata; kale: kalettes, redbor, tuscan cabbage
+  kebabs: doner, gyro meat, seekh, shish kebab, souvlaki; kidney beans: rajma, red kidney
+  lamb: lamb backstrap, lamb fillet, lamb knuckles, lamb riblets, lamb rump
+  lamb chops: forequarter chops, lamb loin chops; lemon juice: realemon; lentils: lentil beans
   lettuce: artisan lettuce, coral lettuce, fancy lettuce, frillice, frilly lettuce, gourmet lettuce
   lettuce: green leaf, green oak, lollo rosso, oak leaf, oakleaf, red leaf, red oak, salanova
-  lettuce: shredded iceberg, sweet gem; light cream: 18% cream, coffee cream, table cream
-  light soy sauce: superior light soy
+  lettuce: shredded iceberg, sweet gem; light cream: 18% cream, coffee cream
+  light soy sauce: superior light soy; lime juice: realime
+  luncheon meat: chopped pork, deviled ham, flakes of ham, potted meat, treet
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
   mac and cheese: velveeta shells; mangoes: champagne mangoes, honey mangoes
-  margarine: baking spread, butter substitute, soft spread, sunflower spread
+  margarine: baking spread, butter substitute, soft spread; marinade: mojo, mojo criollo
   mashed potatoes: buttery mash, colcannon, creamy mash, mash potatoes
-  meat pie: beef mince pie, butter chicken pie, cheese onion pasty, chicken bake, chicken leek pie
-  meat pie: chicken mushroom pie, curry puffs, jamaican patties, mince cheese pie, party pies
-  meat pie: pepper steak pie, steak ale pie, steak cheese pie, steak gravy pie, steak kidney pie, steak slice
-  meat pie: tourtiere
+  meat pie: butter chicken pie, cheese onion pasty, chicken bake, chicken leek pie, chicken mushroom pie
+  meat pie: curry puffs, jamaican patties, mince cheese pie, pepper steak pie, steak ale pie, steak cheese pie
+  meat pie: steak gravy pie, steak kidney pie, steak slice, tourtiere
   melon: canary melon, casaba, hami, korean melon, piel de sapo, santa claus melon, spanspek, yellow melon
   mexican cheese blend: fiesta blend, mexican blend, mexican four cheese, mexican shredded
   mexican cheese blend: mexican style blend, nacho blend, taco blend, tex mex cheese, tex mex shredded
@@ -268,139 +299,167 @@ export const SHOP_NAMES = parseFoodTable(`
   mints: mint imperials; mixed herbs: herb blend, italian herb blend
   moringa pods: saragva, vegetable drumsticks; mozzarella: pizza mozzarella
   multigrain bread: 12 grain, 21 grain, 7 grain, 9 grain, grain toast, mixed grain, multigrain toast
-  multigrain bread: seeded batch, seeded loaf, soy linseed; mung beans: green gram, moong whole
+  multigrain bread: seeded batch, soy linseed; mung beans: green gram, moong whole
   mushrooms: baby buttons, cup mushrooms, field mushrooms, king trumpet, lions mane, portabellini
   mushrooms: seafood mushrooms, straw mushrooms, swiss browns, white buttons; mustard: frenchs yellow
-  napa cabbage: napa, wombok, wong bok; navy beans: great northern
+  napa cabbage: napa, wong bok; navy beans: great northern
   noodles: ban mian, chow mein noodle, chow mein noodles, hakka noodles, knife cut noodles, konjac noodles
   noodles: lo mein noodles, mee kia, mee pok, mee sua, naengmyeon, pancit, ribbon noodles, shanghai noodles
   noodles: shirataki, singapore noodles, stir fry noodles, straight to wok, wonton noodles, yakisoba
-  noodles: yellow noodles; nuts: nut medley, nut mix, nut selection, party nuts
+  noodles: yellow noodles; nuts: nut medley, nut selection, party nuts
   oat milk: barista oat, oat barista, oat beverage, oat original drink
-  oats: instant oatmeal, jumbo oats, maple brown sugar oatmeal, oat bran, oat sachets, oatlets, overnight oats
-  oats: porridge sachets, scottish oats; oil: blended oil, mustard oil, rice bran oil, soybean oil
+  oats: instant oatmeal, jumbo oats, maple brown sugar oatmeal, oat sachets, oatlets, overnight oats
+  oats: porridge sachets, scottish oats; oil: blended oil, rice bran oil, soybean oil
   okra: ladies finger, lady finger okra, ladys finger; olive oil: olive extra virgin
-  olives: castelvetrano, manzanilla, olive bar
+  olives: castelvetrano, manzanilla, olive bar, pimento stuffed, stuffed queen; omelette: tortilla espanola
   orange juice: orange calcium, orange concentrate, orange juicy bits, orange no pulp, orange pulp free
   orange juice: orange some pulp, orange with bits, squeezed orange; oranges: juice oranges
   pain au chocolat: pain au chocolate; pancake syrup: lite syrup, original syrup, table syrup
   parmesan: parmesan reggiano, parmigiano
   pasta: cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills, pasta spirals
   pasta: pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
-  pasta salad: chicken bacon pasta, couscous salad, pasta pot, tomato basil pasta
-  pasta sauce: arrabbiata, bolognese pasta sauce, four cheese sauce, garden combo, lasagna sauce
-  pasta sauce: mushroom pasta sauce, napoletana, pasta bake sauce, pomodoro sauce, puttanesca, ragu sauce
-  pasta sauce: roasted garlic sauce, stir through, sugo, sunday sauce, tomato basil sauce, tomato herb sauce
-  pasta sauce: tomato mascarpone sauce, traditional sauce, vodka sauce; pasta side dish: pasta sides
-  pastries: almond danish, apple lattice, bear claws, butter tarts, cheese twist, chocolate twist
-  pastries: cinnamon swirl, custard slice, eccles, elephant ears, kolaches, maple pecan plait
-  pastries: pain aux raisins, palmiers, pastel de nata, pecan plait, scrolls, vanilla slice
-  peanut butter: peanut butter spread; pears: beurre bosc
+  pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
+  pasta sauce: amatriciana, arrabbiata, blush sauce, bolognese pasta sauce, chunky garden, four cheese sauce
+  pasta sauce: garden combo, homepride pasta bake, lasagna sauce, meat flavored sauce, mushroom pasta sauce
+  pasta sauce: napoletana, pasta bake sauce, pomodoro sauce, puttanesca, ragu sauce, roasted garlic sauce
+  pasta sauce: rose sauce, stir through, sugo, sunday sauce, tomato basil sauce, tomato chili sauce
+  pasta sauce: tomato garlic sauce, tomato herb sauce, tomato mascarpone sauce, tomato pasta bake sauce
+  pasta sauce: traditional sauce; pasta side dish: knorr pasta, pasta sides
+  pastries: almond danish, apple danish, apple lattice, apple puffs, bear claws, butter tarts, cheese danish
+  pastries: cheese onion rolls, cheese straws pastry, chocolate twist, cinnamon swirl, cream horns
+  pastries: cream slices, croissant almond, custard danish, eccles, elephant ears, fruit lattice, kolaches
+  pastries: kouign amann, kringle, maple pecan plait, palmiers, pecan plait, raspberry crown, scrolls
+  pastries: sfogliatelle, vanilla crown; peanut butter: peanut butter spread; pears: beurre bosc
   pepperoni: pepperoni minis, pepperoni slices, turkey pepperoni; pickled ginger: sushi ginger
   pickles: baby dill, bread butter chips, burger pickles, dill chips, dill pickle spears, dill slices
   pickles: dill spears, dill stackers, dills, garlic dill, gherkins sliced, hamburger dill, kosher dill
   pickles: pickle spears, polish dill, sandwich stackers, sweet gherkins, whole dill, yum yum pickles
-  pickles: zesty dill; pinto beans: pinto
+  pickles: zesty dill
+  pie: banoffee, cream pie, frangipane, galette, key lime pie, lemon meringue, tarte citron, tarte tatin
+  pie: treacle tart; pinto beans: pinto
   pizza: bbq chicken pizza, cheese feast, cheese tomato pizza, crust pizza, deep dish, deep pan
   pizza: four cheese pizza, four meat, hawaiian pizza, margherita, meat feast, meat lovers, party pizza
   pizza: pepperoni passion, quattro formaggi, rising crust, stonebaked pepperoni, stuffed crust, thin crispy
   pizza: thin crust, three meat; pizza rolls: hot pkt, totinos rolls
-  pork: pork bones, pork cheek, pork cushion, pork feet, pork jowl, pork medallions, pork neck bones
-  pork: pork ribeye, pork riblets, pork rump, pork shabu, pork sirloin, pork skin, pork stir fry, pork strips
-  pork: pork trotters; pork belly: belly slices, belly strips, pork rashers, samgyeopsal, side pork
-  pork chops: assorted chops, center cut chops, loin chops, loin steaks, pork cutlets, pork shoulder steaks
-  pork chops: rib chops, sirloin chops; pork ribs: back ribs, country style ribs, side ribs, st louis ribs
+  pork: pork bones, pork cheek, pork cushion, pork feet, pork jowl, pork neck bones, pork ribeye, pork riblets
+  pork: pork rump, pork shabu, pork sirloin, pork skin, pork stir fry, pork strips, pork trotters
+  pork belly: belly slices, belly strips, pork rashers, samgyeopsal, side pork
+  pork chops: assorted chops, center cut chops, loin chops, loin steaks, pork shoulder steaks, rib chops
+  pork chops: sirloin chops; pork ribs: back ribs, country style ribs, side ribs, st louis ribs
   pork sausages: pork apple sausages, pork fennel sausages, pork leek sausages
   pork shoulder: boston butt, pork blade, pork butt roast, pork picnic, pork scotch, pork shoulder blade
   pork shoulder: pork shoulder roast, shoulder butt
   potato chips: all dressed, cheddar sour cream, cheese onion, crinkle crisps, dill pickle chips
-  potato chips: ketchup chips, kettle chips, party ripple, party wavy, potato hoops, potato snacks
-  potato chips: potato sticks, prawn cocktail crisps, ready salted, ridged chips, ripple chips, rippled chips
+  potato chips: ketchup chips, kettle chips, party ripple, party wavy, potato hoops, potato sticks
+  potato chips: prawn cocktail crisps, ready salted, ridged chips, ripple chips, rippled chips
   potato chips: salt malt vinegar, salt vinegar, sea salt vinegar, sour cream onion, variety crisps
   potato chips: wavy chips
   potatoes: brushed potatoes, chat potatoes, creamer potatoes, dutch cream, kerr pinks, little potatoes
   potatoes: maris piper, mini potatoes, miniature potatoes, petite potatoes, queens potatoes, roast potatoes
-  potatoes: roasties, roosters, spuds
-  protein shake: meal replacement, nutrition drink, protein milk, protein smoothie
-  pudding: bread pudding, chocolate dessert, chocolate pots, creamed rice, dessert pots, sponge pudding
-  pudding: sticky toffee, tapioca pudding
+  potatoes: roasties, roosters, spuds; prosciutto: crudo, iberico ham, jamon iberico, jamon serrano, speck
+  protein shake: equate shake, high protein shake, meal replacement, nutrition drink, nutritional shake
+  protein shake: protein milk, protein smoothie
+  pudding: banana pudding, bread butter pudding, bread pudding, chia pudding, chocolate dessert
+  pudding: chocolate pots, christmas pudding, dessert pots, fruit fool, jam roly poly, lemon posset
+  pudding: melt in middle, protein pudding, semolina pudding, sponge pudding, sticky toffee, syrup sponge
+  pudding: tapioca pudding, treacle sponge
   pumpkin: buttercup squash, crown pumpkin, grey pumpkin, jap pumpkin, kent pumpkin, pie pumpkin
   pumpkin: queensland blue, sugar pumpkin; pumpkin purée: libbys pumpkin, pure pumpkin
-  quiche: quiche lorraine
-  ready meal: bangers mash, beef casserole dumplings, bento, burrito bowl, hot food bar, korma rice, meal kit
-  ready meal: roast dinner, salisbury steak, sausage mash, tikka rice; red bell peppers: red sweet peppers
+  pâté: ardennes, brussels pate, cretons, meat paste, potted beef, rillettes, terrine; quiche: quiche lorraine
+  ready meal: baked ziti, bangers mash, beef black bean, beef bourguignon, beef broccoli, beef cannelloni
+  ready meal: beef casserole, beef casserole dumplings, beef dinner, beef hotpot, beef wellington, bento
+  ready meal: burrito bowl, chicken arrabbiata, chicken black bean, chicken cacciatore, chicken casserole
+  ready meal: chicken chasseur, chicken dinner, chicken hotpot, chicken marsala, chicken pasta
+  ready meal: chicken piccata, chili rice, coq au vin, hot food bar, hunters chicken, korma rice, lamb hotpot
+  ready meal: lamb tagine, lancashire hotpot, liver bacon mash, meatballs pasta, mince potatoes
+  ready meal: mongolian beef, power bowl, protein bowl, roast dinner, salisbury steak, sausage casserole
+  ready meal: sausage mash, sesame chicken, spaghetti meatballs, spinach ricotta cannelloni, stuffed shells
+  ready meal: teriyaki bowl, tikka rice, tuna bake, tuna mornay, turkey dinner
+  red bell peppers: red sweet peppers
   red wine: barbera, barolo, beaujolais, bordeaux, bourgogne rouge, cab merlot, cab sauv, cabernet merlot
   red wine: carmenere, chateauneuf, gamay, garnacha, lambrusco, nero davola, pinotage, primitivo, red blend
   red wine: valpolicella, vino tinto
   rice: broken rice, calrose, golden sella, idli rice, matta rice, medium grain, parboiled, pilau rice, ponni
   rice: ready rice, sona masoori, sona masuri, steamed rice
-  rice mix: knorr sides, rice sides, risotto, spanish rice, yellow rice
+  rice mix: knorr sides, rice sides, spanish rice, yellow rice
   rice noodles: banh pho, bee hoon, bihon, ho fun, hor fun, kway teow, pad thai noodles, pho noodles
-  rice noodles: rice sticks, sevai; roasted red peppers: roasted bell peppers, roasted red bell peppers
-  rosé: white zinfandel, zinfandel rose; round steak: bottom round, eye round, top round
+  rice noodles: rice sticks, sevai; roasted red peppers: roasted red bell peppers; rosé: zinfandel rose
+  round steak: bottom round, eye round, top round
   salad dressing: coleslaw dressing, green goddess, honey mustard dressing, poppyseed dressing
   salad dressing: sesame dressing, thousand island
-  salad greens: arugula blend, baby greens, baby leaf, baby leaves, babyleaf, babyleaf salad, bistro salad
-  salad greens: butter blend, butterhead salad, chef salad, cobb salad, crispy salad, crunchy salad
-  salad greens: field greens, fifty fifty blend, garden salad, herb salad, house salad, iceberg salad
-  salad greens: italian salad, italian style salad, leaf mix, leaf salad, leafy mix, leafy salad
-  salad greens: lettuce blend, mixed leaf, mixed salad, power greens, rainbow salad, romaine blend, salad bar
-  salad greens: salad blend, salad bowl, santa fe salad, side salad, spinach arugula, spinach rocket
-  salad greens: spring salad, super greens, supergreens, sweet crunchy salad, tender greens, veggie lovers
+  salad greens: american blend, arcadian, arugula blend, baby leaf, baby leaves, baby spring, babyleaf
+  salad greens: babyleaf salad, bistro salad, butter blend, butterhead salad, chef salad, classic iceberg
+  salad greens: cobb salad, crispy salad, cruciferous crunch, crunchy salad, field greens, fifty fifty blend
+  salad greens: four leaf, garden salad, half half salad, herb salad, house salad, iceberg salad
+  salad greens: italian blend salad, italian salad, italian style salad, leaf mix, leaf salad, leafy mix
+  salad greens: leafy salad, lettuce blend, mediterranean salad, mixed salad, peppery salad, power greens
+  salad greens: rainbow salad, romaine blend, salad bag, salad bar, salad blend, salad bowl, santa fe salad
+  salad greens: side salad, spinach arugula, spinach rocket, spring salad, super greens, supergreens
+  salad greens: sweet crunchy salad, sweet leaf, tender greens, veggie lovers, very veggie
   salad kit: asian chopped, avocado ranch kit, caesar bowl, caesar kit, caesar salad, chopped kit
   salad kit: chopped salad, dill pickle kit, southwest chopped, sunflower crunch, sweet kale
   salami: cervelat, danish salami, finocchiona, fuet, hungarian salami, milano salami, pepperoni salami
   salami: saucisson, twiggy sticks; salmon: salmon belly, salmon darnes, salmon portions, salmon side
   salsa: chunky salsa, restaurant style salsa, salsa roja; salt: salt grinder
-  sandwich: all day breakfast, bacon egg cheese, bacon lettuce tomato, banh mi, biscuit sandwich, blt
-  sandwich: breakfast triple, caesar wrap, cheese onion sandwich, cheese ploughmans, cheese toastie
-  sandwich: chicken bacon sandwich, chicken bacon sub, chicken bacon wrap, chicken caesar wrap, chicken club
-  sandwich: chicken mayo, chicken salad sandwich, chicken triple, club sandwich, club wrap, croissant sandwich
-  sandwich: deli sub, egg bacon sandwich, egg cress, egg mayo, falafel wrap, ham cheese sandwich
-  sandwich: ham cheese wrap, ham mustard sandwich, ham sub, hoisin duck wrap, hoisin wrap, italian sub
-  sandwich: just ham, panini, ploughmans sandwich, prawn mayo, sausage biscuit, sausage egg cheese
-  sandwich: southern fried wrap, tuna cucumber, tuna mayo, tuna sweetcorn, turkey club, turkey sub
-  sandwich: turkey wrap, veggie wrap; sandwich cookies: duplex cremes, sandwich creme cookies, sandwich cremes
+  sandwich: all day breakfast, bacon egg cheese, bacon lettuce tomato, bacon muffin, banh mi, biscuit sandwich
+  sandwich: blt, breakfast roll, breakfast triple, caesar wrap, cheese onion sandwich, cheese pickle
+  sandwich: cheese ploughmans, cheese toastie, cheesesteak, chicken bacon sandwich, chicken bacon sub
+  sandwich: chicken bacon wrap, chicken baguette, chicken caesar wrap, chicken club, chicken fillet roll
+  sandwich: chicken mayo, chicken salad sandwich, chicken stuffing sandwich, chicken sweetcorn
+  sandwich: chicken tender sub, chicken triple, club sandwich, club wrap, croissant sandwich, croque monsieur
+  sandwich: cuban sandwich, deli sub, egg bacon sandwich, egg cress, egg mayo, egg salad sandwich
+  sandwich: falafel wrap, ham cheese baguette, ham cheese sandwich, ham cheese wrap, ham mustard sandwich
+  sandwich: ham sub, ham swiss, hoisin duck wrap, hoisin wrap, italian sub, just ham, meatball sub
+  sandwich: philly cheesesteak, pinwheels, ploughmans sandwich, prawn mayo, salmon cucumber
+  sandwich: sausage egg cheese, sausage muffin, southern fried wrap, sweet chili wrap, tuna cucumber
+  sandwich: tuna mayo, tuna sub, tuna sweetcorn, turkey club, turkey provolone, turkey sub
+  sandwich cookies: duplex cremes, sandwich creme cookies, sandwich cremes
+  sauce mix: au jus, bolognese mix, chasseur mix, cheese sauce mix, chili con carne mix, cook in bag
+  sauce mix: cottage pie mix, hotpot mix, meal base, meatloaf mix, shepherds pie mix, sloppy joe mix, stew mix
+  sauce mix: stroganoff mix, white sauce mix
   sausages: beef sausages, braaiwors, cheese kransky, cocktail sausages, hot links, jumbo sausages, kransky
   sausages: linguica, longaniza, merguez, pigs blankets, pork links, precooked sausages, sausage chub
   sausages: sausage coil, sizzlers, snags, thick pork, thick sausages, thin pork, thin sausages, wors
-  seaweed snacks: crispy seaweed, roasted laver, seasoned laver, seasoned seaweed; sesame oil: pure sesame
+  saveloys: cheerios cocktail, cocktail saveloys, little boys; schnitzel: chicken parma, crumbed steak
+  scotch eggs: picnic eggs, savoury eggs, snack eggs
+  seafood mix: marinara mix, seafood marinara, seafood medley, seafood selection
+  seaweed snacks: crispy seaweed, roasted laver, seasoned laver; sesame oil: pure sesame
   shallots: echalion, eschalots
   shrimp: banana prawns, cocktail shrimp, easy peel shrimp, headless shrimp, prawn cutlets, shrimp ring
   shrimp: vannamei; silken tofu: egg tofu, japanese tofu, smooth tofu, soon tofu
   sirloin steak: ny strip, strip loin; skim milk: calci trim, nonfat milk, trim milk
-  skirt steak: flap meat, flap steak
+  skirt steak: flap meat, flap steak; smoked salmon: gravadlax, gravlax, hot smoked salmon, nova salmon
   smoked sausage: beef smoked sausage, cabanossi sausage, garlic sausage, kabana, kolbassa, little smokies
   smoked sausage: polish kielbasa, rookworst, turkey kielbasa; snack bars: bar, chewy bar
-  snack cakes: brownie bites, cake slices, creme pies, cupcakes creme, fairy cakes, honey buns
-  snack cakes: mini rolls chocolate, nutty bars, oatmeal cream, oatmeal creme, swiss cake rolls
-  snack cakes: viennese fingers; snack mix: boondi, chakri, chivda, gathiya, murukku, sev
-  soda: cherryade, creaming soda, diet orange, fizzy orange, lemon lime bitters, orange crush, orangeade
-  soda: sarsaparilla, soda pop, sparkling orange; soda bread: brown soda, soda farls
-  soup: bisque, broccoli cheddar soup, chicken rice soup, cock a leekie, cup soup, hot sour soup
-  soup: italian wedding, leek potato, pea ham, scotch broth, soup bar, tomato basil soup
-  sour cream: crema mexicana
-  sourdough: sourdough batard, sourdough bloomer, sourdough boule, sourdough cob, sourdough loaf
+  snack cakes: brownie bites, cake slices, creme pies, cupcakes creme, fairy cakes, mini rolls chocolate
+  snack cakes: nutty bars, oatmeal cream, oatmeal creme, swiss cake rolls, viennese fingers
+  snack mix: boondi, chakri, chivda, gathiya, murukku, sev
+  soda: american dry, birch beer, bitter lemon, cherryade, creaming soda, diet orange, dry ginger
+  soda: elderflower presse, fizzy orange, italian soda, lemon lime bitters, orange crush, orangeade
+  soda: prebiotic soda, sarsaparilla, shandy, soda pop, sparkling orange; soda bread: brown soda, soda farls
+  soup: bisque, broccoli cheddar soup, chicken rice soup, cock a leekie, hot sour soup, italian wedding
+  soup: leek potato, pea ham, soup bar, tomato basil soup; sour cream: crema mexicana
+  sourdough: sourdough batard, sourdough bloomer, sourdough boule, sourdough cob
   soy milk: soy beverage, soy original drink, soya bean drink, soya bean milk, soya light, soya sweetened
   soy milk: soya unsweetened, soybean milk; soy sauce: liquid aminos
-  sparkling water: carbonated water, flavored water, infused water, mineral water sparkling
-  sparkling water: sparkling beverage, sparkling mineral water; sparkling wine: brut
-  spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
+  sparkling water: infused water, mineral water sparkling, sparkling beverage; sparkling wine: brut
+  spice mix: complete seasoning, dry rub, greek seasoning, season all, seasoning blend, seasoning mix
+  spice mix: seasoning salute; spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
   squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri
   steak: bbq steak, beef medallions, blade steak, cap steak, carne asada, chuck eye, club steak, denver steak
   steak: flat iron, frying steak, hanger steak, minute steak, oyster blade, peppered steak, petite sirloin
   steak: picanha, quick fry steak, ranch steak, sandwich steak, sizzle steak, swiss steak, tenderised steak
-  steak: top blade
-  stewing beef: beef chunks, beef cubes, beef stew, casserole beef, casserole steak, diced beef, shin beef
-  stewing beef: stew beef, stir fry beef; stewing lamb: lamb stew
+  steak: top blade; steak seasoning: montreal steak, steak rub, steak spice; stew: brunswick stew, irish stew
+  stewing beef: beef casserole steak, beef chunks, beef cubes, beef for stew, beef stew, braising beef
+  stewing beef: casserole beef, casserole steak, chuck diced, gravy beef, shin beef, stew beef, stir fry beef
+  stewing lamb: lamb stew
   stir-fry sauce: bulgogi sauce, chow mein sauce, general tso sauce, honey garlic sauce, kung pao sauce
-  stir-fry sauce: orange sauce, pad thai sauce, szechuan sauce, wok sauce; stir-fry vegetables: stir fry
-  stock cubes: beef base, broth base, chicken base, chicken powder, stock concentrate, stock melts
-  stock cubes: stock powder; string cheese: string mozzarella; sugar: raw sugar
-  sushi: california roll, dragon roll, gimbap, hand roll, kimbap, maki, nigiri, onigiri, rainbow roll
-  sushi: salmon roll, spicy tuna roll; sweet potatoes: boniato, camote, garnet yams, jewel yams, satsumaimo
-  swordfish: swordfish steaks; taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff
-  tater tots: tots
+  stir-fry sauce: orange sauce, pad thai sauce, szechuan sauce, wok sauce
+  stock cubes: beef base, broth base, chicken powder, stock melts; string cheese: string mozzarella
+  sugar: raw sugar
+  sushi: dragon roll, gimbap, hand roll, kimbap, maki, nigiri, onigiri, rainbow roll, salmon roll
+  sweet potatoes: boniato, camote, garnet yams, jewel yams, satsumaimo; swordfish: swordfish steaks
+  taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff; tater tots: tots
   tea: assam, ceylon blend, darjeeling, decaf bags, english breakfast, everyday tea, genmaicha, gold tea
   tea: hojicha, irish breakfast, masala tea, orange pekoe, original blend tea, pekoe, pu erh, red label
   tea: sencha; teriyaki sauce: soyaki, teriyaki marinade; toaster pastries: toaster tarts
@@ -409,24 +468,24 @@ export const SHOP_NAMES = parseFoodTable(`
   tomatoes: slicing tomatoes, tasti lee
   tortilla chips: cantina chips, cool ranch, corn dippers, corn tortilla chips, nacho cheese chips
   tortilla chips: nacho chips, restaurant style chips, restaurant tortilla, rolled corn tortilla
-  tortilla chips: rolled tortilla, tortilla rounds, tortilla strips, tortilla triangles, totopos
-  tortilla chips: white corn rounds
+  tortilla chips: rolled tortilla, tortilla rounds, tortilla triangles, totopos, white corn rounds
   tortillas: burrito tortillas, carb balance, fajita tortillas, flour burrito, mini wraps, plain wraps
   tortillas: seeded wraps, soft taco, spinach wraps, street taco tortillas, white wraps, wholemeal wraps
   trail mix: cashew cranberry mix, fruit nut mix, gorp, monster mix, mountain mix, omega mix, scroggin
-  trail mix: student mix, trek mix; tuna: tuna oil
-  turkey: turkey drumsticks, turkey steaks, turkey tenderloin, turkey thighs, turkey wings; turmeric: haldi
+  trail mix: student mix, trek mix; tuna: tuna oil; turkey: turkey steaks, turkey tenderloin; turmeric: haldi
   vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free; vegan mayonnaise: vegenaise
-  vegetables: casserole vegetables, mediterranean vegetables, mirepoix, prepared vegetables
-  vegetables: roasting vegetables, root vegetables, soup vegetables, vegetable blend, vegetable medley
-  vegetables: vegetable selection, vegetable tray, veggie tray, winter vegetables
-  vegetarian sausages: meat free sausages, plant sausages, veggie dogs, veggie links
+  vegetable curry: aloo gobi, bombay aloo, channa masala, chickpea curry, dal makhani, malai kofta, tarka dal
+  vegetable curry: vegetable jalfrezi, vegetable korma
+  vegetables: broccoli carrots, broccoli cauliflower, cabbage leek, carrot cauliflower broccoli, carrot swede
+  vegetables: casserole vegetables, chargrilled vegetables, crudites, fajita vegetables, grilling vegetables
+  vegetables: mediterranean vegetables, mirepoix, prepared vegetables, rainbow vegetables, roasting vegetables
+  vegetables: root vegetables, soup pack, soup vegetables, stew pack, vegetable bag, vegetable blend
+  vegetables: vegetable medley, vegetable selection, vegetable tray, veggie tray, winter vegetables
+  vegetarian sausages: plant sausages, veggie dogs, veggie links
   veggie burgers: beyond burger, black bean patties, garden burgers, impossible burger, plant burgers
-  veggie burgers: quinoa burgers, veggie patties; venison: venison steaks; vinaigrette: balsamic dressing
-  vine tomatoes: cluster tomatoes, tov, truss tomatoes
-  waffles: belgian waffles, liege waffles, toaster waffles
-  watermelon: personal melon, seedless melon, sugar baby, water melon
-  waxy potatoes: gold potatoes, yellow potatoes; wheat biscuits: wheat bisks
+  veggie burgers: quinoa burgers, veggie patties; venison: venison steaks; vienna sausages: armour vienna
+  vine tomatoes: cluster tomatoes, tov; waffles: belgian waffles, liege waffles, toaster waffles
+  watermelon: personal melon, seedless melon, water melon; wheat biscuits: wheat bisks
   white bread: classic white bread, pain blanc, sandwich white, sliced pan, soft white bread, supersoft white
   white bread: toastie pan, toastie white, white bloomer, white loaf, white pan, white sandwich loaf
   white bread: white sliced loaf, white tin, white toast
@@ -435,14 +494,14 @@ export const SHOP_NAMES = parseFoodTable(`
   whole chicken: bone in whole chicken, butterflied chicken, chicken fryer, chicken roaster
   whole chicken: oven ready chicken, roasting chicken, spatchcock chicken, spring chicken, whole bird
   whole chicken: whole fryer, young chicken
-  whole milk: 3% milk, blue top, full cream, full fat milk, homo milk, homogenized milk, milk vitamin d
-  whole milk: standard milk, vitamin d milk, whole vitamin d
+  whole milk: 3% milk, blue top, full cream, homo milk, milk vitamin d, standard milk, vitamin d milk
+  whole milk: whole vitamin d
   whole wheat bread: 100% wheat, 100% whole wheat, brown loaf, brown pan, honey wheat, sandwich wheat
-  whole wheat bread: wheat bread, wheat toast, wheatmeal, wholemeal loaf, wholemeal medium, wholemeal sandwich
+  whole wheat bread: wheat toast, wheatmeal, wholemeal loaf, wholemeal medium, wholemeal sandwich
   whole wheat bread: wholemeal thick, wholemeal toast, wholewheat loaf
   whole wheat flour: white whole wheat flour; whole wheat pasta: wholemeal pasta
-  wholegrain mustard: coarse ground mustard, old style mustard, stone ground mustard, stoneground mustard
+  wholegrain mustard: coarse ground mustard, old style mustard, stoneground mustard
   yogurt: amasi, crunch corner, curd yogurt, desi dahi, fruit bottom, fruit corner, kids yogurt, yogurt cups
-  yogurt: yogurt parfait, yogurt pouches, yogurt tub, yogurt tubes; yorkshire puddings: yorkshire puds
-  zucchini: baby marrow, calabacita, green squash, grey squash, italian squash, mexican squash
+  yogurt: yogurt parfait, yogurt pouches, yogurt tub; yorkshire puddings: bessies york, yorkshire puds
+  zucchini: baby marrow, calabacita, italian squash, mexican squash
 `);
