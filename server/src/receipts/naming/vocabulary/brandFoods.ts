@@ -6,11 +6,14 @@ export const BRAND_FOODS = parseFoodTable(`
   baby food: beech nut, cow gate, ellas kitchen, gerber, happy baby, heinz baby, hipp organic, kiddylicious
   baby food: little bellies, little spoon, once upon a farm, only organic, organix, plum organics, purity baby
   baby food: raffertys garden, squish; baby formula: aptamil, enfamil, karicare, kendamil, similac, sma
+  bacon: black label bacon, hormel black label, hormel blk lbl, wright brand
   bagels: abes bagels, einstein bros, lenders, new york bakery, ny bakery
-  baked beans: branston beans, grillin beans, heinz beanz, showboat, van camps; baking mix: bisquick
-  baking powder: calumet, clabber girl, rumford
-  barbecue sauce: blues hog, bulls eye, diana sauce, g hughes, head country, jack daniels sauce
-  barbecue sauce: kc masterpiece, open pit, reggae reggae, sb rays, sticky fingers, stubbs, sweet baby rays
+  baked beans: branston beans, grillin beans, heinz beanz, showboat, van camps
+  baking chocolate: cadbury melts, candiquik, nestle melts, plaistowe, scotbloc; baking mix: bisquick
+  baking powder: calumet, clabber girl, rumford, sure to rise
+  barbecue sauce: blues hog, bulls eye, cattlemens, diana sauce, g hughes, head country, jack daniels sauce
+  barbecue sauce: kc masterpiece, open pit, reggae reggae, sb rays, sbr, sticky fingers, stubbs
+  barbecue sauce: sweet baby rays, swt baby ray
   beer: allagash, amstel, asahi, athletic brewing, balter, bass ale, beamish, beavertown, becks
   beer: bells two hearted, birra moretti, birra peroni, bishops finger, bitburger, black label beer, blue moon
   beer: boddingtons, brewdog, bud ice, bud light, bud lt, budvar, budweiser, busch, busch lt, camden, carling
@@ -55,9 +58,12 @@ export const BRAND_FOODS = parseFoodTable(`
   bread: schwebels, seed sensations, silver hills, stonemill bread, stroehmann, sunbeam, sunblest, t top
   bread: tip top, tuscan pane, veda bread, village hearth, warbs, warburtons, wholesome harvest, wonder bread
   bread: wonder white; bread rolls: kings hawaiian, martins potato, rhodes rolls, sister schubert
+  breadcrumbs: progresso bread crumbs, progresso crumbs, progresso panko
   breaded fish: donegal catch, mrs pauls, youngs chip shop, youngs gastro; breakfast biscuits: belvita
-  brown sauce: chef sauce, daddies, yr sauce; burgers: bubba, bubba burger, rustlers, white castle
-  burritos: el monterey, jose ole, reds burrito
+  breakfast sandwich: jd biscuit, jd croissant, jd delights, jimmy dean delights
+  brown sauce: chef sauce, daddies, yr sauce
+  brownie mix: bc brownie, bc fudge, ghir brownie, ghirardelli brownie
+  burgers: bubba, bubba burger, rustlers, white castle; burritos: el monterey, jose ole, reds burrito
   butter: challenge, connacht gold, dairygold, kerrygold butter, lurpak, nordpak, norpak, plugra
   butter: president butter, scs butter, tararua butter, vital farms butter, western star, westgold
   cajun seasoning: slap ya mama, tony chachere; cake: colin caterpillar, colin the caterpillar
@@ -102,45 +108,52 @@ export const BRAND_FOODS = parseFoodTable(`
   cereal: wheaties, wheetos
   cheddar: charleville, cheer tasty, coastal cheddar, colliers, kilmeaden, mclelland, wexford, wyke farms
   cheese: alouette, amooza, apetina, applewood cheese, athenos, babybel, balderson, beechers, bega, belgioioso
-  cheese: bellavitano, borden singles, bothwell, boursin, cacique, calvita, castello, castello blue, cathedral
-  cheese: cathedral city, cheer, cheestrings, cracker barrel cheese, cracker cuts, crkr brl, crystal farms
-  cheese: dairylea, davidstow, dodoni, dubliner, frigo, galbani, heluva cheese, ilchester, ile de france
-  cheese: ivanhoe, kapiti, kaukauna, kerrygold cheese, king island, la vache, laughing cow, leerdammer, lemnos
-  cheese: mainland cheese, mersey valley, mini babybel, oka cheese, perfect italiano, pilgrims choice, polly o
-  cheese: port salut, puhoi, rolling meadow, rondele, saint agur, sargento, sartori, seriously strong
-  cheese: snowdonia, south cape, stella cheese, tasmanian heritage, tre stelle
+  cheese: bellavitano, borden singles, bothwell, boursin, cacique, calvita, castello, castello blue, cath city
+  cheese: cathedral, cathedral city, cheer, cheestrings, cracker barrel cheese, cracker cuts, crkr brl
+  cheese: crystal farms, dairylea, davidstow, dodoni, dubliner, frigo, galbani, heluva cheese, ilchester
+  cheese: ile de france, ivanhoe, kapiti, kaukauna, kerrygold cheese, king island, la vache, laughing cow
+  cheese: leerdammer, lemnos, lghng cow, mainland cheese, mersey valley, mini babybel, oka cheese
+  cheese: perfect italiano, pilgrims choice, polly o, port salut, puhoi, rolling meadow, rondele, saint agur
+  cheese: sarg, sargento, sartori, seriously strong, snowdonia, south cape, srgnt, stella cheese
+  cheese: tasmanian heritage, tre stelle, velveeta loaf
   cheese crackers: cheddar bunnies, cheez it, cheeze it, goldfish, mini cheddars, moon cheese, parm crisps
   cheese crackers: penguin crackers, whisps
   cheese puffs: andy capp, bamba, burger rings, cheesy puffs, cheez balls, cheez doodles, cheezels, cheezies
   cheese puffs: chesters, flamin hot, frazzles, funyuns, ghost pops, hawkins, hippeas, hot cheetos, hot fries
   cheese puffs: jax puffs, johnnies, kurkure, monster munch, nik naks, pirates booty, puffcorn, quavers
   cheese puffs: rashuns, space raiders, super ring, tangy toms, toobs, twisties, wotsits
+  cheese sauce: tostitos queso
   cheese snacks: bal breaks, balanced breaks, bega stringers, cheese dippers, cheese heads, dairylea dunkers
   cheese snacks: ficello, strings things; cheese spread: cheez whiz, easy cheese, primula
-  chewing gum: airwaves, big league chew, bubble yum, bubblicious, dentyne, doublemint, excel gum, extra gum
-  chewing gum: five gum, hubba, hubba bubba, juicy fruit, orbit, stride gum, trident, wrigleys
+  cherry tomatoes: naturesweet
+  chewing gum: airwaves, big league chew, bubble yum, bubblicious, dentyne, doublemint, eclipse gum, excel gum
+  chewing gum: extra gum, extra ice, extra white, five gum, hubba, hubba bubba, juicy fruit, mentos gum, orbit
+  chewing gum: pur gum, stride gum, trident, trident layers, wrigley extra, wrigleys
   chicken nuggets: anytizers, dino buddies; chili oil: lao gan ma
   chocolate: aero, aero bar, after eight, almond joy, alter eco, andes mints, baby ruth, bar one, barkthins
   chocolate: beacon slab, big turk, black magic, boost bar, bounty bar, bournville, brookside, buncha crunch
-  chocolate: butterfinger, cad, cad dm, cadbury, cadbury heroes, cadburys, caramac, caramello, caramilk
-  chocolate: caramilk bar, cdby, celebrations, cherry ripe, choc orange, choceur, chocolate orange, chocolove
-  chocolate: chokito, chomp bar, chunky kit kat, coffee crisp, creme egg, crispy crunch, crunch bar, crunchie
-  chocolate: crunchie rocks, curly wurly, daim, dairy box, dairy milk, darrell lea, divine chocolate
-  chocolate: double decker, dove choc, dove promises, eat more, endangered species, feastables, ferrero
-  chocolate: ferrero collection, ferrero rocher, fin carre, flake bar, freddo, freia, frys turkish
-  chocolate: furry friends, fuse bar, galaxy, ghirardelli, ghrdl, giant buttons, glosette, godiva
-  chocolate: green blacks, guylian, heath bar, hershey kisses, hersheys, hrshy, hu chocolate, hu kitchen
-  chocolate: jd gross, junior mints, kinder, kinder bueno, kinder joy, kinder surprise, kit kat, krackel
-  chocolate: lilys, lindor, lindt, lindt lindor, lion bar, lndr, lunch bar, maltesers, mars bar, matchmakers
-  chocolate: milk duds, milk tray, milka, milky bar, milky way, milkybar, milkyway, mini eggs, minstrels
-  chocolate: mister choc, montezumas, moro bar, moser roth, mounds, mr big, mr goodbar, mr tom, musketeers
-  chocolate: nestle crunch, oh henry, old gold, payday, peppermint crisp, perky nana, picnic bar, pinky bar
-  chocolate: pot of gold, pound plus, quality street, raffaello, raisinets, reeses pieces, revels, riesen
-  chocolate: ripple bar, ritter sport, rolo, roses choc, roses tub, russell stover, sanders caramels
-  chocolate: schogetten, scorched almonds, sees candies, skor, smarties, snickers, star bar, take five, terrys
-  chocolate: tex bar, theo chocolate, thorntons, timeout, titan bar, toblerone, toffee crisp, toffee crisp bar
-  chocolate: toffifee, tonys chocolonely, topic bar, tv bar, twirl, twix, violet crumble, walnut whip
-  chocolate: whatchamacallit, whittakers, whoppers, wispa, wispa gold, wunderbar, york patties, yorkie
+  chocolate: butterfinger, cad, cad dm, cadb, cadbury, cadbury heroes, cadbury roses, cadburys, caramac
+  chocolate: caramello, caramilk, caramilk bar, cdby, celebrations, cherry ripe, choc orange, choceur
+  chocolate: chocolate orange, chocolove, chokito, chomp bar, chunky kit kat, clinkers, coffee crisp
+  chocolate: creme egg, crispy crunch, crunch bar, crunchie, crunchie rocks, curly wurly, daim, dairy box
+  chocolate: dairy milk, darkmilk, darrell lea, divine chocolate, double decker, dove choc, dove dark
+  chocolate: dove milk, dove promises, eat more, endangered species, feastables, ferrero, ferrero collection
+  chocolate: ferrero rocher, fin carre, flake bar, freddo, freia, frys turkish, furry friends, fuse bar
+  chocolate: galaxy, ghir squares, ghirardelli, ghrdl, giant buttons, glosette, godiva, green blacks, guylian
+  chocolate: hazella, heath bar, hersh, hershey kisses, hershey nuggets, hersheys, hrshy, hu chocolate
+  chocolate: hu kitchen, jd gross, junior mints, kinder, kinder bueno, kinder joy, kinder surprise, kit kat
+  chocolate: kitkat chunky, krackel, lilys, lindor, lindt, lindt excellence, lindt lindor, lion bar, lndr
+  chocolate: lunch bar, maltesers, maltsr, mars bar, matchmakers, milk duds, milk tray, milka, milky bar
+  chocolate: milky way, milky way minis, milkybar, milkyway, mini eggs, mini rolos, minstrels, mister choc
+  chocolate: montezumas, moro bar, moser roth, mounds, mr big, mr goodbar, mr tom, musketeers, nestle crunch
+  chocolate: oh henry, old gold, payday, peppermint crisp, perky nana, picnic bar, pinky bar, pot of gold
+  chocolate: pound plus, quality street, raffaello, raisinets, reeses pieces, revels, riesen, ripple bar
+  chocolate: ritter sport, rolo, roses choc, roses tub, russell stover, sanders caramels, schogetten
+  chocolate: scorched almonds, sees candies, skor, smarties, snickers, snkrs, star bar, take five, terrys
+  chocolate: tex bar, theo chocolate, thorntons, timeout, timeout wafer, titan bar, toblerone, toblerone milk
+  chocolate: toffee crisp, toffee crisp bar, toffifee, tonys chocolonely, topic bar, tv bar, twirl
+  chocolate: twirl bites, twix, violet crumble, walnut whip, whatchamacallit, whit creamy, whittakers
+  chocolate: whoppers, wispa, wispa gold, wunderbar, york patties, yorkie
   chocolate biscuits: breakaway, cadbury fingers, cadbury snack, choco leibniz, club biscuit
   chocolate biscuits: extremely chocolatey, mcvities club, seal bars
   chocolate milk: chocomel, milo rtd, nesquik rtd, primo choc, yoohoo
@@ -162,69 +175,83 @@ export const BRAND_FOODS = parseFoodTable(`
   coffee creamer: intl delight, intl dlght, natural bliss, nutpods
   coffee pods: dolce gusto, expressi, keurig, nespresso, pacific bold, summit roast, tassimo
   coffee syrup: davinci, monin, skinny syrups, torani
-  cola: cherry coke, coca cola, cocacola, coke, coke classic, coke diet, coke no sugar, coke zero, diet coke
-  cola: diet rite, dt coke, dt pepsi, freeway cola, pepsi, pepsi max, rc cola, sams cola, summit cola
-  cola: tab cola; cold brew: stok; condensed milk: eagle brand, la lechera; cookie dough: toll house dough
-  cookies: archway, arnotts kingston, bahlsen, bakers biscuits, bakers tennis, barnums, belmont, biscoff
-  cookies: biscolata, biscuiteers, blue riband, bn biscuits, border biscuits, bourbon biscuit, britannia
-  cookies: butter biscuits, cameo cremes, chessmen, chips ahoy, chips deluxe, chips more, chit chat
-  cookies: chocolate monte, cookie time, crawfords, crinkle crunch, dads cookies, dare cookies, dare ultimate
-  cookies: dark fantasy, delta cream, dunkaroos, eet sum mor, el fudge, elite tea cakes, enjoy life
-  cookies: ernest adams, famous amos, farmbake, fig newtons, foxs, foxs crunch, foxs viennese, fudge stripes
-  cookies: fudgee o, gamesa, gingernuts, go ahead biscuit, good day, grandmas, griffins, heavenly hunks
-  cookies: hello panda, hide seek, highland shortbread, hob nobs, hobnobs, iced vovo, jacobs mikado
-  cookies: jammie dodgers, joe joes, julies, kimberley, koala march, kooky, krackjack, krispie biscuits
-  cookies: le petit ecolier, leclerc, leibniz, lemon creams, loacker, lofthouse, lorna doone, lotus biscoff
-  cookies: lu biscuits, mallomars, mallowpuffs, marie biscuit, maryland, mcvities, mikado, milano, milk bikis
-  cookies: milk bikkies, mint slice, monte carlo, mothers cookies, newtons, nice biscuit, nilla, nutter butter
+  cola: cf diet coke, cherry coke, coca cola, cocacola, coke, coke btl, coke classic, coke diet, coke mini
+  cola: coke no sugar, coke zero, coke zro, diet coke, diet pepsi, diet rite, dt coke, dt cola, dt pepsi
+  cola: freeway cola, mexican coke, pepsi, pepsi max, pepsi wild, rc cola, sams cola, summit cola, tab cola
+  cola: wild cherry pepsi; cold brew: stok; condensed milk: eagle brand, la lechera
+  cooked chicken: grilled ready, grld rdy, perdue short cuts; cookie dough: toll house dough
+  cookies: archway, arnotts kingston, b ready, bahlsen, bakers biscuits, bakers tennis, balocco, barnums
+  cookies: belmont, belvita bites, biscoff, biscoff cookies, biscolata, biscuiteers, blue riband, bn biscuits
+  cookies: bonne maman tartlets, border biscuits, bourbon biscuit, britannia, butter biscuits, cameo cremes
+  cookies: cheryls, chessmen, chips ahoy, chips deluxe, chips more, chit chat, chocolate monte, cookie time
+  cookies: crawfords, crinkle crunch, dads cookies, dare cookies, dare ultimate, dark fantasy, delta cream
+  cookies: dunkaroos, eet sum mor, el fudge, elite tea cakes, enjoy life, ernest adams, famous amos, farmbake
+  cookies: fig newtons, foxs, foxs crunch, foxs viennese, fudge stripes, fudgee o, gamesa, gingernuts
+  cookies: go ahead biscuit, good day, grandmas, griffins, gullon maria, heavenly hunks, hello panda
+  cookies: hide seek, highland shortbread, hob nobs, hobnobs, iced vovo, jacobs mikado, jammie dodgers
+  cookies: joe joes, julies, keebler fudge, kimberley, koala march, kooky, krackjack, krispie biscuits
+  cookies: lazzaroni, le petit ecolier, leclerc, leibniz, lemon creams, loacker, lofthouse, lorna doone
+  cookies: lotus biscoff, lu biscuits, mallomars, mallowpuffs, marie biscuit, maryland, mcvities, mikado
+  cookies: milano, milk bikis, milk bikkies, mint slice, monte carlo, mothers cookies, mrs fields
+  cookies: mulino bianco, murray cookies, newtons, nice biscuit, nilla, nutella biscuits, nutter butter
   cookies: nuttikrust, oreo, parle, parle g, partake, party rings, pc decadent, pecan sandies, peek freans
-  cookies: penguin, pepero, pepperidge milano, pirate cookies, pirouette, pocky, rich tea, rocky bar
-  cookies: romany creams, scotch finger, shrewsbury, squiggles, stauffers, sultana pasties, sunfeast, tates
-  cookies: teddy grahams, teevee snacks, tennis biscuits, tim tam, tiny teddy, toffee pops, toffypops
-  cookies: tunnocks, tunnocks teacakes, venetian biscuit, vienna fingers, viennese whirls, viscount
-  cookies: viva puffs, voortman, wagon wheels, walkers shortbread, whippet, yan yan; cooking spray: frylight
+  cookies: penguin, pepero, pepperidge milano, pirate cookies, pirouette, pirouline, pocky, rich tea
+  cookies: rocky bar, romany creams, sandies, scotch finger, shrewsbury, squiggles, st michel, stauffers
+  cookies: sultana pasties, sunfeast, tates, teddy grahams, teevee snacks, tennis biscuits, tim tam
+  cookies: tiny teddy, toffee pops, toffypops, tunnocks, tunnocks teacakes, venetian biscuit, vienna fingers
+  cookies: viennese whirls, viscount, viva puffs, voortman, wagon wheels, walkers shortbread, whippet, yan yan
+  cooking spray: frylight
   cordial: belvoir, bickfords, bottlegreen, brookes, cottees, jucee, miwadi, oros, ribena, robinsons, robs
   cordial: rooh afza, sunquick, vimto; corn chips: fritos; corn dogs: state fair; corn syrup: karo
   cornbread mix: jiffy; cottage cheese: friendship dairies, good culture, longley farm, muuna
-  crackers: ak mak, arnotts sao, back to nature crackers, bacon kips, barbecue shapes, bbq shapes
-  crackers: better cheddars, blue diamond thins, breton, captains wafers, carrs, cheese nips
-  crackers: chicken in a biskit, chickn biskt, club crackers, cornish wafers, crispers, crix, crunchmaster
-  crackers: cruskits, fantastic crackers, firehook, flipsides, good thins, grissol, huntley palmers, hup seng
-  crackers: in a biskit, jacobs, jatz, keebler, krackawheat, la panzanella, lance, le snak, lesley stowe
-  crackers: marys gone, meal mates, miltons, monaco, munchys, nairns, nut thins, olinas, ottotto, peckish
-  crackers: peters yard, pizza shapes, prem plus, premium plus, premium saltine, provita, raincoast, ritz
-  crackers: ritz bits, ryvita, sakata, salada, saladas, salticrax, sao crackers, savoritz crackers
-  crackers: savoury shapes, savoy crackers, shapes bbq, shapes pizza, simple mills, sky flakes, snax
-  crackers: stoned wheat, toppables, town house, triscuit, tuc, twiglets, vinta, vita weat, vitawheat, wasa
-  crackers: waterthins, wheat thins, wheatsworth, zesta; cream: elmlea; cream cheese: philadelphia, philly
+  crackers: ak mak, arnotts sao, austin crackers, back to nature crackers, bacon kips, barbecue shapes
+  crackers: bbq shapes, better cheddars, blue diamond thins, breton, captains wafers, carrs, cheese nips
+  crackers: chicken in a biskit, chickn biskt, club crackers, club minis, cornish wafers, crackerbread
+  crackers: crispers, crix, crunchmaster, cruskits, delites, dr karg, fantastic crackers, fantastic delites
+  crackers: finn crisp, firehook, flipsides, good thins, grissol, huntley palmers, hup seng, in a biskit
+  crackers: jacobs, jacobs cream, jatz, keebler, krackawheat, krispy saltines, la panzanella, lance, le snak
+  crackers: lesley stowe, marys gone, meal mates, miltons, monaco, munchys, nairns, nekot, nut thins, olinas
+  crackers: ottotto, peckish, peters yard, pizza shapes, prem plus, premium plus, premium saltine
+  crackers: pretzel flipsides, provita, raincoast, ritz, ritz bits, ritz toasted, rw garcia, ryvita, sakata
+  crackers: salada, saladas, salticrax, sao crackers, savoritz crackers, savoury shapes, savoy crackers
+  crackers: shapes bbq, shapes pizza, simple mills, sky flakes, snapd, snax, stoned wheat, toastchee
+  crackers: toppables, town house, triscuit, tuc, twiglets, vinta, vita weat, vitawheat, wasa, waterthins
+  crackers: wheat thins, wheatsworth, zesta; cream: elmlea; cream cheese: philadelphia, philly
   curry sauce: chicken tonight, kanton, maya kaimal, mcdonnells, passage to india, pataks, sharwoods
   curry sauce: spice tailor, taste of india; custard: ambrosia custard, ambrosia devon
   deli meat: billy bear, carl buddig, castle wood, deli fresh, deli select, deli shaved, don stras, everroast
   deli meat: hormel natural choice, hrml ntrl, land o frost, lunchmate, natural choice, pillers
   dip: bison dip, bitchin sauce, black swan, chris dips, deans dip, heluva good, la terra fina, top the tater
   dip: wattle valley; donuts: krispy kreme; dried beans: camellia, hursts
-  drink mix: bournvita, country time, crystal light, emergen c, gatorade powder, horlicks, kool aid, liquid iv
-  drink mix: milo, mio, nesquik, ovaltine, raro, tang powder, true lemon, vitafresh, wylers
-  dumplings: ling ling, mr chens, wanchai ferry
+  drink mix: akta vite, bournvita, country time, crystal light, emergen c, flavor aid, gatorade powder
+  drink mix: horlicks, kool aid, liquid iv, lmnt, milo, mio, nesquik, nuun, ovaltine, ovaltine malt
+  drink mix: propel packs, raro, starburst singles, tang powder, true lemon, true lime, vitafresh, wylers
+  drink mix: wylers light, zipfizz, zuko; dumplings: ling ling, mr chens, wanchai ferry
+  egg noodles: light n fluffy, no yolks
   energy drink: 5 hour energy, alani, alani nu, amp energy, bang, bloom energy, boost energy, bucked up
   energy drink: celsius, emerge energy, full throttle, ghost energy, gorilla mind, guayaki, guru energy
   energy drink: kickstart, live plus, lucozade, monster, mother energy, nos energy, prime energy, red bull
   energy drink: red thunder, reign, relentless, rip it, rockstar, score energy, switch energy, tenzing, v blue
   energy drink: v energy, v green, venom energy, xyience, zoa; evaporated milk: pet evap, pet milk
-  fish: gortons, high liner; fish sticks: van de kamp; flatbreads: deli kitchen, flatout, mountain bread
+  fish: gortons, high liner; fish sauce: poonsin, red boat, three crabs; fish sticks: van de kamp
+  flatbreads: deli kitchen, flatout, mountain bread
   flavored milk: big m, milk2go, oak milk, primo milk, trumoo
   flour: bero, five roses flour, five roses flr, martha white, mcdougalls, white lily
   french fries: alexia, checkers fries, lamb weston, mccain superfries, strong roots
   fromage frais: fruche, petits filous, wildlife choobs
   frozen fruit: creative gourmet, europes best, pitaya foods, sambazon, tru fru, wymans
   frozen meal: amys bowl, banquet, banquet mega, barber foods, bertolli skillet, birds eye voila
-  frozen meal: blue menu entree, boston market, devour, evol, fit kitchen, healthy choice, hungry man
-  frozen meal: innovasian, kershaws, kid cuisine, lean cuisine, lean pockets, life cuisine, marie callenders
-  frozen meal: mccain meal, michelinas, my muscle chef, night hawk, on the menu, pf changs, saffron road
-  frozen meal: smart ones, stouffers, swanson dinner, tai pei, weight watchers meal, youfoodz
+  frozen meal: blue menu entree, boston market, cafe steamers, crave frozen, deep indian, devour, evol
+  frozen meal: fit kitchen, healthy choice, hungry man, innovasian, kahiki, kershaws, kid cuisine
+  frozen meal: lean cuisine, lean pockets, life cuisine, marie callenders, mccain meal, michael angelos
+  frozen meal: michelinas, my muscle chef, night hawk, on the menu, pf changs, power bowls, real good foods
+  frozen meal: saffron road, simply steamers, smart made, smart ones, smartmade, stouffers, swanson dinner
+  frozen meal: swanson skillet, sweet earth, tai pei, tattooed chef, vh steamers, weight watchers frozen
+  frozen meal: weight watchers meal, youfoodz, zatarains frozen
   frozen vegetables: arctic gardens, green isle, picsweet, pictsweet, steamfresh
-  fruit snacks: bear yoyo, black forest snacks, fruit by the foot, fruit roll ups, fruit winders, gushers
-  fruit snacks: motts snacks, roll ups, stretch island, yoyo bear
+  fruit snacks: annies bunny fruit, bear yoyo, black forest snacks, frt smiles, fruit by the foot
+  fruit snacks: fruit gushers, fruit roll ups, fruit smiles, fruit strings, fruit winders, funables, gushers
+  fruit snacks: motts snacks, roll ups, scooby snacks, stretch island, yoyo bear, yumearth
   gin: beefeater, bombay sapphire, gordons, hendricks, tanqueray, whitley neill; ginger ale: canada dry
   ginger beer: bundaberg, old jamaica; golden syrup: lyles; graham crackers: honey maid
   granola: bear naked, blue frog, fuel10k, kind granola, lizis, love crunch, purely elizabeth
@@ -244,9 +271,9 @@ export const BRAND_FOODS = parseFoodTable(`
   hot chocolate: abuelita, highlights choc, nestle cocoa, options choc, swiss miss
   hot dogs: ball park, bar s franks, bryan wieners, juicy jumbos, kayem franks, koegel, sahlens, top dogs
   hot dogs: vienna beef, wikinger, zweigles
-  hot sauce: cholula, crystal hot, el yucateco, encona, franks red hot, franks redhot, huy fong, louisiana hot
-  hot sauce: nali, secret aardvark, tapatio, texas pete, valentina, yellowbird
-  hummus: fontaine sante, hope hummus, obela, sabra
+  hot sauce: cholula, crystal hot, culleys, el pato, el yucateco, encona, franks red hot, franks redhot
+  hot sauce: huy fong, kaitaia fire, louisiana hot, marie sharps, melindas, nali, secret aardvark, tapatio
+  hot sauce: texas pete, trappeys, valentina, yellowbird; hummus: fontaine sante, hope hummus, obela, sabra
   ice cream: alden organic, arctic roll, ben jerry, blue bell, blue bunny, blue ribbon ice, breyers
   ice cream: bulla creamy, cadbury tub, carte d or, carte dor, carvel, chapmans, coaticook, connoisseur
   ice cream: country fresh ice, cream o galloway, creamy classics, creamy creations, dreyers, edys
@@ -262,20 +289,23 @@ export const BRAND_FOODS = parseFoodTable(`
   ice cream bars: magnum, mars ice, maxibon, melona, memphis meltdown, nestle drumstick, nobbly bobbly, nuii
   ice cream bars: oreo sandwich, paddle pop, peters drumstick, samanco, skinny cow, snickers ice, solero
   ice cream bars: splice bar, tonibell, trumpet, twister, weis bar, yasso
-  ice pops: calippo, del monte lolly, fab lollies, fab lolly, fla vor ice, frosty fruits, fruju, goodpop
-  ice pops: jonny pops, luigis, mr freeze, otter pops, outshine, popsicle, rowntrees lolly, zooper dooper
+  ice pops: calippo, del monte lolly, fab lollies, fab lolly, fla vor ice, frosty fruits, fruju, fruttare
+  ice pops: goodpop, jonny pops, luigis, mr freeze, otter pops, outshine, popsicle, rowntrees lolly
+  ice pops: zooper dooper
   iced coffee: arctic coffee, barista bros, boss coffee, dare dbl, dare double, dare espresso, dare iced
   iced coffee: dare mocha, emmi caffe, farmers union iced, high brew, ice break, java monster, jimmys iced
-  iced tea: arizona, brisk, fuze, gold peak, good host, honest tea, lipton ice, liptons iced, milos famous
-  iced tea: milos sweet, milos tea, nestea, peace tea, pure leaf, red diamond, snapple, steaz, swiss tea
-  iced tea: tejava, turkey hill tea; instant coffee: int roast, international roast, nescafe azera
+  iced tea: arizona, brisk, fuze, gold peak, good host, honest tea, lipton brisk, lipton ice, liptons iced
+  iced tea: milos famous, milos sweet, milos tea, nestea, peace tea, pure leaf, pureleaf tea, red diamond
+  iced tea: snapple, steaz, swiss tea, tejava, tradewinds, turkey hill tea
+  instant coffee: int roast, international roast, nescafe azera
   instant mashed potatoes: deb mash, hungry jack mashed, idahoan, potato buds, smash instant
   instant noodles: a sha, buldak, chapagetti, cup noodle, demae, fantastic noodles, gefen noodles, hao hao
   instant noodles: indomie, itsu noodle, jin ramen, kabuto, kang shi fu, koka, lucky me, mama noodles, mamee
   instant noodles: maruchan, mi goreng, mr noodles, mug shot, myojo, naked noodle, neoguri, nissin, nong shim
   instant noodles: nongshim, ottogi ramen, paldo, pot noodle, samyang, sapporo ichiban, shin ramyun, soba cup
   instant noodles: suimin, super noodles, top ramen, wai wai, yum yum noodles
-  jam: anathoth, bonne maman, dalfour, hartleys, ixl, polaner, robertsons, smuckers, tiptree
+  jam: anathoth, beerenberg, bonne mam, bonne maman, crofters, dalfour, duerrs, fruitfield, hartleys, ixl
+  jam: knotts, mackays, polaner, robertsons, smckr, smkr, smuckers, st dalf, tiptree
   jello: aeroplane jelly, greggs jelly, jell o
   jerky: chomps, dukes sausages, epic bar, fridge raiders, hot rods, jack links, mattessons fridge, oberto
   jerky: old trapper, peperami, pepperettes, slim jim
@@ -291,7 +321,7 @@ export const BRAND_FOODS = parseFoodTable(`
   juice: simply squeezed, spring valley juice, sqeez, squeez, suja, sun rype, suncrest, sunexotic
   juice: sunkist drink, sunkist juice, sunny d, sunrype, tampico, the juice brothers, thriftee, tree top
   juice: trop50, tropika, um bongo, v8, welchs; kefir: lifeway; kombucha: gts, health ade, kevita, synergy
-  lemonade: calypso lemonade, r whites, simply lemon, simply lemonade
+  lemonade: calypso lemonade, country time lemonade, huberts, r whites, simply lemon, simply lemonade
   liqueur: archers, disaronno, jagermeister, southern comfort, tia maria
   lunch kit: hillshire snacking, lunchables, lunchly, lunchmakers
   mac and cheese: cracker barrel mac, easy mac, goodles, kd, kraft dinner
@@ -313,12 +343,15 @@ export const BRAND_FOODS = parseFoodTable(`
   milkshake: frijj, nesquik shake, shaken udder, steri stumpie, super m, yazoo
   mints: altoids, breath savers, eclipse, fishermans friend, ice breakers, mentos, murray mints, polo mints
   mints: smint, softmints, tic tac, trebor, xxx mints; muesli: alpen, dorset cereals; muffins: otis spunkmeyer
-  mustard: colmans, grey poupon, guldens; naan: stonefire; nuts: emerald nuts, fisher nuts, kp nuts, nobbys
+  mustard: colmans, grey poupon, guldens; naan: stonefire; noodles: kan tong noodles, wokka
+  nuts: emerald nuts, fisher nuts, kp nuts, nobbys
   oat milk: boring oat, chobani oat, earths own, minor figures, oatly, oatside, oatsome, planet oat
-  oats: flahavans, harraways, oat so simple, porage, ready brek; oil: crisp n dry, mazola, wesson
+  oats: better oats, flahavans, harraways, lowan, mornflake, mush oats, oat so simple, oats overnight, porage
+  oats: quick sachets, ready brek, scotts porage; oil: crisp n dry, mazola, wesson
   olive oil: calif olive ranch, california olive ranch, carbonell, cobram, graza, la espanola, partanna
   olive oil: pompeian, red island, squeaky gate, terra delyssa; omelette: just crack an egg
-  orange juice: floridas natural, simply orange, tropicana; pancake mix: hungry jack, kodiak, krusteaz
+  orange juice: fl natural, fla nat, floridas natural, simply orange, trop prem, trop pure, tropicana, trpcna
+  orange juice: uncle matts; pancake mix: hungry jack, kodiak, krusteaz
   pancake syrup: log cabin, mrs butterworths
   pasta: american beauty, anthonys pasta, banza, barilla, catelli, creamette, de cecco, diamond pasta, divella
   pasta: fattis monis, garofalo, granoro, guzzardi, la doria, la molisana, muellers, prince pasta, ronzoni
@@ -339,7 +372,8 @@ export const BRAND_FOODS = parseFoodTable(`
   pizza: mama cozzis, mccain pizza, motor city, newmans pizza, outsiders pizza, palermos, papa giuseppi
   pizza: pizza express, red baron, risto, ristorante, ristorante pizza, romanos pizza, screamin sicilian
   pizza: takeaway pizza, tombstone, tonys pizza, totinos, wild mikes, zizzi
-  pizza rolls: bagel bites, hot pocket, pillsbury pizza pops, pizza pops
+  pizza rolls: bagel bites, hot pkt, hot pkts, hot pocket, pillsbury pizza pops, pizza pops, tot pizza roll
+  pizza rolls: totinos pizza rolls
   plant milk: alpro, australias own, little island, milklab, non dairy milk, not milk, nutty bruce, plenish
   plant milk: pureharvest, ripple milk, rude health, silk, vitasoy oat
   plant-based meat: beyond beef, beyond meat, boca, cauldron, frys family, gardein, impossible, lightlife
@@ -351,29 +385,32 @@ export const BRAND_FOODS = parseFoodTable(`
   pork rinds: bakenets, macs skins, mr porky
   potato chips: baked lays, ballreichs, better made, better made chips, bluebird, boulder canyon, burts chips
   potato chips: calbee, cape cod, cape cod chips, chipmix, chipsticks, copper kettle, corkers, covered bridge
-  potato chips: deep river, delisio, dirty chips, discos, eta ripples, eta uppercuts, frito lay, golden flake
-  potato chips: golden wonder, grain waves, grippos, hardbite, hawaiian kettle, heartland chips, herrs
-  potato chips: hickory sticks, hoola hoops, hula hoops, humpty dumpty, hunky dorys, jack n jill, jagabee
-  potato chips: jays chips, jumpys, keoghs, kettle brand, kettle chip, kettle cooked, kettle foods
-  potato chips: king crisps, krunchers, lays, lays stax, mackies crisps, manomasa, martins chips, mccoys
-  potato chips: middleswarth, mikesells, miss vickies, mister potato, ms vickies, natural chip, nice n spicy
-  potato chips: o donnells, old dutch, pipers, pom bear, popchips, popped chips, pringles, proper crisps
-  potato chips: red rock deli, ridgies, roysters, ruffles, salt n shake, samboy, scampi fries, seabrook
-  potato chips: sensations, simba, skips, smiths, snacka changi, snackachangi, snackrite hoops, snax crisps
+  potato chips: deep river, delisio, dirty chips, discos, eta ripples, eta uppercuts, frito lay
+  potato chips: frito lay variety, golden flake, golden wonder, grain waves, grippos, hardbite
+  potato chips: hawaiian kettle, heartland chips, herrs, hickory sticks, hoola hoops, hula hoops
+  potato chips: humpty dumpty, hunky dorys, jack n jill, jagabee, jays chips, jumpys, keoghs, kettle brand
+  potato chips: kettle chip, kettle cooked, kettle foods, king crisps, krunchers, ktl brand, lays
+  potato chips: lays classic, lays stax, mackies crisps, manomasa, martins chips, mccoys, middleswarth
+  potato chips: mikesells, miss vickies, mister potato, ms vickies, natural chip, nice n spicy, o donnells
+  potato chips: old dutch, pipers, pom bear, popchips, popped chips, pringles, proper crisps, red rock deli
+  potato chips: ridgies, roysters, rrd, ruffles, salt n shake, samboy, scampi fries, seabrook, sensations
+  potato chips: simba, skips, smiths, snacka changi, snackachangi, snackrite hoops, snax crisps
   potato chips: sprinters chips, squares crisps, stackers, sun bites, sun chips, sunbites, tayto, terra chips
-  potato chips: thins chips, tim cascade, tims cascade, tyrells, tyrrells, uncle chipps, uppercuts, utz
-  potato chips: walkers, walkers baked, walkers max, wavy lays, wheat crunchies, willards, wise chips, wlkrs
-  potato chips: zapps; powdered milk: marvel milk
+  potato chips: thins chips, tim cascade, tims cascade, tyrells, tyrrells, uncle chipps, uncle rays, uppercuts
+  potato chips: utz, walkers, walkers baked, walkers max, wavy lays, wheat crunchies, willards, wise chips
+  potato chips: wlkrs, zapps; powdered milk: marvel milk
   premixed cocktails: bacardi breezer, beatbox, buzzballz, cayman jack, cutwater, four loko, hard rated
   premixed cocktails: mikes hard, nutrl, palm bay, seagrams escapes, smirnoff ice, surfside, twisted tea
   premixed cocktails: vodka cruiser, wkd, woodstock cola
-  pretzels: dots pretzels, pretzel crisps, rold gold, snyders
+  pretzels: dots pretzels, flipz, parkers pretzels, pretzel crisps, rold gold, snyders, unique splits
   protein bars: aloha bar, atkins, barebells, builders bar, built bar, clif, fit crunch, fulfil, gomacro
   protein bars: grenade, kind prot, kind protein, kirkland protein, lenny larry, luna, met rx, musashi, no cow
   protein bars: nothing naughty, nugo, one bar, optimum bar, perfect bar, power crunch, pure protein, quest
   protein bars: robert irvine, rxbar, simply protein, think thin, trek, zone perfect
-  protein shake: boost drink, core power, ensure, fairlife shake, glucerna, huel, muscle milk, orgain, owyn
-  protein shake: pediasure, premier protein, rokeby, slimfast, sustagen, ufit, up go
+  protein powder: gold standard whey, isopure, myprotein, vega one, vital proteins
+  protein shake: boost drink, core power, ensure, fairlife shake, for goodness shakes, glucerna, huel
+  protein shake: iconic protein, ka chava, muscle milk, nurri, oikos pro shake, orgain, owyn, pediasure
+  protein shake: premier protein, rokeby, slimfast, soylent, sustagen, svelte, ufit, up go
   pudding: aunty puddings, bonne maman dessert, cadbury pots, gu puds, milkybar dessert, pots co, rolo dessert
   pudding: snack pack pudding, sticky toffee pud, swiss miss pudding; puff pastry: jus rol puff, pampas puff
   raisin bread: soreen
@@ -389,7 +426,8 @@ export const BRAND_FOODS = parseFoodTable(`
   salad dressing: briannas, hidden valley, kens, kens steak house, kens steakhouse, litehouse, marzetti
   salad dressing: olive garden, renees, wishbone
   salsa: chi chis, fresh cravings, green mountain gringo, herdez, mrs renfros; sandwich: uncrustables
-  sandwich thins: warbs thins, warburtons thins; sardines: king oscar
+  sandwich cookies: dbl stuf, double stuf, golden oreo, mega stuf, oreo dbl stuf, oreo double stuf, oreo thins
+  sandwich cookies: twist shout; sandwich thins: warbs thins, warburtons thins; sardines: king oscar
   sausages: banquet brown, british bangers, brown n serve, jmdn, jolly hog, jones dairy, odoms
   sausages: peppercorn sausages, porkinsons, powters, purnells, swaggertys, tennessee pride
   shortening: cookeen, copha, kremelta, trex; sloppy joe sauce: manwich
@@ -404,18 +442,19 @@ export const BRAND_FOODS = parseFoodTable(`
   snack cakes: zebra cakes
   snack mix: balaji, bhuja, bikaji, bikano, bits bites, bugles, cheerios mix, chex mix, combos, crispy mix
   snack mix: gardettos, graze, haldirams, munchies mix, munchos, twistos
-  soda: 7up, appletiser, barqs, barritts, barrs, big k, big red, big red soda, big shot, cactus cooler
+  soda: 7up, agrum, appletiser, barqs, barritts, barrs, big k, big red, big red soda, big shot, cactus cooler
   soda: calpico, calpis, cheerwine, chilsung, cidona, club lemon, club orange can, crush grape, crush orange
   soda: crush soda, culture pop, dads root, dalstons, dandelion burdock, diet dew, dr bob, dr pep, dr pepp
-  soda: dr pepper, dr perky, dr thunder, fanta, fanta zero, faygo, fentimans, fever tree, fresca, fresca zero
-  soda: grapette, inca kola, irn bru, jarritos, jones soda, kickapoo, kirks lemonade, kirks pasito, l and p
-  soda: lemon paeroa, lemsecco, lift lemon, lilt, limca, manzanita, mello yello, milkis, mirinda
-  soda: mirinda orange, mountain dew, mountain holler, mountain lightning, mountain lion, moxie, mr pibb
-  soda: mt dew, mtdew, mtn dew, mug root, nehi, olipop, orangina, pasito, passiona, pepper zero, pepsi zero
-  soda: pibb, poppi, ramune, rock shandy, royal crown, rubicon, sanpell, sarsi, seven up, shasta cola, sidral
-  soda: sierra mist, solo can, solo lemon, solo zero, sparkling duet, sparletta, sprite, squirt, squirt soda
-  soda: squirt zero, starry, sun drop, sun kist, sunkist, tango, tango orange, thums up, tizer, twist up
-  soda: twizza, vernors, vimto fizzy, zevia; soda bread: mccambridge
+  soda: dr pepper, dr perky, dr thunder, drpepper zero, dt dew, dt dr pepper, fanta, fanta org, fanta zero
+  soda: faygo, fentimans, fever tree, fresca, fresca zero, grapette, hansens, inca kola, irn bru, iron brew
+  soda: jarritos, jones soda, kickapoo, kirks lemonade, kirks pasito, l and p, lemon paeroa, lemsecco
+  soda: lift lemon, lilt, limca, manzanita, mello yello, milkis, mirinda, mirinda orange, mountain dew
+  soda: mountain holler, mountain lightning, mountain lion, moxie, mr pibb, mt dew, mtdew, mtn dew, mtn dw
+  soda: mug root, nehi, olipop, orangina, pasito, passiona, pepper zero, pepsi zero, pibb, poppi, ramune
+  soda: rock shandy, royal crown, rubicon, sanpell, sarsi, seven up, shasta cola, shasta soda, shasta twist
+  soda: sidral, sierra mist, solo can, solo lemon, solo zero, sparkling duet, sparletta, sprite, sprite zero
+  soda: squirt, squirt soda, squirt zero, starry, sun drop, sun kist, sunkist, tango, tango orange, thums up
+  soda: tizer, twist up, twizza, vernors, vimto fizzy, zevia; soda bread: mccambridge
   soup: amys soup, avonmore soup, baxters, campbells chunky, chunky soup, covent garden, cully sully soup
   soup: cup a soup, dinty moore, erin soup, glorious soup, habitant, hansells soup, heinz big soup
   soup: heinz classic, la zuppa, maggi soup, new covent, new covent garden, pitango, progresso, well yes
@@ -427,10 +466,12 @@ export const BRAND_FOODS = parseFoodTable(`
   sparkling wine: andre brut, bucks fizz, chandon, cooks brut, freixenet, jansz, korbel, la marca, lanson
   sparkling wine: lindauer, martini asti, mionetto, moet, nozeco, veuve
   spice mix: aromat, grill mates, johnnys seasoning, mrs dash, weber seasoning
-  sports drink: 100plus, aquarius, bodyarmor, electrolit, energade, gatorade, gatorlyte, hundred plus
-  sports drink: lucozade sport, maximus, mizone, pedialyte, pocari, powerade, prime hydration, propel
-  sports drink: vitamin water; spring rolls: chiko roll
-  stock: campbells real, college inn, kettle fire, massel, swanson; stuffing: paxo, stove top; suet: atora
+  sports drink: 100plus, aquarius, bodyarmor, bodyarmour, electrolit, energade, g zero, gatorade
+  sports drink: gatorade frost, gatorade zero, gatorlyte, gatrd, gtrd, hundred plus, lucozade sport, maximus
+  sports drink: mizone, pedialyte, pocari, powerade, prime hydration, propel, pwrade, vitamin water
+  spring rolls: chiko roll; sprinkles: cake mate, dollar sweets
+  stock: campbell real, campbells real, college inn, imagine broth, kettle fire, kitchen basics stock, massel
+  stock: pacific broth, swanson; stuffing: paxo, stove top; suet: atora
   sugar: billingtons, dixie crystals, imperial sugar, lantic, redpath
   sunflower seeds: bigs, david seeds, spitz
   sushi: bento sushi, hissho, snowfox, sushi daily, wasabi sushi, zenshi; sweet pickle: branston pickle

@@ -22,8 +22,9 @@ export const SHOP_NAMES = parseFoodTable(`
   beef roast: shoulder roast, sirloin tip roast, standing rib; beef tenderloin: eye fillet
   beer: draught, hazy, hefeweizen
   bell peppers: mini peppers, pointed peppers, ramiro peppers, romano peppers, salad peppers
-  bell peppers: tri color peppers; berries: berry blend, berry medley
-  bird's eye chilies: birdseye chilies, chili padi
+  bell peppers: tri color peppers
+  berries: berry blend, berry medley, black forest fruits, forest fruits, four berry, summer fruits
+  berries: triple berry; bird's eye chilies: birdseye chilies, chili padi
   biscuit dough: flaky biscuits, flaky layers, grands biscuits, homestyle biscuits, jumbo biscuits
   biscuit dough: southern biscuits; black beans: frijoles negros; black pepper: pepper mill
   black pudding: clonakilty pudding, morcilla; black tea: ceylon
@@ -31,16 +32,19 @@ export const SHOP_NAMES = parseFoodTable(`
   bok choy: baby choy, bai cai, bok choy mui, bok choy sprouts, nai bai, pechay, pok choy, shanghai bok
   bok choy: shanghai choy, shanghai greens, xiao bai cai
   bottled water: alkaline water, artesian water, distilled water, drinking water, eau de source
-  bottled water: purified water; boxed dinner: cheeseburger macaroni, skillet dinner, skillet meal
+  bottled water: purified water; bouillon: caldo pollo, caldo tomate, consomme, knorr tomate
+  boxed dinner: cheeseburger macaroni, skillet dinner, skillet meal
   bratwurst: cheddarwurst, knockwurst, weisswurst
   bread: batch loaf, bread loaf, butter top, cob loaf, farmhouse loaf, farmhouse white, half loaf
   bread: hi fibre loaf, medium sliced, medium white, milk loaf, pain de campagne, pain de mie, pain tranche
   bread: pane di casa, potato loaf, sandwich loaf, super soft loaf, texas loaf, thick sliced, thick white
   bread: tin loaf, toast loaf, vienna loaf
-  bread rolls: barms, blaa, brioche slider, cobs rolls, crusty rolls, damper rolls, finger rolls, floury baps
-  bread rolls: hawaiian rolls, kaiser, lunch rolls, morning rolls, pandesal, petit pain, portuguese rolls
-  bread rolls: pretzel buns, pretzel rolls, sandwich skinnys, scotch rolls, slider buns, slider rolls
-  bread rolls: sweet rolls, telera, tiger rolls
+  bread rolls: barms, blaa, brioche slider, cheese bacon rolls, cheese topped, cobs rolls, crusty rolls
+  bread rolls: damper rolls, deli rolls, finger rolls, floury baps, hawaiian rolls, kaiser, knot rolls
+  bread rolls: long rolls, lunch rolls, morning rolls, oven bottom, pandesal, panini rolls, papo seco
+  bread rolls: parker house, petit pain, portuguese rolls, pretzel buns, pretzel rolls, sandwich skinnys
+  bread rolls: scotch rolls, slider buns, slider rolls, soft rolls, submarine rolls, sweet rolls, telera
+  bread rolls: teleras, tiger rolls, yeast rolls
   breaded fish: battered cod, battered haddock, beer battered fillets, breaded cod, breaded flounder
   breaded fish: breaded haddock, breaded plaice, breaded pollock, breaded sole, breaded tilapia, chip shop cod
   breaded fish: chip shop fillets, cod bites, cod goujons, crispy battered, crispy fish fillets, crumbed hoki
@@ -62,8 +66,12 @@ export const SHOP_NAMES = parseFoodTable(`
   cake: marble cake, mud cake, nanaimo bar, parkin, party cake, photo cake, red velvet, rocky road bites
   cake: sheet cake, shortcake cups, strawberry shortcake, swiss gateau, tea loaf, tray bake, tres leches
   cake: tuxedo cake, yule log; cake mix: super moist
-  candy: fizzy cola bottles, fizzy sweets, fruit jellies, hard candy, jelly snakes, midget gems
-  candy: party mix lollies, rock candy, sour belts, sour straws, sour worms, strawberry laces
+  candy: barley sugar, bulk candy, bulk confectionery, butterscotch discs, candy sticks, chocolate limes
+  candy: circus peanuts, coconut ice, dinosaur lollies, fizzy belts, fizzy cola bottles, fizzy laces
+  candy: fizzy sweets, flying saucers, foam bananas, fruit bonbons, fruit drops, fruit jellies, gum drops
+  candy: hard candy, jelly rings, jelly snakes, killer pythons, lemon drops, midget gems, musk sticks
+  candy: party mix lollies, pear drops, pick mix, rock candy, snakes alive, sour balls, sour belts, sour bites
+  candy: sour straws, sour worms, spice drops, strawberry laces, strawberry pencils
   canned chicken: chunk chicken; canned chili: chili no beans
   canned chopped tomatoes: diced tomatoes chilies, finely chopped tomatoes, polpa, tomatoes green chilies
   canned corn: corn kernels, corn niblets, golden corn, kernel corn, peaches cream corn, super sweet kernels
@@ -95,10 +103,12 @@ export const SHOP_NAMES = parseFoodTable(`
   cherry tomatoes: snacking tomatoes, sugar bombs, sugar plum tomatoes, sugardrop, sunburst tomatoes
   cherry tomatoes: sweet solanato, tomatoes medley, wild wonders, zima
   chewing gum: extra peppermint, extra spearmint, polar ice, spearmint gum
-  chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken frames, chicken shawarma
-  chicken: chicken souvlaki, chicken steaks, kampong chicken
-  chicken breasts: boneless skinless breast, chicken escalopes, chicken sizzlers, chicken supremes
-  chicken breasts: split breast
+  chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken crown, chicken fajitas
+  chicken: chicken frames, chicken halves, chicken offcuts, chicken shawarma, chicken souvlaki, chicken steaks
+  chicken: chicken stir fry, chicken variety pack, cut up chicken, half chicken, kampong chicken, picnic pack
+  chicken: pollo asado
+  chicken breasts: boneless skinless breast, breast fillets, breast portions, breast strips, chicken escalopes
+  chicken breasts: chicken sizzlers, chicken supremes, split breast, thin sliced breast
   chicken curry: chicken bhuna, chicken dopiaza, chicken katsu, chicken madras, chicken makhani
   chicken curry: chicken pasanda, chicken rogan josh, chicken saag, chicken vindaloo, thai green chicken
   chicken curry: thai red chicken; chicken drumsticks: chicken drumstick fillets, lovely legs
@@ -171,22 +181,31 @@ export const SHOP_NAMES = parseFoodTable(`
   cream: cooking cream, dessert cream, fresh cream, pouring cream
   cream cheese: cream cheese bar, cream cheese block, garlic herb soft cheese, schmear, whipped cream cheese
   cream of chicken soup: cream chicken; cream of mushroom soup: cream mushroom
-  cremini mushrooms: baby bella, baby portobello, cremini; crusty bread: tiger bread, tiger loaf
+  cremini mushrooms: baby bella, baby portobello, cremini; croquettes: potato croquettes
+  crusty bread: tiger bread, tiger loaf
   cucumber: continental cucumber, dosakai, field cucumber, hothouse cucumber, japanese cucumber, kirby
   cucumber: pickling cucumbers, qukes, salad cucumber, seedless cucumber, telegraph cucumber
-  cumin seeds: jeera; curry powder: ground curry, madras powder
+  cumin seeds: jeera
+  curry paste: balti paste, butter chicken paste, laksa paste, madras paste, panang paste, rendang paste
+  curry paste: rogan josh paste, spice paste, tandoori paste, tom yum paste
+  curry powder: ground curry, madras powder
   curry sauce: balti sauce, bhuna sauce, chip shop curry, jalfrezi sauce, katsu curry sauce, madras sauce
   curry sauce: rogan josh sauce, tikka sauce, vindaloo sauce
   custard tarts: egg custards, pasteis nata, pastel de nata; daikon: chinese radish, korean radish, lo bok
   dark chocolate: bittersweet bar, cocoa dark chocolate, dark chocolate bar; dark soy sauce: dark soy
-  deli meat: chicken loaf, devon, luncheon sausage, montreal smoked meat, olive loaf, shaved chicken
-  deli meat: sliced chicken breast, smoked meat, strasburg, wafer thin chicken
+  deli meat: antipasto selection, charcuterie selection, chicken loaf, chicken luncheon, continental meat
+  deli meat: continental selection, deli trio, devon, dutch loaf, head cheese, italian combo
+  deli meat: italian selection, liver cheese, lunch tongue, luncheon roll, luncheon sausage
+  deli meat: montreal smoked meat, olive loaf, ox tongue, pickle loaf, pork lunch, shaved chicken
+  deli meat: sliced chicken breast, smoked meat, spanish selection, strasburg, sub kit, wafer thin chicken
   deli turkey: bh turkey, boarshead turkey, buddig turkey, cracked pepper turkey, hillshire turkey
   deli turkey: honey turkey, mesquite turkey, om turkey, oscarmayer turkey, oven roasted turkey
   deli turkey: ovengold turkey, shaved turkey, turkey lunchmeat, wafer thin turkey
   diced tomatoes: petite diced; digestive biscuits: chocolate digestive biscuits, milk chocolate digestives
-  dip: artichoke dip, bean dip, beetroot dip, buffalo chicken dip, capsicum dip, eggplant dip
-  dip: french onion dip, layer dip, onion dip, ranch dip, sour cream chive dip, spinach dip
+  dip: artichoke dip, bean dip, beetroot dip, buffalo chicken dip, capsicum dip, caramel dip, cheese chive dip
+  dip: crab dip, dill dip, dip selection, eggplant dip, elote dip, french onion dip, fruit dip
+  dip: garlic herb dip, garlic spread, layer dip, onion dip, onion garlic dip, ranch dip, sour cream chive
+  dip: sour cream chive dip, spinach dip, taco dip, veggie dip
   donuts: berliners, boston creme, crullers, donettes, glazed rings, koeksisters, long johns, paczki
   donuts: ring donuts, timbits, yum yums
   dried fruit: dried banana, dried berries, dried papaya, dried peaches, fruit mix
@@ -197,12 +216,16 @@ export const SHOP_NAMES = parseFoodTable(`
   dumplings: xiao long bao; egg bites: egg white bites, sous vide egg; egg whites: egg beaters
   eggplant: baingan, chinese eggplant, graffiti eggplant, japanese eggplant, ravaiya, talong
   eggs: barn eggs, caged eggs, colony eggs, kampong eggs, large white eggs, omega eggs, white eggs
-  energy drink: energy shot, energy zero, yerba mate
+  energy drink: energy shot, energy stim, energy ultra, energy zero, stimulation drink, yerba mate
+  english muffins: muffin splits, toasting muffins
   everything bagel seasoning: everything but bagel, everything seasoning
   feta: greek salad cheese, salad cheese
   firm tofu: medium firm tofu, pressed tofu, super firm tofu, tau kwa, taukwa
-  fish: basa steaks, batang, battered fillets, croaker, crumbed fillets, drum fish, hilsa, kingklip
-  fish: ribbon fish, rohu, snoek, tenggiri, threadfin
+  fish: amberjack, basa steaks, batang, battered fillets, blue grenadier, bluefish, bluenose, butterfish
+  fish: corvina, croaker, crumbed fillets, dab fillets, drum fish, elephant fish, flake fillets, gemfish
+  fish: hapuka, hilsa, kingklip, lemon fish, ling fillets, lingcod, megrim, nile perch, ocean perch, opah
+  fish: pangasius, porgy, red cod, redfish, ribbon fish, river cobbler, rohu, skate wing, snoek, sprats
+  fish: tenggiri, threadfin, tilefish, wahoo, whitefish
   fish balls: cuttlefish balls, fish tofu, fishballs, lobster balls
   fish sticks: breaded fish sticks, cod fingers, cod sticks, gortons sticks, haddock fingers, omega fingers
   fish sticks: pollock fingers, salmon fingers
@@ -212,7 +235,9 @@ export const SHOP_NAMES = parseFoodTable(`
   french fries: crinkle potatoes, fast food fries, frites, gastro chips, golden crinkles, home chips
   french fries: homestyle chips, micro chips, shoestring, skin on fries, slap chips, steak cut chips
   french fries: steak fries, straight cut chips, superfries, thin cut chips, triple cooked chips, waffle fries
-  fresh mozzarella: ciliegine, mozzarella pearls; fried tofu: aburaage, inari, soy puffs, tau pok, taupok
+  fresh mozzarella: ciliegine, mozzarella pearls
+  fried onions: crispy onions, french fried onions, frenchs onions
+  fried tofu: aburaage, inari, soy puffs, tau pok, taupok
   frozen vegetables: broccoli normandy, california blend, country mix, normandy blend, oriental blend
   frozen vegetables: peas carrots, peas corn, southwest blend, steam vegetables, winter blend
   fruit cocktail: fruit bowls juice, fruit pots, mixed fruit cups, two fruits
@@ -235,11 +260,15 @@ export const SHOP_NAMES = parseFoodTable(`
   ground beef: beef mince steak, ground angus, ground beef roll, ground brisket, ground medium beef
   ground beef: ground wagyu, kheema, lean ground, lean mince, lean steak mince, medium ground beef
   ground beef: premium mince, prime mince, round mince, savoury mince, star mince, topside mince
-  guava: guayaba; gummies: gold bears, gummy rings, gummy sharks, peach rings, sour gummy
+  ground turkey: turkey breast mince, turkey thigh mince; guava: guayaba
+  gummies: gold bears, gummy rings, gummy sharks, peach rings, sour gummy
   half-and-half: 10% cream, half half creamer
-  ham: black forest ham, boiled ham, breaded ham, champagne ham, cooked ham slices, crumbed ham, french ham
-  ham: gypsy ham, ham off bone, ham trimmings, honey ham, honey roast ham, leg ham, manuka ham, rosemary ham
-  ham: shaved ham, smoked picnic, spiral ham, tavern ham, virginia ham, wafer thin ham, wiltshire
+  ham: applewood ham, black forest ham, boiled ham, breaded ham, brown sugar ham, champagne ham
+  ham: cooked ham slices, crumbed ham, danish ham, double smoked ham, english ham, french ham, gypsy ham
+  ham: ham ends, ham off bone, ham offcuts, ham trimmings, honey ham, honey roast ham, jambon, leg ham
+  ham: manuka ham, maple ham, rosemary ham, sandwich ham, shaved ham, shoulder ham, smoked picnic, spiral ham
+  ham: tavern ham, triple smoked ham, uncured ham, virginia ham, wafer thin ham, wiltshire, yorkshire ham
+  hard cider: dark fruits
   hash browns: crispy crowns, latkes, pommes noisettes, potato alphabet, potato crowns, potato crunchies
   hash browns: potato nuggets, potato patties, potato pops, potato puffs, potato royals, potato smiles
   hash browns: potato stars, potatoes obrien, shredded potatoes, tasti taters, tater crowns, tater puffs
@@ -254,8 +283,9 @@ export const SHOP_NAMES = parseFoodTable(`
   hot dogs: polish dogs, red hots, skinless franks, smokies, viennas; hot pockets: stuffed sandwiches
   hot sauce: cayenne sauce, chamoy, habanero sauce, jalapeno sauce, salsa picante, scotch bonnet sauce, zhoug
   hummus: hummous, humous
-  ice cream: cherry garcia, chunky monkey, frozen dairy dessert, hokey pokey, homemade vanilla, kulfi
-  ice cream: moose tracks, neapolitan, phish food, raspberry ripple
+  ice cream: americone dream, bunny tracks, cherry garcia, chunky monkey, cornish dairy, frozen dairy dessert
+  ice cream: goody gum drops, hokey pokey, homemade vanilla, kulfi, moose tracks, neapolitan, phish food
+  ice cream: raspberry ripple, rum raisin, spumoni, tiger tail, tin roof, tonight dough
   ice cream cones: cake cones, sugar cones, wafer cones, waffle cones
   ice pops: bomb pop, freezies, fruit splits, iceblocks, paletas, rocket lollies
   iced buns: boston bun, cream buns, iced fingers, sally lunn
@@ -277,21 +307,26 @@ export const SHOP_NAMES = parseFoodTable(`
   juice: fruit cocktail juice, fruit nectar, grape drink, juice blend, juice cocktail, lychee drink
   juice: mango drink, multivitamin drink, nectar, orange drink, peach nectar, tropical drink, tropical juice
   kalamata olives: kalamata; kale: kalettes, redbor, tuscan cabbage
-  kebabs: doner, gyro meat, seekh, shish kebab, souvlaki; kidney beans: rajma, red kidney
+  kebabs: doner, gyro meat, seekh, shish kebab, souvlaki
+  kidney beans: dark kidney, light kidney, rajma, red kidney
   lamb: lamb backstrap, lamb fillet, lamb knuckles, lamb riblets, lamb rump
-  lamb chops: forequarter chops, lamb loin chops; lemon juice: realemon; lentils: lentil beans
-  lettuce: artisan lettuce, coral lettuce, fancy lettuce, frillice, frilly lettuce, gourmet lettuce
-  lettuce: green leaf, green oak, lollo rosso, oak leaf, oakleaf, red leaf, red oak, salanova
-  lettuce: shredded iceberg, sweet gem; light cream: 18% cream, coffee cream
-  light soy sauce: superior light soy; lime juice: realime
-  luncheon meat: chopped pork, deviled ham, flakes of ham, potted meat, treet
+  lamb chops: barnsley chop, chump chops, forequarter chops, lamb leg steaks, lamb loin chops, lamb midloin
+  lamb chops: lamb shoulder chops; lemon juice: realemon; lentils: lentil beans
+  lettuce: artisan lettuce, baby cos, batavia, buttercrunch, coral lettuce, cos hearts, fancy lettuce
+  lettuce: frillice, frilly lettuce, gourmet lettuce, green leaf, green oak, living lettuce, lollo rosso
+  lettuce: midi cos, oak leaf, oakleaf, red leaf, red oak, salanova, shredded iceberg, sweet gem, sweet gems
+  lettuce: twin cos; light cream: 18% cream, coffee cream; light soy sauce: superior light soy
+  lime juice: realime; luncheon meat: chopped pork, deviled ham, flakes of ham, potted meat, treet
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
   mac and cheese: velveeta shells; mangoes: champagne mangoes, honey mangoes
   margarine: baking spread, butter substitute, soft spread; marinade: mojo, mojo criollo
   mashed potatoes: buttery mash, colcannon, creamy mash, mash potatoes
-  meat pie: butter chicken pie, cheese onion pasty, chicken bake, chicken leek pie, chicken mushroom pie
-  meat pie: curry puffs, jamaican patties, mince cheese pie, pepper steak pie, steak ale pie, steak cheese pie
-  meat pie: steak gravy pie, steak kidney pie, steak slice, tourtiere
+  meat pie: aussie pies, bacon egg pie, butter chicken pie, cheese onion pasty, chicken bake
+  meat pie: chicken balti pie, chicken gravy pie, chicken ham pie, chicken leek pie, chicken mushroom pie
+  meat pie: corned beef slice, curry puffs, jamaican patties, mince cheese pie, mince onion pie
+  meat pie: minced beef onion, pepper steak pie, peppered steak slice, potato top pie, sausage bean melt
+  meat pie: scotch pie, steak ale pie, steak cheese pie, steak gravy pie, steak kidney pie, steak slice
+  meat pie: tourtiere
   melon: canary melon, casaba, hami, korean melon, piel de sapo, santa claus melon, spanspek, yellow melon
   mexican cheese blend: fiesta blend, mexican blend, mexican four cheese, mexican shredded
   mexican cheese blend: mexican style blend, nacho blend, taco blend, tex mex cheese, tex mex shredded
@@ -314,8 +349,8 @@ export const SHOP_NAMES = parseFoodTable(`
   olives: castelvetrano, manzanilla, olive bar, pimento stuffed, stuffed queen; omelette: tortilla espanola
   orange juice: orange calcium, orange concentrate, orange juicy bits, orange no pulp, orange pulp free
   orange juice: orange some pulp, orange with bits, squeezed orange; oranges: juice oranges
-  pain au chocolat: pain au chocolate; pancake syrup: lite syrup, original syrup, table syrup
-  parmesan: parmesan reggiano, parmigiano
+  pain au chocolat: pain au chocolate; pancake mix: complete pancake, pancake shake, pancake shaker
+  pancake syrup: lite syrup, original syrup, table syrup; parmesan: parmesan reggiano, parmigiano
   pasta: cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills, pasta spirals
   pasta: pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
   pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
@@ -341,22 +376,31 @@ export const SHOP_NAMES = parseFoodTable(`
   pizza: four cheese pizza, four meat, hawaiian pizza, margherita, meat feast, meat lovers, party pizza
   pizza: pepperoni passion, quattro formaggi, rising crust, stonebaked pepperoni, stuffed crust, thin crispy
   pizza: thin crust, three meat; pizza rolls: hot pkt, totinos rolls
-  pork: pork bones, pork cheek, pork cushion, pork feet, pork jowl, pork neck bones, pork ribeye, pork riblets
-  pork: pork rump, pork shabu, pork sirloin, pork skin, pork stir fry, pork strips, pork trotters
+  pork: crackling joint, hog jowl, pigs feet, pork bones, pork cheek, pork country style, pork crackling joint
+  pork: pork cushion, pork feet, pork jowl, pork leg steak, pork neck bones, pork neckbones, pork ribeye
+  pork: pork riblets, pork rump, pork shabu, pork sirloin, pork skin, pork stew meat, pork stir fry
+  pork: pork strips, pork tails, pork trotters
   pork belly: belly slices, belly strips, pork rashers, samgyeopsal, side pork
   pork chops: assorted chops, center cut chops, loin chops, loin steaks, pork shoulder steaks, rib chops
   pork chops: sirloin chops; pork ribs: back ribs, country style ribs, side ribs, st louis ribs
   pork sausages: pork apple sausages, pork fennel sausages, pork leek sausages
   pork shoulder: boston butt, pork blade, pork butt roast, pork picnic, pork scotch, pork shoulder blade
   pork shoulder: pork shoulder roast, shoulder butt
-  potato chips: all dressed, cheddar sour cream, cheese onion, crinkle crisps, dill pickle chips
-  potato chips: ketchup chips, kettle chips, party ripple, party wavy, potato hoops, potato sticks
-  potato chips: prawn cocktail crisps, ready salted, ridged chips, ripple chips, rippled chips
-  potato chips: salt malt vinegar, salt vinegar, sea salt vinegar, sour cream onion, variety crisps
-  potato chips: wavy chips
-  potatoes: brushed potatoes, chat potatoes, creamer potatoes, dutch cream, kerr pinks, little potatoes
-  potatoes: maris piper, mini potatoes, miniature potatoes, petite potatoes, queens potatoes, roast potatoes
-  potatoes: roasties, roosters, spuds; prosciutto: crudo, iberico ham, jamon iberico, jamon serrano, speck
+  potato chips: all dressed, barbecue chips, cheddar onion, cheddar sour cream, cheese onion, classic mix
+  potato chips: classic variety, crinkle crisps, dill pickle chips, flavor mix, honey soy chicken chips
+  potato chips: ketchup chips, kettle chips, meaty variety, original chips, party ripple, party wavy
+  potato chips: pickled onion crisps, potato hoops, potato sticks, prawn cocktail crisps, prawn shells
+  potato chips: ready salted, ridged chips, ripple chips, rippled chips, roast beef crisps, salt malt vinegar
+  potato chips: salt pepper chips, salt vinegar, sea salt vinegar, smoky bacon crisps, sour cream onion
+  potato chips: sweet chili sour cream, thin cut crisps, variety crisps, wavy chips
+  potato scones: tattie scones
+  potatoes: baker potatoes, brushed potatoes, bubble squeak, chat potatoes, creamer potatoes, dutch cream
+  potatoes: gemstone potatoes, kerr pinks, little potatoes, maris piper, mini potatoes, miniature potatoes
+  potatoes: petite potatoes, potato medley, queens potatoes, roast potatoes, roasties, roosters, spuds
+  potatoes: washed potatoes
+  premixed cocktails: bourbon cola, espresso martini, gin diet tonic, gin tonic, hard tea, margarita cocktail
+  premixed cocktails: mojito, moscow mule, pornstar martini, ranch water, rum cola, vodka lime, vodka soda
+  premixed cocktails: whisky cola; prosciutto: crudo, iberico ham, jamon iberico, jamon serrano, speck
   protein shake: equate shake, high protein shake, meal replacement, nutrition drink, nutritional shake
   protein shake: protein milk, protein smoothie
   pudding: banana pudding, bread butter pudding, bread pudding, chia pudding, chocolate dessert
@@ -365,7 +409,8 @@ export const SHOP_NAMES = parseFoodTable(`
   pudding: tapioca pudding, treacle sponge
   pumpkin: buttercup squash, crown pumpkin, grey pumpkin, jap pumpkin, kent pumpkin, pie pumpkin
   pumpkin: queensland blue, sugar pumpkin; pumpkin purée: libbys pumpkin, pure pumpkin
-  pâté: ardennes, brussels pate, cretons, meat paste, potted beef, rillettes, terrine; quiche: quiche lorraine
+  pâté: ardennes, beef paste, brussels pate, chicken paste, crab paste, cretons, liver spread, meat paste
+  pâté: potted beef, rillettes, salmon paste, sardine tomato paste, terrine; quiche: quiche lorraine
   ready meal: baked ziti, bangers mash, beef black bean, beef bourguignon, beef broccoli, beef cannelloni
   ready meal: beef casserole, beef casserole dumplings, beef dinner, beef hotpot, beef wellington, bento
   ready meal: burrito bowl, chicken arrabbiata, chicken black bean, chicken cacciatore, chicken casserole
@@ -383,7 +428,8 @@ export const SHOP_NAMES = parseFoodTable(`
   rice: ready rice, sona masoori, sona masuri, steamed rice
   rice mix: knorr sides, rice sides, spanish rice, yellow rice
   rice noodles: banh pho, bee hoon, bihon, ho fun, hor fun, kway teow, pad thai noodles, pho noodles
-  rice noodles: rice sticks, sevai; roasted red peppers: roasted red bell peppers; rosé: zinfandel rose
+  rice noodles: rice sticks, sevai; roasted red peppers: roasted red bell peppers
+  rosé: blush wine, pink moscato, pinot blush, provence rose, zinfandel rose
   round steak: bottom round, eye round, top round
   salad dressing: coleslaw dressing, green goddess, honey mustard dressing, poppyseed dressing
   salad dressing: sesame dressing, thousand island
@@ -396,11 +442,15 @@ export const SHOP_NAMES = parseFoodTable(`
   salad greens: rainbow salad, romaine blend, salad bag, salad bar, salad blend, salad bowl, santa fe salad
   salad greens: side salad, spinach arugula, spinach rocket, spring salad, super greens, supergreens
   salad greens: sweet crunchy salad, sweet leaf, tender greens, veggie lovers, very veggie
-  salad kit: asian chopped, avocado ranch kit, caesar bowl, caesar kit, caesar salad, chopped kit
-  salad kit: chopped salad, dill pickle kit, southwest chopped, sunflower crunch, sweet kale
+  salad kit: apple dijon kit, asian chopped, asian kit, avocado ranch kit, bacon caesar, baja kit, caesar bowl
+  salad kit: caesar kit, caesar salad, caesar supreme, chipotle cheddar kit, chopped kit, chopped salad
+  salad kit: dill pickle kit, everything chopped, farmhouse ranch kit, maple bourbon chopped
+  salad kit: mediterranean crunch, poppyseed kit, southwest chopped, southwest kit, street corn kit
+  salad kit: sunflower crunch, sweet kale, thai chili mango, ultimate caesar
   salami: cervelat, danish salami, finocchiona, fuet, hungarian salami, milano salami, pepperoni salami
   salami: saucisson, twiggy sticks; salmon: salmon belly, salmon darnes, salmon portions, salmon side
   salsa: chunky salsa, restaurant style salsa, salsa roja; salt: salt grinder
+  samosas: indian selection, indian snack selection
   sandwich: all day breakfast, bacon egg cheese, bacon lettuce tomato, bacon muffin, banh mi, biscuit sandwich
   sandwich: blt, breakfast roll, breakfast triple, caesar wrap, cheese onion sandwich, cheese pickle
   sandwich: cheese ploughmans, cheese toastie, cheesesteak, chicken bacon sandwich, chicken bacon sub
@@ -438,7 +488,8 @@ export const SHOP_NAMES = parseFoodTable(`
   soda: elderflower presse, fizzy orange, italian soda, lemon lime bitters, orange crush, orangeade
   soda: prebiotic soda, sarsaparilla, shandy, soda pop, sparkling orange; soda bread: brown soda, soda farls
   soup: bisque, broccoli cheddar soup, chicken rice soup, cock a leekie, hot sour soup, italian wedding
-  soup: leek potato, pea ham, soup bar, tomato basil soup; sour cream: crema mexicana
+  soup: leek potato, pea ham, soup bar, tomato basil soup; soup mix: onion dip mix
+  sour cream: cacique crema, crema agria, crema mexicana, crema salvadorena
   sourdough: sourdough batard, sourdough bloomer, sourdough boule, sourdough cob
   soy milk: soy beverage, soy original drink, soya bean drink, soya bean milk, soya light, soya sweetened
   soy milk: soya unsweetened, soybean milk; soy sauce: liquid aminos
@@ -446,17 +497,20 @@ export const SHOP_NAMES = parseFoodTable(`
   spice mix: complete seasoning, dry rub, greek seasoning, season all, seasoning blend, seasoning mix
   spice mix: seasoning salute; spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
   squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri
-  steak: bbq steak, beef medallions, blade steak, cap steak, carne asada, chuck eye, club steak, denver steak
-  steak: flat iron, frying steak, hanger steak, minute steak, oyster blade, peppered steak, petite sirloin
-  steak: picanha, quick fry steak, ranch steak, sandwich steak, sizzle steak, swiss steak, tenderised steak
-  steak: top blade; steak seasoning: montreal steak, steak rub, steak spice; stew: brunswick stew, irish stew
+  steak: bbq steak, beef flat iron, beef medallions, beef minute, beef schnitzel, beef sizzle, bistro steak
+  steak: blade steak, cap steak, carne asada, chuck eye, chuck tender, club steak, coulotte, delmonico
+  steak: denver steak, eye steak, flat iron, frying steak, hanger steak, minute steak, mock tender
+  steak: oyster blade, peppered steak, petite sirloin, picanha, quick fry steak, ranch steak, round tip
+  steak: sandwich steak, sirloin tips, sizzle steak, sizzling steak, steak tips, swiss steak, tenderised steak
+  steak: top blade, topside steak; steak seasoning: montreal steak, steak rub, steak spice
+  stew: brunswick stew, irish stew
   stewing beef: beef casserole steak, beef chunks, beef cubes, beef for stew, beef stew, braising beef
   stewing beef: casserole beef, casserole steak, chuck diced, gravy beef, shin beef, stew beef, stir fry beef
   stewing lamb: lamb stew
   stir-fry sauce: bulgogi sauce, chow mein sauce, general tso sauce, honey garlic sauce, kung pao sauce
   stir-fry sauce: orange sauce, pad thai sauce, szechuan sauce, wok sauce
   stock cubes: beef base, broth base, chicken powder, stock melts; string cheese: string mozzarella
-  sugar: raw sugar
+  stuffing: sage onion; sugar: raw sugar
   sushi: dragon roll, gimbap, hand roll, kimbap, maki, nigiri, onigiri, rainbow roll, salmon roll
   sweet potatoes: boniato, camote, garnet yams, jewel yams, satsumaimo; swordfish: swordfish steaks
   taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff; tater tots: tots
@@ -483,14 +537,18 @@ export const SHOP_NAMES = parseFoodTable(`
   vegetables: vegetable medley, vegetable selection, vegetable tray, veggie tray, winter vegetables
   vegetarian sausages: plant sausages, veggie dogs, veggie links
   veggie burgers: beyond burger, black bean patties, garden burgers, impossible burger, plant burgers
-  veggie burgers: quinoa burgers, veggie patties; venison: venison steaks; vienna sausages: armour vienna
-  vine tomatoes: cluster tomatoes, tov; waffles: belgian waffles, liege waffles, toaster waffles
+  veggie burgers: quinoa burgers, veggie patties
+  veggie chips: beet chips, cassava chips, chickpea puffs, hummus chips, kale chips, lentil curls, pea crisps
+  veggie chips: pea snaps, quinoa chips, root vegetable crisps, sweet potato chips, taro chips
+  venison: venison steaks; vienna sausages: armour vienna; vine tomatoes: cluster tomatoes, tov
+  waffles: belgian waffles, liege waffles, toaster waffles
   watermelon: personal melon, seedless melon, water melon; wheat biscuits: wheat bisks
   white bread: classic white bread, pain blanc, sandwich white, sliced pan, soft white bread, supersoft white
   white bread: toastie pan, toastie white, white bloomer, white loaf, white pan, white sandwich loaf
   white bread: white sliced loaf, white tin, white toast
-  white wine: blanc de blancs, gavi, gewurztraminer, gruner, marlborough sauvignon, muscadet, picpoul
-  white wine: sancerre, sauv blanc, soave, verdejo, vermentino, vinho verde
+  white wine: blanc de blancs, classic dry white, fiano, gavi, gewurztraminer, gruner, liebfraumilch
+  white wine: marlborough sauvignon, muscadet, picpoul, pouilly fume, sancerre, sauv blanc, sauvignon semillon
+  white wine: sem sauv, soave, torrontes, verdejo, verdelho, vermentino, vinho branco, vinho verde
   whole chicken: bone in whole chicken, butterflied chicken, chicken fryer, chicken roaster
   whole chicken: oven ready chicken, roasting chicken, spatchcock chicken, spring chicken, whole bird
   whole chicken: whole fryer, young chicken
