@@ -1,6 +1,6 @@
 import { categorizeItem, findExactFood, tokenize, type Food } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
-import { FILLER_WORDS, FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
+import { FILLER_WORDS, FOODS_BY_BRAND, FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
 import {
   isFlavor,
   isProductPhrase,
@@ -11,7 +11,6 @@ import {
 } from './listMatches';
 import { SCORES } from './scoreReading';
 import { createToken, getBestScore, isPlural, isVague, listCertainWord, type Token } from './tokens';
-import { BRAND_FOODS } from './vocabulary/brandFoods';
 import {
   FLAVOR_WORDS,
   GENERIC_NOUNS,
@@ -28,7 +27,7 @@ const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
 /** A word or two initials are a brand only with its ending: "SMITHS" and "CCS", but not "SMITH" or "CC". */
 const lacksBrandEnding = (printed: string): boolean =>
   (printed.length <= 2 || isDictionaryWord(printed) || FILLER_WORDS.has(printed)) &&
-  BRAND_FOODS.has(`${printed}s`);
+  FOODS_BY_BRAND.has(`${printed}s`);
 
 export const listBrandFoods = (token: Token): string[] =>
   lacksBrandEnding(token.printed)

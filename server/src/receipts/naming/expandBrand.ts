@@ -1,13 +1,12 @@
 import { isDictionaryWord } from './dictionary';
-import { BRAND_PHRASES, groupBy } from './lexicon';
+import { BRAND_PHRASES, FOODS_BY_BRAND, groupBy } from './lexicon';
 import { isAbbreviation, SCORES } from './scoreReading';
 import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
-import { BRAND_FOODS } from './vocabulary/brandFoods';
 
 const MIN_PHRASE_LENGTH = 6;
 const MIN_PREFIX_LENGTH = 4;
 
-const ONE_WORD_BRANDS = [...BRAND_FOODS.keys()].filter((brand) => !brand.includes(' '));
+const ONE_WORD_BRANDS = [...FOODS_BY_BRAND.keys()].filter((brand) => !brand.includes(' '));
 const PHRASES_BY_INITIAL = groupBy(BRAND_PHRASES, ([word = '']) => word.charAt(0));
 
 /** A word of its own abbreviates nothing, and neither does a food: "RED BAR" and "RED BN" are not Red Baron. */
@@ -35,7 +34,7 @@ function startsWithPhrase(words: readonly string[], phrase: readonly string[]): 
 function findBrandByPrefix(printed: string): string | undefined {
   if (printed.length < MIN_PREFIX_LENGTH || isDictionaryWord(printed)) return undefined;
   const brands = ONE_WORD_BRANDS.filter((brand) => brand.startsWith(printed));
-  const foods = new Set(brands.map((brand) => BRAND_FOODS.get(brand)));
+  const foods = new Set(brands.map((brand) => FOODS_BY_BRAND.get(brand)));
   return foods.size === 1 && getWordScore(printed) < SCORES.strong ? brands[0] : undefined;
 }
 

@@ -9,6 +9,10 @@ import {
 import { BRAND_FOODS } from './vocabulary/brandFoods';
 import { MAKER_BRANDS, STORE_BRANDS } from './vocabulary/brands';
 import { IMPLIED_FOODS } from './vocabulary/impliedFoods';
+import { REGIONAL_BRAND_FOODS } from './vocabulary/regionalBrandFoods';
+import { REGIONAL_BRANDS, REGIONAL_DESCRIPTORS } from './vocabulary/regionalFillers';
+import { REGIONAL_IMPLIED_FOODS } from './vocabulary/regionalImpliedFoods';
+import { REGIONAL_NAMES } from './vocabulary/regionalNames';
 import { SHOP_DESCRIPTORS } from './vocabulary/shopDescriptors';
 import { SHOP_NAMES } from './vocabulary/shopNames';
 import {
@@ -38,16 +42,18 @@ export const singularize = (printed: string): string => tokenize(printed).at(-1)
 /** A brand is one word without spaces, since tills drop and move them: "CHEEZIT", "CHEEZ IT". */
 const createBrandKey = (brand: string): string => singularize(brand.replaceAll(' ', ''));
 
-const GENERAL_BRANDS = `${STORE_BRANDS}${MAKER_BRANDS}`.trim().split(/\s*[,\n]\s*/);
+const GENERAL_BRANDS = `${STORE_BRANDS}${MAKER_BRANDS}${REGIONAL_BRANDS}`.trim().split(/\s*[,\n]\s*/);
 const GENERAL_BRAND_KEYS = GENERAL_BRANDS.map(createBrandKey);
 
+export const FOODS_BY_BRAND: ReadonlyMap<string, string> = new Map([...REGIONAL_BRAND_FOODS, ...BRAND_FOODS]);
+
 /** The words of each brand that has several. */
-export const BRAND_PHRASES: readonly string[][] = [...BRAND_FOODS.keys(), ...GENERAL_BRANDS]
+export const BRAND_PHRASES: readonly string[][] = [...FOODS_BY_BRAND.keys(), ...GENERAL_BRANDS]
   .map((brand) => brand.split(' '))
   .filter((words) => words.length > 1);
 
 export const FOODS_BY_BRAND_KEY: ReadonlyMap<string, string> = new Map(
-  [...BRAND_FOODS].map(([brand, food]) => [createBrandKey(brand), food]),
+  [...FOODS_BY_BRAND].map(([brand, food]) => [createBrandKey(brand), food]),
 );
 
 export const BRAND_KEYS: ReadonlySet<string> = new Set([...GENERAL_BRAND_KEYS, ...FOODS_BY_BRAND_KEY.keys()]);
@@ -59,6 +65,7 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...PORTION_WORDS,
   ...CONNECTIVES,
   ...tokenize(SHOP_DESCRIPTORS),
+  ...tokenize(REGIONAL_DESCRIPTORS),
   ...GENERAL_BRAND_KEYS,
 ]);
 
@@ -86,11 +93,13 @@ const listTerms = (foodsByPhrase: ReadonlyMap<string, string>): Term[] =>
 
 const indexByFirstWord = (terms: readonly Term[]): TermIndex => groupBy(terms, ({ words }) => words[0] ?? '');
 
-const NAME_TERMS = [
+const GENERAL_NAME_TERMS = [
   ...FOODS.flatMap((food) => [food.name, ...food.synonyms].map((name) => createTerm(name, name, food.name))),
   ...listTerms(SHOP_NAMES),
 ];
-const IMPLYING_TERMS = listTerms(IMPLIED_FOODS);
+const GENERAL_IMPLYING_TERMS = listTerms(IMPLIED_FOODS);
+const NAME_TERMS = [...GENERAL_NAME_TERMS, ...listTerms(REGIONAL_NAMES)];
+const IMPLYING_TERMS = [...GENERAL_IMPLYING_TERMS, ...listTerms(REGIONAL_IMPLIED_FOODS)];
 
 export const NAME_INDEX = indexByFirstWord(NAME_TERMS);
 export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);
@@ -99,7 +108,7 @@ export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);
 const EVERYDAY_WEIGHT = 10;
 const EVERYDAY_WORDS = new Set(EVERYDAY_FOOD_NAMES.flatMap(tokenize));
 const OCCURRENCES_BY_WORD = groupBy(
-  NAME_TERMS.flatMap(({ words }) => words),
+  GENERAL_NAME_TERMS.flatMap(({ words }) => words),
   (word) => word,
 );
 
@@ -118,7 +127,7 @@ export const EVERYDAY_FOOD_WORDS: readonly string[] = [...EVERYDAY_WORDS].filter
 );
 
 const EXPANDABLE_WORDS = new Set([
-  ...[...NAME_TERMS, ...IMPLYING_TERMS].flatMap(({ words }) => words),
+  ...[...GENERAL_NAME_TERMS, ...GENERAL_IMPLYING_TERMS].flatMap(({ words }) => words),
   ...DESCRIPTORS,
   ...PART_WORDS,
   ...PORTION_WORDS,
@@ -143,11 +152,36 @@ function createCandidateLister(words: ReadonlySet<string>): (printed: string) =>
   ];
 }
 
-export const listCandidateWords = createCandidateLister(EXPANDABLE_WORDS);
+/** The words that only the regional tables have. */
+const REGIONAL_WORDS = new Set(
+  [...NAME_TERMS, ...IMPLYING_TERMS]
+    .flatMap(({ words }) => words)
+    .filter((word) => !EXPANDABLE_WORDS.has(word)),
+);
+const MIN_REGIONAL_PREFIX_LENGTH = 4;
+const MIN_REGIONAL_MISREAD_LENGTH = 6;
+
+/** A regional word is rare, so `printed` may only be its start or its misreading: "GRANDI" is not granadilla. */
+const mayBeRegionalWord = (printed: string, word: string): boolean =>
+  word.startsWith(printed)
+    ? printed.length >= MIN_REGIONAL_PREFIX_LENGTH
+    : printed.length >= MIN_REGIONAL_MISREAD_LENGTH && Math.abs(word.length - printed.length) <= 1;
+
+const listGeneralWords = createCandidateLister(EXPANDABLE_WORDS);
+const listRegionalWords = createCandidateLister(REGIONAL_WORDS);
+
+/** Lists the words that `printed` may stand for. The start of a general word is no regional one: "LASA" is lasagna. */
+export function listCandidateWords(printed: string): string[] {
+  const generalWords = listGeneralWords(printed);
+  if (generalWords.some((word) => word.startsWith(printed))) return generalWords;
+  return [...generalWords, ...listRegionalWords(printed).filter((word) => mayBeRegionalWord(printed, word))];
+}
+
 export const listCandidateBrands = createCandidateLister(BRAND_KEYS);
 
 export const KNOWN_WORDS: ReadonlySet<string> = new Set([
   ...EXPANDABLE_WORDS,
+  ...REGIONAL_WORDS,
   ...FILLER_WORDS,
   ...BRAND_KEYS,
 ]);
