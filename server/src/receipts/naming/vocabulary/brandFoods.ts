@@ -145,12 +145,12 @@ export const BRAND_FOODS = parseFoodTable(`
   chocolate: kitkat chunky, krackel, lilys, lindor, lindt, lindt excellence, lindt lindor, lion bar, lndr
   chocolate: lunch bar, maltesers, maltsr, mars bar, matchmakers, milk duds, milk tray, milka, milky bar
   chocolate: milky way, milky way minis, milkybar, milkyway, mini eggs, mini rolos, minstrels, mister choc
-  chocolate: montezumas, moro bar, moser roth, mounds, mr big, mr goodbar, mr tom, musketeers, nestle crunch
-  chocolate: oh henry, old gold, payday, peppermint crisp, perky nana, picnic bar, pinky bar, pot of gold
-  chocolate: pound plus, quality street, raffaello, raisinets, reeses pieces, revels, riesen, ripple bar
-  chocolate: ritter sport, rolo, roses choc, roses tub, russell stover, sanders caramels, schogetten
-  chocolate: scorched almonds, sees candies, skor, smarties, snickers, snkrs, star bar, take five, terrys
-  chocolate: tex bar, theo chocolate, thorntons, timeout, timeout wafer, titan bar, toblerone, toblerone milk
+  chocolate: montezumas, moro bar, moser roth, mounds, mr big, mr goodbar, musketeers, nestle crunch, oh henry
+  chocolate: old gold, payday, peppermint crisp, perky nana, picnic bar, pinky bar, pot of gold, pound plus
+  chocolate: quality street, raffaello, raisinets, reeses pieces, revels, riesen, ripple bar, ritter sport
+  chocolate: rolo, roses choc, roses tub, russell stover, sanders caramels, schogetten, scorched almonds
+  chocolate: sees candies, skor, smarties, snickers, snkrs, star bar, take five, terrys, tex bar
+  chocolate: theo chocolate, thorntons, timeout, timeout wafer, titan bar, toblerone, toblerone milk
   chocolate: toffee crisp, toffee crisp bar, toffifee, tonys chocolonely, topic bar, tv bar, twirl
   chocolate: twirl bites, twix, violet crumble, walnut whip, whatchamacallit, whit creamy, whittakers
   chocolate: whoppers, wispa, wispa gold, wunderbar, york patties, yorkie

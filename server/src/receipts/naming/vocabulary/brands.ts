@@ -49,7 +49,7 @@ export const STORE_BRANDS = `
   stater bros, stew leonards, sto, stockwell, stonemill, strathvale, sun harvest, sundae shoppe, sunny select
   sunspun, suntrail, suntrail farms, supervalu, suraj, sv, sweet additions, sweet harvest, sweet vine
   taste difference, taste of inspirations, taste republic, tesco, tfin, thats smart, the fishmonger, tj, tjs
-  tnt, tom thumb, tops, tower gate, trader joes, true goodness, tsc, ttd, tuscan garden, urban eats, valu time
+  tnt, tops, tower gate, trader joes, true goodness, tsc, ttd, tuscan garden, urban eats, valu time
   value corner, vemondo, village bakery, vitasia, vons, waitrose, walmart, warren sons, waterfront, wb, weg
   wegmans, weis, wellsley, westacre, western family, wf, wfm, wgmn, wgmns, white mill, wholesome pantry
   wild fork, wild harvest, willow farm, winco, winn dixie, woodcote, woodside, wool, woolworths

@@ -77,7 +77,7 @@ export const SHOP_NAMES = parseFoodTable(`
   canned corn: corn kernels, corn niblets, golden corn, kernel corn, peaches cream corn, super sweet kernels
   canned corn: sweetcorn water; canned green beans: cut green beans, french style green beans
   canned peaches: delmonte peaches, diced peaches, peach cups, peach halves syrup, peach slices juice
-  canned peaches: peaches juice, peaches light syrup, sliced peaches syrup
+  canned peaches: peaches light syrup, sliced peaches syrup
   canned pineapple: pineapple chunks juice, pineapple slices juice, pineapple tidbits
   canned tomatoes: pomodori pelati
   canned tuna: albacore, chunk light, flaked tuna, light tuna, solid white albacore, tuna brine, tuna chunks
@@ -187,8 +187,7 @@ export const SHOP_NAMES = parseFoodTable(`
   cucumber: pickling cucumbers, qukes, salad cucumber, seedless cucumber, telegraph cucumber
   cumin seeds: jeera
   curry paste: balti paste, butter chicken paste, laksa paste, madras paste, panang paste, rendang paste
-  curry paste: rogan josh paste, spice paste, tandoori paste, tom yum paste
-  curry powder: ground curry, madras powder
+  curry paste: rogan josh paste, spice paste, tandoori paste; curry powder: ground curry, madras powder
   curry sauce: balti sauce, bhuna sauce, chip shop curry, jalfrezi sauce, katsu curry sauce, madras sauce
   curry sauce: rogan josh sauce, tikka sauce, vindaloo sauce
   custard tarts: egg custards, pasteis nata, pastel de nata; daikon: chinese radish, korean radish, lo bok
@@ -434,14 +433,14 @@ export const SHOP_NAMES = parseFoodTable(`
   salad dressing: coleslaw dressing, green goddess, honey mustard dressing, poppyseed dressing
   salad dressing: sesame dressing, thousand island
   salad greens: american blend, arcadian, arugula blend, baby leaf, baby leaves, baby spring, babyleaf
-  salad greens: babyleaf salad, bistro salad, butter blend, butterhead salad, chef salad, classic iceberg
-  salad greens: cobb salad, crispy salad, cruciferous crunch, crunchy salad, field greens, fifty fifty blend
-  salad greens: four leaf, garden salad, half half salad, herb salad, house salad, iceberg salad
-  salad greens: italian blend salad, italian salad, italian style salad, leaf mix, leaf salad, leafy mix
-  salad greens: leafy salad, lettuce blend, mediterranean salad, mixed salad, peppery salad, power greens
-  salad greens: rainbow salad, romaine blend, salad bag, salad bar, salad blend, salad bowl, santa fe salad
-  salad greens: side salad, spinach arugula, spinach rocket, spring salad, super greens, supergreens
-  salad greens: sweet crunchy salad, sweet leaf, tender greens, veggie lovers, very veggie
+  salad greens: babyleaf salad, bistro salad, butterhead salad, chef salad, classic iceberg, cobb salad
+  salad greens: crispy salad, cruciferous crunch, crunchy salad, field greens, fifty fifty blend, four leaf
+  salad greens: garden salad, half half salad, herb salad, house salad, iceberg salad, italian blend salad
+  salad greens: italian salad, italian style salad, leaf mix, leaf salad, leafy mix, leafy salad
+  salad greens: lettuce blend, mediterranean salad, mixed salad, peppery salad, power greens, rainbow salad
+  salad greens: romaine blend, salad bag, salad bar, salad blend, salad bowl, santa fe salad, side salad
+  salad greens: spinach arugula, spinach rocket, spring salad, super greens, supergreens, sweet crunchy salad
+  salad greens: sweet leaf, tender greens, veggie lovers, very veggie
   salad kit: apple dijon kit, asian chopped, asian kit, avocado ranch kit, bacon caesar, baja kit, caesar bowl
   salad kit: caesar kit, caesar salad, caesar supreme, chipotle cheddar kit, chopped kit, chopped salad
   salad kit: dill pickle kit, everything chopped, farmhouse ranch kit, maple bourbon chopped
