@@ -1,5 +1,6 @@
-import { categorizeItem, findExactFood, tokenize, type Food } from '../../../../domain';
+import { categorizeItem, findExactFood, tokenize } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
+import { isDescendant } from './isDescendant';
 import { FILLER_WORDS, FOODS_BY_BRAND, FOODS_BY_BRAND_KEY, NAME_INDEX } from './lexicon';
 import {
   isFlavor,
@@ -22,6 +23,7 @@ import {
 /** The length from which an abbreviation is as clear as the word. */
 const MIN_CLEAR_LENGTH = 6;
 const SNACK_BRAND_CATEGORIES = new Set(['beverages', 'frozen', 'snacks']);
+const PLANT_MILKS = new Set(['almondmilk', 'coconutmilk', 'oatmilk', 'soymilk']);
 const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
 
 /** A word or two initials are a brand only with its ending: "SMITHS" and "CCS", but not "SMITH" or "CC". */
@@ -58,7 +60,7 @@ export function findBrandFood(tokens: readonly Token[], match: Match | null): st
 function hasProductNoun(match: Match): boolean {
   const { words } = match.term;
   return (
-    words.some((word) => PRODUCT_FORMS.has(word) || (word.endsWith('milk') && word !== 'buttermilk')) ||
+    words.some((word) => PRODUCT_FORMS.has(word) || PLANT_MILKS.has(word)) ||
     (words.length > 1 &&
       isSpelledOut(match) &&
       words.some((word) => GENERIC_NOUNS.has(word) || word === 'dried'))
@@ -123,11 +125,6 @@ export const isOverriddenByBrand = (match: Match, brandFood: string): boolean =>
       isCutOffFlavor,
       isSecondBrand,
     ].some((test) => test(match, brandFood)));
-
-export function isDescendant(food: Food | null, ancestorName: string | undefined): boolean {
-  if (!food?.parent) return false;
-  return food.parent === ancestorName || isDescendant(findExactFood(food.parent), ancestorName);
-}
 
 /** Returns the kind of `food` that `match` names only with the noun of `food`: flour tortillas for "FLOUR". */
 export function findKindWithNoun({ term }: Match, food: string): string | undefined {

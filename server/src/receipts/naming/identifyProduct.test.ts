@@ -2,7 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { identifyProduct } from './identifyProduct';
 
 const identify = (description: string, details = {}) =>
-  identifyProduct({ description, department: null, taxFlags: '', isWeighed: false, ...details });
+  identifyProduct({
+    description,
+    department: null,
+    taxFlags: '',
+    isWeighed: false,
+    isCounted: false,
+    ...details,
+  });
 
 test.each([
   ['CHKN BRST BNLSS', 'Chicken breasts'],
@@ -175,6 +182,10 @@ describe.each([
   ['a longer name after a product form', { 'BRIOCHE HOT DOG BUNS': 'Hot dog buns' }],
   ['a flavor that would make a name across another word', { 'LEMON CAKE PROTEIN BARS': 'Protein bars' }],
   ['a name out of order that ends in a product form', { 'PUMPKIN SPICE PIE': 'Pumpkin pie' }],
+  ['a plural fruit before an unknown word', { 'ZRBLO LEMONS XQZT': 'Lemons' }],
+  ['a flavor and an unknown word after the product', { 'ICE CREAM STRAWBERRY ZRBLO': 'Ice cream' }],
+  ['descriptors before a closer modifier', { 'LOW FAT CONDENSED MILK': 'Condensed milk' }],
+  ['an unknown brand that resembles a flavor', { 'MARLOW PIZZA': 'Pizza' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });
@@ -183,6 +194,10 @@ describe.each([
 
 test('takes a flavor word for the food when the product is weighed', () => {
   expect(identify('MANGO ZRBLO', { isWeighed: true }).name).toBe('Mangoes');
+});
+
+test('takes pepper for the vegetable when it is counted', () => {
+  expect(identify('PEPPER', { isCounted: true }).name).toBe('Bell peppers');
 });
 
 test('takes pepper for the vegetable under Produce', () => {

@@ -16,6 +16,8 @@ interface PrintedProduct {
   department: Category | null;
   taxFlags: string;
   isWeighed: boolean;
+  /** Whether the printed size is a number of pieces. */
+  isCounted: boolean;
   correctedName?: string;
 }
 
@@ -38,11 +40,15 @@ export function identifyProduct({
   department,
   taxFlags,
   isWeighed,
+  isCounted,
   correctedName,
 }: PrintedProduct): Product {
   if (correctedName !== undefined) return createProduct(correctedName, department ?? 'other');
 
-  const matchedName = matchFood(description, isWeighed || department === 'produce');
+  const isFresh = isWeighed || department === 'produce';
+  const foodName = matchFood(description, isFresh);
+  // The spice is neither weighed nor counted.
+  const matchedName = foodName === 'pepper' && (isFresh || isCounted) ? 'bell peppers' : foodName;
   const isNonFood = hasNonFoodWord(description);
   if (matchedName !== null) {
     const product = createProduct(capitalizeName(matchedName.slice(0, LIMITS.nameLength)), 'other');

@@ -13,11 +13,13 @@ import {
   listBrandFoods,
 } from './brandFood';
 import { correctAnimal } from './correctAnimal';
-import { FILLER_WORDS, IMPLIED_FOOD_INDEX } from './lexicon';
+import { FILLER_WORDS, IMPLIED_FOOD_INDEX, singularize } from './lexicon';
 import { isFlavor, isTrailingFlavor, listMatches, type Match } from './listMatches';
+import { isAbbreviation, SCORES } from './scoreReading';
 import { selectMatch } from './selectMatch';
 import { splitDescription } from './splitDescription';
 import {
+  getBestScore,
   isFoodWord,
   isInClass,
   isPlural,
@@ -33,11 +35,17 @@ const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
 
 const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(createKey(name));
 
+/** Returns the certain word of `token`, unless it takes a misreading: the brand "MARLOW" is no marrow. */
+const listModifier = (token: Token): string[] =>
+  listCertainWord(token).filter(
+    (word) => getBestScore(token) >= SCORES.listed || isAbbreviation(singularize(token.printed), word),
+  );
+
 /** Returns `name` preceded by the words of `otherTokens` that change the food: "FROZEN peas", "PEACH yogurt". */
 function addModifiers(name: string, otherTokens: readonly Token[]): string {
   const hasFlavor = isProductForm(name);
   const modifiers = otherTokens
-    .flatMap(listCertainWord)
+    .flatMap(listModifier)
     .filter(
       (word) =>
         word === 'frozen' ||
@@ -112,7 +120,6 @@ function findName(description: string, tokens: readonly Token[], isFresh: boolea
   const impliedKind = impliedFood && findKindWithNoun(best, impliedFood);
   if (impliedKind) return impliedKind;
   if (!isFresh && isFlavorOfOtherProduct(best, description)) return findImpliedFood(tokens);
-  if (isFresh && best.term.name === 'pepper') return 'bell peppers';
   return composeShapeName(best, tokens) ?? addModifiers(best.term.name, otherTokens);
 }
 

@@ -1,11 +1,12 @@
 import { findExactFood, PORTION_WORDS } from '../../../../domain';
-import { isDescendant } from './brandFood';
 import { isDictionaryWord } from './dictionary';
-import { getMainClause, hasNounInClause, listHeadTokens } from './headNoun';
+import { listHeadTokens } from './headNoun';
+import { isDescendant } from './isDescendant';
 import { FILLER_WORDS, NAME_INDEX } from './lexicon';
 import { isFlavor, isSpelledOut, isSpice, listMatches, type Match } from './listMatches';
+import { getMainClause, hasNounInClause } from './mainClause';
 import { SCORES } from './scoreReading';
-import { isAmbiguous, isFoodWord, isInClass, isSignificant, isUnknown, type Token } from './tokens';
+import { isAmbiguous, isFoodWord, isInClass, isPlural, isSignificant, isUnknown, type Token } from './tokens';
 import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './vocabulary/wordClasses';
 
 /** The length up to which an abbreviation fits many words. */
@@ -85,7 +86,22 @@ function isProductBeforeUnknownWords(match: Match, tokens: readonly Token[]): bo
   if (match.term.words.length > 1 || (nextToken && isInClass(nextToken, PORTION_WORDS))) return true;
   // An unknown plural is likely the product ("CARROT ZINGERS"), and a singular its variety ("POTATO SEBAGO").
   const isPluralNext = nextToken !== undefined && isUnknown(nextToken) && nextToken.printed.endsWith('s');
-  return !isPluralNext && (!isFlavor(match) || isLeadingStaple(match, tokens));
+  return !isPluralNext && (!isFlavor(match) || match.tokens.some(isPlural) || isLeadingStaple(match, tokens));
+}
+
+/** Returns whether a closer word makes another name with the noun of `match`: "LOW FAT CONDENSED MILK". */
+function enclosesOtherName(match: Match, matches: readonly Match[], tokens: readonly Token[]): boolean {
+  if (match.tokens.slice(0, -1).some(isSignificant)) return false;
+  const indexes = match.tokens.map((token) => tokens.indexOf(token));
+  const gapTokens = tokens
+    .slice(Math.min(...indexes), Math.max(...indexes))
+    .filter((token) => !match.tokens.includes(token) && isSignificant(token));
+  return matches.some(
+    (other) =>
+      isSpelledOut(other) &&
+      other.tokens.at(-1) === match.tokens.at(-1) &&
+      gapTokens.some((token) => other.tokens.includes(token)),
+  );
 }
 
 /** Returns the best of `matches`. If two foods tie, returns the name that both extend: "RICE" for "RICE C". */
@@ -122,15 +138,33 @@ const findLongerMatch = (best: Match, matches: readonly Match[]): Match | undefi
       match.tokens.at(-1) === best.tokens.at(-1),
   );
 
+const findHeadMatches = (tokens: readonly Token[], matches: readonly Match[]): Match[] | undefined =>
+  listHeadTokens(tokens, matches)
+    .map((headToken) => matches.filter((match) => match.tokens.includes(headToken)))
+    .find((headMatches) => headMatches.length > 0);
+
+/** Returns the matches of a product that a flavor and unknown words follow: "HAM HONEY ZRBLO". */
+function findEarlierHeadMatches(tokens: readonly Token[], matches: readonly Match[]): Match[] | undefined {
+  const knownTokens = tokens.slice(
+    0,
+    tokens.findLastIndex((token) => isSignificant(token) && !isUnknown(token)) + 1,
+  );
+  const lastNoun = knownTokens.at(-1);
+  const headMatches = findHeadMatches(getMainClause(knownTokens, matches), matches);
+  return lastNoun && headMatches?.[0]?.tokens.includes(lastNoun) ? undefined : headMatches;
+}
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
-  const matches = listMatches(tokens, NAME_INDEX).filter((match) => !hasNounInClause(match, tokens));
+  const matches = listMatches(tokens, NAME_INDEX).filter(
+    (match, _, allMatches) =>
+      !hasNounInClause(match, tokens) && !enclosesOtherName(match, allMatches, tokens),
+  );
   const mainClause = getMainClause(tokens, matches);
   if (isUnknownPreparation(mainClause, matches)) return null;
   const candidates =
-    listHeadTokens(mainClause, matches)
-      .map((headToken) => matches.filter((match) => match.tokens.includes(headToken)))
-      .find((headMatches) => headMatches.length > 0) ??
+    findHeadMatches(mainClause, matches) ??
+    findEarlierHeadMatches(mainClause, matches) ??
     matches.filter((match) => isFresh || isProductBeforeUnknownWords(match, mainClause));
   const best = findUnrivaledMatch(candidates);
   if (!best || (!isFresh && isGuess(best, tokens))) return null;

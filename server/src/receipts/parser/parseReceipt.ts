@@ -42,6 +42,7 @@ export function parseReceipt(
       ...purchase,
       description: removeSizes(raw) || raw,
       isWeighed: getKilograms(purchase) !== null,
+      isCounted: parseSize(raw, { isLiquid: false, isBritish })?.unit === 'pcs',
       correctedName: correctedNames.get(createDescriptionKey(raw)),
     });
     const amount = roundToWholeAmount(getAmount(purchase, food, isBritish));

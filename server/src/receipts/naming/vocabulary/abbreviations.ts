@@ -103,7 +103,7 @@ export const ABBREVIATIONS = parseTable(`
   oreg: oregano; panc pnck pncke: pancake; ppya: papaya; papr: paprika; parm prmsn: parmesan
   pars prsly: parsley; parsnp: parsnip; past pst psta: pasta, paste; pastr: pastrami, pastry; pstry: pastry
   patt ptts ptty pty: patty; pch: peach; pean pnt pnts pnut: peanut
-  pb pbtr pnbtr pntbtr pnutbtr: peanut butter; prs: pears; pcn: pecan; pen: penne; pepp pepr ppr: pepper
+  pb pbtr pnbtr pntbtr pnutbtr: peanut butter; pcn: pecan; pen: penne; pepp pepr ppr: pepper
   pepjack pprjck: pepper jack; pep: pepper, pepperoni; ppcrns: peppercorns
   pepni pepprni pepproni pepron peproni pprni pproni: pepperoni; pepprs peps pprs: peppers
   pers: persian, persimmon; pckl pckls pic pick pkl pkls: pickle; pierogy pyrohy: pierogi
@@ -161,6 +161,10 @@ export const ABBREVIATIONS = parseTable(`
   worc worcs wrcstr: worcestershire; wrp wrps: wrap; yst: yeast; yel yelw yllw ylw: yellow
   joghurt yaourt yg ygh yghrt yght ygr ygrt ygrts ygt ygurt yo yog yogh yoghrt yoghu yogourt yogrt: yogurt
   yogt yogur: yogurt; yrk: yorkshire; zin zinf: zinfandel; zcchn zuc zucc zucch zuch: zucchini
+  blgn bolgn: bologna; brts: brats; cnds: candy; cprs: capers; clms: clams; cki ckis: cookies; cmn: cumin
+  dts: dates; edm: edamame; fgs: figs; frks: franks; grts: grits; kfr: kefir; lvs: leaves; lmd: lemonade
+  msls: mussels; orgn: organic, original; plms: plums; pds: pods; pfs: puffs; rdsh: radish; rsns: raisins
+  rce: rice; slm: salami, salmon; sls: seedless, salsa; scns: scones; tqts: taquitos; vina: vinaigrette
 `);
 
 /** Abbreviations with a slash or an ampersand that stand for more than one word. */
