@@ -28,6 +28,7 @@ export const PORTION_WORDS = createWordSet(`
   slice piece chunk cube strip wedge stick portion joint block ball round ring shaving sliver sheet crown cutlet
   bunch bag box bottle jar tub carton can tin pack packet package pot punnet multipack pouch tray
   g kg ml l oz fl lb ct pk x count dozen pint quart gallon liter litre fluid ounce size family
+  platter medley assortment
 `);
 
 /** Words that turn a fresh food into a different product: dried mango is not mango. */

@@ -42,6 +42,7 @@ export const BAKING = [
     [
       ['sugar', { unit: 'kg', interchangeable: true }],
       ['granulated sugar, white sugar, cane sugar', { unit: 'kg', parent: 'sugar' }],
+      'cinnamon sugar',
       ['caster sugar, superfine sugar, golden caster sugar', { parent: 'sugar' }],
       ['brown sugar', { density: 0.9, interchangeable: true }],
       ['light brown sugar, light brown soft sugar', { density: 0.9, parent: 'brown sugar' }],
@@ -122,7 +123,7 @@ export const BAKING = [
       'baking chips, butterscotch chips, peanut butter chips',
       ['cacao nibs', { density: 0.5, contains: [] }],
       [
-        'shredded coconut, desiccated coconut, coconut flakes, flaked coconut',
+        'shredded coconut, desiccated coconut, coconut flakes, flaked coconut, dried coconut',
         { icon: '🥥', density: 0.36, contains: [] },
       ],
     ],
@@ -143,8 +144,8 @@ export const BAKING = [
     ['chestnuts', { icon: '🌰', piece: 10 }],
   ]),
   ...defineFoods({ category: 'dry_goods', storage: 'dryGoods', unit: 'g', icon: 'seeds', density: 0.58 }, [
-    'mixed seeds',
-    'sunflower seeds',
+    'mixed seeds, seed mix',
+    'sunflower seeds, sunflower kernels',
     ['pumpkin seeds, pepitas', { storage: 'nuts', density: 0.55 }],
     ['chia seeds, chia', { density: 0.7 }],
     ['flaxseed, flax seeds, linseed, ground flaxseed, flax meal', { density: 0.5 }],

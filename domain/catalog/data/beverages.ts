@@ -34,10 +34,10 @@ export const BEVERAGES = [
     ['cocktail mixer, margarita mix, bloody mary mix', { unit: 'pack', contains: ['dairy', 'animal'] }],
   ]),
   ...defineFoods({ category: 'beverages', storage: 'chilledJuice', unit: 'l', icon: '🧃', density: 1.04 }, [
-    'juice, fruit juice, fruit punch, juice drink, fruit drink, ginger shot',
+    'juice, fruit juice, fruit punch, juice drink, fruit drink, ginger shot, orange drink, grape drink, aloe drink',
     ['orange juice, oj', { icon: '🍊', parent: 'juice' }],
     ['apple juice', { icon: '🍎', parent: 'juice' }],
-    ['cranberry juice', { parent: 'juice' }],
+    ['cranberry juice, cranberry juice cocktail', { parent: 'juice' }],
     ['grape juice', { icon: '🍇', parent: 'juice' }],
     ['mango juice, mango nectar', { parent: 'juice' }],
     ['guava juice, guava nectar', { parent: 'juice' }],
@@ -54,7 +54,7 @@ export const BEVERAGES = [
   ...defineFoods({ category: 'beverages', storage: 'coffee', unit: 'g', icon: '☕', density: 0.36 }, [
     ['coffee', { interchangeable: true }],
     ['ground coffee', { parent: 'coffee' }],
-    ['coffee beans', { parent: 'coffee' }],
+    ['coffee beans, espresso beans', { parent: 'coffee' }],
     [
       'instant coffee, espresso powder, instant espresso, freeze-dried coffee',
       { storage: 'dryGoods', density: 0.25, parent: 'coffee' },
@@ -67,7 +67,7 @@ export const BEVERAGES = [
       { unit: 'ml', storage: 'chilledJuice', density: 1, contains: ['dairy'], parent: 'coffee' },
     ],
     [
-      'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot cocoa mix, malt drink, chocolate malt drink',
+      'hot chocolate, drinking chocolate, hot cocoa, cocoa mix, hot cocoa mix, malt drink, chocolate malt drink, chocolate drink',
       { storage: 'dryGoods', density: 0.5, contains: ['dairy', 'gluten'] },
     ],
   ]),
@@ -128,7 +128,7 @@ export const BEVERAGES = [
       ['stout, guinness', { contains: ['gluten', 'fish'], parent: 'beer' }],
       ['hard cider, cider', { contains: [] }],
       'hard seltzer',
-      'premixed cocktails, canned cocktails, alcopops, malt beverage, hard lemonade',
+      'premixed cocktails, canned cocktails, alcopops, malt beverage, hard lemonade, wine coolers',
     ],
   ),
   ...defineFoods({ category: 'beverages', storage: 'nonPerishable', unit: 'ml', icon: '🥃', density: 0.95 }, [

@@ -30,6 +30,8 @@ export const CANNED = [
       ['canned peaches', { icon: '🍑', parent: 'peaches' }],
       ['canned pineapple, crushed pineapple', { icon: '🍍', parent: 'pineapple' }],
       ['canned pears', { icon: '🍐', parent: 'pears' }],
+      ['canned cherries', { icon: '🍒' }],
+      ['canned apricots', { icon: '🍑' }],
       ['canned mandarins, canned mandarin oranges', { icon: '🍊', piece: 300, parent: 'clementines' }],
       'fruit cocktail, canned fruit, fruit cups, mandarin cups',
       ['applesauce, apple sauce, fruit purée, fruit pouches', { icon: '🍎', unit: 'g' }],
@@ -66,6 +68,8 @@ export const CANNED = [
       ['canned corn, canned sweetcorn, whole kernel corn', { icon: '🌽', piece: 340, parent: 'corn' }],
       ['creamed corn, cream-style corn', { icon: '🌽', density: 1.05 }],
       ['canned peas', { icon: '🫛', parent: 'peas' }],
+      ['canned asparagus', { icon: 'asparagus', parent: 'asparagus' }],
+      ['canned spinach', { icon: '🥬', parent: 'spinach' }],
       ['canned beets', { icon: 'beet', parent: 'beets' }],
       ['canned potatoes', { icon: '🥔', parent: 'potatoes' }],
       ['canned carrots', { icon: '🥕', parent: 'carrots' }],
@@ -98,6 +102,7 @@ export const CANNED = [
       ['canned clams', { icon: '🦪', piece: 185 }],
       ['clam juice', { icon: '🦪', unit: 'ml', density: 1 }],
       ['canned chicken', { icon: '🥫', piece: 350, contains: ['meat'] }],
+      ['canned ham', { icon: '🥫', contains: ['meat'], parent: 'ham' }],
       ['corned beef hash', { icon: '🥫', contains: ['meat'] }],
       ['stewed steak, canned beef', { icon: '🥫', contains: ['meat', 'gluten'] }],
       ['vienna sausages', { icon: '🥫', piece: 130, contains: ['meat'] }],
@@ -141,7 +146,7 @@ export const CANNED = [
     { category: 'canned', storage: 'highAcidCan', unit: 'pack', icon: '🍲', density: 0.8, piece: 10 },
     [
       [
-        'stock cubes, bouillon cubes, bouillon, stock pots, stock powder, stock concentrate',
+        'stock cubes, bouillon cubes, bouillon, stock pots, stock powder, stock concentrate, soup base',
         { contains: ['meat', 'fish', 'gluten', 'dairy'], parent: 'stock' },
       ],
       [

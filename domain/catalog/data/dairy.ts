@@ -29,6 +29,7 @@ export const DAIRY = [
     ['almond milk, almondmilk, almond drink', { parent: 'plant milk' }],
     ['soy milk, soya milk, soy drink, soya drink, soymilk', { parent: 'plant milk' }],
     ['rice milk', { parent: 'plant milk' }],
+    ['coconut milk drink, coconut drink, coconut milk beverage', { parent: 'plant milk' }],
     ['hemp milk', { parent: 'plant milk' }],
     ['cashew milk', { parent: 'plant milk' }],
   ]),
@@ -53,7 +54,7 @@ export const DAIRY = [
   ...defineFoods(
     { category: 'dairy', storage: 'yogurt', unit: 'g', icon: 'yogurt', density: 1.03, contains: ['dairy'] },
     [
-      ['yogurt, yogurt tubes', { interchangeable: true }],
+      ['yogurt, yogurt tubes, yogurt parfait', { interchangeable: true }],
       ['plain yogurt, natural yogurt, dahi', { parent: 'yogurt' }],
       ['greek yogurt, greek-style yogurt', { parent: 'yogurt' }],
       ['skyr, icelandic yogurt', { parent: 'yogurt' }],
@@ -68,7 +69,7 @@ export const DAIRY = [
       'fromage frais, quark',
       'labneh',
       [
-        'pudding, rice pudding, creamed rice',
+        'pudding, rice pudding, creamed rice, pudding cups, chocolate dessert',
         { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] },
       ],
       ['trifle', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal', 'gluten'] }],
@@ -84,13 +85,16 @@ export const DAIRY = [
       ['butter', { interchangeable: true }],
       ['salted butter', { parent: 'butter' }],
       ['unsalted butter', { parent: 'butter' }],
-      'garlic butter',
+      'garlic butter, herb butter',
       ['ghee, clarified butter', { storage: 'spread', density: 0.91 }],
       [
         'margarine, buttery spread, vegetable oil spread, butter spread, olive spread, dairy spread, vegetable spread, sunflower spread',
         { storage: 'margarine' },
       ],
-      ['vegan butter, plant butter, dairy-free butter', { storage: 'margarine', contains: [] }],
+      [
+        'vegan butter, plant butter, dairy-free butter, vegan spread, dairy-free spread, plant-based spread',
+        { storage: 'margarine', contains: [] },
+      ],
       ['lard', { storage: 'margarine', density: 0.87, contains: ['meat'] }],
     ],
   ),

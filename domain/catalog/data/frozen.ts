@@ -32,7 +32,7 @@ export const FROZEN = [
       ],
       ['sweet potato fries', { icon: '🍟', contains: ['gluten'] }],
       [
-        'hash browns, hashbrowns, tater tots, potato waffles, potato gems, hash brown patties, potato pancakes, rösti',
+        'hash browns, hashbrowns, tater tots, potato waffles, potato gems, hash brown patties, potato pancakes, rösti, potato smiles, potato bites',
         { icon: '🥔', contains: ['gluten', 'dairy'] },
       ],
       ['onion rings', { icon: '🧅', contains: ['gluten', 'dairy', 'egg'] }],
@@ -86,7 +86,7 @@ export const FROZEN = [
       ['quesadillas', { icon: '🌯' }],
       ['pupusas', { icon: '🌯' }],
       ['empanadas', { icon: '🥟' }],
-      ['pizza rolls, pizza bites, pizza pockets, hot pockets', { icon: '🍕' }],
+      ['pizza rolls, pizza bites, pizza pockets, hot pockets, pizza snacks', { icon: '🍕' }],
       ['calzones', { icon: '🍕' }],
       ['arancini', { icon: '🧆' }],
       ['croquettes', { icon: '🧆' }],
@@ -96,6 +96,8 @@ export const FROZEN = [
       ['spanakopita', { icon: '🥟' }],
       ['pierogi, perogies', { icon: '🥟', parent: 'dumplings' }],
       ['falafel', { icon: '🧆', piece: 17, contains: ['gluten'] }],
+      ['fritters, corn fritters', { icon: '🥞' }],
+      ['nut roast', { icon: '🥜', contains: ['gluten', 'dairy', 'egg'] }],
       [
         'veggie burgers, vegan burgers, bean burgers, vegetarian burgers, plant-based burgers',
         { icon: '🍔', contains: ['gluten', 'dairy', 'egg'] },
@@ -158,6 +160,7 @@ export const FROZEN = [
       'ice cream, gelato, frozen custard',
       ['vanilla ice cream', { contains: ['dairy', 'egg'], parent: 'ice cream' }],
       ['chocolate ice cream', { parent: 'ice cream' }],
+      ['dairy-free ice cream, vegan ice cream', { contains: ['gluten'], parent: 'ice cream' }],
       'frozen yogurt, frozen yogurt bars',
       ['sorbet, sherbet', { icon: '🍧', contains: ['egg', 'dairy'] }],
       [

@@ -100,7 +100,7 @@ export const FRUIT = [
     ['prickly pears, cactus pears', { piece: 100 }],
     ['pomegranate seeds, pomegranate arils', { unit: 'g', icon: '🍎', parent: 'pomegranate' }],
     ['coconut', { icon: '🥥', piece: 400 }],
-    ['fruit salad', { unit: 'pack', icon: '🍓', storage: 'preparedFood', parent: 'fruit' }],
+    ['fruit salad, fruit platter', { unit: 'pack', icon: '🍓', storage: 'preparedFood', parent: 'fruit' }],
     ['fruit', { icon: '🍎' }],
   ]),
   ...defineFoods(

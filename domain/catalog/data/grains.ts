@@ -82,7 +82,7 @@ export const GRAINS = [
       ['ramen noodles, ramen', { contains: ['gluten', 'egg'], parent: 'noodles' }],
       ['glass noodles', { contains: [], parent: 'noodles' }],
       [
-        'instant noodles, instant ramen, cup noodles, noodle bowl',
+        'instant noodles, instant ramen, cup noodles, noodle bowl, noodle cups',
         { unit: 'pack', contains: ['gluten', 'egg', 'meat', 'fish', 'dairy'], parent: 'noodles' },
       ],
       ['rice paper, rice paper wrappers', { icon: '🫓', unit: 'pack', piece: 9, contains: [] }],
@@ -141,7 +141,7 @@ export const GRAINS = [
       { icon: '🍚', unit: 'pack', contains: ['gluten', 'dairy', 'meat'] },
     ],
     [
-      'pasta mix, pasta side dish, boxed dinner',
+      'pasta mix, pasta side dish, boxed dinner, pasta and sauce',
       { icon: '🍝', unit: 'pack', contains: ['gluten', 'dairy', 'egg', 'meat'] },
     ],
     [
@@ -149,7 +149,7 @@ export const GRAINS = [
       { icon: '🍲', unit: 'pack', contains: ['gluten', 'dairy', 'egg', 'meat'], parent: 'soup' },
     ],
     ['taco kit, fajita kit, taco dinner kit', { icon: '🌮', unit: 'pack', contains: ['gluten', 'dairy'] }],
-    ['instant mashed potatoes', { icon: '🥔', unit: 'pack', contains: ['dairy'] }],
+    ['instant mashed potatoes, instant potatoes', { icon: '🥔', unit: 'pack', contains: ['dairy'] }],
     ['taco shells, tostadas', { icon: '🌮', unit: 'pack', storage: 'cereal', piece: 13 }],
   ]),
   ...defineFoods(
@@ -162,7 +162,7 @@ export const GRAINS = [
       contains: ['gluten', 'dairy', 'honey', 'animal'],
     },
     [
-      'cereal, breakfast cereal',
+      'cereal, breakfast cereal, oat clusters',
       ['cornflakes, corn flakes, frosted flakes', { contains: ['gluten'], parent: 'cereal' }],
       ['bran flakes, raisin bran', { parent: 'cereal' }],
       ['crisp rice cereal, rice krispies', { contains: ['gluten'], parent: 'cereal' }],
@@ -193,7 +193,7 @@ export const GRAINS = [
     ['red lentils, split red lentils, masoor dal', { parent: 'lentils' }],
     ['green lentils, brown lentils', { parent: 'lentils' }],
     ['puy lentils, french lentils, black lentils', { parent: 'lentils' }],
-    'split peas, yellow split peas, green split peas, chana dal',
+    'split peas, yellow split peas, green split peas, chana dal, dried peas',
     ['toor dal', { parent: 'lentils' }],
     ['urad dal, urid dal, black gram', { parent: 'lentils' }],
     'mung beans, moong dal, mung dal',

@@ -49,10 +49,12 @@ export const MEAT = [
       ],
       ['ground pork, pork mince, minced pork', { parent: 'ground meat' }],
       ['ground lamb, lamb mince, minced lamb', { parent: 'ground meat' }],
+      ['ground bison', { parent: 'ground meat' }],
+      ['ground veal, veal mince', { parent: 'ground meat' }],
       ['ground turkey, turkey mince, minced turkey', { icon: '🍗', parent: 'ground meat' }],
       ['ground chicken, chicken mince, minced chicken', { icon: '🍗', parent: 'ground meat' }],
       [
-        'burgers, beef burgers, hamburgers, burger patties, beef patties, rissoles',
+        'burgers, beef burgers, hamburgers, burger patties, beef patties, rissoles, hamburger patties',
         { icon: '🍔', unit: 'pcs', piece: 113, contains: ['meat', 'gluten', 'egg', 'dairy'] },
       ],
       ['meatballs', { icon: '🧆', piece: 30, contains: ['meat', 'gluten', 'egg', 'dairy'] }],
@@ -233,7 +235,7 @@ export const MEAT = [
       ['bologna, mortadella, polony', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
       ['liverwurst, braunschweiger', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
       [
-        'deli meat, lunch meat, cold cuts, lunchmeat, charcuterie, sliced meat, cooked meat, luncheon, meat platter, chicken roll',
+        'deli meat, lunch meat, cold cuts, lunchmeat, charcuterie, sliced meat, cooked meat, luncheon, meat platter, chicken roll, sandwich meat',
         { contains: ['meat', 'gluten', 'dairy'] },
       ],
       [
@@ -271,7 +273,7 @@ export const MEAT = [
         { icon: 'condimentJar', storage: 'margarine', density: 0.87 },
       ],
       [
-        'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn, plant-based meat, plant-based ground beef, meat substitute',
+        'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn, plant-based meat, plant-based ground beef, meat substitute, plant-based chicken',
         { icon: '🌱', contains: ['gluten', 'egg'] },
       ],
     ],

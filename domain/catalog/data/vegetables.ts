@@ -160,7 +160,7 @@ export const VEGETABLES = [
       'stir-fry vegetables, stir-fry mix, vegetable stir-fry, stir-fry',
       { unit: 'pack', parent: 'vegetables' },
     ],
-    ['vegetables, veggies, mixed vegetables, vegetable platter', { density: 0.6 }],
+    ['vegetables, veggies, mixed vegetables, vegetable platter, vegetable mix', { density: 0.6 }],
     [
       'green beans, french beans, string beans, fine beans, wax beans, yellow beans, dwarf beans, round beans',
       { icon: '🫛', density: 0.45 },
@@ -220,7 +220,7 @@ export const VEGETABLES = [
     ],
   ),
   ...defineFoods({ category: 'produce', storage: 'saladLeaves', unit: 'g', icon: '🥗', density: 0.1 }, [
-    'salad greens, salad leaves, mixed greens, mixed leaves, salad, salad mix, spring mix, mesclun, baby greens, leafy greens',
+    'salad greens, salad leaves, mixed greens, mixed leaves, salad, salad mix, spring mix, mesclun, baby greens, leafy greens, salad bowl',
     ['arugula, rocket', { icon: '🥬', parent: 'salad greens' }],
     ['watercress', { icon: '🥬', parent: 'salad greens' }],
     ["lamb's lettuce, mâche", { icon: '🥬', parent: 'salad greens' }],
@@ -228,8 +228,12 @@ export const VEGETABLES = [
     ['cress, microgreens, pea shoots', { icon: '🌱', unit: 'pack' }],
     ['coleslaw mix, slaw mix, broccoli slaw', { density: 0.3 }],
     [
-      'salad kit, chopped salad kit',
+      'salad kit, chopped salad kit, caesar salad kit',
       { unit: 'pack', contains: ['meat', 'fish', 'dairy', 'egg', 'gluten'], parent: 'salad greens' },
+    ],
+    [
+      'salad toppings, salad toppers',
+      { unit: 'pack', storage: 'dryGoods', contains: ['meat', 'dairy', 'gluten'] },
     ],
   ]),
   ...defineFoods(

@@ -256,12 +256,12 @@ export const BRAND_FOODS = parseFoodTable(`
   ginger beer: bundaberg, old jamaica; golden syrup: lyles; graham crackers: honey maid
   granola: bear naked, blue frog, fuel10k, kind granola, lizis, love crunch, purely elizabeth
   granola bars: alpen bar, aussie bites, be natural, bel vita bar, bobos, brunch bars, carmans, chewy dipps
-  granola bars: chewy quaker, deliciously ella, dipps, eat natural, fiber one, fibre now, fibre one, frusli
-  granola bars: go ahead, hello bar, jordans frusli, jungle bar, kind bar, kind bars, kudos, larabar
-  granola bars: made good, mother earth, nakd, nat val, nature valley, natures bakery, nice natural
-  granola bars: nutri grain bar, nutri grain bars, quaker chewy, rice krispie squares, sunbelt, tasti
-  granola bars: thats it, tracker bar, trubar, val nature, z bar
-  gravy: bisto, goldenfry, gravox, mayflower gravy, st hubert sauce; green tea: oi ocha; gummies: albanese
+  granola bars: chewy quaker, deliciously ella, eat natural, fiber one, fibre now, fibre one, frusli, go ahead
+  granola bars: hello bar, jordans frusli, jungle bar, kind bar, kind bars, kudos, larabar, made good
+  granola bars: mother earth, nakd, nat val, nature valley, natures bakery, nice natural, nutri grain bar
+  granola bars: nutri grain bars, quaker chewy, rice krispie squares, sunbelt, tasti, thats it, tracker bar
+  granola bars: trubar, val nature, z bar; gravy: bisto, goldenfry, gravox, mayflower gravy, st hubert sauce
+  green tea: oi ocha; gummies: albanese
   hard cider: 5 seeds, ace cider, angry orchard, aspall, bold rock, brothers cider, bulmers, crumpton oaks
   hard cider: frosty jacks, growers cider, henry westons, hunters dry, inchs, kopparberg, magners, old mout
   hard cider: orchard pig, orchard thieves, rekorderlig, savanna dry, scrumpy, sheppys, somersby

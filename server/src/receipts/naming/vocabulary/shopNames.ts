@@ -68,11 +68,11 @@ export const SHOP_NAMES = parseFoodTable(`
   cake: tuxedo cake, yule log; cake mix: super moist
   candy: barley sugar, bulk candy, bulk confectionery, butterscotch discs, candy sticks, chocolate limes
   candy: circus peanuts, coconut ice, dinosaur lollies, fizzy belts, fizzy cola bottles, fizzy laces
-  candy: fizzy sweets, flying saucers, foam bananas, fruit bonbons, fruit drops, fruit jellies, gum drops
-  candy: hard candy, jelly rings, jelly snakes, killer pythons, lemon drops, midget gems, musk sticks
-  candy: party mix lollies, pear drops, pick mix, rock candy, snakes alive, sour balls, sour belts, sour bites
-  candy: sour straws, sour worms, spice drops, strawberry laces, strawberry pencils
-  canned chicken: chunk chicken; canned chili: chili no beans
+  candy: fizzy sweets, flying saucers, foam bananas, fruit bonbons, fruit drops, gum drops, hard candy
+  candy: jelly rings, jelly snakes, killer pythons, lemon drops, midget gems, musk sticks, party mix lollies
+  candy: pear drops, pick mix, rock candy, snakes alive, sour balls, sour belts, sour bites, sour straws
+  candy: sour worms, spice drops, strawberry laces, strawberry pencils; canned chicken: chunk chicken
+  canned chili: chili no beans
   canned chopped tomatoes: diced tomatoes chilies, finely chopped tomatoes, polpa, tomatoes green chilies
   canned corn: corn kernels, corn niblets, golden corn, kernel corn, peaches cream corn, super sweet kernels
   canned corn: sweetcorn water; canned green beans: cut green beans, french style green beans
@@ -89,8 +89,8 @@ export const SHOP_NAMES = parseFoodTable(`
   cereal: crunch berries, crunchy flakes, frosted shredded wheat, frosted wheats, fruit fibre, fruit rings
   cereal: fruit rounds, honey hoops, honey nut flakes, honey nut os, honey oat clusters, honey oat flakes
   cereal: honey oats, honey puffs, hoops, joes os, malted wheats, malties, marshmallows stars
-  cereal: multigrain hoops, oat clusters, oat flakes, oat squares, puffed wheat, rice pops, rice snaps
-  cereal: rice squares, special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
+  cereal: multigrain hoops, oat flakes, oat squares, puffed wheat, rice pops, rice snaps, rice squares
+  cereal: special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
   cheddar: cheddar bar, cheddar jack, cheddar sticks, cheese tasty, everyday cheese, mature cheese
   cheddar: mild cheese, old cheese, seriously sharp, sharp cheese, strong bitey, tasty block, vintage cheese
   cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese tray, fancy shredded, finely shredded
@@ -127,11 +127,11 @@ export const SHOP_NAMES = parseFoodTable(`
   chilies: hungarian peppers, long chilies, long hot peppers, manzano peppers, pasilla peppers
   chinese sausages: lap xuong, taiwanese sausages; chinese yam: japanese yam
   chocolate: advent calendar, chocolate assortment, chocolate bark, chocolate block, chocolate box
-  chocolate: chocolate bunny, chocolate caramels, chocolate coins, chocolate gift, chocolate honeycomb
-  chocolate: chocolate liqueurs, chocolate mints, chocolate orange segments, chocolate reindeer
-  chocolate: chocolate santa, chocolate seashells, chocolate slab, chocolate squares, fruit nut chocolate
-  chocolate: mint thins, nonpareils, peppermint bark, pralines, rocky road bar, sea salt caramels
-  chocolate: selection box, whole nut chocolate
+  chocolate: chocolate bunny, chocolate caramels, chocolate gift, chocolate honeycomb, chocolate liqueurs
+  chocolate: chocolate mints, chocolate orange segments, chocolate reindeer, chocolate santa
+  chocolate: chocolate seashells, chocolate slab, chocolate squares, fruit nut chocolate, mint thins
+  chocolate: nonpareils, peppermint bark, pralines, rocky road bar, sea salt caramels, selection box
+  chocolate: whole nut chocolate
   chocolate biscuits: chocolate chunk biscuits, chocolate rounds, chocolate thins, chocolate wheaties
   chocolate chips: morsels, semi sweet chips, semisweet chips; chocolate milk: fairlife chocolate
   chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
@@ -146,7 +146,7 @@ export const SHOP_NAMES = parseFoodTable(`
   coffee: pike roast, plunger, whole bean
   coffee creamer: coffee enhancer, coffee whitener, french vanilla creamer, sweet cream creamer
   coffee pods: coffee cups, donut shop cups, espresso capsules, espresso pods, k cups pods, kcup, lungo
-  coffee pods: ristretto, single serve coffee; colby jack: cojack, marble jack; coleslaw: slaw
+  coffee pods: ristretto, single serve coffee; colby jack: cojack, marble jack
   coleslaw mix: angel hair slaw, beetroot slaw, coleslaw kit, dry slaw, fine cut slaw, kale slaw, kaleslaw
   coleslaw mix: rainbow slaw, ranchslaw, shredded slaw, slaw kit, tri color coleslaw, tri color slaw
   condensed milk: sweet condensed, sweetened condensed
@@ -156,13 +156,12 @@ export const SHOP_NAMES = parseFoodTable(`
   cookies: afghans, all butter biscuits, almond thins, anzac, arrowroot biscuits, assorted creams
   cookies: black white cookies, bourbon cream, bourbon creams, butter cookies, butter thins
   cookies: choc chunk cookies, coconut rings, digestive creams, frosted sugar, fruit shortcake, fudge grahams
-  cookies: fudge mint, galletas, garibaldi, ginger crinkles, ginger snaps, ginger thins, gingerbread
-  cookies: iced oatmeal, jam creams, jam rings, jam sandwich creams, khari, lemon puffs, malted milk
-  cookies: malted milks, maple cremes, maple leaf cookies, marias, marie biscuits, melting moments
-  cookies: milk arrowroot, morning coffee, nankhatai, nice biscuits, nice creams, oat crumbles
-  cookies: oat crunch biscuits, oaties, oatmeal raisin, pizzelle, rugelach, shortcake biscuits, snickerdoodles
-  cookies: social tea, speculoos, sprinkle cookies, sugar wafers, vanilla wafers, wafer rolls
-  cookies: white chocolate macadamia, wine biscuits, yo yos
+  cookies: fudge mint, galletas, garibaldi, ginger crinkles, ginger thins, gingerbread, iced oatmeal
+  cookies: jam creams, jam rings, jam sandwich creams, khari, lemon puffs, malted milk, malted milks
+  cookies: maple cremes, maple leaf cookies, marias, marie biscuits, melting moments, milk arrowroot
+  cookies: morning coffee, nankhatai, nice biscuits, nice creams, oat crumbles, oat crunch biscuits, oaties
+  cookies: oatmeal raisin, pizzelle, rugelach, shortcake biscuits, snickerdoodles, social tea, speculoos
+  cookies: sprinkle cookies, sugar wafers, vanilla wafers, white chocolate macadamia, wine biscuits, yo yos
   cooking sauce: casserole sauce, chasseur sauce, cook in sauce, cook sauce, mole sauce, recaito, sofrito
   cooking sauce: sweet sour cook; cooking spray: canola spray, nonstick spray
   cordial: apple blackcurrant squash, blackcurrant nas, diluting juice, double concentrate orange
@@ -221,11 +220,10 @@ export const SHOP_NAMES = parseFoodTable(`
   feta: greek salad cheese, salad cheese
   firm tofu: medium firm tofu, pressed tofu, super firm tofu, tau kwa, taukwa
   fish: amberjack, basa steaks, batang, battered fillets, blue grenadier, bluefish, bluenose, butterfish
-  fish: corvina, croaker, crumbed fillets, dab fillets, drum fish, elephant fish, flake fillets, gemfish
-  fish: hapuka, hilsa, kingklip, lemon fish, ling fillets, lingcod, megrim, nile perch, ocean perch, opah
-  fish: pangasius, porgy, red cod, redfish, ribbon fish, river cobbler, rohu, skate wing, snoek, sprats
-  fish: tenggiri, threadfin, tilefish, wahoo, whitefish
-  fish balls: cuttlefish balls, fish tofu, fishballs, lobster balls
+  fish: corvina, croaker, crumbed fillets, drum fish, elephant fish, flake fillets, gemfish, hapuka, hilsa
+  fish: kingklip, lemon fish, lingcod, megrim, nile perch, ocean perch, opah, pangasius, porgy, red cod
+  fish: redfish, ribbon fish, river cobbler, rohu, skate wing, snoek, sprats, tenggiri, threadfin, tilefish
+  fish: wahoo, whitefish; fish balls: cuttlefish balls, fish tofu, fishballs, lobster balls
   fish sticks: breaded fish sticks, cod fingers, cod sticks, gortons sticks, haddock fingers, omega fingers
   fish sticks: pollock fingers, salmon fingers
   flatbreads: gyro bread, khobz, piadina, sangak, wraps flatbread; flavored milk: vanilla milk
@@ -234,14 +232,13 @@ export const SHOP_NAMES = parseFoodTable(`
   french fries: crinkle potatoes, fast food fries, frites, gastro chips, golden crinkles, home chips
   french fries: homestyle chips, micro chips, shoestring, skin on fries, slap chips, steak cut chips
   french fries: steak fries, straight cut chips, superfries, thin cut chips, triple cooked chips, waffle fries
-  fresh mozzarella: ciliegine, mozzarella pearls
-  fried onions: crispy onions, french fried onions, frenchs onions
+  fresh mozzarella: ciliegine, mozzarella pearls; fried onions: french fried onions, frenchs onions
   fried tofu: aburaage, inari, soy puffs, tau pok, taupok
   frozen vegetables: broccoli normandy, california blend, country mix, normandy blend, oriental blend
   frozen vegetables: peas carrots, peas corn, southwest blend, steam vegetables, winter blend
   fruit cocktail: fruit bowls juice, fruit pots, mixed fruit cups, two fruits
-  fruit salad: cut fruit, fruit bowl, fruit chunks, fruit medley, fruit platter, fruit tray, melon medley
-  fruit salad: melon mix, mixed fruit, rainbow fruit, tropical fruit salad; gai lan: gailan, kailan
+  fruit salad: cut fruit, fruit bowl, fruit chunks, fruit medley, fruit tray, melon medley, melon mix
+  fruit salad: mixed fruit, rainbow fruit, tropical fruit salad; gai lan: gailan, kailan
   garlic: garlic whole cloves, peeled garlic
   garlic bread: cheese garlic bread, cheesy garlic, dough balls, garlic breadsticks, garlic ciabatta
   garlic bread: garlic flatbread, garlic flatbread cheese, garlic loaf, garlic pizza bread, garlic slices
@@ -265,13 +262,12 @@ export const SHOP_NAMES = parseFoodTable(`
   ham: applewood ham, black forest ham, boiled ham, breaded ham, brown sugar ham, champagne ham
   ham: cooked ham slices, crumbed ham, danish ham, double smoked ham, english ham, french ham, gypsy ham
   ham: ham ends, ham off bone, ham offcuts, ham trimmings, honey ham, honey roast ham, jambon, leg ham
-  ham: manuka ham, maple ham, rosemary ham, sandwich ham, shaved ham, shoulder ham, smoked picnic, spiral ham
-  ham: tavern ham, triple smoked ham, uncured ham, virginia ham, wafer thin ham, wiltshire, yorkshire ham
+  ham: manuka ham, maple ham, rosemary ham, shaved ham, shoulder ham, smoked picnic, spiral ham, tavern ham
+  ham: triple smoked ham, uncured ham, virginia ham, wafer thin ham, wiltshire, yorkshire ham
   hard cider: dark fruits
   hash browns: crispy crowns, latkes, pommes noisettes, potato alphabet, potato crowns, potato crunchies
-  hash browns: potato nuggets, potato patties, potato pops, potato puffs, potato royals, potato smiles
-  hash browns: potato stars, potatoes obrien, shredded potatoes, tasti taters, tater crowns, tater puffs
-  hash browns: tater rounds
+  hash browns: potato nuggets, potato patties, potato pops, potato puffs, potato royals, potato stars
+  hash browns: potatoes obrien, shredded potatoes, tasti taters, tater crowns, tater puffs, tater rounds
   heavy cream: 33% cream, 35% cream, dollop cream, extra thick cream, pure cream, whipping 35%
   herbal tea: barley tea, chrysanthemum tea, fruit infusion, ginger tea, herbal infusion, hibiscus tea
   herbal tea: lemon ginger tea, sleepytime, throat coat
@@ -298,15 +294,14 @@ export const SHOP_NAMES = parseFoodTable(`
   instant mashed potatoes: potato flakes
   instant noodles: beef flavor noodles, bibim men, bowl noodles, chicken flavor noodles, curry noodles
   instant noodles: instant noodle bowl, kimchi ramen, maggi noodles, masala noodles, mee goreng
-  instant noodles: minute noodles, myun, noodle cup, noodle soup bowl, ramen cup, ramyeon, ramyun, shin black
+  instant noodles: minute noodles, myun, noodle soup bowl, ramen cup, ramyeon, ramyun, shin black
   instant noodles: stir fry ramen, tonkotsu ramen, yakisoba bowl; jam: fruit conserve
   jasmine rice: fragrant rice, hom mali, scented rice
-  juice: aloe drink, aloe vera drink, apple drink, apple mango drink, breakfast juice, cran apple, cran cherry
-  juice: cran grape, cran mango, cran pineapple, cran raspberry, cranberry cocktail, fruit blend juice
-  juice: fruit cocktail juice, fruit nectar, grape drink, juice blend, juice cocktail, lychee drink
-  juice: mango drink, multivitamin drink, nectar, orange drink, peach nectar, tropical drink, tropical juice
-  kalamata olives: kalamata; kale: kalettes, redbor, tuscan cabbage
-  kebabs: doner, gyro meat, seekh, shish kebab, souvlaki
+  juice: aloe vera drink, apple drink, apple mango drink, breakfast juice, cran apple, cran cherry, cran grape
+  juice: cran mango, cran pineapple, cran raspberry, cranberry cocktail, fruit blend juice
+  juice: fruit cocktail juice, fruit nectar, juice blend, juice cocktail, lychee drink, mango drink
+  juice: multivitamin drink, nectar, peach nectar, tropical drink, tropical juice; kalamata olives: kalamata
+  kale: kalettes, redbor, tuscan cabbage; kebabs: doner, gyro meat, seekh, shish kebab, souvlaki
   kidney beans: dark kidney, light kidney, rajma, red kidney
   lamb: lamb backstrap, lamb fillet, lamb knuckles, lamb riblets, lamb rump
   lamb chops: barnsley chop, chump chops, forequarter chops, lamb leg steaks, lamb loin chops, lamb midloin
@@ -360,17 +355,17 @@ export const SHOP_NAMES = parseFoodTable(`
   pasta sauce: tomato garlic sauce, tomato herb sauce, tomato mascarpone sauce, tomato pasta bake sauce
   pasta sauce: traditional sauce; pasta side dish: knorr pasta, pasta sides
   pastries: almond danish, apple danish, apple lattice, apple puffs, bear claws, butter tarts, cheese danish
-  pastries: cheese onion rolls, cheese straws pastry, chocolate twist, cinnamon swirl, cream horns
-  pastries: cream slices, croissant almond, custard danish, eccles, elephant ears, fruit lattice, kolaches
-  pastries: kouign amann, kringle, maple pecan plait, palmiers, pecan plait, raspberry crown, scrolls
-  pastries: sfogliatelle, vanilla crown; peanut butter: peanut butter spread; pears: beurre bosc
+  pastries: cheese onion rolls, cheese straws pastry, chocolate twist, cream horns, cream slices
+  pastries: croissant almond, custard danish, eccles, elephant ears, fruit lattice, kolaches, kouign amann
+  pastries: kringle, maple pecan plait, palmiers, pecan plait, raspberry crown, scrolls, sfogliatelle
+  pastries: vanilla crown; peanut butter: peanut butter spread; pears: beurre bosc
   pepperoni: pepperoni minis, pepperoni slices, turkey pepperoni; pickled ginger: sushi ginger
   pickles: baby dill, bread butter chips, burger pickles, dill chips, dill pickle spears, dill slices
   pickles: dill spears, dill stackers, dills, garlic dill, gherkins sliced, hamburger dill, kosher dill
   pickles: pickle spears, polish dill, sandwich stackers, sweet gherkins, whole dill, yum yum pickles
   pickles: zesty dill
-  pie: banoffee, cream pie, frangipane, galette, key lime pie, lemon meringue, tarte citron, tarte tatin
-  pie: treacle tart; pinto beans: pinto
+  pie: bakewell tart, banoffee, cream pie, frangipane, galette, jam tarts, key lime pie, lemon meringue
+  pie: tarte citron, tarte tatin, treacle tart; pinto beans: pinto
   pizza: bbq chicken pizza, cheese feast, cheese tomato pizza, crust pizza, deep dish, deep pan
   pizza: four cheese pizza, four meat, hawaiian pizza, margherita, meat feast, meat lovers, party pizza
   pizza: pepperoni passion, quattro formaggi, rising crust, stonebaked pepperoni, stuffed crust, thin crispy
@@ -402,10 +397,10 @@ export const SHOP_NAMES = parseFoodTable(`
   premixed cocktails: whisky cola; prosciutto: crudo, iberico ham, jamon iberico, jamon serrano, speck
   protein shake: equate shake, high protein shake, meal replacement, nutrition drink, nutritional shake
   protein shake: protein milk, protein smoothie
-  pudding: banana pudding, bread butter pudding, bread pudding, chia pudding, chocolate dessert
-  pudding: chocolate pots, christmas pudding, dessert pots, fruit fool, jam roly poly, lemon posset
-  pudding: melt in middle, protein pudding, semolina pudding, sponge pudding, sticky toffee, syrup sponge
-  pudding: tapioca pudding, treacle sponge
+  pudding: banana pudding, bread butter pudding, bread pudding, chia pudding, chocolate pots
+  pudding: christmas pudding, dessert pots, fruit fool, jam roly poly, lemon posset, melt in middle
+  pudding: protein pudding, semolina pudding, sponge pudding, sticky toffee, syrup sponge, tapioca pudding
+  pudding: treacle sponge
   pumpkin: buttercup squash, crown pumpkin, grey pumpkin, jap pumpkin, kent pumpkin, pie pumpkin
   pumpkin: queensland blue, sugar pumpkin; pumpkin purée: libbys pumpkin, pure pumpkin
   pâté: ardennes, beef paste, brussels pate, chicken paste, crab paste, cretons, liver spread, meat paste
@@ -413,13 +408,12 @@ export const SHOP_NAMES = parseFoodTable(`
   ready meal: baked ziti, bangers mash, beef black bean, beef bourguignon, beef broccoli, beef cannelloni
   ready meal: beef casserole, beef casserole dumplings, beef dinner, beef hotpot, beef wellington, bento
   ready meal: burrito bowl, chicken arrabbiata, chicken black bean, chicken cacciatore, chicken casserole
-  ready meal: chicken chasseur, chicken dinner, chicken hotpot, chicken marsala, chicken pasta
-  ready meal: chicken piccata, chili rice, coq au vin, hot food bar, hunters chicken, korma rice, lamb hotpot
-  ready meal: lamb tagine, lancashire hotpot, liver bacon mash, meatballs pasta, mince potatoes
-  ready meal: mongolian beef, power bowl, protein bowl, roast dinner, salisbury steak, sausage casserole
-  ready meal: sausage mash, sesame chicken, spaghetti meatballs, spinach ricotta cannelloni, stuffed shells
-  ready meal: teriyaki bowl, tikka rice, tuna bake, tuna mornay, turkey dinner
-  red bell peppers: red sweet peppers
+  ready meal: chicken chasseur, chicken dinner, chicken hotpot, chicken marsala, chicken piccata, chili rice
+  ready meal: hot food bar, hunters chicken, korma rice, lamb hotpot, lamb tagine, lancashire hotpot
+  ready meal: liver bacon mash, meatballs pasta, mince potatoes, mongolian beef, power bowl, protein bowl
+  ready meal: roast dinner, salisbury steak, sausage casserole, sausage mash, sesame chicken
+  ready meal: spaghetti meatballs, spinach ricotta cannelloni, stuffed shells, teriyaki bowl, tikka rice
+  ready meal: tuna bake, tuna mornay, turkey dinner; red bell peppers: red sweet peppers
   red wine: barbera, barolo, beaujolais, bordeaux, bourgogne rouge, cab merlot, cab sauv, cabernet merlot
   red wine: carmenere, chateauneuf, gamay, garnacha, lambrusco, nero davola, pinotage, primitivo, red blend
   red wine: valpolicella, vino tinto
@@ -438,9 +432,9 @@ export const SHOP_NAMES = parseFoodTable(`
   salad greens: garden salad, half half salad, herb salad, house salad, iceberg salad, italian blend salad
   salad greens: italian salad, italian style salad, leaf mix, leaf salad, leafy mix, leafy salad
   salad greens: lettuce blend, mediterranean salad, mixed salad, peppery salad, power greens, rainbow salad
-  salad greens: romaine blend, salad bag, salad bar, salad blend, salad bowl, santa fe salad, side salad
-  salad greens: spinach arugula, spinach rocket, spring salad, super greens, supergreens, sweet crunchy salad
-  salad greens: sweet leaf, tender greens, veggie lovers, very veggie
+  salad greens: romaine blend, salad bag, salad bar, salad blend, santa fe salad, side salad, spinach arugula
+  salad greens: spinach rocket, spring salad, super greens, supergreens, sweet crunchy salad, sweet leaf
+  salad greens: tender greens, veggie lovers, very veggie
   salad kit: apple dijon kit, asian chopped, asian kit, avocado ranch kit, bacon caesar, baja kit, caesar bowl
   salad kit: caesar kit, caesar salad, caesar supreme, chipotle cheddar kit, chopped kit, chopped salad
   salad kit: dill pickle kit, everything chopped, farmhouse ranch kit, maple bourbon chopped
@@ -480,8 +474,8 @@ export const SHOP_NAMES = parseFoodTable(`
   skirt steak: flap meat, flap steak; smoked salmon: gravadlax, gravlax, hot smoked salmon, nova salmon
   smoked sausage: beef smoked sausage, cabanossi sausage, garlic sausage, kabana, kolbassa, little smokies
   smoked sausage: polish kielbasa, rookworst, turkey kielbasa; snack bars: bar, chewy bar
-  snack cakes: brownie bites, cake slices, creme pies, cupcakes creme, fairy cakes, mini rolls chocolate
-  snack cakes: nutty bars, oatmeal cream, oatmeal creme, swiss cake rolls, viennese fingers
+  snack cakes: cake slices, creme pies, cupcakes creme, fairy cakes, mini rolls chocolate, nutty bars
+  snack cakes: oatmeal cream, oatmeal creme, swiss cake rolls, viennese fingers
   snack mix: boondi, chakri, chivda, gathiya, murukku, sev
   soda: american dry, birch beer, bitter lemon, cherryade, creaming soda, diet orange, dry ginger
   soda: elderflower presse, fizzy orange, italian soda, lemon lime bitters, orange crush, orangeade
@@ -493,15 +487,15 @@ export const SHOP_NAMES = parseFoodTable(`
   soy milk: soy beverage, soy original drink, soya bean drink, soya bean milk, soya light, soya sweetened
   soy milk: soya unsweetened, soybean milk; soy sauce: liquid aminos
   sparkling water: infused water, mineral water sparkling, sparkling beverage; sparkling wine: brut
-  spice mix: complete seasoning, dry rub, greek seasoning, season all, seasoning blend, seasoning mix
-  spice mix: seasoning salute; spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
+  spice mix: complete seasoning, greek seasoning, season all, seasoning blend, seasoning mix, seasoning salute
+  spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
   squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri
   steak: bbq steak, beef flat iron, beef medallions, beef minute, beef schnitzel, beef sizzle, bistro steak
   steak: blade steak, cap steak, carne asada, chuck eye, chuck tender, club steak, coulotte, delmonico
-  steak: denver steak, eye steak, flat iron, frying steak, hanger steak, minute steak, mock tender
-  steak: oyster blade, peppered steak, petite sirloin, picanha, quick fry steak, ranch steak, round tip
-  steak: sandwich steak, sirloin tips, sizzle steak, sizzling steak, steak tips, swiss steak, tenderised steak
-  steak: top blade, topside steak; steak seasoning: montreal steak, steak rub, steak spice
+  steak: denver steak, eye steak, flat iron, frying steak, hanger steak, minute steak, oyster blade
+  steak: peppered steak, petite sirloin, picanha, quick fry steak, ranch steak, round tip, sandwich steak
+  steak: sirloin tips, sizzle steak, sizzling steak, steak tips, swiss steak, tenderised steak, top blade
+  steak: topside steak; steak seasoning: montreal steak, steak rub, steak spice
   stew: brunswick stew, irish stew
   stewing beef: beef casserole steak, beef chunks, beef cubes, beef for stew, beef stew, braising beef
   stewing beef: casserole beef, casserole steak, chuck diced, gravy beef, shin beef, stew beef, stir fry beef
@@ -538,8 +532,8 @@ export const SHOP_NAMES = parseFoodTable(`
   veggie burgers: beyond burger, black bean patties, garden burgers, impossible burger, plant burgers
   veggie burgers: quinoa burgers, veggie patties
   veggie chips: beet chips, cassava chips, chickpea puffs, hummus chips, kale chips, lentil curls, pea crisps
-  veggie chips: pea snaps, quinoa chips, root vegetable crisps, sweet potato chips, taro chips
-  venison: venison steaks; vienna sausages: armour vienna; vine tomatoes: cluster tomatoes, tov
+  veggie chips: pea snaps, quinoa chips, root vegetable crisps, taro chips; venison: venison steaks
+  vienna sausages: armour vienna; vine tomatoes: cluster tomatoes, tov
   waffles: belgian waffles, liege waffles, toaster waffles
   watermelon: personal melon, seedless melon, water melon; wheat biscuits: wheat bisks
   white bread: classic white bread, pain blanc, sandwich white, sliced pan, soft white bread, supersoft white
@@ -547,7 +541,7 @@ export const SHOP_NAMES = parseFoodTable(`
   white bread: white sliced loaf, white tin, white toast
   white wine: blanc de blancs, classic dry white, fiano, gavi, gewurztraminer, gruner, liebfraumilch
   white wine: marlborough sauvignon, muscadet, picpoul, pouilly fume, sancerre, sauv blanc, sauvignon semillon
-  white wine: sem sauv, soave, torrontes, verdejo, verdelho, vermentino, vinho branco, vinho verde
+  white wine: soave, torrontes, verdejo, verdelho, vermentino, vinho branco, vinho verde
   whole chicken: bone in whole chicken, butterflied chicken, chicken fryer, chicken roaster
   whole chicken: oven ready chicken, roasting chicken, spatchcock chicken, spring chicken, whole bird
   whole chicken: whole fryer, young chicken
@@ -559,6 +553,6 @@ export const SHOP_NAMES = parseFoodTable(`
   whole wheat flour: white whole wheat flour; whole wheat pasta: wholemeal pasta
   wholegrain mustard: coarse ground mustard, old style mustard, stoneground mustard
   yogurt: amasi, crunch corner, curd yogurt, desi dahi, fruit bottom, fruit corner, kids yogurt, yogurt cups
-  yogurt: yogurt parfait, yogurt pouches, yogurt tub; yorkshire puddings: bessies york, yorkshire puds
+  yogurt: yogurt pouches, yogurt tub; yorkshire puddings: bessies york, yorkshire puds
   zucchini: baby marrow, calabacita, italian squash, mexican squash
 `);
