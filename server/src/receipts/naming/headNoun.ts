@@ -14,16 +14,13 @@ import {
 } from './tokens';
 import {
   ANIMALS,
-  createTokenSet,
+  FINAL_PRODUCT_FORMS,
   FLAVOR_WORDS,
   GROUP_NOUNS,
   PRODUCT_FORMS,
   SEASONING_WORDS,
   TRAILING_FLAVOR_WORDS,
 } from './vocabulary/wordClasses';
-
-/** Nouns that name the product only at the end: "BAGEL SANDWICH", but "SANDWICH HAM". */
-const FINAL_PRODUCT_FORMS = createTokenSet('sandwich');
 
 const MEAT_PRODUCT_CATEGORIES = new Set(['frozen', 'grains', 'meat']);
 const FLAVOR_CATEGORIES = new Set(['beverages', 'produce', 'spices']);

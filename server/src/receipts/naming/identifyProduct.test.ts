@@ -186,6 +186,10 @@ describe.each([
   ['a flavor and an unknown word after the product', { 'ICE CREAM STRAWBERRY ZRBLO': 'Ice cream' }],
   ['descriptors before a closer modifier', { 'LOW FAT CONDENSED MILK': 'Condensed milk' }],
   ['an unknown brand that resembles a flavor', { 'MARLOW PIZZA': 'Pizza' }],
+  ['a misread plural in "oes"', { 'ROMA TOMATDES': 'Roma tomatoes' }],
+  ['an abbreviation that looks like a plural', { 'ZRBLO RAIS': 'Raisins' }],
+  ['a sandwich after its filling', { 'HAM SANDWICH': 'Sandwich' }],
+  ['a misreading that also resembles a rare word', { 'ZRBLO HANDAR': 'Mandarins' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });

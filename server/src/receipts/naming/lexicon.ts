@@ -104,6 +104,10 @@ const IMPLYING_TERMS = [...GENERAL_IMPLYING_TERMS, ...listTerms(REGIONAL_IMPLIED
 export const NAME_INDEX = indexByFirstWord(NAME_TERMS);
 export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);
 
+export const CATALOG_WORDS: ReadonlySet<string> = new Set(
+  FOODS.flatMap((food) => [food.name, ...food.synonyms]).flatMap(tokenize),
+);
+
 /** How many names an everyday food's word counts for. */
 const EVERYDAY_WEIGHT = 10;
 const EVERYDAY_WORDS = new Set(EVERYDAY_FOOD_NAMES.flatMap(tokenize));

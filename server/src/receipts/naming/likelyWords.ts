@@ -1,9 +1,20 @@
-import { getWordFrequency, singularize } from './lexicon';
+import { isDictionaryWord } from './dictionary';
+import { BRAND_KEYS, CATALOG_WORDS, FOOD_WORDS, getWordFrequency, singularize } from './lexicon';
 import { isAbbreviation } from './scoreReading';
 
 const MIN_PREFIX_LENGTH = 4;
+const MIN_DISTINCTIVE_LENGTH = 7;
 /** How many times as frequent as its rivals a word must be to exclude them. */
 const MIN_FREQUENCY_RATIO = 2;
+
+/** Returns whether `word` is too rare for a short `printed` to be its misreading: "HANDAR" is not haldar. */
+export const isUnlikelyMisreading = (printed: string, word: string): boolean =>
+  printed.length < MIN_DISTINCTIVE_LENGTH &&
+  (FOOD_WORDS.has(word) || BRAND_KEYS.has(word)) &&
+  !CATALOG_WORDS.has(word) &&
+  getWordFrequency(word) === 1 &&
+  !isDictionaryWord(word) &&
+  !isAbbreviation(singularize(printed), word);
 
 /** Returns the `words` that no far more frequent one excludes. */
 function listFrequentWords(words: readonly string[]): string[] {

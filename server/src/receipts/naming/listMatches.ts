@@ -3,6 +3,7 @@ import { FOOD_WORDS, type Term, type TermIndex } from './lexicon';
 import { isConsonantSkeleton, SCORES } from './scoreReading';
 import { isFoodWord, isInClass, isPlural, isSignificant, isUnknown, type Token } from './tokens';
 import {
+  FINAL_PRODUCT_FORMS,
   FLAVOR_PHRASES,
   FLAVOR_WORDS,
   GENERIC_NOUNS,
@@ -65,7 +66,7 @@ function endsInOtherProductForm({ words }: Term, indexes: readonly number[]): bo
   const lastPrintedWord = words[indexes.indexOf(Math.max(...indexes))] ?? '';
   const noun = words.at(-1) ?? '';
   return (
-    PRODUCT_FORMS.has(lastPrintedWord) &&
+    (PRODUCT_FORMS.has(lastPrintedWord) || FINAL_PRODUCT_FORMS.has(lastPrintedWord)) &&
     !PRODUCT_FORMS.has(noun) &&
     !PORTION_WORDS.has(noun) &&
     !GENERIC_NOUNS.has(noun)

@@ -1,5 +1,6 @@
 import { hasEnglishSpelling, isDictionaryWord } from './dictionary';
 import { BRAND_KEYS, EVERYDAY_FOOD_WORDS, FOOD_WORDS, groupBy, KNOWN_WORDS, singularize } from './lexicon';
+import { isUnlikelyMisreading } from './likelyWords';
 import { countErrorKinds, listCorrections } from './misreadLetters';
 import { isAbbreviation, SCORES } from './scoreReading';
 import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
@@ -21,6 +22,7 @@ function findMisreadWord(printed: string, maxErrorKinds: number): string | undef
   return WORDS_BY_LENGTH.get(String(printed.length))?.find(
     (word) =>
       countErrorKinds(printed, word) <= maxErrorKinds &&
+      !isUnlikelyMisreading(printed, word) &&
       (printed.length >= MIN_DISTINCTIVE_LENGTH || !BRAND_KEYS.has(word)),
   );
 }
@@ -29,7 +31,7 @@ function findMisreadWord(printed: string, maxErrorKinds: number): string | undef
 function findCutOffFood(printed: string): string | undefined {
   if (printed.length < MIN_LONG_WORD_LENGTH) return undefined;
   const words = printed.length < MIN_DISTINCTIVE_LENGTH ? EVERYDAY_FOOD_WORDS : [...FOOD_WORDS];
-  return words.find((word) => countErrorKinds(printed, word) <= 1);
+  return words.find((word) => countErrorKinds(printed, word) <= 1 && !isUnlikelyMisreading(printed, word));
 }
 
 /** Returns the food that `printed` abbreviates after one misread letter is corrected: "STRAUBRY". */
@@ -93,7 +95,9 @@ export function repairInitial(printed: string): string {
   if (printed.length < MIN_REPAIRED_LENGTH || !isUnreadable(printed)) return printed;
   const endings = printed.length < MIN_LONG_WORD_LENGTH ? [printed] : [printed, printed.slice(1)];
   for (const ending of endings) {
-    const words = ALPHABET.map((initial) => initial + ending).filter(isWholeWord);
+    const words = ALPHABET.map((initial) => initial + ending).filter(
+      (word) => isWholeWord(word) && !isUnlikelyMisreading(printed, singularize(word)),
+    );
     const foodWords = words.filter((word) => FOOD_WORDS.has(singularize(word)));
     const [word, ...others] = foodWords.length > 0 ? foodWords : words;
     if (word) return others.length === 0 ? word : printed;

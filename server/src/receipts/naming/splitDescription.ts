@@ -33,15 +33,11 @@ function isOneWord(words: readonly string[], isAtStart: boolean): boolean {
   if (joined.length < MIN_JOINED_LENGTH) return SHORT_FOOD_WORDS.has(singularize(joined));
   if (words.every(isWholeWord))
     return FOOD_WORDS.has(singularize(joined)) && findExactFood(words.join(' ')) === null;
+  if (words.some(isLongName)) return FOOD_WORDS.has(singularize(joined));
   if (ABBREVIATIONS.has(joined) || isWholeWord(joined)) return true;
   const hasUnknownWord = words.some((word) => getWordScore(word) < SCORES.listed);
   const mayBeBrand = isAtStart && hasUnknownWord && joined.length >= MIN_ABBREVIATED_BRAND_LENGTH;
-  return (
-    mayBeBrand &&
-    !words.some(isLongName) &&
-    !isInitialsAndFood(words) &&
-    isInClass(createToken(joined), BRAND_KEYS)
-  );
+  return mayBeBrand && !isInitialsAndFood(words) && isInClass(createToken(joined), BRAND_KEYS);
 }
 
 function joinWords(words: readonly string[], isJoinable: typeof isOneWord): string[] {

@@ -4,12 +4,13 @@ import {
   BRAND_KEYS,
   FILLER_WORDS,
   FOOD_WORDS,
+  getWordFrequency,
   isKnownWord,
   listCandidateBrands,
   listCandidateWords,
   singularize,
 } from './lexicon';
-import { listCompletion, selectLikelyWords } from './likelyWords';
+import { isUnlikelyMisreading, listCompletion, selectLikelyWords } from './likelyWords';
 import { listCorrections } from './misreadLetters';
 import { scoreReading, SCORES } from './scoreReading';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
@@ -85,15 +86,19 @@ function scoreCandidates(printed: string, candidates: readonly string[]): Map<st
   const singular = singularize(printed);
   const scores = new Map<string, number>();
   for (const word of candidates) {
-    const singularScore = singular === printed ? SCORES.none : scoreReading(singular, word);
-    const score = Math.max(scoreReading(printed, word), singularScore);
+    // The plural of a word in "o" has one more letter: "TOMATDES".
+    const stem = word.endsWith('o') && printed.endsWith('es') ? printed.slice(0, -2) : singular;
+    const stemScore = stem === printed ? SCORES.none : scoreReading(stem, word);
+    const score = Math.max(scoreReading(printed, word), stemScore);
     if (score > SCORES.none) scores.set(word, score);
   }
   return scores;
 }
 
-const listStrongWords = (scores: ReadonlyMap<string, number>): string[] =>
-  [...scores].filter(([, score]) => score >= SCORES.strong).map(([word]) => word);
+const listStrongWords = (printed: string, scores: ReadonlyMap<string, number>): string[] =>
+  [...scores]
+    .filter(([word, score]) => score >= SCORES.strong && !isUnlikelyMisreading(printed, word))
+    .map(([word]) => word);
 
 const createWeakReadings = (words: Iterable<string>): Map<string, number> =>
   new Map([...words].map((word) => [word, SCORES.weak]));
@@ -113,13 +118,13 @@ function scoreUnknownWord(printed: string): Map<string, number> {
   const readings = createWeakReadings(scores.keys());
   if (isDictionaryWord(printed)) return readings;
 
-  const strongWords = listStrongWords(scores);
+  const strongWords = listStrongWords(printed, scores);
   if (strongWords.length > 0) {
     for (const word of selectLikelyWords(printed, strongWords)) readings.set(word, SCORES.strong);
     return readings;
   }
 
-  const strongBrands = listStrongWords(scoreCandidates(printed, listPossibleBrands(printed)));
+  const strongBrands = listStrongWords(printed, scoreCandidates(printed, listPossibleBrands(printed)));
   const words = strongBrands.length > 0 ? strongBrands : listCompletion(printed, [...scores.keys()]);
   for (const word of words) readings.set(word, SCORES.strong);
   return readings;
@@ -131,7 +136,10 @@ function scoreWord(printed: string): ReadonlyMap<string, number> {
   // A brand's key has no possessive ending, which a till would print: "CARR" is carrots, not Carr's.
   const isFoodAbbreviation =
     BRAND_KEYS.has(printed) && listedWords.some((word) => FOOD_WORDS.has(word)) && !FOOD_WORDS.has(printed);
-  const isWord = isKnownWord(singular) && !isFoodAbbreviation;
+  // A listed abbreviation that ends in "s" is no plural of a rare word: "RAIS".
+  const isFalsePlural =
+    singular !== printed && ABBREVIATIONS.has(printed) && getWordFrequency(singular) === 1;
+  const isWord = isKnownWord(singular) && !isFoodAbbreviation && !isFalsePlural;
   if (!isWord && listedWords.length === 0) {
     const misreadWords = createWeakReadings(listMisreadWords(printed));
     return new Map([...misreadWords, ...scoreUnknownWord(printed)]);

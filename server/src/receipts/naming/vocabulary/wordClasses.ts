@@ -16,6 +16,9 @@ export const PRODUCT_FORMS = createTokenSet(`
   lager coleslaw pate calzone taquitos empanadas sushi frittata omelette fishcakes
 `);
 
+/** Nouns that name the product only at the end: "BAGEL SANDWICH", but "SANDWICH HAM". */
+export const FINAL_PRODUCT_FORMS = createTokenSet('sandwich');
+
 /** Product forms of several words: "COOKIE DOUGH ICE CREAM" is ice cream, and "POUND CAKE MIX" is cake mix. */
 export const PRODUCT_PHRASES: ReadonlySet<string> = new Set([
   'brownie mix',
