@@ -162,7 +162,7 @@ const REGIONAL_WORDS = new Set(
     .flatMap(({ words }) => words)
     .filter((word) => !EXPANDABLE_WORDS.has(word)),
 );
-const MIN_REGIONAL_PREFIX_LENGTH = 4;
+const MIN_REGIONAL_PREFIX_LENGTH = 5;
 const MIN_REGIONAL_MISREAD_LENGTH = 6;
 
 /** A regional word is rare, so `printed` may only be its start or its misreading: "GRANDI" is not granadilla. */

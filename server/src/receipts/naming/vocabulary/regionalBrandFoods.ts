@@ -53,30 +53,35 @@ const EAST_ASIAN_BRAND_FOODS = `
 
 const SOUTHEAST_ASIAN_BRAND_FOODS = `
   beer: bintang, red horse, singha; black pepper: ladaku
-  bottled water: le minerale, natures spring, spritzer, wilkins; bread: sari roti, sariroti; burgers: ramly
-  canned tuna: century tuna, san marino; cereal: energen, nestum; cheese: eden cheese, prochiz, quickmelt
+  bottled water: absolute distilled, cactus mineral, cleo, le minerale, natures spring, spritzer, summit water
+  bottled water: wilkins; bread: sari roti, sariroti; burgers: ramly; canned tuna: century tuna, san marino
+  cereal: energen, nestum; cheese: eden cheese, prochiz, quickmelt
   cheese puffs: cheez it ring, chiki, chippy, clover chips, taro net
   chocolate: beng beng, choc nut, chocnut, cloud 9, silverqueen; chocolate milk: chuckie, moo choco
   coffee: cafe du monde, kapal api, trung nguyen; cookies: roma kelapa, slai olai
-  cooking oil: baguio oil, bimoli, buruh, cap helang, filma, golden fiesta, kunci mas, minola, saji
-  cooking oil: seri murni, sunco; cordial: marjan; corn nuts: boy bawang
-  crackers: fita, magic flakes, malkist, rebisco; drink mix: nutrisari
-  fish sauce: 3 crabs, red boat, three crabs; flour: cakra kembar, cap sauh, segitiga biru; gravy: mang tomas
+  cooking oil: alif, baguio oil, bimoli, buruh, cap helang, filma, fortune minyak, golden fiesta, knife oil
+  cooking oil: kunci mas, minola, saji, sania, seri murni, sunco, tropical minyak, vesawit; cordial: marjan
+  corn nuts: boy bawang; crackers: fita, gery malkist, magic flakes, malkist, ping pong cracker, rebisco
+  drink mix: nutrisari; fish sauce: 3 crabs; flour: cakra kembar, cap sauh, segitiga biru; gravy: mang tomas
   hot dogs: tender juicy; ice cream: aice
-  iced tea: frestea, heaven earth, ichitan, oishi green, pucuk harum, sosro, teh botol, teh kotak, teh pucuk
-  instant coffee: ah huat, aik cheong, alicafe, indocafe, kopiko black, kopiko blanca, kopiko brown, luwak
-  instant coffee: oldtown, san mig coffee, torabika, vinacafe
+  iced tea: c2 apple, c2 green, c2 lemon, frestea, fruit tea sosro, heaven earth, ichitan, nu green tea
+  iced tea: oishi green, pucuk harum, sosro, teh botol, teh gelas, teh kotak, teh pucuk
+  instant coffee: abc kopi, ah huat, aik cheong, alicafe, good day cappuccino, good day coffee
+  instant coffee: good day mocacinno, indocafe, kopiko black, kopiko blanca, kopiko brown, luwak, mocacinno
+  instant coffee: oldtown, owl kopitiam, san mig coffee, top coffee, torabika, vinacafe
   instant noodles: acecook, cintan, maggi asam, maggi ayam, maggi curry, maggi hot cup, maggi kari, maggi mee
   instant noodles: maggi tomyam, mama creamy, mama cup, mama pork, mama shrimp, mama tom yum, mi sedaap
   instant noodles: mie sedaap, mykuali, omachi, payless xtra, pop mie, popmie, quickchow, sarimi, sedaap
-  instant noodles: supermi, vifon; juice: buavita, floridina, zest o, zesto; kecap manis: bango
-  ketchup: jufran; margarine: blue band, blueband, dari creme, star margarine
-  milk: bear brand, bearbrand, cowhead, dutch lady, farm fresh uht, frisian flag, goodday milk, indomilk
-  milk: magnolia fresh, ultra milk, ultramilk, vinamilk; peanuts: dua kelinci, nagaraya, ngan yin, tong garden
-  potato chips: chitato, piattos, potabee, qtela, vcut; powdered milk: anlene, birch tree, dancow, fernleaf
-  sardines: ligo, mega sardines, youngs town; seaweed snacks: tao kae noi, taokaenoi
-  snack cakes: apollo layer, fudgee barr; spice mix: crispy fry, sajiku; stock: magic sarap, masako
-  sugar: gulaku; tea: boh, chatramue, sariwangi, tong tji; wafers: nabati, richeese, stik o, tango wafer
+  instant noodles: supermi, vifon; jello: inaco; juice: buavita, floridina, zest o, zesto; kecap manis: bango
+  ketchup: jufran; margarine: blue band, blueband, dari creme, star margarine; mayonnaise: ladys choice
+  milk: bear brand, bearbrand, cowhead, dutch lady, farm fresh uht, frisian flag, goodday milk, greenfields
+  milk: hl milk, indomilk, magnolia fresh, ultra milk, ultramilk, vinamilk
+  peanuts: dua kelinci, nagaraya, ngan yin, tong garden
+  potato chips: chitato, japota, nova cheddar, nova country, nova multigrain, piattos, potabee, qtela, vcut
+  powdered milk: anlene, birch tree, dancow, fernleaf; sardines: ligo, mega sardines, youngs town
+  sausages: kanzler; seaweed snacks: tao kae noi, taokaenoi; snack cakes: apollo layer, fudgee barr
+  spice mix: crispy fry, sajiku; stock: magic sarap, masako; sugar: gulaku
+  tea: boh, chatramue, sariwangi, tong tji; tofu: unicurd; wafers: nabati, richeese, stik o, tango wafer
   yogurt drink: cimory, dutch mill, solivite
 `;
 
@@ -102,26 +107,20 @@ const AFRICAN_BRAND_FOODS = `
   cereal: weetbix bokomo; cheese spread: melrose; chewing gum: chappies
   cookies: choc kits, nuvita, zoo biscuits
   cooking oil: elianto, excella, fresh fri, freshfri, kings oil, mamador, power oil, salit, top fry
-  custard: ultramel; flour: ajab, golden cloud; hard cider: hunters gold, savanna
-  juice: afia juice, chivita, pick n peel; ketchup: all gold tomato, peptang
+  corned beef: bull brand; custard: ultramel; flour: ajab, golden cloud; hard cider: hunters gold, savanna
+  juice: afia juice, chi active, chi exotic, chivita, pick n peel; ketchup: all gold tomato, peptang
   maize meal: ace maize, dola maize, hostess maize, impala maize, jogoo, ndovu maize, nyala, pembe maize
   maize meal: soko maize; margarine: prestige margarine; pasta: fattis, santa lucia
   porridge: famila, futurelife, jungle oats, maltabella, morvite; potato chips: urban bites
   powdered milk: cowbell, peak powder, peak refill; rice: mama gold, royal stallion; rooibos: laager
-  rusks: ouma; salt: kensalt; sardines: titus; shortening: kasuku, kimbo fat; soda: iron brew, krest, stoney
-  spice mix: six gun; stock cubes: knorrox, maggi cubes, maggi star
-  sugar: dangote sugar, illovo, kabras, mumias, selati; tea: fahari, five roses, kericho gold, ketepa, trinco
-  tomato paste: gino, tasty tom; yogurt: daima yoghurt
+  rusks: ouma; salt: kensalt; sardines: titus; shortening: kasuku, kimbo fat
+  soda: bigi, fanta chapman, krest, lacasera, stoney; spice mix: six gun
+  stock cubes: knorrox, maggi cubes, maggi star; sugar: dangote sugar, illovo, kabras, mumias, selati
+  sunflower oil: sunfoil; tea: fahari, five roses, kericho gold, ketepa, trinco; tomato paste: gino, tasty tom
+  vegetable oil: devon kings; yogurt: daima yoghurt
 `;
 
 /** Regional brands that shops print in place of the food. They match like `BRAND_FOODS`. */
 export const REGIONAL_BRAND_FOODS = parseFoodTable(
-  [
-    SOUTH_ASIAN_BRAND_FOODS,
-    EAST_ASIAN_BRAND_FOODS,
-    SOUTHEAST_ASIAN_BRAND_FOODS,
-    MIDDLE_EASTERN_BRAND_FOODS,
-    LATIN_AMERICAN_BRAND_FOODS,
-    AFRICAN_BRAND_FOODS,
-  ].join(''),
+  [SOUTH_ASIAN_BRAND_FOODS, EAST_ASIAN_BRAND_FOODS, SOUTHEAST_ASIAN_BRAND_FOODS, MIDDLE_EASTERN_BRAND_FOODS, LATIN_AMERICAN_BRAND_FOODS, AFRICAN_BRAND_FOODS].join(''),
 );

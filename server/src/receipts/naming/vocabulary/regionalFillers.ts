@@ -17,8 +17,11 @@ export const REGIONAL_BRANDS = `
 
 /** Regional words for a color, a size, a grade or an origin. They name no food. */
 export const REGIONAL_DESCRIPTORS = `
-  akha akkha bada badi bareek barik bersih besar botol bungkus chilka chota choti curah desi dhuli gavran gota
-  gred halus hara hijau hitam hybrid jada kala kaleng kali kecil kuning lakhnavi latur lokal lucknowi madrasi
-  merah mota moti naadan nashik nattu ooty organik peela pili polished pula puti putih rajwadi sabut safed
-  segar shudh sortex swadeshi tempatan tukda tukdi unpolished
+  akha akkha bada badi baguio baladi bangladesh bareek barik beijing bersih besar botol brastagi bungkus
+  chilka chota choti curah davao desi dhuli egypt egyptian gavran gota gred halus hara hijau hitam hybrid
+  indonesia iran iranian jada jordanian kala kaleng kali kampong kampung kecil kenya kenyan kerala kuning
+  lakhnavi lanka latur lebanon lokal lucknowi madrasi malaysia malaysian medan merah moroccan morocco mota
+  moti myanmar naadan nashik nattu oman omani ooty organik pakistan pakistani peela philippine pili polished
+  pula puti putih rajwadi sabut safed saudi segar shudh sortex srilanka swadeshi syria syrian tempatan
+  thailand tukda tukdi tunisia tunisian uganda unpolished yemen
 `;

@@ -22,11 +22,12 @@ const SOUTH_ASIAN_NAMES = `
   bottle gourd: doodhi, ghiya, louki, sorakaya, sorakkai, suraikai; bread: atta pav, milk pav, sweet pav
   bread rolls: laadi bread, ladi bread, ladi pav, pav; buckwheat flour: kuttu, kuttu atta; butter: makkhan
   buttermilk: chaach, chaas, chach, chhas, majjige, sambharam, taak
-  cabbage: band gobi, bandh gobi, kobi, muttaikose, patta gobhi, patta gobi; cantaloupe: kharbooja, kharbuja
+  cabbage: band gobi, bandh gobi, kobi, muttaikose, patta gobhi, patta gobi; canned mackerel: jack mackerel
+  cantaloupe: kharbooja, kharbuja
   cardamom: badi elaichi, choti elaichi, elachi, elaichi, elakka, elakkai, elaychi, green elaichi, ilaichi
   cardamom: ilayachi, moti elaichi, velchi, yelakki; carrots: gajar
   cashews: cadju, kaaju, kaju, kaju tukda, kaju tukdi, kajukani, mundiri; cassava: kappa, maravalli, mogo
-  cauliflower: gobhi, gobi, phool gobhi, phool gobi, phulkopi
+  cauliflower: gobhi, gobi, phool gobhi, phool gobi, phulkopi; cereal: samaposha
   chaat masala: catch chaat, chat masala, chunky chat, everest chaat, mdh chaat
   chana dal: bengal gram, bengal gram dal, chana dhal, chanadhall, chane dal, channa dal, cholar dal, gram dal
   chana dal: harbhara dal, kadala paruppu, kadalai paruppu, kadale bele, senaga pappu
@@ -43,6 +44,7 @@ const SOUTH_ASIAN_NAMES = `
   chickpeas: black chana, brown chana, channa, chhole, chole, desi chana, green chana, harbara, harbhara
   chickpeas: kabuli, kadala, kondakadalai, senagalu, white chana
   chikki: groundnut chikki, kadalai mittai, peanut chikki, rajgira chikki, tilchikki
+  chili flakes: chili pieces
   chili powder: aachi chili, aachi mirch, badshah chili, badshah mirch, catch chili, catch mirch, deggi mirch
   chili powder: degi mirch, everest chili, everest mirch, karam powder, kutilal, lalmirch, lalmirch powder
   chili powder: lalmirchi, lanka powder, marcha powder, mdh chili, mdh mirch, milagai podi, milagai thool
@@ -60,6 +62,7 @@ const SOUTH_ASIAN_NAMES = `
   coriander seeds: dhania seeds, dhania whole, dhaniya sabut, dhaniya seeds, dhaniya whole, dhaniyalu
   corn: bhutta, makai; cornmeal: makai atta, makka atta, makki atta
   cracked wheat: dalia, daliya, lapsi, lapsi rava, sambarava, wheat rava
+  crackers: maliban cream cracker, maliban super cream, munchee cream cracker, munchee super cream
   cucumber: dosakaya, kakadi, kakdi, keera, kheera, khira, madras cucumber, mangalore cucumber
   cucumber: sambar cucumber, vellarikka
   cumin seeds: jeelakarra, jeera seeds, jeera whole, jeeragam, jeerakam, jeerige, jeeru, jilakara, jira
@@ -84,10 +87,10 @@ const SOUTH_ASIAN_NAMES = `
   eggs: anda, muttai; fava beans: avarekalu, lilva, mochai, surti papdi, vaal
   fennel seeds: badisep, badishep, badishop, mouri, mukhwas, perumjeerakam, saunf, sombu, sonf, souff, sounf
   fennel seeds: variali, variyali; fenugreek leaves: methi bhaji, methi bunch, methi fresh
-  fenugreek seeds: menthulu, menthya, methi dana, methi powder, methi seeds, methi whole, methidana, uluva
-  fenugreek seeds: vendhayam, venthayam
-  fish: bombay duck, bombil, catla, ilish, karimeen, katla, machli, meen, nethili, pabda, rawas, sankara
-  fish: tengra, thalapath; flaxseed: alsi, javas, jawas
+  fenugreek seeds: menthulu, menthya, methi big, methi dana, methi powder, methi seeds, methi small
+  fenugreek seeds: methi whole, methidana, uluva, vendhayam, venthayam
+  fish: bombay duck, bombil, catla, hurulla, ilish, karimeen, katla, kelawalla, linna, machli, meen, nethili
+  fish: pabda, paraw, rawas, salaya, sankara, tengra, thalapath; flaxseed: alsi, javas, jawas
   flour: bhajani, bhakri atta, bhakri flour, bhakri peeth, rajgira atta, rajgira flour, rajgira peeth
   flour: singhara atta, singhara flour, singhara peeth, singoda atta, singoda flour, singoda peeth
   flour: thalipeeth atta, thalipeeth flour, thalipeeth peeth; french fries: aloo tikki, mccain smiles
@@ -96,15 +99,15 @@ const SOUTH_ASIAN_NAMES = `
   ginger: adrak, adrakh, allam, inji
   ginger garlic paste: adrak lasun paste, dabur ginger garlic, gg paste, hommade ginger garlic
   ginger garlic paste: mothers ginger garlic, smith jones ginger garlic
-  green beans: avarakkai, beans ring, beansnati, fansi, farasbi, haricot green, papdi beans, semphali
-  green chilies: green mirch, green mirchi, harimirch, harimirchi, hirvi mirch, hirvi mirchi, pachai milagai
-  ground coffee: filter coffee powder, kaapi
+  green beans: avarakkai, beans ring, beansnati, fansi, farasbi, haricot green, papdi beans, sem phali
+  green chilies: amumiris, green mirch, green mirchi, harimirch, harimirchi, hirvi mirch, hirvi mirchi
+  green chilies: nai miris, pachai milagai; ground coffee: filter coffee powder, kaapi
   ground coriander: aachi coriander, aachi dhania, badshah coriander, badshah dhania, catch coriander
   ground coriander: catch dhania, dhana jeera, dhana jiru, dhana powder, dhanajeera, dhane powder
   ground coriander: dhania powder, dhaniya jeera powder, dhaniya powder, everest coriander, everest dhania
-  ground coriander: malli podi, malli powder, malli thool, mallipodi, mdh coriander, mdh dhania
-  ground coriander: ramdev coriander, ramdev dhania, sakthi coriander, sakthi dhania, suhana coriander
-  ground coriander: suhana dhania
+  ground coriander: kothamalli podi, kothamalli thool, malli podi, malli powder, malli thool, mallipodi
+  ground coriander: mdh coriander, mdh dhania, ramdev coriander, ramdev dhania, sakthi coriander
+  ground coriander: sakthi dhania, suhana coriander, suhana dhania
   ground cumin: catch cumin, catch jeera, everest cumin, everest jeera, jeera powder, jira powder, mdh cumin
   ground cumin: mdh jeera, zeera powder; ground ginger: saunth, sonth, sukku, sunth; ground meat: keema, qeema
   guava: amrood, amrud; halva: karachi halwa, sohan halwa
@@ -115,7 +118,7 @@ const SOUTH_ASIAN_NAMES = `
   indian pickle: lemon achar, lemon pickle, lime achar, loncha, lonche, mango achar, mixed achar, mixed pickle
   indian pickle: oorugai, thokku, tomato achar, tomato pickle, urugai
   indian sweets: badam halwa, balushahi, besan laddu, besan ladoo, boondi laddu, boondi ladoo, boondi ladu
-  indian sweets: chamcham, chum chum, gajak, ghevar, gulab, haldiram soan, kaju barfi, kaju katri, kaju roll
+  indian sweets: chamcham, chumchum, gajak, ghevar, gulab, haldiram soan, kaju barfi, kaju katri, kaju roll
   indian sweets: kalakand, laddoo, ladu, milk cake sweet, modak, motichoor laddu, motichoor ladoo, pedha
   indian sweets: petha, rasagulla, rava laddu, rava ladoo, rewri, rosogolla, sandesh, soan, sohan papdi
   indian sweets: soncake, sonpapdi, tilladdu, tilladoo; instant noodles: sunfeast yippee
@@ -130,10 +133,11 @@ const SOUTH_ASIAN_NAMES = `
   kingfish: neymeen, seer fish, surmai, vanjaram
   kitchen king masala: catch kitchen, everest kitchen, kitchen king, mdh kitchen
   kohlrabi: ganth gobi, knol khol, knolkhol, navalkol, noolkol; kokum: amsul, goraka, kokam, kudampuli
-  lemons: elumichai, limbu, nimbu
+  lemons: elumichai, nimbu
   lentils: akkha masoor, kali masoor, panchmel dal, panchratna dal, pappu, paruppu, sabut masoor, whole masoor
-  lotus root: kamal kakdi; lychees: litchi; mace: jaipatri, javantri, javitri; mackerel: ayala, bangda
-  makhana: makhane, phool makhana, phool makhna; malt drink: cadbury bournvita
+  long beans: achinga, barbati, payar; lotus root: kamal kakdi; lychees: litchi
+  mace: jaipatri, javantri, javitri; mackerel: ayala, bangda; makhana: makhane, phool makhana, phool makhna
+  malt drink: cadbury bournvita
   mangoes: badami mango, banganapalli, chaunsa, dasheri, hapus, kairi, kesar mango, langra, raw mango, sindhri
   mangoes: totapuri
   meat masala: aachi meat, aachi mutton, everest meat, everest mutton, mdh meat, mdh mutton, sakthi meat
@@ -171,7 +175,7 @@ const SOUTH_ASIAN_NAMES = `
   okra: bendakaya, bendekai, bhendi, bhinda, dherosh, vendakka, vendakkai; onion bhajis: pakoda
   onions: bellary onions, big onions, bombay onions, dungri, eerulli, kanda, piyaz, pyaaz, pyaz, savala
   onions: ullipaya, vengayam; oranges: kinnow, kinnu, mausambi, mosambi, mosumbi, musambi, santra, sathukudi
-  panch phoron: panch foron, panch phoran, panch puran
+  panch phoron: panch foron, panch phoran, panch puran; pandan leaves: rampe
   paneer: amul paneer, gowardhan paneer, malai paneer, milkymist paneer, panir
   papadums: appalam, applam, garlic papad, happala, jeera papad, khichiya, masala papad, moong papad, papadam
   papadums: pappadam, pepper papad, punjabi papad, rice papad, udad papad, urad papad, vadam; papaya: papita
@@ -184,7 +188,7 @@ const SOUTH_ASIAN_NAMES = `
   poha: atukulu, aval, avalakki, beaten rice, chiwra, dagdi poha, jada poha, nylon poha, patla poha, pauva
   poha: poha thick, poha thin, pohajad, pohe, poua, powa, rice flakes; pointed gourd: parval, parwal, potol
   pomegranate: anaar, anar, dalimb; poppy seeds: kasakasa, khaskhas, khus khus, khuskhus, posto
-  potato chips: aloo wafers, potato wafers; potatoes: batata, bateta, urulai, urulaikilangu
+  potato chips: aloo wafers, potato wafers; potatoes: batata, bateta, jyoti, urulai, urulaikilangu
   powdered milk: dairy whitener; psyllium husk: isabgol, ispaghol
   puffed rice: churmuri, kurmura, mamra, mandakki, mumra, murmure
   pumpkin: bhopla, disco pumpkin, kaddu, mathanga, red pumpkin; radishes: muli, mullangi
@@ -217,8 +221,8 @@ const SOUTH_ASIAN_NAMES = `
   semolina: bansi rava, bansi rawa, bombay rava, bombay rawa, chiroti rava, chiroti rawa, coarse rawa
   semolina: fine rawa, roasted rava, roasted rawa, rulang, soji, sooji rava, suji, upma rava, upma rawa
   sesame oil: gingelly, gingelly oil, gingely oil, nallennai, tiloil
-  sesame seeds: blacktil, blacktill, ellu, gingelly seeds, nuvvulu, polishtil, safedtil, tilseeds, whitetil
-  sesame seeds: whitetill
+  sesame seeds: blacktil, blacktill, ellu, gingelly seeds, nuvvulu, polishtil, safedtil, tilnatural, tilsafed
+  sesame seeds: tilseeds, whitetil, whitetill
   shallots: cheriya ulli, chinna vengayam, madras onions, sambar onions, sambhar onions
   shortening: banaspati, vanaspati; shredded coconut: copra, khobra, khopra, kopra
   shrimp: chemmeen, chingri, jhinga, kolambi; snake gourd: padavalam, padwal, potlakaya, pudalangai
@@ -246,24 +250,26 @@ const SOUTH_ASIAN_NAMES = `
   tamarind: amli, chinch, chintapandu, hunase, imli, imly, puli, tetul
   taro: arvi, chembu, colocasia, seppankizhangu
   tea: assam tea, ceylon tea, chaha, ctctea, dusttea, elaichi tea, tea powder, teadust
-  tomatoes: tamatar, tameta, thakkali
+  tomatoes: naattu thakkali, tamatar, tameta, thakkali
   toor dal: arhar, arhar dal, arhardal, kandi pappu, kandipappu, rahar dal, red gram, sambar paruppu
   toor dal: split pigeon peas, thogari bele, thoor daal, thoor dal, thoor dhal, thoordhall, thur dal
-  toor dal: thuvara paruppu, thuvaram, thuvaram paruppu, togari bele, togari dal, toor, toor daal, toor dhal
-  toor dal: toordhall, toovar, toovar dal, turdaal, turdal, turdhal, turdhall, tuvar, tuvar dal
-  toor dal: tuvaram paruppu, tuvardal, tuver dal, tuverdal, tuwar dal
+  toor dal: thuvara paruppu, thuvaram, thuvaram paruppu, togari bele, togari dal, toor, toor daal, toor dall
+  toor dal: toor dhal, toordhall, toovar, toovar dal, turdaal, turdal, turdall, turdhal, turdhall, tuvar
+  toor dal: tuvar dal, tuvaram daal, tuvaram dall, tuvaram paruppu, tuvardal, tuver dal, tuverdal, tuwar dal
   turmeric: arishina, halad, halad powder, haldar, haldi powder, holud, manjal, manjal podi, manjal powder
   turmeric: pasupu; turnips: shalgam, shaljam
   urad dal: black gram dal, black matpe, maash dal, minapa pappu, minapappu, orid dal, udad, udaddal
   urad dal: uddina bele, udid, udiddal, ulundu, ulundu paruppu, ulunthu, ulutham paruppu, undu, urad
   urad dal: urad chilka, urad daal, urad dhal, urad dhuli, urad gota, uraddhall, urid, urud dal, uzhunnu
-  vegetable oil: cottonseed oil, palmolein, palmolein oil, refined oil, soyabean oil
+  vegetable oil: fortune soya, fortune soya oil, fortune soyabean oil, gemini soya oil, gemini soyabean oil
+  vegetable oil: mahakosh soya oil, mahakosh soyabean oil, nutrela soya oil, nutrela soyabean oil, palmolein
+  vegetable oil: palmolein oil, refined oil, ruchi soya oil, ruchi soyabean oil, soya oil, soyabean oil
   vermicelli: idiyappam, lachha semai, semia, semiya, sevaiya, seviyan, sewai, shavige, shevai, string hoppers
   walnuts: akhrod, akhrot, akrot; water chestnuts: singhara; watermelon: kalingad, tarbooz, tarbuj
-  whole wheat flour: aashirvaad multigrain, aashirvaad select, aashirvaad shudh, aashirvaad superior, aata
-  whole wheat flour: atta flour, chakki, chakki atta, chapati atta, chapatti flour, gehu atta, godhuma pindi
-  whole wheat flour: gothumai maavu, mp atta, multigrain atta, pillsbury chakki, roti flour, sharbati atta
-  whole wheat flour: wheat atta; winter melon: kumbalanga, white pumpkin
+  whole wheat flour: aashirvaad multigrain, aashirvaad select, aashirvaad shudh, aashirvaad shudh chakki
+  whole wheat flour: aashirvaad superior, aata, atta flour, chakki, chakki atta, chapati atta, chapatti flour
+  whole wheat flour: gehu atta, godhuma pindi, gothumai maavu, mp atta, multigrain atta, pillsbury chakki
+  whole wheat flour: roti flour, sharbati atta, wheat atta; winter melon: kumbalanga, white pumpkin
   yam: chena, ratala, ratalu, senai, shakarkand, suran
   yogurt: amrakhand, buffalo curd, curd, mishtidoi, mistidoi, mosaru, perugu, pouch curd, setcurd, shrikhand
   yogurt: srikhand, thayir
@@ -273,7 +279,7 @@ const EAST_ASIAN_NAMES = `
   asian greens: aa choy, celtuce, chrysanthemum greens, crown daisy, komatsuna, minari, shungiku, ssukgat
   asian greens: sweet potato leaves, tonghao
   asian pears: fragrant pears, golden pears, shingo pears, singo pears, yapears
-  bamboo shoots: bamboo, bamboo slices, bamboo strips, bamboo tips, menma, takenoko
+  bamboo shoots: bamboo slices, bamboo strips, bamboo tips, menma, takenoko
   bean sprouts: kongnamul, moyashi, soy sprouts, sukju
   beef: bulgogi, chadol, chadolbaegi, fatty beef roll, hot pot beef, sliced beef roll, sukiyaki beef, thitbo
   beef: wagyu; beef shank: banana shank, golden coin shank; bitter melon: fooqua, fugua, goya melon
@@ -307,8 +313,8 @@ const EAST_ASIAN_NAMES = `
   dumplings: pork wonton, shrimp gyoza, shrimp mandoo, shrimp mandu, shrimp shumai, shrimp wonton
   dumplings: vegetable gyoza, vegetable mandoo, vegetable mandu, vegetable shumai, vegetable wonton
   dumplings: wang gyoza, wang mandoo, wang mandu, wang shumai, wang wonton; eel: anago, kabayaki
-  eggplant: catim, nasu; enoki mushrooms: enokitake; firm tofu: momen
-  fish: belt fish, beltfish, big head carp, corvina, dace, fried dace, fried dace black bean, golden pompano
+  eggplant: catim, nasu; enoki mushrooms: enokitake
+  fish: belt fish, beltfish, big head carp, dace, fried dace, fried dace black bean, golden pompano
   fish: grass carp, hair tail fish, hairtail, hamachi, sanma, saury, silvercarp, snakehead, white croaker
   fish: yellow croaker; fish balls: shrimp balls, sotong balls, squid balls, takoyaki
   fish sauce: aekjeot, anchovy sauce, lance sauce, sandlance sauce
@@ -355,8 +361,8 @@ const EAST_ASIAN_NAMES = `
   noodles: lanzhou noodles, mian, myeon, naengmyun, shanxi noodles, sliced noodles, yakisoba noodles
   nori: aonori, dried laver, green laver, laver, sushi nori, yakinori; octopus: tako; oolong tea: tieguanyin
   oyster mushrooms: eringi, eryngii, king oyster
-  oyster sauce: lkk oyster, lkk pandaoyster, oyster fl, oyster flavored, oyster flavored sauce, oysterflv
-  oyster sauce: pandaoyster; pancake mix: buchim garu, okonomiyaki flour, takoyaki flour
+  oyster sauce: lkk oyster, lkk pandaoyster, oyster fl, oyster flavored, oyster flavored sauce
+  pancake mix: buchim garu, okonomiyaki flour, takoyaki flour
   pancakes: dorayaki, green onion pancakes, hotteok, pajeon, scallion pancakes
   pastries: anpan, melon pan, pineapple bun
   pea shoots: daumiu, doumiao, pea leaves, pea sprouts, pea tips, snow pea leaves, snow pea sprouts
@@ -366,7 +372,7 @@ const EAST_ASIAN_NAMES = `
   pickled mustard greens: yacai, zhacai
   pickled radish: chaipoh, danmuji, fukujinzuke, preserved radish, preserved turnip, salted radish
   pickled radish: salted turnip, ssammu, takuan, takuwan; pickles: rakkyo, tsukemono, umeboshi; ponzu: ajipon
-  pork: char siu, charsiu, jokbal, kurobuta, moksal, pig feet, pork ear, pork floss, porksung, thitheo
+  pork: char siu, charsiu, jokbal, kurobuta, moksal, pork ear, pork floss, porksung, thitheo
   pork belly: bachi, baroi, chashu, ogyeopsal, samgyupsal; potato starch: katakuriko
   prawn crackers: saewookkang
   ready meal: beef bento, chicken bento, donburi, eel bento, pork bento, salmon bento
@@ -398,7 +404,7 @@ const EAST_ASIAN_NAMES = `
   spring roll wrappers: egg roll skins, lumpia skins, lumpia wrappers, popiah skins, popiah wrappers
   squid: ojingeo
   steamed buns: baozi, bbq pork bao, bbq pork bun, bbq porkpau, char siu bao, char siu bun, char siupau
-  steamed buns: custard bao, custard bun, custardpau, hoppang, lotus bao, lotus bun, lotuspau, mantou, nikuman
+  steamed buns: custard bao, custard bun, custardpau, lotus bao, lotus bun, lotuspau, mantou, nikuman
   steamed buns: red bean bao, red bean bun, red beanpau, siopao; sticky rice: chapssal, mochigome
   stir-fry sauce: mapo sauce, mapo tofu sauce, sacha sauce, shacha sauce, sukiyaki sauce, xosauce
   stir-fry sauce: yakisoba sauce; stock: dashida, dasida, mushroom seasoning
@@ -425,18 +431,20 @@ const SOUTHEAST_ASIAN_NAMES = `
   bamboo shoots: labong, rebung; banana blossom: jantung pisang, puso ngsaging; banana leaves: daun pisang
   bananas: berangan, lakatan, latundan, pisang, saging; bay leaves: dahon laurel, daunsalam
   bean sprouts: tauge, taugeh, toge, togue
-  beef: baka, beef tapa, bulalo, daging, daging lembu, daging sapi, kalitiran, sapi
+  beef: baka, beef tapa, buffalo meat, bulalo, daging, daging import, daging kerbau, daging lembu
+  beef: daging rendang, daging sapi, kalitiran, sapi
   bird's eye chilies: cabai rawit, cabe rawit, chiliapi, cili padi, ciliapi, labuyo, siling labuyo
   bitter melon: ampalaya, khoqua, peria; black pepper: lada, lada hitam, merica, paminta; bok choy: petsay
-  bottled water: air mineral, air minuman; bread: roti sandwich, roti tawar; bread rolls: monay
-  butter: mentega; cabbage: kobis bulat, kubis, repolyo
+  bottled water: air mineral, air minuman
+  bread: roti gandum, roti manis, roti sandwich, roti sobek, roti tawar, rotikasur, softmeal
+  bread rolls: monay; butter: mentega; cabbage: kobis bulat, kubis, repolyo
   cake: bibingka, bolu, keklapis, kueh, kuih, mamon, puto; candy: pastillas, permen, polvoron, yema
   carrots: lobak merah, wortel; cassava: kamoteng kahoy, singkong, ubikayu; catfish: hito, keli, lele, patin
   cauliflower: kembangkol, kobis bunga; celery: daunsup, kinchay, seledri
   chapatis: prata, roti canai, roti paratha, roti prata; chayote: labu siam, sayote
-  cheese: keju, keso, kesong puti, queso debola
-  chicken: ayam bersih, ayam broiler, ayam kampung, ayam potong, ayam segar, ayam utuh, manok
-  chicken breasts: dada ayam, isiayam, pitso; chicken drumsticks: drumstik, paha bawah
+  cheese: keju, keju cheddar, keso, kesong puti, queso debola
+  chicken: ayam bersih, ayam broiler, ayam kampung, ayam potong, ayam segar, ayam utuh, cut kampong, manok
+  chicken: whole kampong; chicken breasts: dada ayam, isiayam, pitso; chicken drumsticks: drumstik, paha bawah
   chicken feet: ceker, kaki ayam; chicken nuggets: naget, nuget; chicken thighs: paha ayam, peha ayam
   chicken wings: kepak ayam, sayap ayam; chili powder: cabe bubuk, serbuk cili
   chilies: cabai, cabe, cili, sili, silinghaba; chocolate: cokelat, coklat, tablea
@@ -444,43 +452,49 @@ const SOUTHEAST_ASIAN_NAMES = `
   choy sum: caisim, sawi, sawi bunga, sawi hijau; cilantro: culantro, daun ketumbar, ngogai, wansoy
   clams: kerang; coconut: buko, kelapa, niyog; coconut jam: serikaya, srikaya
   coconut milk: gata, kakang gata, nuoc cotdua, santan; coffee: caphe, kape, kopi o; coffee creamer: krimer
-  condensed milk: condensada, condensed creamer, kental manis, krimer manis, susu kental, susu pekat
-  condensed milk: sweetened beverage creamer, sweetened creamer, sweetened dairy creamer
-  cookies: barquillos, biskuit, biskut, otap; cooking oil: mantika, minyak, minyak goreng, minyak masak
-  cordial: sirap, sirup; coriander seeds: ketumbar; corn: jagung; corned beef: karne norte, kornet
-  cornstarch: gawgaw, maizena, tepung jagung; crab: alimango, kepiting, ketam
-  cream: all purpose cream, kremdensada
+  condensed milk: condensada, condensed creamer, ffskm, frisianskm, indomilkskm, kental manis, krimer manis
+  condensed milk: skmcoklat, skmputih, susu kental, susu pekat, sweetened beverage creamer, sweetened creamer
+  condensed milk: sweetened dairy creamer; cookies: barquillos, biskuit, biskut, marie susu, otap, roma marie
+  cooking oil: mantika, minyak, minyak goreng, minyak masak, minyakgrg, mykgoreng, mykgrg
+  cordial: sirap, sirup; coriander seeds: ketumbar; corn: jagung
+  corned beef: argentinacb, karne norte, kornet; cornstarch: gawgaw, maizena, tepung jagung
+  crab: alimango, kepiting, ketam; cream: all purpose cream, kremdensada, nestleapc
   crispy fried onions: bawang goreng, fried garlic, fried shallots, hanhphi
   cucumber: ketimun, mentimun, timun
-  curry paste: laksa paste, masaman paste, massaman, massaman paste, panang, panang paste, rendang paste
-  curry paste: tomkha paste, tomyam paste, tomyum paste; curry powder: serbuk kari
-  daikon: labanos, lobak putih; dates: kurma; deli meat: chalua, giolua; dragon fruit: buahnaga
-  dried chilies: cili kering; dried fish: bilis, daing, danggit, dilis, ikan asin, ikan masin, ikanteri, tuyo
+  curry paste: masaman paste, massaman, massaman paste, panang, tomkha paste, tomyam paste, tomyum paste
+  curry powder: serbuk kari; daikon: labanos, lobak putih; dates: kurma; deli meat: chalua, giolua
+  dragon fruit: buahnaga; dried chilies: cili kering
+  dried fish: bilis, daing, danggit, dilis, ikan asin, ikan masin, ikanteri, tuyo
   duck eggs: balut, itlog maalat, telur asin, telur masin; eggplant: terong, terung
-  eggs: itlog, telor, telur, telur ayam, telur gred, telur negeri
+  eggs: itlog, kampung eggs, telor, telur, telur ayam, telur gred, telur kampung, telur negeri, telur omega
   evaporated milk: evaporada, evaporated creamer, filled milk, susu cair, susu sejat
-  fish: bawal, dory fillet, galunggong, gurame, ikan, isda, lapu lapu, maya maya, selar, tamban, tongkol
-  fish: tulingan; fish balls: bakso ikan, bebola ikan, kikiam
-  fish sauce: budu, mamnem, nampla, nuocmam, patis
-  flour: botmi, tepung, tepung bumbu, tepung gandum, tepung terigu, terigu; fried tofu: tauhu pok
+  fish: bawal, dory fillet, galunggong, gurame, ikan, ikan bawal, ikan cencaru, ikan dori, ikan kerisi
+  fish: ikan parang, ikan selar, ikan tongkol, isda, lapu lapu, maya maya, selar, tamban, tongkol, tulingan
+  fish balls: bakso ikan, bebola ikan, kikiam; fish sauce: budu, mamnem, nampla, nuocmam, patis
+  flour: botmi, tepung, tepung bumbu, tepung gandum, tepung terigu, terigu, tpgterigu; fried tofu: tauhu pok
   galangal: kencur, krachai, laosroot, lengkuas; garlic: bawang putih, bwgputih; ginger: halia, jahe, luya
   glass noodles: sohun, sotanghon, suhun, woonsen; grapes: anggur
   green beans: baguio beans, buncis, kacang buncis; green chilies: cabe hijau, cili hijau
   green onions: daun bawang, hanh la; ground meat: daging cincang, daging giling, daging kisar, giniling
   guava: jambu; herbs: daun kesum, laksa leaves, rauram, rauthom; honey: madu
-  hot sauce: saoscili, saossambal, sauscili, saussambal, soscili, sossambal, tuongot; ice: es batu
-  ice cream: aiskrim, es krim; instant coffee: white coffee
-  instant noodles: instant mami, mee kari, mee segera, mee soto, meeinstan, mi kari, mi segera, mi soto
-  instant noodles: mie goreng, mie kari, mie segera, mie soto, mieinstan, miinstan, pancit canton
+  hot dogs: frankfurter ayam, sosis ayam, sosis sapi
+  hot sauce: sambal asli, sambal botol, sambal extra pedas, sambal pedas, saoscili, saossambal, sauscili
+  hot sauce: saussambal, sos cili, sos sambal, tuongot; ice: es batu; ice cream: aiskrim, es krim
+  instant coffee: white coffee
+  instant noodles: instant mami, lmpancit, lucky pancit, lucky pc, mee kari, mee segera, mee soto, meeinstan
+  instant noodles: mi ayam, mi kaldu, mi kari, mi kuah, mi segera, mi soto, mie ayam, mie goreng, mie kaldu
+  instant noodles: mie kari, mie kuah, mie segera, mie soto, miegrg, mieinstan, miinstan, pancit canton
   jackfruit: cempedak, langka, nangka; jam: selai; jasmine rice: beras wangi, thai fragrant rice
-  jicama: bengkuang, sengkuang, singkamas; kebabs: satay sticks, sate; kecap manis: kcpmanis, kicap manis
-  ketchup: banana catsup, banana ketchup, banana sauce, saostomat, saustomat, sostomat, sostomato
+  jicama: bengkuang, sengkuang, singkamas; juice: minuman buah; kebabs: satay sticks, sate
+  kecap manis: kcpmanis, kcpmns, kecap mns, kicap manis
+  ketchup: banana catsup, banana ketchup, banana sauce, saostomat, saustomat, sos tomato, sostomat
   lemongrass: serai, sereh, tanglad; lemons: lemon import; lettuce: selada
   limes: calamansi, jeruk nipis, kalamansi, limau, limau kasturi, limau nipis
-  long beans: kacang panjang, sitao, sitaw; mackerel: ikan kembung, kembong, kembung, tanigue
+  long beans: kacang panjang, sitao, sitaw
+  mackerel: batang steak, ikan kembung, kembong, kembung, tanigue, tanigue steak, tenggiri steak
   makrut lime leaves: daun jeruk, daun limau; mangoes: harum manis, mangga; mangosteens: manggis
   margarine: marjerin; meatballs: bakso, baso, bebola, bovien; milk: susu, susu segar, susu uht
-  milkfish: bandeng; msg: botngot, vetsin; mung beans: kacang hijau, monggo, mongo beans, munggo
+  milkfish: bandeng; msg: botngot, vetsin; mung beans: kacang hijau, monggo, mongobeans, munggo
   mushrooms: cendawan, jamur; mussels: tahong; mutton: kambing
   napa cabbage: kobis cina, kobis panjang, pechay baguio, sawi putih
   noodles: kuning mee, mee, mie, pan mee, yeemee, yellow mee; nuts: buah keras, candlenuts, kemiri
@@ -496,8 +510,10 @@ const SOUTHEAST_ASIAN_NAMES = `
   potatoes: kentang, ubikentang; powdered milk: susu bubuk, susu tepung
   prawn crackers: keropok, kerupuk, kropek, krupuk; pumpkin: kalabasa, labu; quail eggs: telur puyuh
   red chilies: cabai merah, cabe keriting, cabe merah, cili merah
-  rice: beras, beras basmathi, beras import, beras super, bigas, denorado, dinorado, pandan wangi, setra ramos
-  rice: sinandomeng; rice flour: banhxeo, botgao, botnep, tepung beras, tepung ketan, tepung pulut
+  rice: beras, beras basmathi, beras import, beras merah, beras putih, beras super, bigas, denorado, dinorado
+  rice: pandan wangi, pulen, ramos, rojolele, setra ramos, sinandomeng
+  rice flour: banhxeo, botgao, botnep, rose brand tepung, tepung beras, tepung ketan, tepung pulut, tepungbrs
+  rice flour: tpgbrs
   rice noodles: banh canh, banhhoi, banhuot, bihun, bun bohue, bun tuoi, bungao, chantaboon, golden bihon
   rice noodles: hutieu, koay teow, kuay teow, kuey teow, kwetiau, laksa noodles, mee hoon, meehoon
   rice noodles: palabok noodles, pancit bihon; rice paper: banh trang; ridge gourd: oyong, patola, petola
@@ -508,51 +524,59 @@ const SOUTHEAST_ASIAN_NAMES = `
   shredded coconut: kelapa parut, kerisik, macapuno; shrimp: hipon, sugpo, udang
   shrimp paste: alamang, bagoong, belacan, belachan, cincalok, kapi, mamruoc, mamtom, terasi
   snapper: ikan merah, kakap
-  soup mix: bakkut teh, pho base, pho spice, sinigang, sinigang gabi, sinigang mix, sinigang sampalok
-  soursop: guyabano, sirsak
-  soy sauce: kecap, kecap asin, kecap cair, kecap masin, kicap, kicap asin, kicap cair, kicap masin
-  soy sauce: liquid seasoning, maggi seasoning, nuoc tuong, toyo, toyomansi
-  soybean paste: taucheo, tauco, taucu
-  spice mix: adobo mix, afritada mix, breading mix, bumbu, caldereta mix, gata mix, ginisa mix, karekare mix
-  spice mix: menudo mix, palabok mix, perencah, rempah; spinach: bayam hijau
+  soup mix: pho base, pho spice, sinigang, sinigang gabi, sinigang mix, sinigang sampalok
+  soursop: guyabano, sirsak; soy milk: susu kedelai, susu soya
+  soy sauce: kecap asin, kecap cair, kecap masin, kicap, kicap asin, kicap cair, kicap masin, liquid seasoning
+  soy sauce: maggi seasoning, nuoc tuong, toyo, toyomansi; soybean paste: taucheo, tauco, taucu
+  spice mix: adobo mix, afritada mix, breading mix, bumbu, bumbu ayam goreng, bumbu nasi goreng, bumbu opor
+  spice mix: bumbu rendang, bumbu soto, bunjut, caldereta mix, gata mix, ginisa mix, karekare mix, menudo mix
+  spice mix: palabok mix, perencah, racik, racik ayam goreng, racik nasi goreng, racik opor, racik rendang
+  spice mix: racik soto, rempah, rempah ayam, rempah kari, rempah kurma, rempahsup; spinach: bayam hijau
   spring rolls: chagio, lumpia, lumpiang, popiah; sprinkles: meses; squid: pusit, sotong
   sticky rice: beras ketan, beras pulut, gaonep, ketan, malagkit, pulut; stock: kaldu, pati ayam
+  stock cubes: kiub, knorr beef cubes, knorr chicken cubes, knorr pork cubes, knorr shrimp cubes
+  stock cubes: knorr vegetable cubes, maggi beef cubes, maggi chicken cubes, maggi pork cubes
+  stock cubes: maggi shrimp cubes, maggi vegetable cubes, pork cubes, shrimp cubes
   sugar: asukal, coarse sugar, gula, gula halus, gula kasar, gula pasir, gula prai, gula putih, refined sugar
   sugar: washed sugar; sweet potatoes: kamote, keledek, ubijalar; tamarind: asam jawa, assam jawa, sampalok
   tapioca starch: botnang, tapioka, tepung tapioka, tepungubi; taro: gabi, keladi, talas
-  tea: teh, teh celup, teh tarik; tempeh: tempe; thai basil: holy basil, hungque, kemangi, rauque
-  tilapia: ikan nila; tofu: dauhu, tahu, tauhu, tokwa; tomatoes: kamatis; turmeric: kunyit, serbuk kunyit
+  tea: tehcelup, tehtarik; tempeh: tempe; thai basil: holy basil, hungque, kemangi, rauque; tilapia: ikan nila
+  tofu: dauhu, tahu, tahu kuning, tahu putih, tahu sutra, tauhu, tofu jepun, tokwa; tomatoes: kamatis
+  turmeric: kunyit, serbuk kunyit
   vegetables: chopsuey, gulay, jengkol, kacang botol, pakbet, petai, pinakbet, sayur, sayuran, sigarilyas
   vegetables: winged beans
   vinegar: cane vinegar, coconut vinegar, cuka, sinamak, spiced vinegar, suka, sukang; water: air putih
   water spinach: kangkung, morning glory, raumuong; watermelon: pakwan, semangka, tembikai
-  white pepper: lada putih; yeast: ragiinstan
+  white pepper: lada putih; yeast: ragiinstan; yogurt drink: cultured drink, cultured milk
 `;
 
 const MIDDLE_EASTERN_NAMES = `
   aleppo pepper: isot, pulbiber, urfa; arugula: gargeer, jarjeer, jarjir, rocca
   baba ganoush: baba ghannouj, baba ghanouj, baba ghanoush, moutabal, moutabel, mutabal, mutabbal
   baharat: 7 spices, arabicspices, kabsa spices, mandi spices, seven spices, shawarma spices
-  baklava: baklawa, basbousa, knafeh, kunafa; bread rolls: kaak, samoli, samoon, simit
-  bulgur: borghol, bourghol, burghul, burgul; buttermilk: laban, laban drink, laban up, leben
-  cheese: ackawi, akawi, akkawi, areesh, baladi cheese, jibneh, kasar, kashkaval, kashkawan, majdouli, nabulsi
-  cheese: roumy, rumi, shanklish, tulum; cheese spread: spreadable cheese; chickpeas: nohut
-  coffee: gahwa, qahwa; cookies: barazek, ghraybeh, maamoul, mamoul
-  cream: ashta, gaimar, kashta, kaymak, qishta
+  baklava: baklawa, basbousa, knafeh, kunafa; bell peppers: jordan capsicum
+  bread rolls: kaak, samoli, samoon, simit; bulgur: borghol, bourghol, burghul, burgul
+  buttermilk: laban, laban drink, laban up, leben
+  cheese: ackawi, akawi, akkawi, areesh, baladi cheese, double cream jibna, jibneh, kasar, kashkaval
+  cheese: kashkawan, low salt jibna, majdouli, nabulsi, roumy, rumi, shanklish, tulum, white jibna
+  cheese spread: spreadable cheese; chicken: dajaj; chickpeas: nohut; coffee: gahwa, qahwa
+  cookies: barazek, ghraybeh, maamoul, mamoul; cream: ashta, gaimar, kashta, kaymak, qishta
+  cucumber: jordan cucumber
   dates: ajwa, barhi, deglet nour, fard, khalas, khudri, lulu dates, mabroom, mazafati, rutab, safawi, sagai
-  dates: sukkari, sukkary; dip: muhammara, toum; dried fruit: barberries, qamar aldin, zereshk
+  dates: sukkari, sukkary, tamr; dip: muhammara, toum; dried fruit: barberries, qamar aldin, zereshk
   falafel: taameya
   fava beans: fool medames, fool medammes, fool moudammas, fool mudamas, fool mudammas, foul, foul medames
   fava beans: foul medammes, foul moudammas, foul mudamas, foul mudammas, fulmedames, fulmedammes
   fava beans: fulmoudammas, fulmudamas, fulmudammas, medames, medammes
   feta: beyaz peynir, bulgarian cheese, domiati, istanbouli, white brined cheese
-  filo pastry: kadayif, kataifi, kunafa dough; fish: safi, shaari, sheri, sherry fish, sultanibrahim, zubaidi
-  flatbreads: barbari, lahmacun, lahmajun, manaeesh, manakish, markook, msemen, pide, taftoon, tanoor, yufka
-  freekeh: farik, frikeh; ghee: samna, samneh, smen; grape leaves: warak enab, yaprak
-  ground coffee: arabiccoffee, turkish coffee; grouper: hammour, hamour; halloumi: hellim
-  halva: halawa, halawa tahini, helva; hummus: hommos
-  kebabs: kafta, kofte, koobideh, shishtaouk, shishtawook, tawook; labneh: labaneh, labna, lebneh, lebni
-  lentils: mercimek; meatballs: kebbe, kibbeh, kubba
+  filo pastry: kadayif, kataifi, kunafa dough
+  fish: biyah, chanad, faskar, jesh, kanaad, safi, shaari, sheri, sherry fish, sultanibrahim, zubaidi
+  flatbreads: barbari, lahmacun, lahmajun, manaeesh, manakish, markook, msemen, pide, shrak, shrak khubz
+  flatbreads: taftoon, tannour khubz, tanoor, yufka; freekeh: farik, frikeh; ghee: samna, samneh, smen
+  grape leaves: warak enab, yaprak; ground coffee: arabiccoffee, turkish coffee; grouper: hammour, hamour
+  halloumi: hellim; halva: halawa, halawa tahini, helva; hummus: hommos
+  kebabs: kafta, kofte, koobideh, shawarma meat, shish taouk, shish tawook, tawook
+  labneh: labaneh, labna, lebneh, lebni; lentils: mercimek; meatballs: kebbe, kibbeh, kubba
   molasses: carob molasses, carob syrup, date molasses, date syrup, grape molasses, grape syrup, pekmez
   molokhia: ewedu, mloukhieh, molohia, molokhiya, molukhia, mulukhiyah, saluyot; okra: bamia, bamya
   olives: zaytoon, zeytin; orange blossom water: mazaher; parsley: baqdounis
@@ -562,52 +586,59 @@ const MIDDLE_EASTERN_NAMES = `
   pomegranate molasses: dibsrumman, nareksisi; rice: baldo rice, egyptian rice, osmancik rice
   salad greens: fattoush; samosas: sambosa, sambousa, sambousek
   sausages: makanek, maqaneq, sojok, soujouk, sucuk, sujuk; semolina: irmik, smeed
-  spice mix: advieh, dukkah, hawaij; sumac: sumak, summak; tabbouleh: taboule, tabouleh
-  tahini: tahina, tahineh, tehina; tea: karak; tomato paste: salca; turkish delight: lokum, rahat
-  vermicelli: sehriye, shaariya; whole chicken: chicken griller, frozen griller
-  yogurt: rob yoghurt, zabadi, zabady; yogurt drink: ayran, doogh; za'atar: zaater, zahtar, zatar
-  zucchini: cousa, koosa, kousa, kusa
+  spice mix: advieh, dukkah, hawaij; stock: maraq; sumac: sumak, summak; tabbouleh: taboule, tabouleh
+  tahini: tahina, tahineh, tehina; tea: karak; thyme: green zaatar; tomato paste: salca
+  tomatoes: jordan tomatoes; turkish delight: lokum, rahat; vermicelli: sehriye, shaariya
+  whole chicken: chicken griller, frozen griller; yogurt: rob yoghurt, zabadi, zabady
+  yogurt drink: ayran, doogh; za'atar: zaater, zahtar, zatar
+  zucchini: cousa, green marrow, koosa, kousa, kusa
 `;
 
 const LATIN_AMERICAN_NAMES = `
-  allspice: pimento berries, pimento seeds
+  allspice: pimento berries, pimento seeds; bacon: tocino ahumado
   beans: canario beans, feijao, habichuelas, mayocoba, mayocoba beans, peruano, peruano beans
-  beef: carne deres, cow foot, cowfoot, diezmillo, lengua, pulpa negra, pulpabola, pulpares, suadero
-  beef shank: chambarete, chamorro; black beans: caraotas, feijao preto, frijolnegro
-  bread: agege bread, cubanbread, hard dough bread, hardo bread, hardough bread, pan blanco, pan cubano
-  bread: pan sobao; bread rolls: birote, cocobread, pan frances, pao de queijo; chayote: chocho, christophene
+  beef: caldores, carne deres, carne guisar, carne paraasar, carne picada, costillares, cow foot, cowfoot
+  beef: diezmillo, faldares, lengua, milanesares, pulpa negra, pulpabola, pulpares, resmilanesa, suadero
+  beef shank: chambarete, chamorro; beets: betabel, remolacha
+  bell peppers: chile morron, morron, pimiento morron; black beans: caraotas, feijao preto, frijolnegro
+  bread: agege bread, cuban bread, hard dough bread, hardo bread, hardough bread, pan blanco, pan cubano
+  bread: pan sobao; bread rolls: birote, cocobread, pan frances, pao de queijo; cauliflower: coliflor
+  celery: apio; chayote: chocho, christophene
   cheese: cuajada, quesillo, queso asadero, queso chihuahua, queso de freir, queso duro, queso enchilado
-  cheese: queso menonita, queso panela, queso seco; chicken legs: pierna muslo, piernas; chicken wings: alitas
+  cheese: queso menonita, queso panela, queso seco; chicken: milanesa pollo, pollo entero
+  chicken legs: pierna muslo, piernas; chicken wings: alitas; chickpeas: garbanzo seco
   chilies: ajiamarillo, ajidulce, chile guero, chile manzano, chile verde, pimento peppers, rocoto
-  cinnamon: canela; cola: cola champagne, kolachampagne; condensed milk: lechera; cookies: alfajores
-  cooking sauce: mole, mole poblano, mole verde; corn: choclo; corn tortillas: tortillasmaiz
+  cilantro: cilantro manojo; cinnamon: canela; clementines: mandarinas; cola: cola champagne, kolachampagne
+  condensed milk: lechera; cookies: alfajores; cooking sauce: mole, mole poblano, mole verde; corn: choclo
   cornmeal: arepa flour, fuba, masarepa, precooked corn flour; cream: media crema; cumin: comino, geera
+  curry powder: betapac
   dried chilies: arbol, chile arbol, chile california, chile cascabel, chile de arbol, chile japones
   dried chilies: chile morita, chile mulato, chile pasilla, chile puya, chile seco, morita, pasilla pods
-  dulce de leche: arequipe, cajeta, manjar; flatbreads: arepas, bammy, casabe, gorditas, sopes
-  flour tortillas: tortillas harina; garri: farinha, farofa; goat meat: cabrito, chivo
-  green onions: cambray, cebollitas, escallion; ground beef: carnemolida; guajillo chilies: guajillo
-  herbal tea: cerasee, dried hibiscus, dried sorrel, hibiscus flowers, zobo
+  dulce de leche: arequipe, cajeta, manjar; eggplant: berenjena
+  flatbreads: arepas, bammy, casabe, gorditas, sopes; flour: counter flour, harina trigo
+  flour tortillas: tortillas harina; garri: farinha, farofa; goat meat: cabrito, chivo; grapefruit: toronja
+  green beans: ejotes; green onions: cambray, cebollitas, escallion; ground beef: carnemolida
+  guajillo chilies: guajillo; herbal tea: cerasee, dried hibiscus, dried sorrel, hibiscus flowers, zobo
   herbs: chadon beni, epazote, recao; hominy: maizpozolero, pozole; hot dogs: salchichas
   jam: bocadillo, goiabada, guava paste; lard: manteca; lentils: lentejas
+  limes: limonagrio, limonmexicano, limonpersa, limonverde; liver: higado
   malta: non alcoholic malt, nonalcoholic malt; marinade: green seasoning; masa harina: masatamal
-  meat pie: jamaican beef patties; mint: hierbabuena, yerbabuena; oats: avena
+  meat pie: jamaican beef patties; mint: hierbabuena, yerbabuena; mushrooms: champinones; oats: avena
   palm sugar: piloncillo, rapadura; pan dulce: cuernitos, mantecadas, orejas, polvorones
-  passion fruit: granadilla, maracuya, parcha; pasta: fideo; peanuts: cacahuate japones, cacahuates
-  pigeon peas: gandules, guandules, gungo, gungo peas; plant milk: horchata
-  plantain chips: mariquitas, platanitos
+  passion fruit: granadilla, maracuya, parcha; pasta: fideo; peaches: duraznos
+  peanuts: cacahuate japones, cacahuates; pigeon peas: gandules, guandules, gungo, gungo peas
+  plant milk: horchata; plantain chips: mariquitas, platanitos
   plantains: maduros, platanomacho, platanomaduro, platanoverde, tostones
   pork: adobada, alpastor, espinazo, pigtail, salted tails; pork chops: chuletas; pork ribs: costillas
   pork shoulder: pernil; pumpkin: auyama, zapallo; queso fresco: queso casero, queso ranchero
   radishes: rabano; raisin bread: easter bun, spice bun, spiced bun
   refried beans: frijoles refritos, refritos; ricotta: requeson; salami: salchichon
   salt cod: bacalao, bacalhau, salted pollock, saltfish; shrimp: camarones
-  skirt steak: arrachera, entrana, ranchera; snapper: huachinango, pargo
-  sour cream: crema, crema agria, crema centroamericana, crema hondurena, crema salvadorena
-  soursop: guanabana; steak: aguayon, bistec, bistek, cecina, churrasco, palomilla
-  stock: caldo depollo, caldopollo, consome; sweet potatoes: ngwaci; tapioca starch: polvilho
-  taro: amadumbe, cocoyam, dasheen, malanga, nduma, yautia; tilapia: mojarra
-  tripe: matumbo, menudo, mogodu, mondongo, pancita, shaki
+  skirt steak: arrachera, entrana, ranchera; snapper: huachinango, pargo; soup mix: cock soup
+  sour cream: crema, crema centroamericana, crema hondurena; soursop: guanabana
+  steak: aguayon, bistec, bistek, cecina, churrasco, palomilla; stock: caldo de pollo, consome
+  sweet potatoes: ngwaci; tapioca starch: polvilho; taro: amadumbe, cocoyam, dasheen, malanga, nduma, yautia
+  tilapia: mojarra; tripe: matumbo, menudo, mogodu, mondongo, pancita, shaki
   yam: ghana yam, negro yam, puna yam, white yam, yellow yam
 `;
 
@@ -618,30 +649,41 @@ const AFRICAN_NAMES = `
   beans: rosecoco beans, speckled beans, sugar beans, wairimu beans; beef: kpomo, nyama, ponmo
   bell peppers: pilipili hoho, tatashe; boerewors: grabouw wors, kameelhout wors
   bologna: chicken polony, french polony, garlic polony; bread: mkate
-  buttermilk: lala milk, maas, maziwa lala, maziwamala; cake: malva pudding, queen cakes
+  buttermilk: brooksidemala, ilaramala, kccmala, lala milk, maas, maziwa lala, maziwamala, tuzomala
+  cake: malva pudding, queen cakes; cake flour: cake wheat flour
   chicken: braai portions, capon, kienyeji, kuku, mixed portions; chilies: pilipili, shombo; cilantro: dania
-  clementines: clemengold; collard greens: sukuma, sukuma wiki, sukumawiki; custard tarts: melktert, milk tart
+  clementines: clemengold; collard greens: sukuma, sukuma wiki, sukumawiki
+  cookies: bakers blue label, bakers marie; corned beef: corned meat; custard tarts: melktert, milk tart
   donuts: magwinya, mandazi, puff puff, vetkoek; dried fish: dagaa, kapenta, omena, stockfish
-  dried shrimp: dried crayfish, ground crayfish; eggplant: garden eggs; eggs: mayai
-  fish: nile perch, panla, samaki; flour: unga ngano
+  dried shrimp: dried crayfish, ground crayfish; eggplant: garden eggs; eggs: mayai; fish: panla, samaki
+  flour: ajab baking flour, ajab home baking, ajab ngano, exeall purpose, exebaking flour, exehome baking
+  flour: exengano, home baking flour, ndovu baking flour, ndovu home baking, ndovu ngano, pembe baking flour
+  flour: pembe home baking, pembe ngano, unga ngano
   fufu flour: amala, banku, elubo, lafun, plantain flour, pounded yam, poundo, poundo yam, yam flour
   garri: ijebu garri, ijebugari, white garri, whitegari, yellow garri, yellowgari; goat meat: mbuzi
   hot dogs: chicken viennas, red viennas, smoked viennas; hot sauce: shito; indian pickle: atchar, atjar
   jerky: beef biltong, droewors, drywors, kilishi, sliced biltong; kebabs: mshikaki, sosaties, suya
-  lentils: kamande; mackerel: titus fish
+  ketchup: all gold tomato sauce; lentils: kamande; mackerel: titus fish
   maize meal: braaipap, maize flour, mealie meal, mielie meal, mieliepap, mieliepap meal, posho, sembe
   maize meal: sifted maize, sifted maize meal, special maize meal, super maize, super maize meal, ugali flour
   maize meal: ugali ugali, unga flour, unga ugali; margarine: fat spread, medium fat spread
-  meatballs: frikkadels; milk: maziwa; mixed seeds: agushi, egusi, ogbono; mung beans: ndengu
-  onions: kitunguu, vitunguu; peas: minji; plant milk: mageu; porridge: mabela, mabele, wimbi
-  potatoes: irish potatoes, viazi; relish: chakalaka
+  meatballs: frikkadels
+  milk: brookside uht, brookside whole, brooksideesl, brooksidefino, brooksidetca, brooksidetfa, daima uht
+  milk: daima whole, daimaesl, daimafino, daimatca, daimatfa, ilara uht, ilara whole, ilaraesl, ilarafino
+  milk: ilaratca, ilaratfa, kccesl, kccfino, kcctca, kcctfa, kccuht, kccwhole, maziwa, moloesl, molofino
+  milk: molotca, molotfa, molouht, molowhole, tuzo uht, tuzo whole, tuzoesl, tuzofino, tuzotca, tuzotfa
+  mixed seeds: agushi, egusi, ogbono; mung beans: ndengu; onions: kitunguu, vitunguu; peas: minji
+  plant milk: mageu; porridge: mabela, mabele, wimbi; potatoes: irish potatoes, viazi
+  powdered milk: dano cool cow, dano full cream, dano milk, peak milk powder, peak sachet; relish: chakalaka
   rice: biryani pishori rice, mchele, ofada, ofada rice, pishori, pishori rice, sindano rice
   rusks: beskuit, buttermilk rusks, muesli rusks; salt: chumvi; samp: samp beans, samp mealies, stampmielies
-  sausages: cheese grillers, russians; scotch bonnets: atarodo, rodo; semolina: semovita
-  shortening: cooking fat; snack mix: chinchin; soda: cooldrink
+  sausages: beef smokies, cheese grillers, chicken smokies, pork smokies, russians
+  scotch bonnets: atarodo, rodo; semolina: semovita; shortening: cooking fat; snack mix: chinchin
+  soda: cooldrink
   spice mix: braai spice, jollof spice, mchuzi mix, pepper soup spice, pilau masala, pilau spice
-  spice mix: steak chops spice, suya spice, yaji; squash: patty pan; sugar: sukari; tomatoes: nyanya
-  whole wheat flour: attamark
+  spice mix: steak chops spice, suya spice, yaji; squash: patty pan
+  sugar: ndhiwa sugar, nzoia sugar, sony sugar, sukari; tomatoes: nyanya; vinegar: spirit vinegar
+  whole wheat flour: attamark; yeast: anchor instant yeast
 `;
 
 /**
@@ -649,12 +691,5 @@ const AFRICAN_NAMES = `
  * Words that also abbreviate an English word are joined to their neighbor ("tomyum"), and match with or without the space.
  */
 export const REGIONAL_NAMES = parseFoodTable(
-  [
-    SOUTH_ASIAN_NAMES,
-    EAST_ASIAN_NAMES,
-    SOUTHEAST_ASIAN_NAMES,
-    MIDDLE_EASTERN_NAMES,
-    LATIN_AMERICAN_NAMES,
-    AFRICAN_NAMES,
-  ].join(''),
+  [SOUTH_ASIAN_NAMES, EAST_ASIAN_NAMES, SOUTHEAST_ASIAN_NAMES, MIDDLE_EASTERN_NAMES, LATIN_AMERICAN_NAMES, AFRICAN_NAMES].join(''),
 );
