@@ -198,7 +198,7 @@ export const CONDIMENTS = [
       ['pickled beets, pickled beetroot', { icon: 'beet', contains: ['gluten'] }],
       ['pickled ginger', { icon: '🫚' }],
       'pickled radish',
-      'pickled mustard greens',
+      'pickled mustard greens, pickled mustard stem',
       'grape leaves, vine leaves',
       ['preserved lemons', { icon: '🍋', piece: 50 }],
       ['sauerkraut', { icon: '🥬', storage: 'fermented' }],

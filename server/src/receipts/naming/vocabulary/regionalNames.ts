@@ -361,7 +361,7 @@ const EAST_ASIAN_NAMES = `
   noodles: lanzhou noodles, mian, myeon, naengmyun, shanxi noodles, sliced noodles, yakisoba noodles
   nori: aonori, dried laver, green laver, laver, sushi nori, yakinori; octopus: tako; oolong tea: tieguanyin
   oyster mushrooms: eringi, eryngii, king oyster
-  oyster sauce: lkk oyster, lkk pandaoyster, oyster fl, oyster flavored, oyster flavored sauce
+  oyster sauce: lkk oyster, oyster fl, oyster flavored, oyster flavored sauce
   pancake mix: buchim garu, okonomiyaki flour, takoyaki flour
   pancakes: dorayaki, green onion pancakes, hotteok, pajeon, scallion pancakes
   pastries: anpan, melon pan, pineapple bun
@@ -609,7 +609,7 @@ const LATIN_AMERICAN_NAMES = `
   chicken legs: pierna muslo, piernas; chicken wings: alitas; chickpeas: garbanzo seco
   chilies: ajiamarillo, ajidulce, chile guero, chile manzano, chile verde, pimento peppers, rocoto
   cilantro: cilantro manojo; cinnamon: canela; clementines: mandarinas; cola: cola champagne, kolachampagne
-  condensed milk: lechera; cookies: alfajores; cooking sauce: mole, mole poblano, mole verde; corn: choclo
+  condensed milk: lechera; cookies: alfajores; cooking sauce: mole poblano, mole verde; corn: choclo
   cornmeal: arepa flour, fuba, masarepa, precooked corn flour; cream: media crema; cumin: comino, geera
   curry powder: betapac
   dried chilies: arbol, chile arbol, chile california, chile cascabel, chile de arbol, chile japones
@@ -691,5 +691,12 @@ const AFRICAN_NAMES = `
  * Words that also abbreviate an English word are joined to their neighbor ("tomyum"), and match with or without the space.
  */
 export const REGIONAL_NAMES = parseFoodTable(
-  [SOUTH_ASIAN_NAMES, EAST_ASIAN_NAMES, SOUTHEAST_ASIAN_NAMES, MIDDLE_EASTERN_NAMES, LATIN_AMERICAN_NAMES, AFRICAN_NAMES].join(''),
+  [
+    SOUTH_ASIAN_NAMES,
+    EAST_ASIAN_NAMES,
+    SOUTHEAST_ASIAN_NAMES,
+    MIDDLE_EASTERN_NAMES,
+    LATIN_AMERICAN_NAMES,
+    AFRICAN_NAMES,
+  ].join(''),
 );

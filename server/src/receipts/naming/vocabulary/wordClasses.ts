@@ -82,6 +82,11 @@ export const NON_FOOD_WORDS = createTokenSet(`
   binder scissors stapler blanket curtain doormat jeans boots scarf cologne moisturiser exfoliating
   antiperspirant aftershave concealer lipgloss hairdye condoms supplement lozenges giftwrap giftcard burtsbees
   upup
+  agarbatti dhoop camphor kapoor pooja puja phenyl lizol santoor cinthol medimix lifebuoy godrej hamam margo
+  ujala surfexcel domex odonil odomos mortein goodknight allout pepsodent closeup dantkanti sunsilk vatika
+  stayfree whisper sofy mamypoko savlon boroline mehendi henna matchbox scotchbrite sabun syampu sampo pewangi
+  rinso molto soklin baygon ridsect darlie shokubutsu safeguard zonrox jik staysoft handyandy sunlight maq
+  toiletries
 `);
 
 /** Foods that often name the flavor of a product whose own name is missing or unknown. */
