@@ -104,8 +104,8 @@ export const BRAND_FOODS = parseFoodTable(`
   cereal: oatmeal squares, oreo os, oreo puffs, panda puffs, pebbles, pronutro, puffins, quaker life
   cereal: raisin bran, reeses puffs, rice bubbles, ricies, shreddie, shreddies, smart start, special k
   cereal: sugar crisp, sugar puffs, sugar smacks, sultana bran, sultana buds, three wishes, toast crunch
-  cereal: toby plus, tobys plus, trix, vector, waffle crisp, weet bix bites, weetabix minis, weeties, weetos
-  cereal: wheaties, wheetos
+  cereal: toby plus, tobys plus, trix, vector, weet bix bites, weetabix minis, weeties, weetos, wheaties
+  cereal: wheetos
   cheddar: charleville, cheer tasty, coastal cheddar, colliers, kilmeaden, mclelland, wexford, wyke farms
   cheese: alouette, amooza, apetina, applewood cheese, athenos, babybel, balderson, beechers, bega, belgioioso
   cheese: bellavitano, borden singles, bothwell, boursin, cacique, calvita, castello, castello blue, cath city
@@ -137,26 +137,27 @@ export const BRAND_FOODS = parseFoodTable(`
   chocolate: chocolate orange, chocolove, chokito, chomp bar, chunky kit kat, clinkers, coffee crisp
   chocolate: creme egg, crispy crunch, crunch bar, crunchie, crunchie rocks, curly wurly, daim, dairy box
   chocolate: dairy milk, darkmilk, darrell lea, divine chocolate, double decker, dove choc, dove dark
-  chocolate: dove milk, dove promises, eat more, endangered species, feastables, ferrero, ferrero collection
-  chocolate: ferrero rocher, fin carre, flake bar, freddo, freia, frys turkish, furry friends, fuse bar
-  chocolate: galaxy, ghir squares, ghirardelli, ghrdl, giant buttons, glosette, godiva, green blacks, guylian
-  chocolate: hazella, heath bar, hersh, hershey kisses, hershey nuggets, hersheys, hrshy, hu chocolate
-  chocolate: hu kitchen, jd gross, junior mints, kinder, kinder bueno, kinder joy, kinder surprise, kit kat
-  chocolate: kitkat chunky, krackel, lilys, lindor, lindt, lindt excellence, lindt lindor, lion bar, lndr
-  chocolate: lunch bar, maltesers, maltsr, mars bar, matchmakers, milk duds, milk tray, milka, milky bar
-  chocolate: milky way, milky way minis, milkybar, milkyway, mini eggs, mini rolos, minstrels, mister choc
-  chocolate: montezumas, moro bar, moser roth, mounds, mr big, mr goodbar, musketeers, nestle crunch, oh henry
-  chocolate: old gold, payday, peppermint crisp, perky nana, picnic bar, pinky bar, pot of gold, pound plus
-  chocolate: quality street, raffaello, raisinets, reeses pieces, revels, riesen, ripple bar, ritter sport
-  chocolate: rolo, roses choc, roses tub, russell stover, sanders caramels, schogetten, scorched almonds
-  chocolate: sees candies, skor, smarties, snickers, snkrs, star bar, take five, terrys, tex bar
-  chocolate: theo chocolate, thorntons, timeout, timeout wafer, titan bar, toblerone, toblerone milk
-  chocolate: toffee crisp, toffee crisp bar, toffifee, tonys chocolonely, topic bar, tv bar, twirl
-  chocolate: twirl bites, twix, violet crumble, walnut whip, whatchamacallit, whit creamy, whittakers
-  chocolate: whoppers, wispa, wispa gold, wunderbar, york patties, yorkie
+  chocolate: dove milk, dove promises, dreemy, eat more, endangered species, feastables, ferrero
+  chocolate: ferrero collection, ferrero rocher, fin carre, flake bar, freddo, freia, frys turkish
+  chocolate: furry friends, fuse bar, galaxy, ghir squares, ghirardelli, ghrdl, giant buttons, glosette
+  chocolate: godiva, green blacks, guylian, hazella, heath bar, hersh, hershey kisses, hershey nuggets
+  chocolate: hersheys, hrshy, hu chocolate, hu kitchen, hu salty, jd gross, jive bars, junior mints, kinder
+  chocolate: kinder bueno, kinder joy, kinder surprise, kit kat, kitkat chunky, krackel, lilys, lindor, lindt
+  chocolate: lindt excellence, lindt lindor, lion bar, lndr, lunch bar, maltesers, maltsr, mars bar
+  chocolate: matchmakers, milk duds, milk tray, milka, milky bar, milky way, milky way minis, milkybar
+  chocolate: milkyway, mini eggs, mini rolos, minstrels, mister choc, montezumas, moro bar, moser roth, mounds
+  chocolate: mr big, mr goodbar, musketeers, nestle crunch, oh henry, old gold, payday, peppermint crisp
+  chocolate: perky nana, picnic bar, pinky bar, pot of gold, pound plus, quality street, raffaello, raisinets
+  chocolate: reeses pieces, revels, riesen, ripple bar, ritter sport, rolo, roses choc, roses tub
+  chocolate: russell stover, sanders caramels, schogetten, scorched almonds, sees candies, skor, smarties
+  chocolate: snickers, snkrs, star bar, take five, terrys, tex bar, theo chocolate, thorntons, timeout
+  chocolate: timeout wafer, titan bar, toblerone, toblerone milk, toffee crisp, toffee crisp bar, toffifee
+  chocolate: tonys chocolonely, topic bar, tv bar, twirl, twirl bites, twix, violet crumble, walnut whip
+  chocolate: whatchamacallit, whit creamy, whittakers, whoppers, wispa, wispa gold, wunderbar, york patties
+  chocolate: yorkie
   chocolate biscuits: breakaway, cadbury fingers, cadbury snack, choco leibniz, club biscuit
   chocolate biscuits: extremely chocolatey, mcvities club, seal bars
-  chocolate milk: chocomel, milo rtd, nesquik rtd, primo choc, yoohoo
+  chocolate milk: chocomel, milo rtd, nesquik rtd, primo choc, yoohoo; chocolate spread: nutoka
   chocolate syrup: cottees topping, ice magic, magic shell
   coating mix: louisiana fish fry, shake bake, shake n bake, tandaco
   coconut water: harmless harvest, vita coco, zico
@@ -185,14 +186,14 @@ export const BRAND_FOODS = parseFoodTable(`
   cookies: bonne maman tartlets, border biscuits, bourbon biscuit, britannia, butter biscuits, cameo cremes
   cookies: cheryls, chessmen, chips ahoy, chips deluxe, chips more, chit chat, chocolate monte, cookie time
   cookies: crawfords, crinkle crunch, dads cookies, dare cookies, dare ultimate, dark fantasy, delta cream
-  cookies: dunkaroos, eet sum mor, el fudge, elite tea cakes, enjoy life, ernest adams, famous amos, farmbake
-  cookies: fig newtons, foxs, foxs crunch, foxs viennese, fudge stripes, fudgee o, gamesa, gingernuts
-  cookies: go ahead biscuit, good day, grandmas, griffins, gullon maria, heavenly hunks, hello panda
-  cookies: hide seek, highland shortbread, hob nobs, hobnobs, iced vovo, jacobs mikado, jammie dodgers
-  cookies: joe joes, julies, keebler fudge, kimberley, koala march, kooky, krackjack, krispie biscuits
-  cookies: lazzaroni, le petit ecolier, leclerc, leibniz, lemon creams, loacker, lofthouse, lorna doone
-  cookies: lotus biscoff, lu biscuits, mallomars, mallowpuffs, marie biscuit, maryland, mcvities, mikado
-  cookies: milano, milk bikis, milk bikkies, mint slice, monte carlo, mothers cookies, mrs fields
+  cookies: dunkaroos, dunkers choc, eet sum mor, el fudge, elite tea cakes, enjoy life, ernest adams
+  cookies: famous amos, farmbake, fig newtons, foxs, foxs crunch, foxs viennese, fudge stripes, fudgee o
+  cookies: gamesa, gingernuts, go ahead biscuit, good day, grandmas, griffins, gullon maria, heavenly hunks
+  cookies: hello panda, hide seek, highland shortbread, hob nobs, hobnobs, iced vovo, jacobs mikado
+  cookies: jammie dodgers, joe joes, julies, keebler fudge, kimberley, koala march, kooky, krackjack
+  cookies: krispie biscuits, lazzaroni, le petit ecolier, leclerc, leibniz, lemon creams, loacker, lofthouse
+  cookies: lorna doone, lotus biscoff, lu biscuits, mallomars, mallowpuffs, marie biscuit, maryland, mcvities
+  cookies: mikado, milano, milk bikis, milk bikkies, mint slice, monte carlo, mothers cookies, mrs fields
   cookies: mulino bianco, murray cookies, newtons, nice biscuit, nilla, nutella biscuits, nutter butter
   cookies: nuttikrust, oreo, parle, parle g, partake, party rings, pc decadent, pecan sandies, peek freans
   cookies: penguin, pepero, pepperidge milano, pirate cookies, pirouette, pirouline, pocky, rich tea
@@ -230,11 +231,11 @@ export const BRAND_FOODS = parseFoodTable(`
   egg noodles: light n fluffy, no yolks
   energy drink: 5 hour energy, alani, alani nu, amp energy, bang, bloom energy, boost energy, bucked up
   energy drink: celsius, emerge energy, full throttle, ghost energy, gorilla mind, guayaki, guru energy
-  energy drink: kickstart, live plus, lucozade, monster, mother energy, nos energy, prime energy, red bull
-  energy drink: red thunder, reign, relentless, rip it, rockstar, score energy, switch energy, tenzing, v blue
-  energy drink: v energy, v green, venom energy, xyience, zoa; evaporated milk: pet evap, pet milk
-  fish: gortons, high liner; fish sauce: poonsin, red boat, three crabs; fish sticks: van de kamp
-  flatbreads: deli kitchen, flatout, mountain bread
+  energy drink: kickstart, kong strong, live plus, lucozade, monster, mother energy, nos energy, prime energy
+  energy drink: red bull, red thunder, reign, relentless, rip it, rockstar, score energy, switch energy
+  energy drink: tenzing, v blue, v energy, v green, venom energy, xyience, zoa
+  evaporated milk: pet evap, pet milk; fish: gortons, high liner; fish sauce: poonsin, red boat, three crabs
+  fish sticks: van de kamp; flatbreads: deli kitchen, flatout, mountain bread
   flavored milk: big m, milk2go, oak milk, primo milk, trumoo
   flour: bero, five roses flour, five roses flr, martha white, mcdougalls, white lily
   french fries: alexia, checkers fries, lamb weston, mccain superfries, strong roots
@@ -265,7 +266,7 @@ export const BRAND_FOODS = parseFoodTable(`
   hard cider: 5 seeds, ace cider, angry orchard, aspall, bold rock, brothers cider, bulmers, crumpton oaks
   hard cider: frosty jacks, growers cider, henry westons, hunters dry, inchs, kopparberg, magners, old mout
   hard cider: orchard pig, orchard thieves, rekorderlig, savanna dry, scrumpy, sheppys, somersby
-  hard cider: stowford press, strongbow, thatchers, westons, woodchuck, zeffer
+  hard cider: stowford press, strongbow, taurus cider, thatchers, westons, woodchuck, zeffer
   hard seltzer: high noon, truly, white claw; hash browns: alphabites, simply potatoes
   honey: airborne, arataki, billy bee, nature nates, rowse
   hot chocolate: abuelita, highlights choc, nestle cocoa, options choc, swiss miss
@@ -287,8 +288,8 @@ export const BRAND_FOODS = parseFoodTable(`
   ice cream bars: drumstick ice, eskimo pie, fat boy, feast bar, fudgsicle, golden gaytime, good humor
   ice cream bars: haagen bars, hold the cone, iceberger, its it, jelly tip, king cone, klondike, loop the loop
   ice cream bars: magnum, mars ice, maxibon, melona, memphis meltdown, nestle drumstick, nobbly bobbly, nuii
-  ice cream bars: oreo sandwich, paddle pop, peters drumstick, samanco, skinny cow, snickers ice, solero
-  ice cream bars: splice bar, tonibell, trumpet, twister, weis bar, yasso
+  ice cream bars: paddle pop, peters drumstick, samanco, skinny cow, snickers ice, solero, splice bar
+  ice cream bars: tonibell, trumpet, twister, weis bar, yasso
   ice pops: calippo, del monte lolly, fab lollies, fab lolly, fla vor ice, frosty fruits, fruju, fruttare
   ice pops: goodpop, jonny pops, luigis, mr freeze, otter pops, outshine, popsicle, rowntrees lolly
   ice pops: zooper dooper
@@ -395,10 +396,10 @@ export const BRAND_FOODS = parseFoodTable(`
   potato chips: old dutch, pipers, pom bear, popchips, popped chips, pringles, proper crisps, red rock deli
   potato chips: ridgies, roysters, rrd, ruffles, salt n shake, samboy, scampi fries, seabrook, sensations
   potato chips: simba, skips, smiths, snacka changi, snackachangi, snackrite hoops, snax crisps
-  potato chips: sprinters chips, squares crisps, stackers, sun bites, sun chips, sunbites, tayto, terra chips
-  potato chips: thins chips, tim cascade, tims cascade, tyrells, tyrrells, uncle chipps, uncle rays, uppercuts
-  potato chips: utz, walkers, walkers baked, walkers max, wavy lays, wheat crunchies, willards, wise chips
-  potato chips: wlkrs, zapps; powdered milk: marvel milk
+  potato chips: sprinters chips, squares crisps, stackers, stackz, sun bites, sun chips, sunbites, tayto
+  potato chips: terra chips, thins chips, tim cascade, tims cascade, tyrells, tyrrells, uncle chipps
+  potato chips: uncle rays, uppercuts, utz, walkers, walkers baked, walkers max, wavy lays, wheat crunchies
+  potato chips: willards, wise chips, wlkrs, zapps; powdered milk: marvel milk
   premixed cocktails: bacardi breezer, beatbox, buzzballz, cayman jack, cutwater, four loko, hard rated
   premixed cocktails: mikes hard, nutrl, palm bay, seagrams escapes, smirnoff ice, surfside, twisted tea
   premixed cocktails: vodka cruiser, wkd, woodstock cola
@@ -433,7 +434,7 @@ export const BRAND_FOODS = parseFoodTable(`
   shortening: cookeen, copha, kremelta, trex; sloppy joe sauce: manwich
   smoked sausage: conecuh, kiolbassa, lil smokies, litl smokies, roger wood, zummos
   snack bars: brunch bar, k time, kind dark, kind minis, kind nut, kind thins, lcms, one square meal
-  snack bars: rice krispie treats, rice krispies squares, rice krispies treats, special k bar
+  snack bars: rice krispie treats, rice krispies squares, rice krispies treats, special k bar, walks into
   snack cakes: ah caramel, angel cake slices, balconi, barny, choco pie, chocodiles, cloud cakes
   snack cakes: cosmic brownies, devil dogs, ding dongs, drakes, entenmanns, french fancies, gansito, ho hos
   snack cakes: hostess, jos louis, kipling, krimpets, little bites, little debbie, marinela, may west
@@ -485,7 +486,7 @@ export const BRAND_FOODS = parseFoodTable(`
   tequila: casamigos, don julio, espolon, hornitos, jose cuervo, patron, sauza
   teriyaki sauce: bachans, mr yoshidas, soy vay; toaster pastries: pop tart, toaster strudel
   tortilla chips: calidad, ccs, donkey chips, doritos, doritos cool, el milagro chips, food should taste good
-  tortilla chips: garden of eatin, juanitas chips, julios, late july, manomasa chips, mexicano, mi nina
+  tortilla chips: garden of eatin, juanitas chips, julios, late july, latej, manomasa chips, mexicano, mi nina
   tortilla chips: mission chips, old dutch arriba, on the border, paqui, que pasa, santitas, siete chips
   tortilla chips: takis, tia rosa, tostitos, xochitl
   tortillas: farrahs, la tortilla factory, mission carb, ole xtreme, romeros, tortillaland, tumaros

@@ -77,21 +77,21 @@ export const MAKER_BRANDS = `
   ed smith, eden, edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmer brown, farmer john
   farmland, farmland foods, fatti monis, feather brand, ferndale, filippo berio, fiorucci, fishers
   fleischmanns, florette, fortune, foster farms, fountain, frank cooper, frenchs, fresh express, fresh gourmet
-  freshlike, frtl, fud, gallo salame, galtee, garden fresh, gardenia, gefen, geisha, general mills, gits
-  glenryck, glico, gm, gmls, gold medal, gold n plump, golden boy, golden circle, good seasons, gotham greens
-  gourmet garden, goya, grace, great lakes, green giant, greggs, gregs, gressingham, grimmway, gullon
-  gwaltney, haidilao, haioreum, hans, hatfield, healtheries, healthy boy, heck, heinz, hellers, hemplers
-  higgidy, hillandale, hillshire, hillshire farm, hlsh, hnts, hnz, home chef, homepride, honeysuckle, horizon
-  hormel, house foods, house of raeford, hoyts, hrml, huletts, hunts, huon, huttons, hz, iberia, idaho spuds
-  imana, immaculate, ina paarman, indian life, indiana kitchen, inghams, italpasta, ito en, itsu, iwisa
-  jamie oliver, janes, jd, jennie o, jhnsv, john soules, john west, jongga, josephs, juanitas, jus rol
-  just bare, justins, jville, kadoya, kahns, kame, kawan, kayem, keelings, keens, kell, kelloggs, kerry, kft
-  khong guan, king arthur, kiran, kitchen basics, kite hill, klg, kllg, kllgs, knorr, knudsen, koo, koon chun
-  kp, kraft, krakus, kretschmar, krft, kunzler, la choy, la costena, la fe, la gina, la moderna, la morena
-  la preferida, la victoria, lakeside, land o lakes, latina, lawrys, laxmi, le sueur, leaderbrand, lee brand
-  lee kum kee, libby, libbys, lilydale, linda mccartney, lisas, little leaf, lkk, lloyds, lndlks, lol
-  loma linda, lotte, louis kemp, lucky star, lundberg, ma ling, mae ploy, mae ranong, maesri, maggi, magnolia
-  mai kai, mama lucia, mama sita, manischewitz, manning valley, manns, maple leaf, maple lodge, marcangelo
+  freshlike, frtl, fud, galtee, garden fresh, gardenia, gefen, geisha, general mills, gits, glenryck, glico
+  gm, gmls, gold medal, gold n plump, golden boy, golden circle, good seasons, gotham greens, gourmet garden
+  goya, grace, great lakes, green giant, greggs, gregs, gressingham, grimmway, gullon, gwaltney, haidilao
+  haioreum, hans, hatfield, healtheries, healthy boy, heck, heinz, hellers, hemplers, higgidy, hillandale
+  hillshire, hillshire farm, hlsh, hnts, hnz, home chef, homepride, honeysuckle, horizon, hormel, house foods
+  house of raeford, hoyts, hrml, huletts, hunts, huon, huttons, hz, iberia, idaho spuds, imana, immaculate
+  ina paarman, indian life, indiana kitchen, inghams, italpasta, ito en, itsu, iwisa, jamie oliver, janes, jd
+  jennie o, jhnsv, john soules, john west, jongga, josephs, juanitas, jus rol, just bare, justins, jville
+  kadoya, kahns, kame, kawan, kayem, keelings, keens, kell, kelloggs, kerry, kft, khong guan, king arthur
+  kiran, kitchen basics, kite hill, klg, kllg, kllgs, knorr, knudsen, koo, koon chun, kp, kraft, krakus
+  kretschmar, krft, kunzler, la choy, la costena, la fe, la gina, la moderna, la morena, la preferida
+  la victoria, lakeside, land o lakes, latina, lawrys, laxmi, le sueur, leaderbrand, lee brand, lee kum kee
+  libby, libbys, lilydale, linda mccartney, lisas, little leaf, lkk, lloyds, lndlks, lol, loma linda, lotte
+  louis kemp, lucky star, lundberg, ma ling, mae ploy, mae ranong, maesri, maggi, magnolia, mai kai
+  mama lucia, mama sita, manischewitz, manning valley, manns, maple leaf, maple lodge, marcangelo
   margaret holmes, margaritaville, margherita, mariani, marigold, martins, marukan, marys, mash direct
   masterfoods, mastronardi, mattessons, maxims, mcc, mccain foods, mccanns, mccormick, mck, mckenzies, mcrmck
   mdh, meadow fresh, megachef, meiji, melissas, mezzetta, mingle, mister bee, mizkan, mori nu, morinaga

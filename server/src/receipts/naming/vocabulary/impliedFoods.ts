@@ -26,7 +26,8 @@ export const IMPLIED_FOODS = parseFoodTable(`
   bread: wholemeal, wonder; bread flour: strong white; breaded chicken: janes; broccolini: tenderstem
   brown sugar: dark brown, demerara, light brown, muscovado, turbinado; burgers: patties
   butter: anchor, country life, gay lea, kerrygold, landolakes, spreadable, unsalted quarters
-  caesar dressing: caesar; candy: bonbons, chews, humbugs, pastilles; canned corn: whole kernel
+  caesar dressing: caesar; cake mix: bettycrocker; candy: bonbons, chews, humbugs, pastilles
+  canned corn: whole kernel
   canned tomatoes: ardmona, aylmer, cento, cirio, contadina, dei fratelli, fire roasted, hunts, muirglen
   canned tomatoes: mutti, napolina, redgold, san marzano, stewed, tuttorosso
   canned tuna: chunk white, flaked light, skipjack, solid light; canola oil: rapeseed
@@ -46,16 +47,18 @@ export const IMPLIED_FOODS = parseFoodTable(`
   coffee: americano, arabica, blonde roast, colombian, crema blend, flat white, kcups, long black, mocha
   coffee: original roast, rich roast, roast blend, roast ground, starbucks, sumatra
   coffee creamer: italian sweet; condensed milk: condensed; cooked chicken: rotisserie
-  cookies: arnotts, bear paws, florentines, shortcake, shorties; cooking spray: pam; corned beef: corned
-  cottage cheese: cottage, small curd; crab: dungeness; cremini mushrooms: bellas; crescent rolls: crescent
-  cucumber: long english, telegraph; dark chocolate: bittersweet; dates: deglet, medjool
-  deli meat: boarshead, buddig, dietzwatson, fritz, haslet, hillshire, land o frost, oscarmayer, stras
-  deli turkey: oven roasted, ovengold; diced tomatoes: aylmer diced, hunts diced; dumplings: bibigo, weichuan
+  cookies: arnotts, bear paws, christie, florentines, nabisco, pepperidge, shortcake, shorties
+  cooking spray: pam; corned beef: corned; cottage cheese: cottage, small curd; crab: dungeness
+  cremini mushrooms: bellas; crescent rolls: crescent; cucumber: long english, telegraph
+  dark chocolate: bittersweet; dates: deglet, medjool
+  deli meat: applegate, boarshead, buddig, dietzwatson, fritz, haslet, hillshire, land o frost, oscarmayer
+  deli meat: stras; deli turkey: oven roasted, ovengold; diced tomatoes: aylmer diced, hunts diced
+  dumplings: bibigo, weichuan
   eggs: blacktail, brown large, burnbrae, cage free, dozen large, egglands, extra large brown
   eggs: extra large white, free range, free range large, free run, grade a, grade aa, grade large, gray ridge
   eggs: happy egg, jumbo white, large brown, large dozen, large grade, large loose, large white, medium brown
   eggs: mixed weight, nellies, nulaid, pasture raised, pete gerrys, size 6, size 7, vital farms, xl white
-  evaporated milk: evaporated; farfalle: bow tie
+  evaporated milk: carnation, evaporated; farfalle: bow tie
   filled pasta: buitoni, cappelletti, girasoli, medaglioni, mezzelune, olivieri, perline, rana, raviolini
   filled pasta: sacchetti; fish: sealord, youngs; flank steak: flank
   flour: goldmedal, kingarthur, odlums, robinhood, whitewings
@@ -69,17 +72,17 @@ export const IMPLIED_FOODS = parseFoodTable(`
   ground beef: halal ground; ham: black forest, black forrest, honey roast, off the bone, spiral sliced
   heavy cream: heavy whipping, thickened, whipping; honey: capilano, manuka; hot cross buns: hot cross
   hot dogs: hebrew national, nathans; hummus: cedars; ice cream: half baked, rocky road, soft scoop
-  instant noodles: maggi masala; jam: compote, kaya; jasmine rice: jasmine, thai fragrant; juice: motts, naked
-  kale: cavolo; kecap manis: kecap; kidney beans: dark red kidney, light red kidney; kiwis: sungold, zespri
-  lactose-free milk: lactose free; lentils: dal, dhal; licorice: all sorts, allsorts
-  long-grain rice: long grain; macaroni: elbows
+  instant noodles: maggi masala; jam: compote, kaya; jasmine rice: jasmine, thai fragrant
+  juice: bolthouse, motts, naked; kale: cavolo; kecap manis: kecap
+  kidney beans: dark red kidney, light red kidney; kiwis: sungold, zespri; lactose-free milk: lactose free
+  lentils: dal, dhal; licorice: all sorts, allsorts; long-grain rice: long grain; macaroni: elbows
   mangoes: alphonso, ataulfo, calypso, haden, keitt, kensington pride, kesar; maraschino cherries: maraschino
   margarine: buttery, clover, spread; mashed potatoes: bobevans, mashed; meat pie: bridies
   meatballs: cookedperfect, rosina; mexican cheese blend: fiesta
   milk: avonmore, beatrice, cravendale, dairy farmers, dairyland, dairymaid, darigold, fairlife, garelick
-  milk: hood, horizon, lactaid, lactantia, natrel, neilson, pauls, prairiefarms, sealtest, ultra filtered
-  monterey jack: monterey; mozzarella sticks: farm rich; msg: accent; mung beans: moong, mung
-  mushrooms: closed cup; mussels: green lipped, greenshell, moules; noodles: hokkien
+  milk: hood, horizon, lactaid, lactantia, natrel, neilson, organicvalley, pauls, prairiefarms, sealtest
+  milk: ultra filtered; monterey jack: monterey; mozzarella sticks: farm rich; msg: accent
+  mung beans: moong, mung; mushrooms: closed cup; mussels: green lipped, greenshell, moules; noodles: hokkien
   nut butter: justins, maranatha, mayvers, nuttzo; nuts: planters; oat milk: barista edition
   oats: old fashioned, quaker, steel cut; olive oil: colavita, evo, extra virgin, filippoberio
   olives: halkidiki, lindsay, nocellara, pearls pitted, pitted ripe
@@ -104,13 +107,12 @@ export const IMPLIED_FOODS = parseFoodTable(`
   powdered milk: nido; powdered sugar: confectioners; prosciutto: parma
   pudding: eton mess, posset, pud, snack pack, spotted dick; puff pastry: jusrol; pumpkin: jarrahdale
   raisins: sun maid; ranch dressing: hvr; ravioli: agnolotti
-  ready meal: bourguignon, gastropub, goulash, hotpot, jambalaya, stroganoff, tagine
+  ready meal: bourguignon, gastropub, goulash, hotpot, stroganoff, tagine
   red wine: dry red, fruity red, house red, red cask, soft red, sweet red; refried beans: refried, rosarita
   rice: extra long grain, lundberg, sella, spekko, tastic; rice pilaf: neareast, pilaf
   russet potatoes: russet; rye bread: rye; salad dressing: catalina, goddess
   salad greens: brightfarms, earthbound, florette, freshexpress, gothamgreens, greens, littleleaf, organicgirl
-  salad greens: readypac, taylorfarms
-  salami: calabrese, columbus, fiorucci, gallo salame, genoa, nduja, sopressa, volpi
+  salad greens: readypac, taylorfarms; salami: calabrese, columbus, fiorucci, genoa, nduja, sopressa, volpi
   salmon: chinook, coho, faroe island, huon, mowi, sockeye, steelhead, tassal; salsa: pace, picante
   salt: cerebos, himalayan, iodized, maldon, morton, saxa; saltines: nab premium, nabisco premium
   sausages: aidells, clonakilty, cumberland, galtee, grimms, heck, jimmy dean, johnsonville, lincolnshire

@@ -10,7 +10,8 @@ export const SHOP_NAMES = parseFoodTable(`
   asian greens: a choy, amaranth, bayam, chinese spinach, en choy, malabar spinach, tong ho, tung ho
   asian greens: yam leaves; baby carrots: baby cut, baby peeled
   bacon: bacon ends, bacon lardon pieces, bacon medallions, bacon rashers, center cut bacon, cooking bacon
-  bacon: middle bacon, peameal, shortcut bacon, shoulder bacon; bacon bits: bacon pieces, crumbled bacon
+  bacon: middle bacon, peameal, shortcut bacon, shoulder bacon, smoked medallions, unsmoked medallions
+  bacon bits: bacon pieces, crumbled bacon
   baguette: demi baguette, ficelle, flute bread, french loaf, white baton
   baked beans: beans maple, beans molasses, beans tomato sauce; bananas: cooking bananas, lady finger bananas
   bay leaves: bay; bean sprouts: mung sprouts
@@ -36,9 +37,10 @@ export const SHOP_NAMES = parseFoodTable(`
   boxed dinner: cheeseburger macaroni, skillet dinner, skillet meal
   bratwurst: cheddarwurst, knockwurst, weisswurst
   bread: batch loaf, bread loaf, butter top, cob loaf, farmhouse loaf, farmhouse white, half loaf
-  bread: hi fibre loaf, medium sliced, medium white, milk loaf, pain de campagne, pain de mie, pain tranche
-  bread: pane di casa, potato loaf, sandwich loaf, super soft loaf, texas loaf, thick sliced, thick white
-  bread: tin loaf, toast loaf, vienna loaf
+  bread: hi fibre loaf, malted bloomer, malted grain, medium sliced, medium white, milk loaf
+  bread: multiseed farmhouse, pain de campagne, pain de mie, pain tranche, pane di casa, potato loaf
+  bread: sandwich loaf, super soft loaf, texas loaf, thick sliced, thick white, tin loaf, toast loaf
+  bread: vienna loaf
   bread rolls: barms, blaa, brioche slider, cheese bacon rolls, cheese topped, cobs rolls, crusty rolls
   bread rolls: damper rolls, deli rolls, finger rolls, floury baps, hawaiian rolls, kaiser, knot rolls
   bread rolls: long rolls, lunch rolls, morning rolls, oven bottom, pandesal, panini rolls, papo seco
@@ -84,27 +86,27 @@ export const SHOP_NAMES = parseFoodTable(`
   canned tuna: tuna creations, tuna flakes, tuna pouch, tuna springwater
   canned whole tomatoes: peeled tomatoes, plum tomatoes juice, tomatoes whole basil; canola oil: canola
   carrots: chantenay
-  cereal: apple cinnamon os, bran cereal, choco hoops, choco pillows, choco pops, choco rice, choco shells
-  cereal: cinnamon crunch, cinnamon squares, cocoa rice, corn squares, crisp rice, crispy oats, crispy rice
-  cereal: crunch berries, crunchy flakes, frosted shredded wheat, frosted wheats, fruit fibre, fruit rings
-  cereal: fruit rounds, honey hoops, honey nut flakes, honey nut os, honey oat clusters, honey oat flakes
-  cereal: honey oats, honey puffs, hoops, joes os, malted wheats, malties, marshmallows stars
-  cereal: multigrain hoops, oat flakes, oat squares, puffed wheat, rice pops, rice snaps, rice squares
-  cereal: special flakes, sugar frosted, tasteeos, toasted oats, wheat squares
+  cereal: apple cinnamon os, benefit flakes, bite size wheats, bran cereal, choco balls, choco crackles
+  cereal: choco hoops, choco pillows, choco pops, choco rice, choco shells, choco wheaties, cinnamon crunch
+  cereal: cinnamon squares, cocoa rice, corn squares, crisp rice, crispy oats, crispy rice, crunch berries
+  cereal: crunchy flakes, frosted shredded wheat, frosted wheats, fruit fibre, fruit rings, fruit rounds
+  cereal: honey hoops, honey nut cornflakes, honey nut flakes, honey nut os, honey oat clusters
+  cereal: honey oat flakes, honey oats, honey puffs, hoops, joes os, malted wheats, malties
+  cereal: marshmallows stars, multigrain hoops, oat flakes, oat squares, puffed wheat, rice pops, rice snaps
+  cereal: rice squares, special flakes, sugar frosted, tasteeos, toasted oats, wheat shreds, wheat squares
   cheddar: cheddar bar, cheddar jack, cheddar sticks, cheese tasty, everyday cheese, mature cheese
   cheddar: mild cheese, old cheese, seriously sharp, sharp cheese, strong bitey, tasty block, vintage cheese
   cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese tray, fancy shredded, finely shredded
   cheese: four cheese blend, italian blend, italian blend cheese, pizza blend, pizza cheese, quesadilla cheese
-  cheese: queso quesadilla, shredded blend, three cheese blend
-  cheese puffs: bacon rashers snacks, cheese nibbles, corn puffs cheese, onion rings snacks, protein puffs
+  cheese: queso quesadilla, shredded blend, three cheese blend; cheese puffs: cheese nibbles, protein puffs
   cheesecake: bavarian
   cherry tomatoes: baby plum, baby roma tomatoes, cherry vine tomatoes, cherubs, constellation tomatoes
   cherry tomatoes: flavor bombs, medley tomatoes, mini roma tomatoes, perino, piccolo tomatoes, rosa tomatoes
   cherry tomatoes: snacking tomatoes, sugar bombs, sugar plum tomatoes, sugardrop, sunburst tomatoes
   cherry tomatoes: sweet solanato, tomatoes medley, wild wonders, zima
   chewing gum: extra peppermint, extra spearmint, polar ice, spearmint gum
-  chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken crown, chicken fajitas
-  chicken: chicken frames, chicken halves, chicken offcuts, chicken shawarma, chicken souvlaki, chicken steaks
+  chicken: braai pack, chicken backs, chicken braai, chicken carcass, chicken crown, chicken frames
+  chicken: chicken halves, chicken offcuts, chicken shawarma, chicken souvlaki, chicken steaks
   chicken: chicken stir fry, chicken variety pack, cut up chicken, half chicken, kampong chicken, picnic pack
   chicken: pollo asado
   chicken breasts: boneless skinless breast, breast fillets, breast portions, breast strips, chicken escalopes
@@ -118,7 +120,7 @@ export const SHOP_NAMES = parseFoodTable(`
   chicken nuggets: chicken grills, chicken poppers, chicken pops, chicken rings, crispy chicken, dino nuggets
   chicken nuggets: karaage, southern fried chicken, tempura chicken, turkey dinosaurs
   chicken sausages: chicken apple; chicken skewers: chicken yakitori
-  chicken tenders: inner fillets, mini fillets; chicken thighs: thigh cutlets, thigh fillets
+  chicken tenders: inner fillets, mini fillets; chicken thighs: oyster thighs, thigh cutlets, thigh fillets
   chicken wings: buffalo wings, chicken drumlets, mid joint wings, mid wings, party wings, wing portions
   chicken wings: wing sections; chickpeas: ceci, chana, garbanzo, kabuli chana, kala chana
   chili beans: chili hot beans; chili crisp: chili crunch, chili onion crunch, crunchy chili
@@ -134,7 +136,7 @@ export const SHOP_NAMES = parseFoodTable(`
   chocolate: whole nut chocolate
   chocolate biscuits: chocolate chunk biscuits, chocolate rounds, chocolate thins, chocolate wheaties
   chocolate chips: morsels, semi sweet chips, semisweet chips; chocolate milk: fairlife chocolate
-  chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
+  chocolate spread: choco nussa; chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
   choy sum: cai xin, caixin, choy sim, chye sim, yau choy, yu choi
   cilantro: chinese parsley, coriander bunch, dhania, dhaniya, kothmir
   clams: cherrystones, littlenecks, pipis
@@ -234,15 +236,16 @@ export const SHOP_NAMES = parseFoodTable(`
   french fries: steak fries, straight cut chips, superfries, thin cut chips, triple cooked chips, waffle fries
   fresh mozzarella: ciliegine, mozzarella pearls; fried onions: french fried onions, frenchs onions
   fried tofu: aburaage, inari, soy puffs, tau pok, taupok
-  frozen vegetables: broccoli normandy, california blend, country mix, normandy blend, oriental blend
-  frozen vegetables: peas carrots, peas corn, southwest blend, steam vegetables, winter blend
-  fruit cocktail: fruit bowls juice, fruit pots, mixed fruit cups, two fruits
+  frozen vegetables: asian medley, broccoli normandy, california blend, country mix, fiesta vegetables
+  frozen vegetables: gumbo mix, normandy blend, oriental blend, peas carrots, peas corn, southwest blend
+  frozen vegetables: soycutash, steam vegetables, succotash, winter blend
+  fruit cocktail: fruit bowls juice, fruit pots, mixed fruit cups, two fruits; fruit leather: fruit wrap
   fruit salad: cut fruit, fruit bowl, fruit chunks, fruit medley, fruit tray, melon medley, melon mix
   fruit salad: mixed fruit, rainbow fruit, tropical fruit salad; gai lan: gailan, kailan
   garlic: garlic whole cloves, peeled garlic
   garlic bread: cheese garlic bread, cheesy garlic, dough balls, garlic breadsticks, garlic ciabatta
-  garlic bread: garlic flatbread, garlic flatbread cheese, garlic loaf, garlic pizza bread, garlic slices
-  garlic bread: garlic tear share, texas garlic; garlic chives: chinese leek
+  garlic bread: garlic flatbread, garlic flatbread cheese, garlic loaf, garlic pizza bread, garlic tear share
+  garlic bread: texas garlic; garlic chives: chinese leek
   glass noodles: bean thread, bean vermicelli, dangmyeon, sweet potato noodles, tang hoon
   goat cheese: goat log; goat meat: curry goat, goat cubes, goat curry cut; graham crackers: grahams
   granola: granola cereal
@@ -290,8 +293,8 @@ export const SHOP_NAMES = parseFoodTable(`
   iced tea: peach tea, tea lemonade, unsweet tea
   imitation crab: crab delights, crab flakes, kanikama, krab, seafood extender, seafood highlighter
   indian sweets: burfi, gajar halwa, kaju katli, laddu, mithai, mysore pak, peda, rasmalai
-  instant coffee: blend 43, coffee granules, coffee mix, coffee sachets, nescafe original, rich roast instant
-  instant mashed potatoes: potato flakes
+  instant coffee: blend 43, coffee granules, coffee mix, coffee sachets, gold roast, nescafe original
+  instant coffee: rich roast instant; instant mashed potatoes: potato flakes
   instant noodles: beef flavor noodles, bibim men, bowl noodles, chicken flavor noodles, curry noodles
   instant noodles: instant noodle bowl, kimchi ramen, maggi noodles, masala noodles, mee goreng
   instant noodles: minute noodles, myun, noodle soup bowl, ramen cup, ramyeon, ramyun, shin black
@@ -306,13 +309,13 @@ export const SHOP_NAMES = parseFoodTable(`
   lamb: lamb backstrap, lamb fillet, lamb knuckles, lamb riblets, lamb rump
   lamb chops: barnsley chop, chump chops, forequarter chops, lamb leg steaks, lamb loin chops, lamb midloin
   lamb chops: lamb shoulder chops; lemon juice: realemon; lentils: lentil beans
-  lettuce: artisan lettuce, baby cos, batavia, buttercrunch, coral lettuce, cos hearts, fancy lettuce
-  lettuce: frillice, frilly lettuce, gourmet lettuce, green leaf, green oak, living lettuce, lollo rosso
-  lettuce: midi cos, oak leaf, oakleaf, red leaf, red oak, salanova, shredded iceberg, sweet gem, sweet gems
-  lettuce: twin cos; light cream: 18% cream, coffee cream; light soy sauce: superior light soy
-  lime juice: realime; luncheon meat: chopped pork, deviled ham, flakes of ham, potted meat, treet
+  lettuce: artisan lettuce, baby cos, batavia, coral lettuce, cos hearts, fancy lettuce, frillice
+  lettuce: frilly lettuce, gourmet lettuce, green leaf, green oak, living lettuce, lollo rosso, midi cos
+  lettuce: oak leaf, oakleaf, red leaf, red oak, salanova, shredded iceberg, sweet gem, sweet gems, twin cos
+  light cream: 18% cream, coffee cream; light soy sauce: superior light soy; lime juice: realime
+  luncheon meat: chopped pork, deviled ham, flakes of ham, potted meat, treet
   mac and cheese: deluxe macaroni, kraft macaroni, macaroni cheddar, macaroni dinner, shells cheddar
-  mac and cheese: velveeta shells; mangoes: champagne mangoes, honey mangoes
+  mac and cheese: velveeta shells; mangoes: champagne mangoes, honey mangoes, mango fingers
   margarine: baking spread, butter substitute, soft spread; marinade: mojo, mojo criollo
   mashed potatoes: buttery mash, colcannon, creamy mash, mash potatoes
   meat pie: aussie pies, bacon egg pie, butter chicken pie, cheese onion pasty, chicken bake
@@ -324,7 +327,8 @@ export const SHOP_NAMES = parseFoodTable(`
   melon: canary melon, casaba, hami, korean melon, piel de sapo, santa claus melon, spanspek, yellow melon
   mexican cheese blend: fiesta blend, mexican blend, mexican four cheese, mexican shredded
   mexican cheese blend: mexican style blend, nacho blend, taco blend, tex mex cheese, tex mex shredded
-  milk: filtered milk, long life milk, uht milk; milk chocolate: milk chocolate bar; mint: pudina
+  milk: filtered milk, long life milk, uht milk; milk chocolate: milk chocolate bar
+  millionaire shortbread: caramel shortbread, caramel shortcake, millionaires slices; mint: pudina
   mints: mint imperials; mixed herbs: herb blend, italian herb blend
   moringa pods: saragva, vegetable drumsticks; mozzarella: pizza mozzarella
   multigrain bread: 12 grain, 21 grain, 7 grain, 9 grain, grain toast, mixed grain, multigrain toast
@@ -381,13 +385,12 @@ export const SHOP_NAMES = parseFoodTable(`
   pork shoulder: boston butt, pork blade, pork butt roast, pork picnic, pork scotch, pork shoulder blade
   pork shoulder: pork shoulder roast, shoulder butt
   potato chips: all dressed, barbecue chips, cheddar onion, cheddar sour cream, cheese onion, classic mix
-  potato chips: classic variety, crinkle crisps, dill pickle chips, flavor mix, honey soy chicken chips
-  potato chips: ketchup chips, kettle chips, meaty variety, original chips, party ripple, party wavy
-  potato chips: pickled onion crisps, potato hoops, potato sticks, prawn cocktail crisps, prawn shells
-  potato chips: ready salted, ridged chips, ripple chips, rippled chips, roast beef crisps, salt malt vinegar
-  potato chips: salt pepper chips, salt vinegar, sea salt vinegar, smoky bacon crisps, sour cream onion
-  potato chips: sweet chili sour cream, thin cut crisps, variety crisps, wavy chips
-  potato scones: tattie scones
+  potato chips: classic variety, crinkle crisps, dill pickle chips, honey soy chicken chips, ketchup chips
+  potato chips: kettle chips, meaty variety, original chips, party ripple, party wavy, pickled onion crisps
+  potato chips: potato hoops, potato sticks, prawn cocktail crisps, prawn shells, ready salted, ridged chips
+  potato chips: ripple chips, rippled chips, roast beef crisps, salt malt vinegar, salt pepper chips
+  potato chips: salt vinegar, sea salt vinegar, smoky bacon crisps, sour cream onion, sweet chili sour cream
+  potato chips: thin cut crisps, variety crisps, wavy chips; potato scones: tattie scones
   potatoes: baker potatoes, brushed potatoes, bubble squeak, chat potatoes, creamer potatoes, dutch cream
   potatoes: gemstone potatoes, kerr pinks, little potatoes, maris piper, mini potatoes, miniature potatoes
   potatoes: petite potatoes, potato medley, queens potatoes, roast potatoes, roasties, roosters, spuds
@@ -409,7 +412,7 @@ export const SHOP_NAMES = parseFoodTable(`
   ready meal: beef casserole, beef casserole dumplings, beef dinner, beef hotpot, beef wellington, bento
   ready meal: burrito bowl, chicken arrabbiata, chicken black bean, chicken cacciatore, chicken casserole
   ready meal: chicken chasseur, chicken dinner, chicken hotpot, chicken marsala, chicken piccata, chili rice
-  ready meal: hot food bar, hunters chicken, korma rice, lamb hotpot, lamb tagine, lancashire hotpot
+  ready meal: hot bar, hot food bar, hunters chicken, korma rice, lamb hotpot, lamb tagine, lancashire hotpot
   ready meal: liver bacon mash, meatballs pasta, mince potatoes, mongolian beef, power bowl, protein bowl
   ready meal: roast dinner, salisbury steak, sausage casserole, sausage mash, sesame chicken
   ready meal: spaghetti meatballs, spinach ricotta cannelloni, stuffed shells, teriyaki bowl, tikka rice
@@ -487,7 +490,7 @@ export const SHOP_NAMES = parseFoodTable(`
   soy milk: soy beverage, soy original drink, soya bean drink, soya bean milk, soya light, soya sweetened
   soy milk: soya unsweetened, soybean milk; soy sauce: liquid aminos
   sparkling water: infused water, mineral water sparkling, sparkling beverage; sparkling wine: brut
-  spice mix: complete seasoning, greek seasoning, season all, seasoning blend, seasoning mix, seasoning salute
+  spice mix: complete seasoning, greek seasoning, season all, seasoning mix, seasoning salute
   spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
   squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri
   steak: bbq steak, beef flat iron, beef medallions, beef minute, beef schnitzel, beef sizzle, bistro steak
@@ -498,7 +501,7 @@ export const SHOP_NAMES = parseFoodTable(`
   steak: topside steak; steak seasoning: montreal steak, steak rub, steak spice
   stew: brunswick stew, irish stew
   stewing beef: beef casserole steak, beef chunks, beef cubes, beef for stew, beef stew, braising beef
-  stewing beef: casserole beef, casserole steak, chuck diced, gravy beef, shin beef, stew beef, stir fry beef
+  stewing beef: casserole beef, casserole steak, chuck diced, shin beef, stew beef, stir fry beef
   stewing lamb: lamb stew
   stir-fry sauce: bulgogi sauce, chow mein sauce, general tso sauce, honey garlic sauce, kung pao sauce
   stir-fry sauce: orange sauce, pad thai sauce, szechuan sauce, wok sauce
@@ -526,8 +529,8 @@ export const SHOP_NAMES = parseFoodTable(`
   vegetables: broccoli carrots, broccoli cauliflower, cabbage leek, carrot cauliflower broccoli, carrot swede
   vegetables: casserole vegetables, chargrilled vegetables, crudites, fajita vegetables, grilling vegetables
   vegetables: mediterranean vegetables, mirepoix, prepared vegetables, rainbow vegetables, roasting vegetables
-  vegetables: root vegetables, soup pack, soup vegetables, stew pack, vegetable bag, vegetable blend
-  vegetables: vegetable medley, vegetable selection, vegetable tray, veggie tray, winter vegetables
+  vegetables: root vegetables, soup vegetables, stew pack, vegetable bag, vegetable blend, vegetable medley
+  vegetables: vegetable selection, vegetable tray, veggie tray, winter vegetables
   vegetarian sausages: plant sausages, veggie dogs, veggie links
   veggie burgers: beyond burger, black bean patties, garden burgers, impossible burger, plant burgers
   veggie burgers: quinoa burgers, veggie patties
@@ -545,14 +548,15 @@ export const SHOP_NAMES = parseFoodTable(`
   whole chicken: bone in whole chicken, butterflied chicken, chicken fryer, chicken roaster
   whole chicken: oven ready chicken, roasting chicken, spatchcock chicken, spring chicken, whole bird
   whole chicken: whole fryer, young chicken
-  whole milk: 3% milk, blue top, full cream, homo milk, milk vitamin d, standard milk, vitamin d milk
-  whole milk: whole vitamin d
+  whole milk: 3% milk, blue top, filtered whole, full cream, homo milk, milk vitamin d, standard milk
+  whole milk: vitamin d milk, whole vitamin d
   whole wheat bread: 100% wheat, 100% whole wheat, brown loaf, brown pan, honey wheat, sandwich wheat
   whole wheat bread: wheat toast, wheatmeal, wholemeal loaf, wholemeal medium, wholemeal sandwich
   whole wheat bread: wholemeal thick, wholemeal toast, wholewheat loaf
   whole wheat flour: white whole wheat flour; whole wheat pasta: wholemeal pasta
   wholegrain mustard: coarse ground mustard, old style mustard, stoneground mustard
   yogurt: amasi, crunch corner, curd yogurt, desi dahi, fruit bottom, fruit corner, kids yogurt, yogurt cups
-  yogurt: yogurt pouches, yogurt tub; yorkshire puddings: bessies york, yorkshire puds
+  yogurt: yogurt pouches, yogurt tub; yogurt drink: cholesterol drink, cholesterol lowering
+  yorkshire puddings: bessies york, yorkshire puds
   zucchini: baby marrow, calabacita, italian squash, mexican squash
 `);
