@@ -38,7 +38,8 @@ export const ABBREVIATIONS = parseTable(`
   chee chees cheez cheeze ches chs chse chz fromage kaas kaese kase queso: cheese; chsburg: cheeseburger
   chscake chsck: cheesecake; chry: cherry; chwy: chewy
   chck chcken chckn chick chik chikn chix chk chkin chkn chkns chn chx ckn pollo poulet: chicken
-  chkbrst: chicken breast; chkth: chicken thigh; chic: chicken, chickpea; chkpea chpea: chickpea; chl: chili
+  chkbrst: chicken breast; chkth: chicken thigh; chic: chicken, chickpea; chkpea chpea: chickpea
+  chl chilly: chili
   chpt: chipotle; chp chps: chips, chop, chopped; chob: chobani; cdm chc chclt cho choclt choco: chocolate
   chcmlk: chocolate milk; chpd: chopped; chor chrzo: chorizo; chowmein: chow mein; chwdr: chowder; choi: choy
   chuk: chuck; chnk: chunk; chut: chutney; ciab: ciabatta; cdr: cider; cil cilan clntro: cilantro
@@ -165,6 +166,7 @@ export const ABBREVIATIONS = parseTable(`
   dts: dates; edm: edamame; fgs: figs; frks: franks; grts: grits; kfr: kefir; lvs: leaves; lmd: lemonade
   msls: mussels; orgn: organic, original; plms: plums; pds: pods; pfs: puffs; rdsh: radish; rsns: raisins
   rce: rice; slm: salami, salmon; sls: seedless, salsa; scns: scones; tqts: taquitos; vina: vinaigrette
+  gaurd: gourd
 `);
 
 /** Abbreviations with a slash or an ampersand that stand for more than one word. */

@@ -5,14 +5,13 @@ const SOUTH_ASIAN_BRAND_FOODS = `
   candy: alpenliebe, hajmola, kaccha mango, mango bite, melody toffee, pulse candy; cereal: kelloggs chocos
   cheese puffs: bingo mad, bingo tedhe, mad angles, solid masti, tedhe medhe
   chewing gum: boomer gum, center fresh, centre fresh, happydent
-  chocolate: 5 star chocolate, amul dark, cadbury fuse, cadbury gems, cadbury perk, cadbury silk
-  chocolate: dairy milk silk, five star chocolate, kitkat dessert, nestle munch; cola: thumps up
+  chocolate: 5 star chocolate, amul dark, cadbury fuse, cadbury gems, cadbury perk, dairy milk silk
+  chocolate: five star chocolate, kitkat dessert, nestle munch; cola: thumps up
   condensed milk: milkmaid, mithai mate
-  cookies: bikis, britannia bourbon, britannia good, britannia marie, britannia milk, britannia tiger
-  cookies: britannia treat, hawaian cookies, jim jam, jimjam, karachi bakery, little hearts, marie gold
-  cookies: marie light, mariegold, milano parle, moms magic, nutrichoice, parle 20, parle hide, parle marie
-  cookies: pure magic, sooper, sunfeast bounce, sunfeast farmlite, sunfeast glucose, sunfeast marie
-  cookies: sunfeast moms, tiger krunch, treat jim, unibic, vita marie
+  cookies: bikis, britannia good, britannia milk, britannia tiger, britannia treat, hawaian cookies, jim jam
+  cookies: jimjam, karachi bakery, little hearts, marie gold, marie light, mariegold, milano parle, moms magic
+  cookies: nutrichoice, parle hide, pure magic, sooper, sunfeast bounce, sunfeast farmlite, sunfeast moms
+  cookies: tiger krunch, treat jim, unibic, vita marie
   cooking oil: fortune vivo, ruchi gold, saffola active, saffola gold, saffola tasty, saffola total
   crackers: britannia 5050, maska chaska, nutri choice cracker, parle monaco
   drink mix: badam drink, glucon d, glucond, rasna; flavored milk: amul kool, cavins
@@ -26,7 +25,7 @@ const SOUTH_ASIAN_BRAND_FOODS = `
   mango juice: mazaa; margarine: amul delicious, astra margarine, nutralite
   mayonnaise: funfoods veg, veeba eggless, veeba mayo
   milk: amul gold, amul moti, amul shakti, amul slim, amul taaza, amul taza, arokya, goodlife, milkpak
-  milk: nandini shubham, nandini toned, olpers, taaza; papadums: lijjat; popcorn: act2
+  milk: nandini toned, olpers, taaza; papadums: lijjat; popcorn: act2
   potato chips: balaji wafers, bingo chips, too yumm, uncle chips
   powdered milk: amulya, nestle everyday, ratthi, sagar smp; rusks: toastea; sesame oil: idhayam
   shortening: dalda; soda: appy fizz, bovonto, campa, elephant house, jeeru masala, lahori zeera, pakola
@@ -122,12 +121,5 @@ const AFRICAN_BRAND_FOODS = `
 
 /** Regional brands that shops print in place of the food. They match like `BRAND_FOODS`. */
 export const REGIONAL_BRAND_FOODS = parseFoodTable(
-  [
-    SOUTH_ASIAN_BRAND_FOODS,
-    EAST_ASIAN_BRAND_FOODS,
-    SOUTHEAST_ASIAN_BRAND_FOODS,
-    MIDDLE_EASTERN_BRAND_FOODS,
-    LATIN_AMERICAN_BRAND_FOODS,
-    AFRICAN_BRAND_FOODS,
-  ].join(''),
+  [SOUTH_ASIAN_BRAND_FOODS, EAST_ASIAN_BRAND_FOODS, SOUTHEAST_ASIAN_BRAND_FOODS, MIDDLE_EASTERN_BRAND_FOODS, LATIN_AMERICAN_BRAND_FOODS, AFRICAN_BRAND_FOODS].join(''),
 );

@@ -7,7 +7,8 @@ const SOUTH_ASIAN_NAMES = `
   asafoetida: bandhani hing, compounded hing, heeng, hing powder, inguva, kayam, perungayam
   asian greens: arai keerai, bathua, gongura leaves, gotukola, mukunuwenna, mulai keerai, poisaag
   asian greens: ponnanganni keerai, siru keerai; baking soda: cooking soda, khane kasoda, meetha soda
-  bananas: elaichi banana, kela, robusta banana, yelakki banana
+  bananas: ambul, elaichi banana, karpooravalli, kela, kolikuttu, morris banana, poovan, rasthali
+  bananas: robusta banana, yelakki banana
   basmati rice: basmathi, biryani rice, dubar basmati, dubar rice, mogra basmati, mogra rice, sella basmati
   basmati rice: tibar basmati, tibar rice
   bay leaves: biryani leaves, brinji leaves, tamalpatra, tejpata, tejpatta; beets: chukandar
@@ -15,19 +16,23 @@ const SOUTH_ASIAN_NAMES = `
   biryani masala: aachi biryani, aachi shahi biryani, biriyani masala, biryani pulav masala, bombay biryani
   biryani masala: briyani masala, chicken biryani masala, everest biryani, everest shahi biryani, mdh biryani
   biryani masala: mdh shahi biryani, sakthi biryani, sakthi shahi biryani, shan biryani, sindhi biryani
-  biryani masala: suhana biryani, suhana shahi biryani; bitter melon: kakarakaya, karle, pavakka, pavakkai
+  biryani masala: suhana biryani, suhana shahi biryani
+  bitter melon: bitter guard, kakarakaya, karle, pavakka, pavakkai
   black pepper: catch black pepper, golmirch, kaali mirch, kali mirch, kalimirch, kalimiri, kurumulaku, milagu
   black pepper: miriyalu; black salt: kala namak, sanchal
   black-eyed peas: alasande, chavli, chawali, chawli, chowli, cowpeas, karamani, lobia, lobiya, vanpayar
-  bottle gourd: doodhi, ghiya, louki, sorakaya, sorakkai, suraikai; bread: atta pav, milk pav, sweet pav
-  bread rolls: laadi bread, ladi bread, ladi pav, pav; buckwheat flour: kuttu, kuttu atta; butter: makkhan
-  buttermilk: chaach, chaas, chach, chhas, majjige, sambharam, taak
-  cabbage: band gobi, bandh gobi, kobi, muttaikose, patta gobhi, patta gobi; canned mackerel: jack mackerel
+  bottle gourd: bottle guard, doodhi, ghiya, louki, sorakaya, sorakkai, suraikai
+  bread: atta pav, milk pav, sweet pav; bread rolls: laadi bread, ladi bread, ladi pav, pav
+  buckwheat flour: kuttu, kuttu atta; butter: makkhan
+  buttermilk: chaach, chaas, chach, chhas, majjige, masala chaas, sambharam, spiced chaas, taak
+  cabbage: band gobi, bandh gobi, kobi, muttaikose, patta gobhi, patta gobi
+  cake: brit gobbles, britannia gobbles, gobbles; canned mackerel: jack mackerel
   cantaloupe: kharbooja, kharbuja
   cardamom: badi elaichi, choti elaichi, elachi, elaichi, elakka, elakkai, elaychi, green elaichi, ilaichi
   cardamom: ilayachi, moti elaichi, velchi, yelakki; carrots: gajar
-  cashews: cadju, kaaju, kaju, kaju tukda, kaju tukdi, kajukani, mundiri; cassava: kappa, maravalli, mogo
-  cauliflower: gobhi, gobi, phool gobhi, phool gobi, phulkopi; cereal: samaposha
+  cashews: cadju, cashew split, cashew tukda, cashewjh, kaaju, kaju, kaju tukda, kaju tukdi, kajukani, mundiri
+  cassava: kappa, maravalli, mogo
+  cauliflower: flower gobi, flower veg, gobhi, gobi, phool gobhi, phool gobi, phulkopi; cereal: samaposha
   chaat masala: catch chaat, chat masala, chunky chat, everest chaat, mdh chaat
   chana dal: bengal gram, bengal gram dal, chana dhal, chanadhall, chane dal, channa dal, cholar dal, gram dal
   chana dal: harbhara dal, kadala paruppu, kadalai paruppu, kadale bele, senaga pappu
@@ -45,19 +50,25 @@ const SOUTH_ASIAN_NAMES = `
   chickpeas: kabuli, kadala, kondakadalai, senagalu, white chana
   chikki: groundnut chikki, kadalai mittai, peanut chikki, rajgira chikki, tilchikki
   chili flakes: chili pieces
-  chili powder: aachi chili, aachi mirch, badshah chili, badshah mirch, catch chili, catch mirch, deggi mirch
-  chili powder: degi mirch, everest chili, everest mirch, karam powder, kutilal, lalmirch, lalmirch powder
-  chili powder: lalmirchi, lanka powder, marcha powder, mdh chili, mdh mirch, milagai podi, milagai thool
-  chili powder: mirch powder, mirchi powder, mulaku podi, mulakupodi, ramdev chili, ramdev mirch, reshampatti
-  chili powder: sakthi chili, sakthi mirch, suhana chili, suhana mirch, tikha powder, tikhalal, tikhat
-  chilies: marcha, milagai, mirch, mirchi, mulaku
+  chili powder: aachi chili, aachi mirch, badshah chili, badshah mirch, byadgi chili powder, catch chili
+  chili powder: catch mirch, deggi mirch, degi mirch, everest chili, everest mirch, guntur chili powder
+  chili powder: karam powder, kutilal, lalmirch, lalmirch powder, lalmirchi, lanka powder, marcha powder
+  chili powder: mdh chili, mdh mirch, milagai podi, milagai thool, mirch powder, mirchi powder, mulaku podi
+  chili powder: mulakupodi, ramdev chili, ramdev mirch, red chili powder, reshampatti, sakthi chili
+  chili powder: sakthi mirch, suhana chili, suhana mirch, tikha powder, tikhalal, tikhat
+  chilies: marcha, milagai, mirch, mirchi, mulaku; chocolate: cadbury silk, cdmsilk
   chutney: chings schezwan, imli chutney, katta sambol, lunu miris, pachadi, polsambol, pudina chutney
   chutney: schezwan, schezwan chutney, seeni sambol, tamarind chutney
   cilantro: dhania leaves, dhania patta, hara dhania, kothamalli, kothimbir, kothimeera, kottambari
   cinnamon: cassia bark, dalchina, dalchini, darchini, pattai
   cloves: grambu, kirambu, laung, lavang, lavanga, lavangam; cluster beans: gavar, gawar, guvar, kothavarangai
-  coconut: copra whole, khobra vati, naral, nariyal, tender coconut, thenga, thengai
-  coconut oil: nariyaltel, velichenna; cookies: glucose biscuits, osmania biscuits
+  coconut: copra whole, dry coconut, khobravati, naral, nariyal, tender coconut, thenga, thengai
+  coconut oil: nariyaltel, velichenna
+  cookies: brit bourbon, brit cashew, brit digestive, brit glucose, brit marie, brit nice, britannia bourbon
+  cookies: britannia cashew, britannia digestive, britannia glucose, britannia marie, britannia nice
+  cookies: britannianutri, britnutri, glucose biscuits, osmania biscuits, parle bourbon, parle cashew
+  cookies: parle digestive, parle glucose, parle marie, parle nice, parle20, parlenutri, sunfeast bourbon
+  cookies: sunfeast cashew, sunfeast digestive, sunfeast glucose, sunfeast marie, sunfeast nice, sunfeastnutri
   coriander seeds: coriander whole, dhana dal, dhana sabut, dhana seeds, dhana whole, dhane, dhania sabut
   coriander seeds: dhania seeds, dhania whole, dhaniya sabut, dhaniya seeds, dhaniya whole, dhaniyalu
   corn: bhutta, makai; cornmeal: makai atta, makka atta, makki atta
@@ -79,16 +90,17 @@ const SOUTH_ASIAN_NAMES = `
   dosa batter: mtr rava dosa, mtr rava idli, mtr uttapam, mtr vada, rava idli mix, vada batter
   dried apricots: jardalu, khubani
   dried chilies: bedgi, bedgi chili, bedgi mirchi, byadagi chili, byadagi mirchi, byadgi, byadgi chili
-  dried chilies: byadgi mirchi, dry red chili, gundu chili, gundu mirchi, guntur chili, guntur mirchi
-  dried chilies: sabut mirch, sankeshwari chili, sankeshwari mirchi, sukhi mirch, vatha milagai
+  dried chilies: byadgi mirchi, dry chili, dry red chili, gundu chili, gundu dry chili, gundu mirchi
+  dried chilies: guntur chili, guntur mirchi, long dry chili, round dry chili, sabut mirch, sankeshwari chili
+  dried chilies: sankeshwari mirchi, sukhi mirch, vatha milagai
   dried fenugreek leaves: kasoorimethi, kasturi methi, kasuri, qasuri methi; dried figs: anjeer, anjir
-  dried fish: dried sprats, dry fish, karuvadu, maldive fish, shutki
+  dried fish: dried sprats, dry fish, dry sprats, karuvadu, maldive fish, shutki
   eggplant: baigan, brinjal bharta, brinjal long, brinjal round, kathirikai, ringan, vange, vangi, vankaya
   eggs: anda, muttai; fava beans: avarekalu, lilva, mochai, surti papdi, vaal
   fennel seeds: badisep, badishep, badishop, mouri, mukhwas, perumjeerakam, saunf, sombu, sonf, souff, sounf
   fennel seeds: variali, variyali; fenugreek leaves: methi bhaji, methi bunch, methi fresh
-  fenugreek seeds: menthulu, menthya, methi big, methi dana, methi powder, methi seeds, methi small
-  fenugreek seeds: methi whole, methidana, uluva, vendhayam, venthayam
+  fenugreek seeds: menthi, menthiyam, menthulu, menthya, methi big, methi dana, methi powder, methi seeds
+  fenugreek seeds: methi small, methi whole, methidana, uluva, vendhayam, venthayam
   fish: bombay duck, bombil, catla, hurulla, ilish, karimeen, katla, kelawalla, linna, machli, meen, nethili
   fish: pabda, paraw, rawas, salaya, sankara, tengra, thalapath; flaxseed: alsi, javas, jawas
   flour: bhajani, bhakri atta, bhakri flour, bhakri peeth, rajgira atta, rajgira flour, rajgira peeth
@@ -98,8 +110,8 @@ const SOUTH_ASIAN_NAMES = `
   ghee: amul cow, buffalo ghee, cow ghee, desi ghee, gowardhan cow, nandini cow, neyyi, patanjali cow, toop
   ginger: adrak, adrakh, allam, inji
   ginger garlic paste: adrak lasun paste, dabur ginger garlic, gg paste, hommade ginger garlic
-  ginger garlic paste: mothers ginger garlic, smith jones ginger garlic
-  green beans: avarakkai, beans ring, beansnati, fansi, farasbi, haricot green, papdi beans, sem phali
+  ginger garlic paste: mothers ginger garlic, smith jones ginger garlic; grapes: sharad seedless, sonaka
+  green beans: avarakkai, beans ring, beansnati, fansi, farasbi, haricot green, papdi beans, semphali
   green chilies: amumiris, green mirch, green mirchi, harimirch, harimirchi, hirvi mirch, hirvi mirchi
   green chilies: nai miris, pachai milagai; ground coffee: filter coffee powder, kaapi
   ground coriander: aachi coriander, aachi dhania, badshah coriander, badshah dhania, catch coriander
@@ -110,7 +122,7 @@ const SOUTH_ASIAN_NAMES = `
   ground coriander: sakthi dhania, suhana coriander, suhana dhania
   ground cumin: catch cumin, catch jeera, everest cumin, everest jeera, jeera powder, jira powder, mdh cumin
   ground cumin: mdh jeera, zeera powder; ground ginger: saunth, sonth, sukku, sunth; ground meat: keema, qeema
-  guava: amrood, amrud; halva: karachi halwa, sohan halwa
+  guava: amrood, amrud; halva: karachi halwa, sohan halwa; honey: shahad, shehad
   horse gram: hurali, kollu, kulith, kulthi, muthira, ulavalu; ice cream: cassata; idli: idly
   idli rava: idli rawa, idli sooji, idly rava, idly rawa, idly sooji, rice rava
   indian pickle: aachar, achaar, amla achar, amla pickle, athanu, avakai, avakaya, avakkai, chhundo
@@ -122,10 +134,10 @@ const SOUTH_ASIAN_NAMES = `
   indian sweets: kalakand, laddoo, ladu, milk cake sweet, modak, motichoor laddu, motichoor ladoo, pedha
   indian sweets: petha, rasagulla, rava laddu, rava ladoo, rewri, rosogolla, sandesh, soan, sohan papdi
   indian sweets: soncake, sonpapdi, tilladdu, tilladoo; instant noodles: sunfeast yippee
-  ivy gourd: coccinia, dondakaya, kovakka, kovakkai, kundru, tendli, tindli, tindoda, tondli
-  jackfruit: chakka, fanas, kathal
-  jaggery: bellam, desi gur, gur, jaggery cubes, jaggery powder, karupatti, kithul jaggery, kolhapuri gur
-  jaggery: shakkar, sharkara, vellam; juice: aamras, dabur real, jaljeera drink
+  ivy gourd: coccinia, dondakaya, ivy guard, kovakka, kovakkai, kundru, little gourd, little guard, tendli
+  ivy gourd: tindli, tindoda, tondli; jackfruit: chakka, fanas, kathal
+  jaggery: achu vellam, bellam, desi gur, gur, jaggery cubes, jaggery powder, karupatti, kithul jaggery
+  jaggery: kolhapuri gur, shakkar, sharkara, urundai vellam, vellam; juice: aamras, dabur real, jaljeera drink
   kashmiri chili powder: kashmiri chili, kashmiri mirch, kashmiri mirch powder, kashmiri mirchi, kashmirilal
   kebabs: chapli kabab, chapli kebab, kabab, seekh kabab, seekh kebab, shami kabab, shami kebab
   ketchup: kissan fresh, maggi rich tomato; khakhra: jeera khakhra, khakra, masala khakhra, methi khakhra
@@ -134,24 +146,29 @@ const SOUTH_ASIAN_NAMES = `
   kitchen king masala: catch kitchen, everest kitchen, kitchen king, mdh kitchen
   kohlrabi: ganth gobi, knol khol, knolkhol, navalkol, noolkol; kokum: amsul, goraka, kokam, kudampuli
   lemons: elumichai, nimbu
-  lentils: akkha masoor, kali masoor, panchmel dal, panchratna dal, pappu, paruppu, sabut masoor, whole masoor
-  long beans: achinga, barbati, payar; lotus root: kamal kakdi; lychees: litchi
+  lentils: akkha masoor, kali masoor, mix dal, panchmel dal, panchratna dal, pappu, paruppu, sabut masoor
+  lentils: whole masoor; long beans: achinga, barbati, payar; lotus root: kamal kakdi; lychees: litchi
   mace: jaipatri, javantri, javitri; mackerel: ayala, bangda; makhana: makhane, phool makhana, phool makhna
-  malt drink: cadbury bournvita
+  malt drink: boost jar, boost pouch, boost refill, boosthealth, cadbury bournvita
   mangoes: badami mango, banganapalli, chaunsa, dasheri, hapus, kairi, kesar mango, langra, raw mango, sindhri
   mangoes: totapuri
   meat masala: aachi meat, aachi mutton, everest meat, everest mutton, mdh meat, mdh mutton, sakthi meat
   meat masala: sakthi mutton, suhana meat, suhana mutton
-  milk: buffalo milk, doodh, double toned milk, dudh, standardised milk, toned milk
+  milk: aavin blue, aavin green, aavin orange, aavin shubham, aavin special, aavinfcm, amul special
+  milk: arokya blue, arokya green, arokya orange, arokya shubham, arokya special, arokyafcm, buffalo milk
+  milk: doodh, double toned milk, dtmmilk, dudh, fcmmilk, heritage toned, heritagetm, milma blue, milma green
+  milk: milma orange, milma shubham, milma special, milmafcm, nandini blue, nandini green, nandini orange
+  milk: nandini shubham, nandini special, nandinifcm, standardised milk, toned milk, vijaya blue, vijaya green
+  milk: vijaya orange, vijaya shubham, vijaya special, vijayafcm
   millet: bajra, bajri, barnyard millet, bhagar, finger millet, foxtail millet, jowar, jwari, kambu, kodo
   millet: kodo millet, korralu, kurakkan, kuthiraivali, little millet, moraiyo, nachni, navane, pearl millet
   millet: ragi, rajgira, sama rice, samai, thinai, varagu, varai
   millet flour: bajra atta, bajri atta, bajri flour, kurakkan atta, kurakkan flour, nachani atta
   millet flour: nachani flour, nachni atta, nachni flour, ragi atta, ragi hittu, ragi malt, ragi mavu
   millet flour: ragi powder; mint: phudina, pudhina; mixed seeds: charmagaz, magaj, sabja, tukmaria
-  moong dal: green gram dal, hesaru bele, moog dal, moong chilka, moong daal, moong dhal, moong dhuli
-  moong dal: moong mogar, moong split, moong yellow, moongdhall, mugdal, paasi paruppu, pasiparuppu
-  moong dal: payatham paruppu, pesara pappu, siru paruppu
+  moong dal: green gram dal, hesaru bele, moog dal, moong chhilka, moong chilka, moong chilti, moong daal
+  moong dal: moong dhal, moong dhuli, moong mogar, moong split, moong washed, moong yellow, moongdhall, mugdal
+  moong dal: paasi paruppu, pasiparuppu, payatham paruppu, pesara pappu, siru paruppu
   moringa pods: drumstick indian, muringakka, murungakkai, sahjan, shevga; moth beans: matki, moth dal
   mung beans: cherupayar, green moong, hesaru kalu, moong beans, pachai payaru, pesalu, sabut moong
   mustard greens: sarson saag
@@ -172,7 +189,8 @@ const SOUTH_ASIAN_NAMES = `
   namkeen: papdi, poha chivda, punjabi mixture, ratlami sev, ribbon pakoda, sev mamra, sev murmura
   namkeen: shankarpali, southmixture, soya sticks, thattai, tikha sev
   nigella seeds: kalaunji, kalo jeera, kalonji; noodles: hakka; nutmeg: jaifal, jaiphal, jathikai
-  okra: bendakaya, bendekai, bhendi, bhinda, dherosh, vendakka, vendakkai; onion bhajis: pakoda
+  okra: bendakaya, bendekai, bhendi, bhinda, dherosh, lady finger fresh, lady finger kg, lady finger local
+  okra: lady finger loose, lady finger veg, vendakka, vendakkai; onion bhajis: pakoda
   onions: bellary onions, big onions, bombay onions, dungri, eerulli, kanda, piyaz, pyaaz, pyaz, savala
   onions: ullipaya, vengayam; oranges: kinnow, kinnu, mausambi, mosambi, mosumbi, musambi, santra, sathukudi
   panch phoron: panch foron, panch phoran, panch puran; pandan leaves: rampe
@@ -180,34 +198,39 @@ const SOUTH_ASIAN_NAMES = `
   papadums: appalam, applam, garlic papad, happala, jeera papad, khichiya, masala papad, moong papad, papadam
   papadums: pappadam, pepper papad, punjabi papad, rice papad, udad papad, urad papad, vadam; papaya: papita
   pav bhaji masala: badshah pavbhaji, everest pavbhaji, masala pavbhaji mix, mdh pavbhaji, suhana pavbhaji
-  peanut oil: filtered oil, gnut oil, singtel
+  peanut oil: filtered oil, gnoil, gnut oil, rgoil, singtel
   peanuts: groundnuts, kharising, moongfali, moongphali, mungfali, nilakadalai, palli, shengdana, shing dana
-  peanuts: singdana, verkadalai; peas: batani, matar, mattar, mutter, pattani, watana
+  peanuts: singdana, verkadalai
+  peas: batani, dry batani, green batani, matar, mattar, mutter, pattani, watana
   pigeon peas: green tuvar, tuvar lilva, tuver lilva; pistachios: pista; plantain chips: banana wafers
   plantains: ethakka, kacha kela, nendran, raw banana, vazhakkai; plums: aloo bukhara
-  poha: atukulu, aval, avalakki, beaten rice, chiwra, dagdi poha, jada poha, nylon poha, patla poha, pauva
-  poha: poha thick, poha thin, pohajad, pohe, poua, powa, rice flakes; pointed gourd: parval, parwal, potol
-  pomegranate: anaar, anar, dalimb; poppy seeds: kasakasa, khaskhas, khus khus, khuskhus, posto
-  potato chips: aloo wafers, potato wafers; potatoes: batata, bateta, jyoti, urulai, urulaikilangu
-  powdered milk: dairy whitener; psyllium husk: isabgol, ispaghol
-  puffed rice: churmuri, kurmura, mamra, mandakki, mumra, murmure
+  poha: atukulu, aval, aval thick, aval thin, avalakki, beaten rice, chiwra, dagdi poha, jada poha, nylon poha
+  poha: patla poha, pauva, poha thick, poha thin, pohajad, pohe, poua, powa, rice flakes
+  pointed gourd: parval, parwal, potol; pomegranate: anaar, anar, anarkabul, bhagwa, dalimb, pomokabul
+  poppy seeds: kasakasa, khaskhas, khus khus, khuskhus, posto; potato chips: aloo wafers, potato wafers
+  potatoes: batata, bateta, jyoti, urulai, urulaikilangu
+  powdered milk: anchor fcmp, anchor milk powder, dairy whitener, fcmp, highland fcmp, highland milk powder
+  powdered milk: maliban fcmp, maliban milk powder, pelwatte fcmp, pelwatte milk powder
+  psyllium husk: isabgol, ispaghol; puffed rice: churmuri, kurmura, mamra, mandakki, mumra, murmure
   pumpkin: bhopla, disco pumpkin, kaddu, mathanga, red pumpkin; radishes: muli, mullangi
-  raisins: bedana, draksha, kishmis, kishmish, kismis, kismish, manuka raisins, munakka
+  raisins: bedana, draksha, dry grapes, kishmis, kishmish, kismis, kismish, manuka raisins, munakka
   rasam powder: rasam, rasam masala, rasam podi
   ready meal: dal makhani ready, dal makhani rte, palak paneer ready, palak paneer rte
   ready meal: paneer butter masala ready, paneer butter masala rte, paneer tikka masala ready
   ready meal: paneer tikka masala rte, upma ready, upma rte
   red lentils: malka dal, masoor, masoor daal, masoor dhal, masoor malka, masoordhall, masur, masurdal
-  red lentils: musur dal, mysoor dal, mysore dal, mysore dhal, mysore paruppu, mysoredhall, parippu
-  rice: ambemohar, arisi, biyyam, boiled rice, chaval, chawal, chinigura, dosa rice, gobindobhog, govind bhog
-  rice: idly rice, indrayani, jeera rice, jeeragasamba, jeerakasala, jeerasamba, kaima, kalijeera, keerisamba
-  rice: kekulu, kolam, masoori, masuri, matta, miniket, muthusamba, nadu rice, pacharisi, palakkadan
-  rice: puzhungal, raw rice, rosematta, sambarice, seeragasamba, sona mussoorie, steam rice, sudurusamba
-  rice: tandul, wada kolam; rice bran oil: fortune rice bran, ricebran
+  red lentils: musur dal, mysoor dal, mysore dal, mysore dhal, mysore paruppu, mysoredhall, parippu, red dal
+  rice: ambemohar, arisi, biyyam, boiled rice, bptrice, chaval, chawal, chinigura, dosa rice, gobindobhog
+  rice: govind bhog, hmtrice, idly rice, indrayani, jeera rice, jeeragasamba, jeerakasala, jeerasamba, kaima
+  rice: kalijeera, keerisamba, kekulu, kolam, kurnool rice, masoori, masuri, matta, miniket, muthusamba
+  rice: nadu rice, pacharisi, palakkadan, puzhungal, raw rice, rnrrice, rosematta, sambarice, seeragasamba
+  rice: sona mussoorie, steam rice, sudurusamba, tandul, wada kolam
+  rice bran oil: fortune rice bran, ricebran
   rice flour: appam podi, aripodi, arisi maavu, arisi mavu, biyyam pindi, chawal atta, hopper flour
   rice flour: idiyappam flour, idiyappam maavu, idiyappam mavu, idiyappam podi, pathiri podi, puttu flour
   rice flour: puttu podi, puttupodi, rice atta, rice powder, string hopper flour, tandul pith
-  ridge gourd: beerakaya, dodka, galka, gilki, jhinga gourd, peerkangai, sponge gourd, torai, turia, turiya
+  ridge gourd: beerakaya, dodka, galka, gilki, jhinga gourd, peerkangai, rib guard, ribbed gourd, ribbed guard
+  ridge gourd: ridge guard, sponge gourd, torai, turia, turiya
   roasted chickpeas: bhuna chana, daria dal, fried gram, futana, hurigadale, mahabaleshwar chana, phutana
   roasted chickpeas: pottukadalai, putnalu, roasted chana, roasted gram
   rock salt: saindhav, sendha namak, sendhav; rose syrup: jam eshirin, sharbat
@@ -215,7 +238,7 @@ const SOUTH_ASIAN_NAMES = `
   rusks: britannia rusk, britannia toast, britannia toastea, cake rusk, elaichi rusk, elaichi toast
   rusks: jeera toast, milk rusk, parle rusk, parle toast, parle toastea, suji rusk, tea rusk
   saffron: keshar, zafran; sago: javvarisi, sabakki, saboodana, sabudhana, saggubiyyam
-  salt: aashirvaad salt, namak, uppu
+  salt: aashirvaad salt, crystal salt, free flowsalt, iodised salt, namak, uppu
   sambar powder: sambar, sambar podi, sambhar, sambhar masala, sambhar powder
   sapodillas: chickoo, chikoo, chiku; sardines: mathi
   semolina: bansi rava, bansi rawa, bombay rava, bombay rawa, chiroti rava, chiroti rawa, coarse rawa
@@ -225,7 +248,8 @@ const SOUTH_ASIAN_NAMES = `
   sesame seeds: tilseeds, whitetil, whitetill
   shallots: cheriya ulli, chinna vengayam, madras onions, sambar onions, sambhar onions
   shortening: banaspati, vanaspati; shredded coconut: copra, khobra, khopra, kopra
-  shrimp: chemmeen, chingri, jhinga, kolambi; snake gourd: padavalam, padwal, potlakaya, pudalangai
+  shrimp: chemmeen, chingri, jhinga, kolambi
+  snake gourd: padavalam, padwal, potlakaya, pudalangai, snake guard
   sorghum flour: jawar atta, jawar flour, jowar atta, juwar atta, juwar flour, jwari atta, jwari flour
   soy chunks: mealmaker, soya badi, soya chaap, soya granules, soya meat, soya nuggets, soya vadi, soya wadi
   soy chunks: soyabean chunks
@@ -244,13 +268,15 @@ const SOUTH_ASIAN_NAMES = `
   spice mix: shan qorma, shan quorma, shan tikka, subji masala, tikka masala, vangi bath masala, vangibath mix
   spice mix: vangibath powder; spinach: cheera, keerai, palakura, saag; squash: tinda
   star anise: badiyan, chakra phool, chakri phool, star phool
-  sugar: cheeni, khadi sakhar, khandsari, mishri, sakhar, sakkarai
-  sunflower oil: dhara sunflower, fortune sunflower, freedom sunflower, gemini sunflower, noor sunflower
-  sunflower oil: priya sunflower, refined sunflower, ruchi sunflower, sundrop sunflower, sunpure sunflower
-  tamarind: amli, chinch, chintapandu, hunase, imli, imly, puli, tetul
+  sugar: cheeni, khadi sakhar, khandsari, mishri, sakhar, sakkarai, sulphurless
+  sunflower oil: dhara sunflower, fortune rsfo, fortune sunflower, fortunerso, freedom rsfo, freedom sunflower
+  sunflower oil: freedomrso, gemini rsfo, gemini sunflower, geminirso, gold drop, noor sunflower
+  sunflower oil: priya sunflower, refined sunflower, ruchi sunflower, sundrop sunflower, sunlite oil
+  sunflower oil: sunpure rsfo, sunpure sunflower, sunpurerso
+  tamarind: amli, chinch, chintapandu, hunase, imli, imli slab, imly, puli, tamarind slab, tetul
   taro: arvi, chembu, colocasia, seppankizhangu
-  tea: assam tea, ceylon tea, chaha, ctctea, dusttea, elaichi tea, tea powder, teadust
-  tomatoes: naattu thakkali, tamatar, tameta, thakkali
+  tea: 3roses, assam tea, ceylon tea, chaha, ctctea, dusttea, elaichi tea, green label tea, tea powder
+  tea: teadust; tomatoes: naattu thakkali, tamatar, tameta, thakkali
   toor dal: arhar, arhar dal, arhardal, kandi pappu, kandipappu, rahar dal, red gram, sambar paruppu
   toor dal: split pigeon peas, thogari bele, thoor daal, thoor dal, thoor dhal, thoordhall, thur dal
   toor dal: thuvara paruppu, thuvaram, thuvaram paruppu, togari bele, togari dal, toor, toor daal, toor dall
@@ -258,9 +284,10 @@ const SOUTH_ASIAN_NAMES = `
   toor dal: tuvar dal, tuvaram daal, tuvaram dall, tuvaram paruppu, tuvardal, tuver dal, tuverdal, tuwar dal
   turmeric: arishina, halad, halad powder, haldar, haldi powder, holud, manjal, manjal podi, manjal powder
   turmeric: pasupu; turnips: shalgam, shaljam
-  urad dal: black gram dal, black matpe, maash dal, minapa pappu, minapappu, orid dal, udad, udaddal
-  urad dal: uddina bele, udid, udiddal, ulundu, ulundu paruppu, ulunthu, ulutham paruppu, undu, urad
-  urad dal: urad chilka, urad daal, urad dhal, urad dhuli, urad gota, uraddhall, urid, urud dal, uzhunnu
+  urad dal: black gram dal, black matpe, daal mash, maash dal, mash dal, mash sabut, mash washed, minapa pappu
+  urad dal: minapappu, orid dal, udad, udaddal, uddina bele, udid, udiddal, ulundu, ulundu paruppu, ulunthu
+  urad dal: ulutham paruppu, undu, urad, urad chilka, urad daal, urad dhal, urad dhuli, urad gota, uraddhall
+  urad dal: urid, urud dal, uzhunnu
   vegetable oil: fortune soya, fortune soya oil, fortune soyabean oil, gemini soya oil, gemini soyabean oil
   vegetable oil: mahakosh soya oil, mahakosh soyabean oil, nutrela soya oil, nutrela soyabean oil, palmolein
   vegetable oil: palmolein oil, refined oil, ruchi soya oil, ruchi soyabean oil, soya oil, soyabean oil
@@ -269,7 +296,7 @@ const SOUTH_ASIAN_NAMES = `
   whole wheat flour: aashirvaad multigrain, aashirvaad select, aashirvaad shudh, aashirvaad shudh chakki
   whole wheat flour: aashirvaad superior, aata, atta flour, chakki, chakki atta, chapati atta, chapatti flour
   whole wheat flour: gehu atta, godhuma pindi, gothumai maavu, mp atta, multigrain atta, pillsbury chakki
-  whole wheat flour: roti flour, sharbati atta, wheat atta; winter melon: kumbalanga, white pumpkin
+  whole wheat flour: roti flour, sharbati atta, wheat atta; winter melon: ash guard, kumbalanga, white pumpkin
   yam: chena, ratala, ratalu, senai, shakarkand, suran
   yogurt: amrakhand, buffalo curd, curd, mishtidoi, mistidoi, mosaru, perugu, pouch curd, setcurd, shrikhand
   yogurt: srikhand, thayir
@@ -281,8 +308,9 @@ const EAST_ASIAN_NAMES = `
   asian pears: fragrant pears, golden pears, shingo pears, singo pears, yapears
   bamboo shoots: bamboo slices, bamboo strips, bamboo tips, menma, takenoko
   bean sprouts: kongnamul, moyashi, soy sprouts, sukju
-  beef: bulgogi, chadol, chadolbaegi, fatty beef roll, hot pot beef, sliced beef roll, sukiyaki beef, thitbo
-  beef: wagyu; beef shank: banana shank, golden coin shank; bitter melon: fooqua, fugua, goya melon
+  beef: bulgogi, chadol, chadolbaegi, chuck eye roll, chuck flap, chuck roll, fatty beef roll, hot pot beef
+  beef: sliced beef roll, sukiyaki beef, thitbo, wagyu; beef shank: banana shank, golden coin shank
+  bitter melon: fooqua, fugua, goya melon
   black bean sauce: douchi, fermented black beans, preserved black beans, salted black beans
   black vinegar: chinkiang, mature vinegar, shanxi vinegar, zhenjiang, zhenjiang vinegar
   bok choy: baby choi, baby shanghai, milk choi, milk choy, pakcoy, shanghai choi, shanghai tips, shanghaimue
@@ -298,7 +326,7 @@ const EAST_ASIAN_NAMES = `
   coconut water: coconut juice; cookies: egg roll cookies, sachima, sachiman, sacima, yakgwa
   corn syrup: malt syrup, maltose, mulyeot, oligo syrup, rice syrup; cucumber: dualeo, kyuri
   curry roux: glico curry, golden curry, house curry, japanese curry, java curry, kokumaro curry, otgcurry
-  curry roux: ottogi curry, torokeru curry, vermont curry; daikon: jeju radish, lobak, mooradish
+  curry roux: ottogi curry, torokeru curry, vermont curry; daikon: jeju radish, lobak, mooradish, muradish
   dark soy sauce: laochou, superior dark; dashi: dashinomoto, hondashi, mentsuyu, shiro dashi, tsuyu
   dim sum: hakao, lo mai gai, shaomai, siomai, turnip cake, zongzi; donuts: chinese cruller, youtiao
   doubanjiang: broad bean paste, broad bean sauce, chili bean sauce, hot bean paste, pixian, pixian bean paste
@@ -352,11 +380,12 @@ const EAST_ASIAN_NAMES = `
   light soy sauce: sheng chou, superior light, usukuchi; lotus root: renkon
   mackerel: ajimackerel, godeungeo, saba; makrut lime leaves: kaffir leaves
   marinade: bulgogi marinade, char siu marinade, char siu sauce, galbi marinade, galbi sauce, kalbi marinade
-  marinade: kalbi sauce, yakiniku marinade, yakiniku sauce; melon: chamoe, hami melon
+  marinade: kalbi sauce, yakiniku marinade, yakiniku sauce
+  meatballs: beef balls, beef tendon balls, pork balls, tendon balls; melon: chamoe, hami melon
   microwave rice: cooked white rice, hatban, hetbahn, hetban; milk tea: boba, boba tea
   mirin: ajimirin, honteri, mirim; miso: akamiso, awase miso, dashi miso, koji miso, shinshu miso, shiro miso
   mochi: daifuku, dango, glutinous rice balls, sesame rice balls, sweet rice balls; mung beans: nokdu
-  napa cabbage: baechu, hakusai, siu choy, suichoy
+  mustard greens: shelihon, xueli hong; napa cabbage: baechu, hakusai, siu choy, suichoy
   noodles: chengdu noodles, dandan noodles, guksu, jjolmyeon, kalguksu, konjac, konnyaku, lamian
   noodles: lanzhou noodles, mian, myeon, naengmyun, shanxi noodles, sliced noodles, yakisoba noodles
   nori: aonori, dried laver, green laver, laver, sushi nori, yakinori; octopus: tako; oolong tea: tieguanyin
@@ -372,7 +401,8 @@ const EAST_ASIAN_NAMES = `
   pickled mustard greens: yacai, zhacai
   pickled radish: chaipoh, danmuji, fukujinzuke, preserved radish, preserved turnip, salted radish
   pickled radish: salted turnip, ssammu, takuan, takuwan; pickles: rakkyo, tsukemono, umeboshi; ponzu: ajipon
-  pork: char siu, charsiu, jokbal, kurobuta, moksal, pork ear, pork floss, porksung, thitheo
+  pork: char siu, charsiu, jokbal, kurobuta, moksal, pork blood, pork ear, pork floss, pork front feet
+  pork: pork hind feet, pork snout, pork soft bone, porkmaw, porksung, thitheo
   pork belly: bachi, baroi, chashu, ogyeopsal, samgyupsal; potato starch: katakuriko
   prawn crackers: saewookkang
   ready meal: beef bento, chicken bento, donburi, eel bento, pork bento, salmon bento
@@ -382,8 +412,8 @@ const EAST_ASIAN_NAMES = `
   rice cakes: ddeok, dduk, ddukbokki, dukbokki, dukrice cake, niangao, tteok, tteokbokki, tteokguk
   rice crackers: arare, kaki no tane, okaki, rice senbei, sembei, shelly senbei
   rice flour: glutinous flour, mochiko, shiratamako
-  rice noodles: cheung fun, chow fun, guilin vermicelli, jiangxi vermicelli, mi xian
-  ridge gourd: chinese okra, loofah, seegwa, silk okra, silk squash, singua, sinqua
+  rice noodles: cheung fun, chow fun, guilin vermicelli, jiangxi vermicelli, mi xian, rice noodle roll
+  rice noodles: rice rolls; ridge gourd: chinese okra, loofah, seegwa, silk okra, silk squash, singua, sinqua
   sake: ginjo, junmai, makgeolli, makkoli, nigori, ryorishu; salad dressing: goma dressing; salmon: kirimi
   sausages: arabiki, arabiki sausage, kurobuta sausage, soondae; scallops: hotate
   schnitzel: donkatsu, tonkatsu; seafood: abalone, jellyfish, sea cucumber, whelk
@@ -393,7 +423,8 @@ const EAST_ASIAN_NAMES = `
   shiso: kkaennip, ooba, perilla, sesame leaves
   short ribs: beef finger meat, beef galbi, beef kalbi, finger meat, flanken, galbi, kalbi, la galbi, la kalbi
   short ribs: rib finger meat; shrimp: ebi, head on prawn, white prawn
-  sichuan peppercorns: huajiao, prickly ash, sansho; silken tofu: kinugoshi, soon dubu, soondubu, sundubu
+  sichuan peppercorns: huajiao, prickly ash, sansho
+  silken tofu: kinugoshi, soon dubu, soon tofu kit, soondubu, sundubu, sundubu tofu kit
   snack cakes: pineapple cake; soup mix: giavi, pho broth base, pho soup base
   soy sauce: ganjang, gukganjang, jinganjang, mushroom soy, seasoned soy, soup soy, steamed fish soy
   soy sauce: superior soy, yangjo ganjang
@@ -691,12 +722,5 @@ const AFRICAN_NAMES = `
  * Words that also abbreviate an English word are joined to their neighbor ("tomyum"), and match with or without the space.
  */
 export const REGIONAL_NAMES = parseFoodTable(
-  [
-    SOUTH_ASIAN_NAMES,
-    EAST_ASIAN_NAMES,
-    SOUTHEAST_ASIAN_NAMES,
-    MIDDLE_EASTERN_NAMES,
-    LATIN_AMERICAN_NAMES,
-    AFRICAN_NAMES,
-  ].join(''),
+  [SOUTH_ASIAN_NAMES, EAST_ASIAN_NAMES, SOUTHEAST_ASIAN_NAMES, MIDDLE_EASTERN_NAMES, LATIN_AMERICAN_NAMES, AFRICAN_NAMES].join(''),
 );
