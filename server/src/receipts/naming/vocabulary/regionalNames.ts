@@ -26,14 +26,12 @@ const SOUTH_ASIAN_NAMES = `
   buckwheat flour: kuttu, kuttu atta; butter: makkhan
   buttermilk: chaach, chaas, chach, chhas, majjige, masala chaas, sambharam, spiced chaas, taak
   cabbage: band gobi, bandh gobi, kobi, muttaikose, patta gobhi, patta gobi
-  cake: brit gobbles, britannia gobbles, gobbles; canned mackerel: jack mackerel
-  cantaloupe: kharbooja, kharbuja
+  cake: brit gobbles, britannia gobbles; canned mackerel: jack mackerel; cantaloupe: kharbooja, kharbuja
   cardamom: badi elaichi, choti elaichi, elachi, elaichi, elakka, elakkai, elaychi, green elaichi, ilaichi
   cardamom: ilayachi, moti elaichi, velchi, yelakki; carrots: gajar
   cashews: cadju, cashew split, cashew tukda, cashewjh, kaaju, kaju, kaju tukda, kaju tukdi, kajukani, mundiri
-  cassava: kappa, maravalli, mogo
-  cauliflower: flower gobi, flower veg, gobhi, gobi, phool gobhi, phool gobi, phulkopi; cereal: samaposha
-  chaat masala: catch chaat, chat masala, chunky chat, everest chaat, mdh chaat
+  cassava: kappa, maravalli, mogo; cauliflower: gobhi, gobi, phool gobhi, phool gobi, phulkopi
+  cereal: samaposha; chaat masala: catch chaat, chat masala, chunky chat, everest chaat, mdh chaat
   chana dal: bengal gram, bengal gram dal, chana dhal, chanadhall, chane dal, channa dal, cholar dal, gram dal
   chana dal: harbhara dal, kadala paruppu, kadalai paruppu, kadale bele, senaga pappu
   chana masala powder: badshah chana, badshah chhole, badshah chole, catch chana, catch chhole, catch chole
@@ -49,7 +47,6 @@ const SOUTH_ASIAN_NAMES = `
   chickpeas: black chana, brown chana, channa, chhole, chole, desi chana, green chana, harbara, harbhara
   chickpeas: kabuli, kadala, kondakadalai, senagalu, white chana
   chikki: groundnut chikki, kadalai mittai, peanut chikki, rajgira chikki, tilchikki
-  chili flakes: chili pieces
   chili powder: aachi chili, aachi mirch, badshah chili, badshah mirch, byadgi chili powder, catch chili
   chili powder: catch mirch, deggi mirch, degi mirch, everest chili, everest mirch, guntur chili powder
   chili powder: karam powder, kutilal, lalmirch, lalmirch powder, lalmirchi, lanka powder, marcha powder
@@ -126,14 +123,14 @@ const SOUTH_ASIAN_NAMES = `
   horse gram: hurali, kollu, kulith, kulthi, muthira, ulavalu; ice cream: cassata; idli: idly
   idli rava: idli rawa, idli sooji, idly rava, idly rawa, idly sooji, rice rava
   indian pickle: aachar, achaar, amla achar, amla pickle, athanu, avakai, avakaya, avakkai, chhundo
-  indian pickle: chili achar, chili pickle, chundo, garlic achar, garlic pickle, gongura achar, gongura pickle
-  indian pickle: lemon achar, lemon pickle, lime achar, loncha, lonche, mango achar, mixed achar, mixed pickle
-  indian pickle: oorugai, thokku, tomato achar, tomato pickle, urugai
+  indian pickle: chili achar, chili pickle, chundo, garlic achar, gongura achar, gongura pickle, lemon achar
+  indian pickle: lemon pickle, lime achar, loncha, lonche, mango achar, mixed achar, mixed pickle, oorugai
+  indian pickle: thokku, tomato achar, tomato pickle, urugai
   indian sweets: badam halwa, balushahi, besan laddu, besan ladoo, boondi laddu, boondi ladoo, boondi ladu
   indian sweets: chamcham, chumchum, gajak, ghevar, gulab, haldiram soan, kaju barfi, kaju katri, kaju roll
-  indian sweets: kalakand, laddoo, ladu, milk cake sweet, modak, motichoor laddu, motichoor ladoo, pedha
-  indian sweets: petha, rasagulla, rava laddu, rava ladoo, rewri, rosogolla, sandesh, soan, sohan papdi
-  indian sweets: soncake, sonpapdi, tilladdu, tilladoo; instant noodles: sunfeast yippee
+  indian sweets: kalakand, laddoo, ladu, modak, motichoor laddu, motichoor ladoo, pedha, petha, rasagulla
+  indian sweets: rava laddu, rava ladoo, rewri, rosogolla, sandesh, soan, sohan papdi, soncake, sonpapdi
+  indian sweets: tilladdu, tilladoo; instant noodles: sunfeast yippee
   ivy gourd: coccinia, dondakaya, ivy guard, kovakka, kovakkai, kundru, little gourd, little guard, tendli
   ivy gourd: tindli, tindoda, tondli; jackfruit: chakka, fanas, kathal
   jaggery: achu vellam, bellam, desi gur, gur, jaggery cubes, jaggery powder, karupatti, kithul jaggery
@@ -183,21 +180,21 @@ const SOUTH_ASIAN_NAMES = `
   namkeen: bikaji moong dal, bikaji navratan, bikaji panchrattan, bikaneri bhujia, bombay mixture, bundi
   namkeen: chakli, chanachur, chevdo, chiwda, cornflakes chivda, cornflakes mixture, dalmoth, fafda, farsaan
   namkeen: farsan, fryums, ganthia, gathia, golgappa, haldiram aloo, haldiram chana dal, haldiram khatta
-  namkeen: haldiram moong, haldiram moong dal, haldiram navratan, haldiram panchrattan, hot mixture, kachori
-  namkeen: karasev, kerala mixture, khatta meetha, kodubale, madras mixture, makai chivda, mathri, muruku
-  namkeen: namakpara, navratan, navrattan, nimko, nippattu, nut cracker namkeen, nylon sev, omapodi, panipuri
-  namkeen: papdi, poha chivda, punjabi mixture, ratlami sev, ribbon pakoda, sev mamra, sev murmura
-  namkeen: shankarpali, southmixture, soya sticks, thattai, tikha sev
-  nigella seeds: kalaunji, kalo jeera, kalonji; noodles: hakka; nutmeg: jaifal, jaiphal, jathikai
-  okra: bendakaya, bendekai, bhendi, bhinda, dherosh, lady finger fresh, lady finger kg, lady finger local
-  okra: lady finger loose, lady finger veg, vendakka, vendakkai; onion bhajis: pakoda
+  namkeen: haldiram moong, haldiram moong dal, haldiram navratan, haldiram panchrattan, kachori, karasev
+  namkeen: kerala mixture, khatta meetha, kodubale, madras mixture, makai chivda, mathri, muruku, namakpara
+  namkeen: navratan, navrattan, nimko, nippattu, nylon sev, omapodi, panipuri, papdi, poha chivda
+  namkeen: punjabi mixture, ratlami sev, ribbon pakoda, sev mamra, sev murmura, shankarpali, southmixture
+  namkeen: soya sticks, thattai, tikha sev; nigella seeds: kalaunji, kalo jeera, kalonji; noodles: hakka
+  nutmeg: jaifal, jaiphal, jathikai
+  okra: bendakaya, bendekai, bhendi, bhinda, dherosh, lady finger local, lady finger veg, vendakka, vendakkai
+  onion bhajis: pakoda
   onions: bellary onions, big onions, bombay onions, dungri, eerulli, kanda, piyaz, pyaaz, pyaz, savala
   onions: ullipaya, vengayam; oranges: kinnow, kinnu, mausambi, mosambi, mosumbi, musambi, santra, sathukudi
   panch phoron: panch foron, panch phoran, panch puran; pandan leaves: rampe
   paneer: amul paneer, gowardhan paneer, malai paneer, milkymist paneer, panir
   papadums: appalam, applam, garlic papad, happala, jeera papad, khichiya, masala papad, moong papad, papadam
   papadums: pappadam, pepper papad, punjabi papad, rice papad, udad papad, urad papad, vadam; papaya: papita
-  pav bhaji masala: badshah pavbhaji, everest pavbhaji, masala pavbhaji mix, mdh pavbhaji, suhana pavbhaji
+  pav bhaji masala: badshah pavbhaji, everest pavbhaji, mdh pavbhaji, suhana pavbhaji
   peanut oil: filtered oil, gnoil, gnut oil, rgoil, singtel
   peanuts: groundnuts, kharising, moongfali, moongphali, mungfali, nilakadalai, palli, shengdana, shing dana
   peanuts: singdana, verkadalai
@@ -244,8 +241,8 @@ const SOUTH_ASIAN_NAMES = `
   semolina: bansi rava, bansi rawa, bombay rava, bombay rawa, chiroti rava, chiroti rawa, coarse rawa
   semolina: fine rawa, roasted rava, roasted rawa, rulang, soji, sooji rava, suji, upma rava, upma rawa
   sesame oil: gingelly, gingelly oil, gingely oil, nallennai, tiloil
-  sesame seeds: blacktil, blacktill, ellu, gingelly seeds, nuvvulu, polishtil, safedtil, tilnatural, tilsafed
-  sesame seeds: tilseeds, whitetil, whitetill
+  sesame seeds: blacktil, ellu, gingelly seeds, nuvvulu, polishtil, safedtil, tilnatural, tilsafed, tilseeds
+  sesame seeds: whitetil
   shallots: cheriya ulli, chinna vengayam, madras onions, sambar onions, sambhar onions
   shortening: banaspati, vanaspati; shredded coconut: copra, khobra, khopra, kopra
   shrimp: chemmeen, chingri, jhinga, kolambi
@@ -268,15 +265,15 @@ const SOUTH_ASIAN_NAMES = `
   spice mix: shan qorma, shan quorma, shan tikka, subji masala, tikka masala, vangi bath masala, vangibath mix
   spice mix: vangibath powder; spinach: cheera, keerai, palakura, saag; squash: tinda
   star anise: badiyan, chakra phool, chakri phool, star phool
-  sugar: cheeni, khadi sakhar, khandsari, mishri, sakhar, sakkarai, sulphurless
+  sugar: cheeni, khadi sakhar, khandsari, mishri, sakhar, sakkarai
   sunflower oil: dhara sunflower, fortune rsfo, fortune sunflower, fortunerso, freedom rsfo, freedom sunflower
   sunflower oil: freedomrso, gemini rsfo, gemini sunflower, geminirso, gold drop, noor sunflower
   sunflower oil: priya sunflower, refined sunflower, ruchi sunflower, sundrop sunflower, sunlite oil
   sunflower oil: sunpure rsfo, sunpure sunflower, sunpurerso
   tamarind: amli, chinch, chintapandu, hunase, imli, imli slab, imly, puli, tamarind slab, tetul
   taro: arvi, chembu, colocasia, seppankizhangu
-  tea: 3roses, assam tea, ceylon tea, chaha, ctctea, dusttea, elaichi tea, green label tea, tea powder
-  tea: teadust; tomatoes: naattu thakkali, tamatar, tameta, thakkali
+  tea: assam tea, ceylon tea, chaha, ctctea, dusttea, elaichi tea, green label tea, tea powder, teadust
+  tomatoes: naattu thakkali, tamatar, tameta, thakkali
   toor dal: arhar, arhar dal, arhardal, kandi pappu, kandipappu, rahar dal, red gram, sambar paruppu
   toor dal: split pigeon peas, thogari bele, thoor daal, thoor dal, thoor dhal, thoordhall, thur dal
   toor dal: thuvara paruppu, thuvaram, thuvaram paruppu, togari bele, togari dal, toor, toor daal, toor dall
@@ -304,8 +301,7 @@ const SOUTH_ASIAN_NAMES = `
 
 const EAST_ASIAN_NAMES = `
   asian greens: aa choy, celtuce, chrysanthemum greens, crown daisy, komatsuna, minari, shungiku, ssukgat
-  asian greens: sweet potato leaves, tonghao
-  asian pears: fragrant pears, golden pears, shingo pears, singo pears, yapears
+  asian greens: sweet potato leaves, tonghao; asian pears: fragrant pears, shingo pears, singo pears, yapears
   bamboo shoots: bamboo slices, bamboo strips, bamboo tips, menma, takenoko
   bean sprouts: kongnamul, moyashi, soy sprouts, sukju
   beef: bulgogi, chadol, chadolbaegi, chuck eye roll, chuck flap, chuck roll, fatty beef roll, hot pot beef
@@ -320,11 +316,11 @@ const EAST_ASIAN_NAMES = `
   chicken: kampung chicken, silkie, silkie chicken, stewing chicken, thitga, yakitori
   chicken feet: chicken paws
   chili oil: fried chili crisp, layu, malaoil, peppercorn oil, prickly ash oil, rayu, sichuan pepper oil
-  chili oil: spicy chili crisp; chilies: cheongyang peppers, korean peppers, twist peppers
-  chinese sausages: lap chong; chinese yam: shanyao, yamaimo; choy sum: yu choy sum, yu choymue
+  chili oil: spicy chili crisp; chilies: cheongyang peppers, korean peppers; chinese sausages: lap chong
+  chinese yam: shanyao, yamaimo; choy sum: yu choy sum, yu choymue
   clams: asari, geoduck, manila clams, razor clams, surfclams; clementines: dekopon, hallabong, mikan
   coconut water: coconut juice; cookies: egg roll cookies, sachima, sachiman, sacima, yakgwa
-  corn syrup: malt syrup, maltose, mulyeot, oligo syrup, rice syrup; cucumber: dualeo, kyuri
+  corn syrup: mulyeot; cucumber: dualeo, kyuri
   curry roux: glico curry, golden curry, house curry, japanese curry, java curry, kokumaro curry, otgcurry
   curry roux: ottogi curry, torokeru curry, vermont curry; daikon: jeju radish, lobak, mooradish, muradish
   dark soy sauce: laochou, superior dark; dashi: dashinomoto, hondashi, mentsuyu, shiro dashi, tsuyu
@@ -349,8 +345,7 @@ const EAST_ASIAN_NAMES = `
   fishcakes: chikuwa, eomuk, hanpen, kamaboko, narutomaki, oden, odeng, otak otak, satsumaage
   flour: bao flour, dumpling flour, frying batter, frying mix, korean frying batter, korean frying mix
   flour: tempura batter, tempura mix, tempurako; fried tofu: atsuage, bean curd puffs, inariage, yubu
-  fruit: bayberry, wax apple, wax jambu, yangmei; furikake: ochazuke, yukari; gai lan: cai lan, gailon
-  garlic: garlic bolt, garlic sprouts, garlic stem
+  fruit: bayberry, wax apple, wax jambu, yangmei; furikake: yukari; gai lan: cai lan, gailon
   garlic chives: buchu, chive flower, flowering chives, nira, yellow chives
   glass noodles: bean thread noodles, cellophane noodles, dangmyun, harusame, japchae, longkou vermicelli
   glass noodles: lungkow vermicelli, mung bean vermicelli, starch noodles
@@ -370,8 +365,7 @@ const EAST_ASIAN_NAMES = `
   instant noodles: nongshim bowl, nongshim noodles, nongshim ramen, ottogi bowl, ottogi noodles, paldo bowl
   instant noodles: paldo noodles, paldo ramen, ramyon, samyang bowl, samyang noodles, samyang ramen
   instant noodles: sesame ramen, sesame ramyun, shin ramen, yeul ramen, yeul ramyun; jam: halaya, ube halaya
-  jello: aiyu jelly, coconut jelly, grass jelly, konjac jelly, lychee jelly, nata decoco
-  jujubes: daechu, red dates
+  jello: konjac jelly, lychee jelly, nata decoco; jujubes: daechu, red dates
   katsu sauce: bulldog sauce, bulldog tonkatsu, okonomi sauce, okonomiyaki sauce, takoyaki sauce
   kimchi: cabbage kimchi, chonggak, dongchimi, gimchi, kaktugi, kimchee, kkakdugi, matkimchi, napa kimchi
   kimchi: poggi, poggi kimchi, pogi kimchi, radish kimchi, yeolmu
@@ -386,8 +380,8 @@ const EAST_ASIAN_NAMES = `
   mirin: ajimirin, honteri, mirim; miso: akamiso, awase miso, dashi miso, koji miso, shinshu miso, shiro miso
   mochi: daifuku, dango, glutinous rice balls, sesame rice balls, sweet rice balls; mung beans: nokdu
   mustard greens: shelihon, xueli hong; napa cabbage: baechu, hakusai, siu choy, suichoy
-  noodles: chengdu noodles, dandan noodles, guksu, jjolmyeon, kalguksu, konjac, konnyaku, lamian
-  noodles: lanzhou noodles, mian, myeon, naengmyun, shanxi noodles, sliced noodles, yakisoba noodles
+  noodles: chengdu noodles, dandan noodles, guksu, jjolmyeon, kalguksu, lamian, lanzhou noodles, mian, myeon
+  noodles: naengmyun, shanxi noodles, yakisoba noodles
   nori: aonori, dried laver, green laver, laver, sushi nori, yakinori; octopus: tako; oolong tea: tieguanyin
   oyster mushrooms: eringi, eryngii, king oyster
   oyster sauce: lkk oyster, oyster fl, oyster flavored, oyster flavored sauce
@@ -401,8 +395,8 @@ const EAST_ASIAN_NAMES = `
   pickled mustard greens: yacai, zhacai
   pickled radish: chaipoh, danmuji, fukujinzuke, preserved radish, preserved turnip, salted radish
   pickled radish: salted turnip, ssammu, takuan, takuwan; pickles: rakkyo, tsukemono, umeboshi; ponzu: ajipon
-  pork: char siu, charsiu, jokbal, kurobuta, moksal, pork blood, pork ear, pork floss, pork front feet
-  pork: pork hind feet, pork snout, pork soft bone, porkmaw, porksung, thitheo
+  pork: char siu, charsiu, jokbal, kurobuta, moksal, pork blood, pork floss, pork front feet, pork hind feet
+  pork: pork snout, pork soft bone, porkmaw, porksung, thitheo
   pork belly: bachi, baroi, chashu, ogyeopsal, samgyupsal; potato starch: katakuriko
   prawn crackers: saewookkang
   ready meal: beef bento, chicken bento, donburi, eel bento, pork bento, salmon bento
@@ -419,15 +413,15 @@ const EAST_ASIAN_NAMES = `
   schnitzel: donkatsu, tonkatsu; seafood: abalone, jellyfish, sea cucumber, whelk
   seitan: kaofu, wheat gluten balls; sesame oil: perilla oil
   shaoxing wine: huadiao, huatiao, michiu, rice cooking wine, shaohsing, shaoxing
-  shichimi togarashi: ichimi, nanami, shichimi; shimeji mushrooms: bunapi, bunashimeji, crab mushrooms
+  shichimi togarashi: ichimi, nanami, shichimi; shimeji mushrooms: bunapi, bunashimeji
   shiso: kkaennip, ooba, perilla, sesame leaves
   short ribs: beef finger meat, beef galbi, beef kalbi, finger meat, flanken, galbi, kalbi, la galbi, la kalbi
   short ribs: rib finger meat; shrimp: ebi, head on prawn, white prawn
   sichuan peppercorns: huajiao, prickly ash, sansho
   silken tofu: kinugoshi, soon dubu, soon tofu kit, soondubu, sundubu, sundubu tofu kit
   snack cakes: pineapple cake; soup mix: giavi, pho broth base, pho soup base
-  soy sauce: ganjang, gukganjang, jinganjang, mushroom soy, seasoned soy, soup soy, steamed fish soy
-  soy sauce: superior soy, yangjo ganjang
+  soy sauce: ganjang, gukganjang, jinganjang, mushroom soy, seasoned soy, steamed fish soy, superior soy
+  soy sauce: yangjo ganjang
   soybean paste: cheehou, chuhou, chunjang, daenjang, deonjang, dwenjang, fermented bean paste
   soybean paste: fermented bean sauce, ground bean paste, samjang, sweet bean paste, tianmianjiang
   soybean paste: yellow bean paste, yellow bean sauce; spice mix: afritada, caldereta, karekare
@@ -529,8 +523,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   mushrooms: cendawan, jamur; mussels: tahong; mutton: kambing
   napa cabbage: kobis cina, kobis panjang, pechay baguio, sawi putih
   noodles: kuning mee, mee, mie, pan mee, yeemee, yellow mee; nuts: buah keras, candlenuts, kemiri
-  okra: bendi, kacang bendi
-  onions: bawang, bawang besar, bawang bombai, bawang bombay, bawang holland, sibuyas
+  okra: bendi, kacang bendi; onions: bawang besar, bawang bombai, bawang bombay, bawang holland, sibuyas
   oranges: dalandan, jeruk; oyster sauce: saostiram, saustiram, sostiram
   palm sugar: gula aren, gula jawa, gula melaka, gula merah; pandan leaves: daun pandan, ladua
   papaya: betik, pepaya; pasta sauce: filipino style spaghetti sauce, sweet style spaghetti sauce
@@ -567,7 +560,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   sticky rice: beras ketan, beras pulut, gaonep, ketan, malagkit, pulut; stock: kaldu, pati ayam
   stock cubes: kiub, knorr beef cubes, knorr chicken cubes, knorr pork cubes, knorr shrimp cubes
   stock cubes: knorr vegetable cubes, maggi beef cubes, maggi chicken cubes, maggi pork cubes
-  stock cubes: maggi shrimp cubes, maggi vegetable cubes, pork cubes, shrimp cubes
+  stock cubes: maggi shrimp cubes, maggi vegetable cubes
   sugar: asukal, coarse sugar, gula, gula halus, gula kasar, gula pasir, gula prai, gula putih, refined sugar
   sugar: washed sugar; sweet potatoes: kamote, keledek, ubijalar; tamarind: asam jawa, assam jawa, sampalok
   tapioca starch: botnang, tapioka, tepung tapioka, tepungubi; taro: gabi, keladi, talas
@@ -578,7 +571,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   vegetables: winged beans
   vinegar: cane vinegar, coconut vinegar, cuka, sinamak, spiced vinegar, suka, sukang; water: air putih
   water spinach: kangkung, morning glory, raumuong; watermelon: pakwan, semangka, tembikai
-  white pepper: lada putih; yeast: ragiinstan; yogurt drink: cultured drink, cultured milk
+  white pepper: lada putih; yeast: ragiinstan; yogurt drink: cultured drink
 `;
 
 const MIDDLE_EASTERN_NAMES = `
@@ -662,11 +655,10 @@ const LATIN_AMERICAN_NAMES = `
   plantains: maduros, platanomacho, platanomaduro, platanoverde, tostones
   pork: adobada, alpastor, espinazo, pigtail, salted tails; pork chops: chuletas; pork ribs: costillas
   pork shoulder: pernil; pumpkin: auyama, zapallo; queso fresco: queso casero, queso ranchero
-  radishes: rabano; raisin bread: easter bun, spice bun, spiced bun
-  refried beans: frijoles refritos, refritos; ricotta: requeson; salami: salchichon
-  salt cod: bacalao, bacalhau, salted pollock, saltfish; shrimp: camarones
-  skirt steak: arrachera, entrana, ranchera; snapper: huachinango, pargo; soup mix: cock soup
-  sour cream: crema, crema centroamericana, crema hondurena; soursop: guanabana
+  radishes: rabano; raisin bread: easter bun, spice bun; refried beans: frijoles refritos, refritos
+  ricotta: requeson; salami: salchichon; salt cod: bacalao, bacalhau, salted pollock, saltfish
+  shrimp: camarones; skirt steak: arrachera, entrana, ranchera; snapper: huachinango, pargo
+  soup mix: cock soup; sour cream: crema, crema centroamericana, crema hondurena; soursop: guanabana
   steak: aguayon, bistec, bistek, cecina, churrasco, palomilla; stock: caldo de pollo, consome
   sweet potatoes: ngwaci; tapioca starch: polvilho; taro: amadumbe, cocoyam, dasheen, malanga, nduma, yautia
   tilapia: mojarra; tripe: matumbo, menudo, mogodu, mondongo, pancita, shaki
@@ -722,5 +714,12 @@ const AFRICAN_NAMES = `
  * Words that also abbreviate an English word are joined to their neighbor ("tomyum"), and match with or without the space.
  */
 export const REGIONAL_NAMES = parseFoodTable(
-  [SOUTH_ASIAN_NAMES, EAST_ASIAN_NAMES, SOUTHEAST_ASIAN_NAMES, MIDDLE_EASTERN_NAMES, LATIN_AMERICAN_NAMES, AFRICAN_NAMES].join(''),
+  [
+    SOUTH_ASIAN_NAMES,
+    EAST_ASIAN_NAMES,
+    SOUTHEAST_ASIAN_NAMES,
+    MIDDLE_EASTERN_NAMES,
+    LATIN_AMERICAN_NAMES,
+    AFRICAN_NAMES,
+  ].join(''),
 );
