@@ -27,6 +27,13 @@ test('each parent is the name of another food', () => {
   expect(listNames(orphans)).toEqual([]);
 });
 
+test('no food is its own ancestor', () => {
+  const isCyclic = (food, descendants = []) =>
+    descendants.includes(food) ||
+    (food.parent !== null && isCyclic(foodsByName.get(food.parent), [...descendants, food]));
+  expect(listNames(FOODS.filter((food) => isCyclic(food)))).toEqual([]);
+});
+
 test('each meat and seafood, other than an imitation, contains meat or fish', () => {
   const unmarkedFoods = FOODS.filter(
     (food) =>

@@ -59,6 +59,7 @@ export const FROZEN = [
       ['chow mein, lo mein', { icon: '🍜', parent: 'ready meal' }],
       ['biryani', { icon: '🍜', parent: 'ready meal' }],
       ['paella', { icon: '🍜', parent: 'ready meal' }],
+      ['jambalaya', { icon: '🍚', parent: 'ready meal' }],
       ['pad thai', { icon: '🍜', parent: 'ready meal' }],
       ['orange chicken', { icon: '🍱', parent: 'ready meal' }],
       ['bangers and mash, sausage and mash', { icon: '🍱', parent: 'ready meal' }],
@@ -96,6 +97,7 @@ export const FROZEN = [
       ['spanakopita', { icon: '🥟' }],
       ['pierogi, perogies', { icon: '🥟', parent: 'dumplings' }],
       ['falafel', { icon: '🧆', piece: 17, contains: ['gluten'] }],
+      ['hush puppies', { icon: '🧆', contains: ['gluten', 'dairy', 'egg'] }],
       ['fritters, corn fritters', { icon: '🥞' }],
       ['nut roast', { icon: '🥜', contains: ['gluten', 'dairy', 'egg'] }],
       [

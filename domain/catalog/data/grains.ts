@@ -123,7 +123,8 @@ export const GRAINS = [
     ['semolina, sooji, rava, cream of wheat, farina', { density: 0.7, contains: ['gluten'] }],
     ['poha, flattened rice', { density: 0.7, contains: [] }],
     ['puffed rice, murmura', { density: 0.1, contains: [] }],
-    ['wheat germ, wheat bran, oat bran', { storage: 'wholeGrain', density: 0.4, contains: ['gluten'] }],
+    ['wheat germ, wheat bran', { storage: 'wholeGrain', density: 0.4, contains: ['gluten'] }],
+    ['oat bran', { storage: 'wholeGrain', density: 0.4, contains: ['gluten'] }],
     'tapioca, tapioca pearls',
     'sago, sabudana',
     [

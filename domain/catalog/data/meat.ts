@@ -3,7 +3,15 @@ import { defineFoods } from './defineFoods';
 export const MEAT = [
   ...defineFoods(
     { category: 'meat', storage: 'poultry', unit: 'g', icon: '🍗', density: 0.6, contains: ['meat'] },
-    ['chicken', 'turkey', 'duck', ['cornish hens, poussin', { unit: 'pcs', piece: 600 }]],
+    [
+      'chicken',
+      'turkey',
+      'duck',
+      ['cornish hens, poussin', { unit: 'pcs', piece: 600 }],
+      ['goose', { unit: 'pcs', piece: 4500 }],
+      ['pheasant', { unit: 'pcs', piece: 800 }],
+      ['quail', { unit: 'pcs', piece: 120 }],
+    ],
   ),
   ...defineFoods(
     {
@@ -122,7 +130,7 @@ export const MEAT = [
       ['short ribs, beef short ribs, beef ribs', { icon: '🍖', piece: 200 }],
       ['oxtail', { icon: '🍖' }],
       ['beef shank, beef shin, osso buco', { icon: '🍖', parent: 'beef' }],
-      ['soup bones, beef bones, marrow bones', { icon: '🍖' }],
+      ['soup bones, beef bones, marrow bones, bone marrow', { icon: '🍖' }],
     ],
   ),
   ...defineFoods(
@@ -206,7 +214,7 @@ export const MEAT = [
       ['turkey bacon', { piece: 15, parent: 'bacon' }],
       'pancetta, lardons, bacon lardons',
       'guanciale',
-      ['gammon, gammon steaks', { icon: '🍖', parent: 'ham' }],
+      ['gammon, gammon steaks', { icon: '🍖' }],
       ['ham hock, pork hock', { icon: '🍖', piece: 700 }],
       ['haggis', { icon: 'sausage', contains: ['meat', 'gluten'] }],
       ['black pudding, blood sausage', { icon: 'sausage', contains: ['meat', 'gluten'] }],

@@ -190,6 +190,16 @@ describe.each([
   ['an abbreviation that looks like a plural', { 'ZRBLO RAIS': 'Raisins' }],
   ['a sandwich after its filling', { 'HAM SANDWICH': 'Sandwich' }],
   ['a misreading that also resembles a rare word', { 'ZRBLO HANDAR': 'Mandarins' }],
+  [
+    "a supermarket's product line",
+    {
+      'DAIRYLEA DUNKERS': 'Cheese snacks',
+      'HEINZ BEANZ': 'Baked beans',
+      PERLENBACHER: 'Beer',
+      'SARG ULTRA THIN': 'Cheese',
+      'TATTIE SCONES': 'Potato scones',
+    },
+  ],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });

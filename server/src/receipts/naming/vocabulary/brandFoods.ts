@@ -110,12 +110,12 @@ export const BRAND_FOODS = parseFoodTable(`
   cheese: alouette, amooza, apetina, applewood cheese, athenos, babybel, balderson, beechers, bega, belgioioso
   cheese: bellavitano, borden singles, bothwell, boursin, cacique, calvita, castello, castello blue, cath city
   cheese: cathedral, cathedral city, cheer, cheestrings, cracker barrel cheese, cracker cuts, crkr brl
-  cheese: crystal farms, dairylea, davidstow, dodoni, dubliner, frigo, galbani, heluva cheese, ilchester
-  cheese: ile de france, ivanhoe, kapiti, kaukauna, kerrygold cheese, king island, la vache, laughing cow
-  cheese: leerdammer, lemnos, lghng cow, mainland cheese, mersey valley, mini babybel, oka cheese
-  cheese: perfect italiano, pilgrims choice, polly o, port salut, puhoi, rolling meadow, rondele, saint agur
-  cheese: sarg, sargento, sartori, seriously strong, snowdonia, south cape, srgnt, stella cheese
-  cheese: tasmanian heritage, tre stelle, velveeta loaf
+  cheese: crystal farms, dairylea, davidstow, dodoni, drunken goat, dubliner, frigo, galbani, heluva cheese
+  cheese: humboldt fog, ilchester, ile de france, ivanhoe, kapiti, kaukauna, kerrygold cheese, king island
+  cheese: la vache, laughing cow, leerdammer, lemnos, lghng cow, mainland cheese, mersey valley, mini babybel
+  cheese: oka cheese, perfect italiano, pilgrims choice, polly o, port salut, puhoi, rolling meadow, rondele
+  cheese: saint agur, saint andre, sarg, sargento, sartori, seriously strong, snowdonia, south cape, srgnt
+  cheese: stella cheese, tasmanian heritage, tre stelle, velveeta loaf
   cheese crackers: cheddar bunnies, cheez it, cheeze it, goldfish, mini cheddars, moon cheese, parm crisps
   cheese crackers: penguin crackers, whisps
   cheese puffs: andy capp, bamba, burger rings, cheesy puffs, cheez balls, cheez doodles, cheezels, cheezies
@@ -352,7 +352,7 @@ export const BRAND_FOODS = parseFoodTable(`
   olive oil: calif olive ranch, california olive ranch, carbonell, cobram, graza, la espanola, partanna
   olive oil: pompeian, red island, squeaky gate, terra delyssa; omelette: just crack an egg
   orange juice: fl natural, fla nat, floridas natural, simply orange, trop prem, trop pure, tropicana, trpcna
-  orange juice: uncle matts; pancake mix: hungry jack, kodiak, krusteaz
+  orange juice: uncle matts; orange liqueur: grand marnier; pancake mix: hungry jack, kodiak, krusteaz
   pancake syrup: log cabin, mrs butterworths
   pasta: american beauty, anthonys pasta, banza, barilla, catelli, creamette, de cecco, diamond pasta, divella
   pasta: fattis monis, garofalo, granoro, guzzardi, la doria, la molisana, muellers, prince pasta, ronzoni
@@ -431,8 +431,8 @@ export const BRAND_FOODS = parseFoodTable(`
   sandwich cookies: twist shout; sandwich thins: warbs thins, warburtons thins; sardines: king oscar
   sausages: banquet brown, british bangers, brown n serve, jmdn, jolly hog, jones dairy, odoms
   sausages: peppercorn sausages, porkinsons, powters, purnells, swaggertys, tennessee pride
-  shortening: cookeen, copha, kremelta, trex; sloppy joe sauce: manwich
-  smoked sausage: conecuh, kiolbassa, lil smokies, litl smokies, roger wood, zummos
+  sherry: croft original, harveys bristol; shortening: cookeen, copha, kremelta, trex
+  sloppy joe sauce: manwich; smoked sausage: conecuh, kiolbassa, lil smokies, litl smokies, roger wood, zummos
   snack bars: brunch bar, k time, kind dark, kind minis, kind nut, kind thins, lcms, one square meal
   snack bars: rice krispie treats, rice krispies squares, rice krispies treats, special k bar, walks into
   snack cakes: ah caramel, angel cake slices, balconi, barny, choco pie, chocodiles, cloud cakes

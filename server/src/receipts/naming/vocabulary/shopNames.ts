@@ -55,6 +55,7 @@ export const SHOP_NAMES = parseFoodTable(`
   breakfast sausages: breakfast links, breakfast patties; broccoli: broccoli florets
   brownie mix: fudge brownie mix; brussels sprouts: brussels
   burger buns: brioche burger, hamburger rolls, sandwich buns, seeded buns, sesame buns
+  burger sauce: boom boom sauce, secret sauce, special sauce, yum yum sauce
   burgers: angus patties, beef quarter pounders, cheeseburger, chuck patties, grill steaks
   burgers: ground beef patties, ground chuck patties, quarter pounders, sirloin patties, sliders beef
   burgers: smash burgers, wagyu patties
@@ -63,11 +64,11 @@ export const SHOP_NAMES = parseFoodTable(`
   cabbage: beijing cabbage, drumhead, flat cabbage, round cabbage, sugarloaf, taiwan cabbage, york cabbage
   cake: angel food, angel slices, bakewell, banana cake, bar cake, bara brith, barmbrack, battenberg
   cake: black forest cake, bundt, butter cake, buttercream cake, caterpillar cake, celebration cake
-  cake: cherry bakewells, chocolate log, coffee walnut, creme cake, date squares, dessert shells, fudge cake
-  cake: gateau, genoa cake, ginger cake, lava cake, layer cake, lemon drizzle, lemon slices, loaf cake
-  cake: marble cake, mud cake, nanaimo bar, parkin, party cake, photo cake, red velvet, rocky road bites
-  cake: sheet cake, shortcake cups, strawberry shortcake, swiss gateau, tea loaf, tray bake, tres leches
-  cake: tuxedo cake, yule log; cake mix: super moist
+  cake: cherry bakewells, chocolate log, chocolate torte, coffee walnut, creme cake, date squares
+  cake: dessert shells, fudge cake, gateau, genoa cake, ginger cake, hedgehog slice, lava cake, layer cake
+  cake: lemon drizzle, lemon slices, loaf cake, marble cake, mud cake, nanaimo bar, parkin, party cake
+  cake: photo cake, red velvet, rocky road bites, sheet cake, shortcake cups, strawberry shortcake
+  cake: swiss gateau, tea loaf, tray bake, tres leches, tuxedo cake, yule log; cake mix: super moist
   candy: barley sugar, bulk candy, bulk confectionery, butterscotch discs, candy sticks, chocolate limes
   candy: circus peanuts, coconut ice, dinosaur lollies, fizzy belts, fizzy cola bottles, fizzy laces
   candy: fizzy sweets, flying saucers, foam bananas, fruit bonbons, fruit drops, gum drops, hard candy
@@ -99,7 +100,7 @@ export const SHOP_NAMES = parseFoodTable(`
   cheese: cheese bar, cheese blend, cheese cubes, cheese platter, cheese tray, fancy shredded, finely shredded
   cheese: four cheese blend, italian blend, italian blend cheese, pizza blend, pizza cheese, quesadilla cheese
   cheese: queso quesadilla, shredded blend, three cheese blend; cheese puffs: cheese nibbles, protein puffs
-  cheesecake: bavarian
+  cheese spread: port wine cheese, pub cheese; cheesecake: bavarian
   cherry tomatoes: baby plum, baby roma tomatoes, cherry vine tomatoes, cherubs, constellation tomatoes
   cherry tomatoes: flavor bombs, medley tomatoes, mini roma tomatoes, perino, piccolo tomatoes, rosa tomatoes
   cherry tomatoes: snacking tomatoes, sugar bombs, sugar plum tomatoes, sugardrop, sunburst tomatoes
@@ -142,6 +143,8 @@ export const SHOP_NAMES = parseFoodTable(`
   clams: cherrystones, littlenecks, pipis
   clementines: easy peel citrus, easy peel oranges, honey murcott, lukan, murcott, naartjies, orri, ponkan
   clementines: soft citrus, sumo citrus, sweetclems, tangors
+  cocktail mixer: daiquiri mix, mojito mix, pina colada mix, sour mix
+  cocktail sauce: marie rose, seafood sauce
   coffee: arabica beans, breakfast blend, caffe verona, classic roast, colombian roast, colombian supremo
   coffee: dark roast, donut blend, espresso roast, filter coffee, french roast, gold blend, ground roast
   coffee: house blend, italian roast, kona blend, kopi, light roast, medium roast, morning blend, pike place
@@ -172,7 +175,7 @@ export const SHOP_NAMES = parseFoodTable(`
   cordial: summer fruits squash, tropical squash
   corn: bicolor corn, cobettes, corn cobettes, corn ears, mealies, white corn, yellow corn
   cornbread mix: corn muffin mix, jiffy corn muffin; corned beef: corned silverside
-  cornflakes: corn flake cereal; cornstarch: argo starch
+  cornflakes: corn flake cereal; cornish hens: game hens; cornstarch: argo starch
   crab: blue crab, crab claws, crab clusters, king crab, mud crab, snow crab
   crackers: arnotts shapes, biscuits for cheese, brioche toasts, butter puffs, buttery rounds
   crackers: cheese savouries, cheese thins, cornbread crisps, cracker assortment, cracker selection, crostini
@@ -251,8 +254,8 @@ export const SHOP_NAMES = parseFoodTable(`
   granola: granola cereal
   granola bars: baked oat bars, chewy bars, chewy dipped, chewy granola, crunchy bars, dipped bars
   granola bars: dipped granola, fruit bars, fruit grain bars, oat slices, oaty bars, sweet salty bars
-  grapes: candy snaps, cotton candy grapes, flame grapes, grapes selection, kyoho, shine muscat
-  gravy: poutine sauce; green apples: granny
+  grapes: candy snaps, cotton candy grapes, flame grapes, grapes selection, gum drop grapes, kyoho
+  grapes: shine muscat; gravy: demi glace, gravy browning, poutine sauce; green apples: granny
   green beans: beans round, bobby beans, french cut beans, haricots verts, sliced beans, stringless beans
   green beans: trimmed beans; green bell peppers: green sweet peppers
   green onions: bunch onions, bunching onions, negi, shallots bunch, spring eschallot, spring onion bunch
@@ -349,9 +352,9 @@ export const SHOP_NAMES = parseFoodTable(`
   orange juice: orange some pulp, orange with bits, squeezed orange; oranges: juice oranges
   pain au chocolat: pain au chocolate; pancake mix: complete pancake, pancake shake, pancake shaker
   pancake syrup: lite syrup, original syrup, table syrup; parmesan: parmesan reggiano, parmigiano
-  pasta: cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills, pasta spirals
-  pasta: pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
-  pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
+  pasta: acini di pepe, cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills
+  pasta: pasta spirals, pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
+  pasta: wagon wheel pasta; pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
   pasta sauce: amatriciana, arrabbiata, blush sauce, bolognese pasta sauce, chunky garden, four cheese sauce
   pasta sauce: garden combo, homepride pasta bake, lasagna sauce, meat flavored sauce, mushroom pasta sauce
   pasta sauce: napoletana, pasta bake sauce, pomodoro sauce, puttanesca, ragu sauce, roasted garlic sauce
@@ -362,8 +365,9 @@ export const SHOP_NAMES = parseFoodTable(`
   pastries: cheese onion rolls, cheese straws pastry, chocolate twist, cream horns, cream slices
   pastries: croissant almond, custard danish, eccles, elephant ears, fruit lattice, kolaches, kouign amann
   pastries: kringle, maple pecan plait, palmiers, pecan plait, raspberry crown, scrolls, sfogliatelle
-  pastries: vanilla crown; peanut butter: peanut butter spread; pears: beurre bosc
-  pepperoni: pepperoni minis, pepperoni slices, turkey pepperoni; pickled ginger: sushi ginger
+  pastries: vanilla crown; peaches: donut peaches, saturn peaches; peanut butter: peanut butter spread
+  pears: beurre bosc; pepperoni: pepperoni minis, pepperoni slices, turkey pepperoni
+  pickled ginger: sushi ginger
   pickles: baby dill, bread butter chips, burger pickles, dill chips, dill pickle spears, dill slices
   pickles: dill spears, dill stackers, dills, garlic dill, gherkins sliced, hamburger dill, kosher dill
   pickles: pickle spears, polish dill, sandwich stackers, sweet gherkins, whole dill, yum yum pickles
@@ -471,15 +475,16 @@ export const SHOP_NAMES = parseFoodTable(`
   seafood mix: marinara mix, seafood marinara, seafood medley, seafood selection
   seaweed snacks: crispy seaweed, roasted laver, seasoned laver; sesame oil: pure sesame
   shallots: echalion, eschalots
-  shrimp: banana prawns, cocktail shrimp, easy peel shrimp, headless shrimp, prawn cutlets, shrimp ring
-  shrimp: vannamei; silken tofu: egg tofu, japanese tofu, smooth tofu, soon tofu
+  shrimp: argentine red, banana prawns, cocktail shrimp, easy peel shrimp, headless shrimp, key west pink
+  shrimp: prawn cutlets, shrimp ring, vannamei; silken tofu: egg tofu, japanese tofu, smooth tofu, soon tofu
   sirloin steak: ny strip, strip loin; skim milk: calci trim, nonfat milk, trim milk
-  skirt steak: flap meat, flap steak; smoked salmon: gravadlax, gravlax, hot smoked salmon, nova salmon
+  skirt steak: flap meat, flap steak; sloppy joe sauce: sloppy joe
+  smoked salmon: gravadlax, gravlax, hot smoked salmon, nova salmon
   smoked sausage: beef smoked sausage, cabanossi sausage, garlic sausage, kabana, kolbassa, little smokies
   smoked sausage: polish kielbasa, rookworst, turkey kielbasa; snack bars: bar, chewy bar
   snack cakes: cake slices, creme pies, cupcakes creme, fairy cakes, mini rolls chocolate, nutty bars
   snack cakes: oatmeal cream, oatmeal creme, swiss cake rolls, viennese fingers
-  snack mix: boondi, chakri, chivda, gathiya, murukku, sev
+  snack mix: boondi, cajun mix, chakri, chivda, gathiya, murukku, oriental mix, sev
   soda: american dry, birch beer, bitter lemon, cherryade, creaming soda, diet orange, dry ginger
   soda: elderflower presse, fizzy orange, italian soda, lemon lime bitters, orange crush, orangeade
   soda: prebiotic soda, sarsaparilla, shandy, soda pop, sparkling orange; soda bread: brown soda, soda farls
@@ -492,7 +497,7 @@ export const SHOP_NAMES = parseFoodTable(`
   sparkling water: infused water, mineral water sparkling, sparkling beverage; sparkling wine: brut
   spice mix: complete seasoning, greek seasoning, season all, seasoning mix, seasoning salute
   spinach: palak, spinach salad; split peas: chana daal, matar dal, vatana
-  squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri
+  squash: calabaza, carnival squash, gem squash, hubbard squash, red kuri, sweet dumpling squash
   steak: bbq steak, beef flat iron, beef medallions, beef minute, beef schnitzel, beef sizzle, bistro steak
   steak: blade steak, cap steak, carne asada, chuck eye, chuck tender, club steak, coulotte, delmonico
   steak: denver steak, eye steak, flat iron, frying steak, hanger steak, minute steak, oyster blade
@@ -539,6 +544,7 @@ export const SHOP_NAMES = parseFoodTable(`
   vienna sausages: armour vienna; vine tomatoes: cluster tomatoes, tov
   waffles: belgian waffles, liege waffles, toaster waffles
   watermelon: personal melon, seedless melon, water melon; wheat biscuits: wheat bisks
+  whiskey: blended canadian, blended scotch, kentucky straight, single malt
   white bread: classic white bread, pain blanc, sandwich white, sliced pan, soft white bread, supersoft white
   white bread: toastie pan, toastie white, white bloomer, white loaf, white pan, white sandwich loaf
   white bread: white sliced loaf, white tin, white toast
