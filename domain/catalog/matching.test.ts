@@ -31,6 +31,7 @@ describe('isIngredientMatch', () => {
     ['a kind that is not interchangeable', 'cheddar', 'feta'],
     ['a sweetened kind for the plain food', 'strawberry yogurt', 'yogurt'],
     ['a cut of another animal', 'lamb ribs', 'pork ribs'],
+    ['the general food for a kind with no substitute', 'rice', 'sticky rice'],
     ['a listed kind for an unlisted one', 'cheddar', 'taleggio cheese'],
     ['another unlisted flavor', 'peach jam', 'fig jam'],
     ['an unlisted flavor for a listed one', 'peach jam', 'strawberry jam'],

@@ -122,9 +122,9 @@ export const DAIRY = [
     [
       'cheese',
       ['vegan cheese, dairy-free cheese, plant-based cheese', { storage: 'processedCheese', contains: [] }],
-      ['paneer', { storage: 'softCheese', density: 0.6, parent: 'cheese' }],
+      ['paneer', { storage: 'softCheese', density: 0.6 }],
       ['khoya, mawa', { storage: 'softCheese' }],
-      ['halloumi, haloumi, halloumi cheese', { density: 0.6, parent: 'cheese' }],
+      ['halloumi, haloumi, halloumi cheese', { density: 0.6 }],
     ],
   ),
   ...defineFoods(

@@ -97,7 +97,7 @@ export const GRAINS = [
     ['brown rice', { storage: 'dryGoods', parent: 'rice' }],
     ['arborio rice, arborio, risotto rice, carnaroli rice', { parent: 'rice' }],
     ['sushi rice, short-grain rice', { parent: 'rice' }],
-    ['sticky rice, glutinous rice, sweet rice', { parent: 'rice' }],
+    'sticky rice, glutinous rice, sweet rice',
     ['paella rice, bomba rice', { parent: 'rice' }],
     ['pudding rice', { parent: 'rice' }],
     ['wild rice', { density: 0.68 }],
