@@ -200,6 +200,10 @@ describe.each([
       'TATTIE SCONES': 'Potato scones',
     },
   ],
+  ['the start of a word among looser abbreviations', { 'CHICKEN BRE': 'Chicken breasts' }],
+  ['a cut-off word that fits an everyday and a rare food', { 'GRND B': 'Ground beef' }],
+  ['a long start that also resembles a frequent word', { NECTARI: 'Nectarines' }],
+  ['a misread irregular plural', { 'CURLY FPIES': 'Curly fries' }],
 ])('with %s', (_, namesByDescription) => {
   test.each(Object.entries(namesByDescription))('names "%s" as "%s"', (description, name) => {
     expect(identify(description)).toMatchObject({ name, isFood: true });

@@ -23,11 +23,15 @@ function listFrequentWords(words: readonly string[]): string[] {
 }
 
 /**
- * Returns the likeliest of the `words` that `printed` fits. A frequent word is likelier than a rare one
- * ("BROCCL" is broccoli, not broccolini), and then an abbreviation likelier than a misreading.
+ * Returns the likeliest of the `words` that `printed` fits. A long start decides ("NECTARI"). Else a frequent
+ * word is likelier than a rare one ("BROCCL" is broccoli, not broccolini), and then an abbreviation likelier
+ * than a misreading.
  */
 export function selectLikelyWords(printed: string, words: readonly string[]): string[] {
-  const frequentWords = listFrequentWords(words);
+  const completions = words.filter(
+    (word) => printed.length >= MIN_DISTINCTIVE_LENGTH && word.startsWith(printed),
+  );
+  const frequentWords = listFrequentWords(completions.length > 0 ? completions : words);
   const abbreviatedWords = frequentWords.filter((word) => isAbbreviation(singularize(printed), word));
   return abbreviatedWords.length > 0 ? abbreviatedWords : frequentWords;
 }

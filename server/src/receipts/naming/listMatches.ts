@@ -24,8 +24,8 @@ const WORD_ORDER_BONUS = 0.01;
 const PLURAL_NOUN_BONUS = 0.015;
 /** Settles a tie in favor of a name with more product forms: "CHIPS CORN TORTILLA" are tortilla chips. */
 const PRODUCT_FORM_BONUS = 0.02;
-/** Settles a tie in favor of a word whose consonants are all printed: "GRND CMN" is cumin, not cinnamon. */
-const SKELETON_BONUS = 0.005;
+/** Favors a word's start or all its consonants: "CHICKEN BRE" is no burger, and "GRND CMN" no cinnamon. */
+const REGULAR_ABBREVIATION_BONUS = 0.03;
 /** Settles a tie in favor of a name whose words are adjacent. */
 const GAP_COST = 0.001;
 /** Outweighs a product form: "CAKE ENERGY BAR" is no cake bar. */
@@ -81,10 +81,12 @@ function countProductForms({ name, words }: Term, hasPluralNoun: boolean): numbe
   return lacksPlural ? 0 : words.filter((word) => PRODUCT_FORMS.has(word)).length;
 }
 
-const countSkeletons = ({ words }: Term, tokens: readonly Token[]): number =>
+const countRegularAbbreviations = ({ words }: Term, tokens: readonly Token[]): number =>
   tokens.filter(({ printed, readings }, index) => {
     const word = words[index] ?? '';
-    return readings.get(word) === SCORES.weak && isConsonantSkeleton(printed, word);
+    return (
+      readings.get(word) === SCORES.weak && (word.startsWith(printed) || isConsonantSkeleton(printed, word))
+    );
   }).length;
 
 /** A name reaches across no other food but the flavor of a product form: "ALMOND VANILLA MILK". */
@@ -133,7 +135,7 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
     (hasPluralNoun ? PLURAL_NOUN_BONUS : 0) +
     Math.max(...indexes) * END_INDEX_BONUS +
     countProductForms(term, hasPluralNoun) * PRODUCT_FORM_BONUS +
-    countSkeletons(term, matchedTokens) * SKELETON_BONUS -
+    countRegularAbbreviations(term, matchedTokens) * REGULAR_ABBREVIATION_BONUS -
     gapTokens.reduce((sum, token) => sum + (isSignificant(token) ? SIGNIFICANT_GAP_COST : GAP_COST), 0);
   const score = scores.reduce((sum, value) => sum + value, bonus);
   return { term, tokens: matchedTokens, score };

@@ -27,6 +27,10 @@ function findMisreadWord(printed: string, maxErrorKinds: number): string | undef
   );
 }
 
+/** Returns the irregular plural that `printed` spells with one misread letter: "FPIES". */
+const findMisreadPlural = (printed: string): string | undefined =>
+  printed.endsWith('es') ? listCorrections(printed).find(isWholeWord) : undefined;
+
 /** Returns the food whose start is `printed` with one kind of misread letter: "CUCUHB". */
 function findCutOffFood(printed: string): string | undefined {
   if (printed.length < MIN_LONG_WORD_LENGTH) return undefined;
@@ -75,7 +79,11 @@ export function repairWord(printed: string): string {
     }
   }
   return (
-    findCutOffFood(printed) ?? findMisreadAbbreviation(printed) ?? findAbbreviationWithin(printed) ?? printed
+    findMisreadPlural(printed) ??
+    findCutOffFood(printed) ??
+    findMisreadAbbreviation(printed) ??
+    findAbbreviationWithin(printed) ??
+    printed
   );
 }
 

@@ -1,4 +1,4 @@
-import { findExactFood, PORTION_WORDS } from '../../../../domain';
+import { EVERYDAY_FOOD_NAMES, findExactFood, PORTION_WORDS } from '../../../../domain';
 import { isDictionaryWord } from './dictionary';
 import { listHeadTokens } from './headNoun';
 import { isDescendant } from './isDescendant';
@@ -104,13 +104,16 @@ function enclosesOtherName(match: Match, matches: readonly Match[], tokens: read
   );
 }
 
-/** Returns the best of `matches`. If two foods tie, returns the name that both extend: "RICE" for "RICE C". */
+/**
+ * Returns the best of `matches`. If two foods tie, returns the everyday one ("GRND B" is beef), else the name that
+ * both extend: "RICE" for "RICE C".
+ */
 function findUnrivaledMatch([best, ...others]: readonly Match[]): Match | undefined {
   if (!best || isSpelledOut(best)) return best;
-  const hasRival = others.some(
-    ({ score, term }) => score === best.score && term.foodName !== best.term.foodName,
-  );
-  if (!hasRival) return best;
+  const tiedMatches = [best, ...others].filter(({ score }) => score === best.score);
+  const everydayMatches = tiedMatches.filter(({ term }) => EVERYDAY_FOOD_NAMES.includes(term.foodName));
+  const likelyMatches = everydayMatches.length > 0 ? everydayMatches : tiedMatches;
+  if (new Set(likelyMatches.map(({ term }) => term.foodName)).size === 1) return likelyMatches[0];
   return others.find(
     (match) => isSpelledOut(match) && match.tokens.every((token) => best.tokens.includes(token)),
   );
