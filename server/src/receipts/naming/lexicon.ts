@@ -30,6 +30,7 @@ export interface Term {
   /** The name that the phrases for one food share. */
   foodName: string;
   words: string[];
+  isRegional?: boolean;
 }
 
 export type TermIndex = ReadonlyMap<string, readonly Term[]>;
@@ -91,6 +92,9 @@ const createTerm = (phrase: string, name: string, foodName: string): Term => ({
 const listTerms = (foodsByPhrase: ReadonlyMap<string, string>): Term[] =>
   [...foodsByPhrase].map(([phrase, food]) => createTerm(phrase, food, food));
 
+const listRegionalTerms = (foodsByPhrase: ReadonlyMap<string, string>): Term[] =>
+  listTerms(foodsByPhrase).map((term) => ({ ...term, isRegional: true }));
+
 const indexByFirstWord = (terms: readonly Term[]): TermIndex => groupBy(terms, ({ words }) => words[0] ?? '');
 
 const GENERAL_NAME_TERMS = [
@@ -98,8 +102,8 @@ const GENERAL_NAME_TERMS = [
   ...listTerms(SHOP_NAMES),
 ];
 const GENERAL_IMPLYING_TERMS = listTerms(IMPLIED_FOODS);
-const NAME_TERMS = [...GENERAL_NAME_TERMS, ...listTerms(REGIONAL_NAMES)];
-const IMPLYING_TERMS = [...GENERAL_IMPLYING_TERMS, ...listTerms(REGIONAL_IMPLIED_FOODS)];
+const NAME_TERMS = [...GENERAL_NAME_TERMS, ...listRegionalTerms(REGIONAL_NAMES)];
+const IMPLYING_TERMS = [...GENERAL_IMPLYING_TERMS, ...listRegionalTerms(REGIONAL_IMPLIED_FOODS)];
 
 export const NAME_INDEX = indexByFirstWord(NAME_TERMS);
 export const IMPLIED_FOOD_INDEX = indexByFirstWord(IMPLYING_TERMS);

@@ -103,6 +103,8 @@ function matchTerm(term: Term, tokens: readonly Token[]): Match | null {
       .filter((candidate) => !matchedTokens.includes(candidate) && getScore(candidate) > SCORES.none)
       .sort((first, second) => getScore(second) - getScore(first));
     if (!token) return null;
+    // A regional name is rare, so a few letters do not suggest it: "RED GRA" is grapes, not red gram.
+    if (term.isRegional && token.printed.length <= 3 && getScore(token) === SCORES.weak) return null;
     // One or two letters count only as the cut-off end of a name: "GRND B", but not "B GRND".
     const isFragment = token.printed.length <= 2 && getScore(token) === SCORES.weak;
     const followsMatch = tokens[tokens.indexOf(token) - 1] === matchedTokens.at(-1);

@@ -31,3 +31,11 @@ test('the start of an English food is no regional word', () => {
 test('an unknown word is no loose abbreviation of a regional word', () => {
   expect(matchFood('RIGATONI GRANDI')).toBe('rigatoni');
 });
+
+test('a few letters do not complete a regional name', () => {
+  expect(matchFood('RED GRA')).toBe('red grapes');
+});
+
+test('the curd of cottage cheese is not yogurt', () => {
+  expect(matchFood('SMALL CURD COTTA')).toBe('cottage cheese');
+});

@@ -93,7 +93,7 @@ const MIDDLE_EASTERN_BRAND_FOODS = `
 `;
 
 const LATIN_AMERICAN_BRAND_FOODS = `
-  candy: de la rosa, duvalin, mazapan, pelon, pulparindo, vero mango; coffee: cafe caribe, pilon, sello rojo
+  candy: de la rosa, duvalin, mazapan, pulparindo, vero mango; coffee: cafe caribe, pilon, sello rojo
   cookies: canelitas, chokis, emperador; crackers: ducales, excelsior water, saladitas; hot chocolate: ibarra
   hot sauce: pickapeppa; jerk seasoning: walkerswood; juice: boing
   malta: amstel malta, malta goya, malta guinness, maltina, pony malta, supermalt, vitamalt

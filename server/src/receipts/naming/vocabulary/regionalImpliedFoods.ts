@@ -7,7 +7,7 @@ const SOUTH_ASIAN_IMPLIED_FOODS = `
   instant coffee: bru; ketchup: kissan; mayonnaise: veeba
   milk: aavin, dodla, gokul, mahanand, milma, nandini, toned; namkeen: bhikharam, chhedas, jabsons
   rice: surti; spice mix: laziza, radhuni, suhana; sugar: madhur, parrys, uttam; vermicelli: bambino
-  whole wheat flour: aashirwad, ashirvad, ashirwad, elephant atta, shakti bhog, sharbati
+  whole wheat flour: aashirwad, ashirvad, ashirwad, elephant atta, shakti bhog, sharbati; yogurt: curd
 `;
 
 const EAST_ASIAN_IMPLIED_FOODS = `
@@ -17,12 +17,12 @@ const EAST_ASIAN_IMPLIED_FOODS = `
 
 const SOUTHEAST_ASIAN_IMPLIED_FOODS = `
   bread: massimo; curry paste: tomyam, tomyum; curry powder: alagappas, babas
-  rice: faiza, jasmine super, jati; soy sauce: golden mountain, marcapina, silverswan; vinegar: datu puti
+  rice: faiza, jasmine super, jati; soy sauce: golden mountain, marca pina, silverswan; vinegar: datu puti
 `;
 
 const MIDDLE_EASTERN_IMPLIED_FOODS = `
   basmati rice: abukass, alwalimah, mahmood; bread: lusine; cheese: puck; cookies: ulker
-  milk: almarai, alrawabi, baladna, juhayna, lacnor, marmum, nadec, rawabi, saudia; whole chicken: griller
+  milk: almarai, alrawabi, baladna, juhayna, lacnor, marmum, nadec, rawabi, saudia
 `;
 
 const LATIN_AMERICAN_IMPLIED_FOODS = `

@@ -125,7 +125,7 @@ const SOUTH_ASIAN_NAMES = `
   indian pickle: aachar, achaar, amla achar, amla pickle, athanu, avakai, avakaya, avakkai, chhundo
   indian pickle: chili achar, chili pickle, chundo, garlic achar, gongura achar, gongura pickle, lemon achar
   indian pickle: lemon pickle, lime achar, loncha, lonche, mango achar, mixed achar, mixed pickle, oorugai
-  indian pickle: thokku, tomato achar, tomato pickle, urugai
+  indian pickle: thokku, tomato achar, urugai
   indian sweets: badam halwa, balushahi, besan laddu, besan ladoo, boondi laddu, boondi ladoo, boondi ladu
   indian sweets: chamcham, chumchum, gajak, ghevar, gulab, haldiram soan, kaju barfi, kaju katri, kaju roll
   indian sweets: kalakand, laddoo, ladu, modak, motichoor laddu, motichoor ladoo, pedha, petha, rasagulla
@@ -197,12 +197,11 @@ const SOUTH_ASIAN_NAMES = `
   pav bhaji masala: badshah pavbhaji, everest pavbhaji, mdh pavbhaji, suhana pavbhaji
   peanut oil: filtered oil, gnoil, gnut oil, rgoil, singtel
   peanuts: groundnuts, kharising, moongfali, moongphali, mungfali, nilakadalai, palli, shengdana, shing dana
-  peanuts: singdana, verkadalai
-  peas: batani, dry batani, green batani, matar, mattar, mutter, pattani, watana
-  pigeon peas: green tuvar, tuvar lilva, tuver lilva; pistachios: pista; plantain chips: banana wafers
+  peanuts: singdana, verkadalai; peas: batani, dry batani, green batani, matar, mattar, pattani, watana
+  pigeon peas: green tuvar, tuvar lilva, tuver lilva; pistachios: pista
   plantains: ethakka, kacha kela, nendran, raw banana, vazhakkai; plums: aloo bukhara
   poha: atukulu, aval, aval thick, aval thin, avalakki, beaten rice, chiwra, dagdi poha, jada poha, nylon poha
-  poha: patla poha, pauva, poha thick, poha thin, pohajad, pohe, poua, powa, rice flakes
+  poha: patla poha, pauva, poha thick, poha thin, pohajad, pohe, poua, powa
   pointed gourd: parval, parwal, potol; pomegranate: anaar, anar, anarkabul, bhagwa, dalimb, pomokabul
   poppy seeds: kasakasa, khaskhas, khus khus, khuskhus, posto; potato chips: aloo wafers, potato wafers
   potatoes: batata, bateta, jyoti, urulai, urulaikilangu
@@ -295,8 +294,9 @@ const SOUTH_ASIAN_NAMES = `
   whole wheat flour: gehu atta, godhuma pindi, gothumai maavu, mp atta, multigrain atta, pillsbury chakki
   whole wheat flour: roti flour, sharbati atta, wheat atta; winter melon: ash guard, kumbalanga, white pumpkin
   yam: chena, ratala, ratalu, senai, shakarkand, suran
-  yogurt: amrakhand, buffalo curd, curd, mishtidoi, mistidoi, mosaru, perugu, pouch curd, setcurd, shrikhand
-  yogurt: srikhand, thayir
+  yogurt: aavin curd, amrakhand, amul curd, arokya curd, buffalo curd, dodla curd, gowardhan curd, hatsun curd
+  yogurt: heritage curd, milkymist curd, milma curd, mishtidoi, mistidoi, mosaru, nandini curd, nestle curd
+  yogurt: perugu, pouch curd, setcurd, shrikhand, srikhand, thayir, thick curd, toned curd
 `;
 
 const EAST_ASIAN_NAMES = `
@@ -309,10 +309,10 @@ const EAST_ASIAN_NAMES = `
   bitter melon: fooqua, fugua, goya melon
   black bean sauce: douchi, fermented black beans, preserved black beans, salted black beans
   black vinegar: chinkiang, mature vinegar, shanxi vinegar, zhenjiang, zhenjiang vinegar
-  bok choy: baby choi, baby shanghai, milk choi, milk choy, pakcoy, shanghai choi, shanghai tips, shanghaimue
-  bok choy: siew bai cai, siew pak choy, taiwan choy, xiao pak choy
-  bonito flakes: hanakatsuo, katsuo, katsuobushi; bottle gourd: long squash, opo; burdock root: ueong
-  cabbage: korean cabbage; candy: hawflakes, yokan; caviar: ikura, masago, mentaiko, tarako, tobiko
+  bok choy: baby shanghai, pakcoy, shanghai choi, shanghai tips, shanghaimue, siew bai cai, siew pak choy
+  bok choy: taiwan choy, xiao pak choy; bonito flakes: hanakatsuo, katsuo, katsuobushi
+  bottle gourd: long squash, opo; burdock root: ueong; cabbage: korean cabbage; candy: hawflakes, yokan
+  caviar: ikura, masago, mentaiko, tarako, tobiko
   chicken: kampung chicken, silkie, silkie chicken, stewing chicken, thitga, yakitori
   chicken feet: chicken paws
   chili oil: fried chili crisp, layu, malaoil, peppercorn oil, prickly ash oil, rayu, sichuan pepper oil
@@ -341,10 +341,10 @@ const EAST_ASIAN_NAMES = `
   fish: belt fish, beltfish, big head carp, dace, fried dace, fried dace black bean, golden pompano
   fish: grass carp, hair tail fish, hairtail, hamachi, sanma, saury, silvercarp, snakehead, white croaker
   fish: yellow croaker; fish balls: shrimp balls, sotong balls, squid balls, takoyaki
-  fish sauce: aekjeot, anchovy sauce, lance sauce, sandlance sauce
+  fish sauce: aekjeot, lance sauce, sandlance sauce
   fishcakes: chikuwa, eomuk, hanpen, kamaboko, narutomaki, oden, odeng, otak otak, satsumaage
-  flour: bao flour, dumpling flour, frying batter, frying mix, korean frying batter, korean frying mix
-  flour: tempura batter, tempura mix, tempurako; fried tofu: atsuage, bean curd puffs, inariage, yubu
+  flour: bao flour, dumpling flour, korean frying batter, korean frying mix, tempura batter, tempura mix
+  flour: tempurako; fried tofu: atsuage, bean curd puffs, inariage, yubu
   fruit: bayberry, wax apple, wax jambu, yangmei; furikake: yukari; gai lan: cai lan, gailon
   garlic chives: buchu, chive flower, flowering chives, nira, yellow chives
   glass noodles: bean thread noodles, cellophane noodles, dangmyun, harusame, japchae, longkou vermicelli
@@ -353,8 +353,7 @@ const EAST_ASIAN_NAMES = `
   gochujang: chogochujang, hot pepper paste, kochujang, red pepper paste, taeyangcho; grapes: campbell grapes
   green curry paste: aroy green curry, maeploy green curry, maesri green curry, namjai green curry
   green onions: daepa, tokyo negi; green tea: bancha, longjing, ocha, ryokucha
-  hot pot base: hot pot seasoning, hot pot soup, hotpot seasoning, malabase, malaseasoning, malasoup base
-  hot pot base: malatang, shabu base, shabu seasoning, shabu soup base
+  hot pot base: malabase, malaseasoning, malasoup base, malatang, shabu base, shabu seasoning, shabu soup base
   hot sauce: chiu chow chili, lkk chili garlic; imitation crab: crami
   instant noodles: bibim multi, bibim myun, bibim ramen, bibimmyun, bowl ramen, bowl ramyun, buldak bowl
   instant noodles: buldak noodles, buldak ramen, champong multi, champong myun, champong ramen, cup ramyun
@@ -374,10 +373,10 @@ const EAST_ASIAN_NAMES = `
   light soy sauce: sheng chou, superior light, usukuchi; lotus root: renkon
   mackerel: ajimackerel, godeungeo, saba; makrut lime leaves: kaffir leaves
   marinade: bulgogi marinade, char siu marinade, char siu sauce, galbi marinade, galbi sauce, kalbi marinade
-  marinade: kalbi sauce, yakiniku marinade, yakiniku sauce
-  meatballs: beef balls, beef tendon balls, pork balls, tendon balls; melon: chamoe, hami melon
-  microwave rice: cooked white rice, hatban, hetbahn, hetban; milk tea: boba, boba tea
-  mirin: ajimirin, honteri, mirim; miso: akamiso, awase miso, dashi miso, koji miso, shinshu miso, shiro miso
+  marinade: kalbi sauce, yakiniku marinade, yakiniku sauce; meatballs: beef tendon balls, tendon balls
+  melon: chamoe, hami melon; microwave rice: cooked white rice, hatban, hetbahn, hetban
+  milk tea: boba, boba tea; mirin: ajimirin, honteri, mirim
+  miso: akamiso, awase miso, dashi miso, koji miso, shinshu miso, shiro miso
   mochi: daifuku, dango, glutinous rice balls, sesame rice balls, sweet rice balls; mung beans: nokdu
   mustard greens: shelihon, xueli hong; napa cabbage: baechu, hakusai, siu choy, suichoy
   noodles: chengdu noodles, dandan noodles, guksu, jjolmyeon, kalguksu, lamian, lanzhou noodles, mian, myeon
@@ -505,14 +504,13 @@ const SOUTHEAST_ASIAN_NAMES = `
   hot dogs: frankfurter ayam, sosis ayam, sosis sapi
   hot sauce: sambal asli, sambal botol, sambal extra pedas, sambal pedas, saoscili, saossambal, sauscili
   hot sauce: saussambal, sos cili, sos sambal, tuongot; ice: es batu; ice cream: aiskrim, es krim
-  instant coffee: white coffee
   instant noodles: instant mami, lmpancit, lucky pancit, lucky pc, mee kari, mee segera, mee soto, meeinstan
   instant noodles: mi ayam, mi kaldu, mi kari, mi kuah, mi segera, mi soto, mie ayam, mie goreng, mie kaldu
   instant noodles: mie kari, mie kuah, mie segera, mie soto, miegrg, mieinstan, miinstan, pancit canton
   jackfruit: cempedak, langka, nangka; jam: selai; jasmine rice: beras wangi, thai fragrant rice
   jicama: bengkuang, sengkuang, singkamas; juice: minuman buah; kebabs: satay sticks, sate
   kecap manis: kcpmanis, kcpmns, kecap mns, kicap manis
-  ketchup: banana catsup, banana ketchup, banana sauce, saostomat, saustomat, sos tomato, sostomat
+  ketchup: banana catsup, banana ketchup, banana sauce, saostomat, saustomat, sostomat
   lemongrass: serai, sereh, tanglad; lemons: lemon import; lettuce: selada
   limes: calamansi, jeruk nipis, kalamansi, limau, limau kasturi, limau nipis
   long beans: kacang panjang, sitao, sitaw
@@ -551,7 +549,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   soup mix: pho base, pho spice, sinigang, sinigang gabi, sinigang mix, sinigang sampalok
   soursop: guyabano, sirsak; soy milk: susu kedelai, susu soya
   soy sauce: kecap asin, kecap cair, kecap masin, kicap, kicap asin, kicap cair, kicap masin, liquid seasoning
-  soy sauce: maggi seasoning, nuoc tuong, toyo, toyomansi; soybean paste: taucheo, tauco, taucu
+  soy sauce: nuoc tuong, toyo, toyomansi; soybean paste: taucheo, tauco, taucu
   spice mix: adobo mix, afritada mix, breading mix, bumbu, bumbu ayam goreng, bumbu nasi goreng, bumbu opor
   spice mix: bumbu rendang, bumbu soto, bunjut, caldereta mix, gata mix, ginisa mix, karekare mix, menudo mix
   spice mix: palabok mix, perencah, racik, racik ayam goreng, racik nasi goreng, racik opor, racik rendang
@@ -571,7 +569,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   vegetables: winged beans
   vinegar: cane vinegar, coconut vinegar, cuka, sinamak, spiced vinegar, suka, sukang; water: air putih
   water spinach: kangkung, morning glory, raumuong; watermelon: pakwan, semangka, tembikai
-  white pepper: lada putih; yeast: ragiinstan; yogurt drink: cultured drink
+  white pepper: lada putih; yeast: ragiinstan
 `;
 
 const MIDDLE_EASTERN_NAMES = `
@@ -583,9 +581,8 @@ const MIDDLE_EASTERN_NAMES = `
   buttermilk: laban, laban drink, laban up, leben
   cheese: ackawi, akawi, akkawi, areesh, baladi cheese, double cream jibna, jibneh, kasar, kashkaval
   cheese: kashkawan, low salt jibna, majdouli, nabulsi, roumy, rumi, shanklish, tulum, white jibna
-  cheese spread: spreadable cheese; chicken: dajaj; chickpeas: nohut; coffee: gahwa, qahwa
-  cookies: barazek, ghraybeh, maamoul, mamoul; cream: ashta, gaimar, kashta, kaymak, qishta
-  cucumber: jordan cucumber
+  chicken: dajaj; chickpeas: nohut; coffee: gahwa, qahwa; cookies: barazek, ghraybeh, maamoul, mamoul
+  cream: ashta, gaimar, kashta, kaymak, qishta; cucumber: jordan cucumber
   dates: ajwa, barhi, deglet nour, fard, khalas, khudri, lulu dates, mabroom, mazafati, rutab, safawi, sagai
   dates: sukkari, sukkary, tamr; dip: muhammara, toum; dried fruit: barberries, qamar aldin, zereshk
   falafel: taameya
@@ -613,9 +610,8 @@ const MIDDLE_EASTERN_NAMES = `
   spice mix: advieh, dukkah, hawaij; stock: maraq; sumac: sumak, summak; tabbouleh: taboule, tabouleh
   tahini: tahina, tahineh, tehina; tea: karak; thyme: green zaatar; tomato paste: salca
   tomatoes: jordan tomatoes; turkish delight: lokum, rahat; vermicelli: sehriye, shaariya
-  whole chicken: chicken griller, frozen griller; yogurt: rob yoghurt, zabadi, zabady
-  yogurt drink: ayran, doogh; za'atar: zaater, zahtar, zatar
-  zucchini: cousa, green marrow, koosa, kousa, kusa
+  whole chicken: chicken griller; yogurt: rob yoghurt, zabadi, zabady; yogurt drink: ayran, doogh
+  za'atar: zaater, zahtar, zatar; zucchini: cousa, green marrow, koosa, kousa, kusa
 `;
 
 const LATIN_AMERICAN_NAMES = `
@@ -644,7 +640,7 @@ const LATIN_AMERICAN_NAMES = `
   green beans: ejotes; green onions: cambray, cebollitas, escallion; ground beef: carnemolida
   guajillo chilies: guajillo; herbal tea: cerasee, dried hibiscus, dried sorrel, hibiscus flowers, zobo
   herbs: chadon beni, epazote, recao; hominy: maizpozolero, pozole; hot dogs: salchichas
-  jam: bocadillo, goiabada, guava paste; lard: manteca; lentils: lentejas
+  jam: bocadillo, goiabada; lard: manteca; lentils: lentejas
   limes: limonagrio, limonmexicano, limonpersa, limonverde; liver: higado
   malta: non alcoholic malt, nonalcoholic malt; marinade: green seasoning; masa harina: masatamal
   meat pie: jamaican beef patties; mint: hierbabuena, yerbabuena; mushrooms: champinones; oats: avena
@@ -653,7 +649,7 @@ const LATIN_AMERICAN_NAMES = `
   peanuts: cacahuate japones, cacahuates; pigeon peas: gandules, guandules, gungo, gungo peas
   plant milk: horchata; plantain chips: mariquitas, platanitos
   plantains: maduros, platanomacho, platanomaduro, platanoverde, tostones
-  pork: adobada, alpastor, espinazo, pigtail, salted tails; pork chops: chuletas; pork ribs: costillas
+  pork: alpastor, espinazo, pigtail, salted tails; pork chops: chuletas; pork ribs: costillas
   pork shoulder: pernil; pumpkin: auyama, zapallo; queso fresco: queso casero, queso ranchero
   radishes: rabano; raisin bread: easter bun, spice bun; refried beans: frijoles refritos, refritos
   ricotta: requeson; salami: salchichon; salt cod: bacalao, bacalhau, salted pollock, saltfish
@@ -668,8 +664,8 @@ const LATIN_AMERICAN_NAMES = `
 const AFRICAN_NAMES = `
   amaranth leaves: efoshoko, efotete, imifino, mchicha, morogo, terere
   asian greens: bitter leaf, kunde, managu, ugu, ugwu, waterleaf; bananas: ndizi
-  beans: honey beans, maharagwe, njahi, nyayo beans, olotu beans, oloyin, oloyin beans, rosecoco
-  beans: rosecoco beans, speckled beans, sugar beans, wairimu beans; beef: kpomo, nyama, ponmo
+  beans: maharagwe, njahi, nyayo beans, olotu beans, oloyin, oloyin beans, rosecoco, rosecoco beans
+  beans: speckled beans, sugar beans, wairimu beans; beef: kpomo, nyama, ponmo
   bell peppers: pilipili hoho, tatashe; boerewors: grabouw wors, kameelhout wors
   bologna: chicken polony, french polony, garlic polony; bread: mkate
   buttermilk: brooksidemala, ilaramala, kccmala, lala milk, maas, maziwa lala, maziwamala, tuzomala
@@ -683,14 +679,13 @@ const AFRICAN_NAMES = `
   flour: exengano, home baking flour, ndovu baking flour, ndovu home baking, ndovu ngano, pembe baking flour
   flour: pembe home baking, pembe ngano, unga ngano
   fufu flour: amala, banku, elubo, lafun, plantain flour, pounded yam, poundo, poundo yam, yam flour
-  garri: ijebu garri, ijebugari, white garri, whitegari, yellow garri, yellowgari; goat meat: mbuzi
+  garri: ijebu garri, ijebugari, white garri, yellow garri; goat meat: mbuzi
   hot dogs: chicken viennas, red viennas, smoked viennas; hot sauce: shito; indian pickle: atchar, atjar
   jerky: beef biltong, droewors, drywors, kilishi, sliced biltong; kebabs: mshikaki, sosaties, suya
   ketchup: all gold tomato sauce; lentils: kamande; mackerel: titus fish
   maize meal: braaipap, maize flour, mealie meal, mielie meal, mieliepap, mieliepap meal, posho, sembe
   maize meal: sifted maize, sifted maize meal, special maize meal, super maize, super maize meal, ugali flour
-  maize meal: ugali ugali, unga flour, unga ugali; margarine: fat spread, medium fat spread
-  meatballs: frikkadels
+  maize meal: ugali ugali, unga flour, unga ugali; meatballs: frikkadels
   milk: brookside uht, brookside whole, brooksideesl, brooksidefino, brooksidetca, brooksidetfa, daima uht
   milk: daima whole, daimaesl, daimafino, daimatca, daimatfa, ilara uht, ilara whole, ilaraesl, ilarafino
   milk: ilaratca, ilaratfa, kccesl, kccfino, kcctca, kcctfa, kccuht, kccwhole, maziwa, moloesl, molofino
@@ -700,9 +695,8 @@ const AFRICAN_NAMES = `
   powdered milk: dano cool cow, dano full cream, dano milk, peak milk powder, peak sachet; relish: chakalaka
   rice: biryani pishori rice, mchele, ofada, ofada rice, pishori, pishori rice, sindano rice
   rusks: beskuit, buttermilk rusks, muesli rusks; salt: chumvi; samp: samp beans, samp mealies, stampmielies
-  sausages: beef smokies, cheese grillers, chicken smokies, pork smokies, russians
-  scotch bonnets: atarodo, rodo; semolina: semovita; shortening: cooking fat; snack mix: chinchin
-  soda: cooldrink
+  sausages: cheese grillers, chicken smokies, pork smokies, russians; scotch bonnets: atarodo, rodo
+  semolina: semovita; shortening: cooking fat; snack mix: chinchin; soda: cooldrink
   spice mix: braai spice, jollof spice, mchuzi mix, pepper soup spice, pilau masala, pilau spice
   spice mix: steak chops spice, suya spice, yaji; squash: patty pan
   sugar: ndhiwa sugar, nzoia sugar, sony sugar, sukari; tomatoes: nyanya; vinegar: spirit vinegar
