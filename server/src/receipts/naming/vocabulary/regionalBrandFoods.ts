@@ -45,7 +45,7 @@ const EAST_ASIAN_BRAND_FOODS = `
   instant noodles: ksf, master kong, nissin demae, nissin raoh, nongshim shin, raoh, teumsae, tung i
   instant noodles: unif bowl, unif noodle; jello: jin jin; kimchi: chongga; miso: hikari miso, marukome
   natto: okame; potato chips: honey butter chip, jagariko, pocachip, swing chip
-  rice crackers: bin bin, kameda; snack cakes: moncher; soda: apple sidra, arctic ocean, hey song, heysong
+  rice crackers: bin bin, kameda; snack cakes: moncher; soda: arctic ocean, hey song, heysong
   soju: chamisul, chum churum, chumchurum, jinro; soy milk: vegemil; sparkling water: chi forest, genki forest
   sports drink: pocari sweat
 `;
@@ -79,9 +79,8 @@ const SOUTHEAST_ASIAN_BRAND_FOODS = `
   potato chips: chitato, japota, nova cheddar, nova country, nova multigrain, piattos, potabee, qtela, vcut
   powdered milk: anlene, birch tree, dancow, fernleaf; sardines: ligo, mega sardines, youngs town
   sausages: kanzler; seaweed snacks: tao kae noi, taokaenoi; snack cakes: apollo layer, fudgee barr
-  spice mix: crispy fry, sajiku; stock: magic sarap, masako; sugar: gulaku
-  tea: boh, chatramue, sariwangi, tong tji; tofu: unicurd; wafers: nabati, richeese, stik o, tango wafer
-  yogurt drink: cimory, dutch mill, solivite
+  spice mix: sajiku; stock: magic sarap, masako; sugar: gulaku; tea: boh, chatramue, sariwangi, tong tji
+  tofu: unicurd; wafers: nabati, richeese, stik o, tango wafer; yogurt drink: cimory, dutch mill, solivite
 `;
 
 const MIDDLE_EASTERN_BRAND_FOODS = `

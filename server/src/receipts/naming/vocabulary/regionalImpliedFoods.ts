@@ -3,10 +3,11 @@ import { parseFoodTable } from '../parseTable';
 const SOUTH_ASIAN_IMPLIED_FOODS = `
   asafoetida: vandevi; basmati rice: charminar, dawat, dubar, falak, lalqilla, rozana, tibar, zeeba
   cookies: anmol, bisk farm, biskfarm, cremica, maliban, munchee, priyagold
-  cooking oil: dhara, mahakosh, saffola; indian pickle: bedekar, mothers recipe, nilons, pachranga, pravin
-  instant coffee: bru; ketchup: kissan; mayonnaise: veeba
-  milk: aavin, dodla, gokul, mahanand, milma, nandini, toned; namkeen: bhikharam, chhedas, jabsons
-  rice: surti; spice mix: laziza, radhuni, suhana; sugar: madhur, parrys, uttam; vermicelli: bambino
+  cooking oil: dhara, mahakosh, saffola; cottage cheese: large curd
+  indian pickle: bedekar, mothers recipe, nilons, pachranga, pravin; instant coffee: bru; ketchup: kissan
+  mayonnaise: veeba; milk: aavin, dodla, gokul, mahanand, milma, nandini, toned
+  namkeen: bhikharam, chhedas, jabsons; rice: surti; spice mix: laziza, radhuni, suhana
+  sugar: madhur, parrys, uttam; vermicelli: bambino
   whole wheat flour: aashirwad, ashirvad, ashirwad, elephant atta, shakti bhog, sharbati; yogurt: curd
 `;
 

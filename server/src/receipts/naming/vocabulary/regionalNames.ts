@@ -133,8 +133,8 @@ const SOUTH_ASIAN_NAMES = `
   indian sweets: tilladdu, tilladoo; instant noodles: sunfeast yippee
   ivy gourd: coccinia, dondakaya, ivy guard, kovakka, kovakkai, kundru, little gourd, little guard, tendli
   ivy gourd: tindli, tindoda, tondli; jackfruit: chakka, fanas, kathal
-  jaggery: achu vellam, bellam, desi gur, gur, jaggery cubes, jaggery powder, karupatti, kithul jaggery
-  jaggery: kolhapuri gur, shakkar, sharkara, urundai vellam, vellam; juice: aamras, dabur real, jaljeera drink
+  jaggery: achu vellam, desi gur, gur, jaggery cubes, jaggery powder, karupatti, kithul jaggery, kolhapuri gur
+  jaggery: shakkar, sharkara, urundai vellam, vellam; juice: aamras, dabur real, jaljeera drink
   kashmiri chili powder: kashmiri chili, kashmiri mirch, kashmiri mirch powder, kashmiri mirchi, kashmirilal
   kebabs: chapli kabab, chapli kebab, kabab, seekh kabab, seekh kebab, shami kabab, shami kebab
   ketchup: kissan fresh, maggi rich tomato; khakhra: jeera khakhra, khakra, masala khakhra, methi khakhra
