@@ -10,7 +10,7 @@ export const BRAND_FOODS = parseFoodTable(`
   bagels: abes bagels, einstein bros, lenders, new york bakery, ny bakery
   baked beans: branston beans, grillin beans, heinz beanz, showboat, van camps
   baking chocolate: cadbury melts, candiquik, nestle melts, plaistowe, scotbloc; baking mix: bisquick
-  baking powder: calumet, clabber girl, rumford, sure to rise
+  baking powder: borwicks, calumet, clabber girl, rumford, sure to rise
   barbecue sauce: blues hog, bulls eye, cattlemens, diana sauce, g hughes, head country, jack daniels sauce
   barbecue sauce: kc masterpiece, open pit, reggae reggae, sb rays, sbr, sticky fingers, stubbs
   barbecue sauce: sweet baby rays, swt baby ray
@@ -64,15 +64,15 @@ export const BRAND_FOODS = parseFoodTable(`
   brown sauce: chef sauce, daddies, yr sauce
   brownie mix: bc brownie, bc fudge, ghir brownie, ghirardelli brownie
   burgers: bubba, bubba burger, rustlers, white castle; burritos: el monterey, jose ole, reds burrito
-  butter: challenge, connacht gold, dairygold, kerrygold butter, lurpak, nordpak, norpak, plugra
-  butter: president butter, scs butter, tararua butter, vital farms butter, western star, westgold
+  butter: challenge, connacht gold, dairygold, hotel bar, kellers, kerrygold butter, lurpak, nordpak, norpak
+  butter: plugra, president butter, scs butter, tararua butter, vital farms butter, western star, westgold
   cajun seasoning: slap ya mama, tony chachere; cake: colin caterpillar, colin the caterpillar
-  cake mix: duncan hines, funfetti, moist supreme, supermoist
-  candy: airheads, allens, baby bottle pop, bassetts, big red candy, bit o honey, black forest gummy
+  cake flour: softasilk, swans down; cake mix: duncan hines, funfetti, moist supreme, supermoist
+  candy: airheads, allens, baby bottle pop, barratt, bassetts, big red candy, bit o honey, black forest gummy
   candy: black jacks, blow pop, brachs, campino, candy kittens, charleston chew, chewits, chupa chups, dip dab
   candy: dolly mixture, dots candy, drumstick squashies, dum dums, dweebs, eclairs candy, fizzers, flumps
   candy: fox glacier, fruit pastilles, fruit salad chews, fruit sherbets, fruit tella, fruittella, fuzzy peach
-  candy: gobstopper, good plenty, haribo, hi chew, hot tamales, jelly belly, jelly tots, jet planes
+  candy: gobstopper, goetzes, good plenty, haribo, hi chew, hot tamales, jelly belly, jelly tots, jet planes
   candy: jolly rancher, juicy drop, jujubes candy, jujyfruits, kopiko, laffy taffy, lemonhead, life savers
   candy: love hearts, macintosh lollies, maoam, maynards, mike ike, minties, natural confectionery, nerds
   candy: nerds gummy, now later, parma violets, pascall, peeps, percy pig, pez, pineapple lumps, pop rocks
@@ -113,9 +113,9 @@ export const BRAND_FOODS = parseFoodTable(`
   cheese: crystal farms, dairylea, davidstow, dodoni, drunken goat, dubliner, frigo, galbani, heluva cheese
   cheese: humboldt fog, ilchester, ile de france, ivanhoe, kapiti, kaukauna, kerrygold cheese, king island
   cheese: la vache, laughing cow, leerdammer, lemnos, lghng cow, mainland cheese, mersey valley, mini babybel
-  cheese: oka cheese, perfect italiano, pilgrims choice, polly o, port salut, puhoi, rolling meadow, rondele
-  cheese: saint agur, saint andre, sarg, sargento, sartori, seriously strong, snowdonia, south cape, srgnt
-  cheese: stella cheese, tasmanian heritage, tre stelle, velveeta loaf
+  cheese: oka cheese, perfect italiano, pilgrims choice, polly o, port salut, ptit quebec, puhoi
+  cheese: rolling meadow, rondele, saint agur, saint andre, sarg, sargento, sartori, seriously strong
+  cheese: snowdonia, south cape, srgnt, stella cheese, tasmanian heritage, tre stelle, velveeta loaf
   cheese crackers: cheddar bunnies, cheez it, cheeze it, goldfish, mini cheddars, moon cheese, parm crisps
   cheese crackers: penguin crackers, whisps
   cheese puffs: andy capp, bamba, burger rings, cheesy puffs, cheez balls, cheez doodles, cheezels, cheezies
@@ -124,8 +124,8 @@ export const BRAND_FOODS = parseFoodTable(`
   cheese puffs: rashuns, space raiders, super ring, tangy toms, toobs, twisties, wotsits
   cheese sauce: tostitos queso
   cheese snacks: bal breaks, balanced breaks, bega stringers, cheese dippers, cheese heads, dairylea dunkers
-  cheese snacks: ficello, strings things; cheese spread: cheez whiz, easy cheese, primula
-  cherry tomatoes: naturesweet
+  cheese snacks: ficello, strings things
+  cheese spread: cheez whiz, easy cheese, primula, seriously spreadable; cherry tomatoes: naturesweet
   chewing gum: airwaves, big league chew, bubble yum, bubblicious, dentyne, doublemint, eclipse gum, excel gum
   chewing gum: extra gum, extra ice, extra white, five gum, hubba, hubba bubba, juicy fruit, mentos gum, orbit
   chewing gum: pur gum, stride gum, trident, trident layers, wrigley extra, wrigleys
@@ -138,7 +138,7 @@ export const BRAND_FOODS = parseFoodTable(`
   chocolate: creme egg, crispy crunch, crunch bar, crunchie, crunchie rocks, curly wurly, daim, dairy box
   chocolate: dairy milk, darkmilk, darrell lea, divine chocolate, double decker, dove choc, dove dark
   chocolate: dove milk, dove promises, dreemy, eat more, endangered species, feastables, ferrero
-  chocolate: ferrero collection, ferrero rocher, fin carre, flake bar, freddo, freia, frys turkish
+  chocolate: ferrero collection, ferrero rocher, fin carre, flake bar, freddo, freia, frys cream, frys turkish
   chocolate: furry friends, fuse bar, galaxy, ghir squares, ghirardelli, ghrdl, giant buttons, glosette
   chocolate: godiva, green blacks, guylian, hazella, heath bar, hersh, hershey kisses, hershey nuggets
   chocolate: hersheys, hrshy, hu chocolate, hu kitchen, hu salty, jd gross, jive bars, junior mints, kinder
@@ -147,8 +147,8 @@ export const BRAND_FOODS = parseFoodTable(`
   chocolate: matchmakers, milk duds, milk tray, milka, milky bar, milky way, milky way minis, milkybar
   chocolate: milkyway, mini eggs, mini rolos, minstrels, mister choc, montezumas, moro bar, moser roth, mounds
   chocolate: mr big, mr goodbar, musketeers, nestle crunch, oh henry, old gold, payday, peppermint crisp
-  chocolate: perky nana, picnic bar, pinky bar, pot of gold, pound plus, quality street, raffaello, raisinets
-  chocolate: reeses pieces, revels, riesen, ripple bar, ritter sport, rolo, roses choc, roses tub
+  chocolate: perky nana, picnic bar, pinky bar, poppets, pot of gold, pound plus, quality street, raffaello
+  chocolate: raisinets, reeses pieces, revels, riesen, ripple bar, ritter sport, rolo, roses choc, roses tub
   chocolate: russell stover, sanders caramels, schogetten, scorched almonds, sees candies, skor, smarties
   chocolate: snickers, snkrs, star bar, take five, terrys, tex bar, theo chocolate, thorntons, timeout
   chocolate: timeout wafer, titan bar, toblerone, toblerone milk, toffee crisp, toffee crisp bar, toffifee
@@ -158,7 +158,7 @@ export const BRAND_FOODS = parseFoodTable(`
   chocolate biscuits: breakaway, cadbury fingers, cadbury snack, choco leibniz, club biscuit
   chocolate biscuits: extremely chocolatey, mcvities club, seal bars
   chocolate milk: chocomel, milo rtd, nesquik rtd, primo choc, yoohoo; chocolate spread: nutoka
-  chocolate syrup: cottees topping, ice magic, magic shell
+  chocolate syrup: cottees topping, ice magic, magic shell; chutney: geetas; clotted cream: roddas
   coating mix: louisiana fish fry, shake bake, shake n bake, tandaco
   coconut water: harmless harvest, vita coco, zico
   coffee: alcafe, allpress, azera, balzacs, bellarom, bewleys, black rifle, blue bottle, bones coffee
@@ -198,13 +198,13 @@ export const BRAND_FOODS = parseFoodTable(`
   cookies: nuttikrust, oreo, parle, parle g, partake, party rings, pc decadent, pecan sandies, peek freans
   cookies: penguin, pepero, pepperidge milano, pirate cookies, pirouette, pirouline, pocky, rich tea
   cookies: rocky bar, romany creams, sandies, scotch finger, shrewsbury, squiggles, st michel, stauffers
-  cookies: sultana pasties, sunfeast, tates, teddy grahams, teevee snacks, tennis biscuits, tim tam
-  cookies: tiny teddy, toffee pops, toffypops, tunnocks, tunnocks teacakes, venetian biscuit, vienna fingers
-  cookies: viennese whirls, viscount, viva puffs, voortman, wagon wheels, walkers shortbread, whippet, yan yan
-  cooking spray: frylight
+  cookies: stella doro, sultana pasties, sunfeast, tates, teddy grahams, teevee snacks, tennis biscuits
+  cookies: tim tam, tiny teddy, toffee pops, toffypops, tunnocks, tunnocks teacakes, venetian biscuit
+  cookies: vienna fingers, viennese whirls, viscount, viva puffs, voortman, wagon wheels, walkers shortbread
+  cookies: whippet, yan yan; cooking spray: frylight
   cordial: belvoir, bickfords, bottlegreen, brookes, cottees, jucee, miwadi, oros, ribena, robinsons, robs
   cordial: rooh afza, sunquick, vimto; corn chips: fritos; corn dogs: state fair; corn syrup: karo
-  cornbread mix: jiffy; cottage cheese: friendship dairies, good culture, longley farm, muuna
+  cornbread mix: jiffy; cottage cheese: friendship dairies, good culture, longley farm, muuna, nordica
   crackers: ak mak, arnotts sao, austin crackers, back to nature crackers, bacon kips, barbecue shapes
   crackers: bbq shapes, better cheddars, blue diamond thins, breton, captains wafers, carrs, cheese nips
   crackers: chicken in a biskit, chickn biskt, club crackers, club minis, cornish wafers, crackerbread
@@ -217,17 +217,17 @@ export const BRAND_FOODS = parseFoodTable(`
   crackers: salada, saladas, salticrax, sao crackers, savoritz crackers, savoury shapes, savoy crackers
   crackers: shapes bbq, shapes pizza, simple mills, sky flakes, snapd, snax, stoned wheat, toastchee
   crackers: toppables, town house, triscuit, tuc, twiglets, vinta, vita weat, vitawheat, wasa, waterthins
-  crackers: wheat thins, wheatsworth, zesta; cream: elmlea; cream cheese: philadelphia, philly
+  crackers: wheat thins, wheatsworth, zesta; cream: elmlea; cream cheese: philadelphia, philly, temp tee
   curry sauce: chicken tonight, kanton, maya kaimal, mcdonnells, passage to india, pataks, sharwoods
   curry sauce: spice tailor, taste of india; custard: ambrosia custard, ambrosia devon
   deli meat: billy bear, carl buddig, castle wood, deli fresh, deli select, deli shaved, don stras, everroast
   deli meat: hormel natural choice, hrml ntrl, land o frost, lunchmate, natural choice, pillers
   dip: bison dip, bitchin sauce, black swan, chris dips, deans dip, heluva good, la terra fina, top the tater
   dip: wattle valley; donuts: krispy kreme; dried beans: camellia, hursts
-  drink mix: akta vite, bournvita, country time, crystal light, emergen c, flavor aid, gatorade powder
-  drink mix: horlicks, kool aid, liquid iv, lmnt, milo, mio, nesquik, nuun, ovaltine, ovaltine malt
-  drink mix: propel packs, raro, starburst singles, tang powder, true lemon, true lime, vitafresh, wylers
-  drink mix: wylers light, zipfizz, zuko; dumplings: ling ling, mr chens, wanchai ferry
+  drink mix: akta vite, country time, crusha, crystal light, crystal lt, emergen c, flavor aid
+  drink mix: gatorade powder, kool aid, liquid iv, lmnt, milo, mio, nesquik, nuun, ovaltine malt, propel packs
+  drink mix: raro, starburst singles, tang powder, true lemon, true lime, vitafresh, wylers, wylers light
+  drink mix: zipfizz, zuko; dumplings: ling ling, mr chens, wanchai ferry
   egg noodles: light n fluffy, no yolks
   energy drink: 5 hour energy, alani, alani nu, amp energy, bang, bloom energy, boost energy, bucked up
   energy drink: celsius, emerge energy, full throttle, ghost energy, gorilla mind, guayaki, guru energy
@@ -237,7 +237,7 @@ export const BRAND_FOODS = parseFoodTable(`
   evaporated milk: pet evap, pet milk; fish: gortons, high liner; fish sauce: poonsin, red boat, three crabs
   fish sticks: van de kamp; flatbreads: deli kitchen, flatout, mountain bread
   flavored milk: big m, milk2go, oak milk, primo milk, trumoo
-  flour: bero, five roses flour, five roses flr, martha white, mcdougalls, white lily
+  flour: bero, five roses flour, five roses flr, martha white, mcdougalls, white lily, wondra
   french fries: alexia, checkers fries, lamb weston, mccain superfries, strong roots
   fromage frais: fruche, petits filous, wildlife choobs
   frozen fruit: creative gourmet, europes best, pitaya foods, sambazon, tru fru, wymans
@@ -268,10 +268,10 @@ export const BRAND_FOODS = parseFoodTable(`
   hard cider: orchard pig, orchard thieves, rekorderlig, savanna dry, scrumpy, sheppys, somersby
   hard cider: stowford press, strongbow, taurus cider, thatchers, westons, woodchuck, zeffer
   hard seltzer: high noon, truly, white claw; hash browns: alphabites, simply potatoes
-  honey: airborne, arataki, billy bee, nature nates, rowse
+  honey: airborne, arataki, beechworth, billy bee, nature nates, rowse, sue bee
   hot chocolate: abuelita, highlights choc, nestle cocoa, options choc, swiss miss
   hot dogs: ball park, bar s franks, bryan wieners, juicy jumbos, kayem franks, koegel, sahlens, top dogs
-  hot dogs: vienna beef, wikinger, zweigles
+  hot dogs: vienna beef, wikinger, ye olde oak, zweigles
   hot sauce: cholula, crystal hot, culleys, el pato, el yucateco, encona, franks red hot, franks redhot
   hot sauce: huy fong, kaitaia fire, louisiana hot, marie sharps, melindas, nali, secret aardvark, tapatio
   hot sauce: texas pete, trappeys, valentina, yellowbird; hummus: fontaine sante, hope hummus, obela, sabra
@@ -289,7 +289,7 @@ export const BRAND_FOODS = parseFoodTable(`
   ice cream bars: haagen bars, hold the cone, iceberger, its it, jelly tip, king cone, klondike, loop the loop
   ice cream bars: magnum, mars ice, maxibon, melona, memphis meltdown, nestle drumstick, nobbly bobbly, nuii
   ice cream bars: paddle pop, peters drumstick, samanco, skinny cow, snickers ice, solero, splice bar
-  ice cream bars: tonibell, trumpet, twister, weis bar, yasso
+  ice cream bars: tonibell, trumpet, twister, weis bar, yasso; ice cream cones: askeys, joy cones
   ice pops: calippo, del monte lolly, fab lollies, fab lolly, fla vor ice, frosty fruits, fruju, fruttare
   ice pops: goodpop, jonny pops, luigis, mr freeze, otter pops, outshine, popsicle, rowntrees lolly
   ice pops: zooper dooper
@@ -297,8 +297,8 @@ export const BRAND_FOODS = parseFoodTable(`
   iced coffee: dare mocha, emmi caffe, farmers union iced, high brew, ice break, java monster, jimmys iced
   iced tea: arizona, brisk, fuze, gold peak, good host, honest tea, lipton brisk, lipton ice, liptons iced
   iced tea: milos famous, milos sweet, milos tea, nestea, peace tea, pure leaf, pureleaf tea, red diamond
-  iced tea: snapple, steaz, swiss tea, tejava, tradewinds, turkey hill tea
-  instant coffee: int roast, international roast, nescafe azera
+  iced tea: snapple, steaz, swiss tea, tejava, tradewinds, turkey hill iced, turkey hill tea
+  instant coffee: int roast, international roast, nescafe azera, sanka
   instant mashed potatoes: deb mash, hungry jack mashed, idahoan, potato buds, smash instant
   instant noodles: a sha, buldak, chapagetti, cup noodle, demae, fantastic noodles, gefen noodles, hao hao
   instant noodles: indomie, itsu noodle, jin ramen, kabuto, kang shi fu, koka, lucky me, mama noodles, mamee
@@ -326,13 +326,14 @@ export const BRAND_FOODS = parseFoodTable(`
   liqueur: archers, disaronno, jagermeister, southern comfort, tia maria
   lunch kit: hillshire snacking, lunchables, lunchly, lunchmakers
   mac and cheese: cracker barrel mac, easy mac, goodles, kd, kraft dinner
-  margarine: becel, bertolli spread, blue bonnet, brummel brown, cant believe, clover spread, country crock
-  margarine: earth balance, flora, flora buttery, golden cow, i cant believe, i cant believe its not butter
-  margarine: icbinb, imperial spread, low low, meadow lea, nuttelex, olivani, olivio, parkay, rama
-  margarine: smart balance, stork, stork bake, utterly butterly, vitalite, willow spread
-  marshmallows: jet puffed; masa harina: harina pan, maseca
+  malt drink: bournvita, horlicks, ovaltine
+  margarine: becel, bertolli light, bertolli spread, blue bonnet, brummel brown, cant believe, clover spread
+  margarine: country crock, earth balance, flora, flora buttery, golden cow, i cant believe
+  margarine: i cant believe its not butter, icbinb, imperial spread, low low, meadow lea, nuttelex, olivani
+  margarine: olivio, parkay, rama, shedds, smart balance, stork, stork bake, utterly butterly, vitalite
+  margarine: willow spread; marmalade: golden shred; marshmallows: jet puffed; masa harina: harina pan, maseca
   mayonnaise: best foods, blue plate, dukes, heinz seriously, hellmanns, kewpie, kraft real, miracle whip
-  mayonnaise: perinaise, praise, sir kensingtons
+  mayonnaise: perinaise, praise, sir kensingtons, thomy, zoosh
   meat pie: big ben, four n twenty, fray bentos, georgie pie, ginsters, herbert adams, hollands pies, irvines
   meat pie: mrs mac, mrs macs, national pies, pieminister, pukka pie, pukka pies, sargents
   milk: a2 milk, alta dena, anchor blue, anchor lite, anchor trim, arla bob, brownes milk, byrne dairy
@@ -343,9 +344,9 @@ export const BRAND_FOODS = parseFoodTable(`
   milk: shamrock farms, smarter white, sungold milk, supermilk, t g lee, trutaste, yeo milk, zymil
   milkshake: frijj, nesquik shake, shaken udder, steri stumpie, super m, yazoo
   mints: altoids, breath savers, eclipse, fishermans friend, ice breakers, mentos, murray mints, polo mints
-  mints: smint, softmints, tic tac, trebor, xxx mints; muesli: alpen, dorset cereals; muffins: otis spunkmeyer
-  mustard: colmans, grey poupon, guldens; naan: stonefire; noodles: kan tong noodles, wokka
-  nuts: emerald nuts, fisher nuts, kp nuts, nobbys
+  mints: smint, softmints, tic tac, trebor, xxx mints; molasses: brer rabbit; muesli: alpen, dorset cereals
+  muffins: otis spunkmeyer; mustard: colmans, grey poupon, guldens, kosciusko, maille, plochmans
+  naan: stonefire; noodles: kan tong noodles, wokka; nuts: emerald nuts, fisher nuts, kp nuts, nobbys
   oat milk: boring oat, chobani oat, earths own, minor figures, oatly, oatside, oatsome, planet oat
   oats: better oats, flahavans, harraways, lowan, mornflake, mush oats, oat so simple, oats overnight, porage
   oats: quick sachets, ready brek, scotts porage; oil: crisp n dry, mazola, wesson
@@ -363,12 +364,13 @@ export const BRAND_FOODS = parseFoodTable(`
   peanut butter: adams creamy, adams crunchy, bega crunchy, bega smooth, fix fogg, goober, jif, kraft crunchy
   peanut butter: kraft smooth, manilife, meridian, pb2, peter pan, pics crunchy, pics smooth, pip nut, skippy
   peanut butter: smuckers natural, sun pat, teddie, whole earth; peanut butter cups: reese, reeses
-  pectin: sure jell
+  pecorino: locatelli; pectin: sure jell
   pickles: best maid, bicks, bubbies, claussen, famous daves pickle, gedney, grillos, milwaukee dill
-  pickles: mrs elswood, mt olive, strubs, vlasic, wickles; pie: mrs smiths; pie crust: tenderflake
-  pierogi: cheemo, mrs ts; pita chips: stacys
+  pickles: mrs elswood, mt olive, strubs, vlasic, wickles; pie: mrs smiths
+  pie crust: pet ritz, ready crust, tenderflake; pie filling: comstock, lucky leaf; pierogi: cheemo, mrs ts
+  pita chips: stacys
   pizza: banza pizza, brew pub, california pizza, casa di mama, caulipower, celeste, chicago town, cpk, crosta
-  pizza: crosta mollica, delissio, digiorno, doet rist, dr oetker rist, dr oetker ristorante, elios
+  pizza: crosta mollica, delissio, digiorno, doet rist, dr oetker rist, dr oetker ristorante, ellios
   pizza: freschetta, giuseppe, goodfellas, heggies, home run inn, jacks pizza, jenos, lotzza motzza
   pizza: mama cozzis, mccain pizza, motor city, newmans pizza, outsiders pizza, palermos, papa giuseppi
   pizza: pizza express, red baron, risto, ristorante, ristorante pizza, romanos pizza, screamin sicilian
@@ -380,10 +382,10 @@ export const BRAND_FOODS = parseFoodTable(`
   plant-based meat: beyond beef, beyond meat, boca, cauldron, frys family, gardein, impossible, lightlife
   plant-based meat: mccartney, meatless farm, morningstar, mrngstr, naked glory, sunfed, this isnt, tofurky
   plant-based meat: vegie delights, vivera, yves
-  popcorn: act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, cretors, jolly time
-  popcorn: lesser evil, metcalfes, orville, pop n good, pop secret, pop weaver, popcorn indiana, popcorners
-  popcorn: propercorn, skinny pop, smart food, smartfood; pork pie: melton mowbray, pork farms
-  pork rinds: bakenets, macs skins, mr porky
+  popcorn: act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, cretors, crunch n munch
+  popcorn: fiddle faddle, jolly time, lesser evil, metcalfes, orville, pop n good, pop secret, pop weaver
+  popcorn: popcorn indiana, popcorners, poppycock, propercorn, skinny pop, smart food, smartfood
+  pork pie: melton mowbray, pork farms; pork rinds: bakenets, macs skins, mr porky
   potato chips: baked lays, ballreichs, better made, better made chips, bluebird, boulder canyon, burts chips
   potato chips: calbee, cape cod, cape cod chips, chipmix, chipsticks, copper kettle, corkers, covered bridge
   potato chips: deep river, delisio, dirty chips, discos, eta ripples, eta uppercuts, frito lay
@@ -413,15 +415,15 @@ export const BRAND_FOODS = parseFoodTable(`
   protein shake: iconic protein, ka chava, muscle milk, nurri, oikos pro shake, orgain, owyn, pediasure
   protein shake: premier protein, rokeby, slimfast, soylent, sustagen, svelte, ufit, up go
   pudding: aunty puddings, bonne maman dessert, cadbury pots, gu puds, milkybar dessert, pots co, rolo dessert
-  pudding: snack pack pudding, sticky toffee pud, swiss miss pudding; puff pastry: jus rol puff, pampas puff
-  raisin bread: soreen
+  pudding: snack pack pudding, sticky toffee pud, swiss miss pudding; pudding mix: my t fine, shirriff
+  puff pastry: jus rol puff, pampas puff; pâté: shippams; raisin bread: soreen
   ready meal: balanced for you, compleats, count on us, gym kitchen, hormel compl, kevins natural, kirstys
   ready meal: lite n easy, pinch of nom, slimming world, strength meals
   rice: aeroplane rice, aunt caroline, bens original, botan, calrose rice, carolina rice, daawat
   rice: golden phoenix, india gate, kohinoor, kokuho, laila, mahatma, minute rice, nishiki, riceland
   rice: royal umbrella, songhe, success rice, sunrice, three ladies, tilda, uncle bens, veetee, zebra basmati
   rice cakes: crispy minis, quaker rice crisps, snack a jacks, sunrice thins; rice mix: rice a roni, zatarains
-  rice pudding: kozy shack, muller rice; rice vinegar: nakano
+  rice pudding: ambrosia rice, kozy shack, muller rice; rice vinegar: nakano
   root beer: a w root, dads root beer, ibc root, virgils
   rum: bacardi, bundaberg rum, captain morgan, havana club, kraken, malibu
   salad dressing: briannas, hidden valley, kens, kens steak house, kens steakhouse, litehouse, marzetti
@@ -443,23 +445,24 @@ export const BRAND_FOODS = parseFoodTable(`
   snack cakes: zebra cakes
   snack mix: balaji, bhuja, bikaji, bikano, bits bites, bugles, cheerios mix, chex mix, combos, crispy mix
   snack mix: gardettos, graze, haldirams, munchies mix, munchos, twistos
-  soda: 7up, agrum, appletiser, barqs, barritts, barrs, big k, big red, big red soda, big shot, cactus cooler
-  soda: calpico, calpis, cheerwine, chilsung, cidona, club lemon, club orange can, crush grape, crush orange
-  soda: crush soda, culture pop, dads root, dalstons, dandelion burdock, diet dew, dr bob, dr pep, dr pepp
-  soda: dr pepper, dr perky, dr thunder, drpepper zero, dt dew, dt dr pepper, fanta, fanta org, fanta zero
-  soda: faygo, fentimans, fever tree, fresca, fresca zero, grapette, hansens, inca kola, irn bru, iron brew
-  soda: jarritos, jones soda, kickapoo, kirks lemonade, kirks pasito, l and p, lemon paeroa, lemsecco
-  soda: lift lemon, lilt, limca, manzanita, mello yello, milkis, mirinda, mirinda orange, mountain dew
-  soda: mountain holler, mountain lightning, mountain lion, moxie, mr pibb, mt dew, mtdew, mtn dew, mtn dw
-  soda: mug root, nehi, olipop, orangina, pasito, passiona, pepper zero, pepsi zero, pibb, poppi, ramune
-  soda: rock shandy, royal crown, rubicon, sanpell, sarsi, seven up, shasta cola, shasta soda, shasta twist
-  soda: sidral, sierra mist, solo can, solo lemon, solo zero, sparkling duet, sparletta, sprite, sprite zero
-  soda: squirt, squirt soda, squirt zero, starry, sun drop, sun kist, sunkist, tango, tango orange, thums up
-  soda: tizer, twist up, twizza, vernors, vimto fizzy, zevia; soda bread: mccambridge
-  soup: amys soup, avonmore soup, baxters, campbells chunky, chunky soup, covent garden, cully sully soup
-  soup: cup a soup, dinty moore, erin soup, glorious soup, habitant, hansells soup, heinz big soup
-  soup: heinz classic, la zuppa, maggi soup, new covent, new covent garden, pitango, progresso, well yes
-  soup: yorkshire provender; soup mix: bear creek, mrs grass, recipe secrets; soy milk: bonsoy, vitasoy
+  soda: 7up, agrum, appletiser, barqs, barritts, barrs, ben shaws, big k, big red, big red soda, big shot
+  soda: cactus cooler, calpico, calpis, cheerwine, chilsung, cidona, club lemon, club orange can, crush grape
+  soda: crush orange, crush soda, culture pop, dads root, dalstons, dandelion burdock, diet dew, dr bob
+  soda: dr pep, dr pepp, dr pepper, dr perky, dr thunder, drpepper zero, dt dew, dt dr pepper, fanta
+  soda: fanta org, fanta zero, faygo, fentimans, fever tree, fresca, fresca zero, grapette, hansens, inca kola
+  soda: irn bru, iron brew, jarritos, jones soda, kickapoo, kirks lemonade, kirks pasito, l and p
+  soda: lemon paeroa, lemsecco, lift lemon, lilt, limca, manzanita, mello yello, milkis, mirinda
+  soda: mirinda orange, mountain dew, mountain holler, mountain lightning, mountain lion, moxie, mr pibb
+  soda: mt dew, mtdew, mtn dew, mtn dw, mug root, nehi, olipop, orangina, pasito, passiona, pepper zero
+  soda: pepsi zero, pibb, poppi, ramune, rock shandy, royal crown, rubicon, sanpell, sarsi, seven up
+  soda: shasta cola, shasta soda, shasta twist, sidral, sierra mist, solo can, solo lemon, solo zero
+  soda: sparkling duet, sparletta, sprite, sprite zero, squirt, squirt soda, squirt zero, starry, sun drop
+  soda: sun kist, sunkist, tango, tango orange, thums up, tizer, twist up, twizza, vernors, vimto fizzy, zevia
+  soda bread: mccambridge
+  soup: amys soup, avonmore soup, campbells chunky, chunky soup, covent garden, cully sully soup, cup a soup
+  soup: dinty moore, erin soup, glorious soup, habitant, hansells soup, heinz big soup, heinz classic
+  soup: la zuppa, maggi soup, new covent, new covent garden, pitango, progresso, well yes, yorkshire provender
+  soup mix: bear creek, mrs grass, recipe secrets; soy milk: bonsoy, vitasoy
   sparkling water: aha sparkling, bubblr, bubly, bubly bounce, canada dry seltzer, clear american
   sparkling water: gerolsteiner, klarbrunn, la croix, liquid death, mineragua, montellier, nixie, pellegrino
   sparkling water: perrier, poland sparkling, polar seltzer, san pellegrino, schweppes infused, sodaly
@@ -479,18 +482,18 @@ export const BRAND_FOODS = parseFoodTable(`
   sweetener: canderel, hermesetas, lakanto, natvia, splenda, sugar twin, sweet n low, truvia
   taquitos: delimex
   tea: barrys, barrys gold, bell tea, bigelow, boh tea, brooke bond, bushells, celestial, choysa, clipper
-  tea: dilmah, five roses tea, freshpak, glen tea, good earth tea, harney, higher living, joko, lipton yellow
-  tea: luzianne, lyons, lyons gold, madura, nerada, numi, pg tips, pukka, red rose, salada tea, stash
-  tea: taj mahal, tata tea, tazo, teapigs, tetley, thompsons tea, traditional medicinals, twinings, typhoo
-  tea: wagh bakri, yogi, yorkshire gold
+  tea: dilmah, five roses tea, freshpak, glen tea, good earth tea, harney, higher living, joko, king cole
+  tea: lipton yellow, luzianne, lyons, lyons gold, madura, nambarrie, nerada, numi, pg tips, pukka, punjana
+  tea: red rose, salada tea, scottish blend, stash, taj mahal, tata tea, tazo, teapigs, tetley, thompsons tea
+  tea: traditional medicinals, twinings, typhoo, wagh bakri, yogi, yorkshire gold
   tequila: casamigos, don julio, espolon, hornitos, jose cuervo, patron, sauza
   teriyaki sauce: bachans, mr yoshidas, soy vay; toaster pastries: pop tart, toaster strudel
   tortilla chips: calidad, ccs, donkey chips, doritos, doritos cool, el milagro chips, food should taste good
   tortilla chips: garden of eatin, juanitas chips, julios, late july, latej, manomasa chips, mexicano, mi nina
   tortilla chips: mission chips, old dutch arriba, on the border, paqui, que pasa, santitas, siete chips
   tortilla chips: takis, tia rosa, tostitos, xochitl
-  tortillas: farrahs, la tortilla factory, mission carb, ole xtreme, romeros, tortillaland, tumaros
-  tortillas: wonder wraps, xtreme well, xtreme wellness
+  tortillas: casa mendosa, farrahs, la tortilla factory, mission carb, ole xtreme, romeros, tortillaland
+  tortillas: tumaros, wonder wraps, xtreme well, xtreme wellness
   vegan cheese: bio cheese, chao, daiya, follow your heart, miyokos, sheese, violife
   vegetarian sausages: field roast, tonzu; veggie burgers: dr praegers, gardenburger
   veggie chips: eat real, harvest snaps, inner peas, off the eaten path, sensible portions, vege chips
@@ -498,6 +501,7 @@ export const BRAND_FOODS = parseFoodTable(`
   vodka: absolut, belvedere, ciroc, glens, grey goose, ketel, ketel one, new amsterdam, pinnacle
   vodka: russian standard, skyy, smirnoff, stoli, svedka, titos; waffles: eggo
   wheat biscuits: vita brits, wheat bix; whipped cream: cool whip, reddi wip
+  whipped topping: anchor squirty, dream whip, truwhip
   whiskey: bells whisky, black velvet, buffalo trace, bulleit, bushmills, canadian club, chivas, crown royal
   whiskey: dewars, evan williams, famous grouse, fireball, glenfiddich, glenlivet, grants whisky, jack daniels
   whiskey: jameson, jb rare, jim beam, johnnie walker, makers mark, seagrams vo, southern comfort black

@@ -63,59 +63,60 @@ export const MAKER_BRANDS = `
   argo, arm hammer, armour, aroy d, arrowhead mills, ashoka, assi, aunt bessies, aunt jemima, avonmore, ayam
   aylmer, badia, badshah, bakers, bakery fresh, ballymaloe, banquet foods, bar s, barkers, batchelors, bb, bc
   beehive, belazu, bell evans, bellevan, bernard matthews, bertocchi, bertolli, betty crocker, bh, bibigo
-  binggrae, biona, birch benders, birds eye, birdseye, black cat, black diamond, blue bay, blue dragon
-  blue ridge, boars head, bob evans, bobs red mill, bokomo, bolthouse, bolthouse farms, bonduelle, bonne chere
-  borden, botticelli, bowery, brady family, bragg, brds, breakstones, bright farms, brinks, bruces, bryan
-  buitoni, bush brothers, butcher box, butterball, cal organic, califia, camp, carando, carnation, carolina
-  carrolls, casa fiesta, cascadian farm, cavendish farms, cento, cerebos, changs, chaokoh, charlie bighams
-  chelsea, chin su, ching secret, chings, chiq, chosen foods, christie, chung jung one, cirio, cj, cj foods
-  clonakilty, clover sonoma, club house, cmpbl, cock brand, colavita, coleman, coleman natural, columbus
-  contadina, continental, cooked perfect, cooks co, cracker barrel, craigs, csr sugar, cully sully
+  binggrae, biona, birch benders, birds eye, birdseye, black cat, black diamond, black farmer, blue bay
+  blue dragon, blue ridge, boars head, bob evans, bobs red mill, bokomo, bolthouse, bolthouse farms, bonduelle
+  bonne chere, borden, botticelli, bowery, brady family, bragg, brds, breakstones, bright farms, brinks
+  bruces, bryan, buitoni, bush brothers, butcher box, butterball, cal organic, califia, camp, carando
+  carnation, carolina, carrolls, casa fiesta, cascadian farm, cavendish farms, cento, cerebos, changs, chaokoh
+  charlie bighams, chelsea, chin su, ching secret, chings, chiq, chosen foods, christie, chung jung one, cirio
+  cj, cj foods, clonakilty, clover sonoma, club house, cmpbl, cock brand, colavita, coleman, coleman natural
+  columbus, contadina, continental, cooked perfect, cooks co, cracker barrel, craigs, csr sugar, cully sully
   daawat foods, dairy fresh, dak, dan d pak, david, deans, deep foods, del monte, del real, delm, delmaine
   denny, dennys, devondale, di lusso, diestel, dietz, dietz watson, divina, dlmt, dm, doet, dole, domino, don
-  dongwon, dorot, dorsogna, double horse, dr oetker, dragon brand, driscolls, earthbound, east end, eckrich
-  ed smith, eden, edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmer brown, farmer john
-  farmland, farmland foods, fatti monis, feather brand, ferndale, filippo berio, fiorucci, fishers
-  fleischmanns, florette, fortune, foster farms, fountain, frank cooper, frenchs, fresh express, fresh gourmet
-  freshlike, frtl, fud, galtee, garden fresh, gardenia, gefen, geisha, general mills, gits, glenryck, glico
-  gm, gmls, gold medal, gold n plump, golden boy, golden circle, good seasons, gotham greens, gourmet garden
-  goya, grace, great lakes, green giant, greggs, gregs, gressingham, grimmway, gullon, gwaltney, haidilao
-  haioreum, hans, hatfield, healtheries, healthy boy, heck, heinz, hellers, hemplers, higgidy, hillandale
-  hillshire, hillshire farm, hlsh, hnts, hnz, home chef, homepride, honeysuckle, horizon, hormel, house foods
-  house of raeford, hoyts, hrml, huletts, hunts, huon, huttons, hz, iberia, idaho spuds, imana, immaculate
-  ina paarman, indian life, indiana kitchen, inghams, italpasta, ito en, itsu, iwisa, jamie oliver, janes, jd
-  jennie o, jhnsv, john soules, john west, jongga, josephs, juanitas, jus rol, just bare, justins, jville
-  kadoya, kahns, kame, kawan, kayem, keelings, keens, kell, kelloggs, kerry, kft, khong guan, king arthur
-  kiran, kitchen basics, kite hill, klg, kllg, kllgs, knorr, knudsen, koo, koon chun, kp, kraft, krakus
-  kretschmar, krft, kunzler, la choy, la costena, la fe, la gina, la moderna, la morena, la preferida
-  la victoria, lakeside, land o lakes, latina, lawrys, laxmi, le sueur, leaderbrand, lee brand, lee kum kee
-  libby, libbys, lilydale, linda mccartney, lisas, little leaf, lkk, lloyds, lndlks, lol, loma linda, lotte
-  louis kemp, lucky star, lundberg, ma ling, mae ploy, mae ranong, maesri, maggi, magnolia, mai kai
-  mama lucia, mama sita, manischewitz, manning valley, manns, maple leaf, maple lodge, marcangelo
-  margaret holmes, margaritaville, margherita, mariani, marigold, martins, marukan, marys, mash direct
-  masterfoods, mastronardi, mattessons, maxims, mcc, mccain foods, mccanns, mccormick, mck, mckenzies, mcrmck
-  mdh, meadow fresh, megachef, meiji, melissas, mezzetta, mingle, mister bee, mizkan, mori nu, morinaga
-  morton, mountaire, moy park, mr organic, mrs balls, mssn, mtr, mucci, muir glen, murrays, mutti, mzta, nab
-  nabisco, nalley, nanak, nandos, napolina, nasoya, natco, nature raised, natures path, naturipe, nbsc
-  near east, nestle, newmans own, nielsen massey, niman ranch, nirav, nirmal, nulaid, oak, obento, ocean mist
-  odlums, odysea, oep, old el paso, olivieri, olymel, om, orca bay, organic girl, organic valley, orid, orion
-  ortega, oscar mayer, oscm, osmy, otafuku, ottogi, pac, pace farm, pace foods, pacific foods, pams finest
-  panda brand, pandaroo, panera, patel, pbry, pearl milling, pearl river, pepperidge farm, perdue
-  perfection fresh, pero, pf, pfrm, pics, pilgrims, pills, pillsbury, plainville, plsby, pokka, prairie farms
-  prairie fresh, prdu, prima della, prima taste, primal kitchen, primo, princes, priya, prog, pulmuone, qkr
-  quaker, rachael ray, rainbow chicken, rajah, rana, ready pac, red gold, resers, rhodes, robertsons spice
-  robin hood, roma foods, rosarita, rosella, rosina, royco, rudds, sabrett, sacla, sadaf, sadia, sanderson
-  sanitarium, sanpellegrino foods, santa cruz, saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders
-  schwartz, sea best, sea cuisine, sealord, seapak, seeds of change, sempio, seng choon, shady brook, shan
-  shana, shaws meats, shirakiku, shultz, signature farms, silver spoon, simply asia, simply organic, sinsin
-  smart chicken, smfd, smithfield, snowflake, so delicious, spc, spectrum, spekko, spice classics
-  spice islands, spice world, springer mountain, squid brand, srle, st dalfour, st hubert, stahl meyer
-  star fine, steggles, stonewall, sugardale, sujata, sun luck, sunbeam foods, sunny queen, sunrise soya
-  sunset, sunshine, sunsweet, surasang, swad, synear, taco bell, tai hua, talleys, tanimura, tararua, tassal
+  dongwon, dorot, dorsogna, double horse, dr oetker, dragon brand, driscolls, durkee, earthbound, east end
+  eckrich, ed smith, eden, edgell, edmonds, el mexicano, enterprise, eskort, eta, everest, farmer brown
+  farmer john, farmland, farmland foods, fatti monis, feather brand, ferndale, filippo berio, finnebrogue
+  fiorucci, fishers, fleischmanns, florette, fortune, foster farms, fountain, frank cooper, frenchs
+  fresh express, fresh gourmet, freshlike, frtl, fud, galtee, garden fresh, gardenia, gefen, geisha
+  general mills, gits, glenryck, glico, gm, gmls, gold medal, gold n plump, golden boy, golden circle
+  good seasons, gotham greens, gourmet garden, goya, grace, great lakes, green giant, greggs, gregs
+  gressingham, grimmway, gullon, gwaltney, haidilao, haioreum, hanover, hans, hatfield, healtheries
+  healthy boy, heck, heinz, hellers, hemplers, higgidy, hillandale, hillshire, hillshire farm, hlsh, hnts, hnz
+  home chef, homepride, honeysuckle, horizon, hormel, house foods, house of raeford, hoyts, hrml, huletts
+  hunts, huon, huttons, hz, iberia, idaho spuds, imana, immaculate, ina paarman, indian life, indiana kitchen
+  inghams, italpasta, ito en, itsu, iwisa, jamie oliver, janes, jd, jennie o, jhnsv, john soules, john west
+  jongga, josephs, juanitas, jus rol, just bare, justins, jville, kadoya, kahns, kame, kawan, kayem, keelings
+  keens, kell, kelloggs, kerry, kft, khong guan, king arthur, kiran, kitchen basics, kite hill, klg, kllg
+  kllgs, knorr, knudsen, koo, koon chun, kp, kraft, krakus, kretschmar, krft, kunzler, la choy, la costena
+  la fe, la gina, la moderna, la morena, la preferida, la victoria, lakeside, land o lakes, latina, lawrys
+  laxmi, le sueur, leaderbrand, lee brand, lee kum kee, libby, libbys, lilydale, linda mccartney, lisas
+  little leaf, lkk, lloyds, lndlks, lol, loma linda, lotte, louis kemp, lucks, lucky star, lundberg, ma ling
+  mae ploy, mae ranong, maesri, maggi, magnolia, mai kai, mama lucia, mama sita, manischewitz, manning valley
+  manns, maple leaf, maple lodge, marcangelo, margaret holmes, margaritaville, margherita, mariani, marigold
+  martins, marukan, marys, mash direct, masterfoods, mastronardi, mattessons, maxims, mcc, mccain foods
+  mccanns, mccormick, mck, mckenzies, mcrmck, mdh, meadow fresh, megachef, meiji, melissas, meredith dairy
+  mezzetta, mingle, mister bee, mizkan, mori nu, morinaga, morton, mountaire, moy park, mr organic, mrs balls
+  mssn, mtr, mucci, muir glen, murrays, mutti, mzta, nab, nabisco, nalley, nanak, nandos, napolina, nasoya
+  natco, nature raised, natures path, naturipe, nbsc, near east, nestle, newmans own, nielsen massey
+  niman ranch, nirav, nirmal, nulaid, oak, obento, ocean mist, odlums, odysea, oep, old el paso, olivieri
+  olymel, om, orca bay, organic girl, organic valley, orid, orion, ortega, oscar mayer, oscm, osmy, otafuku
+  ottogi, pac, pace farm, pace foods, pacific foods, pams finest, panda brand, pandaroo, panera, patel, pbry
+  pearl milling, pearl river, pepperidge farm, perdue, perfection fresh, pero, pf, pfrm, pics, pilgrims, pills
+  pillsbury, plainville, plsby, pokka, prairie farms, prairie fresh, prdu, prima della, prima taste
+  primal kitchen, primo, princes, priya, prog, pulmuone, qkr, quaker, rachael ray, rainbow chicken, rajah
+  rana, ready pac, red gold, resers, rhodes, robertsons spice, robin hood, roma foods, rosarita, rosella
+  rosina, royco, rudds, sabrett, sacla, sadaf, sadia, sanderson, sanitarium, sanpellegrino foods, santa cruz
+  saputo, sara lee, sarsons, sasko, saxa, sbux, schneiders, schwartz, sea best, sea cuisine, sealord, seapak
+  seeds of change, sempio, seng choon, shady brook, shan, shana, shaws meats, shirakiku, shultz
+  signature farms, silver spoon, simply asia, simply organic, sinsin, smart chicken, smfd, smithfield
+  snowflake, so delicious, sorrento, spc, spectrum, spekko, spice classics, spice islands, spice world
+  spring gully, springer mountain, squid brand, srle, st dalfour, st helens, st hubert, stahl meyer, star fine
+  steggles, stonewall, sugardale, sujata, sun luck, sunbeam foods, sunny queen, sunrise soya, sunset, sunshine
+  sunsweet, surasang, swad, synear, taco bell, tai hua, talleys, tanimura, tararua, tassal
   tasteful selections, tastic, tasty bite, tata, tate lyle, taylor farms, tegel, tg, tgi fridays, tgif
-  thai kitchen, three deer, tiparos, toufayan, trident seafoods, tropical cheese, trs, tysn, tyson
-  uncle tobys, unico, vadilal, val verde, valcom, valley fresh, verde valle, verka, very lazy, vh, vigo
-  village farms, vita, volpi, vtlfr, waitoa, wang, want want, watkins, watties, wayne farms, wei chuan
+  thai kitchen, three deer, three threes, tiparos, tones, toufayan, trident seafoods, tropical cheese, trs
+  tysn, tyson, uncle tobys, unico, vadilal, val verde, valcom, valley fresh, verde valle, verka, very lazy, vh
+  vigo, village farms, vita, volpi, vtlfr, waitoa, wang, want want, watkins, watties, wayne farms, wei chuan
   wellingtons, whataburger, white wings, whitworths, wholesome, wholesum, wholly, wild planet, windset
   woh hup, wonderful, woodland, wright, yamasa, yeos, youngs, yutaka, ziyad, zuru
 `;

@@ -32,11 +32,12 @@ export const IMPLIED_FOODS = parseFoodTable(`
   butter: anchor, country life, gay lea, kerrygold, landolakes, spreadable, unsalted quarters
   caesar dressing: caesar; cake: babka, chiffon, financiers, friands, petit fours, tiffin
   cake mix: bettycrocker; calzones: stromboli; candy: bonbons, chews, humbugs, pastilles
-  canned corn: whole kernel
+  canned chili: castleberrys; canned corn: niblets, whole kernel
   canned tomatoes: ardmona, aylmer, cento, cirio, contadina, dei fratelli, fire roasted, hunts, marzano
-  canned tomatoes: muirglen, mutti, napolina, redgold, san marzano, stewed, tuttorosso
-  canned tuna: chunk white, flaked light, skipjack, solid light; canola oil: rapeseed
-  carrots: grimmway, matchstick; caster sugar: caster; cauliflower: broccoflower, caulilini
+  canned tomatoes: muirglen, mutti, napolina, pastene, redgold, redpack, san marzano, sclafani, stewed
+  canned tomatoes: tuttorosso; canned tuna: bumblebee, chunk white, flaked light, skipjack, solid light
+  canola oil: rapeseed; carrots: grimmway, matchstick; caster sugar: caster
+  cauliflower: broccoflower, caulilini
   cereal: generalmills, gmls, hubbards, kelloggs, kllg, kllgs, naturespath; chamomile tea: chamomile
   cheddar: blackdiamond, extra mature, extra old, extra sharp, extra tasty, mature, mature coloured
   cheddar: mature red, mature white, medium coloured, mild coloured, mild white, seriously, sharp
@@ -79,22 +80,22 @@ export const IMPLIED_FOODS = parseFoodTable(`
   ground beef: 73% lean, 80% lean, 85% lean, 90% lean, 93% lean, extra lean ground, ground lean, ground medium
   ground beef: halal ground; ham: black forest, black forrest, honey roast, off the bone, spiral sliced
   heavy cream: heavy whipping, thickened, whipping; hollandaise sauce: bearnaise; honey: capilano, manuka
-  hot cross buns: hot cross; hot dogs: hebrew national, nathans; hummus: cedars
+  hot cross buns: hot cross; hot dogs: hebrew national, nathans, sabrett; hummus: cedars
   ice cream: half baked, rocky road, soft scoop; instant noodles: maggi masala; jam: compote, kaya
-  jasmine rice: jasmine, thai fragrant; juice: bolthouse, motts, naked; kale: cavolo; kecap manis: kecap
-  kidney beans: dark red kidney, light red kidney; kiwis: sungold, zespri; lactose-free milk: lactose free
-  lemons: meyer; lentils: dal, dhal; licorice: all sorts, allsorts
-  liqueur: advocaat, frangelico, midori, ouzo, rumchata; long-grain rice: long grain; macaroni: elbows
-  mangoes: alphonso, ataulfo, calypso, haden, keitt, kensington pride, kesar; maraschino cherries: maraschino
-  margarine: buttery, clover, spread; mashed potatoes: bobevans, mashed; meat pie: bridies
-  meatballs: cookedperfect, faggots, rosina; melon: charentais, crenshaw, sugar kiss
+  jasmine rice: jasmine, thai fragrant; juice: appleeve, bolthouse, motts, naked; kale: cavolo
+  kecap manis: kecap; kidney beans: dark red kidney, light red kidney; kiwis: sungold, zespri
+  lactose-free milk: lactose free; lemons: meyer; lentils: dal, dhal; licorice: all sorts, allsorts
+  liqueur: advocaat, frangelico, midori, ouzo, rumchata; long-grain rice: long grain; luncheon meat: underwood
+  macaroni: elbows; mangoes: alphonso, ataulfo, calypso, haden, keitt, kensington pride, kesar
+  maraschino cherries: maraschino; margarine: buttery, clover, spread; mashed potatoes: bobevans, mashed
+  meat pie: bridies; meatballs: cookedperfect, faggots, rosina; melon: charentais, crenshaw
   mexican cheese blend: fiesta
   milk: avonmore, beatrice, cravendale, dairy farmers, dairyland, dairymaid, darigold, fairlife, garelick
-  milk: hood, horizon, lactaid, lactantia, natrel, neilson, organicvalley, pauls, prairiefarms, sealtest
-  milk: ultra filtered; monterey jack: monterey; mozzarella sticks: farm rich; msg: accent
+  milk: hood, horizon, lactaid, lactantia, liddells, natrel, neilson, organicvalley, pauls, prairiefarms
+  milk: sealtest, ultra filtered; monterey jack: monterey; mozzarella sticks: farm rich; msg: accent
   mung beans: moong, mung; mushrooms: closed cup; mussels: green lipped, greenshell, moules; noodles: hokkien
   nut butter: justins, maranatha, mayvers, nuttzo; nuts: planters; oat milk: barista edition
-  oats: old fashioned, quaker, steel cut; olive oil: colavita, evo, extra virgin, filippoberio
+  oats: maypo, old fashioned, quaker, steel cut; olive oil: colavita, evo, extra virgin, filippoberio
   olives: halkidiki, lindsay, nocellara, pearls pitted, pitted ripe; onions: cipollini
   orange juice: no pulp, pulp free, some pulp
   oranges: cara cara, jaffa, lane late, midknight, navel, valencia; orzo: risoni
@@ -103,8 +104,8 @@ export const IMPLIED_FOODS = parseFoodTable(`
   pasta shells: shells; peanuts: dry roasted
   pears: abate, anjou, bartlett, bosc, comice, concorde, conference, corella, danjou, forelle, packham, rocha
   pears: seckel, starkrimson, taylors gold, williams; peas: le sueur; pecorino: romano
-  persimmons: fuyu, hachiya; pesto: sacla; pickles: half sour; pineapple: honeyglow, pinkglow
-  pizza: stonebaked, supreme, wood fired, woodfired
+  persimmons: fuyu, hachiya; pesto: sacla; pickled onions: haywards; pickles: half sour
+  pineapple: honeyglow, pinkglow; pizza: stonebaked, supreme, wood fired, woodfired
   plant milk: califia, elmhurst, malk, milkadamia, sodelicious; plum tomatoes: roma; plums: damson, greengage
   popcorn: movie theater, sweet salty; poppy seeds: poppy
   pork: fatback, hatfield, neckbones, porchetta, prairiefresh, smithfield; pork chops: chops
@@ -115,9 +116,9 @@ export const IMPLIED_FOODS = parseFoodTable(`
   potatoes: coliban, desiree, dutch yellow, fingerling, hasselback, idaho, ilam hardy, jersey royals, kennebec
   potatoes: kestrel, king edward, kipfler, lady balfour, marabel, maris, maris peer, maris piper, nadine
   potatoes: parmentier, perlas, pontiac, red rascal, rooster, russett, sebago, spunta, vivaldi, yukon, yukons
-  powdered milk: nido; powdered sugar: confectioners; prosciutto: parma
+  powdered milk: nido; powdered sugar: confectioners; pretzels: bachman; prosciutto: parma
   pudding: eton mess, posset, pud, snack pack, spotted dick; puff pastry: jusrol; pumpkin: jarrahdale
-  raisins: sun maid; ranch dressing: hvr; ravioli: agnolotti
+  quiche: higgidy; raisins: sun maid; ranch dressing: hvr; ravioli: agnolotti, celentano
   ready meal: bourguignon, gastropub, goulash, hotpot, stroganoff, tagine
   red wine: dry red, fruity red, house red, red cask, soft red, sweet red; refried beans: refried, rosarita
   rice: extra long grain, lundberg, sella, spekko, tastic; rice pilaf: neareast, pilaf
@@ -128,21 +129,21 @@ export const IMPLIED_FOODS = parseFoodTable(`
   salmon: chinook, coho, faroe island, huon, keta, mowi, sockeye, steelhead, tassal; salsa: pace, picante
   salt: cerebos, himalayan, iodized, maldon, morton, saxa
   saltines: nab premium, nabisco premium, unsalted tops; sardines: brisling
-  sausages: aidells, boudin, clonakilty, cumberland, galtee, grimms, heck, jimmy dean, johnsonville
-  sausages: lincolnshire, links, lorne, mettwurst, richmond, superquinn, toulouse; savoy cabbage: savoy
-  sea bream: bream, dorade; seasoned salt: lawrys; self-raising flour: self raising, self rising
-  sesame oil: kadoya; sesame seeds: sesame; shishito peppers: shishito; shortcrust pastry: shortcrust
-  shortening: crisco; shredded coconut: desiccated
+  sausages: aidells, blackfarmer, boudin, clonakilty, cumberland, galtee, grimms, heck, jimmy dean
+  sausages: johnsonville, lincolnshire, links, lorne, mettwurst, richmond, superquinn, toulouse
+  savoy cabbage: savoy; sea bream: bream, dorade; seasoned salt: lawrys
+  self-raising flour: self raising, self rising; sesame oil: kadoya; sesame seeds: sesame
+  shishito peppers: shishito; shortcrust pastry: shortcrust; shortening: crisco; shredded coconut: desiccated
   shrimp: aquastar, peeled deveined, seapak, tail off, tail on; skim milk: skimmed
   smoked haddock: arbroath, finnan; smoked sausage: eckrich, polska; smoothie: innocent
   soda: kirks, presse, schweppes, seagrams; soda bread: wheaten; sole: petrale
-  soup: campbells, condensed soup, gumbo, panera; sour cream: breakstones, daisy, knudsen, soured
-  sourdough: levain; soy milk: soya; soy sauce: kikkoman; sparkling water: lightly sparkling, polar, sparkling
-  sprinkles: jimmies, wilton; steak: tomahawk; steak sauce: heinz 57; stewing beef: braising, chuck, stewing
-  sub rolls: hoagie; sugar: csr, domino, huletts, silverspoon, tatelyle
-  sun-dried tomatoes: sun dried, sundried; sunflower seeds: sunflower; sweet onions: vidalia, walla walla
-  sweet pickle: branston; sweet potatoes: beauregard; swiss cheese: swiss
-  tartar sauce: remoulade, tartar, tartare
+  soup: baxters, campbells, condensed soup, gumbo, panera
+  sour cream: axelrod, breakstones, daisy, knudsen, soured; sourdough: levain; soy milk: soya
+  soy sauce: kikkoman; sparkling water: lightly sparkling, polar, sparkling; sprinkles: jimmies, wilton
+  steak: tomahawk; steak sauce: heinz 57; stewing beef: braising, chuck, stewing; sub rolls: hoagie
+  sugar: csr, domino, huletts, silverspoon, tatelyle; sun-dried tomatoes: sun dried, sundried
+  sunflower seeds: sunflower; sweet onions: vidalia, walla walla; sweet pickle: branston
+  sweet potatoes: beauregard; swiss cheese: swiss; tartar sauce: remoulade, tartar, tartare
   tea: afternoon blend, lady grey, lipton, loose leaf, melbourne breakfast; tequila: anejo, reposado
   teriyaki sauce: teriyaki
   tofu: extra firm, hodo, housefoods, morinu, nasoya, pulmuone, silken, tofoo, wildwood

@@ -154,7 +154,7 @@ export const SHOP_NAMES = parseFoodTable(`
   coffee pods: ristretto, single serve coffee; colby jack: cojack, marble jack
   coleslaw mix: angel hair slaw, beetroot slaw, coleslaw kit, dry slaw, fine cut slaw, kale slaw, kaleslaw
   coleslaw mix: rainbow slaw, ranchslaw, shredded slaw, slaw kit, tri color coleslaw, tri color slaw
-  condensed milk: sweet condensed, sweetened condensed
+  condensed milk: carnation condensed, sweet condensed, sweetened condensed
   cooked chicken: barbecue chicken, chicken tikka pieces, chicken tikka slices, chook, cooked chicken slices
   cooked chicken: flame grilled chicken, fried chicken, grilled chicken strips, hot chicken
   cooked chicken: hot cooked chicken, pulled chicken, roasted chicken, whole cooked chicken
@@ -271,9 +271,9 @@ export const SHOP_NAMES = parseFoodTable(`
   ham: manuka ham, maple ham, rosemary ham, shaved ham, shoulder ham, smoked picnic, spiral ham, tavern ham
   ham: triple smoked ham, uncured ham, virginia ham, wafer thin ham, wiltshire, yorkshire ham
   hard cider: dark fruits
-  hash browns: crispy crowns, latkes, pommes noisettes, potato alphabet, potato crowns, potato crunchies
-  hash browns: potato nuggets, potato patties, potato pops, potato puffs, potato royals, potato stars
-  hash browns: potatoes obrien, shredded potatoes, tasti taters, tater crowns, tater puffs, tater rounds
+  hash browns: crispy crowns, latkes, potato alphabet, potato crowns, potato crunchies, potato nuggets
+  hash browns: potato patties, potato pops, potato puffs, potato royals, potato stars, potatoes obrien
+  hash browns: shredded potatoes, tasti taters, tater crowns, tater puffs, tater rounds
   heavy cream: 33% cream, 35% cream, dollop cream, extra thick cream, pure cream, whipping 35%
   herbal tea: barley tea, chrysanthemum tea, fruit infusion, ginger tea, herbal infusion, hibiscus tea
   herbal tea: lemon ginger tea, sleepytime, throat coat
@@ -354,7 +354,7 @@ export const SHOP_NAMES = parseFoodTable(`
   pancake syrup: lite syrup, original syrup, table syrup; parmesan: parmesan reggiano, parmigiano
   pasta: acini di pepe, cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills
   pasta: pasta spirals, pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
-  pasta: wagon wheel pasta; pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
+  pasta salad: chicken bacon pasta, pasta pot, tomato basil pasta
   pasta sauce: amatriciana, arrabbiata, blush sauce, bolognese pasta sauce, chunky garden, four cheese sauce
   pasta sauce: garden combo, homepride pasta bake, lasagna sauce, meat flavored sauce, mushroom pasta sauce
   pasta sauce: napoletana, pasta bake sauce, pomodoro sauce, puttanesca, ragu sauce, roasted garlic sauce
@@ -513,8 +513,9 @@ export const SHOP_NAMES = parseFoodTable(`
   stock cubes: beef base, broth base, chicken powder, stock melts; string cheese: string mozzarella
   stuffing: sage onion; sugar: raw sugar
   sushi: dragon roll, gimbap, hand roll, kimbap, maki, nigiri, onigiri, rainbow roll, salmon roll
-  sweet potatoes: boniato, camote, garnet yams, jewel yams, satsumaimo; swordfish: swordfish steaks
-  taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff; tater tots: tots
+  sweet chili sauce: sweet chili dipping; sweet potatoes: boniato, camote, garnet yams, jewel yams, satsumaimo
+  swordfish: swordfish steaks; taco kit: burrito kit, enchilada kit, taco dinner; taco shells: stand stuff
+  tater tots: tots
   tea: assam, ceylon blend, darjeeling, decaf bags, english breakfast, everyday tea, genmaicha, gold tea
   tea: hojicha, irish breakfast, masala tea, orange pekoe, original blend tea, pekoe, pu erh, red label
   tea: sencha; teriyaki sauce: soyaki, teriyaki marinade; toaster pastries: toaster tarts
