@@ -4,6 +4,10 @@ import { parseReceipt } from './parseReceipt';
 const listRawTexts = (lines: string[]) => parseReceipt(lines).map(({ raw }) => raw);
 
 describe('descriptions', () => {
+  test.each(['PERDUE', 'COUNTRY TIME'])('keeps the brand %s, which holds keywords', (brand) => {
+    expect(listRawTexts([`${brand} 3.49 F`])).toEqual([brand]);
+  });
+
   test.each([
     'BAGELS 001376402801 F 4.56 O',
     'BAGELS001376402801F 4.560',

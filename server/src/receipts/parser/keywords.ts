@@ -38,7 +38,7 @@ const BOOKKEEPING_WORDS = joinAlternatives(`
   RETAIL ORIGINAL RRP MRP MSRP REFUND RETURN VALUE COMPARABLE LESS EXCL ADJ ADJUSTMENT AFTER TIP SERVICE UPI NETS
   COUNT FINAL TEMP DROP RECYCLE ENVIRO LEVY RABAIS WITH
 `);
-export const BOOKKEEPING_LINE = new RegExp(`^(?:${BOOKKEEPING_WORDS})+$`);
+export const BOOKKEEPING_LINE = new RegExp(`^(?!PERDUE$)(?:${BOOKKEEPING_WORDS})+$`);
 
 /** The labels on a row that holds the code and the price of the product above: "SKU 123456 3.00". */
 export const PRODUCT_DETAIL = /^(?:(?:SKU|UPC|PLU|EAN|BARCODE|ITEM|QTY|PRICE|PCS)+|ITEMTOTAL)$/;
@@ -91,7 +91,7 @@ export const MISREAD_ADJUSTMENT = new RegExp(
 
 /** Dates, times, telephone numbers, web addresses and registration numbers. */
 export const STORE_DETAILS =
-  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d\.\d\d ?(?:[AP]M\b|- ?\d\d?\.\d\d$)|\d ?PTS$|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*(?:TE|TR)\W{0,2}\d|\b(?:TIME(?= ?:? ?\d)|TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
+  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d\.\d\d ?(?:[AP]M\b|- ?\d\d?\.\d\d$)|\d ?PTS$|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*(?:TE|TR)\W{0,2}\d|^TIME ?\d|TIME ?:|\b(?:TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
 
 /** Marks a street address, which may name a food or end in a number that resembles an item code. */
 export const STREET =
