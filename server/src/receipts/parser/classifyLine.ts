@@ -8,10 +8,12 @@ import {
   DEPARTMENT_TOTAL,
   DEPARTMENTS,
   GARBLED_TOTAL,
+  ITEM_COUNT,
   MISREAD_ADJUSTMENT,
   MISREAD_TOTAL,
   MULTIBUY_OFFER,
   NUMBERED_HEADING,
+  NUMBERED_STREET,
   PAYMENT_OR_ADJUSTMENT,
   PAYMENT_WORD,
   PERCENT_OFF,
@@ -20,6 +22,7 @@ import {
   STATE_AND_ZIP_CODE,
   STORE_DETAILS,
   SUBTOTAL,
+  TAX_RATE,
   TENDER,
   TOTAL,
   VOID_MARKER,
@@ -35,7 +38,7 @@ export type ReceiptLine =
   | { type: 'void'; description: string; price: number | null }
   | { type: 'department'; category: Category | null }
   | { type: 'subtotal' | 'total'; price: number | null }
-  | { type: 'payment' | 'ignored' };
+  | { type: 'payment' | 'storeDetails' | 'ignored' };
 
 function extractLetters(text: string): string {
   return removeAccents(text.toUpperCase())
@@ -46,7 +49,7 @@ function extractLetters(text: string): string {
 
 /** Returns whether `description` is a misread offer or code rather than a name: "3.4aDr2/s". */
 const isGarbledNumber = (description: string): boolean =>
-  /^[\d$][\d.,]*\S*[/@]|^[\d ]{8}/.test(description) && !/\p{L}{4}|\b\p{L}{3}/u.test(description);
+  /^[\d$][\d.,]*\S*[/@]|^[\d ]{8}|\d\.\d\d/.test(description) && !/\p{L}{4}|\b\p{L}{3}/u.test(description);
 
 /** A name of fewer words that holds a keyword is no product: "CHIP CARD". */
 const MIN_KEYWORD_NAME_WORDS = 3;
@@ -65,6 +68,11 @@ function isMarkedBy(keywords: RegExp, line: string, textLine: TextLine): boolean
   return !isInName || textLine.price === null || keywords.test(otherWords) || matchFood(otherWords) === null;
 }
 
+const isAddress = (line: string, { price, food }: TextLine): boolean =>
+  STATE_AND_ZIP_CODE.test(line) ||
+  (price === null && POSTAL_CODE.test(line)) ||
+  (food === null && NUMBERED_STREET.test(line));
+
 /** Returns what one recognized line is, judged without its neighbors. */
 export function classifyLine(recognizedLine: string): ReceiptLine {
   const cleanedLine = cleanName(recognizedLine);
@@ -78,22 +86,21 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
     return { type: 'payment' };
   // Beside a measure, a long number is the barcode of a weighed product and not a card's.
   const isBareMeasure = measure !== null && letters === '';
-  if ((!isBareMeasure && isMarkedBy(PAYMENT_WORD, upperCaseLine, textLine)) || STATE_AND_ZIP_CODE.test(line))
-    return { type: 'ignored' };
-  if (price === null && (POSTAL_CODE.test(line) || MULTIBUY_OFFER.test(upperCaseLine)))
-    return { type: 'ignored' };
+  if (!isBareMeasure && isMarkedBy(PAYMENT_WORD, upperCaseLine, textLine)) return { type: 'ignored' };
+  if (isAddress(line, textLine)) return { type: 'storeDetails' };
+  if (price === null && MULTIBUY_OFFER.test(upperCaseLine)) return { type: 'ignored' };
 
   if (VOID_MARKER.test(line)) {
     const voidedLine = parseTextLine(line.replace(VOID_MARKER, '').trim());
     return { type: 'void', description: voidedLine.description, price: voidedLine.price };
   }
 
-  if (PRODUCT_DETAIL.test(letters) && /\d/.test(line) && !measure)
-    return { type: 'number', price, garbledMeasures: [] };
+  if (ITEM_COUNT.test(upperCaseLine)) return { type: 'total', price: null };
+  if (PRODUCT_DETAIL.test(letters) && /\d/.test(line))
+    return measure ? { type: 'measure', measure, price } : { type: 'number', price, garbledMeasures: [] };
   if (SUBTOTAL.test(letters) || DEPARTMENT_TOTAL.test(letters)) return { type: 'subtotal', price };
-  if (PAYMENT_OR_ADJUSTMENT.test(letters) || isMarkedBy(STORE_DETAILS, upperCaseLine, textLine))
-    return { type: 'ignored' };
-  if (PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
+  if (PAYMENT_OR_ADJUSTMENT.test(letters) || PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
+  if (isMarkedBy(STORE_DETAILS, upperCaseLine, textLine)) return { type: 'storeDetails' };
   if (isBareMeasure) return { type: 'measure', measure, price };
 
   const garbledMeasures = listGarbledMeasures(line);
@@ -107,7 +114,8 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   const isMisread = (keywords: RegExp) =>
     keywords.test(letters) && !textLine.hasItemCode && textLine.food === null;
   if (isMisread(MISREAD_TOTAL)) return { type: 'total', price };
-  if (isMisread(MISREAD_ADJUSTMENT)) return { type: 'ignored' };
+  if (isMisread(MISREAD_ADJUSTMENT) || (TAX_RATE.test(line) && !textLine.hasItemCode))
+    return { type: 'ignored' };
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));
   if (department && price === null) return { type: 'department', category: department.category };

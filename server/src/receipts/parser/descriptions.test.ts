@@ -38,6 +38,7 @@ describe('descriptions', () => {
     'BAGELS 1,456.00',
     'BAGELS 4.56F SAVED .50',
     'BAGELS 5.00 4.50 2 9.00',
+    'BAGELS 0.5000@ $9.12 KG= $4.56',
   ])('strips codes, flags and the price from "%s"', (line) => {
     expect(listRawTexts([line])).toEqual(['BAGELS']);
   });

@@ -17,13 +17,13 @@ const allowMisreadLetters = (pattern: string): string =>
       : keyword.replace(/[GIMNOV]/g, (letter) => `[${MISREADINGS.get(letter)}]`),
   );
 
-/** Returns a pattern that matches any of `keywords` with one letter replaced, added or lost. */
+/** Returns a pattern that matches any of `keywords` with misread letters, and one more replaced, added or lost. */
 function allowOneError(keywords: string): string {
-  const listVariants = (keyword: string) =>
-    [...keyword].map(
-      (letter, index) => `${keyword.slice(0, index)}(?:.${letter}?)?${keyword.slice(index + 1)}`,
-    );
-  return `(?:${keywords.split(' ').flatMap(listVariants).join('|')})`;
+  function listVariants(keyword: string): string[] {
+    const letters = [...keyword].map((letter) => `[${MISREADINGS.get(letter) ?? letter}]`);
+    return letters.map((letter, index) => letters.with(index, `(?:.${letter}?)?`).join(''));
+  }
+  return `(?:${keywords.trim().split(/\s+/).flatMap(listVariants).join('|')})`;
 }
 
 /** A line made of these words alone is no product; "CASHEWS" and "FAGE TOTAL" are products. */
@@ -41,7 +41,7 @@ const BOOKKEEPING_WORDS = joinAlternatives(`
 export const BOOKKEEPING_LINE = new RegExp(`^(?!PERDUE$)(?:${BOOKKEEPING_WORDS})+$`);
 
 /** The labels on a row that holds the code and the price of the product above: "SKU 123456 3.00". */
-export const PRODUCT_DETAIL = /^(?:(?:SKU|UPC|PLU|EAN|BARCODE|ITEM|QTY|PRICE|PCS)+|ITEMTOTAL)$/;
+export const PRODUCT_DETAIL = /^(?:(?:SKU|UPC|PLU|EAN|HSN|BARCODE|CODE|ITEM|QTY|PRICE|PCS)+|ITEMTOTAL)$/;
 
 /** A faded "TOTAL", or one beside an item count with anything between them. */
 export const GARBLED_TOTAL =
@@ -69,8 +69,8 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
     (?<!CRIS|SMART)PRICE$ SMARTSHOPPER XTRASAVE FUELSAVER PRICEEA REGULARPRIC PRICECUT PRICEREDUC CLUBCARD NECTARPRICE
     NECTARCARD LIDLPLUS FLYBUYS REWARD LOYALTY FUELPOINTS BONUSBUY PRIMEEXTRA BUYGET DONATION
     DEPOSIT PFAND REDEMPTION BAGFEE BAGCHARGE BAGREFUND ^CRV ^CAREDEMP ^TAX ^TARE ^MFRCPN
-    ECPN ^CPN MPERKS ^INSTSV ^TPD ^ARCP ^EHC ^CRF$ ECOFEE ECOLOGYFEE ENVIROFEE ENVIRONMENTFEE RECYCLINGFEE BOTTLEDEP
-    BTLDEP SURCHARGE MEALDEAL ^SPECIALOFFER ^ONSALE ROLLBACK ^ROUNDUP AIRMILES OPTIMUM POINTSEARNED BONUSPOINTS
+    ECPN ^CPN MPERKS ^INSTSV ^TPD ^ARCP ^EHC ^(?:..)?CRF$ ECOFEE ECOLOGYFEE ENVIROFEE ENVIRONMENTFEE RECYCLINGFEE BOTTLEDEP
+    BTLDEP SURCHARGE MEALDEAL ^SPECIALOFFER ^ONSALE ROLLBACK ^ROUNDUP AIRMILES OPTIMUM POINTSEARNED STAMPEARN BONUSPOINTS
     TARGETCIRCLE REDCARD CARTWHEEL MORECARD MYWAITROSE INTERAC AGERESTRICT AGEVERIF CONFIRMED VERIFIED ^EAOR ^SAVE(?!RS|LOY|MART|ALOT)
     ^SPECIALS$ BAGCHR?G BAGTAX BUYSAVE MEGAEVENT FOODSTAMP INSTSV HANDLING POINTS$ REDUCEDITEM PRICEMATCH
     MEMBERPRIC STORECPN MFGCPN VENDORCPN DIGITALCPN FORUSAV FORUSTORE PERSONALIZED STAFFDISC COLLEAGUEDISC TEAMDISC
@@ -81,21 +81,27 @@ export const PAYMENT_OR_ADJUSTMENT = new RegExp(
 
 /** These two apply only to a line that names no food and has no item code. */
 export const MISREAD_TOTAL = new RegExp(
-  `^.{0,2}${allowOneError('BALANCE BALANCEDUE BALANCETOPAY TOTALTOPAY TOTALDUE TOTALAMOUNT AMOUNTDUE')}.?$`,
+  `^.{0,2}${allowOneError(`
+    BALANCE BALANCEDUE BALANCETOPAY TOTALTOPAY TOTALDUE TOTALAMOUNT AMOUNTDUE AMOUNTPAID NETAMOUNT GRANDTOTAL
+  `)}.?$`,
 );
 export const MISREAD_ADJUSTMENT = new RegExp(
-  allowOneError(
-    'SAVINGS YOUSAVED REGULARPRICE PRICEYOUPAY DISCOUNT DEPOSIT PROMOTION TAREWEIGHT SALESTAX SUBTOTAL',
-  ),
+  allowOneError(`
+    SAVINGS YOUSAVED REGULARPRICE PRICEYOUPAY DISCOUNT DEPOSIT PROMOTION TAREWEIGHT SALESTAX SUBTOTAL NORMALLY
+    INCLUDES CUSTOMER DESCRIPTION
+  `),
 );
 
 /** Dates, times, telephone numbers, web addresses and registration numbers. */
 export const STORE_DETAILS =
-  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d\.\d\d ?(?:[AP]M\b|- ?\d\d?\.\d\d$)|\d ?PTS$|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*(?:TE|TR)\W{0,2}\d|^TIME ?\d|TIME ?:|\b(?:TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
+  /\d{1,2}([/.-])\d{1,2}\1\d{2,4}|\d:\d\d(?!\d{3})|\d\.\d\d ?(?:[AP]M\b|- ?\d\d?\.\d\d$)|\d ?PTS$|\d{3}[-.)] ?\d{3}[-.]\d{4}|\bGB ?\d{3}|WWW\.|\.COM\b|\.CO\.UK|TELEPHONE|^ST\W?\d.*(?:TE|TR)\W{0,2}\d|^TIME ?\d|TIME ?:|\b(?:TEL|PHONE|FAX|ABN|[UV]AT|CASHIER|[MHN]E[MHN]BER(?!'?S)|[MHN]A[MHN]AGER|OPEN(?! NAT| SAND)|HOURS|HRS|GSTIN|RECEIPT|INVOICE|TRANS|TRANSACTION)\b/;
 
 /** Marks a street address, which may name a food or end in a number that resembles an item code. */
 export const STREET =
   /\b(?:STREET|ST|R[O0]AD|RD|AVENUE|AVE|BLVD|DRIVE|LANE|WAY|HIGHWAY|HWY|PKWY|PARKWAY|TURNPIKE|TPKE|FREEWAY|BOULEVARD|BROADWAY|TERRACE|PARADE|SUITE|PLAZA|MALL|CENTER|CENTRE)\b/i;
+
+/** A whole address line, whose street number may resemble a price: "20 W.18th St.". */
+export const NUMBERED_STREET = new RegExp(String.raw`^\d+\W.*${STREET.source}\W*$`, 'i');
 
 /** A state and a ZIP code, which resembles a price or an item code: "Salem OR 97301". */
 export const STATE_AND_ZIP_CODE =
@@ -107,6 +113,12 @@ export const POSTAL_CODE =
 
 /** A notice between rows of stars: "***** Bottom of basket *****". */
 export const BANNER = /^[*+=#]{4}.*[*+=#]{4}$/;
+
+/** A tax rate that heads a group of products: "CGST @9.00%". */
+export const TAX_RATE = /@ ?\d\d?(?:\.\d\d?)?%/;
+
+/** The count of the products, which follows them: "Items: 13 Qty: 15". */
+export const ITEM_COUNT = /^(?:NO\.? ?OF ?|TOTAL ?)?ITE[MN](?:S| ?COUNT)\W{0,3}\d/;
 
 /** A discount that has no minus sign: "Staff 10% off 0.30". */
 export const PERCENT_OFF = /\d ?% ?[O0]FF\b/;

@@ -26,6 +26,8 @@ const MAX_HOUSE_NUMBER_LENGTH = 6;
 const PRODUCE_CODE = / \d{4,5}(?: [\d.,]\S{1,5}(?: [A-Z]{1,2})?)?$/;
 /** What remains of a bundle price without its amount: "2/$6.00". */
 const BUNDLE_SIZE = / \d{1,2}\/$/;
+/** A quantity and a unit price that are too garbled to be a measure: "PLUMS 0.5000@ $4.00". */
+const GARBLED_COLUMNS = /(?<=[a-z]{3}.*) \d+\.\d{2,4}(?: ?@| \d+\.\d\d).*$/i;
 /** The count that Canadian shops print before the item code, after any discount mark: "(2)", "CD(2)". */
 const BRACKETED_COUNT = /^(?:[A-Z]{1,2}(?=\())?\(?(\d{1,2})\) ?/;
 /** Marks for weighed, taxed and discounted products, printed before or after the name. */
@@ -43,7 +45,7 @@ export function parseTextLine(line: string): TextLine {
   const measured = splitMeasure(line);
   const priced = measured ? { ...measured, taxFlags: '' } : splitPrice(line);
   // Some shops print the regular price and the price paid side by side.
-  const text = splitPrice(priced.text).text.replace(BUNDLE_SIZE, '');
+  const text = splitPrice(priced.text).text.replace(BUNDLE_SIZE, '').replace(GARBLED_COLUMNS, '');
   const bracketedCount = Number(BRACKETED_COUNT.exec(text)?.[1] ?? 0);
   const codedText = text.replace(BRACKETED_COUNT, '').replace(LEADING_MARKS, '');
   const uncodedText = codedText.replace(ITEM_CODE_BEFORE_NAME, '');

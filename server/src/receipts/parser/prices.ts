@@ -2,7 +2,7 @@
 export const MONEY = String.raw`\d{0,4}[.,]\d{2}`;
 
 // The engine's alphabet has no £ or €; it drops them or returns a similar character.
-export const CURRENCY = String.raw`(?:[$£€∈] ?|EUR ?|(?<![A-Za-z])(?:RM ?|Rs\.? ?|[fELCtSR]))`;
+export const CURRENCY = String.raw`(?:[$£€∈] ?|EUR ?|(?<![A-Za-z])(?:RM ?|Rs\.? ?|[fELCtSRP]))`;
 /** What follows a size or a rate, and so never a price: "1.25L", "7.000%". */
 const SIZE_ENDING = String.raw`\d? ?(?:%|(?:[kK][gG]|[lL][bB]?[sS]?|L[TI]R?|LITRES?|[oO][zZ]|Z|ML)(?![A-Za-z]))`;
 // Each shop has its own tax flags, and the engine misreads them, so any few characters may follow a price.

@@ -48,3 +48,21 @@ test('keeps a price that is close to the sum when the total is readable', () => 
 test('drops an address that ends in a misread price', () => {
   expect(listRawTexts(['20 MILL ROAD 0.02', 'MILK 3.89'])).toEqual(['MILK']);
 });
+
+test('drops an address that names foods above the opening hours', () => {
+  const header = ['THE OLIVE', 'CHEDDAR', 'SANDWICH', 'OPENING HOURS'];
+  expect(listRawTexts([...header, ...PRODUCT_LINES])).toEqual(PRODUCT_NAMES);
+});
+
+test('does not take a street number for the price of the shop', () => {
+  expect(listRawTexts(['FERNHILL MARKET', '20 W.18th St.', ...PRODUCT_LINES])).toEqual(PRODUCT_NAMES);
+});
+
+test.each(['Items: 5 Qty: 5', 'Het Anount 30.00'])('ends the products at "%s"', (line) => {
+  expect(listRawTexts([...PRODUCT_LINES, line, 'Zrbl Xq 4.00'])).toEqual(PRODUCT_NAMES);
+});
+
+test('takes the letters on a price row for a code', () => {
+  const lines = ['MILK', '$2.00', 'EGGS', '$2.00', 'RICE', '$2.00', 'LIMES', 'xqz $0.50 $2.00'];
+  expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE', 'LIMES']);
+});

@@ -28,7 +28,8 @@ export function getDetachedPrice(line: ReceiptLine | undefined): number | null {
 export function getPriceBelow(lines: readonly ReceiptLine[], index: number): number | null {
   const [next, secondNext] = [lines[index + 1], lines[index + 2]];
   const isCode = next?.type === 'number' && next.price === null;
-  const isNote = next?.type === 'ignored' && secondNext?.type === 'measure';
+  const isNote =
+    (next?.type === 'ignored' || next?.type === 'storeDetails') && secondNext?.type === 'measure';
   return getDetachedPrice(isCode || isNote ? secondNext : next);
 }
 
@@ -39,6 +40,24 @@ export const isPricedText = (line: ReceiptLine): line is TextLine =>
 export function usesItemCodes(lines: readonly ReceiptLine[]): boolean {
   const pricedLines = lines.filter(isPricedText);
   return pricedLines.length < MIN_LAYOUT_SAMPLE_SIZE || pricedLines.some((line) => line.hasItemCode);
+}
+
+/** Returns whether a third or more of the prices stand on a row of their own, below the name. */
+export function usesPriceRows(lines: readonly ReceiptLine[]): boolean {
+  const priceRowCount = lines.filter(
+    (line, index) => line.type === 'text' && line.price === null && getPriceBelow(lines, index) !== null,
+  ).length;
+  return priceRowCount >= Math.max(MIN_LAYOUT_SAMPLE_SIZE, lines.filter(isPricedText).length / 2);
+}
+
+/** Returns the index after the last address, date or opening time above the first price, or 0 without a price. */
+function findHeaderEndIndex(lines: readonly ReceiptLine[]): number {
+  const priceIndex = lines.findIndex((line) =>
+    line.type === 'text'
+      ? (line.price ?? 0) > 0 || (line.hasGarbledPrice && line.food !== null)
+      : getDetachedPrice(line) !== null,
+  );
+  return lines.findLastIndex(({ type }, index) => type === 'storeDetails' && index < priceIndex) + 1;
 }
 
 /** Returns the index of the first line below the header, or -1. The first products may have unreadable prices. */
@@ -62,7 +81,7 @@ function findStartIndex(lines: readonly ReceiptLine[]): number {
   });
   const startsWithHeading = lines[startIndex]?.type === 'department';
   while (!startsWithHeading && isProductByText(lines[startIndex - 1])) startIndex--;
-  return startIndex;
+  return startIndex < 0 ? startIndex : Math.max(startIndex, findHeaderEndIndex(lines));
 }
 
 /**

@@ -2,7 +2,13 @@ import type { Category } from '../../../../domain';
 import type { ReceiptLine } from './classifyLine';
 import type { Measure } from './measures';
 import type { TextLine } from './parseTextLine';
-import { findProductRange, getPriceBelow, hasNewProducts, usesItemCodes } from './productRange';
+import {
+  findProductRange,
+  getPriceBelow,
+  hasNewProducts,
+  usesItemCodes,
+  usesPriceRows,
+} from './productRange';
 import { removeSizes } from './sizes';
 import { isUnpricedProduct } from './unpricedLines';
 
@@ -80,6 +86,7 @@ function isSumOf(line: TextLine, purchases: readonly Purchase[], hasReadableTota
 export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
   const { startIndex, subtotalIndex, totalIndex } = findProductRange(lines);
   const hasItemCodes = usesItemCodes(lines);
+  const hasPriceRows = usesPriceRows(lines.slice(startIndex, subtotalIndex));
   const hasReadableTotal = ['subtotal', 'total'].includes(lines[subtotalIndex]?.type ?? '');
   const purchases: Purchase[] = [];
   let department: Category | null = null;
@@ -107,6 +114,13 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
       previous.description += ` ${line.description}`;
       previous.price ??= price;
       previous.lineIndex = lineIndex;
+      continue;
+    }
+
+    // On a price row, letters are the code of the product above.
+    const isPriceRow = hasPriceRows && line.price !== null && line.food === null;
+    if (isPriceRow && previous?.lineIndex === lineIndex - 1 && previous.price === null) {
+      previous.price = line.price;
       continue;
     }
 
