@@ -78,7 +78,7 @@ export const ABBREVIATIONS = parseTable(`
   hvycrm: heavy cream; hlpr: helper; hrb: herb; homo: homogenized; hny hon hone: honey; hnycrsp: honeycrisp
   hnydw: honeydew; hrsrdsh: horseradish; frank franks frnk frnks hd hdog htdg: hot dog
   hmms hms hmus hoummus houmus humm hums: hummus; ic icecream icecrem icecrm icrm: ice cream
-  iceb icebrg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack
+  iceb icebrg iceburg: iceberg; icd: iced; inst: instant; ital: italian; jck jk: jack
   jal jalap jalp jlp jlpno: jalapeno; jas jasm: jasmine; jly: jelly; jrky: jerky; jnt: joint
   jc jce jugo jui juic: juice; kal: kalamata; kasoori: kasuri; kern krnl krnls: kernel
   ketch ktch ktchp: ketchup; kdny kid: kidney; kbsa kiel klbsa: kielbasa; kw: kiwi; komb: kombucha
@@ -149,7 +149,7 @@ export const ABBREVIATIONS = parseTable(`
   thym: thyme; til tlpa: tilapia; tst: toast
   jitomate tmato tmt tmto tmtos tmts tom toma tomat tomate tomatoe toms: tomato; tomsce: tomato sauce
   tomaten tomates: tomatoes; tor tort tortil tortl tortla tortll torts trt trtl trtla trtlla: tortilla
-  trl: trail; trffl truf: truffle; tokpokki topokki: tteokbokki; tna tun: tuna
+  trl: trail; trffl truf: truffle; tokpokki topoki topokki toppoki toppokki: tteokbokki; tna tun: tuna
   dinde tky trk trkey trky tur turk: turkey; trmrc tumeric turm: turmeric; tzat: tzatziki; unsltd: unsalted
   unsmk unsmkd: unsmoked; uns: unsweet; unsw unswt unswtd: unsweetened; van vnl vnla vnlla: vanilla
   vege veggies vegs vg vgtbl vgtble: vegetable; velv: velveeta; vermi: vermicelli; vinaig vngrt: vinaigrette
@@ -163,6 +163,7 @@ export const ABBREVIATIONS = parseTable(`
   joghurt yaourt yg ygh yghrt yght ygr ygrt ygrts ygt ygurt yo yog yogh yoghrt yoghu yogourt yogrt: yogurt
   yogt yogur: yogurt; yrk: yorkshire; zin zinf: zinfandel; zcchn zuc zucc zucch zuch: zucchini
   blgn bolgn: bologna; brts: brats; cnds: candy; cprs: capers; clms: clams; cki ckis: cookies; cmn: cumin
+  aspgs: asparagus; bluets: blueberries; mirwhip mirwip mrclwhp: miraclewhip; mnstr: muenster, monster
   dts: dates; edm: edamame; fgs: figs; frks: franks; grts: grits; kfr: kefir; lvs: leaves; lmd: lemonade
   msls: mussels; orgn: organic, original; plms: plums; pds: pods; pfs: puffs; rdsh: radish; rsns: raisins
   rce: rice; slm: salami, salmon; sls: seedless, salsa; scns: scones; tqts: taquitos; vina: vinaigrette

@@ -3,6 +3,7 @@ import { parseFoodTable } from '../parseTable';
 /** Brands that shops print in place of the food, often with only a flavor. */
 export const BRAND_FOODS = parseFoodTable(`
   almond milk: alm breeze, almond breeze; applesauce: fruit squeezies, gogo squeez, musselmans
+  apples: crunch pak
   baby food: beech nut, cow gate, ellas kitchen, gerber, happy baby, heinz baby, hipp organic, kiddylicious
   baby food: little bellies, little spoon, once upon a farm, only organic, organix, plum organics, purity baby
   baby food: raffertys garden, squish; baby formula: aptamil, enfamil, karicare, kendamil, similac, sma

@@ -156,6 +156,7 @@ export const IMPLIED_FOODS = parseFoodTable(`
   white bread: white thick; white fish: dory, moki, trevally, warehou
   white wine: chenin, crisp white, dry white, fruity white, house white, white cask
   whole milk: british whole, homogenized; whole wheat bread: stoneground wholemeal
+  whole wheat bread: bakery wheat
   wine: pinot, sauvignon, vino; worcestershire sauce: worcester
   yeast: active dry, fast action, fleischmanns, quick rise, rapid rise; yogurt: kitehill, parfait
   yorkshire puddings: auntbessies, yorkshires

@@ -480,7 +480,7 @@ const SOUTHEAST_ASIAN_NAMES = `
   condensed milk: skmcoklat, skmputih, susu kental, susu pekat, sweetened beverage creamer, sweetened creamer
   condensed milk: sweetened dairy creamer; cookies: barquillos, biskuit, biskut, marie susu, otap, roma marie
   cooking oil: mantika, minyak, minyak goreng, minyak masak, minyakgrg, mykgoreng, mykgrg
-  cordial: sirap, sirup; coriander seeds: ketumbar; corn: jagung
+  cordial: sirap, sirup; coriander seeds: ketumbar; corn: jagung, jagung pipil, jagung pipilan
   corned beef: argentinacb, karne norte, kornet; cornstarch: gawgaw, maizena, tepung jagung
   crab: alimango, kepiting, ketam; cream: all purpose cream, kremdensada, nestleapc
   crispy fried onions: bawang goreng, fried garlic, fried shallots, hanhphi

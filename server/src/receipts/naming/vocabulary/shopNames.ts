@@ -15,6 +15,7 @@ export const SHOP_NAMES = parseFoodTable(`
   baguette: demi baguette, ficelle, flute bread, french loaf, white baton
   baked beans: beans maple, beans molasses, beans tomato sauce; bananas: cooking bananas, lady finger bananas
   bay leaves: bay; bean sprouts: mung sprouts
+  bean sprouts: moong sprouts
   beef: barbacoa, beef bulgogi, beef cheeks, beef goulash, beef milanesa, beef shabu, beef tendon, beef tongue
   beef: shaved beef
   beef curry: beef madras, beef rendang, lamb bhuna, lamb rogan josh, lamb vindaloo, massaman beef
@@ -54,6 +55,7 @@ export const SHOP_NAMES = parseFoodTable(`
   breaded fish: oven bake crumb, sole goujons, tempura fish; breakfast biscuits: soft bakes
   breakfast sausages: breakfast links, breakfast patties; broccoli: broccoli florets
   brownie mix: fudge brownie mix; brussels sprouts: brussels
+  burdock root: burdock
   burger buns: brioche burger, hamburger rolls, sandwich buns, seeded buns, sesame buns
   burger sauce: boom boom sauce, secret sauce, special sauce, yum yum sauce
   burgers: angus patties, beef quarter pounders, cheeseburger, chuck patties, grill steaks
@@ -137,6 +139,7 @@ export const SHOP_NAMES = parseFoodTable(`
   chocolate: whole nut chocolate
   chocolate biscuits: chocolate chunk biscuits, chocolate rounds, chocolate thins, chocolate wheaties
   chocolate chips: morsels, semi sweet chips, semisweet chips; chocolate milk: fairlife chocolate
+  chocolate milk: 1% chocolate milk, 2% chocolate milk
   chocolate spread: choco nussa; chopped tomatoes: chopped tomatoes herbs, tomatoes chopped puree
   choy sum: cai xin, caixin, choy sim, chye sim, yau choy, yu choi
   cilantro: chinese parsley, coriander bunch, dhania, dhaniya, kothmir
@@ -217,10 +220,13 @@ export const SHOP_NAMES = parseFoodTable(`
   drink mix: instant breakfast, lemonade drink mix, lemonade mix
   dumplings: jiaozi, mandu, momos, pelmeni, shu mai, shumai, siew mai, soup dumplings, tang yuan
   dumplings: xiao long bao; egg bites: egg white bites, sous vide egg; egg whites: egg beaters
+  edamame: edamame soybeans, green soybeans, soybean peas, soybean pods
   eggplant: baingan, chinese eggplant, graffiti eggplant, japanese eggplant, ravaiya, talong
   eggs: barn eggs, caged eggs, colony eggs, kampong eggs, large white eggs, omega eggs, white eggs
   energy drink: energy shot, energy stim, energy ultra, energy zero, stimulation drink, yerba mate
+  energy drink: monster energy, monster ultra, monster zero
   english muffins: muffin splits, toasting muffins
+  evaporated milk: carnation milk
   everything bagel seasoning: everything but bagel, everything seasoning
   feta: greek salad cheese, salad cheese
   firm tofu: medium firm tofu, pressed tofu, super firm tofu, tau kwa, taukwa
@@ -270,6 +276,7 @@ export const SHOP_NAMES = parseFoodTable(`
   ham: ham ends, ham off bone, ham offcuts, ham trimmings, honey ham, honey roast ham, jambon, leg ham
   ham: manuka ham, maple ham, rosemary ham, shaved ham, shoulder ham, smoked picnic, spiral ham, tavern ham
   ham: triple smoked ham, uncured ham, virginia ham, wafer thin ham, wiltshire, yorkshire ham
+  hamburger buns: burger bread, hamburger bread
   hard cider: dark fruits
   hash browns: crispy crowns, latkes, potato alphabet, potato crowns, potato crunchies, potato nuggets
   hash browns: potato patties, potato pops, potato puffs, potato royals, potato stars, potatoes obrien
@@ -350,7 +357,9 @@ export const SHOP_NAMES = parseFoodTable(`
   olives: castelvetrano, manzanilla, olive bar, pimento stuffed, stuffed queen; omelette: tortilla espanola
   orange juice: orange calcium, orange concentrate, orange juicy bits, orange no pulp, orange pulp free
   orange juice: orange some pulp, orange with bits, squeezed orange; oranges: juice oranges
+  orange soda: orange soft drink
   pain au chocolat: pain au chocolate; pancake mix: complete pancake, pancake shake, pancake shaker
+  palak paneer: spinach paneer
   pancake syrup: lite syrup, original syrup, table syrup; parmesan: parmesan reggiano, parmigiano
   pasta: acini di pepe, cellentani, elicoidali, mafalde, mostaccioli, paccheri, pasta bows, pasta quills
   pasta: pasta spirals, pasta twists, pastina, radiatore, rotelle, spaghettini, tortiglioni, trofie
@@ -519,6 +528,7 @@ export const SHOP_NAMES = parseFoodTable(`
   tea: assam, ceylon blend, darjeeling, decaf bags, english breakfast, everyday tea, genmaicha, gold tea
   tea: hojicha, irish breakfast, masala tea, orange pekoe, original blend tea, pekoe, pu erh, red label
   tea: sencha; teriyaki sauce: soyaki, teriyaki marinade; toaster pastries: toaster tarts
+  tofu: soybean curd
   tofu pudding: soy dessert, soy pudding, tofu dessert, tofu fa; tomato soup: cream tomato
   tomatoes: gourmet tomatoes, greenhouse tomatoes, hothouse tomatoes, round tomatoes, salad tomatoes
   tomatoes: slicing tomatoes, tasti lee
@@ -529,6 +539,7 @@ export const SHOP_NAMES = parseFoodTable(`
   tortillas: seeded wraps, soft taco, spinach wraps, street taco tortillas, white wraps, wholemeal wraps
   trail mix: cashew cranberry mix, fruit nut mix, gorp, monster mix, mountain mix, omega mix, scroggin
   trail mix: student mix, trek mix; tuna: tuna oil; turkey: turkey steaks, turkey tenderloin; turmeric: haldi
+  trail mix: nuts raisins, peanuts raisins
   vanilla extract: imitation vanilla, pure vanilla, vanilla alcohol free; vegan mayonnaise: vegenaise
   vegetable curry: aloo gobi, bombay aloo, channa masala, chickpea curry, dal makhani, malai kofta, tarka dal
   vegetable curry: vegetable jalfrezi, vegetable korma
