@@ -22,6 +22,8 @@ import {
 
 /** The length from which an abbreviation is as clear as the word. */
 const MIN_CLEAR_LENGTH = 6;
+/** The length up to which a brand also occurs by chance, as a code or a cut-off word. */
+const MAX_SHORT_BRAND_LENGTH = 3;
 const SNACK_BRAND_CATEGORIES = new Set(['beverages', 'frozen', 'snacks']);
 const PLANT_MILKS = new Set(['almondmilk', 'coconutmilk', 'oatmilk', 'soymilk']);
 const MEAL_CATEGORIES = new Set(['frozen', 'meat', 'seafood']);
@@ -44,6 +46,11 @@ const isClearProduct = ({ term, tokens }: Match): boolean =>
       token.printed.length >= MIN_CLEAR_LENGTH,
   ) && !term.words.some((word) => FLAVOR_WORDS.has(word) || TRAILING_FLAVOR_WORDS.has(word));
 
+/** Brands stand first, so a few letters after a food are not one: "ONIONS SMA" are no baby formula. */
+const isShortWordAfterMatch = (token: Token, match: Match, tokens: readonly Token[]): boolean =>
+  token.printed.length <= MAX_SHORT_BRAND_LENGTH &&
+  match.tokens.every((matchedToken) => tokens.indexOf(matchedToken) < tokens.indexOf(token));
+
 /**
  * Returns the food of the first brand. Beside a food's name, a brand must be no word of that name
  * ("GRANNY SMITH"), and may be abbreviated only at the start and before a possible flavor.
@@ -52,6 +59,7 @@ export function findBrandFood(tokens: readonly Token[], match: Match | null): st
   const isTrusted = (token: Token, index: number) =>
     !match ||
     (!(match.tokens.length > 1 && match.tokens.includes(token)) &&
+      !isShortWordAfterMatch(token, match, tokens) &&
       (getBestScore(token) >= SCORES.listed || (index === 0 && !isVague(token) && !isClearProduct(match))));
   return tokens.filter(isTrusted).flatMap(listBrandFoods)[0];
 }

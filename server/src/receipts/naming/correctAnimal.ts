@@ -10,9 +10,15 @@ function findAnimal(name: string): string | undefined {
   return animal ?? (food.parent === null ? undefined : findAnimal(food.parent));
 }
 
-/** Returns the printed animal if `name` is a cut of another one, else `name`: "LAMB SHOULDER ROAST" is no beef. */
+/**
+ * If `name` is a cut of another animal than the printed one, returns that cut of the printed animal, else the
+ * animal alone: "LAMB SHOULDER ROAST" is no beef.
+ */
 export function correctAnimal(name: string, tokens: readonly Token[]): string {
   const animal = findAnimal(name);
   const printedAnimals = tokens.flatMap(listCertainWord).filter((word) => ANIMALS.has(word));
-  return animal === undefined || printedAnimals.includes(animal) ? name : (printedAnimals[0] ?? name);
+  const [printedAnimal] = printedAnimals;
+  if (animal === undefined || printedAnimal === undefined || printedAnimals.includes(animal)) return name;
+  const cutName = findExactFood(name)?.name.replace(animal, printedAnimal) ?? name;
+  return findAnimal(cutName) === printedAnimal ? cutName : printedAnimal;
 }

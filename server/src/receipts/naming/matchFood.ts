@@ -14,7 +14,7 @@ import {
 } from './brandFood';
 import { correctAnimal } from './correctAnimal';
 import { FILLER_WORDS, IMPLIED_FOOD_INDEX, singularize } from './lexicon';
-import { isFlavor, isTrailingFlavor, listMatches, type Match } from './listMatches';
+import { isFlavor, isSpelledOut, isTrailingFlavor, listMatches, type Match } from './listMatches';
 import { isAbbreviation, SCORES } from './scoreReading';
 import { selectMatch } from './selectMatch';
 import { splitDescription } from './splitDescription';
@@ -24,6 +24,7 @@ import {
   isInClass,
   isPlural,
   isSignificant,
+  isUnknown,
   isVague,
   listCertainWord,
   listLikelyWords,
@@ -32,6 +33,7 @@ import {
 import { FLAVORED_SHAPES, GENERIC_NOUNS, PRODUCT_FORMS, SHAPE_NOUNS } from './vocabulary/wordClasses';
 
 const FLAVORED_CATEGORIES = new Set(['bakery', 'beverages', 'dairy', 'snacks']);
+const FLAVORLESS_FOODS = new Set(['ice', 'pasta', 'water']);
 
 const isProductForm = (name: string): boolean => PRODUCT_FORMS.has(createKey(name));
 
@@ -40,6 +42,13 @@ const listModifier = (token: Token): string[] =>
   listCertainWord(token).filter(
     (word) => getBestScore(token) >= SCORES.listed || isAbbreviation(singularize(token.printed), word),
   );
+
+/** Returns whether `word` is a food that can flavor a product form, unlike water or a pastry. */
+function isFlavoring(word: string): boolean {
+  const food = findExactFood(word);
+  const isOtherProduct = PRODUCT_FORMS.has(word) || food?.category === 'bakery';
+  return food !== null && !isOtherProduct && !FILLER_WORDS.has(word) && !FLAVORLESS_FOODS.has(word);
+}
 
 /** Returns `name` preceded by the words of `otherTokens` that change the food: "FROZEN peas", "PEACH yogurt". */
 function addModifiers(name: string, otherTokens: readonly Token[]): string {
@@ -51,7 +60,7 @@ function addModifiers(name: string, otherTokens: readonly Token[]): string {
         word === 'frozen' ||
         PROCESSING_WORDS.has(word) ||
         IMITATION_WORDS.has(word) ||
-        (hasFlavor && !FILLER_WORDS.has(word) && !PRODUCT_FORMS.has(word) && findExactFood(word) !== null),
+        (hasFlavor && isFlavoring(word)),
     )
     .filter((word) => !name.includes(word));
   return [...new Set(modifiers), name].join(' ');
@@ -65,7 +74,10 @@ function findImpliedFood(tokens: readonly Token[]): string | null {
     lastToken !== undefined &&
     !match?.tokens.includes(lastToken) &&
     (lastToken.printed.endsWith('s') || isInClass(lastToken, GENERIC_NOUNS));
-  return match && !isOtherProduct ? match.term.name : null;
+  // An inexact variety among unknown words is a guess.
+  const isGuess =
+    match !== undefined && !isSpelledOut(match) && tokens.filter(isSignificant).filter(isUnknown).length > 1;
+  return match && !isOtherProduct && !isGuess ? match.term.name : null;
 }
 
 /** Returns a name for a product outside the catalog that is a food and a generic noun: "GRLC SCE". */

@@ -3,7 +3,7 @@ import { parseTable } from './parseTable';
 /** The characters that the engine returns on till fonts, each with the letters that were printed. */
 const MISREAD_LETTERS = parseTable(`
   h: m, n, w; n: m, h, w; m: w, n, h; u: v, w, o, d; v: y, u, w; i: t, l; t: i; l: i, u; o: d, c; d: o; p: r
-  f: p, e, r; c q: o, g; e: f, b; r: n, m; k: m; j: i; x: k; 0: o, d; 1: i, l; 5: s; 6: g; 8: b
+  f: p, e, r; c q: o, g; e: f, b; r: n, m; k: m; j: i, t; x: k; 0: o, d; 1: i, l; 5: s; 6: g; 8: b
 `);
 
 const listPrintedLetters = (character: string): string[] => MISREAD_LETTERS.get(character) ?? [];

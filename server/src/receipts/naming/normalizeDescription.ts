@@ -14,7 +14,7 @@ const MISREAD_CHARACTERS: [RegExp, string][] = [
   [/(?<![\d.])8(?=[a-z]{4})/gi, 'B'],
 ];
 
-const WORD_WITH_DIGIT = /\b(?=\w{3})[a-z]*\d[a-z]*\b/gi;
+const WORD_WITH_DIGIT = /\b(?=\w{3})[a-z]*(?:11|\d)[a-z]*\b/gi;
 const CAMEL_CASE_BOUNDARY = /(?<=[A-Z][a-z]+)(?=[A-Z][a-z])/g;
 /** An ingredient that the product lacks. Eggs that are free range are still eggs. */
 const ABSENT_FOOD =
@@ -22,11 +22,13 @@ const ABSENT_FOOD =
 const PUNCTUATED_WORD = /\b[a-z]+[/&][a-z]+\b/g;
 const SHORTENED_COMPOUND = /\b([a-z])\/([a-z]{3,})\b/g;
 
-/** Replaces the digit in `printed` if a similar letter gives a word: "MI1K", "GRN0". "EGGS6" keeps its count. */
+/** Replaces the digit in `printed` if a similar letter gives a word: "MI1K", "Ro11s". "EGGS6" keeps its count. */
 function repairDigit(printed: string): string {
   const isWord = (word: string) => isWholeWord(word) || ABBREVIATIONS.has(word);
-  if (isWholeWord(printed.toLowerCase().replace(/^\d|\d$/, ''))) return printed;
-  return listCorrections(printed.toLowerCase()).find((word) => !/\d/.test(word) && isWord(word)) ?? printed;
+  const lowercase = printed.toLowerCase();
+  if (isWholeWord(lowercase.replace(/^\d|\d$/, ''))) return printed;
+  const corrections = [lowercase.replace(/(?<=[aeiou])11/, 'll'), ...listCorrections(lowercase)];
+  return corrections.find((word) => !/\d/.test(word) && isWord(word)) ?? printed;
 }
 
 /** Restores a compound whose first part is cut to its initial, if only one word fits: "P/APPLE", "W/MEAL". */

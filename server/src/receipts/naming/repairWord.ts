@@ -18,6 +18,10 @@ const WORDS_BY_LENGTH = groupBy([...KNOWN_WORDS, ...ABBREVIATIONS.keys()], (word
 const isUnreadable = (printed: string): boolean =>
   !isDictionaryWord(printed) && getWordScore(printed) < SCORES.strong;
 
+/** Tills cut words off more often than the engine misreads them: "MUNC" is not mung. */
+const isStartOfKnownWord = (printed: string): boolean =>
+  [...KNOWN_WORDS].some((word) => word.startsWith(printed));
+
 function findMisreadWord(printed: string, maxErrorKinds: number): string | undefined {
   return WORDS_BY_LENGTH.get(String(printed.length))?.find(
     (word) =>
@@ -68,6 +72,7 @@ function findAbbreviationWithin(printed: string): string | undefined {
 /** Returns the known word or abbreviation that typical misreadings turn into `printed`, else `printed`. */
 export function repairWord(printed: string): string {
   if (printed.length < MIN_REPAIRED_LENGTH || !isUnreadable(printed)) return printed;
+  if (isStartOfKnownWord(printed)) return printed;
   const singular = singularize(printed);
   const stems = printed.startsWith(singular) ? [printed, singular] : [printed];
   for (const maxErrorKinds of [1, 2]) {

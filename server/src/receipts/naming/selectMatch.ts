@@ -7,7 +7,13 @@ import { isFlavor, isSpelledOut, isSpice, listMatches, type Match } from './list
 import { getMainClause, hasNounInClause } from './mainClause';
 import { SCORES } from './scoreReading';
 import { isAmbiguous, isFoodWord, isInClass, isPlural, isSignificant, isUnknown, type Token } from './tokens';
-import { createTokenSet, GENERIC_NOUNS, PRODUCT_FORMS } from './vocabulary/wordClasses';
+import {
+  createTokenSet,
+  FINAL_PRODUCT_FORMS,
+  GENERIC_NOUNS,
+  PRODUCT_FORMS,
+  SEASONING_WORDS,
+} from './vocabulary/wordClasses';
 
 /** The length up to which an abbreviation fits many words. */
 const MAX_SHORT_LENGTH = 4;
@@ -84,9 +90,10 @@ function isProductBeforeUnknownWords(match: Match, tokens: readonly Token[]): bo
   if (isSpice(match) && laterTokens.every((token) => isInClass(token, SPICE_NOUNS))) return true;
   if (laterTokens.some((token) => isFoodWord(token) || isInClass(token, GENERIC_NOUNS))) return false;
   if (match.term.words.length > 1 || (nextToken && isInClass(nextToken, PORTION_WORDS))) return true;
+  if (match.tokens.some(isPlural)) return true;
   // An unknown plural is likely the product ("CARROT ZINGERS"), and a singular its variety ("POTATO SEBAGO").
   const isPluralNext = nextToken !== undefined && isUnknown(nextToken) && nextToken.printed.endsWith('s');
-  return !isPluralNext && (!isFlavor(match) || match.tokens.some(isPlural) || isLeadingStaple(match, tokens));
+  return !isPluralNext && (!isFlavor(match) || isLeadingStaple(match, tokens));
 }
 
 /** Returns whether a closer word makes another name with the noun of `match`: "LOW FAT CONDENSED MILK". */
@@ -157,6 +164,21 @@ function findEarlierHeadMatches(tokens: readonly Token[], matches: readonly Matc
   return lastNoun && headMatches?.[0]?.tokens.includes(lastNoun) ? undefined : headMatches;
 }
 
+/** Returns the match of a final product form that is printed before two fillings: "SANDWICH EGG TOMATO". */
+function findFormBeforeFillings(tokens: readonly Token[], matches: readonly Match[]): Match | undefined {
+  const [form, ...foodTokens] = tokens.filter(isFoodWord);
+  if (!form || !isInClass(form, FINAL_PRODUCT_FORMS)) return undefined;
+  const nextToken = tokens[tokens.indexOf(form) + 1];
+  const startsOtherName = matches.some(
+    (match) => match.tokens[0] === form && match.tokens.length > 1 && match.tokens[1] === nextToken,
+  );
+  const fillings = foodTokens.filter((token) => !isInClass(token, SEASONING_WORDS));
+  const isOneFood = matches.some((match) => fillings.every((token) => match.tokens.includes(token)));
+  if (startsOtherName || isOneFood || tokens.some((token) => isInClass(token, PRODUCT_FORMS)))
+    return undefined;
+  return matches.find((match) => match.tokens.every((token) => token === form));
+}
+
 /** Returns the best match that covers a head token, unless another food fits equally well. */
 export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match | null {
   const matches = listMatches(tokens, NAME_INDEX).filter(
@@ -165,6 +187,8 @@ export function selectMatch(tokens: readonly Token[], isFresh: boolean): Match |
   );
   const mainClause = getMainClause(tokens, matches);
   if (isUnknownPreparation(mainClause, matches)) return null;
+  const filledForm = findFormBeforeFillings(tokens, matches);
+  if (filledForm) return filledForm;
   const candidates =
     findHeadMatches(mainClause, matches) ??
     findEarlierHeadMatches(mainClause, matches) ??

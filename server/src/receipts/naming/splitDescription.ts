@@ -7,7 +7,15 @@ import { normalizeDescription } from './normalizeDescription';
 import { completePlural, removeJoinedFlag, repairInitial, repairWord } from './repairWord';
 import { SCORES } from './scoreReading';
 import { isLongName, MIN_JOINED_LENGTH, SHORT_FOOD_WORDS, splitJoinedWords } from './splitJoinedWords';
-import { createToken, getWordScore, isFoodWord, isInClass, isWholeWord, type Token } from './tokens';
+import {
+  createToken,
+  getWordScore,
+  isFoodWord,
+  isInClass,
+  isWholeWord,
+  listCertainWord,
+  type Token,
+} from './tokens';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
 
 const MAX_BRAND_WORD_COUNT = 4;
@@ -94,6 +102,19 @@ function removeRepeatedEnding(words: readonly string[]): readonly string[] {
   return isRepeated ? removeRepeatedEnding(words.slice(0, -1)) : words;
 }
 
+/** Returns whether two spellings name one food, as on a bilingual receipt: "BLUEBERRIES BLEUETS". */
+const isSameFood = (first: Token, second: Token): boolean =>
+  isFoodWord(first) && listCertainWord(first).some((word) => listCertainWord(second).includes(word));
+
+/** Keeps the longer of two adjacent tokens that name one food. */
+const removeRepeatedFoods = (tokens: readonly Token[]): Token[] =>
+  tokens.filter(
+    (token, index) =>
+      ![tokens[index - 1], tokens[index + 1]].some(
+        (other) => other && other.printed.length > token.printed.length && isSameFood(token, other),
+      ),
+  );
+
 /** Splits `description` into tokens, with the spaces that the till or the engine lost or added corrected. */
 export function splitDescription(description: string): Token[] {
   const words = listWords(normalizeDescription(description));
@@ -105,7 +126,8 @@ export function splitDescription(description: string): Token[] {
     .flatMap(splitUnlessBrand);
   // A repair or a division can reveal a brand of several words, so the words are joined again.
   const spacedWords = joinWords(repairedWords, isBrand);
-  return completeLastWord(removeRepeatedEnding(spacedWords))
+  const tokens = completeLastWord(removeRepeatedEnding(spacedWords))
     .flatMap((word) => expandPhrase(word, spacedWords))
     .map(createToken);
+  return removeRepeatedFoods(tokens);
 }

@@ -1,5 +1,5 @@
 import { hasEnglishSpelling, isDictionaryWord } from './dictionary';
-import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, singularize } from './lexicon';
+import { BRAND_KEYS, FILLER_WORDS, FOOD_WORDS, getWordFrequency, singularize } from './lexicon';
 import { SCORES } from './scoreReading';
 import { splitJoinedName } from './splitJoinedName';
 import { createToken, getWordScore, isFoodWord, isWholeWord, listLikelyWords } from './tokens';
@@ -16,6 +16,8 @@ const PART_COST = 1.2;
 const UNKNOWN_PART_COST = 1.5;
 /** The share of its letters that known words must cover in a division with an unknown part. */
 const MIN_CERTAIN_SHARE = 0.55;
+/** The word frequency from which a misread food is trusted inside a longer word. */
+const MIN_MISREAD_FREQUENCY = 3;
 
 /** Short foods that, unlike "port" or "sage", rarely end another word. */
 export const SHORT_FOOD_WORDS = createTokenSet(
@@ -68,8 +70,14 @@ export const isLongName = (word: string): boolean =>
   word.length >= MIN_EMBEDDED_LENGTH &&
   (BRAND_KEYS.has(singularize(word)) || FOOD_WORDS.has(singularize(word)));
 
+/** A misreading inside a longer word fits some rare food by chance, so it counts only for a frequent one. */
+const isFrequentFood = (word: string): boolean =>
+  listLikelyWords(createToken(word)).some(
+    (likelyWord) => FOOD_WORDS.has(likelyWord) && getWordFrequency(likelyWord) >= MIN_MISREAD_FREQUENCY,
+  );
+
 const isMisreadLongFood = ({ word }: Part): boolean =>
-  word.length > MIN_EMBEDDED_LENGTH && isFoodWord(createToken(word));
+  word.length > MIN_EMBEDDED_LENGTH && isFrequentFood(word);
 
 /** Letters without a vowel are no syllable of a name, but a brand's initials or a cut-off word: "JSRED", "SHREDCH". */
 function isWordBesideInitials(parts: readonly Part[]): boolean {
@@ -116,11 +124,18 @@ function isPlausibleDivision(parts: readonly Part[], length: number): boolean {
 const isDistinctivePart = ({ word, score }: Part): boolean =>
   score === SCORES.exact
     ? word.length > 4 || SHORT_FOOD_WORDS.has(singularize(word))
-    : score >= SCORES.strong && word.length >= MIN_EMBEDDED_LENGTH;
+    : word.length >= MIN_EMBEDDED_LENGTH && (score === SCORES.listed || isFrequentFood(word));
 
-/** Returns whether `printed` is a food and the initial of a cut-off word: "APPLEJ". */
+/** Returns whether a part is an abbreviation that is also a common syllable: the "RIC" of "RICCARTON". */
+const isSyllable = ({ word, score }: Part): boolean =>
+  score === SCORES.listed && word.length === 3 && /[aeiou]/.test(word);
+
+/** Returns whether `printed` is a food and the initial of a cut-off word: "APPLEJ", but not "CHEESEC". */
 const isFoodWithInitial = (printed: string): boolean =>
-  printed.length > MIN_JOINED_LENGTH && /[^aeiousy]$/.test(printed) && FOOD_WORDS.has(printed.slice(0, -1));
+  printed.length > MIN_JOINED_LENGTH &&
+  /[^aeiousy]$/.test(printed) &&
+  FOOD_WORDS.has(printed.slice(0, -1)) &&
+  !listLikelyWords(createToken(printed)).some((word) => word.startsWith(printed));
 
 /** Restores the spaces that recognition lost: "CHICKENWINGS". */
 export function splitJoinedWords(printed: string): string[] {
@@ -132,13 +147,11 @@ export function splitJoinedWords(printed: string): string[] {
   const words = parts.map(({ word }) => word);
   // A word that is readable as a whole is split only into long words: "RASPBRY" is not "RAS PBRY".
   const minLength = score < SCORES.strong ? 3 : 4;
-  if (
-    parts.every((part) => part.word.length >= minLength && part.score === SCORES.exact) &&
-    words.some((word) => word.length > 3)
-  )
-    return words;
+  const isExact = parts.every((part) => part.word.length >= minLength && part.score === SCORES.exact);
+  if (isExact && (parts.some(isDistinctivePart) || words.some(isDictionaryWord))) return words;
   if (score >= SCORES.strong) return [printed];
-  const mayBeOneWord = hasEnglishSpelling(printed) && !parts.some(isDistinctivePart);
+  const mayBeChance = parts.some(isSyllable) ? !words.some(isLongName) : !parts.some(isDistinctivePart);
+  const mayBeOneWord = hasEnglishSpelling(printed) && mayBeChance;
   const isPlausible = !mayBeOneWord && isPlausibleDivision(parts, printed.length);
   if (isPlausible && parts.every((part) => part.score > SCORES.none)) return words;
   return splitJoinedName(printed) ?? (isPlausible ? words : [printed]);
