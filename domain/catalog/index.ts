@@ -2,7 +2,7 @@ export { categorizeItem } from './categorize';
 export { FOODS } from './data';
 export { EVERYDAY_FOOD_NAMES } from './data/everydayFoods';
 export { deriveDiets } from './diets';
-export { findExactFood } from './foodIndex';
+export { findExactFood, listLineage } from './foodIndex';
 export { createPantryIndex, isIngredientMatch, isStaple, type PantryIndex } from './matching';
 export { memoize } from './memoize';
 export { findFood } from './parseName';

@@ -1,7 +1,6 @@
-import { findExactFood, type Food } from '../../../../domain';
+import { listLineage, type Food } from '../../../../domain';
 
 /** Returns whether `food` is a kind of the catalog food named `ancestorName`, at any depth. */
 export function isDescendant(food: Food | null, ancestorName: string | undefined): boolean {
-  if (!food?.parent) return false;
-  return food.parent === ancestorName || isDescendant(findExactFood(food.parent), ancestorName);
+  return food !== null && listLineage(food).some(({ parent }) => parent === ancestorName);
 }
