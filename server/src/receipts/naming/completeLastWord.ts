@@ -6,13 +6,14 @@ import { createToken, getWordScore, isFoodWord } from './tokens';
 const MIN_PREFIX_LENGTH = 3;
 /** The narrowest column of a till. A shorter description was not cut off. */
 const MIN_COLUMN_WIDTH = 12;
+const KNOWN_WORD_LIST = [...KNOWN_WORDS];
 
 const impliesProduct = (printed: string): boolean =>
   isFoodWord(createToken(printed)) || FOODS_BY_BRAND_KEY.has(singularize(printed));
 
 /** Returns the only everyday food that starts with `prefix`, else the only known word. */
 function findCompletion(prefix: string): string | undefined {
-  const [completions = []] = [EVERYDAY_FOOD_WORDS, [...KNOWN_WORDS]]
+  const [completions = []] = [EVERYDAY_FOOD_WORDS, KNOWN_WORD_LIST]
     .map((words) => [...new Set(words.filter((word) => word.startsWith(prefix)))])
     .filter((words) => words.length > 0);
   return completions.length === 1 ? completions[0] : undefined;
