@@ -26,8 +26,12 @@ export function selectListEntries({ kitchen }: KitchenState): ListEntry[] {
   return createListEntries(kitchen.list, kitchen.settings);
 }
 
+const countCheckedItems = memoizeOne(
+  (list: Kitchen['list']) => [...list.values()].filter((item) => item.checked).length,
+);
+
 export function selectCheckedCount({ kitchen }: KitchenState): number {
-  return [...kitchen.list.values()].filter((item) => item.checked).length;
+  return countCheckedItems(kitchen.list);
 }
 
 export function selectUncheckedCount(state: KitchenState): number {
