@@ -21,6 +21,7 @@ export const BAKING = [
       ['rye flour', { storage: 'wholeGrain', density: 0.43 }],
       ['spelt flour', { storage: 'wholeGrain' }],
       ['oat flour', { storage: 'wholeGrain', density: 0.4 }],
+      ['vital wheat gluten, wheat gluten', { unit: 'g' }],
     ],
   ),
   ...defineFoods({ category: 'dry_goods', storage: 'flour', unit: 'g', icon: 'flour', density: 0.53 }, [
@@ -28,6 +29,8 @@ export const BAKING = [
     ['almond flour, ground almonds, almond meal', { icon: 'almonds', density: 0.41 }],
     ['coconut flour', { icon: '🥥', density: 0.47 }],
     ['rice flour', { density: 0.65 }],
+    ['cassava flour, yuca flour, manioc flour', { density: 0.55 }],
+    ['teff flour', { storage: 'wholeGrain' }],
     ['millet flour, ragi flour, bajra flour', { density: 0.65 }],
     ['sorghum flour, jowar flour', { density: 0.65 }],
     ['chickpea flour, gram flour, besan', { density: 0.4 }],
@@ -70,6 +73,8 @@ export const BAKING = [
     'pectin',
     'citric acid',
     ['xanthan gum', { density: 0.6 }],
+    ['egg replacer, vegan egg replacer', { density: 0.55, contains: ['gluten'] }],
+    ['meringue powder', { density: 0.5, contains: ['egg'] }],
     [
       'vanilla extract, vanilla, vanilla essence, vanilla bean paste, vanilla paste',
       { icon: '🌼', unit: 'ml', storage: 'syrup', density: 0.88 },
@@ -78,6 +83,16 @@ export const BAKING = [
     ['peppermint extract', { icon: '🌿', unit: 'ml', storage: 'syrup', density: 0.88 }],
     ['coconut extract', { icon: '🥥', unit: 'ml', storage: 'syrup', density: 0.88 }],
     ['lemon extract', { icon: '🍋', unit: 'ml', storage: 'syrup', density: 0.88 }],
+    ['orange extract, orange essence', { icon: '🍊', unit: 'ml', storage: 'syrup', density: 0.88 }],
+    [
+      'flavoring extract, flavouring essence, baking extract',
+      { unit: 'ml', storage: 'syrup', density: 0.88, contains: ['dairy', 'gluten'] },
+    ],
+    ['liquid glucose, glucose syrup', { icon: '🍯', unit: 'g', storage: 'syrup', density: 1.4 }],
+    [
+      'malt extract, barley malt syrup, barley malt extract',
+      { icon: '🍯', unit: 'g', storage: 'syrup', density: 1.4, contains: ['gluten'] },
+    ],
     ['rose water, rosewater', { icon: '🌼', unit: 'ml', density: 1 }],
     ['orange blossom water', { icon: '🌼', unit: 'ml', density: 1 }],
     ['food coloring, food colouring', { contains: ['animal'] }],
@@ -94,6 +109,22 @@ export const BAKING = [
     ],
     ['coating mix, batter mix', { contains: ['gluten', 'dairy', 'egg'] }],
     ['bread mix', { contains: ['gluten', 'dairy'] }],
+    ['instant breakfast mix', { contains: ['gluten', 'dairy'] }],
+    [
+      'gingerbread house kit, gingerbread house',
+      { icon: '🍪', contains: ['gluten', 'dairy', 'egg', 'honey', 'animal'] },
+    ],
+    [
+      'graham cracker crumbs, graham crumbs',
+      {
+        icon: '🍪',
+        unit: 'g',
+        storage: 'crackers',
+        density: 0.42,
+        contains: ['gluten', 'dairy', 'honey'],
+        parent: 'graham crackers',
+      },
+    ],
     ['custard powder', { icon: '🍮', density: 0.55, contains: ['dairy'] }],
     [
       'jello, jell-o, jelly cubes, pudding mix, jelly crystals, gelatin mix, gelatin dessert, jelly cups, instant pudding',
@@ -103,6 +134,7 @@ export const BAKING = [
     ['shortening, vegetable shortening', { icon: '🧈', unit: 'g', density: 0.82 }],
     ['suet', { icon: '🧈', unit: 'g', density: 0.5, contains: ['meat', 'gluten'] }],
     ['powdered milk, milk powder, dry milk', { icon: '🥛', unit: 'g', density: 0.5, contains: ['dairy'] }],
+    ['peanut butter powder, powdered peanut butter, peanut powder', { icon: '🥜', unit: 'g', density: 0.45 }],
     [
       'protein powder, whey protein',
       { icon: '🥤', unit: 'g', density: 0.4, contains: ['dairy', 'egg', 'gluten'] },
@@ -151,6 +183,9 @@ export const BAKING = [
     ['flaxseed, flax seeds, linseed, ground flaxseed, flax meal', { density: 0.5 }],
     ['psyllium husk, psyllium', { density: 0.5 }],
     ['hemp seeds, hemp hearts', { density: 0.65 }],
+    ['basil seeds, sabja seeds, tukmaria', { density: 0.7 }],
+    ['melon seeds, watermelon seeds, char magaz', { storage: 'nuts' }],
+    ['egusi, egusi seeds, ground egusi', { storage: 'nuts', parent: 'melon seeds' }],
   ]),
   ...defineFoods({ category: 'dry_goods', storage: 'driedFruit', unit: 'g', icon: '🍇', density: 0.63 }, [
     'dried fruit, mixed dried fruit',

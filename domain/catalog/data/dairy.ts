@@ -77,6 +77,10 @@ export const DAIRY = [
       ['mousse', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg', 'animal'] }],
       ['crème caramel, flan, crème brûlée', { icon: '🍮', unit: 'pack', contains: ['dairy', 'egg'] }],
       ['panna cotta', { icon: '🍮', unit: 'pack', contains: ['dairy', 'meat'] }],
+      [
+        'rasmalai, ras malai',
+        { icon: '🍮', unit: 'pack', storage: 'preparedFood', contains: ['dairy', 'gluten'] },
+      ],
     ],
   ),
   ...defineFoods(
@@ -86,6 +90,7 @@ export const DAIRY = [
       ['salted butter', { parent: 'butter' }],
       ['unsalted butter', { parent: 'butter' }],
       'garlic butter, herb butter',
+      'brandy butter, rum butter',
       ['ghee, clarified butter', { storage: 'spread', density: 0.91 }],
       [
         'margarine, buttery spread, vegetable oil spread, butter spread, olive spread, dairy spread, vegetable spread, sunflower spread',
@@ -115,6 +120,10 @@ export const DAIRY = [
       ['hard-boiled eggs, boiled eggs', { storage: 'chilledDip', parent: 'eggs' }],
       ['duck eggs', { piece: 70 }],
       ['quail eggs', { piece: 9 }],
+      [
+        'egg substitute, liquid egg substitute',
+        { unit: 'ml', storage: 'chilledDip', contains: ['egg', 'dairy', 'gluten'] },
+      ],
     ],
   ),
   ...defineFoods(
@@ -210,6 +219,7 @@ export const DAIRY = [
       'ricotta, ricotta cheese',
       'mascarpone, mascarpone cheese',
       'cheese spread, pimento cheese, cheese triangles',
+      ['cheese fondue', { storage: 'processedCheese', contains: ['dairy', 'animal', 'gluten'] }],
     ],
   ),
 ];

@@ -11,6 +11,7 @@ export const MEAT = [
       ['goose', { unit: 'pcs', piece: 4500 }],
       ['pheasant', { unit: 'pcs', piece: 800 }],
       ['quail', { unit: 'pcs', piece: 120 }],
+      'frog legs',
     ],
   ),
   ...defineFoods(
@@ -84,6 +85,12 @@ export const MEAT = [
       'tripe',
       'gizzards, chicken gizzards',
       'chicken feet',
+      ['chicken hearts', { icon: '🍗' }],
+      'beef heart, ox heart',
+      'beef tongue, ox tongue, lengua',
+      'chitterlings, chitlins, pork intestines',
+      ['cow feet, cow foot, beef feet', { icon: '🍖' }],
+      ['pigs feet, pork feet, pork trotters, pig trotters', { icon: '🍖' }],
     ],
   ),
   ...defineFoods(
@@ -214,11 +221,21 @@ export const MEAT = [
       ['turkey bacon', { piece: 15, parent: 'bacon' }],
       'pancetta, lardons, bacon lardons',
       'guanciale',
+      ['salt pork', { storage: 'drySausage' }],
+      [
+        'vegetarian bacon, veggie bacon, plant-based bacon, meatless bacon',
+        { piece: 15, contains: ['gluten', 'egg', 'dairy'] },
+      ],
       ['gammon, gammon steaks', { icon: '🍖' }],
       ['ham hock, pork hock', { icon: '🍖', piece: 700 }],
       ['haggis', { icon: 'sausage', contains: ['meat', 'gluten'] }],
       ['black pudding, blood sausage', { icon: 'sausage', contains: ['meat', 'gluten'] }],
       ['white pudding', { icon: 'sausage', contains: ['meat', 'gluten'] }],
+      ['scrapple', { icon: 'sausage', contains: ['meat', 'gluten'] }],
+      [
+        'gyro meat, doner meat, doner kebab meat, donair meat',
+        { icon: '🥩', contains: ['meat', 'gluten', 'dairy', 'egg'] },
+      ],
       [
         'smoked sausage, kielbasa, andouille sausage, polish sausage, summer sausage, andouille, cabanossi, kabanos',
         { icon: 'sausage', piece: 350, contains: ['meat', 'gluten', 'dairy'], parent: 'sausages' },
@@ -242,6 +259,12 @@ export const MEAT = [
       'corned beef',
       ['bologna, mortadella, polony', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
       ['liverwurst, braunschweiger', { contains: ['meat', 'dairy'], parent: 'deli meat' }],
+      ['pork roll, taylor ham', { contains: ['meat', 'dairy'] }],
+      ['nduja', { icon: 'sausage', storage: 'drySausage', density: 1, contains: ['meat', 'dairy'] }],
+      [
+        'vegetarian deli slices, vegan deli slices, plant-based deli slices, vegetarian ham, vegan ham',
+        { icon: '🌱', contains: ['gluten', 'egg', 'dairy'] },
+      ],
       [
         'deli meat, lunch meat, cold cuts, lunchmeat, charcuterie, sliced meat, cooked meat, luncheon, meat platter, chicken roll, sandwich meat',
         { contains: ['meat', 'gluten', 'dairy'] },
@@ -280,6 +303,7 @@ export const MEAT = [
         'bacon fat, bacon grease, beef dripping',
         { icon: 'condimentJar', storage: 'margarine', density: 0.87 },
       ],
+      ['beef tallow', { icon: 'condimentJar', storage: 'margarine', density: 0.87 }],
       [
         'plant-based mince, vegetarian mince, vegan mince, meatless crumbles, quorn, plant-based meat, plant-based ground beef, meat substitute, plant-based chicken',
         { icon: '🌱', contains: ['gluten', 'egg'] },

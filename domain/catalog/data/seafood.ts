@@ -31,6 +31,20 @@ export const SEAFOOD = [
         { contains: ['fish', 'gluten', 'dairy', 'egg'], parent: 'fish' },
       ],
       ['fish balls', { unit: 'pcs', contains: ['fish', 'gluten', 'dairy', 'egg'] }],
+      [
+        'fish burgers, fish patties',
+        { icon: '🍔', unit: 'pcs', piece: 113, contains: ['fish', 'gluten', 'dairy', 'egg'] },
+      ],
+      [
+        'salmon burgers, salmon patties',
+        {
+          icon: '🍔',
+          unit: 'pcs',
+          piece: 113,
+          contains: ['fish', 'gluten', 'dairy', 'egg'],
+          parent: 'fish burgers',
+        },
+      ],
     ],
   ),
   ...defineFoods(
@@ -105,6 +119,8 @@ export const SEAFOOD = [
       ['smoked mackerel', { piece: 80 }],
       ['smoked haddock', { storage: 'leanFish', piece: 150 }],
       'smoked trout',
+      'smoked fish',
+      ['salt cod, salted cod, saltfish, salt fish, bacalao, bacalhau', { storage: 'fermented' }],
       ['kippers', { piece: 100 }],
       'pickled herring, rollmops',
       'caviar, fish roe',
@@ -126,6 +142,8 @@ export const SEAFOOD = [
       ['mussels', { icon: '🦪', piece: 20 }],
       ['clams', { icon: '🦪', piece: 20 }],
       ['cockles', { icon: '🦪' }],
+      ['abalone, paua', { icon: '🦪' }],
+      ['conch, conch meat', { icon: '🦪' }],
       ['oysters', { icon: '🦪', unit: 'pcs', piece: 50 }],
       ['squid, calamari', { icon: '🦑' }],
       ['cuttlefish', { icon: '🦑' }],
