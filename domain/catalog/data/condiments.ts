@@ -42,6 +42,8 @@ export const CONDIMENTS = [
       ['mirin', { density: 1.15, contains: ['gluten'] }],
       ['shaoxing wine, rice wine, chinese cooking wine, shaoxing cooking wine', { contains: ['gluten'] }],
       ['cooking wine', { icon: '🍷', contains: ['gluten'], parent: 'wine' }],
+      ['red cooking wine', { icon: '🍷', parent: 'red wine' }],
+      ['white cooking wine', { icon: '🥂', parent: 'white wine' }],
       ['marsala cooking wine', { icon: '🍷', parent: 'marsala' }],
       ['lemon juice', { icon: '🍋', storage: 'bottledSauce', piece: 45, parent: 'lemons' }],
       ['lime juice', { icon: 'lime', storage: 'bottledSauce', piece: 30, parent: 'limes' }],
