@@ -1,7 +1,9 @@
 import type { Image } from 'paddleocr';
 import { cropToText, type TextCrop } from './cropToText';
+import type { Reading } from './decodeLine';
 import { openImage, rotateImage, toImage } from './images';
-import { loadModels, type Reading } from './models';
+import { loadModels } from './models';
+import { isUpsideDown, type ReadLine } from './orientation';
 import type { TextBox } from './textBox';
 import { straightenLine, traceLine, type TextLine } from './textLine';
 
@@ -10,10 +12,6 @@ const DETECTION_TEXT_HEIGHT = 26.4;
 /** It bounds the detector's time and memory on the largest crops. */
 const MAX_DETECTION_SCALE = 0.7;
 const MIN_BOX_CONFIDENCE = 0.6;
-/** Text read at a lower mean confidence may be upside down. */
-const MIN_UPRIGHT_CONFIDENCE = 0.8;
-/** The number of lines, the longest first, that decide whether a photo is upside down. */
-const ORIENTATION_SAMPLE_SIZE = 8;
 
 export type RecognizeText = (imageBytes: Uint8Array) => Promise<TextBox[]>;
 
@@ -31,10 +29,13 @@ function toTextBox({ text, left, right, height, getCenterY }: LineReading): Text
   };
 }
 
-const getMeanConfidence = (readings: readonly Reading[]): number =>
-  readings.reduce((sum, { confidence }) => sum + confidence, 0) / Math.max(readings.length, 1);
-
 const getAspectRatio = ({ left, right, height }: TextLine): number => (right - left) / height;
+
+async function readLines(lines: readonly TextLine[], readLine: ReadLine<TextLine>): Promise<LineReading[]> {
+  const readings: LineReading[] = [];
+  for (const line of lines) readings.push({ ...line, ...(await readLine(line)) });
+  return readings;
+}
 
 /** Loads the engine. Inference blocks the event loop: call this in a child process. */
 export async function loadEngine(): Promise<RecognizeText> {
@@ -50,28 +51,24 @@ export async function loadEngine(): Promise<RecognizeText> {
       .sort((first, second) => getAspectRatio(second) - getAspectRatio(first));
   }
 
-  async function readLines(image: Image, lines: readonly TextLine[]): Promise<LineReading[]> {
-    const readings: LineReading[] = [];
-    for (const line of lines)
-      readings.push({ ...line, ...(await recognizeLine(straightenLine(image, line))) });
-    return readings;
-  }
-
-  async function isUpsideDown(image: Image, sample: readonly LineReading[]): Promise<boolean> {
-    if (getMeanConfidence(sample) >= MIN_UPRIGHT_CONFIDENCE) return false;
-    const rotatedSample: Reading[] = [];
-    for (const line of sample)
-      rotatedSample.push(await recognizeLine(await rotateImage(straightenLine(image, line), 180)));
-    return getMeanConfidence(rotatedSample) > getMeanConfidence(sample);
+  /** Returns a function that reads a line of `image`, and recognizes each line only once. */
+  function createLineReader(image: Image): ReadLine<TextLine> {
+    const readingByLine = new Map<TextLine, Reading>();
+    return async (line) => {
+      const reading = readingByLine.get(line) ?? (await recognizeLine(straightenLine(image, line)));
+      readingByLine.set(line, reading);
+      return reading;
+    };
   }
 
   async function readCrop({ image, textHeight }: TextCrop): Promise<LineReading[]> {
     const lines = await detectLines({ image, textHeight });
-    const sample = await readLines(image, lines.slice(0, ORIENTATION_SAMPLE_SIZE));
-    if (!(await isUpsideDown(image, sample)))
-      return [...sample, ...(await readLines(image, lines.slice(ORIENTATION_SAMPLE_SIZE)))];
+    const readUpright = createLineReader(image);
+    const readRotated = async (line: TextLine) =>
+      recognizeLine(await rotateImage(straightenLine(image, line), 180));
+    if (!(await isUpsideDown(lines, readUpright, readRotated))) return readLines(lines, readUpright);
     const rotatedImage = await rotateImage(image, 180);
-    return readLines(rotatedImage, await detectLines({ image: rotatedImage, textHeight }));
+    return readLines(await detectLines({ image: rotatedImage, textHeight }), createLineReader(rotatedImage));
   }
 
   return async (imageBytes) => {
