@@ -10,6 +10,7 @@ import {
   GARBLED_TOTAL,
   ITEM_COUNT,
   MISREAD_ADJUSTMENT,
+  MISREAD_TAX,
   MISREAD_TOTAL,
   MULTIBUY_OFFER,
   NUMBERED_HEADING,
@@ -18,10 +19,12 @@ import {
   PAYMENT_WORD,
   PERCENT_OFF,
   POSTAL_CODE,
+  PRICE_PER_WEIGHT_LINE,
   PRODUCT_DETAIL,
   STATE_AND_ZIP_CODE,
   STORE_DETAILS,
   SUBTOTAL,
+  TAX,
   TAX_RATE,
   TENDER,
   TOTAL,
@@ -38,7 +41,7 @@ export type ReceiptLine =
   | { type: 'void'; description: string; price: number | null }
   | { type: 'department'; category: Category | null }
   | { type: 'subtotal' | 'total'; price: number | null }
-  | { type: 'payment' | 'storeDetails' | 'ignored' };
+  | { type: 'tax' | 'payment' | 'storeDetails' | 'ignored' };
 
 function extractLetters(text: string): string {
   return removeAccents(text.toUpperCase())
@@ -51,6 +54,12 @@ function extractLetters(text: string): string {
 const isGarbledNumber = (description: string): boolean =>
   /^[\d$][\d.,]*\S*[/@]|^[\d ]{8}|\d\.\d\d/.test(description) && !/\p{L}{4}|\b\p{L}{3}/u.test(description);
 
+/** A time of day, or a price or an item code with a misread colon. */
+const TIME = /\d:\d\d/;
+
+/** Fewer letters beside a weight are its misread units and marks: "kg NEI kg". */
+const MIN_WEIGHED_NAME_LENGTH = 8;
+
 /** A name of fewer words that holds a keyword is no product: "CHIP CARD". */
 const MIN_KEYWORD_NAME_WORDS = 3;
 
@@ -62,7 +71,9 @@ function isMarkedBy(keywords: RegExp, line: string, textLine: TextLine): boolean
   const keyword = keywords.exec(line)?.[0];
   if (keyword === undefined) return false;
   const name = textLine.description.toUpperCase();
-  if (textLine.hasGarbledPrice && /^\d:/.test(keyword)) return keywords.test(name) || textLine.food === null;
+  const hasAmount = textLine.price !== null || textLine.hasGarbledPrice || textLine.hasItemCode;
+  if (TIME.test(keyword))
+    return !hasAmount || textLine.food === null || keywords.test(line.replace(TIME, ''));
   const isInName = /^[A-Z]+$/.test(keyword) && name.split(' ').length >= MIN_KEYWORD_NAME_WORDS;
   const otherWords = name.replace(keyword, '');
   return !isInName || textLine.price === null || keywords.test(otherWords) || matchFood(otherWords) === null;
@@ -82,6 +93,7 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   const textLine = parseTextLine(line);
   const { price, measure } = textLine;
   const letters = extractLetters(textLine.description);
+  const isUnknown = !textLine.hasItemCode && textLine.food === null;
   if (price === null ? CARD_FIELD.test(upperCaseLine) : price > 0 && TENDER.test(letters))
     return { type: 'payment' };
   // Beside a measure, a long number is the barcode of a weighed product and not a card's.
@@ -99,23 +111,26 @@ export function classifyLine(recognizedLine: string): ReceiptLine {
   if (PRODUCT_DETAIL.test(letters) && /\d/.test(line))
     return measure ? { type: 'measure', measure, price } : { type: 'number', price, garbledMeasures: [] };
   if (SUBTOTAL.test(letters) || DEPARTMENT_TOTAL.test(letters)) return { type: 'subtotal', price };
+  if (price !== null && (TAX.test(letters) || (isUnknown && MISREAD_TAX.test(letters))))
+    return { type: 'tax' };
   if (PAYMENT_OR_ADJUSTMENT.test(letters) || PERCENT_OFF.test(upperCaseLine)) return { type: 'ignored' };
   if (isMarkedBy(STORE_DETAILS, upperCaseLine, textLine)) return { type: 'storeDetails' };
   if (isBareMeasure) return { type: 'measure', measure, price };
+  if (isUnknown && letters.length < MIN_WEIGHED_NAME_LENGTH && PRICE_PER_WEIGHT_LINE.test(upperCaseLine))
+    return measure ? { type: 'measure', measure, price } : { type: 'number', price, garbledMeasures: [] };
 
   const garbledMeasures = listGarbledMeasures(line);
-  if (letters.length < 2 || garbledMeasures.length > 0 || isGarbledNumber(textLine.description))
+  const hasName = letters.length >= 2 || textLine.food !== null;
+  if (!hasName || garbledMeasures.length > 0 || isGarbledNumber(textLine.description))
     return { type: 'number', price, garbledMeasures };
   if (COLUMN_HEADINGS.test(letters) && price === null) return { type: 'department', category: null };
   if (GARBLED_TOTAL.test(letters)) return { type: 'total', price };
   if (BOOKKEEPING_LINE.test(letters))
     return TOTAL.test(letters) ? { type: 'total', price } : { type: 'ignored' };
 
-  const isMisread = (keywords: RegExp) =>
-    keywords.test(letters) && !textLine.hasItemCode && textLine.food === null;
-  if (isMisread(MISREAD_TOTAL)) return { type: 'total', price };
-  if (isMisread(MISREAD_ADJUSTMENT) || (TAX_RATE.test(line) && !textLine.hasItemCode))
-    return { type: 'ignored' };
+  if (isUnknown && MISREAD_TOTAL.test(letters)) return { type: 'total', price };
+  if (isUnknown && (price === 0 || MISREAD_ADJUSTMENT.test(letters))) return { type: 'ignored' };
+  if (TAX_RATE.test(line) && !textLine.hasItemCode) return { type: 'ignored' };
 
   const department = DEPARTMENTS.find(({ pattern }) => pattern.test(letters));
   if (department && price === null) return { type: 'department', category: department.category };

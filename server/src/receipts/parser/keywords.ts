@@ -114,6 +114,15 @@ export const POSTAL_CODE =
 /** A notice between rows of stars: "***** Bottom of basket *****". */
 export const BANNER = /^[*+=#]{4}.*[*+=#]{4}$/;
 
+/** The sales tax, which follows the products. */
+export const TAX = /^(?:SALES|TOTAL|STATE|FOOD)?(?:[IT]AX(?:ES)?|GST|HST|VAT)$/;
+
+/** "TAX" with one misread letter. It applies only to a line that names no food and has no item code. */
+export const MISREAD_TAX = /^(?:T.X|TA[^BGNP])$/;
+
+/** A weight and its unit price, with a misread digit or mark: "0.41/ kg NEI @ $2.50/kg". */
+export const PRICE_PER_WEIGHT_LINE = /^\d[^A-Z]*(?:KG|[L1I]B) ?[A-Z]{0,3} ?@/;
+
 /** A tax rate that heads a group of products: "CGST @9.00%". */
 export const TAX_RATE = /@ ?\d\d?(?:\.\d\d?)?%/;
 

@@ -26,7 +26,7 @@ const TABLE_COLUMNS =
 export const PRICE_TOLERANCE = 0.021;
 /** Words that may stand beside a measure without being a product's name. */
 const MEASURE_WORDS =
-  /\b(?:ea|each|eur|ne[til]|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|qty|unit|gross|fw|lmt|limit)\b|[^a-z]/gi;
+  /\b(?:ea|each|eur|ne[til]|wt|kg|lbs?|1b|per|at|x|manual|weight|tare|[qao]ty|unit|gross|fw|lmt|limit)\b|[^a-z]/gi;
 
 export const createCount = (count: number): Measure => ({ count, kilograms: null, totals: [] });
 

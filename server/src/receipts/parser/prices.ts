@@ -22,18 +22,21 @@ const THOUSANDS_SEPARATOR = /(?<=(?<![\d.,])\d),(?=\d{3}\.\d\d)/g;
 /** A saving or a tax rate that is printed after the price: "MILK 3.89F SAVED .50", "SOAP 2.00 20%". */
 const PRICE_NOTE = /(?<=[a-z]{3}.*\.\d\d ?[A-Z]?)(?: ?SAVED \$?[\d.]+| \d\d?(?:\.\d\d?)?%)$/i;
 const SPACED_DECIMAL_MARK = /(?<=\d)(?:\. | \. )(?=\d\d(?!\d|[.,]\d)|\d{3} ?[kK]g)/g;
+/** A colon that cannot be part of a time of day: "$1:30", "4:76". */
+const COLON_AS_DECIMAL_MARK = /(?<=\$\d{1,3}):(?=\d\d)|(?<= \d{1,3}):(?=[6-9]\d(?![\d:]))/g;
 
 /** Repairs what the engine misreads in or as digits: "l.45", "O.99", "3. 99", "NU66ETS". */
 export function repairDigits(line: string): string {
   return line
     .replace(SPACED_DECIMAL_MARK, '.')
+    .replace(COLON_AS_DECIMAL_MARK, '.')
     .replace(/(?<=\.\d{3} ?)k\S(?= ?(?:NET ?)?@)/i, 'kg')
     .replace(/(?<=\.\d{2,3} ?\/?)k9\b/gi, 'kg')
     .replace(THOUSANDS_SEPARATOR, '')
     .replace(PRICE_NOTE, '')
     .replace(/(?<=[A-Z])66(?=[A-Z])/g, 'GG')
-    .replace(/(?<![A-Za-eg-z])[\dlIO]{1,3}(?=[.,]\d{2})/g, (digits) =>
-      digits.replace(/[lI]/g, '1').replaceAll('O', '0'),
+    .replace(/(?<![A-Za-eg-z])[\dlIOo]{1,3}(?=[.,]\d{2})/g, (digits) =>
+      digits.replace(/[lI]/g, '1').replace(/o/gi, '0'),
     );
 }
 

@@ -66,3 +66,29 @@ test('takes the letters on a price row for a code', () => {
   const lines = ['MILK', '$2.00', 'EGGS', '$2.00', 'RICE', '$2.00', 'LIMES', 'xqz $0.50 $2.00'];
   expect(listRawTexts(lines)).toEqual(['MILK', 'EGGS', 'RICE', 'LIMES']);
 });
+
+test.each(['TAX 0.40', 'TAK 0.40', '03/14/26 10:15'])(
+  'drops the unknown lines below "%s" when the total is unreadable',
+  (line) => {
+    expect(listRawTexts(['MILK 3.89', 'EGGS 2.00', line, 'XQZL 6.29', 'ZRBL 20.00'])).toEqual([
+      'MILK',
+      'EGGS',
+    ]);
+  },
+);
+
+test('keeps an unknown product between a tax and a later food', () => {
+  expect(listRawTexts(['MILK 3.89', 'TAX 0.40', 'XQZL 6.29', 'EGGS 2.00'])).toEqual(['MILK', 'XQZL', 'EGGS']);
+});
+
+test('drops an unreadable line that has the price of the total', () => {
+  expect(listRawTexts([...PRODUCT_LINES, 'XQZL 10.70', 'TOTAL 10.70'])).toEqual(PRODUCT_NAMES);
+});
+
+test('keeps a single unknown product that has the price of the total', () => {
+  expect(listRawTexts(['XQZL 10.70', 'TOTAL 10.70'])).toEqual(['XQZL']);
+});
+
+test('starts at a food with a garbled price above the first heading', () => {
+  expect(listRawTexts(['CHEDDAR 599 F', 'DAIRY', 'MILK 3.89'])).toEqual(['CHEDDAR', 'MILK']);
+});

@@ -5,6 +5,8 @@ import type { TextLine } from './parseTextLine';
 /** The indexes of the lines that may be products. Each end is exclusive. */
 export interface ProductRange {
   startIndex: number;
+  /** Below it, a product needs an item code and a price. */
+  footerIndex: number;
   /** The last subtotal; a shop may also print one between products. */
   subtotalIndex: number;
   totalIndex: number;
@@ -75,7 +77,7 @@ function findStartIndex(lines: readonly ReceiptLine[]): number {
     if (line.type !== 'text') return line.type === 'department';
     if (STREET.test(line.description) && line.food === null) return false;
     if ((line.price ?? getPriceBelow(lines, index)) !== null) return true;
-    if (lines[index + 1]?.type === 'measure' && isProductByText(line)) return true;
+    if ((line.hasGarbledPrice || lines[index + 1]?.type === 'measure') && isProductByText(line)) return true;
     const window = lines.slice(index, index + UNPRICED_WINDOW_LENGTH).filter((other) => !isPricedText(other));
     return isProductByText(line) && window.filter(isProductByText).length >= MIN_UNPRICED_FOOD_COUNT;
   });
@@ -150,11 +152,30 @@ function findSubtotalIndex(lines: readonly ReceiptLine[], startIndex: number, to
   return hasLaterProducts ? totalIndex : sumIndex;
 }
 
+/**
+ * Returns the index of the first tax or store detail below the last priced food or item code, or `endIndex` if
+ * that comes first. It ends the products where the subtotal or the total is unreadable.
+ */
+function findFooterIndex(lines: readonly ReceiptLine[], endIndex: number): number {
+  const productLines = lines.slice(0, endIndex);
+  const lastProductIndex = productLines.findLastIndex(
+    (line, index) =>
+      line.type === 'text' &&
+      (line.food !== null || line.hasItemCode) &&
+      (line.hasGarbledPrice || (line.price ?? getPriceBelow(lines, index)) !== null),
+  );
+  const footerIndex = productLines.findIndex(
+    ({ type }, index) => index > lastProductIndex && (type === 'tax' || type === 'storeDetails'),
+  );
+  return lastProductIndex < 0 || footerIndex < 0 ? endIndex : footerIndex;
+}
+
 /** Returns the lines between the header and the total. */
 export function findProductRange(lines: readonly ReceiptLine[]): ProductRange {
   const startIndex = findStartIndex(lines);
-  if (startIndex < 0) return { startIndex: 0, subtotalIndex: 0, totalIndex: 0 };
+  if (startIndex < 0) return { startIndex: 0, footerIndex: 0, subtotalIndex: 0, totalIndex: 0 };
 
   const totalIndex = findTotalIndex(lines, startIndex);
-  return { startIndex, subtotalIndex: findSubtotalIndex(lines, startIndex, totalIndex), totalIndex };
+  const subtotalIndex = findSubtotalIndex(lines, startIndex, totalIndex);
+  return { startIndex, footerIndex: findFooterIndex(lines, subtotalIndex), subtotalIndex, totalIndex };
 }

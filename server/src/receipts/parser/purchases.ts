@@ -82,9 +82,19 @@ function isSumOf(line: TextLine, purchases: readonly Purchase[], hasReadableTota
   return purchases.length >= MIN_SUMMED_COUNT && isSum && !line.hasItemCode && line.food === null;
 }
 
+/** Returns whether `line` is a subtotal or a payment whose word is unreadable, because it has the price of `total`. */
+function repeatsTotal(
+  line: TextLine,
+  purchases: readonly Purchase[],
+  total: ReceiptLine | undefined,
+): boolean {
+  const hasTotalPrice = total?.type === 'total' && total.price !== null && total.price === line.price;
+  return purchases.length >= MIN_SUMMED_COUNT && hasTotalPrice && !line.hasItemCode && line.food === null;
+}
+
 /** Returns the products among `lines`, without the voided ones. Nothing after the total is read. */
 export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
-  const { startIndex, subtotalIndex, totalIndex } = findProductRange(lines);
+  const { startIndex, footerIndex, subtotalIndex, totalIndex } = findProductRange(lines);
   const hasItemCodes = usesItemCodes(lines);
   const hasPriceRows = usesPriceRows(lines.slice(startIndex, subtotalIndex));
   const hasReadableTotal = ['subtotal', 'total'].includes(lines[subtotalIndex]?.type ?? '');
@@ -96,12 +106,14 @@ export function collectPurchases(lines: readonly ReceiptLine[]): Purchase[] {
     if (line.type === 'department') department = line.category;
     if (line.type === 'void') isVoidPending = !removeVoided(purchases, line.description, line.price);
     if (line.type !== 'text' || lineIndex < startIndex) continue;
-    if (lineIndex > subtotalIndex && !(line.hasItemCode && line.price !== null)) continue;
+    if (lineIndex > footerIndex && !(line.hasItemCode && line.price !== null)) continue;
     if (isSumOf(line, purchases, hasReadableTotal)) {
       if (!hasReadableTotal && !hasNewProducts(lines.slice(0, lineIndex), lines.slice(lineIndex, totalIndex)))
         break;
       continue;
     }
+
+    if (repeatsTotal(line, purchases, lines[totalIndex])) continue;
 
     const isNegative = line.price !== null && line.price < 0 && !hasMisplacedDiscount(line, purchases);
     const isVoid = isVoidPending || (isNegative && isRefund(line, purchases));
