@@ -11,7 +11,8 @@ import { straightenLine, traceLine, type TextLine } from './textLine';
 const DETECTION_TEXT_HEIGHT = 26.4;
 /** It bounds the detector's time and memory on the largest crops. */
 const MAX_DETECTION_SCALE = 0.7;
-const MIN_BOX_CONFIDENCE = 0.6;
+/** Text of a lower confidence is mostly noise, which the parser would return as products. */
+const MIN_BOX_CONFIDENCE = 0.7;
 
 export type RecognizeText = (imageBytes: Uint8Array) => Promise<TextBox[]>;
 

@@ -17,10 +17,6 @@ import { UNCLIP_RATIO } from './textLine';
 
 const MAX_THREADS = 4;
 const CHANNEL_COUNT = 3;
-/** The model reads till fonts better when they are condensed, and takes less time. */
-const LINE_WIDTH_SCALE = 0.8;
-/** In pixels. The model returns one frame per 8 pixels, and fails on an input without a frame. */
-const MIN_LINE_WIDTH = 16;
 
 /** Each function takes a gray image. */
 export interface Models {
@@ -87,10 +83,7 @@ export async function loadModels(): Promise<Models> {
       (await detectText(image, { boxType: 'poly', unclipRatio: 0 })).map(({ polygon = [] }) => polygon),
 
     async recognizeLine(lineImage) {
-      const width = Math.max(Math.ceil(lineImage.width * LINE_WIDTH_SCALE), MIN_LINE_WIDTH);
-      const input = await toImage(
-        openImage(lineImage).resize(width, lineImage.height, { fit: 'fill' }).normalise(),
-      );
+      const input = await toImage(openImage(lineImage).normalise());
       return decodeLine(await inferFrames(recognitionSession, input), alphabet);
     },
   };
