@@ -9,6 +9,7 @@ describe('findFood', () => {
     ['a trailing part', 'fresh garlic cloves', 'garlic'],
     ['a clause after the head noun', 'tuna in olive oil', 'canned tuna'],
     ['a form apart from the food', 'tinned organic tomatoes', 'canned tomatoes'],
+    ['a seasoning that also starts a name', 'salt and pepper pork', 'pork'],
     ['a food as a modifier', 'banana bread', 'banana bread'],
     ['a kind before its general name', 'rigatoni pasta', 'rigatoni'],
     ['"pepper" as the spice', 'pepper', 'black pepper'],

@@ -122,12 +122,19 @@ function findHeadPhrase(tokens: readonly string[]): Phrase | null {
   return lonePart;
 }
 
-/** Applies a form that is not adjacent to the food: "canned organic tomatoes", "tin of tomatoes". */
+/**
+ * Applies a word that is not adjacent to the food: "canned organic tomatoes", "tin of tomatoes". Only a
+ * way of preserving reaches across another food: "salt and pepper pork" is not salt pork.
+ */
 function applyForm(phrase: Phrase): Phrase {
-  for (const token of phrase.prefix) {
-    const tokens = [token === 'can' || token === 'tin' ? 'canned' : token, ...phrase.tokens];
+  for (const [index, token] of phrase.prefix.entries()) {
+    const form = token === 'can' || token === 'tin' ? 'canned' : token;
+    const tokens = [form, ...phrase.tokens];
     const food = findFoodByTokens(tokens);
-    if (food) return { food, tokens, prefix: phrase.prefix.filter((other) => other !== token) };
+    if (!food) continue;
+    const crossesFood = phrase.prefix.slice(index + 1).some((other) => findFoodByTokens([other]));
+    if (!crossesFood || form === 'frozen' || PROCESSING_WORDS.has(form))
+      return { food, tokens, prefix: phrase.prefix.filter((other) => other !== token) };
   }
   return phrase;
 }
