@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
 /** Programs, workers and child processes. Each is bundled to `dist/<basename>.js`. */
@@ -29,3 +29,4 @@ await build({
   sourcemap: true,
   logLevel: 'info',
 });
+await cp('src/receipts/naming/model/titles', 'dist/titles', { recursive: true });

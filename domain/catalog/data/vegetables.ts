@@ -142,7 +142,7 @@ export const VEGETABLES = [
     ['kohlrabi', { icon: '🥬', piece: 150 }],
     ['artichokes, globe artichokes', { icon: '🥬', piece: 130 }],
     ['celery, celery ribs', { icon: '🥬', storage: 'hardyVegetables', density: 0.45, piece: 500 }],
-    ['lemongrass', { icon: 'greenOnion', density: 0.3, piece: 20 }],
+    ['lemongrass, lemon grass', { icon: 'greenOnion', density: 0.3, piece: 20 }],
   ]),
   ...defineFoods(
     { category: 'produce', storage: 'winterSquash', unit: 'pcs', icon: 'squash', density: 0.58, piece: 1000 },

@@ -18,12 +18,3 @@ const DICTIONARY_WORDS: ReadonlySet<string> = new Set(
  */
 export const isDictionaryWord = (printed: string): boolean =>
   printed.length >= MIN_WORD_LENGTH && DICTIONARY_WORDS.has(printed);
-
-const listTrigrams = (word: string): string[] =>
-  Array.from({ length: word.length }, (_, index) => `^${word}$`.slice(index, index + 3));
-
-const DICTIONARY_TRIGRAMS: ReadonlySet<string> = new Set([...DICTIONARY_WORDS].flatMap(listTrigrams));
-
-/** Returns whether `printed` is spelled like one English word: "ESCOLAR", but not "GVCRCKRS". */
-export const hasEnglishSpelling = (printed: string): boolean =>
-  listTrigrams(printed).every((trigram) => DICTIONARY_TRIGRAMS.has(trigram));

@@ -13,11 +13,7 @@ export function parseTable(entries: string): ReadonlyMap<string, string[]> {
   );
 }
 
-/** Parses entries of the form `food: phrase, phrase` into the food of each phrase. */
-export function parseFoodTable(entries: string): ReadonlyMap<string, string> {
-  return new Map(
-    splitEntries(entries).flatMap(([food = '', phrases = '']) =>
-      phrases.split(', ').map((phrase) => [phrase, food] as const),
-    ),
-  );
+/** Parses entries of the form `food: phrase, phrase`. A food may have several entries. */
+export function parseFoodTable(entries: string): { food: string; phrases: string[] }[] {
+  return splitEntries(entries).map(([food = '', phrases = '']) => ({ food, phrases: phrases.split(', ') }));
 }

@@ -17,7 +17,7 @@ test.each(['TUR DAL', 'TURDAL'])('%s matches with or without its space', (descri
 });
 
 test('a regional brand names its food', () => {
-  expect(matchFood('WAGH BAKRI PREMIUM')).toBe('tea');
+  expect(matchFood('WAGH BAKRI PREMIUM')).toBe('black tea');
 });
 
 test('a regional word may be cut off', () => {

@@ -52,7 +52,12 @@ test("reads a Sainsbury's receipt: a cancelled item and a counted balance", () =
     4 BALANCE DUE £6.95
     Visa DEBIT £6.95
     CHANGE £0.00`);
-  expect(items).toEqual(['Semi-skimmed milk, 2.273 l', 'Eggs, 12 pcs', 'Orange juice, 1 l', 'Bread, 1 pack']);
+  expect(items).toEqual([
+    'Semi-skimmed milk, 2.273 l',
+    'Eggs, 12 pcs',
+    'Orange juice, 1 l',
+    'White bread, 1 pack',
+  ]);
 });
 
 test('reads an Aldi receipt: leading item codes and counts above the product', () => {
@@ -156,7 +161,7 @@ test('reads a Safeway receipt: departments and two price columns', () => {
     'Black beans, 1 pack',
     'Unsalted butter, 1 pack',
     'Avocados, 3 pcs',
-    'Bic classic, 1 pcs, unchecked',
+    'Razors, 1 pack, unchecked',
   ]);
 });
 
@@ -179,7 +184,7 @@ test('reads a Publix receipt: prices on the line below the name', () => {
     'Green bell peppers, 281 g',
     'Penne, 2 pack',
     'Whole milk, 1.893 l',
-    'Yogurt, 1 pack',
+    'Greek yogurt, 1 pack',
   ]);
 });
 
@@ -196,7 +201,7 @@ test('reads a Woolworths receipt: marks before the name and Qty lines', () => {
     4 SUBTOTAL $18.81
     TOTAL $18.81
     EFT $18.81`);
-  expect(items).toEqual(['Red capsicum, 284 g', 'Beef mince, 500 g', 'Cookies, 400 g']);
+  expect(items).toEqual(['Red capsicum, 284 g', 'Beef mince, 500 g', 'Chocolate biscuits, 400 g']);
 });
 
 test('reads a German receipt: decimal commas and a deposit', () => {
@@ -213,5 +218,5 @@ test('reads a German receipt: decimal commas and a deposit', () => {
     LAUGENECKE 0,79 B
     SUMME EUR 6,98
     Geg. BAR EUR 10,00`);
-  expect(items).toEqual(['Whole milk, 2 l', 'Bananas, 738 g', 'Butter, 250 g', 'Laugenecke, 1 pcs']);
+  expect(items).toEqual(['Whole milk, 2 l', 'Bananas, 738 g', 'Butter, 250 g', 'Soft pretzels, 1 pack']);
 });

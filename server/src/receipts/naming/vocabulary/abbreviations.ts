@@ -1,8 +1,9 @@
 import { parseTable } from '../parseTable';
 
 /**
- * Shop abbreviations that are too short or irregular for `scoreReading`, and a few words of shops
+ * Shop abbreviations that are too short or irregular for `getEditCost`, and a few words of shops
  * in Australia and the euro area. The first meaning is the most likely; a meaning may be several words.
+ * A slash stands for any mark or space: "m/c" also reads "M&C".
  */
 export const ABBREVIATIONS = parseTable(`
   alb albcr: albacore; alf alfd alfr: alfredo; ap: all purpose; alm almd almds almnd almnds alms: almond
@@ -168,37 +169,33 @@ export const ABBREVIATIONS = parseTable(`
   msls: mussels; orgn: organic, original; plms: plums; pds: pods; pfs: puffs; rdsh: radish; rsns: raisins
   rce: rice; slm: salami, salmon; sls: seedless, salsa; scns: scones; tqts: taquitos; vina: vinaigrette
   gaurd: gourd
-`);
-
-/** Abbreviations with a slash or an ampersand that stand for more than one word. */
-export const PUNCTUATED_ABBREVIATIONS = parseTable(`
-  a/juice: apple juice; b/plum: baby plum; b/bean b/beans: baked beans; b/root: beetroot; b&j: ben jerry
+  a/juice: apple juice; b/plum: baby plum; b/bean b/beans: baked beans; b/root: beetroot; b/j: ben jerry
   b/eye: birdseye; b/curr b/currant: blackcurrant; b/berries b/berry: blueberries; b/wash: bodywash
   b/l b/less bn/less: boneless; b/s bnls/sknls: boneless skinless; b/crumbs: breadcrumbs; b/fast: breakfast
   b/sprouts: brussels sprouts; b/milk: buttermilk; b/nut: butternut; c/cup: button; c/flower: cauliflower
-  c&o ch&on chs&on: cheese and onion flavor; c/cake: cheesecake; b/gum: chewing gum
-  c/breast ch/breast: chicken breast; m&m m&ms: chocolate; c/chip ch/chip: chocolate chip
+  c/o ch/on chs/on: cheese and onion; c/cake: cheesecake; b/gum: chewing gum
+  c/breast ch/breast: chicken breast; m/m m/ms: chocolate; c/chip ch/chip: chocolate chip
   c/milk: chocolate milk; c/nut: coconut; c/slaw: coleslaw; c/chips: corn chips; c/flakes: cornflakes
   c/cheese: cream cheese; c/fraiche: creme fraiche; d/free: dairy free; d/choc: dark chocolate
   d/wash: dishwash; d/stick d/sticks: drumsticks; e/drink: energy drink; x/large: extra large
   x/lean: extra lean; e/mature: extra mature; e/v x/v: extra virgin; f/soft: fabric softener; f/f: fat free
   f/finger f/fingers: fish fingers; f/r f/range: free range; f/cream f/crm: full cream; g/bread: garlic bread
-  g/nut: ginger nuts; g/f: gluten free; g&g: good gather; g/fruit: grapefruit; g/beans: green beans
-  h&h: half and half; h/burger: hamburger; h/wash: handwash; h/brown h/browns: hash browns; h/nut: hazelnut
+  g/nut: ginger nuts; g/f: gluten free; g/g: good gather; g/fruit: grapefruit; g/beans: green beans
+  h/h: half and half; h/burger: hamburger; h/wash: handwash; h/brown h/browns: hash browns; h/nut: hazelnut
   h/made: homemade; h/style: homestyle; h/roast: honey roast; h/dog: hot dog; i/c i/cream: ice cream
   i/coffee: iced coffee; k/mill: kingsmill; k/fruit: kiwifruit; l/free: lactose free; l/d: little debbie
-  l/life: long life; l/f l/fat: low fat; l/s: low sodium; m&c mac&chs mac/ch mac/chs: mac and cheese
-  m&s: marksandspencer; m/balls: meatballs; m/wave: microwave; m/choc: milk chocolate; m/shake: milkshake
+  l/life: long life; l/f l/fat: low fat; l/s: low sodium; m/c mac/ch mac/chs: mac and cheese
+  m/s: marksandspencer; m/balls: meatballs; m/wave: microwave; m/choc: milk chocolate; m/shake: milkshake
   m/grain: multigrain; m/pack: multipack; c/mush c/mushr m/room m/rooms: mushrooms; n/zealand: nz
   o/oil: olive oil; o/j o/juice: orange juice; o/m: oscar mayer; p/towel p/towels: paper towels
-  p/fruit: passionfruit; p/sauce p/sce: pasta sauce; pb&j: pbj flavor; p/nut: peanut; p/butter: peanut butter
-  p&d: peeled; p/grigio p/gris: pinot grigio; p/noir: pinot noir; p/corn: popcorn; p/house: porterhouse
+  p/fruit: passionfruit; p/sauce p/sce: pasta sauce; pb/j: pbj; p/nut: peanut; p/butter: peanut butter
+  p/d: peeled; p/grigio p/gris: pinot grigio; p/noir: pinot noir; p/corn: popcorn; p/house: porterhouse
   p/chips: potato chips; p/pack: prepack; r/berries r/berry: raspberries; r/salted: ready salted
-  r/f r/fat: reduced fat; r/less: rindless; a&w: root beer; s&v s/vin s/vinegar: salt and vinegar flavor
+  r/f r/fat: reduced fat; r/less: rindless; a/w: root beer; s/v s/vin s/vinegar: salt and vinegar
   s/w s/wich: sandwich; s/roll s/rolls: sausage rolls; s/blanc: sauvignon blanc; s/salt: sea salt
   s/less: seedless; s/r s/raising: self raising; s/skim s/skimmed s/skm s/skmd: semi skimmed
   s/bread: shortbread; s/cut: shortcut; s/gel: shower gel; s/beet: silverbeet; s/side: silverside
-  s/milk: skim milk; f&n l&p s/drink: soda; s/cream: sour cream; sc&o: sour cream and onion flavor
+  s/milk: skim milk; f/n l/p s/drink: soda; s/cream: sour cream; sc/o: sour cream and onion
   s/dough: sourdough; s/fried: southern fried; m/water s/water sp/water: sparkling water
   s/onion s/onions: spring onions; s/fry: stir fry; s/baked: stonebaked; s/berries s/berry: strawberries
   s/free: sugar free; s/dried: sun dried; s/flower: sunflower; s/chili s/chilli: sweet chili
@@ -206,5 +203,8 @@ export const PUNCTUATED_ABBREVIATIONS = parseTable(`
   t/stem: tenderstem; t/paper: toilet paper; t/roll t/tissue: toilet tissue; t/sauce t/sce: tomato sauce
   t/brush: toothbrush; t/paste: toothpaste; u/smoked un/smkd: unsmoked; w/thin: wafer thin; w/up: washing up
   w/melon: watermelon; w/choc: white chocolate; w/milk: whole milk; w/w w/wheat: whole wheat
+  p/apple: pineapple; b/berry b/berries: blueberries; c/berry: cranberry; b/currant: blackcurrant
+  b/nut: butternut; c/nut: coconut; h/nut: hazelnut; g/fruit: grapefruit; c/flower: cauliflower
+  b/root: beetroot; c/cake: cheesecake; f/jack: flapjack; m/mallow m/mallows: marshmallows; b/milk: buttermilk
   w/g w/grain w/grn: wholegrain; w/meal: wholemeal; y/pudding y/puds: yorkshire puddings
 `);

@@ -24,7 +24,7 @@ export const SHOP_NAMES = parseFoodTable(`
   beef roast: shoulder roast, sirloin tip roast, standing rib; beef tenderloin: eye fillet
   beer: draught, hazy, hefeweizen
   bell peppers: mini peppers, pointed peppers, ramiro peppers, romano peppers, salad peppers
-  bell peppers: tri color peppers
+  bell peppers: peppers, tri color peppers
   berries: berry blend, berry medley, black forest fruits, forest fruits, four berry, summer fruits
   berries: triple berry; bird's eye chilies: birdseye chilies, chili padi
   biscuit dough: flaky biscuits, flaky layers, grands biscuits, homestyle biscuits, jumbo biscuits

@@ -1,0 +1,70 @@
+import { isDictionaryWord } from '../dictionary';
+import { getWordCost } from '../model/wordFrequencies';
+import { WORDS_BY_SPELLING, type Word } from '../words';
+import { getEditCost, MAX_EDIT_COST, SUBSTITUTION_COSTS } from './editCost';
+import { getLetterMask, listSpellingGroups } from './spellingIndex';
+import { getUnknownCost } from './unknownText';
+
+/** How much dearer than unknown text, and than the best word, a word may be. Context can make up for that. */
+const MAX_EXCESS = { overUnknown: 4, overBest: 7 };
+const MAX_WORD_COUNT = { token: 30, fragment: 5 };
+/** A few letters fit almost any word after enough edits. */
+const MAX_COST = { base: 4.5, perLetter: 1.2 };
+/** The length from which one, and two, printed letters may be absent from the word. */
+const MIN_LENGTHS_FOR_ERRORS = { token: [3, 6], fragment: [6] };
+/** Text that is a word already is seldom the abbreviation of another. */
+const OTHER_WORD_COST = 1.1;
+/** One or two letters are seldom the start of a word, except as the last token of a line. */
+const SHORT_TEXT_COST = 1;
+
+/** A run of printed characters. */
+export interface Span {
+  text: string;
+  /** A token has a space on both sides; a fragment is a part of one. */
+  kind: 'token' | 'fragment';
+  isLast: boolean;
+}
+
+function countBits(mask: number): number {
+  let count = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) count++;
+  return count;
+}
+
+/** Returns the spelling cost of each likely word that `span` abbreviates, cuts off or misspells. */
+export function findSimilarWords({ text, kind, isLast }: Span): [Word, number][] {
+  const letterMask = getLetterMask(text);
+  const maxErrorCount = MIN_LENGTHS_FOR_ERRORS[kind].filter((length) => text.length >= length).length;
+  const exactWord = WORDS_BY_SPELLING.get(text);
+  const extraCost =
+    (kind === 'token' && (exactWord || isDictionaryWord(text)) ? OTHER_WORD_COST : 0) +
+    (text.length <= 2 && !(isLast && kind === 'token') ? SHORT_TEXT_COST : 0);
+  const maxCost = Math.min(MAX_EDIT_COST, MAX_COST.base + MAX_COST.perLetter * text.length + extraCost);
+  const costsByWord = new Map<Word, number>();
+  let maxTotal = Math.min(
+    getUnknownCost(text) + MAX_EXCESS.overUnknown,
+    exactWord ? getWordCost(exactWord) + MAX_EXCESS.overBest : Infinity,
+  );
+
+  for (const spellings of listSpellingGroups(text, kind === 'token' && maxErrorCount > 0)) {
+    for (const spelling of spellings) {
+      if (spelling.wordCost > maxTotal) break;
+      const errorCount = countBits(letterMask & ~spelling.letterMask);
+      const minTotal = spelling.wordCost + errorCount * SUBSTITUTION_COSTS.digit;
+      if (errorCount > maxErrorCount || minTotal > maxTotal) continue;
+      if (spelling.text.length < text.length - 1 || spelling.word === exactWord) continue;
+
+      const cost = getEditCost(text, spelling.text, isLast) + extraCost;
+      if (cost > maxCost || cost >= (costsByWord.get(spelling.word) ?? Infinity)) continue;
+      costsByWord.set(spelling.word, cost);
+      maxTotal = Math.min(maxTotal, cost + spelling.wordCost + MAX_EXCESS.overBest);
+    }
+  }
+
+  return [...costsByWord]
+    .map(([word, cost]) => ({ word, cost, total: cost + getWordCost(word) }))
+    .filter(({ total }) => total <= maxTotal)
+    .sort((first, second) => first.total - second.total)
+    .slice(0, MAX_WORD_COUNT[kind])
+    .map(({ word, cost }) => [word, cost]);
+}
