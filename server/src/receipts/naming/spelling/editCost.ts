@@ -11,8 +11,6 @@ export const MISREAD_LETTERS = parseTable(`
 export const SUBSTITUTION_COSTS = { digit: 2.2, misreadLetter: 4, vowel: 6, other: 7.5 };
 const INSERTION_COSTS = { doubled: 5, other: 7.5 };
 const LOST_INITIAL_COST = 6;
-/** No reading is worth more. */
-export const MAX_EDIT_COST = 13;
 
 /** How a till prints a word. Each value is the cost of keeping or dropping one letter after the initial. */
 interface Style {
@@ -64,7 +62,13 @@ function getDropCost(spelling: string, index: number, { drop }: Style): number {
 }
 
 /** A weighted Levenshtein distance in which the end of `spelling` may be cut off. */
-function getStyleCost(printed: string, spelling: string, style: Style, isLast: boolean): number {
+function getStyleCost(
+  printed: string,
+  spelling: string,
+  style: Style,
+  isLast: boolean,
+  maxCost: number,
+): number {
   const cutOffCost = isLast ? style.cutOff.last : style.cutOff.inner;
   // costs[count] is the cost of printing the letters so far as the first `count` characters of `printed`.
   const costs: number[] = [];
@@ -94,7 +98,7 @@ function getStyleCost(printed: string, spelling: string, style: Style, isLast: b
       minRowCost = Math.min(minRowCost, cost);
     }
     minCost = Math.min(minCost, index === spelling.length - 1 ? cost : cost + cutOffCost);
-    if (minRowCost > MAX_EDIT_COST) break;
+    if (minRowCost > maxCost) break;
   }
   return minCost;
 }
@@ -102,9 +106,12 @@ function getStyleCost(printed: string, spelling: string, style: Style, isLast: b
 /**
  * Returns the cost of a till and the engine turning `spelling` into `printed`. Both are lowercase ASCII.
  * @param isLast Whether `printed` ends its line, where words are cut off more often.
+ * @param maxCost Ends the search early. A result above it is inexact.
  */
-export function getEditCost(printed: string, spelling: string, isLast: boolean): number {
-  const cost = getStyleCost(printed, spelling, SPELLED_OUT, isLast);
+export function getEditCost(printed: string, spelling: string, isLast: boolean, maxCost = Infinity): number {
+  const cost = getStyleCost(printed, spelling, SPELLED_OUT, isLast, maxCost);
   const mayBeAbbreviated = printed.length < spelling.length && cost > ABBREVIATED.baseCost;
-  return mayBeAbbreviated ? Math.min(cost, getStyleCost(printed, spelling, ABBREVIATED, isLast)) : cost;
+  return mayBeAbbreviated
+    ? Math.min(cost, getStyleCost(printed, spelling, ABBREVIATED, isLast, maxCost))
+    : cost;
 }

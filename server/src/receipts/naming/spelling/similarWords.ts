@@ -1,17 +1,25 @@
 import { isDictionaryWord } from '../dictionary';
 import { getWordCost } from '../model/wordFrequencies';
 import { WORDS_BY_SPELLING, type Word } from '../words';
-import { getEditCost, MAX_EDIT_COST, SUBSTITUTION_COSTS } from './editCost';
-import { getLetterMask, listSpellingGroups } from './spellingIndex';
+import { getEditCost, SUBSTITUTION_COSTS } from './editCost';
+import {
+  getLetterMask,
+  listExpansions,
+  listSpellingsByInitial,
+  listSpellingsByOtherInitials,
+  type Spelling,
+} from './spellingIndex';
 import { getUnknownCost } from './unknownText';
 
 /** How much dearer than unknown text, and than the best word, a word may be. Context can make up for that. */
 const MAX_EXCESS = { overUnknown: 4, overBest: 7 };
 const MAX_WORD_COUNT = { token: 30, fragment: 5 };
 /** A few letters fit almost any word after enough edits. */
-const MAX_COST = { base: 4.5, perLetter: 1.2 };
+const MAX_COST = { base: 4.5, perLetter: 1.2, total: 13 };
 /** The length from which one, and two, printed letters may be absent from the word. */
 const MIN_LENGTHS_FOR_ERRORS = { token: [3, 6], fragment: [6] };
+/** Among the words with its initial, the number of frequent ones that a fragment may misread. */
+const MAX_MISREAD_RANK = 120;
 /** Text that is a word already is seldom the abbreviation of another. */
 const OTHER_WORD_COST = 1.1;
 /** One or two letters are seldom the start of a word, except as the last token of a line. */
@@ -31,31 +39,42 @@ function countBits(mask: number): number {
   return count;
 }
 
+/** Returns lists of the spellings that `span` may stand for, each with the most frequent first. */
+function listSpellingGroups({ text, kind }: Span, maxErrorCount: number): (readonly Spelling[])[] {
+  if (maxErrorCount === 0) return [listExpansions(text)];
+  // A misread fragment fits some rare word by chance, and a token has many fragments to search for.
+  if (kind === 'fragment')
+    return [listExpansions(text), listSpellingsByInitial(text).slice(0, MAX_MISREAD_RANK)];
+  return [listSpellingsByInitial(text), ...listSpellingsByOtherInitials(text)];
+}
+
 /** Returns the spelling cost of each likely word that `span` abbreviates, cuts off or misspells. */
-export function findSimilarWords({ text, kind, isLast }: Span): [Word, number][] {
+export function findSimilarWords(span: Span): [Word, number][] {
+  const { text, kind, isLast } = span;
   const letterMask = getLetterMask(text);
   const maxErrorCount = MIN_LENGTHS_FOR_ERRORS[kind].filter((length) => text.length >= length).length;
   const exactWord = WORDS_BY_SPELLING.get(text);
   const extraCost =
     (kind === 'token' && (exactWord || isDictionaryWord(text)) ? OTHER_WORD_COST : 0) +
     (text.length <= 2 && !(isLast && kind === 'token') ? SHORT_TEXT_COST : 0);
-  const maxCost = Math.min(MAX_EDIT_COST, MAX_COST.base + MAX_COST.perLetter * text.length + extraCost);
+  const maxCost = Math.min(MAX_COST.total, MAX_COST.base + MAX_COST.perLetter * text.length + extraCost);
   const costsByWord = new Map<Word, number>();
   let maxTotal = Math.min(
     getUnknownCost(text) + MAX_EXCESS.overUnknown,
     exactWord ? getWordCost(exactWord) + MAX_EXCESS.overBest : Infinity,
   );
 
-  for (const spellings of listSpellingGroups(text, kind === 'token' && maxErrorCount > 0)) {
+  for (const spellings of listSpellingGroups(span, maxErrorCount)) {
     for (const spelling of spellings) {
       if (spelling.wordCost > maxTotal) break;
+      if (spelling.text.length < text.length - 1 || spelling.word === exactWord) continue;
       const errorCount = countBits(letterMask & ~spelling.letterMask);
       const minTotal = spelling.wordCost + errorCount * SUBSTITUTION_COSTS.digit;
       if (errorCount > maxErrorCount || minTotal > maxTotal) continue;
-      if (spelling.text.length < text.length - 1 || spelling.word === exactWord) continue;
 
-      const cost = getEditCost(text, spelling.text, isLast) + extraCost;
-      if (cost > maxCost || cost >= (costsByWord.get(spelling.word) ?? Infinity)) continue;
+      const costLimit = Math.min(maxCost, maxTotal - spelling.wordCost);
+      const cost = getEditCost(text, spelling.text, isLast, costLimit) + extraCost;
+      if (cost > costLimit || cost >= (costsByWord.get(spelling.word) ?? Infinity)) continue;
       costsByWord.set(spelling.word, cost);
       maxTotal = Math.min(maxTotal, cost + spelling.wordCost + MAX_EXCESS.overBest);
     }

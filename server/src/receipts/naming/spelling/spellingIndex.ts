@@ -1,3 +1,4 @@
+import { memoize } from '../../../../../domain';
 import { groupBy } from '../maps';
 import { getWordCost } from '../model/wordFrequencies';
 import { WORDS_BY_SPELLING, type Word } from '../words';
@@ -5,6 +6,7 @@ import { MISREAD_LETTERS } from './editCost';
 
 /** The length from which a word is recognizable with a wrong or a lost initial. */
 const MIN_DISTINCTIVE_LENGTH = 4;
+const CACHE_SIZE = 5000;
 
 export interface Spelling {
   text: string;
@@ -38,21 +40,36 @@ export const listWordsByEnding = (ending: string): Word[] =>
 export const findOtherNumber = (word: Word): Word | undefined =>
   WORDS_BY_STEM.get(word.stem)?.find((other) => other !== word);
 
-/**
- * Returns lists of the spellings that `printed` may stand for, each with the most frequent first.
- * @param mayHaveWrongInitial Whether to include the spellings with a misread, replaced or lost initial.
- */
-export function listSpellingGroups(printed: string, mayHaveWrongInitial: boolean): (readonly Spelling[])[] {
+function isSubsequence(letters: string, text: string): boolean {
+  let count = 0;
+  for (let index = 0; index < text.length; index++) if (text[index] === letters[count]) count++;
+  return count === letters.length;
+}
+
+/** Returns the spellings that have the initial of `printed`, the most frequent first. */
+export const listSpellingsByInitial = (printed: string): readonly Spelling[] =>
+  SPELLINGS_BY_INITIAL.get(printed.charAt(0)) ?? [];
+
+/** Returns those of `listSpellingsByInitial` that have all letters of `printed` in order. */
+export const listExpansions: (printed: string) => readonly Spelling[] = memoize(
+  (printed) =>
+    printed.length === 1
+      ? listSpellingsByInitial(printed)
+      : listExpansions(printed.slice(0, -1)).filter(({ text }) => isSubsequence(printed, text)),
+  CACHE_SIZE,
+);
+
+/** Returns lists of the spellings whose initial `printed` may have misread, replaced or lost. */
+export function listSpellingsByOtherInitials(printed: string): (readonly Spelling[])[] {
   const initial = printed.charAt(0);
-  const groups = [SPELLINGS_BY_INITIAL.get(initial)];
-  if (mayHaveWrongInitial) {
-    if (printed.length <= MIN_DISTINCTIVE_LENGTH || /\d/.test(initial))
-      groups.push(...(MISREAD_LETTERS.get(initial) ?? []).map((letter) => SPELLINGS_BY_INITIAL.get(letter)));
-    if (printed.length >= MIN_DISTINCTIVE_LENGTH)
-      groups.push(
-        SPELLINGS_BY_NEXT_LETTERS.get(printed.slice(1, 3)),
-        SPELLINGS_BY_NEXT_LETTERS.get(printed.slice(0, 2)),
-      );
-  }
-  return groups.filter((group) => group !== undefined);
+  const misreadInitials =
+    printed.length <= MIN_DISTINCTIVE_LENGTH || /\d/.test(initial)
+      ? (MISREAD_LETTERS.get(initial) ?? [])
+      : [];
+  const nextLetters =
+    printed.length >= MIN_DISTINCTIVE_LENGTH ? [printed.slice(1, 3), printed.slice(0, 2)] : [];
+  return [
+    ...misreadInitials.map(listSpellingsByInitial),
+    ...nextLetters.map((letters) => SPELLINGS_BY_NEXT_LETTERS.get(letters) ?? []),
+  ];
 }
