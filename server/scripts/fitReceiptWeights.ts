@@ -19,5 +19,5 @@ await runProgram(async () => {
       return createExample(printed, label);
     });
   for (const [name, weight] of Object.entries(fitWeights(examples)))
-    console.log(`${name}: ${weight.toFixed(2)}`);
+    console.log(`${name}: ${weight.toFixed(2)},`);
 });

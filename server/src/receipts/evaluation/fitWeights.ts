@@ -20,7 +20,7 @@ export interface Example {
  * @param label A food, "-" for non-food, or "?" for text that a person cannot decode.
  */
 export function createExample(printed: string, label: string): Example {
-  const candidates = rankTypes(removeSizes(printed) || printed, false);
+  const candidates = rankTypes(removeSizes(printed) || printed);
   const fitsLabel = candidates.map(({ type }) =>
     label === '-'
       ? type.category === 'household'
@@ -34,7 +34,7 @@ export function createExample(printed: string, label: string): Example {
 
 const createZeros = (): Features => Object.fromEntries(FEATURE_NAMES.map((name) => [name, 0])) as Features;
 
-/** Returns the gradient of the log-likelihood of the correct candidates. */
+/** Returns the gradient of the sum of log(probability of the correct candidates + `LABEL_NOISE`). */
 function computeGradient(examples: readonly Example[], weights: Features): Features {
   const gradient = createZeros();
   for (const { featureSets, isCorrect } of examples) {

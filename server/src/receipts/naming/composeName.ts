@@ -1,21 +1,11 @@
-import {
-  findExactFood,
-  findFood,
-  IMITATION_WORDS,
-  PROCESSING_WORDS,
-  tokenize,
-  type Food,
-} from '../../../../domain';
-import type { Path } from './model/decode';
+import { findExactFood, findFood, listLineage, tokenize, type Food } from '../../../../domain';
+import { findDietQualifier } from './dietQualifiers';
 import { findName } from './model/features';
-import { isFiller } from './model/wordFrequencies';
+import { startsFiller } from './model/wordFrequencies';
 import type { Selection } from './selectFood';
-import type { Arc } from './spelling/lattice';
+import { isClearReading } from './spelling/clarity';
 import { ABBREVIATIONS } from './vocabulary/abbreviations';
-import { UNKNOWN, type Word } from './words';
-
-const MAX_CLOSE_COST = { total: 5, perLetter: 1.5 };
-const MAX_CLEAR_DETOUR = 1;
+import type { Word } from './words';
 
 /** Foods that are named after their flavor: "peach yogurt". */
 const FLAVORED_FOODS = new Set(
@@ -26,56 +16,64 @@ const FLAVORED_FOODS = new Set(
   `),
 );
 const FLAVOR_CATEGORIES = new Set(['dairy', 'meat', 'produce', 'seafood']);
-
-/** Returns whether `arc` reads its text as known words with few edits. */
-export const isCloseReading = ({ words, start, end, cost }: Arc): boolean =>
-  !words.includes(UNKNOWN) &&
-  cost <= Math.min(MAX_CLOSE_COST.total, MAX_CLOSE_COST.perLetter * (end - start));
-
-/** A clear reading is close, and about the likeliest one even without context. */
-const isClear = (arc: Arc): boolean => isCloseReading(arc) && arc.detour <= MAX_CLEAR_DETOUR;
-
-const changesFood = ({ text }: Word, food: Food): boolean =>
-  text === 'frozen' ||
-  ((PROCESSING_WORDS.has(text) || IMITATION_WORDS.has(text)) && findFood(`${text} ${food.name}`) !== food);
-
-const isFlavor = (word: Word): boolean =>
-  word.stem === 'vanilla' ||
-  (!FLAVORED_FOODS.has(word.stem) &&
-    !isFiller(word) &&
-    word.stem !== 'milk' &&
-    FLAVOR_CATEGORIES.has(findExactFood(word.text)?.category ?? ''));
+const FRESH_CATEGORIES = new Set(['meat', 'produce', 'seafood']);
+/** Words that give a fresh food another shelf life. */
+const PRESERVING_WORDS = new Set(['candied', 'canned', 'dried', 'pickled']);
+const ANIMALS = new Set(tokenize('beef bison chicken duck goat lamb mutton pork turkey veal venison'));
 
 /** Returns the catalog's name for `food` that the line prints, in the shop's dialect, else its main name. */
 function findPrintedName(food: Food, { type, path }: Selection['candidate']): string {
-  const catalogNames =
-    type.food === food
-      ? type.names.filter(({ text, isInCatalog }) => isInCatalog && !ABBREVIATIONS.has(text))
-      : [];
+  const names = type.food === food ? type.names : [];
+  const catalogNames = names.filter(({ text, isInCatalog }) => isInCatalog && !ABBREVIATIONS.has(text));
   const words = path.arcs.flatMap((arc) => arc.words);
   return findName(catalogNames, words)?.text ?? food.name;
 }
 
-/** Returns the name of the selected food, after the printed words that change it: "frozen corn", "peach yogurt". */
-export function composeFoodName({ food, candidate }: Selection): string {
-  const name = findPrintedName(food, candidate);
-  const nameStems = tokenize(name);
-  const otherWords = candidate.path.arcs
-    .filter(isClear)
-    .flatMap(({ words }) => words)
-    .filter(({ stem }) => !nameStems.includes(stem));
-  const [flavor, ...otherFlavors] = FLAVORED_FOODS.has(nameStems.join(' '))
-    ? otherWords.filter(isFlavor)
-    : [];
-  const flavoredName = flavor && otherFlavors.length === 0 ? `${flavor.stem} ${name}` : name;
-  const isSameKind = findFood(flavoredName)?.category === food.category;
-  const modifiers = new Set(otherWords.filter((word) => changesFood(word, food)).map(({ text }) => text));
-  return [...modifiers, isSameKind ? flavoredName : name].join(' ');
+const isFlavor = (word: Word): boolean =>
+  word.stem === 'vanilla' ||
+  (!FLAVORED_FOODS.has(word.stem) &&
+    !startsFiller(word) &&
+    word.stem !== 'milk' &&
+    FLAVOR_CATEGORIES.has(findExactFood(word.text)?.category ?? ''));
+
+/** Returns `name` after its flavor, if `words` have exactly one: "peach yogurt", "sweet potato pie". */
+function addFlavor(name: string, food: Food, words: readonly Word[]): string {
+  const [flavor, ...otherFlavors] = words.filter(isFlavor);
+  if (!flavor || otherFlavors.length > 0 || !FLAVORED_FOODS.has(tokenize(name).join(' '))) return name;
+  const wordPair = `${words[words.indexOf(flavor) - 1]?.text ?? ''} ${flavor.stem}`.trim();
+  const flavoredName = `${findExactFood(wordPair) ? wordPair : flavor.stem} ${name}`;
+  return findFood(flavoredName)?.category === food.category ? flavoredName : name;
 }
 
-/** Returns the words of `path` in full, or null unless all are clear: "GRLC SCE" is garlic sauce. */
-export function spellOutPath({ arcs }: Path): string | null {
-  const words = arcs.flatMap((arc) => arc.words);
-  const isAbbreviated = arcs.some(({ cost }) => cost > 0);
-  return isAbbreviated && arcs.every(isClear) ? words.map(({ text }) => text).join(' ') : null;
+/** Returns the name of a meat with the animal in `words`, unless `food` implies it: "turkey ham", "veal shank". */
+function addAnimal(name: string, food: Food, words: readonly Word[]): string {
+  const [animal, ...otherAnimals] = words.filter(({ stem }) => ANIMALS.has(stem));
+  if (!animal || otherAnimals.length > 0 || food.category !== 'meat') return name;
+  const isImplied = listLineage(food).some((ancestor) => tokenize(ancestor.name).includes(animal.stem));
+  const otherWords = name.split(' ').filter((word) => !ANIMALS.has(word));
+  return isImplied ? name : [animal.stem, ...otherWords].join(' ');
+}
+
+/** Returns `name` after the way of preserving in `words`: "frozen corn", "pickled cabbage". */
+function addPreservation(name: string, food: Food, words: readonly Word[]): string {
+  const nameStems = tokenize(name);
+  const preservation = words.find(({ text }, index) => {
+    if (nameStems.includes(text)) return false;
+    const precedesName = nameStems.includes(words[index + 1]?.stem ?? '');
+    const changesFood =
+      findExactFood(`${text} ${name}`) || (precedesName && FRESH_CATEGORIES.has(food.category));
+    return text === 'frozen' || (PRESERVING_WORDS.has(text) && changesFood);
+  });
+  return preservation ? `${preservation.text} ${name}` : name;
+}
+
+/** Returns the name of the selected food, with the words of `description` that change it. */
+export function composeFoodName({ food, candidate }: Selection, description: string): string {
+  const printedName = findPrintedName(food, candidate);
+  if (food.category === 'household') return printedName;
+
+  const words = candidate.path.arcs.filter(isClearReading).flatMap((arc) => arc.words);
+  const name = addPreservation(addAnimal(addFlavor(printedName, food, words), food, words), food, words);
+  const qualifier = findDietQualifier(description, food);
+  return qualifier && !name.includes(qualifier) ? `${qualifier} ${name}` : name;
 }

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { LIMITS } from '../../../../domain';
 import { identifyProduct } from './identifyProduct';
 
 const identify = (description: string, details = {}) =>
@@ -176,7 +177,7 @@ describe.each([
   ['a singular that is no kind of fruit', { 'JUICE ORANGE': 'Orange juice' }],
   ['the noun first', { 'BEANS BAKED NAVY': 'Baked beans', 'CHEESE PARM ROM': 'Parmesan cheese' }],
   ['a noun that only classifies the food', { 'HUMMUS DIP': 'Hummus', 'WINE MERLOT': 'Merlot' }],
-  ['an animal after its product', { 'BOLOGNA BEEF': 'Bologna' }],
+  ['an animal after its product', { 'BOLOGNA BEEF': 'Beef bologna' }],
   ['milk after another product form', { 'YOGURT GREEK WHOLE MILK': 'Greek yogurt' }],
   ['an ambiguous abbreviation of one product form', { 'ZRBLO CHP': 'Chips' }],
   ['a consonant skeleton among looser abbreviations', { 'GRND CMN': 'Ground cumin' }],
@@ -226,6 +227,14 @@ test('takes a flavor word for the food when the product is weighed', () => {
   expect(identify('MANGO ZRBLO', { isWeighed: true }).name).toBe('Mangoes');
 });
 
+test('does not name a food by the digits beside another script', () => {
+  expect(identify('кефир 1%')).toMatchObject({ name: 'Кефир 1%', food: null });
+});
+
+test('cuts a name that grows past the limit in lowercase', () => {
+  expect(identify('İ'.repeat(LIMITS.nameLength)).name).toHaveLength(LIMITS.nameLength);
+});
+
 test('takes pepper for the vegetable when it is counted', () => {
   expect(identify('PEPPER', { isCounted: true }).name).toBe('Bell peppers');
 });
@@ -255,12 +264,16 @@ test.each([
   expect(identify(description)).toMatchObject({ name, food: null });
 });
 
-test.each(['LEMON DISH SOAP', 'CAT FOOD TUNA', 'SHAMPOO COCONUT', 'AA BATTERIES', 'PPR TOWELS'])(
-  'marks "%s" as non-food',
-  (description) => {
-    expect(identify(description)).toMatchObject({ isFood: false, category: 'household' });
-  },
-);
+test.each([
+  'LEMON DISH SOAP',
+  'CAT FOOD TUNA',
+  'SHAMPOO COCONUT',
+  'AA BATTERIES',
+  'PPR TOWELS',
+  'FROZEN DOG TREATS',
+])('marks "%s" as non-food', (description) => {
+  expect(identify(description)).toMatchObject({ isFood: false, category: 'household' });
+});
 
 test('marks an unknown product as non-food when it is taxed and has no food flag', () => {
   expect(identify('XQ ZRBL', { taxFlags: 'X' }).isFood).toBe(false);

@@ -26,12 +26,13 @@ const listVotes = (word: Word): [ProductType, number][] =>
 
 /** Returns the types that are worth decoding `lattice` for: those that its likely words point to. */
 export function listCandidateTypes({ arcs }: Lattice): ProductType[] {
-  const detoursByWord = new Map<Word, number>();
-  for (const { words, detour } of arcs)
-    for (const word of words) detoursByWord.set(word, Math.min(detour, detoursByWord.get(word) ?? Infinity));
+  const excessCostsByWord = new Map<Word, number>();
+  for (const { words, excessCost } of arcs)
+    for (const word of words)
+      excessCostsByWord.set(word, Math.min(excessCost, excessCostsByWord.get(word) ?? Infinity));
 
   const scores = new Counter<ProductType>();
-  for (const [word, detour] of detoursByWord)
-    for (const [type, vote] of listVotes(word)) scores.add(type, vote * Math.exp(-detour / 2));
+  for (const [word, excessCost] of excessCostsByWord)
+    for (const [type, vote] of listVotes(word)) scores.add(type, vote * Math.exp(-excessCost / 2));
   return scores.listTopValues(MAX_CANDIDATE_COUNT);
 }

@@ -15,7 +15,7 @@ import { REGIONAL_BRANDS, REGIONAL_DESCRIPTORS } from '../vocabulary/regionalFil
 import { REGIONAL_NAMES } from '../vocabulary/regionalNames';
 import { SHOP_DESCRIPTORS } from '../vocabulary/shopDescriptors';
 import { SHOP_NAMES } from '../vocabulary/shopNames';
-import { parseWords, type Word } from '../words';
+import { Vocabulary, type Word } from '../words';
 
 // The directory lies beside this module both in src/ and in dist/.
 const TITLE_DIRECTORY = new URL('./titles/', import.meta.url);
@@ -24,8 +24,8 @@ const MERCHANDISE_KEY = 'non-food';
 /** Words that a receipt omits from a food's name: "MAC CHEESE". */
 const CONNECTIVES = new Set(['and', 'in', 'of', 'the', 'with']);
 /** How many titles each kind of phrase counts for. */
-const WEIGHTS = { name: 2, synonym: 1, storeInitials: 4, maker: 0.3 };
-const MAX_INITIALS_LENGTH = 4;
+const PHRASE_WEIGHTS = { name: 2, synonym: 1, storeInitials: 4, maker: 0.3 };
+const MAX_STORE_INITIALS_LENGTH = 4;
 
 export interface Phrase {
   words: Word[];
@@ -49,13 +49,18 @@ export interface ProductType {
   titles: Phrase[];
 }
 
+const vocabulary = new Vocabulary();
+
 const createType = (food: Food | null, category: Category): ProductType => ({
   food,
   category,
   names: [],
   titles: [],
 });
-const createPhrase = (text: string, weight: number): Phrase => ({ words: parseWords(text), weight });
+const createPhrase = (text: string, weight: number): Phrase => ({
+  words: vocabulary.addPhrase(text),
+  weight,
+});
 
 function addName(type: ProductType, text: string, weight: number, isInCatalog: boolean): void {
   const title = createPhrase(text, weight);
@@ -75,12 +80,14 @@ function loadProductTypes(): ProductType[] {
   }
 
   for (const [food, type] of typesByFood) {
-    addName(type, food.name, WEIGHTS.name, true);
-    for (const synonym of food.synonyms) addName(type, synonym, WEIGHTS.synonym, true);
+    addName(type, food.name, PHRASE_WEIGHTS.name, true);
+    for (const synonym of food.synonyms) addName(type, synonym, PHRASE_WEIGHTS.synonym, true);
   }
   for (const { food, phrases } of [...SHOP_NAMES, ...REGIONAL_NAMES])
-    for (const name of phrases) addName(getType(food), name, WEIGHTS.synonym, false);
-  for (const fileName of readdirSync(TITLE_DIRECTORY))
+    for (const name of phrases) addName(getType(food), name, PHRASE_WEIGHTS.synonym, false);
+  for (const fileName of readdirSync(TITLE_DIRECTORY)
+    .filter((name) => name.endsWith('.txt'))
+    .sort())
     for (const { food, phrases } of parseFoodTable(readFileSync(new URL(fileName, TITLE_DIRECTORY), 'utf8')))
       getType(food).titles.push(...phrases.map((title) => createPhrase(title, 1)));
 
@@ -100,9 +107,9 @@ const SHOP_WORDS = `${SHOP_DESCRIPTORS} ${REGIONAL_DESCRIPTORS}`.trim().split(/\
 /** Shops, makers of many foods and descriptors, which may stand in the title of any product. */
 export const FILLERS: readonly Phrase[] = [
   ...splitList(STORE_BRANDS).map((brand) =>
-    createPhrase(brand, brand.length <= MAX_INITIALS_LENGTH ? WEIGHTS.storeInitials : 1),
+    createPhrase(brand, brand.length <= MAX_STORE_INITIALS_LENGTH ? PHRASE_WEIGHTS.storeInitials : 1),
   ),
-  ...splitList(MAKER_BRANDS + REGIONAL_BRANDS).map((brand) => createPhrase(brand, WEIGHTS.maker)),
+  ...splitList(MAKER_BRANDS + REGIONAL_BRANDS).map((brand) => createPhrase(brand, PHRASE_WEIGHTS.maker)),
   ...[...new Set([...DESCRIPTORS, ...PART_WORDS, ...PORTION_WORDS, ...SHOP_WORDS])].map((word) =>
     createPhrase(word, 1),
   ),
@@ -112,5 +119,11 @@ export const FILLERS: readonly Phrase[] = [
 
 /** The meanings of each listed abbreviation, the likeliest first. */
 export const MEANINGS_BY_ABBREVIATION: ReadonlyMap<string, Word[][]> = new Map(
-  [...ABBREVIATIONS].map(([abbreviation, meanings]) => [abbreviation, meanings.map(parseWords)]),
+  [...ABBREVIATIONS].map(([abbreviation, meanings]) => [
+    abbreviation,
+    meanings.map((meaning) => vocabulary.addPhrase(meaning)),
+  ]),
 );
+
+/** The words of all titles, fillers and meanings. */
+export const WORDS_BY_SPELLING: ReadonlyMap<string, Word> = vocabulary.wordsBySpelling;

@@ -1,3 +1,4 @@
+import type { Category } from '../../../../../domain';
 import { UNKNOWN, type Word } from '../words';
 import { UNKNOWN_TYPE, type Name, type ProductType } from './corpus';
 import type { Path } from './decode';
@@ -5,7 +6,7 @@ import { getHeadShare, getNameStems, listAncestorTypes } from './headWords';
 import { getLanguageModel } from './languageModel';
 import { getTitleOverlap } from './titleOverlap';
 import type { Features } from './weights';
-import { ALL_WORDS, isFiller } from './wordFrequencies';
+import { ALL_WORDS, startsFiller } from './wordFrequencies';
 
 /** The spelling cost that halves the evidence of a word. */
 const HALVING_COST = 3.5;
@@ -28,9 +29,9 @@ const getUseShare = (word: Word, count: number): number => (count + 0.5) / (ALL_
 
 /**
  * Describes how well `path` fits `type`. `WEIGHTS` defines each feature.
- * @param isFresh Whether the product is weighed or printed under Produce.
+ * @param expectedCategory The category that the line's department or its weight suggests.
  */
-export function getFeatures(type: ProductType, path: Path, isFresh: boolean): Features {
+export function getFeatures(type: ProductType, path: Path, expectedCategory: Category | null): Features {
   const model = getLanguageModel(type);
   const isUnknown = type === UNKNOWN_TYPE;
   const spellingCost = path.arcs.reduce((sum, { cost }) => sum + cost, 0);
@@ -38,7 +39,7 @@ export function getFeatures(type: ProductType, path: Path, isFresh: boolean): Fe
     .flatMap(({ words, cost }) => words.map((word) => ({ word, cost })))
     .filter(({ word }) => word !== UNKNOWN);
   const words = knownWords.map(({ word }) => word);
-  const contentWords = isUnknown ? [] : knownWords.filter(({ word }) => !isFiller(word));
+  const contentWords = isUnknown ? [] : knownWords.filter(({ word }) => !startsFiller(word));
 
   const name = findName(type.names, words);
   const isInName = ({ word }: DecodedWord) => name?.stems.includes(word.stem) ?? false;
@@ -56,21 +57,21 @@ export function getFeatures(type: ProductType, path: Path, isFresh: boolean): Fe
       knownWords,
       (word) => model.words.getCount(word) / (ALL_WORDS.getCount(word) + 1),
     ),
-    minFamilyShare: -getMaxEvidence(
+    minLogFamilyShare: -getMaxEvidence(
       contentWords,
       (word) => -Math.log(getUseShare(word, model.familyWords.getCount(word))),
     ),
     hasName: Number(name !== undefined),
     hasShopName: Number(name?.isInCatalog === false),
     hasOnlyName: Number(name !== undefined && contentWords.every(isInName)),
-    nameLength: name?.stems.length ?? 0,
+    nameWordCount: name?.stems.length ?? 0,
     nameCost: Math.max(0, ...knownWords.filter(isInName).map(({ cost }) => cost)),
     hasAncestorName: Number(
       !name && listAncestorTypes(type).some((ancestor) => findName(ancestor.names, words)),
     ),
     laterRivalHead: getMaxEvidence(laterRivals, getHeadShare),
     unseenRivalHead: getMaxEvidence(unseenRivals, getHeadShare),
-    isFreshProduce: Number(isFresh && type.category === 'produce'),
+    hasExpectedCategory: Number(type.category === expectedCategory),
     isHousehold: Number(type.category === 'household'),
     isUnknown: Number(isUnknown),
     unknownSpellingCost: isUnknown ? spellingCost / (path.arcs.at(-1)?.end ?? 1) : 0,

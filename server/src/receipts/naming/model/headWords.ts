@@ -30,6 +30,6 @@ for (const type of PRODUCT_TYPES) {
     for (const word of words) if (nameStems.has(word.stem)) namingUses.add(word, weight);
 }
 
-/** Returns the share of its titles in which `word` names the product: high for "soup", low for "honey". */
+/** Returns the share of its uses in which `word` names the product: high for "soup", low for "honey". */
 export const getHeadShare = (word: Word): number =>
   namingUses.getCount(word) / (ALL_WORDS.getCount(word) + PRIOR_COUNT);

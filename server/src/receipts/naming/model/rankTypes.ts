@@ -1,4 +1,5 @@
-import { memoize } from '../../../../../domain';
+import { memoize, type Category } from '../../../../../domain';
+import { removeNegatedWords } from '../dietQualifiers';
 import { createLattice } from '../spelling/lattice';
 import { listCandidateTypes } from './candidates';
 import { UNKNOWN_TYPE, type ProductType } from './corpus';
@@ -19,8 +20,10 @@ export interface Candidate {
 }
 
 const decodeDescription = memoize((description) => {
-  const lattice = createLattice(description);
-  return [...listCandidateTypes(lattice), UNKNOWN_TYPE].map((type) => ({
+  const lattice = createLattice(removeNegatedWords(description));
+  // The digits beside a name in another script do not tell the food: "кефир 1%".
+  const types = /[a-z]/i.test(description) ? listCandidateTypes(lattice) : [];
+  return [...types, UNKNOWN_TYPE].map((type) => ({
     type,
     path: findCheapestPath(lattice, getLanguageModel(type)),
   }));
@@ -39,13 +42,13 @@ export function computeProbabilities(featureSets: readonly Features[], weights: 
 
 /**
  * Returns what `description` may be, the likeliest first. One candidate has the unknown type.
- * @param isFresh Whether the product is weighed or printed under Produce.
+ * @param expectedCategory The category that the line's department or its weight suggests.
  */
-export function rankTypes(description: string, isFresh: boolean): Candidate[] {
+export function rankTypes(description: string, expectedCategory: Category | null = null): Candidate[] {
   const readings = decodeDescription(description).map(({ type, path }) => ({
     type,
     path,
-    features: getFeatures(type, path, isFresh),
+    features: getFeatures(type, path, expectedCategory),
   }));
   const probabilities = computeProbabilities(
     readings.map(({ features }) => features),

@@ -1,12 +1,12 @@
 import { Counter } from '../counter';
 import { getOrCreate } from '../maps';
-import { WORDS_BY_SPELLING, type Word } from '../words';
-import { FILLERS, PRODUCT_TYPES } from './corpus';
+import type { Word } from '../words';
+import { FILLERS, PRODUCT_TYPES, WORDS_BY_SPELLING } from './corpus';
 
 /** The count of a word that no title has. */
 const MIN_COUNT = 0.2;
-/** The share of printed words that are fillers. */
-const FILLER_SHARE = 0.2;
+/** The share of fillers among the words of a line of any type. */
+const CONTEXT_FREE_FILLER_SHARE = 0.2;
 /** The words of a brand follow each other more regularly than those of a title. */
 const FILLER_PAIR_WEIGHT = 3;
 
@@ -35,8 +35,9 @@ for (const { words, weight } of FILLERS) {
 
 /** Returns the probability of `word` in a line about which nothing else is known. */
 export const getWordProbability = (word: Word): number =>
-  (1 - FILLER_SHARE) * ALL_WORDS.getShare(word) + FILLER_SHARE * FILLER_WORDS.getShare(word);
+  (1 - CONTEXT_FREE_FILLER_SHARE) * ALL_WORDS.getShare(word) +
+  CONTEXT_FREE_FILLER_SHARE * FILLER_WORDS.getShare(word);
 
 export const getWordCost = (word: Word): number => -Math.log(getWordProbability(word));
 
-export const isFiller = (word: Word): boolean => FILLER_WORDS.getCount(word) > 0;
+export const startsFiller = (word: Word): boolean => FILLER_WORDS.getCount(word) > 0;

@@ -3,7 +3,7 @@ import { createLattice } from './lattice';
 
 const listBestWords = (description) =>
   createLattice(description)
-    .arcs.filter(({ detour }) => detour < 0.001)
+    .arcs.filter(({ excessCost }) => excessCost < 0.001)
     .flatMap(({ words }) => words.map(({ text }) => text));
 
 test('restores a lost space', () => {

@@ -1,14 +1,14 @@
 import { memoize } from '../../../../../domain';
-import { MEANINGS_BY_ABBREVIATION } from '../model/corpus';
-import { WORDS_BY_SPELLING, type Word } from '../words';
+import { MEANINGS_BY_ABBREVIATION, WORDS_BY_SPELLING } from '../model/corpus';
+import type { Word } from '../words';
 import { findSimilarWords, type Span } from './similarWords';
-import { findOtherNumber, listWordsByEnding } from './spellingIndex';
+import { findOtherInflection, listWordsByEnding } from './spellingIndex';
 
 const COSTS = {
   listedAbbreviation: 1.5,
   rareMeaning: 1,
   /** An abbreviation does not show the number: "TOM" is a tomato or tomatoes. */
-  abbreviatedNumber: 0.5,
+  otherInflection: 0.5,
   lostPlural: 1.5,
   addedPlural: 3,
   swappedLetters: 6,
@@ -25,11 +25,11 @@ export interface Reading {
 
 function listExactReadings(text: string): Reading[] {
   const word = WORDS_BY_SPELLING.get(text);
-  const otherNumber = word ? findOtherNumber(word) : WORDS_BY_SPELLING.get(text.replace(/s$/, ''));
+  const otherWord = word ? findOtherInflection(word) : WORDS_BY_SPELLING.get(text.replace(/s$/, ''));
   return [
     ...(word ? [{ words: [word], cost: 0 }] : []),
-    ...(otherNumber
-      ? [{ words: [otherNumber], cost: text.endsWith('s') ? COSTS.addedPlural : COSTS.lostPlural }]
+    ...(otherWord
+      ? [{ words: [otherWord], cost: text.endsWith('s') ? COSTS.addedPlural : COSTS.lostPlural }]
       : []),
   ];
 }
@@ -49,14 +49,11 @@ const listEndingReadings = (text: string): Reading[] =>
     : listWordsByEnding(text).map((word) => ({ words: [word], cost: COSTS.twoLostInitials }));
 
 /** Returns `reading`, and a copy with its last word in the other number if the vocabulary has that. */
-function addOtherNumber(reading: Reading): Reading[] {
+function addOtherInflection(reading: Reading): Reading[] {
   const lastWord = reading.words.at(-1);
-  const otherWord = lastWord && findOtherNumber(lastWord);
+  const otherWord = lastWord && findOtherInflection(lastWord);
   if (!otherWord) return [reading];
-  return [
-    reading,
-    { words: reading.words.with(-1, otherWord), cost: reading.cost + COSTS.abbreviatedNumber },
-  ];
+  return [reading, { words: reading.words.with(-1, otherWord), cost: reading.cost + COSTS.otherInflection }];
 }
 
 function listAbbreviationReadings(text: string): Reading[] {
@@ -64,7 +61,7 @@ function listAbbreviationReadings(text: string): Reading[] {
   const meanings = MEANINGS_BY_ABBREVIATION.get(isListed ? text : text.replace(/s$/, '')) ?? [];
   const cost = COSTS.listedAbbreviation + (isListed ? 0 : COSTS.lostPlural);
   return meanings.flatMap((words, index) =>
-    addOtherNumber({ words, cost: cost + (index > 0 ? COSTS.rareMeaning : 0) }),
+    addOtherInflection({ words, cost: cost + (index > 0 ? COSTS.rareMeaning : 0) }),
   );
 }
 
@@ -72,7 +69,7 @@ function listAbbreviationReadings(text: string): Reading[] {
 const listSimilarReadings = (span: Span): Reading[] =>
   findSimilarWords(span).flatMap(([word, cost]) => {
     const reading = { words: [word], cost };
-    return span.text.endsWith('y') ? addOtherNumber(reading) : reading;
+    return span.text.endsWith('y') ? addOtherInflection(reading) : reading;
   });
 
 /** Returns the readings of `text` as a word or as a listed abbreviation. */

@@ -1,6 +1,7 @@
 import { isDictionaryWord } from '../dictionary';
+import { WORDS_BY_SPELLING } from '../model/corpus';
 import { getWordCost } from '../model/wordFrequencies';
-import { WORDS_BY_SPELLING, type Word } from '../words';
+import type { Word } from '../words';
 import { getEditCost, SUBSTITUTION_COSTS } from './editCost';
 import {
   getLetterMask,
@@ -11,7 +12,7 @@ import {
 } from './spellingIndex';
 import { getUnknownCost } from './unknownText';
 
-/** How much dearer than unknown text, and than the best word, a word may be. Context can make up for that. */
+/** By how much a word's total cost may exceed that of unknown text, and of the best word. Context can make up for that. */
 const MAX_EXCESS = { overUnknown: 4, overBest: 7 };
 const MAX_WORD_COUNT = { token: 30, fragment: 5 };
 /** A few letters fit almost any word after enough edits. */

@@ -1,6 +1,7 @@
 import { isDictionaryWord } from '../dictionary';
+import { WORDS_BY_SPELLING } from '../model/corpus';
 import { getWordCost } from '../model/wordFrequencies';
-import { UNKNOWN, WORDS_BY_SPELLING } from '../words';
+import { UNKNOWN } from '../words';
 import { listKnownReadings, listReadings, type Reading } from './readings';
 import { getUnknownCost } from './unknownText';
 
@@ -16,7 +17,7 @@ const COSTS = {
   /** A single letter at the end of a line. */
   taxFlag: 6,
 };
-/** A word that costs less is not split. */
+/** A word with a lower `getWordCost` is frequent: it is not split, and seldom unknown text. */
 const MAX_FREQUENT_WORD_COST = 10;
 const MAX_INITIALS_LENGTH = 4;
 const MAX_FRAGMENT_LENGTH = 16;

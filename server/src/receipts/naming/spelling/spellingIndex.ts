@@ -1,7 +1,8 @@
 import { memoize } from '../../../../../domain';
 import { groupBy } from '../maps';
+import { WORDS_BY_SPELLING } from '../model/corpus';
 import { getWordCost } from '../model/wordFrequencies';
-import { WORDS_BY_SPELLING, type Word } from '../words';
+import type { Word } from '../words';
 import { MISREAD_LETTERS } from './editCost';
 
 /** The length from which a word is recognizable with a wrong or a lost initial. */
@@ -37,7 +38,7 @@ export const listWordsByEnding = (ending: string): Word[] =>
   (SPELLINGS_BY_ENDING.get(ending) ?? []).map(({ word }) => word);
 
 /** Returns the plural of a singular `word` or the reverse, if the vocabulary has it. */
-export const findOtherNumber = (word: Word): Word | undefined =>
+export const findOtherInflection = (word: Word): Word | undefined =>
   WORDS_BY_STEM.get(word.stem)?.find((other) => other !== word);
 
 function isSubsequence(letters: string, text: string): boolean {

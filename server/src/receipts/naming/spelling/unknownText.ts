@@ -1,8 +1,7 @@
 import { Counter } from '../counter';
 import { isDictionaryWord } from '../dictionary';
 import { getOrCreate } from '../maps';
-import { MEANINGS_BY_ABBREVIATION } from '../model/corpus';
-import { WORDS_BY_SPELLING } from '../words';
+import { MEANINGS_BY_ABBREVIATION, WORDS_BY_SPELLING } from '../model/corpus';
 
 const COSTS = { base: 6.75, dictionaryWord: 12, number: 5, maxPerCharacter: 2.9 };
 const END = '$';
