@@ -13,6 +13,7 @@ describe.each([
     'a product without gluten',
     { 'GLUTEN FREE BAGELS': 'gluten-free bagels', 'GF BREAD': 'gluten-free bread' },
   ],
+  ['an imitation of an animal', { 'IMPOSSIBLE GROUND BEEF': 'plant-based mince' }],
   ['a vegan brand', { 'VIOLIFE FETA': 'vegan feta' }],
   ['a qualifier that does not apply to the food', { 'GF GROUND BEEF': 'ground beef' }],
   ['a food that the product lacks', { 'EGG FREE NOODLES': 'egg-free noodles' }],

@@ -48,7 +48,8 @@ function addFlavor(name: string, food: Food, words: readonly Word[]): string {
 /** Returns the name of a meat with the animal in `words`, unless `food` implies it: "turkey ham", "veal shank". */
 function addAnimal(name: string, food: Food, words: readonly Word[]): string {
   const [animal, ...otherAnimals] = words.filter(({ stem }) => ANIMALS.has(stem));
-  if (!animal || otherAnimals.length > 0 || food.category !== 'meat') return name;
+  if (!animal || otherAnimals.length > 0 || food.category !== 'meat' || !food.contains.includes('meat'))
+    return name;
   const isImplied = listLineage(food).some((ancestor) => tokenize(ancestor.name).includes(animal.stem));
   const otherWords = name.split(' ').filter((word) => !ANIMALS.has(word));
   return isImplied ? name : [animal.stem, ...otherWords].join(' ');
