@@ -79,7 +79,7 @@ describe.each([
   ['a brand without its vowels', { 'TSTTS SCOOPS': 'Tortilla chips' }],
   ['milk as an ingredient', { 'WHOLE MILK RICOTTA': 'Ricotta' }],
   ['a cut-off word', { GORGO: 'Gorgonzola', 'ORG VEG RAV': 'Vegetable ravioli' }],
-  ['a food word in a brand', { 'ACME BRD CHIX BR': 'Chicken breasts', 'EASY CK RICE': 'Rice' }],
+  ['a food word in a brand', { 'KRO BRD CHIX BR': 'Chicken breasts', 'EASY CK RICE': 'Rice' }],
   ['a seasoning after the food', { 'HAM HONEY': 'Ham', 'ALMONDS SEA SALT': 'Almonds' }],
   ['the liquid in a can', { 'KIDNEY BEANS SPRING WATER': 'Kidney beans' }],
   ['unknown words beside the food', { 'SALAMI ZRBLO XQ ACMES': 'Salami' }],

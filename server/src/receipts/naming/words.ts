@@ -13,10 +13,10 @@ export const BOUNDARY: Word = { text: '', stem: '' };
 /** Stands for any printed text outside the vocabulary. */
 export const UNKNOWN: Word = { text: '?', stem: '?' };
 
-/** Splits `text` into lowercase runs of letters and digits, without accents and apostrophes. */
+/** Splits `text` into lowercase runs of letters and digits, without accents and apostrophes. "3.25%" is one run. */
 export const splitText = (text: string): string[] =>
   removeAccents(text.toLowerCase())
-    .replace(/['’]/g, '')
+    .replace(/['’]|(?<=\d)\.(?=\d+%)/g, '')
     .match(/[a-z\d%]+/g) ?? [];
 
 /** Gives each word one object, so that words can be compared and used as keys by identity. */

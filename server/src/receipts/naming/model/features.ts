@@ -20,6 +20,9 @@ interface DecodedWord {
 export const findName = (names: readonly Name[], words: readonly Word[]): Name | undefined =>
   names.find(({ stems }) => stems.every((stem) => words.some((word) => word.stem === stem)));
 
+const containsInOrder = (words: readonly Word[], { stems }: Name): boolean =>
+  words.some((_, start) => stems.every((stem, index) => words[start + index]?.stem === stem));
+
 /** Returns the highest value of any word, or 0. The value of an uncertain word counts for less. */
 const getMaxEvidence = (decodedWords: readonly DecodedWord[], getValue: (word: Word) => number): number =>
   Math.max(0, ...decodedWords.map(({ word, cost }) => getValue(word) / 2 ** (cost / HALVING_COST)));
@@ -62,6 +65,7 @@ export function getFeatures(type: ProductType, path: Path, expectedCategory: Cat
       (word) => -Math.log(getUseShare(word, model.familyWords.getCount(word))),
     ),
     hasName: Number(name !== undefined),
+    hasNameInOrder: Number(name !== undefined && name.stems.length > 1 && containsInOrder(words, name)),
     hasShopName: Number(name?.isInCatalog === false),
     hasOnlyName: Number(name !== undefined && contentWords.every(isInName)),
     nameWordCount: name?.stems.length ?? 0,

@@ -8,7 +8,7 @@ export const MISREAD_LETTERS = parseTable(`
   0: o, d; 1: i, l; 2: z; 5: s; 6: g; 8: b
 `);
 
-export const SUBSTITUTION_COSTS = { digit: 2.2, misreadLetter: 4, vowel: 6, other: 7.5 };
+export const SUBSTITUTION_COSTS = { digit: 1.5, misreadLetter: 3, vowel: 6, other: 7.5 };
 const INSERTION_COSTS = { doubled: 5, other: 7.5 };
 const LOST_INITIAL_COST = 6;
 

@@ -10,9 +10,9 @@ const COSTS = {
   /** An abbreviation does not show the number: "TOM" is a tomato or tomatoes. */
   otherInflection: 0.5,
   lostPlural: 1.5,
-  addedPlural: 3,
+  addedPlural: 4.5,
   swappedLetters: 6,
-  twoLostInitials: 8,
+  twoLostInitials: 6,
 };
 const MIN_ENDING_LENGTH = 5;
 const CACHE_SIZE = 5000;
