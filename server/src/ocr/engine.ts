@@ -32,11 +32,9 @@ function toTextBox({ text, left, right, height, getCenterY }: LineReading): Text
 
 const getAspectRatio = ({ left, right, height }: TextLine): number => (right - left) / height;
 
-async function readLines(lines: readonly TextLine[], readLine: ReadLine<TextLine>): Promise<LineReading[]> {
-  const readings: LineReading[] = [];
-  for (const line of lines) readings.push({ ...line, ...(await readLine(line)) });
-  return readings;
-}
+/** The lines' images are prepared on other threads while the model runs. */
+const readLines = (lines: readonly TextLine[], readLine: ReadLine<TextLine>): Promise<LineReading[]> =>
+  Promise.all(lines.map(async (line) => ({ ...line, ...(await readLine(line)) })));
 
 /** Loads the engine. Inference blocks the event loop: call this in a child process. */
 export async function loadEngine(): Promise<RecognizeText> {

@@ -28,10 +28,9 @@ export interface Models {
 }
 
 function loadSession(path: string): Promise<ort.InferenceSession> {
-  // One core stays free for the API, and waiting threads sleep instead of spinning.
+  // One core stays free for the API.
   return ort.InferenceSession.create(path, {
     intraOpNumThreads: Math.min(Math.max(availableParallelism() - 1, 1), MAX_THREADS),
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
 }
 
@@ -44,7 +43,7 @@ async function loadAlphabet(): Promise<string[]> {
 
 /** Runs the recognition model. The library's own service returns no alternatives to the characters it selects. */
 async function inferFrames(session: ort.InferenceSession, { data, width, height }: Image): Promise<Frame[]> {
-  const channel = Float32Array.from(data, (grayLevel) => grayLevel / 255);
+  const channel = new Float32Array(data).map((grayLevel) => grayLevel / 255);
   const pixels = new Float32Array(CHANNEL_COUNT * channel.length);
   for (let index = 0; index < CHANNEL_COUNT; index++) pixels.set(channel, index * channel.length);
   const outputs = await session.run({ x: new ort.Tensor(pixels, [1, CHANNEL_COUNT, height, width]) });
