@@ -24,7 +24,7 @@ const MERCHANDISE_KEY = 'non-food';
 /** Words that a receipt omits from a food's name: "MAC CHEESE". */
 const CONNECTIVES = new Set(['and', 'in', 'of', 'the', 'with']);
 /** How many titles each kind of phrase counts for. */
-const PHRASE_WEIGHTS = { name: 2, synonym: 1, storeInitials: 4, maker: 0.3 };
+const PHRASE_WEIGHTS = { name: 2, synonym: 1, storeInitials: 4, maker: 0.3, organic: 150, fresh: 30 };
 const MAX_STORE_INITIALS_LENGTH = 4;
 
 export interface Phrase {
@@ -69,6 +69,12 @@ function addName(type: ProductType, text: string, weight: number, isInCatalog: b
   type.names.push({ text, stems, isInCatalog });
 }
 
+const readTitleTables = () =>
+  readdirSync(TITLE_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.txt'))
+    .sort()
+    .flatMap((fileName) => parseFoodTable(readFileSync(new URL(fileName, TITLE_DIRECTORY), 'utf8')));
+
 function loadProductTypes(): ProductType[] {
   const typesByFood = new Map(FOODS.map((food) => [food, createType(food, food.category)]));
   const merchandise = createType(null, 'household');
@@ -85,11 +91,8 @@ function loadProductTypes(): ProductType[] {
   }
   for (const { food, phrases } of [...SHOP_NAMES, ...REGIONAL_NAMES])
     for (const name of phrases) addName(getType(food), name, PHRASE_WEIGHTS.synonym, false);
-  for (const fileName of readdirSync(TITLE_DIRECTORY)
-    .filter((name) => name.endsWith('.txt'))
-    .sort())
-    for (const { food, phrases } of parseFoodTable(readFileSync(new URL(fileName, TITLE_DIRECTORY), 'utf8')))
-      getType(food).titles.push(...phrases.map((title) => createPhrase(title, 1)));
+  for (const { food, phrases } of readTitleTables())
+    getType(food).titles.push(...phrases.map((title) => createPhrase(title, 1)));
 
   for (const { names } of typesByFood.values())
     names.sort((first, second) => second.stems.length - first.stems.length);
@@ -113,8 +116,8 @@ export const FILLERS: readonly Phrase[] = [
   ...[...new Set([...DESCRIPTORS, ...PART_WORDS, ...PORTION_WORDS, ...SHOP_WORDS])].map((word) =>
     createPhrase(word, 1),
   ),
-  createPhrase('organic', 150),
-  createPhrase('fresh', 30),
+  createPhrase('organic', PHRASE_WEIGHTS.organic),
+  createPhrase('fresh', PHRASE_WEIGHTS.fresh),
 ];
 
 /** The meanings of each listed abbreviation, the likeliest first. */

@@ -7,7 +7,7 @@ import { findOtherInflection, listWordsByEnding } from './spellingIndex';
 const COSTS = {
   listedAbbreviation: 1.5,
   rareMeaning: 1,
-  /** An abbreviation does not show the number: "TOM" is a tomato or tomatoes. */
+  /** An abbreviation does not show singular or plural: "TOM" is a tomato or tomatoes. */
   otherInflection: 0.5,
   lostPlural: 1.5,
   addedPlural: 4.5,
@@ -48,7 +48,7 @@ const listEndingReadings = (text: string): Reading[] =>
     ? []
     : listWordsByEnding(text).map((word) => ({ words: [word], cost: COSTS.twoLostInitials }));
 
-/** Returns `reading`, and a copy with its last word in the other number if the vocabulary has that. */
+/** Returns `reading`, and a copy with its last word in the other inflection if the vocabulary has that. */
 function addOtherInflection(reading: Reading): Reading[] {
   const lastWord = reading.words.at(-1);
   const otherWord = lastWord && findOtherInflection(lastWord);
