@@ -1,12 +1,12 @@
 export { categorizeItem } from './categorize';
 export { FOODS } from './data';
 export { deriveDiets } from './diets';
-export { findExactFood, listLineage } from './foodIndex';
+export { findExactFood, getRootFood, listLineage } from './foodIndex';
 export { createPantryIndex, isIngredientMatch, isStaple, type PantryIndex } from './matching';
 export { memoize } from './memoize';
-export { findFood } from './parseName';
+export { findFood, FRESH_CATEGORIES } from './parseName';
 export { getDefaultLocation, proposeExpiryDate } from './storage';
 export { suggestFoods, type FoodSuggestion } from './suggestFoods';
 export * from './types';
 export { createKey, tokenize } from './tokenize';
-export { DESCRIPTORS, IMITATION_WORDS, PART_WORDS, PORTION_WORDS, PROCESSING_WORDS } from './vocabulary';
+export { DESCRIPTORS, PART_WORDS, PORTION_WORDS } from './vocabulary';

@@ -10,7 +10,8 @@ const CLAUSE_SEPARATORS = /[,;:()]|\s[-–—]\s/;
 const ALTERNATIVE_SEPARATOR = /\sor\s/i;
 /** Matches the start of "zest and juice of 1 lime", an ingredient that is bought as the fruit. */
 const CITRUS_PART_PREFIX = /^.*\b(?:juice|zest|rind) of\b/i;
-const FRESH_CATEGORIES = new Set(['produce', 'meat', 'seafood']);
+/** The categories whose foods become another product when they are dried, canned or pickled. */
+export const FRESH_CATEGORIES = new Set(['produce', 'meat', 'seafood']);
 const FLAVORED_CATEGORIES = new Set(['snacks', 'beverages', 'frozen', 'dairy']);
 
 export interface ParsedName {

@@ -1,4 +1,12 @@
-import { findExactFood, findFood, listLineage, tokenize, type Food } from '../../../../domain';
+import {
+  createKey,
+  findExactFood,
+  findFood,
+  FRESH_CATEGORIES,
+  listLineage,
+  tokenize,
+  type Food,
+} from '../../../../domain';
 import { findDietQualifier } from './dietQualifiers';
 import { findName } from './model/features';
 import { startsFiller } from './model/wordFrequencies';
@@ -16,7 +24,6 @@ const FLAVORED_FOODS = new Set(
   `),
 );
 const FLAVOR_CATEGORIES = new Set(['dairy', 'meat', 'produce', 'seafood']);
-const FRESH_CATEGORIES = new Set(['meat', 'produce', 'seafood']);
 /** Words that give a fresh food another shelf life. */
 const PRESERVING_WORDS = new Set(['candied', 'canned', 'dried', 'pickled']);
 const ANIMALS = new Set(tokenize('beef bison chicken duck goat lamb mutton pork turkey veal venison'));
@@ -39,7 +46,7 @@ const isFlavor = (word: Word): boolean =>
 /** Returns `name` after its flavor, if `words` have exactly one: "peach yogurt", "sweet potato pie". */
 function addFlavor(name: string, food: Food, words: readonly Word[]): string {
   const [flavor, ...otherFlavors] = words.filter(isFlavor);
-  if (!flavor || otherFlavors.length > 0 || !FLAVORED_FOODS.has(tokenize(name).join(' '))) return name;
+  if (!flavor || otherFlavors.length > 0 || !FLAVORED_FOODS.has(createKey(name))) return name;
   const wordPair = `${words[words.indexOf(flavor) - 1]?.text ?? ''} ${flavor.stem}`.trim();
   const flavoredName = `${findExactFood(wordPair) ? wordPair : flavor.stem} ${name}`;
   return findFood(flavoredName)?.category === food.category ? flavoredName : name;

@@ -1,4 +1,4 @@
-import { listLineage } from '../../../../../domain';
+import { getRootFood } from '../../../../../domain';
 import { Counter } from '../counter';
 import { getOrCreate } from '../maps';
 import { BOUNDARY, UNKNOWN, type Word } from '../words';
@@ -23,7 +23,7 @@ const getGroup = (key: string): Counter<Word> => getOrCreate(wordsByGroup, key, 
 
 /** A family is the types with the same most general food. */
 const getFamily = ({ food }: ProductType): Counter<Word> =>
-  getGroup(`family ${food && listLineage(food).at(-1)?.name}`);
+  getGroup(`family ${food && getRootFood(food).name}`);
 
 /** A type's words are like those of its family, and of the types with its icon or its category. */
 const listGroups = (type: ProductType): Counter<Word>[] => [

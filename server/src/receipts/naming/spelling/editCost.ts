@@ -53,6 +53,11 @@ const SUBSTITUTION_TABLE = Float64Array.from({ length: ASCII_SIZE ** 2 }, (_, in
   getSubstitutionCost(String.fromCharCode(index % ASCII_SIZE), String.fromCharCode(index / ASCII_SIZE)),
 );
 
+function getKeepCost(spelling: string, index: number, { keep }: Style): number {
+  if (index === 0) return 0;
+  return VOWELS.includes(spelling.charAt(index)) ? keep.vowel : keep.consonant;
+}
+
 function getDropCost(spelling: string, index: number, { drop }: Style): number {
   const letter = spelling.charAt(index);
   if (index === 0) return LOST_INITIAL_COST;
@@ -78,8 +83,7 @@ function getStyleCost(
   let minCost = Infinity;
   for (let index = 0; index < spelling.length; index++) {
     const code = spelling.charCodeAt(index);
-    const keepCost =
-      index === 0 ? 0 : VOWELS.includes(spelling.charAt(index)) ? style.keep.vowel : style.keep.consonant;
+    const keepCost = getKeepCost(spelling, index, style);
     const dropCost = getDropCost(spelling, index, style);
     let diagonal = costs[0] ?? 0;
     let cost = diagonal + dropCost;
